@@ -1,0 +1,55 @@
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "nativewind",
+  "@shopify/flash-list",
+  "lucide-react-native",
+  "d3-",
+  "internmap",
+];
+
+const sharedConfig = {
+  roots: ["<rootDir>/src", "<rootDir>/test"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+/** `*.test.ts`: modules that import no native code. */
+const unitProject = {
+  ...sharedConfig,
+  displayName: "unit",
+  testMatch: ["**/*.test.ts"],
+  transform: {
+    "\\.(ts|m?js)$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }],
+  },
+  setupFilesAfterEnv: ["<rootDir>/test/setup/seedPropertyTests.ts"],
+};
+
+/** `*.test.tsx`: screens, components and device adapters. */
+const createPlatformProject = (platform) => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["**/*.test.tsx"],
+  resolver: "react-native-worklets/jest/resolver",
+  transform: { "\\.mjs$": "babel-jest" },
+  moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/emptyModule.ts" },
+  setupFilesAfterEnv: [
+    "<rootDir>/test/setup/mockNativeModules.ts",
+    "<rootDir>/test/setup/failOnConsoleOutput.ts",
+  ],
+});
+
+module.exports = {
+  projects: [unitProject, createPlatformProject("ios"), createPlatformProject("android")],
+  // On a cold cache, the first test of a file also transforms React Native's lazy modules.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "1500MB",
+};
