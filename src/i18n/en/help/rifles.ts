@@ -1,0 +1,90 @@
+import type { HelpArticle } from "../../helpArticle";
+
+export const rifleArticles = {
+  rifleList: {
+    title: "Your rifles",
+    summary: "A rifle holds the scope details. Each of its loads has its own zero.",
+    sections: [
+      {
+        heading: "Switching",
+        body: "The rifle marked In use is the one in the solver. To switch quickly, tap the card at the top of the solver and choose a load.",
+      },
+      {
+        heading: "Two scopes on one rifle",
+        body: "Add the rifle once for each scope, since the sight height and click value differ. Duplicate saves typing it again.",
+      },
+    ],
+  },
+  rifleDetail: {
+    title: "A rifle and its loads",
+    summary: "Open a load to see its zeros, or add another.",
+    sections: [
+      {
+        heading: "Duplicate",
+        body: "Makes a copy of the rifle with each of its loads and their last zeros. Tests and log entries stay with the original.",
+      },
+      {
+        heading: "Delete",
+        body: "Deleting a rifle also deletes its loads, zeros and tests. Its sessions and field entries stay in the log without a rifle.",
+      },
+    ],
+  },
+  rifleEditor: {
+    title: "Setting up a rifle",
+    summary: "The solver needs the sight height and the click value.",
+    sections: [
+      {
+        heading: "Sight height",
+        body: "Measure from the centre of the bore to the centre of the scope tube. Most scoped rifles are between 38 and 70 mm (1.5 to 2.8 in). It matters most at short range and for air rifles.",
+      },
+      {
+        heading: "Click value",
+        body: "It is printed on the turret. 1/4 MOA is 0.25 and 1/8 MOA is 0.125. A turret marked 1 cm at 100 m is 0.1 MIL.",
+      },
+      {
+        heading: "Twist rate",
+        body: "The barrel length in which the rifling turns once: enter 8 for a 1:8 barrel. Drop and wind drift do not need it.",
+      },
+    ],
+  },
+  loadEditor: {
+    title: "Setting up a load",
+    summary: "Weight, velocity, BC and the zero decide the trajectory.",
+    sections: [
+      {
+        heading: "BC and drag model",
+        body: "Take the ballistic coefficient from the maker, with the drag model it belongs to. A G1 figure is roughly twice the G7 figure for the same bullet, so mixing them up gives a large error.",
+      },
+      {
+        heading: "Which BC is used",
+        body: "A pellet uses its pellet BC if it has one. A bullet uses its multi-BC bands if it has any. Otherwise the ballistic coefficient is used. The editor always says which.",
+      },
+      {
+        heading: "Multi-BC bands",
+        body: "Each band applies from its velocity upwards, until the next band starts. Enter them in any order. A blank velocity means 0, and the slowest band also covers everything below it.",
+      },
+      {
+        heading: "Muzzle velocity",
+        body: "Use a chronograph if you can. The figure on the box comes from a test barrel and can be well off in yours.",
+      },
+      {
+        heading: "Zero",
+        body: "Enter the distance you zeroed at and the air on that day. If the group sits above or below the aim point there, enter that as the zero height. Saving keeps this as the last zero, exactly as you typed it.",
+      },
+    ],
+  },
+  loadDetail: {
+    title: "A load and its zeros",
+    summary: "The solver always uses the last zero.",
+    sections: [
+      {
+        heading: "Earlier zeros",
+        body: "When you save a change to the zero, a BC or the bullet length, the old values move to Earlier zeros with their date. Saving without such a change adds nothing.",
+      },
+      {
+        heading: "Duplicate",
+        body: "Makes a copy with the same last zero. Use it for a new batch or a different charge.",
+      },
+    ],
+  },
+} satisfies Record<string, HelpArticle>;

@@ -1,0 +1,33 @@
+import { common } from "./common";
+import { loadDevelopmentArticles } from "./help/loadDevelopment";
+import { logArticles } from "./help/log";
+import { moreArticles } from "./help/more";
+import { rifleArticles } from "./help/rifles";
+import { solverArticles } from "./help/solver";
+import { toolsArticles } from "./help/tools";
+import { loadDevelopment } from "./loadDevelopment";
+import { log } from "./log";
+import { more } from "./more";
+import { rifles } from "./rifles";
+import { solver } from "./solver";
+import { tools } from "./tools";
+
+export const englishResources = {
+  translation: {
+    common,
+    solver,
+    rifles,
+    loadDevelopment,
+    log,
+    tools,
+    more,
+  },
+  help: {
+    ...solverArticles,
+    ...rifleArticles,
+    ...loadDevelopmentArticles,
+    ...logArticles,
+    ...toolsArticles,
+    ...moreArticles,
+  },
+};

@@ -1,0 +1,3 @@
+export const loadDevelopment = {
+  title: "Load Dev",
+} as const;

@@ -1,0 +1,5 @@
+export type HelpArticle = {
+  title: string;
+  summary: string;
+  sections: { heading: string; body: string }[];
+};

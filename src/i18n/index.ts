@@ -1,0 +1,29 @@
+import { createInstance, type ParseKeys } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import { englishResources } from "./en";
+import type { HelpArticle } from "./helpArticle";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: typeof englishResources;
+  }
+}
+
+export type { HelpArticle };
+export type TranslationKey = ParseKeys;
+export type HelpArticleId = keyof typeof englishResources.help;
+
+/** Components use `useTranslation`; other modules call `i18n.t`. */
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: "en",
+  resources: { en: englishResources },
+  initAsync: false,
+  // React Native renders strings as text. Code that builds HTML escapes its own values.
+  interpolation: { escapeValue: false },
+});
+
+export const getHelpArticle = (articleId: HelpArticleId): HelpArticle =>
+  i18n.getResource(i18n.language, "help", articleId);

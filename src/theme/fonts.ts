@@ -1,0 +1,9 @@
+/** VT323 has no bold face, so bold text is a family of its own. */
+export const FONT_FAMILIES = {
+  display: "VT323_400Regular",
+  mono: "IBMPlexMono_400Regular",
+  "mono-bold": "IBMPlexMono_700Bold",
+} as const;
+
+/** Advance width of one character over the font size. All three families are monospaced. */
+export const CHARACTER_WIDTH_RATIOS = { display: 0.4, mono: 0.6 } as const;

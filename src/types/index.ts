@@ -1,0 +1,6 @@
+export type * from "./navigation";
+export type * from "./routes/loadDevelopment";
+export type * from "./routes/log";
+export type * from "./routes/more";
+export type * from "./routes/solver";
+export type * from "./routes/tools";

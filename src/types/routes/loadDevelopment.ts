@@ -1,0 +1,4 @@
+export type LoadDevelopmentRoutes = {
+  LoadTestList: undefined;
+  PhotoViewer: { photoNames: readonly string[]; initialIndex: number };
+};

@@ -1,0 +1,3 @@
+export type LogRoutes = {
+  LogHome: undefined;
+};

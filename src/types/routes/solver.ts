@@ -1,0 +1,11 @@
+export type SolverRoutes = {
+  SolverHome: undefined;
+  DropTable: undefined;
+  TrajectoryChart: undefined;
+  RifleList: undefined;
+  RifleDetail: { rifleId: string };
+  RifleEditor: { rifleId: string } | undefined;
+  LoadDetail: { loadId: string };
+  /** Without `loadId`, the editor adds a load. */
+  LoadEditor: { rifleId: string; loadId?: string };
+};

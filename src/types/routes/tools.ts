@@ -1,0 +1,3 @@
+export type ToolsRoutes = {
+  ToolsMenu: undefined;
+};

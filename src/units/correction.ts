@@ -1,0 +1,52 @@
+import { i18n } from "../i18n";
+import { type AngularUnit, calculateAngularSize, calculateClickCount } from "./angularSize";
+import { formatDecimal, formatOffset, NO_VALUE } from "./format";
+import type { Quantity } from "./quantity";
+
+export type CorrectionUnit = AngularUnit | "cm" | "in" | "clicks";
+
+/** A signed offset on the target, with what is needed to express it as an angle or in clicks. */
+export type Correction = { offsetMm: number; distanceM: number; clickValue: Quantity<AngularUnit> };
+
+/** `sign` is that of the displayed figure: 0 if `magnitudeText` reads zero. */
+export type FormattedCorrection = { magnitudeText: string; sign: -1 | 0 | 1 };
+
+const formatMagnitude = (correction: Correction, unit: CorrectionUnit): string => {
+  const { distanceM, clickValue } = correction;
+  const sizeMm = Math.abs(correction.offsetMm);
+
+  if (unit === "cm" || unit === "in") return formatOffset(sizeMm, unit);
+  if (distanceM === 0) return NO_VALUE;
+  if (unit === "clicks") {
+    return String(calculateClickCount(calculateAngularSize(sizeMm, distanceM, "MIL"), clickValue));
+  }
+  return formatDecimal(calculateAngularSize(sizeMm, distanceM, unit), 1);
+};
+
+export const formatCorrection = (
+  correction: Correction,
+  unit: CorrectionUnit,
+): FormattedCorrection => {
+  const magnitudeText = formatMagnitude(correction, unit);
+  if (magnitudeText === NO_VALUE || Number(magnitudeText) === 0) return { magnitudeText, sign: 0 };
+  return { magnitudeText, sign: correction.offsetMm > 0 ? 1 : -1 };
+};
+
+export type CorrectionAxis = "elevation" | "windage";
+export type CorrectionDirection = "up" | "down" | "left" | "right";
+
+export const getCorrectionDirection = (axis: CorrectionAxis, sign: number): CorrectionDirection => {
+  if (axis === "elevation") return sign > 0 ? "up" : "down";
+  return sign > 0 ? "right" : "left";
+};
+
+/** "U 4.7" or "L 13". A figure that reads zero has no direction. */
+export const formatDirectedCorrection = (
+  correction: Correction,
+  axis: CorrectionAxis,
+  unit: CorrectionUnit,
+): string => {
+  const { magnitudeText, sign } = formatCorrection(correction, unit);
+  if (sign === 0) return magnitudeText;
+  return `${i18n.t(`solver.directionInitials.${getCorrectionDirection(axis, sign)}`)} ${magnitudeText}`;
+};

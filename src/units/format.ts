@@ -1,0 +1,36 @@
+import type { Quantity } from "./quantity";
+import type { DisplayUnits, DistanceUnit } from "./unitSystem";
+import { convertValue } from "./unitTable";
+
+export const NO_VALUE = "—";
+
+/** Fixed-point text. A negative value that rounds to zero loses its sign. */
+export const formatDecimal = (value: number, fractionDigits: number): string => {
+  const text = value.toFixed(fractionDigits);
+  return Number(text) === 0 ? (0).toFixed(fractionDigits) : text;
+};
+
+/** Like `formatDecimal`, without trailing zeros. */
+export const formatTrimmedDecimal = (value: number, maximumFractionDigits: number): string =>
+  String(Number(value.toFixed(maximumFractionDigits)));
+
+/** One decimal place below 100, none from 100. */
+const formatAdaptiveDecimal = (value: number): string =>
+  formatDecimal(value, Math.abs(value) < 99.95 ? 1 : 0);
+
+export const formatQuantity = ({ text, unit }: Quantity): string =>
+  unit === "°" || unit === "%" ? `${text}${unit}` : `${text} ${unit}`;
+
+/** Joins the non-empty parts of a summary line. */
+export const joinSummary = (parts: readonly (string | false | undefined)[]): string =>
+  parts.filter(Boolean).join(" · ");
+
+/** A calculated distance in whole units, with the unit: "1007 m". */
+export const formatDistance = (distanceM: number, unit: DistanceUnit): string =>
+  formatQuantity({ text: formatDecimal(convertValue(distanceM, "m", unit), 0), unit });
+
+export const formatEnergy = (energyJ: number, unit: DisplayUnits["energy"]): string =>
+  formatAdaptiveDecimal(convertValue(energyJ, "J", unit));
+
+export const formatOffset = (offsetMm: number, unit: DisplayUnits["offset"]): string =>
+  formatAdaptiveDecimal(convertValue(offsetMm, "mm", unit));
