@@ -1,0 +1,34 @@
+import type { FileSystem, KeyValueStore, Services } from "../../src/services/device";
+import { createFakeCamera } from "./fakeCamera";
+import { createFakeFileSystem } from "./fakeFileSystem";
+import { createFakePrinter } from "./fakePrinter";
+import { createMemoryKeyValueStore } from "./memoryKeyValueStore";
+
+type FakeServiceOptions = {
+  keyValueStore?: KeyValueStore;
+  fileSystem?: FileSystem;
+  /** The failure to simulate for each capability, such as `{ camera: "denied" }`. */
+  failures?: Partial<Record<string, string>>;
+};
+
+export const createFakeServices = ({
+  keyValueStore = createMemoryKeyValueStore(),
+  fileSystem = createFakeFileSystem(),
+  failures = {},
+}: FakeServiceOptions = {}): Services => ({
+  camera: createFakeCamera(fileSystem, failures.camera),
+  createId: () => crypto.randomUUID(),
+  documentPicker: { pickDocument: async () => undefined },
+  fileSystem,
+  haptics: { playTick: () => undefined },
+  keepAwake: { activate: () => undefined, deactivate: () => undefined },
+  keyValueStore,
+  linking: {
+    openUrl: async (url) => {
+      if (failures.mail === "missing") throw new Error(`No handler for url ${url}`);
+    },
+    openSystemSettings: async () => undefined,
+  },
+  printer: createFakePrinter(fileSystem, failures.print),
+  sharing: { shareFile: async () => undefined },
+});

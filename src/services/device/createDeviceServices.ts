@@ -1,0 +1,35 @@
+import { randomUUID } from "expo-crypto";
+import { selectionAsync } from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { shareAsync } from "expo-sharing";
+import { Linking } from "react-native";
+import { createMMKV } from "react-native-mmkv";
+
+import { deviceCamera } from "./deviceCamera";
+import { deviceDocumentPicker } from "./deviceDocumentPicker";
+import { deviceFileSystem } from "./deviceFileSystem";
+import { devicePrinter } from "./devicePrinter";
+import type { Services } from "./interfaces";
+
+/** For optional effects, which Android rejects while the app has no activity. */
+const ignoreRejection = (promise: Promise<void>): void => void promise.catch(() => undefined);
+
+export const createDeviceServices = (): Services => ({
+  camera: deviceCamera,
+  createId: randomUUID,
+  documentPicker: deviceDocumentPicker,
+  fileSystem: deviceFileSystem,
+  haptics: { playTick: () => ignoreRejection(selectionAsync()) },
+  keepAwake: {
+    activate: (tag) => ignoreRejection(activateKeepAwakeAsync(tag)),
+    deactivate: (tag) => ignoreRejection(deactivateKeepAwake(tag)),
+  },
+  // The default strategy discards the whole file after a checksum error.
+  keyValueStore: createMMKV({ id: "boreline", recoveryStrategy: "recover-on-error" }),
+  linking: {
+    openUrl: (url) => Linking.openURL(url),
+    openSystemSettings: () => Linking.openSettings(),
+  },
+  printer: devicePrinter,
+  sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
+});

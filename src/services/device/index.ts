@@ -1,0 +1,2 @@
+// Types only: importing this module loads no native module.
+export type * from "./interfaces";

@@ -1,0 +1,87 @@
+/** Synchronous, without transactions. `set` throws if the value cannot be written. */
+export type KeyValueStore = {
+  getString: (key: string) => string | undefined;
+  getAllKeys: () => string[];
+  set: (key: string, value: string) => void;
+  remove: (key: string) => void;
+};
+
+export type ChunkReader = {
+  /** Returns the next bytes; none at the end of the file. */
+  readBytes: (maximumByteCount: number) => Uint8Array;
+  close: () => void;
+};
+
+/** A write creates missing parent directories. Deleting a missing entry does nothing. */
+export type FileSystem = {
+  /** Each segment is a plain name, which the result holds URL-encoded. */
+  getDocumentUri: (...segments: string[]) => string;
+  getCacheUri: (...segments: string[]) => string;
+  /** The `source` prop that displays an image file. */
+  getImageSource: (uri: string) => { uri: string };
+  /** `undefined` if the file does not exist. */
+  getByteCount: (uri: string) => number | undefined;
+  /** The names of the files and directories in a directory; none if it does not exist. */
+  listEntryNames: (directoryUri: string) => string[];
+  readBytes: (uri: string) => Promise<Uint8Array>;
+  readBase64: (uri: string) => Promise<string>;
+  openReader: (uri: string) => ChunkReader;
+  appendText: (uri: string, text: string) => void;
+  writeBase64: (uri: string, base64: string) => void;
+  /** Replaces an existing destination, which is deleted first and so not atomically. */
+  moveFile: (sourceUri: string, destinationUri: string) => Promise<void>;
+  deleteFile: (uri: string) => void;
+  deleteDirectory: (directoryUri: string) => void;
+};
+
+export type PhotoResult =
+  | { status: "captured"; temporaryUris: string[] }
+  | { status: "cancelled" | "denied" | "unavailable" | "failed" };
+
+export type Camera = {
+  takePhoto: () => Promise<PhotoResult>;
+  pickPhotos: () => Promise<PhotoResult>;
+};
+
+/** In points. Android ignores `marginPt`, so the HTML repeats it in a CSS `@page` rule. */
+export type PageLayout = { widthPt: number; heightPt: number; marginPt: number };
+
+export type Printer = {
+  /** Resolves to the URI of a temporary PDF file. */
+  printToFile: (html: string, pageLayout: PageLayout) => Promise<string>;
+};
+
+export type Sharing = {
+  /** Resolves when the share sheet closes, also if the user cancelled it. */
+  shareFile: (uri: string, mimeType: string) => Promise<void>;
+};
+
+export type DocumentPicker = {
+  /** Resolves to a temporary copy, which the caller deletes, or to `undefined` on cancel. */
+  pickDocument: () => Promise<{ temporaryUri: string; fileName: string } | undefined>;
+};
+
+export type Linking = {
+  /** Rejects if no installed app handles `url`. */
+  openUrl: (url: string) => Promise<void>;
+  openSystemSettings: () => Promise<void>;
+};
+
+export type Haptics = { playTick: () => void };
+
+/** The display stays on while any `tag` is active. */
+export type KeepAwake = { activate: (tag: string) => void; deactivate: (tag: string) => void };
+
+/** Every native capability of the app. An entry point builds it for `BorelineApp`. */
+export type Services = {
+  camera: Camera;
+  createId: () => string;
+  documentPicker: DocumentPicker;
+  fileSystem: FileSystem;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  keyValueStore: KeyValueStore;
+  linking: Linking;
+  printer: Printer;
+  sharing: Sharing;
+};

@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import {
+  type SolverDraft,
+  solverDraftSchema,
+  type UserPreferences,
+  userPreferencesSchema,
+} from "../../validation";
+import type { KeyValueStore, Services } from "../device";
+import { type CollectionName, type RecordMap, type StoredRecord } from "./collections";
+import { type LoadedCollection, readCollection } from "./readCollection";
+import { readStoredValue } from "./readStoredValue";
+import {
+  GENERATION_KEY,
+  getRecordKey,
+  getSingletonKey,
+  INITIAL_GENERATION,
+  SCHEMA_VERSION,
+} from "./storageKeys";
+
+export type StorageServices = Pick<Services, "keyValueStore" | "fileSystem" | "createId">;
+
+/** A change without `record` deletes the record. */
+export type RecordChange = { collection: CollectionName; id: string; record?: StoredRecord };
+
+type DatabaseState = {
+  generation: number;
+  preferences: UserPreferences;
+  solverDraft: SolverDraft | undefined;
+  /** The keys at the time of opening. A collection is always read before its first write. */
+  storedKeys: readonly string[];
+  /** A cache that `getCollection` fills on first use, so that start-up does not read the log. */
+  collections: Map<CollectionName, LoadedCollection<CollectionName>>;
+};
+
+const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
+  const generation = Number(keyValueStore.getString(GENERATION_KEY) ?? INITIAL_GENERATION);
+  const preferencesKey = getSingletonKey(generation, "preferences");
+  const solverDraftKey = getSingletonKey(generation, "solverDraft");
+
+  return {
+    generation,
+    preferences:
+      readStoredValue(keyValueStore, preferencesKey, userPreferencesSchema) ??
+      userPreferencesSchema.parse({}),
+    solverDraft: readStoredValue(keyValueStore, solverDraftKey, solverDraftSchema),
+    storedKeys: keyValueStore.getAllKeys(),
+    collections: new Map(),
+  };
+};
+
+/** The stored data and its observable copy. A write reaches storage first, and throws on failure. */
+export class Database {
+  readonly services: StorageServices;
+  readonly store: StoreApi<DatabaseState>;
+
+  constructor(services: StorageServices) {
+    this.services = services;
+    this.store = createStore(() => readInitialState(services.keyValueStore));
+  }
+
+  getCollection<Name extends CollectionName>(name: Name): LoadedCollection<Name> {
+    const { collections, generation, storedKeys } = this.store.getState();
+    if (!collections.has(name)) {
+      const { keyValueStore } = this.services;
+      const getRecords = this.getRecords.bind(this);
+      collections.set(
+        name,
+        readCollection(name, { keyValueStore, generation, storedKeys, getRecords }),
+      );
+    }
+    return collections.get(name) as LoadedCollection<Name>;
+  }
+
+  /** The returned map keeps its identity until the collection changes. */
+  getRecords<Name extends CollectionName>(name: Name): RecordMap<Name> {
+    return this.getCollection(name).records;
+  }
+
+  /**
+   * Writes `changes` in order, without validation; `saveRecords` and `deleteRecord` build on it.
+   * If a write fails, the store still receives the changes before it.
+   */
+  writeChanges(changes: readonly RecordChange[]): void {
+    const changedRecords = new Map<CollectionName, Map<string, StoredRecord>>();
+    try {
+      for (const { collection, id, record } of changes) {
+        const records = changedRecords.get(collection) ?? new Map(this.getRecords(collection));
+        this.writeValue(getRecordKey(this.store.getState().generation, collection, id), record);
+        if (record) records.set(id, record);
+        else records.delete(id);
+        changedRecords.set(collection, records);
+      }
+    } finally {
+      const collections = new Map(this.store.getState().collections);
+      for (const [name, records] of changedRecords) {
+        collections.set(name, { ...this.getCollection(name), records });
+      }
+      this.store.setState({ collections });
+    }
+  }
+
+  updatePreferences(changes: Partial<UserPreferences>): void {
+    const state = this.store.getState();
+    const preferences = userPreferencesSchema.parse({ ...state.preferences, ...changes });
+    this.writeValue(getSingletonKey(state.generation, "preferences"), preferences);
+    this.store.setState({ preferences });
+  }
+
+  saveSolverDraft(solverDraft: SolverDraft): void {
+    this.writeValue(getSingletonKey(this.store.getState().generation, "solverDraft"), solverDraft);
+    this.store.setState({ solverDraft });
+  }
+
+  /** An undefined `value` removes the key. */
+  private writeValue(key: string, value: object | undefined): void {
+    const { keyValueStore } = this.services;
+    const versionKey = getSingletonKey(this.store.getState().generation, "schemaVersion");
+    if (keyValueStore.getString(versionKey) === undefined) {
+      keyValueStore.set(versionKey, String(SCHEMA_VERSION));
+    }
+
+    if (value) keyValueStore.set(key, JSON.stringify(value));
+    else keyValueStore.remove(key);
+  }
+}

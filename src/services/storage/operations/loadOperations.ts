@@ -1,0 +1,59 @@
+import { findLastZero, listZeros } from "../../../analytics";
+import { type Load, type LoadValues, type Zero, zeroValuesSchema } from "../../../validation";
+import type { Database } from "../database";
+import { saveRecord, saveRecords } from "../saveRecords";
+
+/** Parsing orders the keys, so that equal values serialise to equal text. */
+const serialiseZeroValues = (zero: Zero): string => JSON.stringify(zeroValuesSchema.parse(zero));
+
+/** Makes `values` the last zero of `load`. Values equal to the last zero's add no record. */
+const saveZero = (database: Database, load: Load, values: LoadValues["zero"]): void => {
+  const { bc, pelletBc, bcBands, bulletLength } = load;
+  const zero: Zero = {
+    ...values,
+    bc,
+    pelletBc,
+    bcBands,
+    bulletLength,
+    id: database.services.createId(),
+    loadId: load.id,
+    isLast: true,
+    savedAt: new Date().toISOString(),
+  };
+
+  const earlierZeros = listZeros(database.getRecords("zeros").values(), load.id);
+  const lastZero = earlierZeros.at(0);
+  if (lastZero && serialiseZeroValues(lastZero) === serialiseZeroValues(zero)) return;
+
+  const replacedZeros = earlierZeros
+    .filter((earlierZero) => earlierZero.isLast)
+    .map((earlierZero) => ({ ...earlierZero, isLast: false }));
+  saveRecords(database, "zeros", [zero, ...replacedZeros]);
+};
+
+export const selectLoad = (database: Database, loadId: string): void =>
+  database.updatePreferences({
+    lastZeroId: findLastZero(database.getRecords("zeros").values(), loadId)?.id,
+  });
+
+/** Saves a load with its zero and selects it. */
+export const saveLoad = (
+  database: Database,
+  identity: Pick<Load, "id" | "rifleId">,
+  { zero, ...loadValues }: LoadValues,
+): void => {
+  const load = { ...loadValues, ...identity };
+  saveRecord(database, "loads", load);
+  saveZero(database, load, zero);
+  selectLoad(database, load.id);
+};
+
+/** Copies a load with its last zero and returns the id of the copy. */
+export const duplicateLoad = (database: Database, load: Load, changes: Partial<Load>): string => {
+  const copy = { ...load, ...changes, id: database.services.createId() };
+  saveRecord(database, "loads", copy);
+
+  const lastZero = findLastZero(database.getRecords("zeros").values(), load.id);
+  if (lastZero) saveZero(database, copy, lastZero);
+  return copy.id;
+};

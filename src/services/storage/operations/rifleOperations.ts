@@ -1,0 +1,22 @@
+import { listRifleLoads } from "../../../analytics";
+import { createCopyName, type Rifle, type RifleValues } from "../../../validation";
+import type { Database } from "../database";
+import { saveRecord } from "../saveRecords";
+import { duplicateLoad } from "./loadOperations";
+
+export const saveRifle = (database: Database, id: string, values: RifleValues): void => {
+  const createdAt = database.getRecords("rifles").get(id)?.createdAt ?? new Date().toISOString();
+  saveRecord(database, "rifles", { ...values, id, createdAt });
+};
+
+/** Copies a rifle with its loads and their last zeros, and returns the id of the copy. */
+export const duplicateRifle = (database: Database, rifle: Rifle): string => {
+  const id = database.services.createId();
+  const createdAt = new Date().toISOString();
+  saveRecord(database, "rifles", { ...rifle, id, name: createCopyName(rifle.name), createdAt });
+
+  for (const load of listRifleLoads(database.getRecords("loads").values(), rifle.id)) {
+    duplicateLoad(database, load, { rifleId: id });
+  }
+  return id;
+};

@@ -1,0 +1,18 @@
+import type { CollectionName } from "./collections";
+
+export const SCHEMA_VERSION = 1;
+
+/** Holds the number of the generation in use. Changing it replaces all data in one write. */
+export const GENERATION_KEY = "generation";
+export const INITIAL_GENERATION = 1;
+
+export type SingletonName = "schemaVersion" | "preferences" | "solverDraft";
+
+export const getSingletonKey = (generation: number, name: SingletonName): string =>
+  `${generation}/${name}`;
+
+export const getCollectionPrefix = (generation: number, collection: CollectionName): string =>
+  `${generation}/${collection}/`;
+
+export const getRecordKey = (generation: number, collection: CollectionName, id: string): string =>
+  getCollectionPrefix(generation, collection) + id;

@@ -1,0 +1,5 @@
+export * from "./createCopyName";
+export * from "./formFields";
+export * from "./numberRule";
+export * from "./parseField";
+export * from "./recordFields";

@@ -1,0 +1,6 @@
+export * from "./fields";
+export * from "./load-development";
+export * from "./log";
+export * from "./preferences";
+export * from "./rifles";
+export * from "./solver";

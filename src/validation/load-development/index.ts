@@ -1,0 +1,2 @@
+export * from "./chargeResult";
+export * from "./loadTest";

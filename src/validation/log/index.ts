@@ -1,0 +1,3 @@
+export * from "./fieldEntry";
+export * from "./shootingSession";
+export * from "./venue";

@@ -1,0 +1,20 @@
+import { z } from "zod";
+
+import { THEME_NAMES } from "../theme";
+import { UNIT_SYSTEMS } from "../units";
+import { createQuantitySchema, idSchema } from "./fields";
+import { CLICK_VALUE_RULE, tableRangesSchema } from "./rifles";
+
+export const THEME_PREFERENCES = [...THEME_NAMES, "system"] as const;
+
+/** Every field is optional or has a default, so `{}` parses to the settings of a fresh install. */
+export const userPreferencesSchema = z.object({
+  unitSystem: z.enum(UNIT_SYSTEMS).default("metric"),
+  theme: z.enum(THEME_PREFERENCES).default("phosphor"),
+  defaultClickValue: createQuantitySchema(CLICK_VALUE_RULE).default({ text: "0.1", unit: "MIL" }),
+  /** The load of this zero is the selected load. */
+  lastZeroId: idSchema.optional(),
+  tableRanges: tableRangesSchema.prefault({}),
+});
+
+export type UserPreferences = z.infer<typeof userPreferencesSchema>;

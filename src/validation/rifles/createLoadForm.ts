@@ -1,0 +1,68 @@
+import type { UnitSystem } from "../../units";
+import { createFieldQuantity } from "../fields";
+import {
+  type AirConditions,
+  createSolverDraft,
+  DISTANCE_RULE,
+  estimateStationPressure,
+} from "../solver";
+import type { BcBand, Load } from "./load";
+import type { LoadForm } from "./loadForm";
+import {
+  BAND_THRESHOLD_RULE,
+  PROJECTILE_DIAMETER_RULE,
+  VELOCITY_RULE,
+  ZERO_HEIGHT_RULE,
+} from "./rules";
+import type { Zero } from "./zero";
+
+type LoadFormSource = {
+  load?: Load;
+  zero?: Zero;
+  /** The air for a load without a zero. Defaults to the solver's initial air. */
+  currentAir?: AirConditions;
+  unitSystem: UnitSystem;
+};
+
+const createInitialAir = (unitSystem: UnitSystem): AirConditions => {
+  const { temperature, humidity, altitude, pressure } = createSolverDraft(unitSystem);
+  return { temperature, humidity, pressure: estimateStationPressure(altitude, pressure.unit) };
+};
+
+export const createBcBandForm = (
+  unitSystem: UnitSystem,
+  band?: BcBand,
+): LoadForm["bcBands"][number] => ({
+  bc: band?.bc ?? "",
+  threshold: band?.threshold ?? createFieldQuantity(BAND_THRESHOLD_RULE, unitSystem),
+});
+
+export const createLoadForm = ({
+  load,
+  zero,
+  currentAir,
+  unitSystem,
+}: LoadFormSource): LoadForm => {
+  const { temperature, pressure, humidity } = zero ?? currentAir ?? createInitialAir(unitSystem);
+
+  return {
+    name: load?.name ?? "",
+    projectile: load?.projectile ?? "bullet",
+    // Bullet makers quote weight in grains and length in inches in metric countries too.
+    weight: load?.weight ?? { text: "", unit: "gr" },
+    bulletLength: load?.bulletLength ?? { text: "", unit: "in" },
+    diameter: load?.diameter ?? createFieldQuantity(PROJECTILE_DIAMETER_RULE, unitSystem),
+    dragModel: load?.dragModel ?? "G7",
+    muzzleVelocity: load?.muzzleVelocity ?? createFieldQuantity(VELOCITY_RULE, unitSystem),
+    bc: load?.bc ?? "",
+    pelletBc: load?.pelletBc ?? "",
+    bcBands: load?.bcBands.map((band) => createBcBandForm(unitSystem, band)) ?? [],
+    zero: {
+      distance: zero?.distance ?? createFieldQuantity(DISTANCE_RULE, unitSystem, "100"),
+      height: zero?.height ?? createFieldQuantity(ZERO_HEIGHT_RULE, unitSystem, "0"),
+      temperature,
+      pressure,
+      humidity,
+    },
+  };
+};

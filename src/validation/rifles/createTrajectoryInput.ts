@@ -1,0 +1,65 @@
+import type { Atmosphere, TrajectoryInput } from "../../ballistics";
+import { convertQuantity } from "../../units";
+import type { AirConditions, SolverInput } from "../solver";
+import { type BcBand, listActiveBcBands, type Load } from "./load";
+import type { Rifle } from "./rifle";
+import type { Zero } from "./zero";
+
+/** A load with its rifle and its last zero. */
+export type Profile = { rifle: Rifle; load: Load; zero: Zero };
+
+/** The part of a profile that decides the trajectory, which an unsaved form also has. */
+type ProfileValues = {
+  rifle: Rifle;
+  load: Omit<Load, "id" | "rifleId">;
+  zero: Pick<Zero, "distance" | "height" | keyof AirConditions>;
+};
+
+const createAtmosphere = ({ temperature, pressure, humidity }: AirConditions): Atmosphere => ({
+  temperatureC: convertQuantity(temperature, "°C"),
+  stationPressureHpa: convertQuantity(pressure, "hPa"),
+  humidityPercent: convertQuantity(humidity, "%"),
+});
+
+export const getBandThresholdMps = ({ threshold }: BcBand): number =>
+  threshold ? convertQuantity(threshold, "m/s") : 0;
+
+/** A level shot without wind in the air of the zero. */
+export const createZeroTrajectoryInput = ({
+  rifle,
+  load,
+  zero,
+}: ProfileValues): TrajectoryInput => {
+  const zeroAtmosphere = createAtmosphere(zero);
+  const bands = listActiveBcBands(load).map((band) => ({
+    minimumVelocityMps: getBandThresholdMps(band),
+    ballisticCoefficient: Number(band.bc),
+  }));
+
+  return {
+    dragModel: load.dragModel,
+    ballisticCoefficient: bands[0].ballisticCoefficient,
+    ballisticCoefficientBands: bands.length > 1 ? bands : undefined,
+    muzzleVelocityMps: convertQuantity(load.muzzleVelocity, "m/s"),
+    massGrains: convertQuantity(load.weight, "gr"),
+    sightHeightMm: convertQuantity(rifle.sightHeight, "mm"),
+    zeroDistanceM: convertQuantity(zero.distance, "m"),
+    zeroHeightMm: convertQuantity(zero.height, "mm"),
+    zeroAtmosphere,
+    atmosphere: zeroAtmosphere,
+    shotAngleDeg: 0,
+    windSpeedMps: 0,
+    windDirectionDeg: 0,
+  };
+};
+
+export const createTrajectoryInput = (
+  profile: ProfileValues,
+  input: SolverInput,
+): TrajectoryInput => ({
+  ...createZeroTrajectoryInput(profile),
+  atmosphere: createAtmosphere(input),
+  shotAngleDeg: convertQuantity(input.shotAngle, "°"),
+  windSpeedMps: convertQuantity(input.windSpeed, "m/s"),
+  windDirectionDeg: convertQuantity(input.windDirection, "°"),
+});

@@ -1,0 +1,67 @@
+import { z } from "zod";
+
+import { DRAG_MODELS } from "../../ballistics";
+import { createDecimalSchema, createQuantitySchema, idSchema, nameSchema } from "../fields";
+import {
+  BAND_THRESHOLD_RULE,
+  BC_RULE,
+  MAXIMUM_BAND_COUNT,
+  PROJECTILE_DIAMETER_RULE,
+  PROJECTILE_LENGTH_RULE,
+  PROJECTILE_WEIGHT_RULE,
+  VELOCITY_RULE,
+} from "./rules";
+
+export const PROJECTILE_TYPES = ["bullet", "pellet"] as const;
+export type ProjectileType = (typeof PROJECTILE_TYPES)[number];
+
+const bcBandSchema = z.object({
+  /** The lowest velocity of the band. Absent means 0. */
+  threshold: createQuantitySchema(BAND_THRESHOLD_RULE).optional(),
+  bc: createDecimalSchema(BC_RULE),
+});
+
+export type BcBand = z.infer<typeof bcBandSchema>;
+
+export const loadSchema = z
+  .object({
+    id: idSchema,
+    rifleId: idSchema,
+    name: nameSchema,
+    projectile: z.enum(PROJECTILE_TYPES),
+    weight: createQuantitySchema(PROJECTILE_WEIGHT_RULE),
+    diameter: createQuantitySchema(PROJECTILE_DIAMETER_RULE).optional(),
+    bulletLength: createQuantitySchema(PROJECTILE_LENGTH_RULE).optional(),
+    dragModel: z.enum(DRAG_MODELS),
+    bc: createDecimalSchema(BC_RULE).optional(),
+    pelletBc: createDecimalSchema(BC_RULE).optional(),
+    bcBands: z.array(bcBandSchema).max(MAXIMUM_BAND_COUNT),
+    muzzleVelocity: createQuantitySchema(VELOCITY_RULE),
+  })
+  .refine((load) => listActiveBcBands(load).length > 0, {
+    path: ["bc"],
+    error: "expected a BC that applies to the projectile type",
+  });
+
+export type Load = z.infer<typeof loadSchema>;
+
+type BcFields = { projectile: ProjectileType; bc?: string; pelletBc?: string; bcBands: BcBand[] };
+
+/** A pellet uses its pellet BC and a bullet its bands, if it has any; otherwise the BC applies. */
+export const selectBcSource = ({
+  projectile,
+  pelletBc,
+  bcBands,
+}: BcFields): "bc" | "pelletBc" | "bcBands" => {
+  if (projectile === "pellet") return pelletBc ? "pelletBc" : "bc";
+  return bcBands.length > 0 ? "bcBands" : "bc";
+};
+
+/** The BC in use, as bands. A single BC is one band without a threshold. */
+export const listActiveBcBands = (fields: BcFields): BcBand[] => {
+  const source = selectBcSource(fields);
+  if (source === "bcBands") return fields.bcBands;
+
+  const bc = fields[source];
+  return bc ? [{ bc }] : [];
+};

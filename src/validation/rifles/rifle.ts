@@ -1,0 +1,16 @@
+import { z } from "zod";
+
+import { createQuantitySchema, idSchema, nameSchema, timestampSchema } from "../fields";
+import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TWIST_RULE } from "./rules";
+
+export const rifleSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  sightHeight: createQuantitySchema(SIGHT_HEIGHT_RULE),
+  /** Barrel length per turn of the rifling. */
+  twist: createQuantitySchema(TWIST_RULE).optional(),
+  clickValue: createQuantitySchema(CLICK_VALUE_RULE),
+  createdAt: timestampSchema,
+});
+
+export type Rifle = z.infer<typeof rifleSchema>;

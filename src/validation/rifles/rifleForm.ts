@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+import type { UnitSystem } from "../../units";
+import {
+  createFieldQuantity,
+  createOptionalQuantityField,
+  createQuantityField,
+  nameField,
+} from "../fields";
+import type { Rifle } from "./rifle";
+import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TWIST_RULE } from "./rules";
+
+export const rifleFormSchema = z.object({
+  name: nameField,
+  sightHeight: createQuantityField(SIGHT_HEIGHT_RULE),
+  clickValue: createQuantityField(CLICK_VALUE_RULE),
+  twist: createOptionalQuantityField(TWIST_RULE),
+});
+
+export type RifleForm = z.input<typeof rifleFormSchema>;
+export type RifleValues = z.output<typeof rifleFormSchema>;
+
+export const createRifleForm = (
+  rifle: Rifle | undefined,
+  preferences: { unitSystem: UnitSystem; defaultClickValue: Rifle["clickValue"] },
+): RifleForm => ({
+  name: rifle?.name ?? "",
+  sightHeight: rifle?.sightHeight ?? createFieldQuantity(SIGHT_HEIGHT_RULE, preferences.unitSystem),
+  clickValue: rifle?.clickValue ?? preferences.defaultClickValue,
+  // Barrel makers quote twist in inches in metric countries too.
+  twist: rifle?.twist ?? { text: "", unit: "in" },
+});

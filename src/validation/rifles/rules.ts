@@ -1,0 +1,78 @@
+import type { AngularUnit } from "../../units";
+import type { NumberRule, QuantityRule } from "../fields";
+
+export const SIGHT_HEIGHT_RULE: QuantityRule<"mm" | "in"> = {
+  subjectKey: "rifles.subjects.sightHeight",
+  minimum: 0,
+  maximum: 150,
+  limitUnit: "mm",
+  units: ["mm", "in"],
+};
+
+export const TWIST_RULE: QuantityRule<"mm" | "in"> = {
+  subjectKey: "rifles.subjects.twist",
+  minimum: 3,
+  maximum: 80,
+  limitUnit: "in",
+  units: ["mm", "in"],
+};
+
+export const CLICK_VALUE_RULE: QuantityRule<AngularUnit> = {
+  subjectKey: "rifles.subjects.clickValue",
+  minimum: 0.01,
+  maximum: 1,
+  limitUnit: "MIL",
+  units: ["MIL", "MOA"],
+};
+
+export const PROJECTILE_WEIGHT_RULE: QuantityRule<"g" | "gr"> = {
+  subjectKey: "rifles.subjects.weight",
+  minimum: 1,
+  maximum: 2000,
+  limitUnit: "gr",
+  units: ["g", "gr"],
+};
+
+export const PROJECTILE_DIAMETER_RULE: QuantityRule<"mm" | "in"> = {
+  subjectKey: "rifles.subjects.diameter",
+  minimum: 2,
+  maximum: 25,
+  limitUnit: "mm",
+  units: ["mm", "in"],
+};
+
+export const PROJECTILE_LENGTH_RULE: QuantityRule<"mm" | "in"> = {
+  subjectKey: "rifles.subjects.length",
+  minimum: 0.1,
+  maximum: 3,
+  fractionDigits: 3,
+  limitUnit: "in",
+  units: ["mm", "in"],
+};
+
+export const BC_RULE: NumberRule = {
+  subjectKey: "rifles.subjects.bc",
+  minimum: 0.01,
+  maximum: 1.2,
+  fractionDigits: 3,
+};
+
+export const VELOCITY_RULE: QuantityRule<"m/s" | "fps"> = {
+  subjectKey: "rifles.subjects.velocity",
+  minimum: 50,
+  maximum: 1500,
+  limitUnit: "m/s",
+  units: ["m/s", "fps"],
+};
+
+export const BAND_THRESHOLD_RULE: QuantityRule<"m/s" | "fps"> = { ...VELOCITY_RULE, minimum: 0 };
+
+export const ZERO_HEIGHT_RULE: QuantityRule<"mm" | "in"> = {
+  subjectKey: "rifles.subjects.zeroHeight",
+  minimum: -500,
+  maximum: 500,
+  limitUnit: "mm",
+  units: ["mm", "in"],
+};
+
+export const MAXIMUM_BAND_COUNT = 8;
