@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+const BORDER_CLASSES = {
+  border: "border-border",
+  accent: "border-accent",
+  wind: "border-wind",
+  danger: "border-danger",
+} as const;
+
+type Props = {
+  children: ReactNode;
+  tone?: keyof typeof BORDER_CLASSES;
+  /** Makes the whole card a button. */
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  className?: string;
+};
+
+export const Card = ({
+  children,
+  tone = "border",
+  onPress,
+  accessibilityLabel,
+  className = "",
+}: Props): ReactElement => {
+  const cardClass = `border-2 bg-surface p-3 ${BORDER_CLASSES[tone]} ${className}`;
+  if (!onPress) return <View className={cardClass}>{children}</View>;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      className={`${cardClass} active:bg-accent/20`}
+    >
+      {children}
+    </Pressable>
+  );
+};

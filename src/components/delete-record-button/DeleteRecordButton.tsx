@@ -1,0 +1,58 @@
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppNavigation, useDatabase, useOverlays, useWriteOperation } from "../../hooks";
+import {
+  type CollectionName,
+  deleteRecord,
+  type DeletionScope,
+  findDeletionScope,
+} from "../../services/storage";
+import { Button } from "../button/Button";
+
+type Props = {
+  collection: CollectionName;
+  id: string;
+  label: string;
+  /** The title of the confirmation. */
+  question: string;
+  /** The message of the confirmation, which names what goes with the record. */
+  describeScope: (scope: DeletionScope) => string;
+};
+
+/** The last element of a detail screen: asks, deletes the record and leaves the screen. */
+export const DeleteRecordButton = ({
+  collection,
+  id,
+  label,
+  question,
+  describeScope,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const database = useDatabase();
+  const { showDialog } = useOverlays();
+  const runWrite = useWriteOperation();
+
+  const confirmDeletion = async (): Promise<void> => {
+    const isConfirmed = await showDialog({
+      icon: Trash,
+      title: question,
+      message: describeScope(findDeletionScope(database, collection, id)),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed && runWrite(() => deleteRecord(database, collection, id))) navigation.goBack();
+  };
+
+  return (
+    <Button
+      className="mt-6"
+      variant="destructive"
+      icon={Trash}
+      label={label}
+      onPress={confirmDeletion}
+    />
+  );
+};

@@ -1,0 +1,110 @@
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Svg, { Line, Rect } from "react-native-svg";
+
+import {
+  type ChartAxes,
+  type ChartGeometry,
+  type ChartPoint,
+  createChartGeometry,
+} from "../../charts";
+import { useAppTheme, useMeasuredWidth } from "../../hooks";
+import { ChartGrid } from "./ChartGrid";
+import { type ChartSeries, ChartSeriesPath } from "./ChartSeriesPath";
+
+type Props = ChartAxes & {
+  /** What the chart shows, for screen readers. */
+  summary: string;
+  series: readonly ChartSeries[];
+  height: number;
+  /** A shaded interval of the x axis. */
+  band?: { fromX: number; toX: number };
+  /** A point of the first series, marked with a vertical line. */
+  cursor?: ChartPoint;
+  /** Receives the x value under a tap or a horizontal drag. */
+  onCursorChange?: (x: number) => void;
+  /** SVG elements to draw over the series. */
+  renderOverlay?: (geometry: ChartGeometry) => ReactNode;
+  /** Identifies the pan gesture in tests. */
+  gestureTestId?: string;
+};
+
+export const LineChart = ({
+  summary,
+  series,
+  height,
+  band,
+  cursor,
+  onCursorChange,
+  renderOverlay,
+  gestureTestId = "chart",
+  xTickValues,
+  formatXTick,
+  includesZeroY,
+}: Props): ReactElement => {
+  const { colors } = useAppTheme();
+  const { width, onLayout } = useMeasuredWidth();
+  const geometry = useMemo(
+    () =>
+      createChartGeometry(
+        series.flatMap(({ points }) => points),
+        { width, height },
+        { xTickValues, formatXTick, includesZeroY },
+      ),
+    [series, width, height, xTickValues, formatXTick, includesZeroY],
+  );
+  const { plot, xScale } = geometry;
+
+  const moveCursor = ({ x }: { x: number }): void => onCursorChange?.(xScale.invert(x));
+  const hasCursor = onCursorChange !== undefined;
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .withTestId(gestureTestId)
+      .enabled(hasCursor)
+      .runOnJS(true)
+      .activeOffsetX([-4, 4])
+      .failOffsetY([-12, 12])
+      .onUpdate(moveCursor),
+    Gesture.Tap().enabled(hasCursor).runOnJS(true).onEnd(moveCursor),
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View accessible role="img" aria-label={summary} collapsable={false} onLayout={onLayout}>
+        <Svg width={width} height={height}>
+          {band && (
+            <Rect
+              x={xScale(band.fromX)}
+              y={plot.top}
+              width={xScale(band.toX) - xScale(band.fromX)}
+              height={plot.bottom - plot.top}
+              fill={colors.muted}
+              opacity={0.16}
+            />
+          )}
+          <ChartGrid geometry={geometry} />
+          {series.map((entry, index) => (
+            <ChartSeriesPath key={index} series={entry} geometry={geometry} />
+          ))}
+          {cursor && (
+            <>
+              <Line
+                x1={xScale(cursor.x)}
+                x2={xScale(cursor.x)}
+                y1={plot.top}
+                y2={plot.bottom}
+                stroke={colors.text}
+              />
+              <ChartSeriesPath
+                series={{ points: [cursor], tone: series[0].tone, marker: "square" }}
+                geometry={geometry}
+              />
+            </>
+          )}
+          {renderOverlay?.(geometry)}
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+};

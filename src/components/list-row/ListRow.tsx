@@ -1,0 +1,63 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { Card } from "../card/Card";
+import { Icon } from "../icon/Icon";
+import { Text } from "../text/Text";
+
+type Props = {
+  title: string;
+  /** A line in the text colour, above `detail`. */
+  subtitle?: string;
+  /** A muted line. */
+  detail?: string;
+  onPress: () => void;
+  leading?: ReactNode;
+  /** Beside the title, or under it if both do not fit. */
+  badge?: ReactNode;
+  trailingIcon?: LucideIcon;
+  isSelected?: boolean;
+  /** Defaults to the lines of text. */
+  accessibilityLabel?: string;
+  children?: ReactNode;
+};
+
+export const ListRow = ({
+  title,
+  subtitle,
+  detail,
+  onPress,
+  leading,
+  badge,
+  trailingIcon = ChevronRight,
+  isSelected = false,
+  accessibilityLabel = [title, subtitle, detail].filter(Boolean).join(", "),
+  children,
+}: Props): ReactElement => (
+  <Card
+    onPress={onPress}
+    accessibilityLabel={accessibilityLabel}
+    tone={isSelected ? "accent" : "border"}
+    className="min-h-14 flex-row items-center gap-3 py-2"
+  >
+    {leading}
+    <View className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="shrink">
+          {title}
+        </Text>
+        {badge}
+      </View>
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      {detail ? (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+    <Icon icon={trailingIcon} tone={isSelected ? "accent" : "muted"} />
+  </Card>
+);

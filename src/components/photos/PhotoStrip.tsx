@@ -1,0 +1,93 @@
+import Camera from "lucide-react-native/icons/camera";
+import Images from "lucide-react-native/icons/images";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, View } from "react-native";
+
+import { type PhotoSource, useAppNavigation, useOverlays, usePhotoCapture } from "../../hooks";
+import { Button } from "../button/Button";
+import { IconButton } from "../button/IconButton";
+import { Photo } from "./Photo";
+
+type Props = {
+  photoNames: readonly string[];
+  /** Shows the camera and library buttons, and receives the names of the stored photos. */
+  onAdd?: (photoNames: string[]) => void;
+  /** Shows a remove button on each photo, and is called after a confirmation. */
+  onRemove?: (photoName: string) => void;
+};
+
+/** Thumbnails that open the photo viewer. */
+export const PhotoStrip = ({ photoNames, onAdd, onRemove }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const capturePhotos = usePhotoCapture();
+  const { showDialog } = useOverlays();
+
+  const addPhotos = async (source: PhotoSource): Promise<void> => {
+    const addedNames = await capturePhotos(source);
+    if (addedNames.length > 0) onAdd?.(addedNames);
+  };
+
+  const confirmRemoval = async (photoName: string): Promise<void> => {
+    const isConfirmed = await showDialog({
+      icon: Trash,
+      title: t("common.photos.removeQuestion"),
+      message: t("common.photos.removeMessage"),
+      confirmLabel: t("common.remove"),
+      isDestructive: true,
+    });
+    if (isConfirmed) onRemove?.(photoName);
+  };
+
+  return (
+    <View className="gap-2">
+      {photoNames.length > 0 && (
+        <ScrollView horizontal contentContainerClassName="gap-2">
+          {photoNames.map((photoName, index) => (
+            <View key={photoName}>
+              <Pressable
+                role="button"
+                aria-label={t("common.photos.view", { number: index + 1 })}
+                onPress={() =>
+                  navigation.navigate("PhotoViewer", { photoNames, initialIndex: index })
+                }
+                className="h-32 w-32 border-2 border-border bg-surface active:opacity-60"
+              >
+                <Photo photoName={photoName} />
+              </Pressable>
+              {onRemove && (
+                <IconButton
+                  className="absolute right-0 top-0 bg-background"
+                  icon={Trash}
+                  tone="danger"
+                  accessibilityLabel={t("common.photos.remove", { number: index + 1 })}
+                  onPress={() => confirmRemoval(photoName)}
+                />
+              )}
+            </View>
+          ))}
+        </ScrollView>
+      )}
+      {onAdd && (
+        <View className="flex-row gap-2">
+          <Button
+            className="flex-1"
+            variant="subtle"
+            icon={Camera}
+            label={t("common.photos.take")}
+            onPress={() => addPhotos("camera")}
+          />
+          <Button
+            className="flex-1"
+            variant="subtle"
+            icon={Images}
+            label={t("common.photos.pick")}
+            onPress={() => addPhotos("library")}
+          />
+        </View>
+      )}
+    </View>
+  );
+};

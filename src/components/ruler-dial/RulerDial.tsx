@@ -1,0 +1,132 @@
+import type { LucideIcon } from "lucide-react-native";
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { useServices } from "../../hooks";
+import { IconButton } from "../button/IconButton";
+import { RulerScale, TICK_SPACING, TICKS_PER_LABEL } from "./RulerScale";
+
+type StepButton = { icon: LucideIcon; accessibilityLabel: string };
+
+type Props = {
+  accessibilityLabel: string;
+  /** `value` as a screen reader announces it. */
+  valueText: string;
+  value: number;
+  onChange: (value: number) => void;
+  /** Receives each new value before `onChange`, for views that must follow within the frame. */
+  sharedValue?: SharedValue<number>;
+  minimum: number;
+  maximum: number;
+  /** The value of one tick, one press of a step button and one screen-reader action. */
+  step: number;
+  formatLabel?: (value: number) => string;
+  decrementButton: StepButton;
+  incrementButton: StepButton;
+  tone?: "accent" | "wind";
+  /** Identifies the pan gesture in tests. */
+  gestureTestId: string;
+};
+
+const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+export const RulerDial = ({
+  accessibilityLabel,
+  valueText,
+  value,
+  onChange,
+  sharedValue,
+  minimum,
+  maximum,
+  step,
+  formatLabel = String,
+  decrementButton,
+  incrementButton,
+  tone = "accent",
+  gestureTestId,
+}: Props): ReactElement => {
+  const { haptics } = useServices();
+  const internalValue = useSharedValue(value);
+  const dialValue = sharedValue ?? internalValue;
+  const dragStartValue = useSharedValue<number | undefined>(undefined);
+
+  // During a drag, `value` lags behind `dialValue` and must not overwrite it.
+  useEffect(() => {
+    if (dragStartValue.get() === undefined) dialValue.set(value);
+  }, [value, dialValue, dragStartValue]);
+
+  const reportChange = (newValue: number): void => {
+    haptics.playTick();
+    onChange(newValue);
+  };
+
+  /** Moves to the next multiple of `step`, so a typed 603 steps to 605 or 600. */
+  const stepValue = (direction: 1 | -1): void => {
+    const tickIndex = direction > 0 ? Math.floor(value / step) : Math.ceil(value / step);
+    const newValue = clamp((tickIndex + direction) * step, minimum, maximum);
+    dialValue.set(newValue);
+    reportChange(newValue);
+  };
+
+  const panGesture = Gesture.Pan()
+    .withTestId(gestureTestId)
+    .activeOffsetX([-4, 4])
+    .failOffsetY([-12, 12])
+    .onStart(() => dragStartValue.set(dialValue.get()))
+    .onUpdate(({ translationX }) => {
+      const startTickIndex = (dragStartValue.get() ?? 0) / step;
+      const tickIndex = Math.round(startTickIndex - translationX / TICK_SPACING);
+      const newValue = clamp(tickIndex * step, minimum, maximum);
+      if (newValue === dialValue.get()) return;
+      dialValue.set(newValue);
+      scheduleOnRN(reportChange, newValue);
+    })
+    .onFinalize(() => dragStartValue.set(undefined));
+
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (-dialValue.get() / step) * TICK_SPACING }],
+  }));
+
+  return (
+    <View className="flex-row gap-1.5">
+      <IconButton {...decrementButton} onPress={() => stepValue(-1)} />
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={accessibilityLabel}
+          aria-valuetext={valueText}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            stepValue(nativeEvent.actionName === "increment" ? 1 : -1)
+          }
+          collapsable={false}
+          className="h-12 flex-1 items-center overflow-hidden"
+        >
+          <Animated.View style={scaleStyle}>
+            <View className="h-12 w-px" />
+            <RulerScale
+              centreTickIndex={Math.round(value / step / TICKS_PER_LABEL) * TICKS_PER_LABEL}
+              tickInterval={step}
+              minimum={minimum}
+              maximum={maximum}
+              formatLabel={formatLabel}
+            />
+          </Animated.View>
+          <View
+            className={`absolute h-[30px] w-[3px] ${tone === "wind" ? "bg-wind" : "bg-accent"}`}
+          />
+        </View>
+      </GestureDetector>
+      <IconButton {...incrementButton} onPress={() => stepValue(1)} />
+    </View>
+  );
+};

@@ -1,0 +1,67 @@
+import { range } from "d3-array";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Path, Text as SvgText } from "react-native-svg";
+
+import { useAppTheme } from "../../hooks";
+import { FONT_FAMILIES } from "../../theme";
+
+export const TICK_SPACING = 9;
+export const TICKS_PER_LABEL = 5;
+
+/** Ticks on each side of `centreTickIndex`: the visible ones, and more for a fast drag. */
+const TICK_RADIUS = 40;
+const SCALE_HEIGHT = 48;
+
+type Props = {
+  centreTickIndex: number;
+  tickInterval: number;
+  minimum: number;
+  maximum: number;
+  formatLabel: (value: number) => string;
+};
+
+/** The ticks around `centreTickIndex`, positioned so that the value 0 is at x = 0. */
+export const RulerScale = memo(function RulerScale({
+  centreTickIndex,
+  tickInterval,
+  minimum,
+  maximum,
+  formatLabel,
+}: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const firstIndex = centreTickIndex - TICK_RADIUS;
+  const ticks = range(firstIndex + 1, centreTickIndex + TICK_RADIUS)
+    .map((index) => ({
+      value: index * tickInterval,
+      x: (index - firstIndex) * TICK_SPACING,
+      hasLabel: index % TICKS_PER_LABEL === 0,
+    }))
+    .filter(({ value }) => value > minimum - tickInterval && value <= maximum);
+
+  return (
+    <View className="absolute" style={{ left: firstIndex * TICK_SPACING }} aria-hidden>
+      <Svg width={2 * TICK_RADIUS * TICK_SPACING} height={SCALE_HEIGHT}>
+        <Path
+          d={ticks.map(({ x, hasLabel }) => `M${x} 4v${hasLabel ? 20 : 10}`).join("")}
+          stroke={colors.muted}
+        />
+        {ticks
+          .filter((tick) => tick.hasLabel)
+          .map(({ value, x }) => (
+            <SvgText
+              key={value}
+              x={x}
+              y={44}
+              textAnchor="middle"
+              fill={colors.muted}
+              fontFamily={FONT_FAMILIES.mono}
+              fontSize={12}
+            >
+              {formatLabel(value)}
+            </SvgText>
+          ))}
+      </Svg>
+    </View>
+  );
+});

@@ -1,0 +1,55 @@
+import { greatest } from "d3-array";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { listRifleLoads } from "../../analytics";
+import { useAppNavigation, useRecords } from "../../hooks";
+import { Button } from "../button/Button";
+import { EmptyView } from "../empty-view/EmptyView";
+
+/** Leads to the editor of whatever the solver lacks: a rifle, or a load with its zero. */
+export const NoProfileView = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const loads = useRecords("loads");
+  const newestRifle = greatest(useRecords("rifles").values(), (rifle) => rifle.createdAt);
+
+  if (!newestRifle) {
+    return (
+      <EmptyView
+        title={t("rifles.noRifle.title")}
+        message={t("rifles.noRifle.message")}
+        action={{
+          icon: Plus,
+          label: t("rifles.addRifle"),
+          onPress: () => navigation.navigate("RifleEditor"),
+        }}
+      />
+    );
+  }
+
+  // A load exists here only if its save was interrupted before the zero was written.
+  const editorParams = {
+    rifleId: newestRifle.id,
+    loadId: listRifleLoads(loads.values(), newestRifle.id).at(0)?.id,
+  };
+  return (
+    <>
+      <EmptyView
+        title={t("rifles.noLoad.title")}
+        message={t("rifles.noLoad.message", { rifle: newestRifle.name })}
+        action={{
+          icon: Plus,
+          label: t("rifles.addLoad"),
+          onPress: () => navigation.navigate("LoadEditor", editorParams),
+        }}
+      />
+      <Button
+        variant="subtle"
+        label={t("rifles.manage")}
+        onPress={() => navigation.navigate("RifleList")}
+      />
+    </>
+  );
+};

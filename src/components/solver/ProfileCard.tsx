@@ -1,0 +1,91 @@
+import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import List from "lucide-react-native/icons/list";
+import Pencil from "lucide-react-native/icons/pencil";
+import { memo, type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { describeLoad, listProfiles } from "../../analytics";
+import { useAppNavigation, useRecords, useWriteOperation } from "../../hooks";
+import { selectLoad } from "../../services/storage";
+import type { Profile } from "../../validation";
+import { Button } from "../button/Button";
+import { ListRow } from "../list-row/ListRow";
+import { Sheet } from "../overlays/Sheet";
+
+type Props = { profile: Profile };
+
+const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const runWrite = useWriteOperation();
+  const profiles = listProfiles({
+    rifles: useRecords("rifles"),
+    loads: useRecords("loads"),
+    zeros: useRecords("zeros"),
+  });
+
+  const closeAfter = (action: () => void) => (): void => {
+    action();
+    onClose();
+  };
+
+  return (
+    <Sheet title={t("rifles.chooseLoad")} onClose={onClose}>
+      <View className="flex-row gap-2">
+        <Button
+          className="flex-1"
+          variant="subtle"
+          icon={Pencil}
+          label={t("rifles.editLoad")}
+          onPress={closeAfter(() =>
+            navigation.navigate("LoadEditor", {
+              rifleId: profile.rifle.id,
+              loadId: profile.load.id,
+            }),
+          )}
+        />
+        <Button
+          className="flex-1"
+          variant="subtle"
+          icon={List}
+          label={t("rifles.manage")}
+          onPress={closeAfter(() => navigation.navigate("RifleList"))}
+        />
+      </View>
+      {profiles.map(({ rifle, load, zero }) => (
+        <ListRow
+          key={load.id}
+          title={rifle.name}
+          subtitle={load.name}
+          detail={describeLoad(load, zero)}
+          isSelected={load.id === profile.load.id}
+          trailingIcon={load.id === profile.load.id ? Check : undefined}
+          onPress={closeAfter(() => runWrite((database) => selectLoad(database, load.id)))}
+        />
+      ))}
+    </Sheet>
+  );
+};
+
+/** Shows the selected load, and opens a sheet that selects another. */
+export const ProfileCard = memo(function ProfileCard({ profile }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { rifle, load, zero } = profile;
+  const detail = describeLoad(load, zero, load.name);
+
+  return (
+    <>
+      <ListRow
+        title={rifle.name}
+        detail={detail}
+        accessibilityLabel={t("rifles.selectedLoad", { rifle: rifle.name, load: detail })}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <ProfileSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+});

@@ -1,0 +1,108 @@
+import type { ReactElement } from "react";
+import { Pressable, type TextStyle, useWindowDimensions, View } from "react-native";
+
+import { Text, type Tone } from "../text/Text";
+
+export type TableColumn = {
+  title: string;
+  unit?: string;
+  /** Share of the width. Defaults to 1. */
+  flex?: number;
+  tone?: Tone;
+};
+
+const ROW_CLASSES = { none: "", tint: "bg-accent/15", inverse: "bg-accent" } as const;
+
+/** Below this window width, divided by the font scale, cells use the caption size. */
+const COMPACT_WIDTH = 360;
+
+const getColumnStyle = ({ flex = 1 }: TableColumn, index: number): TextStyle => ({
+  flex,
+  textAlign: index === 0 ? "left" : "right",
+});
+
+export const TableHeader = ({ columns }: { columns: readonly TableColumn[] }): ReactElement => (
+  <View className="border-b-2 border-border px-2 pb-1.5" aria-hidden>
+    <View className="flex-row items-end">
+      {columns.map((column, index) => (
+        <Text
+          key={index}
+          variant="label"
+          tone="muted"
+          maxFontSizeMultiplier={1}
+          style={getColumnStyle(column, index)}
+        >
+          {column.title}
+        </Text>
+      ))}
+    </View>
+    <View className="flex-row">
+      {columns.map((column, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={1}
+          style={getColumnStyle(column, index)}
+        >
+          {column.unit}
+        </Text>
+      ))}
+    </View>
+  </View>
+);
+
+type RowProps = {
+  columns: readonly TableColumn[];
+  cells: readonly string[];
+  highlight?: keyof typeof ROW_CLASSES;
+  onPress?: () => void;
+};
+
+/** Screen readers announce each cell with its column: "Range 600 m, Drop U 4.7 MIL". */
+export const TableRow = ({
+  columns,
+  cells,
+  highlight = "none",
+  onPress,
+}: RowProps): ReactElement => {
+  const { width, fontScale } = useWindowDimensions();
+  const isInverse = highlight === "inverse";
+  const sizeStyle = width / fontScale < COMPACT_WIDTH && { fontSize: 12 };
+  const accessibilityLabel = columns
+    .map(({ title, unit }, index) => [title, cells[index], unit].filter(Boolean).join(" "))
+    .join(", ");
+  const rowClass = `flex-row items-center border-b border-border/50 px-2 py-1 ${ROW_CLASSES[highlight]}`;
+
+  const content = columns.map((column, index) => (
+    <Text
+      key={index}
+      variant={isInverse ? "strong" : "table"}
+      tone={isInverse ? "background" : column.tone}
+      style={[getColumnStyle(column, index), sizeStyle]}
+    >
+      {cells[index]}
+    </Text>
+  ));
+
+  return onPress ? (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-selected={isInverse}
+      onPress={onPress}
+      className={`${rowClass} min-h-12 active:bg-accent/30`}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View
+      accessible
+      aria-label={accessibilityLabel}
+      aria-selected={isInverse}
+      className={`${rowClass} min-h-10`}
+    >
+      {content}
+    </View>
+  );
+};

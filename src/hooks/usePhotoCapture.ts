@@ -1,0 +1,45 @@
+import CameraOff from "lucide-react-native/icons/camera-off";
+import { useTranslation } from "react-i18next";
+
+import { storePhoto } from "../services/storage";
+import { useDatabase } from "./useDatabase";
+import { useOverlays } from "./useOverlays";
+import { useServices } from "./useServices";
+
+export type PhotoSource = "camera" | "library";
+
+/** Resolves to the names of the stored photos: none after a cancel, or a failure that it has shown. */
+type CapturePhotos = (source: PhotoSource) => Promise<string[]>;
+
+export const usePhotoCapture = (): CapturePhotos => {
+  const { t } = useTranslation();
+  const { camera, linking } = useServices();
+  const database = useDatabase();
+  const { showDialog, showErrorToast } = useOverlays();
+
+  const offerSystemSettings = async (): Promise<void> => {
+    const isConfirmed = await showDialog({
+      icon: CameraOff,
+      title: t("common.photos.cameraDeniedTitle"),
+      message: t("common.photos.cameraDeniedMessage"),
+      confirmLabel: t("common.openSettings"),
+      cancelLabel: t("common.notNow"),
+    });
+    if (isConfirmed) await linking.openSystemSettings();
+  };
+
+  return async (source) => {
+    try {
+      const result = await (source === "camera" ? camera.takePhoto() : camera.pickPhotos());
+      if (result.status === "captured") {
+        return await Promise.all(result.temporaryUris.map((uri) => storePhoto(database, uri)));
+      }
+      if (result.status === "denied") await offerSystemSettings();
+      if (result.status === "unavailable") showErrorToast(t("common.photos.cameraUnavailable"));
+      if (result.status === "failed") showErrorToast(t("common.photos.failed"));
+    } catch {
+      showErrorToast(t("common.photos.failed"));
+    }
+    return [];
+  };
+};

@@ -1,0 +1,8 @@
+import { createContext } from "react";
+
+import type { Services } from "../services/device";
+import { useRequiredContext } from "./useRequiredContext";
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export const useServices = (): Services => useRequiredContext(ServicesContext, "ServicesContext");
