@@ -1,0 +1,15 @@
+import type { KeyValueStore } from "../../src/services/device";
+
+export const createBrowserKeyValueStore = (storage: Storage, namespace: string): KeyValueStore => {
+  const prefix = `boreline:${namespace}:`;
+
+  return {
+    getString: (key) => storage.getItem(prefix + key) ?? undefined,
+    getAllKeys: () =>
+      Object.keys(storage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+    set: (key, value) => storage.setItem(prefix + key, value),
+    remove: (key) => storage.removeItem(prefix + key),
+  };
+};

@@ -1,0 +1,26 @@
+const matchName = (name) => ({ name, exact: typeof name === "string" });
+
+export const pressButton = (page, name) => page.getByRole("button", matchName(name)).click();
+
+export const pressSegment = (page, name) => page.getByRole("radio", matchName(name)).click();
+
+export const openTab = (page, name) => page.getByRole("tab", matchName(name)).click();
+
+export const getField = (page, name) => page.getByRole("textbox", matchName(name));
+
+export const fillFields = async (page, textsByLabel) => {
+  for (const [label, text] of Object.entries(textsByLabel)) await getField(page, label).fill(text);
+};
+
+export const selectOption = (page, name, label) =>
+  page.getByRole("combobox", matchName(name)).selectOption({ label });
+
+/** Drags from the centre of `locator` by the given number of points. */
+export const dragBy = async (page, locator, deltaX, deltaY) => {
+  await locator.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 20 });
+  await page.mouse.up();
+};

@@ -1,0 +1,37 @@
+import { fillFields, getField, pressButton } from "../actions";
+import { defineScreenshots } from "./defineScreenshots";
+
+defineScreenshots("rifles first run", {}, async (page, capture) => {
+  await capture("rifles-none");
+  await pressButton(page, "Add rifle");
+  await capture("rifles-editor");
+  await fillFields(page, {
+    Name: "Custom long-range competition rifle with a heavy barrel 6.5",
+    "Sight height": "45",
+  });
+  await pressButton(page, "Save and add a load");
+  await pressButton(page, "Save load");
+  await capture("rifles-load-editor-invalid");
+  await fillFields(page, { Name: "140 gr" });
+  await pressButton(page, "Back");
+  await capture("rifles-discard");
+  await pressButton(page, "Discard");
+  await capture("rifles-no-load");
+});
+
+defineScreenshots("rifles records", { data: "sample" }, async (page, capture) => {
+  await pressButton(page, /^Selected load/);
+  await pressButton(page, "All rifles");
+  await capture("rifles-list");
+  await pressButton(page, /^Stalking rifle/);
+  await capture("rifles-detail");
+  await pressButton(page, "Delete rifle");
+  await capture("rifles-delete");
+  await pressButton(page, "Cancel");
+  await pressButton(page, /^100 gr soft point/);
+  await capture("rifles-load-detail");
+  await pressButton(page, "Edit load");
+  await capture("rifles-load-editor");
+  await getField(page, "Station pressure").scrollIntoViewIfNeeded();
+  await capture("rifles-load-editor-zero");
+});

@@ -1,0 +1,39 @@
+import { fillFields, pressButton, pressSegment } from "../actions";
+import { defineScreenshots } from "./defineScreenshots";
+
+defineScreenshots("solver inputs", { data: "sample" }, async (page, capture) => {
+  await capture("solver-home");
+  await pressButton(page, /^Wind:/);
+  await capture("solver-wind");
+  await pressButton(page, "Done");
+  await pressButton(page, /^Air/);
+  await capture("solver-air");
+  await fillFields(page, { Altitude: "2000", "Station pressure": "1013" });
+  await capture("solver-air-invalid");
+  await pressButton(page, "Done");
+  await capture("solver-home-invalid");
+  await pressButton(page, "Table");
+  await capture("solver-table-no-solution");
+});
+
+defineScreenshots("solver views", { data: "sample" }, async (page, capture) => {
+  await pressButton(page, "Table");
+  await capture("solver-table");
+  await pressSegment(page, "cm");
+  await fillFields(page, { Step: "5" });
+  await capture("solver-table-invalid");
+  await pressButton(page, "Back");
+  await pressButton(page, "Chart");
+  await capture("solver-chart");
+  await pressButton(page, "Back");
+  await fillFields(page, { "Target distance": "2000" });
+  await pressButton(page, /^Selected load/);
+  await capture("solver-load-chooser");
+  await pressButton(page, /^Stalking/);
+  await capture("solver-home-longest");
+  await pressButton(page, /^Selected load/);
+  await pressButton(page, /^Field target/);
+  await capture("solver-home-out-of-reach");
+  await pressButton(page, "Help");
+  await capture("solver-help");
+});

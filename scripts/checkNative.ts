@@ -1,0 +1,3 @@
+import { checkBundles } from "./native/checkBundles";
+
+checkBundles();

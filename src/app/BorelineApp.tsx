@@ -1,0 +1,52 @@
+import "../theme/global.css";
+
+import { type ReactElement, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { I18nextProvider } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { OverlayHost } from "../components";
+import { createOverlays, DatabaseContext, OverlaysContext, ServicesContext } from "../hooks";
+import { i18n } from "../i18n";
+import type { Services } from "../services/device";
+import { Database } from "../services/storage";
+import { CrashView } from "./CrashView";
+import { AppNavigator } from "./navigation/AppNavigator";
+import { ThemeProvider } from "./ThemeProvider";
+import { useAppFonts } from "./useAppFonts";
+
+type Props = { services: Services };
+
+export const BorelineApp = ({ services }: Props): ReactElement | null => {
+  const [database] = useState(() => new Database(services));
+  const [overlays] = useState(createOverlays);
+
+  // The splash screen stays until the first view is drawn.
+  if (!useAppFonts()) return null;
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ServicesContext value={services}>
+        <DatabaseContext value={database}>
+          <OverlaysContext value={overlays}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider>
+                <KeyboardProvider>
+                  <ThemeProvider>
+                    <ErrorBoundary FallbackComponent={CrashView}>
+                      <OverlayHost>
+                        <AppNavigator />
+                      </OverlayHost>
+                    </ErrorBoundary>
+                  </ThemeProvider>
+                </KeyboardProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </OverlaysContext>
+        </DatabaseContext>
+      </ServicesContext>
+    </I18nextProvider>
+  );
+};

@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ComponentType, type ReactElement, useMemo } from "react";
+
+import { useAppTheme } from "../../hooks";
+import type { RouteName, TabRoutes } from "../../types";
+import { ALL_SCREENS } from "./allScreens";
+import { TabBar } from "./TabBar";
+import { TABS } from "./tabs";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator();
+
+/** `Screen` draws the header. A screen without the focus skips the renders of a solver drag. */
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+
+const TabStack = ({ initialRouteName }: { initialRouteName: RouteName }): ReactElement => (
+  <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
+    {Object.entries(ALL_SCREENS).map(([name, { component }]) => (
+      <Stack.Screen key={name} name={name} component={component as ComponentType} />
+    ))}
+  </Stack.Navigator>
+);
+
+export const AppNavigator = (): ReactElement => {
+  const { colors, colorScheme } = useAppTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === "dark",
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, colorScheme],
+  );
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+        {TABS.map(({ name, initialRouteName }) => (
+          <Tab.Screen key={name} name={name}>
+            {() => <TabStack initialRouteName={initialRouteName} />}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,15 @@
+import type { StackRoutes } from "../../types";
+import { LOAD_DEVELOPMENT_SCREENS } from "./loadDevelopmentScreens";
+import { LOG_SCREENS } from "./logScreens";
+import { MORE_SCREENS } from "./moreScreens";
+import type { ScreenTable } from "./screenTable";
+import { SOLVER_SCREENS } from "./solverScreens";
+import { TOOLS_SCREENS } from "./toolsScreens";
+
+export const ALL_SCREENS: ScreenTable<StackRoutes> = {
+  ...SOLVER_SCREENS,
+  ...LOAD_DEVELOPMENT_SCREENS,
+  ...LOG_SCREENS,
+  ...TOOLS_SCREENS,
+  ...MORE_SCREENS,
+};

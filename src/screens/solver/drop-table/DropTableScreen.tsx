@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  CorrectionUnitControl,
+  FieldRow,
+  NumberField,
+  Screen,
+  SolverSetupGate,
+} from "../../../components";
+import {
+  type SolverSetup,
+  useCorrectionUnit,
+  useKeepScreenAwake,
+  useTableRangeFields,
+} from "../../../hooks";
+import { DropTableList } from "./DropTableList";
+
+const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
+  const { t } = useTranslation();
+  const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
+  const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
+  useKeepScreenAwake();
+
+  return (
+    <>
+      <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
+      <FieldRow>
+        <NumberField label={t("solver.table.step")} {...stepField} />
+        <NumberField label={t("solver.table.maximum")} {...maximumField} />
+      </FieldRow>
+      {tableRange && (
+        <DropTableList setup={setup} tableRange={tableRange} correctionUnit={correctionUnit} />
+      )}
+    </>
+  );
+};
+
+export const DropTableScreen = (): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <SolverSetupGate title={t("solver.table.title")} helpArticleId="dropTable">
+      {(setup, headerProps) => (
+        <Screen {...headerProps} isScrollable={false}>
+          <DropTable key={setup.profile.load.id} setup={setup} />
+        </Screen>
+      )}
+    </SolverSetupGate>
+  );
+};

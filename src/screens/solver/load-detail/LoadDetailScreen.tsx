@@ -1,0 +1,89 @@
+import Copy from "lucide-react-native/icons/copy";
+import Crosshair from "lucide-react-native/icons/crosshair";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, DeletedRecordScreen, DeleteRecordButton, Screen } from "../../../components";
+import { listZeros } from "../../../analytics";
+import {
+  useAppNavigation,
+  useOverlays,
+  useRecord,
+  useRecords,
+  useWriteOperation,
+} from "../../../hooks";
+import { duplicateLoad, selectLoad } from "../../../services/storage";
+import type { ScreenProps } from "../../../types";
+import { createCopyName } from "../../../validation";
+import { LoadSummary } from "./LoadSummary";
+import { ZeroHistory } from "./ZeroHistory";
+
+export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const runWrite = useWriteOperation();
+  const { showToast } = useOverlays();
+  const load = useRecord("loads", route.params.loadId);
+  const zeros = listZeros(useRecords("zeros").values(), route.params.loadId);
+  const headerProps = { title: t("rifles.loadDetail.title"), helpArticleId: "loadDetail" } as const;
+  if (!load) return <DeletedRecordScreen {...headerProps} />;
+
+  const openDuplicate = (): boolean =>
+    runWrite((database) => {
+      const loadId = duplicateLoad(database, load, { name: createCopyName(load.name) });
+      navigation.replace("LoadDetail", { loadId });
+      showToast(t("rifles.loadDetail.duplicated"));
+    });
+
+  const openInSolver = (): boolean =>
+    runWrite((database) => {
+      selectLoad(database, load.id);
+      navigation.navigate("SolverTab", { screen: "SolverHome", pop: true });
+    });
+
+  return (
+    <Screen
+      {...headerProps}
+      footer={
+        <>
+          <Button
+            className="flex-1"
+            icon={Copy}
+            label={t("common.duplicate")}
+            onPress={openDuplicate}
+          />
+          <Button
+            className="flex-1"
+            variant="primary"
+            icon={Pencil}
+            label={t("rifles.editLoad")}
+            onPress={() =>
+              navigation.navigate("LoadEditor", { rifleId: load.rifleId, loadId: load.id })
+            }
+          />
+        </>
+      }
+    >
+      <LoadSummary load={load}>
+        {zeros.length > 0 && (
+          <Button icon={Crosshair} label={t("rifles.loadDetail.use")} onPress={openInSolver} />
+        )}
+      </LoadSummary>
+      <ZeroHistory zeros={zeros} />
+      <DeleteRecordButton
+        collection="loads"
+        id={load.id}
+        label={t("rifles.loadDetail.delete")}
+        question={t("rifles.loadDetail.deleteQuestion")}
+        describeScope={(scope) =>
+          t("rifles.loadDetail.deleteMessage", {
+            load: load.name,
+            zeros: t("rifles.zeroCount", { count: scope.zeros.size }),
+            tests: t("rifles.testCount", { count: scope.loadTests.size }),
+          })
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card, Notice, SectionHeader, Text } from "../../../components";
+import { formatDayAndTime, formatQuantity, joinSummary } from "../../../units";
+import type { Zero } from "../../../validation";
+
+const ZeroCard = ({ zero }: { zero: Zero }): ReactElement => {
+  const { t } = useTranslation();
+  const { distance, height, temperature, pressure, humidity, bc, pelletBc, bcBands, bulletLength } =
+    zero;
+
+  return (
+    <Card className="py-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="strong">
+          {t("rifles.loadDetail.zeroTitle", {
+            distance: formatQuantity(distance),
+            height: formatQuantity(height),
+          })}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {formatDayAndTime(zero.savedAt)}
+        </Text>
+      </View>
+      <Text variant="caption">
+        {joinSummary([temperature, pressure, humidity].map(formatQuantity))}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {joinSummary([
+          bc && t("rifles.loadDetail.bcSummary", { bc }),
+          pelletBc && t("rifles.loadDetail.pelletBcSummary", { bc: pelletBc }),
+          bcBands.length > 0 &&
+            t("rifles.loadDetail.bandsSummary", {
+              bands: bcBands.map((band) => band.bc).join(" / "),
+            }),
+          bulletLength &&
+            t("rifles.loadDetail.lengthSummary", { length: formatQuantity(bulletLength) }),
+        ])}
+      </Text>
+    </Card>
+  );
+};
+
+type Props = { zeros: readonly Zero[] };
+
+export const ZeroHistory = ({ zeros }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [lastZero, ...earlierZeros] = zeros;
+
+  return (
+    <>
+      <SectionHeader title={t("rifles.loadDetail.lastZero")} />
+      {lastZero ? (
+        <ZeroCard zero={lastZero} />
+      ) : (
+        <Notice tone="wind" message={t("rifles.loadDetail.noZero")} />
+      )}
+      {earlierZeros.length > 0 && <SectionHeader title={t("rifles.loadDetail.earlierZeros")} />}
+      {earlierZeros.map((zero) => (
+        <ZeroCard key={zero.id} zero={zero} />
+      ))}
+    </>
+  );
+};

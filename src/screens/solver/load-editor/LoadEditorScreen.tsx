@@ -1,0 +1,72 @@
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { findLastZero } from "../../../analytics";
+import { Button, DeletedRecordScreen, FormTextField, Screen } from "../../../components";
+import {
+  useAppNavigation,
+  useEditorForm,
+  usePreference,
+  useRecord,
+  useRecordId,
+  useRecords,
+  useSolverDraft,
+} from "../../../hooks";
+import { saveLoad } from "../../../services/storage";
+import type { ScreenProps } from "../../../types";
+import { createLoadForm, createLoadFormSchema, type Load, type Rifle } from "../../../validation";
+import { DragSection } from "./DragSection";
+import { ProjectileSection } from "./ProjectileSection";
+import { ZeroSection } from "./ZeroSection";
+
+const LoadEditor = ({ rifle, load }: { rifle: Rifle; load?: Load }): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const loadId = useRecordId(load?.id);
+  const zero = findLastZero(useRecords("zeros").values(), loadId);
+  const unitSystem = usePreference("unitSystem");
+  const currentAir = useSolverDraft().input;
+
+  const { form, submitForm } = useEditorForm({
+    schema: useMemo(() => createLoadFormSchema(rifle), [rifle]),
+    defaultValues: createLoadForm({ load, zero, currentAir, unitSystem }),
+    saveValues: (database, values) => saveLoad(database, { id: loadId, rifleId: rifle.id }, values),
+    onSaved: navigation.goBack,
+  });
+
+  return (
+    <Screen
+      title={t(load ? "rifles.editLoad" : "rifles.addLoad")}
+      helpArticleId="loadEditor"
+      footer={
+        <Button
+          className="flex-1"
+          variant="primary"
+          label={t("rifles.loadEditor.save")}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t("common.name")}
+        placeholder={t("rifles.loadEditor.namePlaceholder")}
+        hint={t("rifles.loadEditor.nameHint", { rifle: rifle.name })}
+      />
+      <ProjectileSection form={form} />
+      <DragSection form={form} />
+      <ZeroSection form={form} />
+    </Screen>
+  );
+};
+
+export const LoadEditorScreen = ({ route }: ScreenProps<"LoadEditor">): ReactElement => {
+  const { t } = useTranslation();
+  const rifle = useRecord("rifles", route.params.rifleId);
+  const load = useRecord("loads", route.params.loadId);
+
+  if (!rifle)
+    return <DeletedRecordScreen title={t("rifles.editLoad")} helpArticleId="loadEditor" />;
+  return <LoadEditor rifle={rifle} load={load} />;
+};

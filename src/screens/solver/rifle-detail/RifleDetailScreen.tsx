@@ -1,0 +1,100 @@
+import Copy from "lucide-react-native/icons/copy";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  Button,
+  Card,
+  DeletedRecordScreen,
+  DeleteRecordButton,
+  Readout,
+  ReadoutRow,
+  Screen,
+  Text,
+} from "../../../components";
+import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../../../hooks";
+import { duplicateRifle } from "../../../services/storage";
+import type { ScreenProps } from "../../../types";
+import { NO_VALUE } from "../../../units";
+import { RifleLoadList } from "./RifleLoadList";
+
+export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const runWrite = useWriteOperation();
+  const { showToast } = useOverlays();
+  const rifle = useRecord("rifles", route.params.rifleId);
+  const headerProps = {
+    title: t("rifles.rifleDetail.title"),
+    helpArticleId: "rifleDetail",
+  } as const;
+  if (!rifle) return <DeletedRecordScreen {...headerProps} />;
+
+  const openDuplicate = (): boolean =>
+    runWrite((database) => {
+      navigation.replace("RifleDetail", { rifleId: duplicateRifle(database, rifle) });
+      showToast(t("rifles.rifleDetail.duplicated"));
+    });
+
+  return (
+    <Screen
+      {...headerProps}
+      footer={
+        <>
+          <Button
+            className="flex-1"
+            icon={Copy}
+            label={t("common.duplicate")}
+            onPress={openDuplicate}
+          />
+          <Button
+            className="flex-1"
+            variant="primary"
+            icon={Pencil}
+            label={t("rifles.editRifle")}
+            onPress={() => navigation.navigate("RifleEditor", { rifleId: rifle.id })}
+          />
+        </>
+      }
+    >
+      <Card tone="accent" className="gap-3">
+        <Text variant="value" tone="accent">
+          {rifle.name}
+        </Text>
+        <ReadoutRow>
+          <Readout
+            label={t("rifles.fields.sightHeight")}
+            value={rifle.sightHeight.text}
+            unit={rifle.sightHeight.unit}
+          />
+          <Readout
+            label={t("rifles.rifleDetail.click")}
+            value={rifle.clickValue.text}
+            unit={rifle.clickValue.unit}
+          />
+          <Readout
+            label={t("rifles.rifleDetail.twist")}
+            value={rifle.twist ? `1:${rifle.twist.text}` : NO_VALUE}
+            unit={rifle.twist?.unit}
+          />
+        </ReadoutRow>
+      </Card>
+      <RifleLoadList rifle={rifle} />
+      <DeleteRecordButton
+        collection="rifles"
+        id={rifle.id}
+        label={t("rifles.rifleDetail.delete")}
+        question={t("rifles.rifleDetail.deleteQuestion")}
+        describeScope={({ loads, zeros, loadTests }) =>
+          t("rifles.rifleDetail.deleteMessage", {
+            rifle: rifle.name,
+            loads: t("rifles.loadCount", { count: loads.size }),
+            zeros: t("rifles.zeroCount", { count: zeros.size }),
+            tests: t("rifles.testCount", { count: loadTests.size }),
+          })
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FieldRow, QuantityField } from "../../../components";
+import { useSolverDraft } from "../../../hooks";
+import {
+  ALTITUDE_RULE,
+  HUMIDITY_RULE,
+  SHOT_ANGLE_RULE,
+  TEMPERATURE_RULE,
+} from "../../../validation";
+import { PressureField } from "./PressureField";
+
+export const AirFields = (): ReactElement => {
+  const { t } = useTranslation();
+  const { draft, errors, updateDraft } = useSolverDraft();
+
+  return (
+    <>
+      <FieldRow>
+        <QuantityField
+          label={t("solver.air.temperature")}
+          rule={TEMPERATURE_RULE}
+          value={draft.temperature}
+          error={errors.temperature}
+          onChange={(temperature) => updateDraft({ temperature })}
+        />
+        <QuantityField
+          label={t("solver.air.shotAngle")}
+          hint={t("solver.air.shotAngleHint")}
+          rule={SHOT_ANGLE_RULE}
+          value={draft.shotAngle}
+          error={errors.shotAngle}
+          onChange={(shotAngle) => updateDraft({ shotAngle })}
+        />
+      </FieldRow>
+      <FieldRow>
+        <QuantityField
+          label={t("solver.air.humidity")}
+          rule={HUMIDITY_RULE}
+          value={draft.humidity}
+          error={errors.humidity}
+          onChange={(humidity) => updateDraft({ humidity })}
+        />
+        <QuantityField
+          label={t("solver.air.altitude")}
+          rule={ALTITUDE_RULE}
+          value={draft.altitude}
+          error={errors.altitude}
+          onChange={(altitude) => updateDraft({ altitude })}
+        />
+      </FieldRow>
+      <PressureField />
+    </>
+  );
+};

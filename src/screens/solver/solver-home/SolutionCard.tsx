@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { calculateCorrections } from "../../../analytics";
+import { Card, Readout, ReadoutRow } from "../../../components";
+import { type SolverSetup, useDisplayUnits, useFlightLimits, useTargetRow } from "../../../hooks";
+import {
+  convertValue,
+  formatDecimal,
+  formatDistance,
+  formatEnergy,
+  formatQuantity,
+} from "../../../units";
+import { CorrectionReadout } from "./CorrectionReadout";
+import { NoSolutionCard } from "./NoSolutionCard";
+
+type Props = { setup: SolverSetup };
+
+const OutOfReachCard = ({ setup }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { distance } = setup.input;
+  const reach = formatDistance(useFlightLimits(setup).reachM, distance.unit);
+
+  return (
+    <NoSolutionCard
+      messages={[t("solver.outOfReach", { distance: formatQuantity(distance), reach })]}
+    />
+  );
+};
+
+export const SolutionCard = ({ setup }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const units = useDisplayUnits();
+  const row = useTargetRow(setup);
+  if (!row) return <OutOfReachCard setup={setup} />;
+
+  const { elevation, windage } = calculateCorrections(row, setup.profile.rifle);
+  return (
+    <Card tone="accent" className="min-h-[226px] gap-2">
+      <View className="flex-row gap-2">
+        <CorrectionReadout axis="elevation" correction={elevation} />
+        <CorrectionReadout axis="windage" correction={windage} />
+      </View>
+      <View className="h-px bg-border" />
+      <ReadoutRow>
+        <Readout
+          label={t("solver.velocity")}
+          value={formatDecimal(convertValue(row.velocityMps, "m/s", units.velocity), 0)}
+          unit={units.velocity}
+        />
+        <Readout
+          label={t("solver.energy")}
+          value={formatEnergy(row.energyJ, units.energy)}
+          unit={units.energy}
+        />
+        <Readout
+          label={t("solver.flightTime")}
+          value={formatDecimal(row.timeOfFlightS, 2)}
+          unit={t("solver.seconds")}
+        />
+      </ReadoutRow>
+    </Card>
+  );
+};

@@ -1,0 +1,21 @@
+import { screen } from "@testing-library/react-native";
+
+import { performGesture, pressButton } from "../../../../test/actions";
+import { renderSolver } from "../../../../test/flows/solver";
+
+it("starts with the cursor at the target distance", async () => {
+  await renderSolver();
+
+  await pressButton("Chart");
+
+  expect(screen.getByLabelText("Path -280 cm")).toBeVisible();
+});
+
+it("moves the cursor with a drag", async () => {
+  await renderSolver();
+  await pressButton("Chart");
+
+  await performGesture("path-chart", [{ x: 0 }]);
+
+  expect(screen.getByLabelText("Path -4.0 cm")).toBeVisible();
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen, SolverSetupGate } from "../../../components";
+import { TrajectoryCharts } from "./TrajectoryCharts";
+
+export const TrajectoryChartScreen = (): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <SolverSetupGate title={t("solver.chart.title")} helpArticleId="trajectoryChart">
+      {(setup, headerProps) => (
+        <Screen {...headerProps}>
+          <TrajectoryCharts setup={setup} />
+        </Screen>
+      )}
+    </SolverSetupGate>
+  );
+};

@@ -1,0 +1,24 @@
+import { render, screen } from "@testing-library/react-native";
+
+import { createFakeServices } from "../dev/fakes/createFakeServices";
+import { BorelineApp } from "../src/app/BorelineApp";
+import { Database } from "../src/services/storage";
+import { advanceFrame } from "./actions";
+
+/** Renders the whole app on fakes. `seed(database)` stores records before the app starts. */
+export const renderApp = async ({
+  seed,
+  failures,
+  services = createFakeServices({ failures }),
+} = {}) => {
+  seed?.(new Database(services));
+  render(<BorelineApp services={services} />);
+  await advanceFrame();
+  return { services };
+};
+
+/** Simulates a force-quit: only what `services` has stored survives. */
+export const restartApp = async (services) => {
+  screen.unmount();
+  await renderApp({ services });
+};
