@@ -1,6 +1,9 @@
 import type { FileSystem, KeyValueStore, Services } from "../../src/services/device";
 import { createFakeCamera } from "./fakeCamera";
 import { createFakeFileSystem } from "./fakeFileSystem";
+import { createFakeBiometrics } from "./fakeBiometrics";
+import { createFakeLocation } from "./fakeLocation";
+import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { createFakePrinter } from "./fakePrinter";
 import { createMemoryKeyValueStore } from "./memoryKeyValueStore";
 
@@ -29,6 +32,9 @@ export const createFakeServices = ({
     },
     openSystemSettings: async () => undefined,
   },
+  biometrics: createFakeBiometrics(failures.biometrics),
+  location: createFakeLocation(failures.location),
+  DateTimePicker: FakeDateTimePicker,
   printer: createFakePrinter(fileSystem, failures.print),
   sharing: { shareFile: async () => undefined },
 });

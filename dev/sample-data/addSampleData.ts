@@ -1,7 +1,11 @@
 import type { Database } from "../../src/services/storage";
 import type { DataSet } from "./dataSet";
+import { addSampleLog } from "./sampleLog";
+import { addSampleLoadTests } from "./sampleLoadTests";
 import { addSampleRifles } from "./sampleRifles";
 
 export const addSampleData = (database: Database, dataSet: DataSet): void => {
   addSampleRifles(database, dataSet);
+  addSampleLoadTests(database, dataSet);
+  addSampleLog(database, dataSet);
 };

@@ -14,6 +14,7 @@ import type { Services } from "../services/device";
 import { Database } from "../services/storage";
 import { CrashView } from "./CrashView";
 import { AppNavigator } from "./navigation/AppNavigator";
+import { RecoveryGate } from "./recovery/RecoveryGate";
 import { ThemeProvider } from "./ThemeProvider";
 import { useAppFonts } from "./useAppFonts";
 
@@ -37,7 +38,9 @@ export const BorelineApp = ({ services }: Props): ReactElement | null => {
                   <ThemeProvider>
                     <ErrorBoundary FallbackComponent={CrashView}>
                       <OverlayHost>
-                        <AppNavigator />
+                        <RecoveryGate>
+                          <AppNavigator />
+                        </RecoveryGate>
                       </OverlayHost>
                     </ErrorBoundary>
                   </ThemeProvider>

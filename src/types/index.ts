@@ -4,3 +4,5 @@ export type * from "./routes/log";
 export type * from "./routes/more";
 export type * from "./routes/solver";
 export type * from "./routes/tools";
+export type * from "./routes/solverTools";
+export type * from "./routes/backup";

@@ -10,6 +10,8 @@ import type { LoadDevelopmentRoutes } from "./routes/loadDevelopment";
 import type { LogRoutes } from "./routes/log";
 import type { MoreRoutes } from "./routes/more";
 import type { SolverRoutes } from "./routes/solver";
+import type { SolverToolsRoutes } from "./routes/solverTools";
+import type { BackupRoutes } from "./routes/backup";
 import type { ToolsRoutes } from "./routes/tools";
 
 /** The stack of every tab has every route, so that following a link never changes the tab. */
@@ -17,6 +19,8 @@ export type StackRoutes = SolverRoutes &
   LoadDevelopmentRoutes &
   LogRoutes &
   ToolsRoutes &
+  SolverToolsRoutes &
+  BackupRoutes &
   MoreRoutes;
 export type RouteName = keyof StackRoutes;
 

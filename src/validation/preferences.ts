@@ -2,8 +2,9 @@ import { z } from "zod";
 
 import { THEME_NAMES } from "../theme";
 import { UNIT_SYSTEMS } from "../units";
-import { createQuantitySchema, idSchema } from "./fields";
+import { createQuantitySchema, idSchema, timestampSchema } from "./fields";
 import { CLICK_VALUE_RULE, tableRangesSchema } from "./rifles";
+import { solverToolsPreferencesSchema } from "./solver-tools";
 
 export const THEME_PREFERENCES = [...THEME_NAMES, "system"] as const;
 
@@ -14,6 +15,11 @@ export const userPreferencesSchema = z.object({
   defaultClickValue: createQuantitySchema(CLICK_VALUE_RULE).default({ text: "0.1", unit: "MIL" }),
   /** The load of this zero is the selected load. */
   lastZeroId: idSchema.optional(),
+  hasScanlines: z.boolean().default(false),
+  isAppLockEnabled: z.boolean().default(false),
+  isFieldLocationEnabled: z.boolean().default(false),
+  lastExportAt: timestampSchema.optional(),
+  solverTools: solverToolsPreferencesSchema.prefault({}),
   tableRanges: tableRangesSchema.prefault({}),
 });
 

@@ -1,1 +1,5 @@
 import "./trajectories";
+import "./chronograph";
+import "./corrections";
+import "./groups";
+import "./intervals";

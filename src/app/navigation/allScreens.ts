@@ -4,6 +4,8 @@ import { LOG_SCREENS } from "./logScreens";
 import { MORE_SCREENS } from "./moreScreens";
 import type { ScreenTable } from "./screenTable";
 import { SOLVER_SCREENS } from "./solverScreens";
+import { SOLVER_TOOLS_SCREENS } from "./solverToolsScreens";
+import { BACKUP_SCREENS } from "./backupScreens";
 import { TOOLS_SCREENS } from "./toolsScreens";
 
 export const ALL_SCREENS: ScreenTable<StackRoutes> = {
@@ -11,5 +13,7 @@ export const ALL_SCREENS: ScreenTable<StackRoutes> = {
   ...LOAD_DEVELOPMENT_SCREENS,
   ...LOG_SCREENS,
   ...TOOLS_SCREENS,
+  ...SOLVER_TOOLS_SCREENS,
+  ...BACKUP_SCREENS,
   ...MORE_SCREENS,
 };

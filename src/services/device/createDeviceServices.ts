@@ -8,6 +8,9 @@ import { createMMKV } from "react-native-mmkv";
 import { deviceCamera } from "./deviceCamera";
 import { deviceDocumentPicker } from "./deviceDocumentPicker";
 import { deviceFileSystem } from "./deviceFileSystem";
+import { deviceBiometrics } from "./deviceBiometrics";
+import { deviceLocation } from "./deviceLocation";
+import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
 import { devicePrinter } from "./devicePrinter";
 import type { Services } from "./interfaces";
 
@@ -30,6 +33,9 @@ export const createDeviceServices = (): Services => ({
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),
   },
+  biometrics: deviceBiometrics,
+  location: deviceLocation,
+  DateTimePicker: DeviceDateTimePicker,
   printer: devicePrinter,
   sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
 });

@@ -1,2 +1,5 @@
 // Types only: importing this module loads no native module.
 export type * from "./interfaces";
+export type * from "./biometrics";
+export type * from "./location";
+export type * from "./dateTimePicker";

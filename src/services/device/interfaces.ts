@@ -1,3 +1,7 @@
+import type { Biometrics } from "./biometrics";
+import type { DateTimePicker } from "./dateTimePicker";
+import type { LocationProvider } from "./location";
+
 /** Synchronous, without transactions. `set` throws if the value cannot be written. */
 export type KeyValueStore = {
   getString: (key: string) => string | undefined;
@@ -74,14 +78,17 @@ export type KeepAwake = { activate: (tag: string) => void; deactivate: (tag: str
 
 /** Every native capability of the app. An entry point builds it for `BorelineApp`. */
 export type Services = {
+  biometrics: Biometrics;
   camera: Camera;
   createId: () => string;
+  DateTimePicker: DateTimePicker;
   documentPicker: DocumentPicker;
   fileSystem: FileSystem;
   haptics: Haptics;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   linking: Linking;
+  location: LocationProvider;
   printer: Printer;
   sharing: Sharing;
 };

@@ -1,0 +1,1 @@
+export const createFakeBiometrics = (failure: string | undefined): object => ({ failure });

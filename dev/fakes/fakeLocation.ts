@@ -1,0 +1,1 @@
+export const createFakeLocation = (failure: string | undefined): object => ({ failure });

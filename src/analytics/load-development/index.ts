@@ -1,0 +1,1 @@
+export const loaddevelopmentArea = "load-development";

@@ -1,0 +1,1 @@
+export const solvertoolsArea = "solver-tools";

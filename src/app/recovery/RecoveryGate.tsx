@@ -1,0 +1,3 @@
+import type { ReactNode } from "react";
+
+export const RecoveryGate = ({ children }: { children: ReactNode }): ReactNode => children;

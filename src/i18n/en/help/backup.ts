@@ -1,0 +1,3 @@
+import type { HelpArticle } from "../../helpArticle";
+
+export const backupArticles = {} satisfies Record<string, HelpArticle>;

@@ -1,0 +1,3 @@
+import type { HelpArticle } from "../../helpArticle";
+
+export const solverToolsArticles = {} satisfies Record<string, HelpArticle>;
