@@ -1,0 +1,4 @@
+export * from "./createFileName";
+export * from "./html";
+export * from "./renderDocument";
+export * from "./sharePdf";
