@@ -1,11 +1,20 @@
 import { z } from "zod";
 
-import { idSchema, timestampSchema } from "../fields";
+import { createQuantitySchema, idSchema, notesSchema, timestampSchema } from "../fields";
+import { DISTANCE_RULE } from "../solver";
+import { coordinatesSchema } from "./coordinates";
+
+export const FIELD_OUTCOMES = ["hit", "miss", "observation"] as const;
+export type FieldOutcome = (typeof FIELD_OUTCOMES)[number];
 
 export const fieldEntrySchema = z.object({
   id: idSchema,
   time: timestampSchema,
+  outcome: z.enum(FIELD_OUTCOMES),
   rifleId: idSchema.optional(),
+  distance: createQuantitySchema(DISTANCE_RULE).optional(),
+  coordinates: coordinatesSchema.optional(),
+  note: notesSchema,
 });
 
 export type FieldEntry = z.infer<typeof fieldEntrySchema>;

@@ -1,6 +1,34 @@
 import { z } from "zod";
 
-import { idSchema, photoNameSchema, timestampSchema } from "../fields";
+import {
+  createIntegerSchema,
+  createQuantitySchema,
+  idSchema,
+  notesSchema,
+  photoNameSchema,
+  timestampSchema,
+} from "../fields";
+import { DISTANCE_RULE, solverInputSchema } from "../solver";
+import {
+  MAXIMUM_SESSION_DISTANCE_COUNT,
+  MAXIMUM_SESSION_GROUP_COUNT,
+  ROUND_COUNT_RULE,
+  SESSION_GROUP_SHOT_COUNT_RULE,
+  SESSION_GROUP_SIZE_RULE,
+} from "./rules";
+
+const sessionConditionsSchema = solverInputSchema.omit({ distance: true }).partial();
+
+export type SessionConditions = z.infer<typeof sessionConditionsSchema>;
+
+const sessionGroupSchema = z.object({
+  distance: createQuantitySchema(DISTANCE_RULE),
+  shotCount: createIntegerSchema(SESSION_GROUP_SHOT_COUNT_RULE),
+  /** The greatest centre-to-centre distance between two impacts. */
+  size: createQuantitySchema(SESSION_GROUP_SIZE_RULE),
+});
+
+export type SessionGroup = z.infer<typeof sessionGroupSchema>;
 
 export const shootingSessionSchema = z.object({
   id: idSchema,
@@ -8,6 +36,11 @@ export const shootingSessionSchema = z.object({
   venueId: idSchema.optional(),
   rifleId: idSchema.optional(),
   loadId: idSchema.optional(),
+  roundCount: createIntegerSchema(ROUND_COUNT_RULE),
+  distances: z.array(createQuantitySchema(DISTANCE_RULE)).max(MAXIMUM_SESSION_DISTANCE_COUNT),
+  groups: z.array(sessionGroupSchema).max(MAXIMUM_SESSION_GROUP_COUNT),
+  conditions: sessionConditionsSchema,
+  notes: notesSchema,
   photoNames: z.array(photoNameSchema),
 });
 

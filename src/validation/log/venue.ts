@@ -1,7 +1,18 @@
 import { z } from "zod";
 
-import { idSchema, nameSchema, notesSchema } from "../fields";
+import { createQuantitySchema, idSchema, nameSchema, notesSchema } from "../fields";
+import { DISTANCE_RULE } from "../solver";
+import { coordinatesSchema } from "./coordinates";
 
-export const venueSchema = z.object({ id: idSchema, name: nameSchema, notes: notesSchema });
+export const VENUE_TYPES = ["range", "field"] as const;
+
+export const venueSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  type: z.enum(VENUE_TYPES),
+  maximumDistance: createQuantitySchema(DISTANCE_RULE).optional(),
+  coordinates: coordinatesSchema.optional(),
+  notes: notesSchema,
+});
 
 export type Venue = z.infer<typeof venueSchema>;
