@@ -9,6 +9,7 @@ export const MATCH_RIFLE: RifleValues = {
   sightHeight: { text: "40", unit: "mm" },
   clickValue: { text: "0.1", unit: "MIL" },
   twist: { text: "10", unit: "in" },
+  twistDirection: "right",
 };
 
 export const MATCH_LOAD: LoadValues = {
@@ -22,6 +23,8 @@ export const MATCH_LOAD: LoadValues = {
   bc: "0.250",
   pelletBc: undefined,
   bcBands: [],
+  powderSensitivity: undefined,
+  powderTemperature: undefined,
   zero: {
     distance: { text: "100", unit: "m" },
     height: { text: "0", unit: "mm" },
@@ -46,6 +49,8 @@ const STALKING_LOAD: LoadValues = {
   bulletLength: { text: "1.070", unit: "in" },
   dragModel: "G1",
   muzzleVelocity: { text: "2900", unit: "fps" },
+  powderSensitivity: { text: "0.8", unit: "fps/°F" },
+  powderTemperature: { text: "68", unit: "°F" },
   bc: ".430",
   bcBands: [
     { bc: ".430", threshold: { text: "2800", unit: "fps" } },

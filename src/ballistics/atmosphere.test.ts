@@ -1,6 +1,7 @@
 import { STANDARD_ATMOSPHERE } from "../../test/factories/trajectoryInput";
 import {
   calculateAirDensityKgPerM3,
+  calculateDensityAltitudeM,
   calculateStationPressureHpa,
   createAirProfile,
 } from "./atmosphere";
@@ -26,4 +27,10 @@ it("gives the ICAO density and speed of sound 1000 m above the muzzle", () => {
     densityKgPerM3: expect.closeTo(1.1116, 3),
     speedOfSoundMps: expect.closeTo(336.4, 1),
   });
+});
+
+it("gives the ICAO air of 2000 m a density altitude of 2000 m", () => {
+  expect(
+    calculateDensityAltitudeM({ temperatureC: 2, stationPressureHpa: 794.95, humidityPercent: 0 }),
+  ).toBeCloseTo(2000, 0);
 });

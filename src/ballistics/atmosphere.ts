@@ -35,6 +35,20 @@ export const calculateStationPressureHpa = (
   seaLevelPressureHpa *
   (1 - (LAPSE_RATE_K_PER_M * altitudeM) / SEA_LEVEL_TEMPERATURE_K) ** PRESSURE_EXPONENT;
 
+const SEA_LEVEL_DENSITY_KG_PER_M3 =
+  (SEA_LEVEL_PRESSURE_HPA * PA_PER_HPA) / (DRY_AIR_GAS_CONSTANT * SEA_LEVEL_TEMPERATURE_K);
+
+/** The altitude at which the standard atmosphere has the density of `atmosphere`. */
+export const calculateDensityAltitudeM = (atmosphere: Atmosphere): number => {
+  const densityRatio = calculateAirDensityKgPerM3(atmosphere) / SEA_LEVEL_DENSITY_KG_PER_M3;
+  const temperatureRatio = densityRatio ** (1 / (PRESSURE_EXPONENT - 1));
+  return (SEA_LEVEL_TEMPERATURE_K * (1 - temperatureRatio)) / LAPSE_RATE_K_PER_M;
+};
+
+/** The density of `atmosphere` without its humidity, over the standard sea-level density. */
+export const calculateDryDensityRatio = (atmosphere: Atmosphere): number =>
+  calculateAirDensityKgPerM3({ ...atmosphere, humidityPercent: 0 }) / SEA_LEVEL_DENSITY_KG_PER_M3;
+
 type AirProperties = { densityKgPerM3: number; speedOfSoundMps: number };
 
 /** Returns the density and the dry-air speed of sound as a function of height above the muzzle. */

@@ -1,6 +1,7 @@
+import { findDistanceBelowM } from "./findDistanceBelowM";
 import { integrateFlight } from "./integrateFlight";
 import { listDistances } from "./listDistances";
-import type { TrajectoryInput, TrajectoryRow } from "./types";
+import type { TrajectoryInput } from "./types";
 
 export const MAXIMUM_DISTANCE_M = 2000;
 
@@ -16,19 +17,6 @@ export type FlightLimits = {
   subsonicDistanceM: number | undefined;
 };
 
-const findDistanceBelowMachM = (
-  rows: readonly TrajectoryRow[],
-  mach: number,
-): number | undefined => {
-  const index = rows.findIndex((row) => row.mach < mach);
-  if (index === -1) return undefined;
-  if (index === 0) return 0;
-
-  const previousRow = rows[index - 1];
-  const fraction = (previousRow.mach - mach) / (previousRow.mach - rows[index].mach);
-  return previousRow.distanceM + fraction * SAMPLE_STEP_M;
-};
-
 export const findFlightLimits = (input: TrajectoryInput, boreAngleRad: number): FlightLimits => {
   const rows = integrateFlight(
     input,
@@ -37,7 +25,7 @@ export const findFlightLimits = (input: TrajectoryInput, boreAngleRad: number): 
   );
   return {
     reachM: rows[rows.length - 1].distanceM,
-    transonicDistanceM: findDistanceBelowMachM(rows, TRANSONIC_MACH),
-    subsonicDistanceM: findDistanceBelowMachM(rows, 1),
+    transonicDistanceM: findDistanceBelowM(rows, (row) => row.mach, TRANSONIC_MACH),
+    subsonicDistanceM: findDistanceBelowM(rows, (row) => row.mach, 1),
   };
 };

@@ -1,5 +1,7 @@
 import { convertValue, MM_PER_M, STANDARD_GRAVITY_MPS2 } from "../units";
 import { createAirProfile } from "./atmosphere";
+import { calculateMuzzleVelocityMps } from "./calculateMuzzleVelocityMps";
+import { calculateCoriolisRates } from "./calculateCoriolisRates";
 import {
   DRAG_CONSTANT,
   findSpeedBand,
@@ -8,6 +10,7 @@ import {
   MACH_PITCH,
   UNIFORM_DRAG_TABLES,
 } from "./drag";
+import { calculateSpinDriftMm, calculateSpinFactors } from "./spin";
 import type { TrajectoryInput, TrajectoryRow } from "./types";
 import { calculateCrosswindMps, calculateHeadwindMps, calculateWindDriftMm } from "./wind";
 
@@ -31,7 +34,8 @@ export const integrateFlight = (
   ascendingDistancesM: readonly number[],
 ): TrajectoryRow[] => {
   const { sqrt } = Math;
-  const { muzzleVelocityMps, windSpeedMps, windDirectionDeg } = input;
+  const { windSpeedMps, windDirectionDeg } = input;
+  const muzzleVelocityMps = calculateMuzzleVelocityMps(input);
   const massKg = convertValue(input.massGrains, "gr", "kg");
   const dragTable = UNIFORM_DRAG_TABLES[input.dragModel];
   const lastMachIndex = LAST_MACH_INDEX;
@@ -47,9 +51,12 @@ export const integrateFlight = (
   const headwindMps = calculateHeadwindMps(windSpeedMps, windDirectionDeg);
   const windXMps = -headwindMps * cosShotAngle;
   const windYMps = headwindMps * sinShotAngle;
+  const { driftFactorMm, jumpMil } = calculateSpinFactors(input);
+  const { horizontalMilPerS, verticalMilPerS } = calculateCoriolisRates(input.coriolis);
 
   let stepCount = 0;
   let xM = 0;
+  let xSumM = 0;
   let yM = -input.sightHeightMm / MM_PER_M;
   let velocityXMps = muzzleVelocityMps * Math.cos(boreAngleRad);
   let velocityYMps = muzzleVelocityMps * Math.sin(boreAngleRad);
@@ -111,6 +118,7 @@ export const integrateFlight = (
       yM += midpointVelocityYMps * STEP_S;
       velocityXMps = midpointVelocityXMps + halfStepChangeXMps;
       velocityYMps = midpointVelocityYMps + halfStepChangeYMps;
+      xSumM += xM;
       stepCount += 1;
     }
 
@@ -121,13 +129,27 @@ export const integrateFlight = (
     const velocityMps = Math.hypot(rowVelocityXMps, rowVelocityYMps);
     const rowAirspeedMps = Math.hypot(rowVelocityXMps - windXMps, rowVelocityYMps - windYMps);
     const timeOfFlightS = stepCount * STEP_S - overshootS;
+    const lagTimeS = timeOfFlightS - distanceM / muzzleVelocityMps;
+    // ∫ t dx = t x − ∫ x dt, with the trapezoidal rule for the second term.
+    const timeIntegralMetreSeconds = (stepCount * distanceM - xSumM + xM / 2) * STEP_S;
+
+    const pathMm = (yM - velocityYMps * overshootS) * MM_PER_M;
+    const windDriftMm = calculateWindDriftMm(crosswindMps, lagTimeS);
+    const spinDriftMm =
+      driftFactorMm === 0 ? 0 : calculateSpinDriftMm(driftFactorMm, timeOfFlightS);
+    const crosswindJumpMm = jumpMil * distanceM;
+    const coriolisHorizontalMm = horizontalMilPerS * timeIntegralMetreSeconds;
+    const coriolisVerticalMm = verticalMilPerS * timeIntegralMetreSeconds;
     rows.push({
       distanceM,
-      pathMm: (yM - velocityYMps * overshootS) * MM_PER_M,
-      windDriftMm: calculateWindDriftMm(
-        crosswindMps,
-        timeOfFlightS - distanceM / muzzleVelocityMps,
-      ),
+      pathMm,
+      windDriftMm,
+      spinDriftMm,
+      crosswindJumpMm,
+      coriolisHorizontalMm,
+      coriolisVerticalMm,
+      totalPathMm: pathMm + crosswindJumpMm + coriolisVerticalMm,
+      totalDriftMm: windDriftMm + spinDriftMm + coriolisHorizontalMm,
       velocityMps,
       mach: rowAirspeedMps * machIndexPerMps * MACH_PITCH,
       energyJ: (massKg * velocityMps * velocityMps) / 2,

@@ -10,13 +10,27 @@ export type Atmosphere = {
 
 export type BallisticCoefficientBand = { minimumVelocityMps: number; ballisticCoefficient: number };
 
+export const TWIST_DIRECTIONS = ["right", "left"] as const;
+
+export type BulletSpin = {
+  twistMmPerTurn: number;
+  twistDirection: (typeof TWIST_DIRECTIONS)[number];
+  diameterMm: number;
+  lengthMm: number;
+};
+
+/** `latitudeDeg` is positive north; `azimuthDeg` is the direction of fire, clockwise from north. */
+export type CoriolisInput = { latitudeDeg: number; azimuthDeg: number };
+
 export type TrajectoryInput = {
   dragModel: DragModel;
   /** In lb/in², referenced to ICAO density. */
   ballisticCoefficient: number;
   /** In any order. Replaces `ballisticCoefficient` unless empty. */
   ballisticCoefficientBands?: readonly BallisticCoefficientBand[];
+  /** With `powder`, the velocity at `powder.referenceTemperatureC`. */
   muzzleVelocityMps: number;
+  powder?: { referenceTemperatureC: number; sensitivityMpsPerC: number };
   massGrains: number;
   sightHeightMm: number;
   zeroDistanceM: number;
@@ -29,6 +43,12 @@ export type TrajectoryInput = {
   windSpeedMps: number;
   /** Where the wind comes from: 0 is a headwind, 90 is from the right. */
   windDirectionDeg: number;
+  /** Without it, `includesSpinDrift` and `includesCrosswindJump` have no effect. */
+  spin?: BulletSpin;
+  includesSpinDrift?: boolean;
+  includesCrosswindJump?: boolean;
+  /** Its presence includes the Coriolis deflection. */
+  coriolis?: CoriolisInput;
 };
 
 export type TrajectoryRow = {
@@ -38,6 +58,15 @@ export type TrajectoryRow = {
   pathMm: number;
   /** Positive to the right. */
   windDriftMm: number;
+  // The optional corrections, positive up and to the right. Each is 0 unless the input includes it.
+  spinDriftMm: number;
+  crosswindJumpMm: number;
+  coriolisHorizontalMm: number;
+  coriolisVerticalMm: number;
+  /** `pathMm` plus the vertical corrections. */
+  totalPathMm: number;
+  /** `windDriftMm` plus the horizontal corrections. */
+  totalDriftMm: number;
   /** Relative to the ground. */
   velocityMps: number;
   /** Airspeed over the local speed of sound. */

@@ -1,14 +1,17 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findBoreAngleRad, type TrajectoryInput } from "../ballistics";
-import { formatQuantity } from "../units";
+import { calculateMuzzleVelocityMps, findBoreAngleRad, type TrajectoryInput } from "../ballistics";
+import { formatQuantity, isInRange } from "../units";
 import {
+  createCorrectionInput,
   createTrajectoryInput,
   createZeroTrajectoryInput,
   type Profile,
   type SolverInput,
+  VELOCITY_RULE,
 } from "../validation";
+import { useCorrectionSettings } from "./useSolverToolsPreferences";
 import { useSolverDraft } from "./useSolverDraft";
 
 /** What `integrateFlight(trajectoryInput, boreAngleRad, distancesM)` needs, with its sources. */
@@ -22,10 +25,11 @@ export type SolverSetup = {
 /** `setup` is present exactly when `errors` is empty. */
 type SolverSetupResult = { setup?: SolverSetup; errors: string[] };
 
-/** Combines `profile` with the solver's inputs. The zero is solved once per profile. */
+/** Combines `profile` with the solver's inputs and settings. The zero is solved once per profile. */
 export const useSolverSetup = (profile: Profile): SolverSetupResult => {
   const { t } = useTranslation();
   const { input, errors } = useSolverDraft();
+  const correctionSettings = useCorrectionSettings();
   const boreAngleRad = useMemo(
     () => findBoreAngleRad(createZeroTrajectoryInput(profile)),
     [profile],
@@ -38,7 +42,14 @@ export const useSolverSetup = (profile: Profile): SolverSetupResult => {
     }
     if (!input) return { errors: Object.values(errors) };
 
-    const trajectoryInput = createTrajectoryInput(profile, input);
+    const trajectoryInput = {
+      ...createTrajectoryInput(profile, input),
+      ...createCorrectionInput(correctionSettings),
+    };
+    if (!isInRange(calculateMuzzleVelocityMps(trajectoryInput), VELOCITY_RULE)) {
+      const temperature = formatQuantity(input.temperature);
+      return { errors: [t("solver.powderOutOfRange", { temperature })] };
+    }
     return { setup: { profile, input, trajectoryInput, boreAngleRad }, errors: [] };
-  }, [profile, input, errors, boreAngleRad, t]);
+  }, [profile, input, errors, correctionSettings, boreAngleRad, t]);
 };

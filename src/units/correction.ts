@@ -11,7 +11,11 @@ export type Correction = { offsetMm: number; distanceM: number; clickValue: Quan
 /** `sign` is that of the displayed figure: 0 if `magnitudeText` reads zero. */
 export type FormattedCorrection = { magnitudeText: string; sign: -1 | 0 | 1 };
 
-const formatMagnitude = (correction: Correction, unit: CorrectionUnit): string => {
+const formatMagnitude = (
+  correction: Correction,
+  unit: CorrectionUnit,
+  angleFractionDigits: number,
+): string => {
   const { distanceM, clickValue } = correction;
   const sizeMm = Math.abs(correction.offsetMm);
 
@@ -20,14 +24,15 @@ const formatMagnitude = (correction: Correction, unit: CorrectionUnit): string =
   if (unit === "clicks") {
     return String(calculateClickCount(calculateAngularSize(sizeMm, distanceM, "MIL"), clickValue));
   }
-  return formatDecimal(calculateAngularSize(sizeMm, distanceM, unit), 1);
+  return formatDecimal(calculateAngularSize(sizeMm, distanceM, unit), angleFractionDigits);
 };
 
 export const formatCorrection = (
   correction: Correction,
   unit: CorrectionUnit,
+  angleFractionDigits: number = 1,
 ): FormattedCorrection => {
-  const magnitudeText = formatMagnitude(correction, unit);
+  const magnitudeText = formatMagnitude(correction, unit, angleFractionDigits);
   if (magnitudeText === NO_VALUE || Number(magnitudeText) === 0) return { magnitudeText, sign: 0 };
   return { magnitudeText, sign: correction.offsetMm > 0 ? 1 : -1 };
 };
@@ -45,8 +50,9 @@ export const formatDirectedCorrection = (
   correction: Correction,
   axis: CorrectionAxis,
   unit: CorrectionUnit,
+  angleFractionDigits?: number,
 ): string => {
-  const { magnitudeText, sign } = formatCorrection(correction, unit);
+  const { magnitudeText, sign } = formatCorrection(correction, unit, angleFractionDigits);
   if (sign === 0) return magnitudeText;
   return `${i18n.t(`solver.directionInitials.${getCorrectionDirection(axis, sign)}`)} ${magnitudeText}`;
 };

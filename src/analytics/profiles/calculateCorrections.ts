@@ -6,9 +6,9 @@ import type { Rifle } from "../../validation";
 export type SightCorrections = { elevation: Correction; windage: Correction };
 
 export const calculateCorrections = (
-  { distanceM, pathMm, windDriftMm }: TrajectoryRow,
+  { distanceM, totalPathMm, totalDriftMm }: TrajectoryRow,
   { clickValue }: Rifle,
 ): SightCorrections => ({
-  elevation: { offsetMm: -pathMm, distanceM, clickValue },
-  windage: { offsetMm: -windDriftMm, distanceM, clickValue },
+  elevation: { offsetMm: -totalPathMm, distanceM, clickValue },
+  windage: { offsetMm: -totalDriftMm, distanceM, clickValue },
 });

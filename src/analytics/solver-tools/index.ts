@@ -1,1 +1,5 @@
-export const solvertoolsArea = "solver-tools";
+export * from "./correctionParts";
+export * from "./includedCorrections";
+export * from "./rateStability";
+export * from "./reticle";
+export * from "./solveTruing";

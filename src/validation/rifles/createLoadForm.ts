@@ -5,11 +5,13 @@ import {
   createSolverDraft,
   DISTANCE_RULE,
   estimateStationPressure,
+  TEMPERATURE_RULE,
 } from "../solver";
 import type { BcBand, Load } from "./load";
 import type { LoadForm } from "./loadForm";
 import {
   BAND_THRESHOLD_RULE,
+  POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
   VELOCITY_RULE,
   ZERO_HEIGHT_RULE,
@@ -64,5 +66,8 @@ export const createLoadForm = ({
       pressure,
       humidity,
     },
+    powderSensitivity:
+      load?.powderSensitivity ?? createFieldQuantity(POWDER_SENSITIVITY_RULE, unitSystem),
+    powderTemperature: load?.powderTemperature ?? createFieldQuantity(TEMPERATURE_RULE, unitSystem),
   };
 };

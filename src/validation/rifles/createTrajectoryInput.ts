@@ -1,6 +1,7 @@
 import type { Atmosphere, TrajectoryInput } from "../../ballistics";
 import { convertQuantity } from "../../units";
 import type { AirConditions, SolverInput } from "../solver";
+import { createBulletSpin } from "./bulletSpin";
 import { type BcBand, listActiveBcBands, type Load } from "./load";
 import type { Rifle } from "./rifle";
 import type { Zero } from "./zero";
@@ -15,7 +16,11 @@ type ProfileValues = {
   zero: Pick<Zero, "distance" | "height" | keyof AirConditions>;
 };
 
-const createAtmosphere = ({ temperature, pressure, humidity }: AirConditions): Atmosphere => ({
+export const createAtmosphere = ({
+  temperature,
+  pressure,
+  humidity,
+}: AirConditions): Atmosphere => ({
   temperatureC: convertQuantity(temperature, "°C"),
   stationPressureHpa: convertQuantity(pressure, "hPa"),
   humidityPercent: convertQuantity(humidity, "%"),
@@ -41,6 +46,12 @@ export const createZeroTrajectoryInput = ({
     ballisticCoefficient: bands[0].ballisticCoefficient,
     ballisticCoefficientBands: bands.length > 1 ? bands : undefined,
     muzzleVelocityMps: convertQuantity(load.muzzleVelocity, "m/s"),
+    powder: load.powderSensitivity &&
+      load.powderTemperature && {
+        referenceTemperatureC: convertQuantity(load.powderTemperature, "°C"),
+        sensitivityMpsPerC: convertQuantity(load.powderSensitivity, "m/s/°C"),
+      },
+    spin: createBulletSpin(rifle, load),
     massGrains: convertQuantity(load.weight, "gr"),
     sightHeightMm: convertQuantity(rifle.sightHeight, "mm"),
     zeroDistanceM: convertQuantity(zero.distance, "m"),

@@ -2,10 +2,12 @@ import { z } from "zod";
 
 import { DRAG_MODELS } from "../../ballistics";
 import { createDecimalSchema, createQuantitySchema, idSchema, nameSchema } from "../fields";
+import { TEMPERATURE_RULE } from "../solver";
 import {
   BAND_THRESHOLD_RULE,
   BC_RULE,
   MAXIMUM_BAND_COUNT,
+  POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
   PROJECTILE_LENGTH_RULE,
   PROJECTILE_WEIGHT_RULE,
@@ -37,6 +39,14 @@ export const loadSchema = z
     pelletBc: createDecimalSchema(BC_RULE).optional(),
     bcBands: z.array(bcBandSchema).max(MAXIMUM_BAND_COUNT),
     muzzleVelocity: createQuantitySchema(VELOCITY_RULE),
+    /** Change of `muzzleVelocity` per degree above `powderTemperature`. */
+    powderSensitivity: createQuantitySchema(POWDER_SENSITIVITY_RULE).optional(),
+    /** The temperature at which `muzzleVelocity` was measured. */
+    powderTemperature: createQuantitySchema(TEMPERATURE_RULE).optional(),
+  })
+  .refine((load) => !load.powderSensitivity || load.powderTemperature, {
+    path: ["powderTemperature"],
+    error: "expected powderTemperature together with powderSensitivity",
   })
   .refine((load) => listActiveBcBands(load).length > 0, {
     path: ["bc"],

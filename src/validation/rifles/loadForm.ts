@@ -18,6 +18,7 @@ import type { Rifle } from "./rifle";
 import {
   BAND_THRESHOLD_RULE,
   BC_RULE,
+  POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
   PROJECTILE_LENGTH_RULE,
   PROJECTILE_WEIGHT_RULE,
@@ -59,6 +60,12 @@ const loadFieldsSchema = z
       pressure: createQuantityField(PRESSURE_RULE),
       humidity: createQuantityField(HUMIDITY_RULE),
     }),
+    powderSensitivity: createOptionalQuantityField(POWDER_SENSITIVITY_RULE),
+    powderTemperature: createOptionalQuantityField(TEMPERATURE_RULE),
+  })
+  .refine((values) => !values.powderSensitivity || values.powderTemperature, {
+    path: ["powderTemperature"],
+    error: i18n.t("rifles.loadEditor.powderTemperatureRequired"),
   })
   .refine((values) => listActiveBcBands(values).length > 0, {
     path: ["bc"],

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { TWIST_DIRECTIONS } from "../../ballistics";
 import type { UnitSystem } from "../../units";
 import {
   createFieldQuantity,
@@ -15,6 +16,7 @@ export const rifleFormSchema = z.object({
   sightHeight: createQuantityField(SIGHT_HEIGHT_RULE),
   clickValue: createQuantityField(CLICK_VALUE_RULE),
   twist: createOptionalQuantityField(TWIST_RULE),
+  twistDirection: z.enum(TWIST_DIRECTIONS),
 });
 
 export type RifleForm = z.input<typeof rifleFormSchema>;
@@ -29,4 +31,5 @@ export const createRifleForm = (
   clickValue: rifle?.clickValue ?? preferences.defaultClickValue,
   // Barrel makers quote twist in inches in metric countries too.
   twist: rifle?.twist ?? { text: "", unit: "in" },
+  twistDirection: rifle?.twistDirection ?? "right",
 });

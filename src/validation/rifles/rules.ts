@@ -67,6 +67,14 @@ export const VELOCITY_RULE: QuantityRule<"m/s" | "fps"> = {
 
 export const BAND_THRESHOLD_RULE: QuantityRule<"m/s" | "fps"> = { ...VELOCITY_RULE, minimum: 0 };
 
+export const POWDER_SENSITIVITY_RULE: QuantityRule<"m/s/°C" | "fps/°F" | "fps/°C"> = {
+  subjectKey: "rifles.subjects.powderSensitivity",
+  minimum: -3,
+  maximum: 3,
+  limitUnit: "m/s/°C",
+  units: ["m/s/°C", "fps/°F", "fps/°C"],
+};
+
 export const ZERO_HEIGHT_RULE: QuantityRule<"mm" | "in"> = {
   subjectKey: "rifles.subjects.zeroHeight",
   minimum: -500,

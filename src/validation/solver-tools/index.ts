@@ -1,1 +1,4 @@
+export * from "./correctionSettings";
+export * from "./huntingLimits";
+export * from "./rules";
 export * from "./solverToolsPreferences";

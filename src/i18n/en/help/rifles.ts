@@ -43,7 +43,11 @@ export const rifleArticles = {
       },
       {
         heading: "Twist rate",
-        body: "The barrel length in which the rifling turns once: enter 8 for a 1:8 barrel. Drop and wind drift do not need it.",
+        body: "The barrel length in which the rifling turns once: enter 8 for a 1:8 barrel. Drop and wind drift do not need it. Stability, spin drift and crosswind jump do.",
+      },
+      {
+        heading: "Twist direction",
+        body: "Nearly all barrels are right-hand: seen from the breech, the rifling turns clockwise. A right-hand twist drifts the bullet to the right.",
       },
     ],
   },
@@ -70,6 +74,14 @@ export const rifleArticles = {
       {
         heading: "Zero",
         body: "Enter the distance you zeroed at and the air on that day. If the group sits above or below the aim point there, enter that as the zero height. Saving keeps this as the last zero, exactly as you typed it.",
+      },
+      {
+        heading: "Stability",
+        body: "With the rifle's twist rate and the bullet's diameter and length, the editor shows the Miller stability factor. From 1.4 the bullet is stable. Below that it is marginal, and below 1.0 it is likely to tumble. The rule reads low for bullets with a plastic tip.",
+      },
+      {
+        heading: "Powder temperature",
+        body: "Chronograph the load on a cold day and a warm one, and divide the difference in velocity by the difference in temperature. 840 m/s at 0 °C and 850 m/s at 20 °C is 0.5 m/s per °C.\n\nThe solver then adjusts the velocity to its air temperature, and works out your zero with the velocity on the day you zeroed.",
       },
     ],
   },

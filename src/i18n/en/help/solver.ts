@@ -22,6 +22,10 @@ export const solverArticles = {
         body: "Tap the Air card. Until you type a pressure it is estimated from the altitude and marked est. A pressure you type is taken as the pressure where you stand. A weather report gives sea-level pressure: enter your altitude, type the reported figure and press Convert from sea level.\n\nThe shot angle is positive uphill and negative downhill.",
       },
       {
+        heading: "Long range and hunting",
+        body: "Scroll down for shot details, corrections, truing, the reticle, your hunting range and a range card. When spin drift, crosswind jump or Coriolis is included, a line under the correction says so.",
+      },
+      {
         heading: "Confirm on paper",
         body: "A solution is only as good as its inputs. Check it on a target before you rely on it, above all on live quarry.",
       },
@@ -55,7 +59,7 @@ export const solverArticles = {
       },
       {
         heading: "Wind drift",
-        body: "Drift is where the wind carries the shot. Your correction is the opposite way.",
+        body: "Drift is where the wind carries the shot. Your correction is the opposite way. Both charts include any corrections that you have switched on.",
       },
       {
         heading: "The cursor",

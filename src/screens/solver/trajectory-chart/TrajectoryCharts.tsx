@@ -3,10 +3,12 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { describeIncludedCorrections } from "../../../analytics";
 import {
   Card,
   type ChartSeries,
   LineChart,
+  Notice,
   Readout,
   ReadoutRow,
   SectionHeader,
@@ -28,7 +30,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
   const rows = useMemo(() => listChartRows(setup), [setup]);
   const [pathSeries, driftSeries] = useMemo(() => {
     const createSeries = (
-      field: "pathMm" | "windDriftMm",
+      field: "totalPathMm" | "totalDriftMm",
       tone: ChartSeries["tone"],
     ): ChartSeries[] => {
       const points = rows.map((row) => ({
@@ -37,18 +39,18 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
       }));
       return [{ points, tone, hasArea: true }];
     };
-    return [createSeries("pathMm", "accent"), createSeries("windDriftMm", "wind")];
+    return [createSeries("totalPathMm", "accent"), createSeries("totalDriftMm", "wind")];
   }, [rows, distanceUnit, offsetUnit]);
 
   const cursorIndex = minIndex(pathSeries[0].points, ({ x }) => Math.abs(x - cursorDistance));
-  const { pathMm, windDriftMm } = rows[cursorIndex];
+  const { totalPathMm, totalDriftMm } = rows[cursorIndex];
   const distanceText = formatTrimmedDecimal(pathSeries[0].points[cursorIndex].x, 1);
-  const pathText = formatOffset(pathMm, offsetUnit);
-  const driftText = formatOffset(Math.abs(windDriftMm), offsetUnit);
+  const pathText = formatOffset(totalPathMm, offsetUnit);
+  const driftText = formatOffset(Math.abs(totalDriftMm), offsetUnit);
   const driftUnit =
     Number(driftText) === 0
       ? offsetUnit
-      : t(windDriftMm < 0 ? "solver.chart.unitLeft" : "solver.chart.unitRight", {
+      : t(totalDriftMm < 0 ? "solver.chart.unitLeft" : "solver.chart.unitRight", {
           unit: offsetUnit,
         });
 
@@ -56,6 +58,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
   const isTransonicShown = Boolean(
     transonicDistanceM && transonicDistanceM < rows[rows.length - 1].distanceM,
   );
+  const includedCorrections = describeIncludedCorrections(setup.trajectoryInput);
   const sharedProps = {
     includesZeroY: true,
     onCursorChange: setCursorDistance,
@@ -92,7 +95,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
           gestureTestId="path-chart"
         />
         <SectionHeader
-          title={t("solver.chart.windDrift")}
+          title={t(includedCorrections ? "solver.chart.totalDrift" : "solver.chart.windDrift")}
           tone="wind"
           detail={t("solver.chart.driftAxis", { unit: offsetUnit })}
         />
@@ -107,6 +110,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
         <Text variant="caption" tone="muted">
           {t(isTransonicShown ? "solver.chart.hintWithBand" : "solver.chart.hint")}
         </Text>
+        {includedCorrections && <Notice message={includedCorrections} />}
       </View>
     </>
   );

@@ -48,6 +48,13 @@ export const saveLoad = (
   selectLoad(database, load.id);
 };
 
+/** Saves a trued load. A changed BC adds a zero with the distance, height and air of `lastZero`. */
+export const saveTruedLoad = (database: Database, load: Load, lastZero: Zero): void => {
+  saveRecord(database, "loads", load);
+  saveZero(database, load, lastZero);
+  selectLoad(database, load.id);
+};
+
 /** Copies a load with its last zero and returns the id of the copy. */
 export const duplicateLoad = (database: Database, load: Load, changes: Partial<Load>): string => {
   const copy = { ...load, ...changes, id: database.services.createId() };

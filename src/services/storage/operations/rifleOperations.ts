@@ -1,13 +1,17 @@
 import { listRifleLoads } from "../../../analytics";
-import { createCopyName, type Rifle, type RifleValues } from "../../../validation";
+import { createCopyName, type Reticle, type Rifle, type RifleValues } from "../../../validation";
 import type { Database } from "../database";
 import { saveRecord } from "../saveRecords";
 import { duplicateLoad } from "./loadOperations";
 
 export const saveRifle = (database: Database, id: string, values: RifleValues): void => {
-  const createdAt = database.getRecords("rifles").get(id)?.createdAt ?? new Date().toISOString();
-  saveRecord(database, "rifles", { ...values, id, createdAt });
+  const storedRifle = database.getRecords("rifles").get(id);
+  const createdAt = storedRifle?.createdAt ?? new Date().toISOString();
+  saveRecord(database, "rifles", { ...storedRifle, ...values, id, createdAt });
 };
+
+export const saveReticle = (database: Database, rifle: Rifle, reticle: Reticle): void =>
+  saveRecord(database, "rifles", { ...rifle, reticle });
 
 /** Copies a rifle with its loads and their last zeros, and returns the id of the copy. */
 export const duplicateRifle = (database: Database, rifle: Rifle): string => {

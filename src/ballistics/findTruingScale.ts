@@ -1,0 +1,85 @@
+import { solveTrajectory } from "./solveTrajectory";
+import type { TrajectoryInput } from "./types";
+
+export const TRUING_PARAMETERS = ["velocity", "bc"] as const;
+export type TruingParameter = (typeof TRUING_PARAMETERS)[number];
+
+/** The largest plausible change of each parameter, as a fraction of its value. */
+export const TRUING_LIMITS: Record<TruingParameter, number> = { velocity: 0.05, bc: 0.2 };
+
+/** If the limits differ by less elevation than this, an observation cannot tell them apart. */
+const MINIMUM_ELEVATION_SPAN_MIL = 0.2;
+const SCALE_TOLERANCE = 1e-5;
+const MAXIMUM_ITERATION_COUNT = 40;
+
+/** `elevationMil` is the correction that hit at `distanceM`, positive up. */
+export type TruingObservation = { distanceM: number; elevationMil: number };
+
+export type TruingScaleResult =
+  /** `scalePerMil` is the mean change of `scale` per MIL of observed elevation. */
+  | { status: "solved"; scale: number; scalePerMil: number }
+  | { status: "implausible" | "insensitive" | "unreachable" };
+
+const scaleParameter = (
+  input: TrajectoryInput,
+  parameter: TruingParameter,
+  scale: number,
+): TrajectoryInput =>
+  parameter === "velocity"
+    ? { ...input, muzzleVelocityMps: input.muzzleVelocityMps * scale }
+    : {
+        ...input,
+        ballisticCoefficient: input.ballisticCoefficient * scale,
+        ballisticCoefficientBands: input.ballisticCoefficientBands?.map((band) => ({
+          ...band,
+          ballisticCoefficient: band.ballisticCoefficient * scale,
+        })),
+      };
+
+/** The elevation at `distanceM`, with the zero solved again. `undefined` if either is unreachable. */
+export const solveElevationMil = (
+  input: TrajectoryInput,
+  distanceM: number,
+): number | undefined => {
+  const result = solveTrajectory(input, [distanceM]);
+  const row = result.status === "solved" ? result.rows.at(0) : undefined;
+  return row && -row.totalPathMm / distanceM;
+};
+
+type Trial = { scale: number; errorMil: number };
+
+/** Finds, by false position, the factor on `parameter` that reproduces `observation`. */
+export const findTruingScale = (
+  input: TrajectoryInput,
+  parameter: TruingParameter,
+  observation: TruingObservation,
+): TruingScaleResult => {
+  const runTrial = (scale: number): Trial | undefined => {
+    const scaledInput = scaleParameter(input, parameter, scale);
+    const elevationMil = solveElevationMil(scaledInput, observation.distanceM);
+    if (elevationMil === undefined) return undefined;
+    return { scale, errorMil: elevationMil - observation.elevationMil };
+  };
+
+  let lower = runTrial(1 - TRUING_LIMITS[parameter]);
+  let upper = runTrial(1 + TRUING_LIMITS[parameter]);
+  if (!lower || !upper) return { status: "unreachable" };
+
+  const spanMil = Math.abs(lower.errorMil - upper.errorMil);
+  if (spanMil < MINIMUM_ELEVATION_SPAN_MIL) return { status: "insensitive" };
+  if (lower.errorMil * upper.errorMil > 0) return { status: "implausible" };
+
+  const scalePerMil = (upper.scale - lower.scale) / spanMil;
+  let scale = 1;
+  for (let iteration = 0; iteration < MAXIMUM_ITERATION_COUNT; iteration += 1) {
+    const fraction = lower.errorMil / (lower.errorMil - upper.errorMil);
+    scale = lower.scale + fraction * (upper.scale - lower.scale);
+
+    const trial = runTrial(scale);
+    if (!trial) return { status: "unreachable" };
+    if (Math.abs(trial.errorMil) * scalePerMil < SCALE_TOLERANCE) break;
+    if (trial.errorMil * lower.errorMil > 0) lower = trial;
+    else upper = trial;
+  }
+  return { status: "solved", scale, scalePerMil };
+};

@@ -1,0 +1,34 @@
+import type { AngularUnit } from "../../units";
+import type { QuantityRule } from "../fields";
+
+export const CORIOLIS_LATITUDE_RULE: QuantityRule<"°"> = {
+  subjectKey: "solverTools.subjects.latitude",
+  minimum: -90,
+  maximum: 90,
+  limitUnit: "°",
+  units: ["°"],
+};
+
+export const OBSERVED_ELEVATION_RULE: QuantityRule<AngularUnit> = {
+  subjectKey: "solverTools.subjects.elevation",
+  minimum: -50,
+  maximum: 150,
+  limitUnit: "MIL",
+  units: ["MIL", "MOA"],
+};
+
+export const VITAL_ZONE_RULE: QuantityRule<"cm" | "in" | "mm"> = {
+  subjectKey: "rifles.subjects.diameter",
+  minimum: 0.5,
+  maximum: 60,
+  limitUnit: "cm",
+  units: ["cm", "in", "mm"],
+};
+
+export const MINIMUM_ENERGY_RULE: QuantityRule<"J" | "ft·lbf"> = {
+  subjectKey: "solverTools.subjects.energy",
+  minimum: 1,
+  maximum: 20_000,
+  limitUnit: "J",
+  units: ["J", "ft·lbf"],
+};
