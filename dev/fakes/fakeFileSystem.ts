@@ -26,6 +26,7 @@ export const createFakeFileSystem = (
       const base64 = files.getString(uri);
       return base64 === undefined ? undefined : byteLength(base64);
     },
+    getAvailableByteCount: () => Infinity,
     listEntryNames: (directoryUri) => [
       ...new Set(
         listDescendantUris(directoryUri).map((uri) =>

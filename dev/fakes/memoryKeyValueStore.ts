@@ -8,5 +8,6 @@ export const createMemoryKeyValueStore = (): KeyValueStore => {
     getAllKeys: () => [...values.keys()],
     set: (key, value) => void values.set(key, value),
     remove: (key) => void values.delete(key),
+    clearAll: () => values.clear(),
   };
 };

@@ -12,6 +12,19 @@ const deleteIfPresent = (entry: File | Directory): void => {
   if (entry.exists) entry.delete();
 };
 
+/**
+ * On iOS, `File.write` appends with `FileHandle.write(_:)`, which raises an Objective-C exception
+ * on a full disk. `writeBytes` throws an ordinary error.
+ */
+const appendText = (uri: string, text: string): void => {
+  const handle = createFileIfMissing(uri).open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+};
+
 export const deviceFileSystem: FileSystem = {
   getDocumentUri: (...segments) => Paths.join(Paths.document, ...segments),
   getCacheUri: (...segments) => Paths.join(Paths.cache, ...segments),
@@ -20,6 +33,8 @@ export const deviceFileSystem: FileSystem = {
     const file = new File(uri);
     return file.exists ? file.size : undefined;
   },
+  // iOS returns null if it cannot read the attributes of the volume.
+  getAvailableByteCount: () => Paths.availableDiskSpace ?? Infinity,
   listEntryNames: (directoryUri) => {
     const directory = new Directory(directoryUri);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
@@ -27,7 +42,7 @@ export const deviceFileSystem: FileSystem = {
   readBytes: (uri) => new File(uri).bytes(),
   readBase64: (uri) => new File(uri).base64(),
   openReader: (uri) => new File(uri).open(FileMode.ReadOnly),
-  appendText: (uri, text) => createFileIfMissing(uri).write(text, { append: true }),
+  appendText,
   writeBase64: (uri, base64) => createFileIfMissing(uri).write(base64, { encoding: "base64" }),
   moveFile: async (sourceUri, destinationUri) => {
     const destination = new File(destinationUri);

@@ -8,6 +8,7 @@ export type KeyValueStore = {
   getAllKeys: () => string[];
   set: (key: string, value: string) => void;
   remove: (key: string) => void;
+  clearAll: () => void;
 };
 
 export type ChunkReader = {
@@ -25,6 +26,8 @@ export type FileSystem = {
   getImageSource: (uri: string) => { uri: string };
   /** `undefined` if the file does not exist. */
   getByteCount: (uri: string) => number | undefined;
+  /** The free space of the volume that holds the documents and cache directories. */
+  getAvailableByteCount: () => number;
   /** The names of the files and directories in a directory; none if it does not exist. */
   listEntryNames: (directoryUri: string) => string[];
   readBytes: (uri: string) => Promise<Uint8Array>;
