@@ -83,6 +83,15 @@ export const COLLECTIONS: CollectionDefinitions = {
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
+/** An object with the result of `getValue` for each collection. */
+export const mapCollections = <Value>(
+  getValue: (name: CollectionName) => Value,
+): Record<CollectionName, Value> =>
+  Object.fromEntries(COLLECTION_NAMES.map((name) => [name, getValue(name)])) as Record<
+    CollectionName,
+    Value
+  >;
+
 export const getReferencedId = (record: StoredRecord, { field }: Reference): string | undefined =>
   Reflect.get(record, field);
 

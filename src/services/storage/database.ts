@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import {
@@ -15,6 +16,7 @@ import {
   getRecordKey,
   getSingletonKey,
   INITIAL_GENERATION,
+  REVISION_KEY,
   SCHEMA_VERSION,
 } from "./storageKeys";
 
@@ -25,6 +27,7 @@ export type RecordChange = { collection: CollectionName; id: string; record?: St
 
 type DatabaseState = {
   generation: number;
+  revision: number;
   preferences: UserPreferences;
   solverDraft: SolverDraft | undefined;
   /** The keys at the time of opening. A collection is always read before its first write. */
@@ -34,12 +37,13 @@ type DatabaseState = {
 };
 
 const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
-  const generation = Number(keyValueStore.getString(GENERATION_KEY) ?? INITIAL_GENERATION);
+  const generation = readStoredValue(keyValueStore, GENERATION_KEY, z.int()) ?? INITIAL_GENERATION;
   const preferencesKey = getSingletonKey(generation, "preferences");
   const solverDraftKey = getSingletonKey(generation, "solverDraft");
 
   return {
     generation,
+    revision: readStoredValue(keyValueStore, REVISION_KEY, z.int()) ?? 0,
     preferences:
       readStoredValue(keyValueStore, preferencesKey, userPreferencesSchema) ??
       userPreferencesSchema.parse({}),
@@ -53,6 +57,8 @@ const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
 export class Database {
   readonly services: StorageServices;
   readonly store: StoreApi<DatabaseState>;
+  /** The photos stored since start-up. An open form may hold one that no record names yet. */
+  readonly newPhotoNames = new Set<string>();
 
   constructor(services: StorageServices) {
     this.services = services;
@@ -64,10 +70,15 @@ export class Database {
     if (!collections.has(name)) {
       const { keyValueStore } = this.services;
       const getRecords = this.getRecords.bind(this);
-      collections.set(
-        name,
-        readCollection(name, { keyValueStore, generation, storedKeys, getRecords }),
-      );
+      const collection = readCollection(name, {
+        keyValueStore,
+        generation,
+        storedKeys,
+        getRecords,
+      });
+      collections.set(name, collection);
+      // The first use is often a render, during which subscribers must not be notified.
+      if (collection.skippedKeys.length > 0) queueMicrotask(() => this.store.setState({}));
     }
     return collections.get(name) as LoadedCollection<Name>;
   }
@@ -96,7 +107,7 @@ export class Database {
       for (const [name, records] of changedRecords) {
         collections.set(name, { ...this.getCollection(name), records });
       }
-      this.store.setState({ collections });
+      if (changedRecords.size > 0) this.publishChange({ collections });
     }
   }
 
@@ -104,12 +115,36 @@ export class Database {
     const state = this.store.getState();
     const preferences = userPreferencesSchema.parse({ ...state.preferences, ...changes });
     this.writeValue(getSingletonKey(state.generation, "preferences"), preferences);
-    this.store.setState({ preferences });
+    this.publishChange({ preferences });
   }
 
+  /** Runs on each step of a drag, so it does not advance the revision. */
   saveSolverDraft(solverDraft: SolverDraft): void {
     this.writeValue(getSingletonKey(this.store.getState().generation, "solverDraft"), solverDraft);
     this.store.setState({ solverDraft });
+  }
+
+  /** Replaces all data with that of `generation`, in one write. */
+  switchGeneration(generation: number): void {
+    const { keyValueStore } = this.services;
+    keyValueStore.set(GENERATION_KEY, String(generation));
+    this.publishChange(readInitialState(keyValueStore));
+  }
+
+  /** Discards the observable copy after direct writes to `keyValueStore`. */
+  reloadState(): void {
+    this.store.setState(readInitialState(this.services.keyValueStore));
+  }
+
+  /** The revision is written after the change, so a rollback that loses the change loses it too. */
+  private publishChange(changedState: Partial<DatabaseState>): void {
+    const revision = this.store.getState().revision + 1;
+    try {
+      this.services.keyValueStore.set(REVISION_KEY, String(revision));
+    } catch {
+      // The change itself is stored, and the next change writes the revision again.
+    }
+    this.store.setState({ ...changedState, revision });
   }
 
   /** An undefined `value` removes the key. */

@@ -8,24 +8,32 @@ const COLLECTIONS_WITH_PHOTOS: CollectionName[] = [
 ];
 
 /** Each generation has its own directory, so that an import can replace the files with the records. */
-const getGenerationUri = (database: Database, ...segments: string[]): string =>
-  database.services.fileSystem.getDocumentUri(
-    "generations",
-    String(database.store.getState().generation),
-    ...segments,
-  );
+export const getGenerationsUri = (database: Database, ...segments: string[]): string =>
+  database.services.fileSystem.getDocumentUri("generations", ...segments);
 
-export const getPhotoUri = (database: Database, photoName: string): string =>
-  getGenerationUri(database, "photos", photoName);
+const getActiveGeneration = (database: Database): number => database.store.getState().generation;
+
+export const getPhotoUri = (
+  database: Database,
+  photoName: string,
+  generation: number = getActiveGeneration(database),
+): string => getGenerationsUri(database, String(generation), "photos", photoName);
+
+/** The names of the photo files, whether or not a record names them. */
+export const listPhotoFileNames = (database: Database): string[] =>
+  database.services.fileSystem.listEntryNames(
+    getGenerationsUri(database, String(getActiveGeneration(database)), "photos"),
+  );
 
 /** Holds the PDF report of one load test, and is deleted with that test. */
 export const getReportDirectoryUri = (database: Database, testId: string): string =>
-  getGenerationUri(database, "reports", testId);
+  getGenerationsUri(database, String(getActiveGeneration(database)), "reports", testId);
 
 /** Moves a temporary image into the documents directory and returns its photo name. */
 export const storePhoto = async (database: Database, temporaryUri: string): Promise<string> => {
   const { createId, fileSystem } = database.services;
   const photoName = `${createId()}.${/\.png$/i.test(temporaryUri) ? "png" : "jpg"}`;
+  database.newPhotoNames.add(photoName);
   await fileSystem.moveFile(temporaryUri, getPhotoUri(database, photoName));
   return photoName;
 };

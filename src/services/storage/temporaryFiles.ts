@@ -1,0 +1,17 @@
+import type { FileSystem } from "../device";
+
+export const EXPORT_DIRECTORY_NAME = "exports";
+
+/** expo-document-picker and expo-print choose the last two names. */
+const DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, "DocumentPicker", "Print"];
+
+/** Android keeps such a file if it kills the app while the camera is open. */
+const IMAGE_PICKER_PREFIX = "rn_image_picker_lib_temp_";
+
+/** Deletes the user data in the cache directory, which also holds files of the system. */
+export const deleteTemporaryFiles = (fileSystem: FileSystem): void => {
+  for (const name of fileSystem.listEntryNames(fileSystem.getCacheUri())) {
+    if (DIRECTORY_NAMES.includes(name)) fileSystem.deleteDirectory(fileSystem.getCacheUri(name));
+    if (name.startsWith(IMAGE_PICKER_PREFIX)) fileSystem.deleteFile(fileSystem.getCacheUri(name));
+  }
+};
