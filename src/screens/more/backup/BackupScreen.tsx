@@ -1,14 +1,28 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { BrandMark, Screen } from "../../../components";
+import { BackupOverview } from "./BackupOverview";
+import { ImportReview } from "./ImportReview";
+import { TransferProgressView } from "./TransferProgressView";
+import { useBackupExport } from "./useBackupExport";
+import { useBackupImport } from "./useBackupImport";
+import { useTransfer } from "./useTransfer";
 
 export const BackupScreen = (): ReactElement => {
-  const { t } = useTranslation();
+  const { progress, failure, runTransfer, cancelTransfer } = useTransfer();
+  const exportBackup = useBackupExport(runTransfer);
+  const { pendingImport, chooseFile, confirmImport, cancelImport } = useBackupImport(runTransfer);
 
-  return (
-    <Screen title={t("log.title")} helpArticleId="solver">
-      <BrandMark />
-    </Screen>
-  );
+  if (progress) return <TransferProgressView {...progress} onCancel={cancelTransfer} />;
+  if (pendingImport) {
+    return (
+      <ImportReview
+        pendingImport={pendingImport}
+        failure={failure}
+        onExport={exportBackup}
+        onConfirm={() => confirmImport(pendingImport)}
+        onCancel={cancelImport}
+      />
+    );
+  }
+  return <BackupOverview failure={failure} onExport={exportBackup} onImport={chooseFile} />;
 };

@@ -1,0 +1,85 @@
+import DatabaseBackup from "lucide-react-native/icons/database-backup";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button, EmptyView, Notice } from "../../components";
+import { CountComparison } from "../../components/count-comparison/CountComparison";
+import { useDatabase, useOverlays, useWriteOperation } from "../../hooks";
+import { countStoredRecords } from "../../services/storage/recordCounts";
+import { restoreSnapshot } from "../../services/storage/snapshot/restoreSnapshot";
+import {
+  deleteSnapshots,
+  type SnapshotManifest,
+} from "../../services/storage/snapshot/snapshotFiles";
+import { formatDayAndTime } from "../../units";
+
+type Props = { snapshot: SnapshotManifest; onAnswered: () => void };
+
+export const RestoreOffer = ({ snapshot, onAnswered }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const database = useDatabase();
+  const runWrite = useWriteOperation();
+  const { showDialog, showToast } = useOverlays();
+  const [status, setStatus] = useState<"offered" | "restoring" | "failed">("offered");
+
+  const acceptOffer = async (): Promise<void> => {
+    setStatus("restoring");
+    try {
+      await restoreSnapshot(database, snapshot);
+      showToast(t("backup.restore.done"));
+      onAnswered();
+    } catch {
+      setStatus("failed");
+    }
+  };
+
+  const declineOffer = async (): Promise<void> => {
+    const isConfirmed = await showDialog({
+      icon: Trash,
+      title: t("backup.restore.declineQuestion"),
+      message: t("backup.restore.declineMessage"),
+      confirmLabel: t("backup.restore.declineConfirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed && runWrite(() => deleteSnapshots(database.services.fileSystem))) onAnswered();
+  };
+
+  return (
+    <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <ScrollView contentContainerClassName="grow px-4 pb-4">
+        <EmptyView
+          icon={DatabaseBackup}
+          title={t("backup.restore.title")}
+          message={t("backup.restore.message", { date: formatDayAndTime(snapshot.savedAt) })}
+        />
+        <CountComparison
+          currentCounts={countStoredRecords(database)}
+          replacementTitle={t("backup.restore.column")}
+          replacementCounts={snapshot.recordCounts}
+        />
+      </ScrollView>
+      <View className="gap-2 border-t-2 border-border px-4 py-2.5">
+        {status === "failed" && <Notice tone="danger" message={t("backup.restore.failed")} />}
+        <View className="flex-row gap-2">
+          <Button
+            className="flex-1"
+            label={t("backup.restore.decline")}
+            isDisabled={status === "restoring"}
+            onPress={declineOffer}
+          />
+          <Button
+            className="flex-1"
+            variant="primary"
+            label={t("backup.restore.accept")}
+            isBusy={status === "restoring"}
+            onPress={acceptOffer}
+          />
+        </View>
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,16 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useOverlays } from "../../hooks";
+import { useSkippedRecordCount } from "../../hooks/useSkippedRecordCount";
+
+/** Reports unreadable records when their collection is first read. */
+export const useSkippedRecordsToast = (): void => {
+  const { t } = useTranslation();
+  const { showErrorToast } = useOverlays();
+  const count = useSkippedRecordCount();
+
+  useEffect(() => {
+    if (count > 0) showErrorToast(t("backup.unreadable.toast", { count }));
+  }, [count, showErrorToast, t]);
+};

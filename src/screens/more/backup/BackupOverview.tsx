@@ -1,0 +1,48 @@
+import Download from "lucide-react-native/icons/download";
+import Upload from "lucide-react-native/icons/upload";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Notice, Screen, SectionHeader } from "../../../components";
+import { ContentGrid } from "./ContentGrid";
+import { FailureCard } from "./FailureCard";
+import { LastExportCard } from "./LastExportCard";
+import { SkippedRecordsCard } from "./SkippedRecordsCard";
+import type { TransferFailure } from "./useTransfer";
+
+type Props = { failure: TransferFailure | undefined; onExport: () => void; onImport: () => void };
+
+export const BackupOverview = ({ failure, onExport, onImport }: Props): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <Screen
+      title={t("backup.title")}
+      helpArticleId="backup"
+      footer={
+        <>
+          <Button
+            className="flex-1"
+            icon={Download}
+            label={t("backup.import.action")}
+            onPress={onImport}
+          />
+          <Button
+            className="flex-1"
+            variant="primary"
+            icon={Upload}
+            label={t("backup.export.action")}
+            onPress={onExport}
+          />
+        </>
+      }
+    >
+      {failure && <FailureCard {...failure} />}
+      <SkippedRecordsCard />
+      <LastExportCard />
+      <SectionHeader title={t("backup.contents")} />
+      <ContentGrid />
+      <Notice message={t("backup.contentsNote")} />
+    </Screen>
+  );
+};

@@ -1,0 +1,44 @@
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../../components";
+import { useDatabase, useOverlays, useWriteOperation } from "../../../hooks";
+import { useSkippedRecordCount } from "../../../hooks/useSkippedRecordCount";
+import { deleteSkippedRecords, findAllSkippedKeys } from "../../../services/storage/skippedRecords";
+import { WarningCard } from "./WarningCard";
+
+export const SkippedRecordsCard = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const { showDialog } = useOverlays();
+  const runWrite = useWriteOperation();
+  const count = useSkippedRecordCount();
+  if (count === 0) return null;
+
+  const confirmDeletion = async (): Promise<void> => {
+    const isConfirmed = await showDialog({
+      icon: Trash,
+      title: t("backup.unreadable.deleteQuestion", { count: findAllSkippedKeys(database).length }),
+      message: t("backup.unreadable.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) runWrite(deleteSkippedRecords);
+  };
+
+  return (
+    <WarningCard
+      tone="danger"
+      title={t("backup.unreadable.title", { count })}
+      message={t("backup.unreadable.message")}
+    >
+      <Button
+        variant="destructive"
+        icon={Trash}
+        label={t("backup.unreadable.delete")}
+        onPress={confirmDeletion}
+      />
+    </WarningCard>
+  );
+};
