@@ -1,1 +1,14 @@
-export const loaddevelopmentArea = "load-development";
+export * from "./chargeFigures";
+export * from "./charges";
+export * from "./createOcwPlanForm";
+export * from "./describeResult";
+export * from "./findCyclicIndex";
+export * from "./findNode";
+export * from "./formatFigures";
+export * from "./listResultCharts";
+export * from "./listTestPhotos";
+export type * from "./loadTestRecords";
+export * from "./measureGroup";
+export * from "./measureVelocities";
+export * from "./shots";
+export * from "./sortLoadTests";

@@ -8,10 +8,13 @@ import { Pressable, ScrollView, View } from "react-native";
 import { type PhotoSource, useAppNavigation, useOverlays, usePhotoCapture } from "../../hooks";
 import { Button } from "../button/Button";
 import { IconButton } from "../button/IconButton";
+import { Text } from "../text/Text";
 import { Photo } from "./Photo";
 
 type Props = {
   photoNames: readonly string[];
+  /** One for each of `photoNames`. */
+  captions?: readonly string[];
   /** Shows the camera and library buttons, and receives the names of the stored photos. */
   onAdd?: (photoNames: string[]) => void;
   /** Shows a remove button on each photo, and is called after a confirmation. */
@@ -19,7 +22,7 @@ type Props = {
 };
 
 /** Thumbnails that open the photo viewer. */
-export const PhotoStrip = ({ photoNames, onAdd, onRemove }: Props): ReactElement => {
+export const PhotoStrip = ({ photoNames, captions, onAdd, onRemove }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const capturePhotos = usePhotoCapture();
@@ -51,12 +54,17 @@ export const PhotoStrip = ({ photoNames, onAdd, onRemove }: Props): ReactElement
                 role="button"
                 aria-label={t("common.photos.view", { number: index + 1 })}
                 onPress={() =>
-                  navigation.navigate("PhotoViewer", { photoNames, initialIndex: index })
+                  navigation.navigate("PhotoViewer", { photoNames, captions, initialIndex: index })
                 }
                 className="h-32 w-32 border-2 border-border bg-surface active:opacity-60"
               >
                 <Photo photoName={photoName} />
               </Pressable>
+              {captions && (
+                <Text variant="caption" tone="muted">
+                  {captions[index]}
+                </Text>
+              )}
               {onRemove && (
                 <IconButton
                   className="absolute right-0 top-0 bg-background"

@@ -1,4 +1,5 @@
 export * from "./createFileName";
 export * from "./html";
+export * from "./load-test/createLoadTestReport";
 export * from "./renderDocument";
 export * from "./sharePdf";

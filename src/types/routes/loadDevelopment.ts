@@ -1,4 +1,16 @@
 export type LoadDevelopmentRoutes = {
   LoadTestList: undefined;
-  PhotoViewer: { photoNames: readonly string[]; initialIndex: number };
+  /** `testId` edits a planned test, and `sourceLadderId` plans an OCW from that Ladder. */
+  LoadTestPlanner: { testId?: string; sourceLadderId?: string } | undefined;
+  /** The result of a recorded test, and the overview of any other. */
+  LoadTestDetail: { testId: string };
+  LoadTestRecording: { testId: string };
+  CorrectDetails: { testId: string };
+  CorrectShots: { testId: string; initialChargeIndex: number };
+  PhotoViewer: {
+    photoNames: readonly string[];
+    /** One for each of `photoNames`. */
+    captions?: readonly string[];
+    initialIndex: number;
+  };
 };

@@ -1,2 +1,6 @@
 export * from "./chargeResult";
+export * from "./chargeWeights";
 export * from "./loadTest";
+export * from "./planForm";
+export * from "./rules";
+export * from "./testDetailsForm";

@@ -1,14 +1,51 @@
-import type { ReactElement } from "react";
+import { FlashList } from "@shopify/flash-list";
+import FlaskConical from "lucide-react-native/icons/flask-conical";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BrandMark, Screen } from "../../../components";
+import { sortLoadTests } from "../../../analytics";
+import { Button, EmptyView, Screen } from "../../../components";
+import { useAppNavigation, useRecords } from "../../../hooks";
+import type { LoadTest } from "../../../validation";
+import { LoadTestRow } from "./LoadTestRow";
+
+const renderRow = ({ item }: { item: LoadTest }): ReactElement => <LoadTestRow testId={item.id} />;
 
 export const LoadTestListScreen = (): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const testsById = useRecords("loadTests");
+  const tests = useMemo(() => sortLoadTests(testsById.values()), [testsById]);
+  const isEmpty = tests.length === 0;
+  const newTestAction = {
+    icon: Plus,
+    label: t("loadDevelopment.list.newTest"),
+    onPress: () => navigation.navigate("LoadTestPlanner"),
+  };
 
   return (
-    <Screen title={t("loadDevelopment.title")} helpArticleId="solver">
-      <BrandMark />
+    <Screen
+      title={t("loadDevelopment.title")}
+      helpArticleId="loadTestList"
+      isScrollable={isEmpty}
+      footer={!isEmpty && <Button className="flex-1" variant="primary" {...newTestAction} />}
+    >
+      {isEmpty ? (
+        <EmptyView
+          icon={FlaskConical}
+          title={t("loadDevelopment.list.emptyTitle")}
+          message={t("loadDevelopment.list.emptyMessage")}
+          action={newTestAction}
+        />
+      ) : (
+        <FlashList
+          data={tests}
+          renderItem={renderRow}
+          keyExtractor={(test) => test.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
     </Screen>
   );
 };

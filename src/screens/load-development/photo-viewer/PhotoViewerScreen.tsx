@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Screen } from "../../../components";
+import { Button, Screen, Text } from "../../../components";
 import type { ScreenProps } from "../../../types";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 export const PhotoViewerScreen = ({ route }: ScreenProps<"PhotoViewer">): ReactElement => {
   const { t } = useTranslation();
-  const { photoNames, initialIndex } = route.params;
+  const { photoNames, captions, initialIndex } = route.params;
   const [index, setIndex] = useState(initialIndex);
   const title = t("common.photos.position", { number: index + 1, total: photoNames.length });
 
@@ -35,6 +35,11 @@ export const PhotoViewerScreen = ({ route }: ScreenProps<"PhotoViewer">): ReactE
         )
       }
     >
+      {captions && (
+        <Text variant="strong" className="text-center">
+          {captions[index]}
+        </Text>
+      )}
       <ZoomablePhoto key={index} photoName={photoNames[index]} accessibilityLabel={title} />
     </Screen>
   );

@@ -1,0 +1,65 @@
+import { i18n } from "../../i18n";
+import type { DisplayUnits, Quantity } from "../../units";
+import type { ChargeResult } from "../../validation";
+import {
+  formatImpactPosition,
+  formatTargetAngle,
+  formatTargetLength,
+  formatVelocityFigure,
+} from "./formatFigures";
+import { findGroupCentre, measureGroup } from "./measureGroup";
+import { measureVelocities } from "./measureVelocities";
+import { getShotVelocityMps, listGroupImpacts, listVelocitiesMps } from "./shots";
+
+const getFigureUnits = ({ velocity, groupSize }: DisplayUnits) => ({
+  weight: "gr",
+  velocities: velocity,
+  average: velocity,
+  standardDeviation: velocity,
+  extremeSpread: velocity,
+  groupSize: groupSize,
+  groupMoa: "MOA",
+  groupMil: "MIL",
+  verticalSpread: groupSize,
+  meanRadius: groupSize,
+  centre: groupSize,
+  height: groupSize,
+});
+
+export type ChargeFigureName = keyof ReturnType<typeof getFigureUnits>;
+
+export const getChargeFigureHeading = (
+  name: ChargeFigureName,
+  units: DisplayUnits,
+): { title: string; unit: string } => ({
+  title: i18n.t(`loadDevelopment.figures.${name}`),
+  unit: getFigureUnits(units)[name],
+});
+
+/** The text of every figure of a charge, for the screens and the report alike. */
+export const formatChargeFigures = (
+  { weight, shots }: ChargeResult,
+  distance: Quantity,
+  units: DisplayUnits,
+): Record<ChargeFigureName, string> => {
+  const impacts = listGroupImpacts(shots);
+  const group = measureGroup(impacts);
+  const velocity = measureVelocities(listVelocitiesMps(shots));
+
+  return {
+    weight: weight.text,
+    velocities: shots
+      .map((shot) => formatVelocityFigure(getShotVelocityMps(shot), units.velocity))
+      .join(" "),
+    average: formatVelocityFigure(velocity.meanMps, units.velocity),
+    standardDeviation: formatVelocityFigure(velocity.standardDeviationMps, units.velocity, 1),
+    extremeSpread: formatVelocityFigure(velocity.extremeSpreadMps, units.velocity),
+    groupSize: formatTargetLength(group.groupSizeMm, units.groupSize),
+    groupMoa: formatTargetAngle(group.groupSizeMm, distance, "MOA"),
+    groupMil: formatTargetAngle(group.groupSizeMm, distance, "MIL"),
+    verticalSpread: formatTargetLength(group.verticalSpreadMm, units.groupSize),
+    meanRadius: formatTargetLength(group.meanRadiusMm, units.groupSize),
+    centre: formatImpactPosition(findGroupCentre(impacts), units.groupSize),
+    height: formatTargetLength(group.centreYMm, units.groupSize),
+  };
+};

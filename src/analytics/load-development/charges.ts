@@ -1,0 +1,44 @@
+import { range } from "d3-array";
+
+import { calculateChargeWeight, type ChargeResult, type LoadTest } from "../../validation";
+import { isShotEntered } from "./shots";
+
+type StoredCharges = ReadonlyMap<string, ChargeResult>;
+
+/** A charge is stored with its first entry. Until then it is derived from the plan. */
+export const getCharge = (
+  test: LoadTest,
+  storedCharges: StoredCharges,
+  index: number,
+): ChargeResult => {
+  const id = `${test.id}_${index}`;
+  return (
+    storedCharges.get(id) ?? {
+      id,
+      testId: test.id,
+      index,
+      weight: calculateChargeWeight(test, index),
+      shots: range(test.shotsPerCharge).map(() => ({ isFlyer: false })),
+      hasPressureSigns: false,
+      photoNames: [],
+    }
+  );
+};
+
+/** Every charge of `test`, from the lightest. */
+export const listCharges = (test: LoadTest, storedCharges: StoredCharges): ChargeResult[] =>
+  range(test.chargeCount).map((index) => getCharge(test, storedCharges, index));
+
+export const isChargeSaved = (charge: ChargeResult): boolean => charge.recordedAt !== undefined;
+
+export const hasEnteredShot = (charge: ChargeResult): boolean => charge.shots.some(isShotEntered);
+
+export const isChargeUnfired = (charge: ChargeResult): boolean =>
+  !isChargeSaved(charge) && !charge.hasPressureSigns && !hasEnteredShot(charge);
+
+/** The lightest charge that is flagged for pressure signs. */
+export const findPressureLimit = (charges: readonly ChargeResult[]): ChargeResult | undefined =>
+  charges.find((charge) => charge.hasPressureSigns);
+
+export const listChargesBelowPressureLimit = (charges: readonly ChargeResult[]): ChargeResult[] =>
+  charges.slice(0, findPressureLimit(charges)?.index);

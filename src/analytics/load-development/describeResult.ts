@@ -1,0 +1,73 @@
+import { i18n } from "../../i18n";
+import { type DisplayUnits, formatDay, formatQuantity } from "../../units";
+import type { ChargeResult, LoadTest } from "../../validation";
+import { findPressureLimit, isChargeUnfired, listChargesBelowPressureLimit } from "./charges";
+import { findNode, NODE_CHARGE_COUNT } from "./findNode";
+import { formatChargeList, formatTargetLength } from "./formatFigures";
+import { hasInvalidVelocity, listGroupImpacts } from "./shots";
+
+/** The day on which recording started or, before that, the day of the plan. */
+export const formatTestDay = (test: LoadTest): string =>
+  formatDay(test.startedAt ?? test.createdAt);
+
+/** How far the centre moves across the node or, if there is no node, what is missing. */
+export const describeNode = (charges: readonly ChargeResult[], units: DisplayUnits): string => {
+  const node = findNode(charges);
+  if (node) {
+    const text = formatTargetLength(node.centreShiftMm, units.groupSize);
+    return i18n.t("loadDevelopment.node.shift", {
+      shift: formatQuantity({ text, unit: units.groupSize }),
+    });
+  }
+
+  const candidates = listChargesBelowPressureLimit(charges);
+  if (candidates.length < NODE_CHARGE_COUNT) return i18n.t("loadDevelopment.node.tooFewCharges");
+
+  const emptyCharges = candidates.filter(({ shots }) => listGroupImpacts(shots).length === 0);
+  return i18n.t("loadDevelopment.node.missingImpacts", { charges: formatChargeList(emptyCharges) });
+};
+
+export const describePressureLimit = (charges: readonly ChargeResult[]): string | undefined => {
+  const limit = findPressureLimit(charges);
+  return (
+    limit && i18n.t("loadDevelopment.notes.pressure", { charge: formatQuantity(limit.weight) })
+  );
+};
+
+export const describeInvalidVelocities = (charges: readonly ChargeResult[]): string | undefined => {
+  const invalidCharges = charges.filter(({ shots }) => shots.some(hasInvalidVelocity));
+  return invalidCharges.length === 0
+    ? undefined
+    : i18n.t("loadDevelopment.notes.invalidVelocity", {
+        charges: formatChargeList(invalidCharges),
+      });
+};
+
+export const describeUnfiredCharges = (charges: readonly ChargeResult[]): string | undefined => {
+  const unfiredCharges = charges.filter(isChargeUnfired);
+  return unfiredCharges.length === 0
+    ? undefined
+    : i18n.t("loadDevelopment.notes.unfired", { charges: formatChargeList(unfiredCharges) });
+};
+
+const describeFlyers = (charges: readonly ChargeResult[]): string | undefined => {
+  const flyerNames = charges.flatMap(({ weight, shots }) =>
+    shots.flatMap(({ isFlyer }, index) =>
+      isFlyer
+        ? i18n.t("loadDevelopment.notes.flyer", {
+            number: index + 1,
+            charge: formatQuantity(weight),
+          })
+        : [],
+    ),
+  );
+  return flyerNames.length === 0
+    ? undefined
+    : i18n.t("loadDevelopment.notes.flyers", { shots: flyerNames.join(", ") });
+};
+
+/** What the figures of the charge table leave out. */
+export const listChargeTableNotes = (charges: readonly ChargeResult[]): string[] =>
+  [describeFlyers, describeInvalidVelocities, describeUnfiredCharges].flatMap(
+    (describeCharges) => describeCharges(charges) ?? [],
+  );

@@ -1,0 +1,31 @@
+import { least, pairs, range, sum } from "d3-array";
+
+import type { ChargeResult } from "../../validation";
+import { listChargesBelowPressureLimit } from "./charges";
+import { findGroupCentre, measureSeparationMm } from "./measureGroup";
+import { listGroupImpacts } from "./shots";
+
+export const NODE_CHARGE_COUNT = 3;
+
+/** Sums are compared at this resolution, so that floating-point error cannot break a tie. */
+const TIE_RESOLUTION_MM = 1e-6;
+
+export type ChargeNode = { charges: ChargeResult[]; centreShiftMm: number };
+
+const measureWindow = (charges: ChargeResult[]): ChargeNode | undefined => {
+  const centres = charges.flatMap(({ shots }) => findGroupCentre(listGroupImpacts(shots)) ?? []);
+  if (centres.length < NODE_CHARGE_COUNT) return undefined;
+  return { charges, centreShiftMm: sum(pairs(centres, measureSeparationMm)) };
+};
+
+/**
+ * The three adjacent charges below the pressure limit with the smallest sum of centre-to-centre
+ * shifts. A tie goes to the lighter charges.
+ */
+export const findNode = (charges: readonly ChargeResult[]): ChargeNode | undefined => {
+  const candidates = listChargesBelowPressureLimit(charges);
+  const windows = range(candidates.length).flatMap(
+    (index) => measureWindow(candidates.slice(index, index + NODE_CHARGE_COUNT)) ?? [],
+  );
+  return least(windows, ({ centreShiftMm }) => Math.round(centreShiftMm / TIE_RESOLUTION_MM));
+};

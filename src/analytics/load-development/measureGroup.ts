@@ -1,0 +1,43 @@
+import { cross, extent, greatest, sum } from "d3-array";
+
+import type { Impact } from "../../validation";
+
+/** The centre needs one impact, and every other figure needs two. */
+export type GroupMeasurement = {
+  groupSizeMm?: number;
+  centreXMm?: number;
+  centreYMm?: number;
+  verticalSpreadMm?: number;
+  meanRadiusMm?: number;
+};
+
+export const measureSeparationMm = (first: Impact, second: Impact): number =>
+  Math.hypot(first.x - second.x, first.y - second.y);
+
+export const findGroupCentre = (impacts: readonly Impact[]): Impact | undefined =>
+  impacts.length === 0
+    ? undefined
+    : {
+        x: sum(impacts, ({ x }) => x) / impacts.length,
+        y: sum(impacts, ({ y }) => y) / impacts.length,
+      };
+
+export const findWidestPair = (impacts: readonly Impact[]): [Impact, Impact] | undefined =>
+  impacts.length < 2
+    ? undefined
+    : greatest(cross(impacts, impacts), (pair) => measureSeparationMm(...pair));
+
+export const measureGroup = (impacts: readonly Impact[]): GroupMeasurement => {
+  const centre = findGroupCentre(impacts);
+  const widestPair = findWidestPair(impacts);
+  if (!centre || !widestPair) return { centreXMm: centre?.x, centreYMm: centre?.y };
+
+  const [lowestYMm = 0, highestYMm = 0] = extent(impacts, ({ y }) => y);
+  return {
+    groupSizeMm: measureSeparationMm(...widestPair),
+    centreXMm: centre.x,
+    centreYMm: centre.y,
+    verticalSpreadMm: highestYMm - lowestYMm,
+    meanRadiusMm: sum(impacts, (impact) => measureSeparationMm(impact, centre)) / impacts.length,
+  };
+};

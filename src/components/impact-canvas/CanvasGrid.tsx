@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from "react";
+import { G, Path, Text as SvgText } from "react-native-svg";
+
+import { useAppTheme } from "../../hooks";
+import { FONT_FAMILIES } from "../../theme";
+import type { Grid } from "./createGrid";
+import type { Projection } from "./viewport";
+
+/** Labels keep this many points from the corners, where they would collide or be cut. */
+const CORNER_CLEARANCE = 28;
+const AIM_MARK_PATH = "m-9 0l9 -9l9 9l-9 9z";
+
+type Props = { grid: Grid; projection: Projection };
+
+const listLabelledLines = (lines: Grid["verticalLines"], length: number): Grid["verticalLines"] =>
+  lines.filter(
+    ({ index, position }) =>
+      index % 2 === 0 && position > CORNER_CLEARANCE && position < length - CORNER_CLEARANCE,
+  );
+
+export const CanvasGrid = memo(function CanvasGrid({ grid, projection }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const { width, height, projectImpact } = projection;
+  const aimPoint = projectImpact({ x: 0, y: 0 });
+  const gridPath = [
+    ...grid.verticalLines.map(({ position }) => `M${position} 0V${height}`),
+    ...grid.horizontalLines.map(({ position }) => `M0 ${position}H${width}`),
+  ].join("");
+  const labelProps = { fill: colors.muted, fontFamily: FONT_FAMILIES.mono, fontSize: 11 };
+
+  return (
+    <G>
+      <Path d={gridPath} stroke={colors.border} strokeOpacity={0.6} />
+      <Path d={`M${aimPoint.x} 0V${height}M0 ${aimPoint.y}H${width}`} stroke={colors.muted} />
+      <Path
+        d={`M${aimPoint.x} ${aimPoint.y}${AIM_MARK_PATH}`}
+        stroke={colors.text}
+        strokeWidth={2}
+        fill="none"
+      />
+      {listLabelledLines(grid.verticalLines, width).map(({ index, position, label }) => (
+        <SvgText {...labelProps} key={index} x={position + 3} y={height - 7}>
+          {label}
+        </SvgText>
+      ))}
+      {listLabelledLines(grid.horizontalLines, height).map(({ index, position, label }) => (
+        <SvgText {...labelProps} key={index} x={6} y={position - 3}>
+          {label}
+        </SvgText>
+      ))}
+    </G>
+  );
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  findGroupCentre,
+  formatImpactPosition,
+  formatTargetAngle,
+  formatTargetLength,
+  measureGroup,
+} from "../../analytics";
+import { useDisplayUnits } from "../../hooks";
+import type { Quantity } from "../../units";
+import type { Impact } from "../../validation";
+import { Readout, ReadoutRow } from "../readout/Readout";
+
+type Props = { impacts: readonly Impact[]; distance: Quantity };
+
+export const GroupReadouts = ({ impacts, distance }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const unit = useDisplayUnits().groupSize;
+  const { groupSizeMm } = measureGroup(impacts);
+
+  return (
+    <ReadoutRow>
+      <Readout
+        label={t("loadDevelopment.figures.groupSize")}
+        value={formatTargetLength(groupSizeMm, unit)}
+        unit={unit}
+      />
+      <Readout
+        label={t("loadDevelopment.canvas.angle")}
+        value={formatTargetAngle(groupSizeMm, distance, "MOA")}
+        unit="MOA"
+      />
+      <Readout
+        label={t("loadDevelopment.figures.centre")}
+        value={formatImpactPosition(findGroupCentre(impacts), unit)}
+        unit={unit}
+      />
+    </ReadoutRow>
+  );
+};

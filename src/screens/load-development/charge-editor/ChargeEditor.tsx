@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { SectionHeader, SwitchRow } from "../../../components";
+import { useWriteOperation } from "../../../hooks";
+import { updateCharge } from "../../../services/storage/operations/loadTestOperations";
+import { formatQuantity } from "../../../units";
+import { EditablePhotoSection } from "../shared/EditablePhotoSection";
+import type { ChargeEditorProps } from "./chargeEditorProps";
+import { ChargeHeader } from "./ChargeHeader";
+import { ImpactSection } from "./ImpactSection";
+import { VelocitySection } from "./VelocitySection";
+
+/** Space between the keyboard and the focused field, for the footer. */
+const KEYBOARD_CLEARANCE = 90;
+
+type Props = ChargeEditorProps & {
+  /** Follows the pressure switch. */
+  children?: ReactNode;
+};
+
+/**
+ * The content of a `Screen` that does not scroll. The header stays in view, so that the weight of
+ * the charge is never out of sight. Every change is stored at once.
+ */
+export const ChargeEditor = ({ children, ...editorProps }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const runWrite = useWriteOperation();
+  const { test, charge } = editorProps;
+  const photoProps =
+    test.type === "ladder"
+      ? { photoNames: test.photoNames, detail: t("loadDevelopment.wholeTarget") }
+      : {
+          photoNames: charge.photoNames,
+          detail: formatQuantity(charge.weight),
+          index: charge.index,
+        };
+
+  return (
+    <View className="flex-1 gap-1">
+      <ChargeHeader {...editorProps} />
+      <View className="-mx-4 flex-1">
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="gap-3 px-4 pb-4">
+            <VelocitySection {...editorProps} />
+            <ImpactSection {...editorProps} />
+            <EditablePhotoSection testId={test.id} {...photoProps} />
+            <SectionHeader title={t("loadDevelopment.recording.pressure")} />
+            <SwitchRow
+              label={t("loadDevelopment.recording.pressureSigns")}
+              detail={t("loadDevelopment.recording.pressureDetail")}
+              value={charge.hasPressureSigns}
+              onChange={(hasPressureSigns) =>
+                runWrite((database) => updateCharge(database, charge, { hasPressureSigns }))
+              }
+            />
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,47 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button, IconButton } from "../../../components";
+
+type Props = {
+  chargeIndex: number;
+  chargeCount: number;
+  onSelect: (chargeIndex: number) => void;
+  /** The button between previous and next. Unless it is primary, "Next charge" is. */
+  action: { label: string; isPrimary: boolean; onPress: () => void };
+};
+
+/** Previous and next wrap around for round-robin firing. No button changes its position. */
+export const ChargeFooter = ({
+  chargeIndex,
+  chargeCount,
+  onSelect,
+  action,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-1 flex-row gap-1.5">
+      <IconButton
+        className="self-center"
+        icon={ChevronLeft}
+        accessibilityLabel={t("loadDevelopment.recording.previous")}
+        onPress={() => onSelect((chargeIndex + chargeCount - 1) % chargeCount)}
+      />
+      <Button
+        className="flex-1"
+        variant={action.isPrimary ? "primary" : "secondary"}
+        label={action.label}
+        onPress={action.onPress}
+      />
+      <Button
+        className="flex-1"
+        variant={action.isPrimary ? "secondary" : "primary"}
+        label={t("loadDevelopment.recording.next")}
+        onPress={() => onSelect((chargeIndex + 1) % chargeCount)}
+      />
+    </View>
+  );
+};

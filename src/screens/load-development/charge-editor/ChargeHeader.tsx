@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type TextStyle, View } from "react-native";
+
+import { findPressureLimit, isChargeSaved } from "../../../analytics";
+import { Badge, Notice, Text } from "../../../components";
+import { formatQuantity } from "../../../units";
+import { ChargeProgressBar } from "../shared/ChargeProgressBar";
+import { DistanceShot } from "../shared/DistanceShot";
+import type { ChargeEditorProps } from "./chargeEditorProps";
+
+const WEIGHT_STYLE: TextStyle = { fontSize: 48, lineHeight: 48 };
+
+export const ChargeHeader = ({ test, charges, charge }: ChargeEditorProps): ReactElement => {
+  const { t } = useTranslation();
+  const isRecording = test.status === "recording";
+  const pressureLimit = findPressureLimit(charges);
+  const position = t("loadDevelopment.recording.position", {
+    number: charge.index + 1,
+    total: charges.length,
+  });
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row justify-between gap-2">
+        <View
+          accessible
+          aria-label={`${position}: ${formatQuantity(charge.weight)}`}
+          aria-live="polite"
+          className="flex-1"
+        >
+          <Text variant="label" tone="muted">
+            {position}
+          </Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="value" tone="accent" maxFontSizeMultiplier={1} style={WEIGHT_STYLE}>
+              {charge.weight.text}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {charge.weight.unit}
+            </Text>
+            {isRecording && isChargeSaved(charge) && (
+              <Badge tone="accent" label={t("loadDevelopment.recording.saved")} />
+            )}
+          </View>
+        </View>
+        <DistanceShot distance={test.distance} className="items-end gap-2" />
+      </View>
+      <ChargeProgressBar charges={charges} currentIndex={charge.index} />
+      {isRecording && pressureLimit && pressureLimit.index <= charge.index && (
+        <Notice
+          tone="danger"
+          message={t("loadDevelopment.recording.pressureWarning", {
+            charge: formatQuantity(pressureLimit.weight),
+          })}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { formatImpactPosition } from "../../../analytics";
+import { SectionHeader, SegmentedControl, SwitchRow } from "../../../components";
+import { useDisplayUnits, useWriteOperation } from "../../../hooks";
+import { updateShot } from "../../../services/storage/operations/loadTestOperations";
+import { formatQuantity } from "../../../units";
+import type { ChargeResult } from "../../../validation";
+
+type Props = { charge: ChargeResult; selectedIndex: number; onSelect: (shotIndex: number) => void };
+
+export const SelectedShotSection = ({ charge, selectedIndex, onSelect }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const runWrite = useWriteOperation();
+  const unit = useDisplayUnits().groupSize;
+  const { impact, isFlyer } = charge.shots[selectedIndex];
+  const title = t("loadDevelopment.recording.selectedShot");
+
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        detail={
+          impact
+            ? formatQuantity({ text: formatImpactPosition(impact, unit), unit })
+            : t("loadDevelopment.recording.noImpact")
+        }
+      />
+      {charge.shots.length > 1 && (
+        <SegmentedControl
+          accessibilityLabel={title}
+          options={charge.shots.map((_shot, index) => ({
+            value: String(index),
+            label: String(index + 1),
+          }))}
+          value={String(selectedIndex)}
+          onChange={(value) => onSelect(Number(value))}
+        />
+      )}
+      <SwitchRow
+        label={t("loadDevelopment.recording.flyer")}
+        detail={t("loadDevelopment.recording.flyerDetail", { number: selectedIndex + 1 })}
+        value={isFlyer}
+        onChange={(value) =>
+          runWrite((database) => updateShot(database, charge, selectedIndex, { isFlyer: value }))
+        }
+      />
+    </>
+  );
+};

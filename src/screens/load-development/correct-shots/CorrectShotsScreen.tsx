@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "../../../components";
+import { useAppNavigation } from "../../../hooks";
+import type { ScreenProps } from "../../../types";
+import { ChargeEditor } from "../charge-editor/ChargeEditor";
+import { ChargeFooter } from "../charge-editor/ChargeFooter";
+import { LoadTestGate } from "../shared/LoadTestGate";
+
+export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [chargeIndex, setChargeIndex] = useState(route.params.initialChargeIndex);
+
+  return (
+    <LoadTestGate testId={route.params.testId}>
+      {({ test, charges }) => (
+        <Screen
+          title={t("loadDevelopment.correction.shotsTitle")}
+          helpArticleId="correctDetails"
+          isScrollable={false}
+          footer={
+            <ChargeFooter
+              chargeIndex={chargeIndex}
+              chargeCount={charges.length}
+              onSelect={setChargeIndex}
+              action={{
+                label: t("common.done"),
+                isPrimary: chargeIndex === charges.length - 1,
+                onPress: navigation.goBack,
+              }}
+            />
+          }
+        >
+          <ChargeEditor test={test} charges={charges} charge={charges[chargeIndex]} />
+        </Screen>
+      )}
+    </LoadTestGate>
+  );
+};

@@ -1,0 +1,83 @@
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isChargeSaved, type LoadTestRecords } from "../../../analytics";
+import { Button, Readout, ReadoutRow, Screen } from "../../../components";
+import { useAppNavigation, useWriteOperation } from "../../../hooks";
+import {
+  selectCharge,
+  startRecording,
+} from "../../../services/storage/operations/loadTestOperations";
+import { ChargeTable } from "../shared/ChargeTable";
+import { DeleteTestButton } from "../shared/DeleteTestButton";
+import { DistanceShot } from "../shared/DistanceShot";
+import { TestIdentityCard } from "../shared/TestIdentityCard";
+
+/** A test that is planned or in recording. */
+export const TestOverview = (records: LoadTestRecords): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const runWrite = useWriteOperation();
+  const { test, charges } = records;
+  const testId = test.id;
+  const isPlanned = test.status === "planned";
+
+  const openRecording = (index: number): void => {
+    const isWritten = runWrite((database) =>
+      isPlanned ? startRecording(database, testId) : selectCharge(database, { testId, index }),
+    );
+    if (isWritten) navigation.navigate("LoadTestRecording", { testId });
+  };
+
+  return (
+    <Screen
+      title={t(`loadDevelopment.testTitles.${test.type}`)}
+      helpArticleId="loadTestRecording"
+      footer={
+        <>
+          <DistanceShot distance={test.distance} className="justify-center pr-3" />
+          <Button
+            className="flex-1"
+            variant="primary"
+            label={t(`loadDevelopment.overview.${isPlanned ? "start" : "resume"}`)}
+            onPress={() => openRecording(test.currentChargeIndex)}
+          />
+        </>
+      }
+    >
+      <TestIdentityCard {...records} />
+      <ReadoutRow>
+        <Readout label={t("loadDevelopment.charges")} value={String(test.chargeCount)} />
+        <Readout
+          label={t("loadDevelopment.fields.step")}
+          value={test.step.text}
+          unit={test.step.unit}
+        />
+        <Readout
+          label={t("loadDevelopment.overview.shotsEach")}
+          value={String(test.shotsPerCharge)}
+        />
+        <Readout
+          label={t("loadDevelopment.overview.rounds")}
+          value={String(test.chargeCount * test.shotsPerCharge)}
+        />
+      </ReadoutRow>
+      <ChargeTable
+        charges={charges}
+        distance={test.distance}
+        figureNames={["weight", "velocities", "groupSize"]}
+        isHighlighted={isChargeSaved}
+        onPress={isPlanned ? undefined : ({ index }) => openRecording(index)}
+      />
+      {isPlanned && (
+        <Button
+          icon={Pencil}
+          label={t("loadDevelopment.planner.editTitle")}
+          onPress={() => navigation.navigate("LoadTestPlanner", { testId })}
+        />
+      )}
+      <DeleteTestButton testId={testId} />
+    </Screen>
+  );
+};

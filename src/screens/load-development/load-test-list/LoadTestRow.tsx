@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatChargeRange, formatTestDay, isChargeSaved } from "../../../analytics";
+import { ListRow, Text } from "../../../components";
+import { useAppNavigation } from "../../../hooks";
+import { formatQuantity, joinSummary } from "../../../units";
+import { ChargeProgressBar } from "../shared/ChargeProgressBar";
+import { TestStatusBadge } from "../shared/TestStatusBadge";
+import { useLoadTestRecords } from "../shared/useLoadTestRecords";
+
+type Props = { testId: string };
+
+export const LoadTestRow = memo(function LoadTestRow({ testId }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const records = useLoadTestRecords(testId);
+  if (!records) return null;
+
+  const { test, charges, load, rifle } = records;
+  const title = joinSummary([t(`loadDevelopment.types.${test.type}`), test.powder]);
+  const subtitle = joinSummary([rifle.name, load.name]);
+  const detail = joinSummary([
+    formatQuantity({ text: formatChargeRange(charges), unit: "gr" }),
+    formatQuantity(test.distance),
+    formatTestDay(test),
+  ]);
+  const status = t(`loadDevelopment.statuses.${test.status}`);
+  const progress =
+    test.status === "recording" &&
+    t("loadDevelopment.progress", {
+      saved: charges.filter(isChargeSaved).length,
+      total: charges.length,
+    });
+
+  return (
+    <View className="pb-3">
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        detail={detail}
+        badge={<TestStatusBadge status={test.status} />}
+        accessibilityLabel={[title, status, subtitle, detail, progress].filter(Boolean).join(", ")}
+        onPress={() => navigation.navigate("LoadTestDetail", { testId })}
+      >
+        {progress && (
+          <View className="mt-2 gap-1">
+            <ChargeProgressBar charges={charges} />
+            <Text variant="caption" tone="wind">
+              {progress}
+            </Text>
+          </View>
+        )}
+      </ListRow>
+    </View>
+  );
+});

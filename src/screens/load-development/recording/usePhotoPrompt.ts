@@ -1,0 +1,34 @@
+import Camera from "lucide-react-native/icons/camera";
+import { useTranslation } from "react-i18next";
+
+import { useOverlays, usePhotoCapture, useWriteOperation } from "../../../hooks";
+import { updateTestPhotos } from "../../../services/storage/operations/loadTestOperations";
+import { formatQuantity } from "../../../units";
+import type { ChargeResult } from "../../../validation";
+
+/** The photo belongs to `charge` or, without one, to the test. It outlives the calling screen. */
+type OfferPhoto = (charge?: ChargeResult) => Promise<void>;
+
+export const usePhotoPrompt = (testId: string): OfferPhoto => {
+  const { t } = useTranslation();
+  const { showDialog } = useOverlays();
+  const capturePhotos = usePhotoCapture();
+  const runWrite = useWriteOperation();
+
+  return async (charge) => {
+    const isConfirmed = await showDialog({
+      icon: Camera,
+      title: t("loadDevelopment.photoPrompt.question"),
+      message: charge
+        ? t("loadDevelopment.photoPrompt.chargeSaved", { charge: formatQuantity(charge.weight) })
+        : t("loadDevelopment.photoPrompt.testRecorded"),
+      confirmLabel: t("loadDevelopment.photoPrompt.yes"),
+      cancelLabel: t("loadDevelopment.photoPrompt.no"),
+    });
+    const addedNames = isConfirmed ? await capturePhotos("camera") : [];
+    if (addedNames.length === 0) return;
+
+    const owner = { testId, index: charge?.index };
+    runWrite((database) => updateTestPhotos(database, owner, (names) => [...names, ...addedNames]));
+  };
+};

@@ -1,0 +1,86 @@
+import OctagonX from "lucide-react-native/icons/octagon-x";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useTranslation } from "react-i18next";
+
+import {
+  describeInvalidVelocities,
+  describeUnfiredCharges,
+  isChargeSaved,
+  isShotEntered,
+} from "../../../analytics";
+import { useAppNavigation, useOverlays, useWriteOperation } from "../../../hooks";
+import {
+  finishRecording,
+  saveCharge,
+} from "../../../services/storage/operations/loadTestOperations";
+import { formatQuantity } from "../../../units";
+import type { ChargeEditorProps } from "../charge-editor/chargeEditorProps";
+import { usePhotoPrompt } from "./usePhotoPrompt";
+
+type RecordingActions = { saveCurrentCharge: () => Promise<void>; stopTest: () => Promise<void> };
+
+const joinSentences = (sentences: (string | false | undefined)[]): string =>
+  sentences.filter(Boolean).join(" ");
+
+/** Both actions write before they offer the photo: Android can end the app behind the camera. */
+export const useRecordingActions = ({
+  test,
+  charges,
+  charge,
+}: ChargeEditorProps): RecordingActions => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { showDialog } = useOverlays();
+  const runWrite = useWriteOperation();
+  const offerPhoto = usePhotoPrompt(test.id);
+
+  const showResult = (): void => navigation.popTo("LoadTestDetail", { testId: test.id });
+
+  const confirmIncompleteCharge = async (): Promise<boolean> => {
+    const missingCount = charge.shots.filter((shot) => !isShotEntered(shot)).length;
+    const invalidNote = describeInvalidVelocities([charge]);
+    if (missingCount === 0 && !invalidNote) return true;
+
+    return showDialog({
+      icon: TriangleAlert,
+      title: t(`loadDevelopment.recording.${invalidNote ? "invalidQuestion" : "missingQuestion"}`),
+      message: joinSentences([
+        invalidNote,
+        missingCount > 0 &&
+          t("loadDevelopment.recording.missingMessage", {
+            count: missingCount,
+            charge: formatQuantity(charge.weight),
+          }),
+      ]),
+      confirmLabel: t("loadDevelopment.recording.saveAnyway"),
+    });
+  };
+
+  const saveCurrentCharge = async (): Promise<void> => {
+    if (!(await confirmIncompleteCharge())) return;
+    if (!runWrite((database) => saveCharge(database, charge))) return;
+
+    const isRecorded = charges.every((other) => other.id === charge.id || isChargeSaved(other));
+    if (isRecorded) showResult();
+    if (test.type === "ocw") await offerPhoto(charge);
+    else if (isRecorded) await offerPhoto();
+  };
+
+  const stopTest = async (): Promise<void> => {
+    const isConfirmed = await showDialog({
+      icon: OctagonX,
+      title: t("loadDevelopment.recording.stopQuestion"),
+      message: joinSentences([
+        t("loadDevelopment.recording.stopMessage"),
+        describeUnfiredCharges(charges),
+      ]),
+      confirmLabel: t("loadDevelopment.recording.stopConfirm"),
+    });
+    if (!isConfirmed || !runWrite((database) => finishRecording(database, test.id))) return;
+
+    showResult();
+    await offerPhoto();
+  };
+
+  return { saveCurrentCharge, stopTest };
+};

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatChargeFigures, getChargeFigureHeading } from "../../../analytics";
+import { Notice, Readout, Sheet } from "../../../components";
+import { ImpactCanvas } from "../../../components/impact-canvas/ImpactCanvas";
+import { useDisplayUnits } from "../../../hooks";
+import { formatQuantity } from "../../../units";
+import type { ChargeResult, LoadTest } from "../../../validation";
+import { calculateInitialSpanMm, listChargeMarkers } from "../shared/targetMarkers";
+import { ShotTable } from "./ShotTable";
+
+const CANVAS_HEIGHT = 220;
+const FIGURE_NAMES = [
+  "groupSize",
+  "groupMoa",
+  "groupMil",
+  "verticalSpread",
+  "meanRadius",
+  "centre",
+] as const;
+
+type Props = { test: LoadTest; charge: ChargeResult; onClose: () => void };
+
+/** The target, the group figures and the shots of one charge. */
+export const ChargeSheet = ({ test, charge, onClose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const units = useDisplayUnits();
+  const figures = formatChargeFigures(charge, test.distance, units);
+  const markers = listChargeMarkers(test, charge);
+
+  return (
+    <Sheet title={formatQuantity(charge.weight)} onClose={onClose}>
+      {charge.hasPressureSigns && (
+        <Notice tone="danger" message={t("loadDevelopment.recording.pressureSigns")} />
+      )}
+      {markers.length > 0 && (
+        <ImpactCanvas
+          markers={markers}
+          initialSpanMm={calculateInitialSpanMm(test)}
+          height={CANVAS_HEIGHT}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-y-2">
+        {FIGURE_NAMES.map((name) => {
+          const { title, unit } = getChargeFigureHeading(name, units);
+          return (
+            <View key={name} className="min-w-[33%] pr-2">
+              <Readout label={title} value={figures[name]} unit={unit} />
+            </View>
+          );
+        })}
+      </View>
+      <ShotTable shots={charge.shots} />
+    </Sheet>
+  );
+};

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { findNode, listChargeTableNotes, type LoadTestRecords } from "../../../analytics";
+import { Notice, SectionHeader } from "../../../components";
+import { ChargeTable } from "../shared/ChargeTable";
+import { ChargeSheet } from "./ChargeSheet";
+
+const SINGLE_SHOT_FIGURES = [
+  "weight",
+  "average",
+  "height",
+  "standardDeviation",
+  "groupSize",
+] as const;
+const GROUP_FIGURES = [
+  "weight",
+  "average",
+  "standardDeviation",
+  "extremeSpread",
+  "groupSize",
+  "groupMoa",
+] as const;
+
+export const ChargeTableSection = ({ test, charges }: LoadTestRecords): ReactElement => {
+  const { t } = useTranslation();
+  const [openIndex, setOpenIndex] = useState<number>();
+  const nodeCharges = findNode(charges)?.charges ?? [];
+
+  return (
+    <>
+      <SectionHeader
+        title={t("loadDevelopment.charges")}
+        detail={t("loadDevelopment.result.rowHint")}
+      />
+      <ChargeTable
+        charges={charges}
+        distance={test.distance}
+        figureNames={test.shotsPerCharge === 1 ? SINGLE_SHOT_FIGURES : GROUP_FIGURES}
+        isHighlighted={(charge) => nodeCharges.includes(charge)}
+        onPress={({ index }) => setOpenIndex(index)}
+      />
+      {listChargeTableNotes(charges).map((note) => (
+        <Notice key={note} message={note} />
+      ))}
+      {openIndex !== undefined && (
+        <ChargeSheet
+          test={test}
+          charge={charges[openIndex]}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,62 @@
+import { extent } from "d3-array";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { ResultChart } from "../../../analytics";
+import { LineChart, SectionHeader, Text, type Tone } from "../../../components";
+import { formatTrimmedDecimal } from "../../../units";
+
+const CHART_HEIGHT = 180;
+const SERIES_STYLES = [
+  { tone: "accent", marker: "square", isDashed: false, swatchClass: "bg-accent" },
+  { tone: "wind", marker: "circle", isDashed: true, swatchClass: "rounded-full bg-wind" },
+] as const;
+
+type LegendProps = { label: string; tone: Tone; swatchClass: string };
+
+const LegendEntry = ({ label, tone, swatchClass }: LegendProps): ReactElement => (
+  <View className="flex-row items-center gap-1.5">
+    <View className={`h-2.5 w-2.5 ${swatchClass}`} />
+    <Text variant="caption" tone={tone}>
+      {label}
+    </Text>
+  </View>
+);
+
+export const ChartSection = ({ chart }: { chart: ResultChart }): ReactElement => {
+  const { t } = useTranslation();
+  const { title, unit, axes, nodeBand } = chart;
+  const series = chart.series.map((entry, index) => ({ ...entry, ...SERIES_STYLES[index] }));
+  const summaries = series.map(({ label, points }) => {
+    const [minimum, maximum] = extent(points, ({ y }) => y).map((value = 0) =>
+      formatTrimmedDecimal(value, 1),
+    );
+    return t("loadDevelopment.charts.summary", { series: label, minimum, maximum, unit });
+  });
+
+  return (
+    <View className="gap-2">
+      <SectionHeader title={title} detail={t("loadDevelopment.charts.axes", { unit })} />
+      <View className="flex-row flex-wrap gap-x-3" aria-hidden>
+        {series.map(({ label, tone, swatchClass }) => (
+          <LegendEntry key={label} label={label} tone={tone} swatchClass={swatchClass} />
+        ))}
+        {nodeBand && (
+          <LegendEntry
+            label={t("loadDevelopment.charts.node")}
+            tone="muted"
+            swatchClass="bg-muted/40"
+          />
+        )}
+      </View>
+      <LineChart
+        {...axes}
+        summary={summaries.join(" ")}
+        series={series}
+        band={nodeBand}
+        height={CHART_HEIGHT}
+      />
+    </View>
+  );
+};

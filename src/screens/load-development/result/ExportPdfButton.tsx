@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { LoadTestRecords } from "../../../analytics";
+import { Button } from "../../../components";
+import { useDatabase, useDisplayUnits } from "../../../hooks";
+import { usePdfExport } from "../../../hooks/usePdfExport";
+import { createLoadTestReport } from "../../../services/reports";
+import { getReportDirectoryUri } from "../../../services/storage";
+
+export const ExportPdfButton = (records: LoadTestRecords): ReactElement => {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const units = useDisplayUnits();
+  const { isExporting, exportPdf } = usePdfExport();
+
+  return (
+    <Button
+      className="shrink grow"
+      variant="primary"
+      label={t("loadDevelopment.result.exportPdf")}
+      isBusy={isExporting}
+      onPress={() =>
+        exportPdf(
+          () => createLoadTestReport(database, records, units),
+          getReportDirectoryUri(database, records.test.id),
+        )
+      }
+    />
+  );
+};

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type TextStyle, View } from "react-native";
+
+import {
+  describeNode,
+  describePressureLimit,
+  findNode,
+  formatChargeRange,
+  type LoadTestRecords,
+} from "../../../analytics";
+import { Card, Notice, Text } from "../../../components";
+import { useDisplayUnits } from "../../../hooks";
+import { formatQuantity } from "../../../units";
+
+/** The longest range, "100.25–100.75", fits the narrowest screen at this size. */
+const RANGE_STYLE: TextStyle = { fontSize: 48, lineHeight: 50 };
+
+export const NodeCard = ({ test, charges }: LoadTestRecords): ReactElement => {
+  const { t } = useTranslation();
+  const units = useDisplayUnits();
+  const node = findNode(charges);
+  const pressureNote = describePressureLimit(charges);
+
+  return (
+    <Card tone={node ? "accent" : "wind"} className="gap-1">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text variant="label" tone="muted">
+          {t("loadDevelopment.node.title")}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t("loadDevelopment.result.shotAt")}{" "}
+          <Text variant="strong">{formatQuantity(test.distance)}</Text>
+        </Text>
+      </View>
+      {node ? (
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="value" tone="accent" maxFontSizeMultiplier={1} style={RANGE_STYLE}>
+            {formatChargeRange(node.charges)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {test.startCharge.unit}
+          </Text>
+        </View>
+      ) : (
+        <Text variant="value" tone="wind">
+          {t("loadDevelopment.node.none")}
+        </Text>
+      )}
+      <Text variant="caption" tone="muted">
+        {describeNode(charges, units)}
+      </Text>
+      {pressureNote && <Notice tone="danger" message={pressureNote} />}
+    </Card>
+  );
+};

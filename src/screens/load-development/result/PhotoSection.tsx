@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { listTestPhotos, type LoadTestRecords } from "../../../analytics";
+import { Notice, PhotoStrip, SectionHeader } from "../../../components";
+
+export const PhotoSection = ({ test, charges }: LoadTestRecords): ReactElement => {
+  const { t } = useTranslation();
+  const photos = listTestPhotos(test, charges);
+
+  return (
+    <>
+      <SectionHeader title={t("common.photos.title")} />
+      {photos.length > 0 ? (
+        <PhotoStrip
+          photoNames={photos.map(({ photoName }) => photoName)}
+          captions={photos.map(({ caption }) => caption)}
+        />
+      ) : (
+        <Notice message={t("loadDevelopment.result.noPhotos")} />
+      )}
+    </>
+  );
+};

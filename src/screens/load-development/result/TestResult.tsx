@@ -1,0 +1,58 @@
+import FlaskConical from "lucide-react-native/icons/flask-conical";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { listResultCharts, type LoadTestRecords } from "../../../analytics";
+import { Button, Screen } from "../../../components";
+import { useAppNavigation, useDisplayUnits } from "../../../hooks";
+import { DeleteTestButton } from "../shared/DeleteTestButton";
+import { TestIdentityCard } from "../shared/TestIdentityCard";
+import { ChargeTableSection } from "./ChargeTableSection";
+import { ChartSection } from "./ChartSection";
+import { ExportPdfButton } from "./ExportPdfButton";
+import { LadderTargetSection } from "./LadderTargetSection";
+import { NodeCard } from "./NodeCard";
+import { PhotoSection } from "./PhotoSection";
+
+export const TestResult = (records: LoadTestRecords): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { test, charges } = records;
+  const [mainChart, ...otherCharts] = listResultCharts(charges, useDisplayUnits());
+  const isLadder = test.type === "ladder";
+
+  return (
+    <Screen
+      title={t(`loadDevelopment.resultTitles.${test.type}`)}
+      helpArticleId="loadTestResult"
+      footer={
+        <>
+          <Button
+            className="shrink grow"
+            label={t("loadDevelopment.correction.title")}
+            onPress={() => navigation.navigate("CorrectDetails", { testId: test.id })}
+          />
+          <ExportPdfButton {...records} />
+        </>
+      }
+    >
+      <NodeCard {...records} />
+      <TestIdentityCard {...records} />
+      {isLadder && (
+        <Button
+          icon={FlaskConical}
+          label={t("loadDevelopment.result.planOcw")}
+          onPress={() => navigation.navigate("LoadTestPlanner", { sourceLadderId: test.id })}
+        />
+      )}
+      {mainChart && <ChartSection chart={mainChart} />}
+      <ChargeTableSection {...records} />
+      {otherCharts.map((chart) => (
+        <ChartSection key={chart.title} chart={chart} />
+      ))}
+      {isLadder && <LadderTargetSection {...records} />}
+      <PhotoSection {...records} />
+      <DeleteTestButton testId={test.id} />
+    </Screen>
+  );
+};

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import {
+  type ChargeFigureName,
+  formatChargeFigures,
+  getChargeFigureHeading,
+} from "../../../analytics";
+import { type TableColumn, TableHeader, TableRow } from "../../../components";
+import { useDisplayUnits } from "../../../hooks";
+import type { Quantity } from "../../../units";
+import type { ChargeResult } from "../../../validation";
+
+const COLUMN_FLEXES: Partial<Record<ChargeFigureName, number>> = {
+  velocities: 3.6,
+  extremeSpread: 0.8,
+  groupSize: 1.1,
+  height: 1.2,
+};
+
+type Props = {
+  charges: readonly ChargeResult[];
+  distance: Quantity;
+  figureNames: readonly ChargeFigureName[];
+  isHighlighted: (charge: ChargeResult) => boolean;
+  onPress?: (charge: ChargeResult) => void;
+};
+
+/** One row per charge. A charge with pressure signs is set in the danger colour. */
+export const ChargeTable = ({
+  charges,
+  distance,
+  figureNames,
+  isHighlighted,
+  onPress,
+}: Props): ReactElement => {
+  const units = useDisplayUnits();
+  const columns = figureNames.map((name) => ({
+    ...getChargeFigureHeading(name, units),
+    flex: COLUMN_FLEXES[name],
+  }));
+  const dangerColumns = columns.map((column): TableColumn => ({ ...column, tone: "danger" }));
+
+  return (
+    <View>
+      <TableHeader columns={columns} />
+      {charges.map((charge) => {
+        const figures = formatChargeFigures(charge, distance, units);
+        return (
+          <TableRow
+            key={charge.id}
+            columns={charge.hasPressureSigns ? dangerColumns : columns}
+            cells={figureNames.map((name) => figures[name])}
+            highlight={isHighlighted(charge) ? "tint" : "none"}
+            onPress={onPress && (() => onPress(charge))}
+          />
+        );
+      })}
+    </View>
+  );
+};

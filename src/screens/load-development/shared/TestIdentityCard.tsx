@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatTestDay, type LoadTestRecords } from "../../../analytics";
+import { Card, Text } from "../../../components";
+import { useRecord } from "../../../hooks";
+import { formatQuantity, joinSummary } from "../../../units";
+import { TestStatusBadge } from "./TestStatusBadge";
+
+export const TestIdentityCard = ({ test, load, rifle }: LoadTestRecords): ReactElement => {
+  const { t } = useTranslation();
+  const ladder = useRecord("loadTests", test.sourceLadderId);
+
+  return (
+    <Card className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="shrink">
+          {rifle.name}
+        </Text>
+        <TestStatusBadge status={test.status} />
+      </View>
+      <Text variant="caption" tone="muted">
+        {joinSummary([
+          load.name,
+          test.powder,
+          test.maximumCharge &&
+            t("loadDevelopment.overview.maximum", { charge: formatQuantity(test.maximumCharge) }),
+          test.startedAt && formatTestDay(test),
+          ladder && t("loadDevelopment.overview.fromLadder", { day: formatTestDay(ladder) }),
+        ])}
+      </Text>
+    </Card>
+  );
+};

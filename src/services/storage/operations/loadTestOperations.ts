@@ -1,0 +1,118 @@
+import {
+  findCyclicIndex,
+  getCharge,
+  isChargeSaved,
+  listCharges,
+  replaceShotValues,
+} from "../../../analytics";
+import type { ChargeResult, LoadTest, PlanValues, Shot, TestDetails } from "../../../validation";
+import type { Database } from "../database";
+import { saveRecord, saveRecords } from "../saveRecords";
+
+// Each operation reads the current records, because its caller may have waited for the camera.
+
+type ChargeKey = Pick<ChargeResult, "testId" | "index">;
+
+/** Without `index`, the owner is the test itself. */
+export type PhotoOwner = { testId: string; index?: number };
+
+const getLoadTest = (database: Database, testId: string): LoadTest => {
+  const test = database.getRecords("loadTests").get(testId);
+  if (!test) throw new Error(`testId ${testId} is not in loadTests`);
+  return test;
+};
+
+const getCurrentCharge = (database: Database, { testId, index }: ChargeKey): ChargeResult =>
+  getCharge(getLoadTest(database, testId), database.getRecords("chargeResults"), index);
+
+const updateLoadTest = (database: Database, testId: string, changes: Partial<LoadTest>): void =>
+  saveRecord(database, "loadTests", { ...getLoadTest(database, testId), ...changes });
+
+export const saveTestPlan = (
+  database: Database,
+  identity: Pick<LoadTest, "id" | "sourceLadderId">,
+  values: PlanValues,
+): void => {
+  const existingTest = database.getRecords("loadTests").get(identity.id);
+  if (existingTest && existingTest.status !== "planned") {
+    throw new Error(
+      `loadTests/${identity.id}: expected status planned, got ${existingTest.status}`,
+    );
+  }
+  saveRecord(database, "loadTests", {
+    ...values,
+    ...identity,
+    status: "planned",
+    currentChargeIndex: 0,
+    photoNames: [],
+    createdAt: existingTest?.createdAt ?? new Date().toISOString(),
+  });
+};
+
+/** Does nothing to a test that has already started. */
+export const startRecording = (database: Database, testId: string): void => {
+  if (getLoadTest(database, testId).status !== "planned") return;
+  updateLoadTest(database, testId, { status: "recording", startedAt: new Date().toISOString() });
+};
+
+export const selectCharge = (database: Database, { testId, index }: ChargeKey): void =>
+  updateLoadTest(database, testId, { currentChargeIndex: index });
+
+export const finishRecording = (database: Database, testId: string): void =>
+  updateLoadTest(database, testId, { status: "recorded" });
+
+export const updateCharge = (
+  database: Database,
+  key: ChargeKey,
+  changes: Partial<ChargeResult>,
+): void =>
+  saveRecord(database, "chargeResults", { ...getCurrentCharge(database, key), ...changes });
+
+export const updateShot = (
+  database: Database,
+  key: ChargeKey,
+  shotIndex: number,
+  changes: Partial<Shot>,
+): void =>
+  updateCharge(database, key, {
+    shots: replaceShotValues(getCurrentCharge(database, key).shots, shotIndex, changes),
+  });
+
+/** Marks a charge as saved, then selects the next unsaved charge or, if none is left, finishes. */
+export const saveCharge = (database: Database, key: ChargeKey): void => {
+  const { testId } = key;
+  updateCharge(database, key, { recordedAt: new Date().toISOString() });
+
+  const charges = listCharges(getLoadTest(database, testId), database.getRecords("chargeResults"));
+  const index = findCyclicIndex(charges, key.index, (charge) => !isChargeSaved(charge));
+  if (index === undefined) finishRecording(database, testId);
+  else selectCharge(database, { testId, index });
+};
+
+export const correctTestDetails = (
+  database: Database,
+  testId: string,
+  { weights, ...testChanges }: TestDetails,
+): void => {
+  const charges = listCharges(getLoadTest(database, testId), database.getRecords("chargeResults"));
+  saveRecords(
+    database,
+    "chargeResults",
+    charges.map((charge) => ({ ...charge, weight: weights[charge.index] })),
+  );
+  updateLoadTest(database, testId, testChanges);
+};
+
+export const updateTestPhotos = (
+  database: Database,
+  { testId, index }: PhotoOwner,
+  updateNames: (photoNames: string[]) => string[],
+): void => {
+  if (index === undefined) {
+    const { photoNames } = getLoadTest(database, testId);
+    updateLoadTest(database, testId, { photoNames: updateNames(photoNames) });
+  } else {
+    const { photoNames } = getCurrentCharge(database, { testId, index });
+    updateCharge(database, { testId, index }, { photoNames: updateNames(photoNames) });
+  }
+};

@@ -1,0 +1,90 @@
+import { z } from "zod";
+
+import { i18n } from "../../i18n";
+import { formatQuantity, type UnitSystem } from "../../units";
+import {
+  createFieldQuantity,
+  createIntegerField,
+  createOptionalQuantityField,
+  createQuantityField,
+  idSchema,
+  nameField,
+} from "../fields";
+import { DISTANCE_RULE } from "../solver";
+import {
+  calculateLastChargeWeight,
+  type ChargeSeries,
+  type ChargeWeight,
+  createChargeWeightField,
+  getWeightGr,
+} from "./chargeWeights";
+import { LOAD_TEST_TYPES, type LoadTest, type LoadTestType } from "./loadTest";
+import { CHARGE_COUNT_RULE, CHARGE_RULE, CHARGE_STEP_RULE, SHOTS_PER_CHARGE_RULE } from "./rules";
+
+export const DEFAULT_SHOTS_PER_CHARGE: Record<LoadTestType, string> = { ladder: "1", ocw: "3" };
+
+const DEFAULT_DISTANCE_TEXT = "100";
+const BLANK_WEIGHT: ChargeWeight = { text: "", unit: "gr" };
+
+export const chargeSeriesFormSchema = z.object({
+  startCharge: createChargeWeightField(CHARGE_RULE),
+  step: createChargeWeightField(CHARGE_STEP_RULE),
+  chargeCount: createIntegerField(CHARGE_COUNT_RULE),
+});
+
+/** The message for a series whose last charge exceeds `maximumCharge` or `CHARGE_RULE`. */
+export const findChargeLimitError = (
+  series: ChargeSeries,
+  maximumCharge: ChargeWeight | undefined,
+): string | undefined => {
+  const lastWeight = calculateLastChargeWeight(series);
+  const limit = maximumCharge ?? { text: String(CHARGE_RULE.maximum), unit: "gr" };
+  if (getWeightGr(lastWeight) <= getWeightGr(limit)) return undefined;
+
+  return i18n.t(`loadDevelopment.errors.${maximumCharge ? "aboveMaximum" : "aboveLimit"}`, {
+    charge: formatQuantity(lastWeight),
+    limit: formatQuantity(limit),
+  });
+};
+
+export const planFormSchema = chargeSeriesFormSchema
+  .extend({
+    type: z.enum(LOAD_TEST_TYPES),
+    loadId: idSchema,
+    powder: nameField,
+    shotsPerCharge: createIntegerField(SHOTS_PER_CHARGE_RULE),
+    maximumCharge: createOptionalQuantityField(CHARGE_RULE),
+    distance: createQuantityField(DISTANCE_RULE),
+  })
+  .superRefine((values, context) => {
+    const message = findChargeLimitError(values, values.maximumCharge);
+    if (message) context.addIssue({ code: "custom", path: ["maximumCharge"], message });
+  });
+
+export type PlanForm = z.input<typeof planFormSchema>;
+export type PlanValues = z.output<typeof planFormSchema>;
+
+/** The app supplies no load data, so every charge field starts blank. */
+export const createBlankPlanForm = (loadId: string, unitSystem: UnitSystem): PlanForm => ({
+  type: "ladder",
+  loadId,
+  powder: "",
+  startCharge: BLANK_WEIGHT,
+  step: BLANK_WEIGHT,
+  chargeCount: "",
+  shotsPerCharge: DEFAULT_SHOTS_PER_CHARGE.ladder,
+  maximumCharge: BLANK_WEIGHT,
+  distance: createFieldQuantity(DISTANCE_RULE, unitSystem, DEFAULT_DISTANCE_TEXT),
+});
+
+export const createPlanForm = (test: LoadTest): PlanForm => ({
+  type: test.type,
+  loadId: test.loadId,
+  powder: test.powder,
+  startCharge: test.startCharge,
+  step: test.step,
+  chargeCount: String(test.chargeCount),
+  shotsPerCharge: String(test.shotsPerCharge),
+  maximumCharge: test.maximumCharge ?? BLANK_WEIGHT,
+  distance: test.distance,
+});
