@@ -22,7 +22,10 @@ type Props = {
   valueText: string;
   value: number;
   onChange: (value: number) => void;
-  /** Receives each new value before `onChange`, for views that must follow within the frame. */
+  /**
+   * The position of the dial, for views that must follow within the frame. It changes before
+   * `onChange` and is never overwritten by `value`, so its owner sets both to move the dial.
+   */
   sharedValue?: SharedValue<number>;
   minimum: number;
   maximum: number;
@@ -58,10 +61,10 @@ export const RulerDial = ({
   const dialValue = sharedValue ?? internalValue;
   const dragStartValue = useSharedValue<number | undefined>(undefined);
 
-  // During a drag, `value` lags behind `dialValue` and must not overwrite it.
+  // During a drag, `value` lags behind `internalValue` and must not overwrite it.
   useEffect(() => {
-    if (dragStartValue.get() === undefined) dialValue.set(value);
-  }, [value, dialValue, dragStartValue]);
+    if (dragStartValue.get() === undefined) internalValue.set(value);
+  }, [value, internalValue, dragStartValue]);
 
   const reportChange = (newValue: number): void => {
     haptics.playTick();
