@@ -1,1 +1,7 @@
-export const toolsArea = "tools";
+export * from "./calculateWindGrid";
+export * from "./formatConversion";
+export * from "./listWindGridAxes";
+export * from "./scoreImpact";
+export * from "./shotModel";
+export * from "./targetFaces";
+export * from "./targetPoint";

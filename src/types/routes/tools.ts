@@ -1,3 +1,9 @@
+export type ConverterId =
+  "distance" | "length" | "mass" | "velocity" | "energy" | "angle" | "pressure" | "temperature";
+
 export type ToolsRoutes = {
   ToolsMenu: undefined;
+  TargetSimulation: undefined;
+  WindEffect: undefined;
+  Converters: { initialConverterId: ConverterId };
 };

@@ -1,5 +1,6 @@
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Table from "lucide-react-native/icons/table";
+import Target from "lucide-react-native/icons/target";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -24,6 +25,12 @@ export const ViewButtons = memo(function ViewButtons(): ReactElement {
         icon={ChartLine}
         label={t("solver.chart.button")}
         onPress={() => navigation.navigate("TrajectoryChart")}
+      />
+      <Button
+        className="grow"
+        icon={Target}
+        label={t("tools.target.title")}
+        onPress={() => navigation.navigate("TargetSimulation")}
       />
     </View>
   );

@@ -1,0 +1,31 @@
+import { listWindGridDistances, listWindGridSpeeds } from "./listWindGridAxes";
+
+const listValues = (quantities) => quantities.map(({ text }) => Number(text));
+
+it.each([
+  ["2", "10", [2, 4, 6, 8, 10]],
+  ["10", "2", [2, 4, 6, 8, 10]],
+  ["0", "5", [0, 1.3, 2.5, 3.8, 5]],
+  ["3", "3", [3]],
+])("lists the speeds from %s to %s", (start, end, expectedSpeeds) => {
+  expect(listValues(listWindGridSpeeds({ start, end, unit: "m/s" }))).toEqual(expectedSpeeds);
+});
+
+it.each([
+  ["pellet", 0, "100"],
+  ["bullet", 0, "250"],
+  ["bullet", 450, "500"],
+  ["bullet", 840, "1000"],
+  ["bullet", 1400, "1500"],
+  ["bullet", undefined, "2000"],
+])("ends a %s that is transonic from %s m at %s m", (projectile, transonicDistanceM, text) => {
+  const target = { text: "100", unit: "m" };
+
+  expect(listWindGridDistances(projectile, transonicDistanceM, target).at(-1).text).toBe(text);
+});
+
+it("adds a target between two steps", () => {
+  expect(listValues(listWindGridDistances("pellet", 0, { text: "25", unit: "yd" }))).toEqual([
+    10, 20, 25, 30, 40, 50, 60, 70, 80, 90, 100,
+  ]);
+});

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, TextInput } from "react-native";
+import Animated, { type DerivedValue, useAnimatedProps } from "react-native-reanimated";
+
+import { MAXIMUM_FONT_SCALE, type Tone } from "../../../components";
+import { useAppTheme } from "../../../hooks";
+import { FONT_FAMILIES } from "../../../theme";
+import type { ShotTexts } from "./useShotFormatter";
+
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+const styles = StyleSheet.create({
+  input: { width: "100%", padding: 0, includeFontPadding: false },
+  value: { fontFamily: FONT_FAMILIES.display, fontSize: 32, minHeight: 34 },
+  caption: { fontFamily: FONT_FAMILIES.mono, fontSize: 12, minHeight: 18 },
+});
+
+type Props = {
+  sharedTexts: DerivedValue<ShotTexts>;
+  name: keyof ShotTexts;
+  variant: "value" | "caption";
+  tone: Tone;
+};
+
+/** Text that changes without a render. Only `TextInput` has its content as a native prop. */
+export const AnimatedText = memo(function AnimatedText({
+  sharedTexts,
+  name,
+  variant,
+  tone,
+}: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const animatedProps = useAnimatedProps(() => {
+    const text = sharedTexts.get()[name];
+    return { text, defaultValue: text };
+  });
+
+  return (
+    <AnimatedTextInput
+      testID={`shot-${name}`}
+      aria-hidden
+      readOnly
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      animatedProps={animatedProps}
+      style={[styles.input, styles[variant], { color: colors[tone] }]}
+    />
+  );
+});

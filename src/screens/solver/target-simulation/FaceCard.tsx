@@ -1,0 +1,33 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { memo, type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "../../../components";
+import { convertQuantity, formatClockDirection, formatQuantity } from "../../../units";
+import { type FaceProps, FaceSheet } from "./FaceSheet";
+
+/** Names the face and the solver's conditions, and opens a sheet that selects another face. */
+export const FaceCard = memo(function FaceCard(props: FaceProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { input, face, selection } = props;
+
+  return (
+    <>
+      <ListRow
+        title={t("tools.target.faceName", {
+          discipline: t(`tools.target.disciplines.${selection.discipline}`),
+          distance: formatQuantity(face.distance),
+        })}
+        detail={t("tools.conditions", {
+          distance: formatQuantity(input.distance),
+          speed: formatQuantity(input.windSpeed),
+          direction: formatClockDirection(convertQuantity(input.windDirection, "°")),
+        })}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <FaceSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+});

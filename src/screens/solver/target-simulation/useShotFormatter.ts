@@ -1,0 +1,32 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { findOctant } from "../../../analytics";
+import { useDisplayUnits } from "../../../hooks";
+import { convertValue } from "../../../units";
+import type { ScoredShot } from "./useSimulatedShot";
+
+export type ShotTexts = { score: string; scoreName: string; offset: string; direction: string };
+
+/** Returns a worklet. It holds its strings, because i18next does not run on the UI thread. */
+export const useShotFormatter = (): ((shot: ScoredShot) => ShotTexts) => {
+  const { t } = useTranslation();
+  const unit = useDisplayUnits().offset;
+
+  return useMemo(() => {
+    const scoreNames = t("tools.target.scoreNames", { returnObjects: true });
+    const directions = t("tools.directions", { returnObjects: true });
+    const unitsPerMm = convertValue(1, "mm", unit);
+
+    return ({ impact, score }) => {
+      "worklet";
+      const offsetText = (Math.hypot(impact.xMm, impact.yMm) * unitsPerMm).toFixed(1);
+      return {
+        score,
+        scoreName: scoreNames[score],
+        offset: `${offsetText} ${unit}`,
+        direction: directions[Number(offsetText) === 0 ? "centre" : findOctant(impact)],
+      };
+    };
+  }, [t, unit]);
+};

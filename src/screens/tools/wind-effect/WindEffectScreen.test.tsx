@@ -1,0 +1,120 @@
+import { screen } from "@testing-library/react-native";
+
+import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
+import {
+  fillFields,
+  getField,
+  openTab,
+  performGesture,
+  pressButton,
+  pressSegment,
+} from "../../../../test/actions";
+import { renderSolver } from "../../../../test/flows/solver";
+import { renderApp } from "../../../../test/renderApp";
+
+const openWindEffect = async () => {
+  await openTab("Tools");
+  await pressButton(/^Wind Effect/);
+};
+
+const renderWindEffect = async (options) => {
+  await renderSolver(options);
+  await openWindEffect();
+};
+
+const enterDirection = async (text) => {
+  await pressButton(/^From /);
+  await fillFields({ "Wind direction": text });
+  await pressButton("Done");
+};
+
+it("marks the cell of the solver's distance and wind", async () => {
+  await renderWindEffect();
+
+  expect(screen.getByLabelText("600 m, 4 m/s: 1.3 MIL left")).toBeSelected();
+});
+
+it.each([
+  ["MOA", "600 m, 4 m/s: 4.6 MOA left"],
+  ["cm", "1000 m, 4 m/s: 272 cm left"],
+  ["clicks", "600 m, 4 m/s: 13 clicks left"],
+])("shows the drift in %s", async (unit, expectedLabel) => {
+  await renderWindEffect();
+
+  await pressSegment(unit);
+
+  expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+});
+
+it("says that a wind from 9 o'clock moves the impact right", async () => {
+  await renderWindEffect();
+  await pressButton(/^From 3 o'clock/);
+
+  await performGesture("wind-clock", [{ x: 0, y: 84 }]);
+  await pressButton("Done");
+
+  expect(screen.getByText("Impact moves right")).toBeVisible();
+});
+
+it.each(["0", "180", "360"])("says that a wind from %s° gives no drift", async (direction) => {
+  await renderWindEffect();
+
+  await enterDirection(direction);
+
+  expect(screen.getByText(/^A pure head or tail wind gives no drift/)).toBeVisible();
+});
+
+it("shows the impact of a pressed cell", async () => {
+  await renderWindEffect();
+
+  await pressButton(/^300 m, 4 m\/s/);
+
+  expect(screen.getByLabelText(/^Drift 17\.[56] cm left$/)).toBeVisible();
+  expect(screen.getByLabelText("Dial or hold R 0.6 MIL · 6 clicks")).toBeVisible();
+});
+
+it("agrees with Solver home for a quartering wind", async () => {
+  await renderWindEffect();
+  await enterDirection("45");
+  await pressSegment("cm");
+  const cellLabel = screen.getByLabelText(/^900 m, 10 m\/s/).props.accessibilityLabel;
+  const [cellDrift] = cellLabel.match(/\d+ cm/);
+
+  await pressButton(cellLabel);
+  await pressButton("Use in the Solver");
+
+  expect(screen.getByLabelText(new RegExp(`^Windage · RIGHT: .*, ${cellDrift}$`))).toBeVisible();
+});
+
+it("takes the speeds in mph", async () => {
+  await renderWindEffect();
+
+  await pressButton("Up to unit: m/s");
+
+  // 10 mph is 4.4704 m/s, and drift is proportional to the crosswind.
+  expect(screen.getByLabelText("600 m, 10 mph: 1.5 MIL left")).toBeVisible();
+});
+
+it("shows the error of a speed instead of a stale grid", async () => {
+  await renderWindEffect();
+
+  await fillFields({ "Up to": "41" });
+
+  expect(screen.getByText("Enter a wind speed from 0 to 40 m/s.")).toBeVisible();
+  expect(screen.queryByLabelText(/^600 m, /)).toBeNull();
+});
+
+it("ends the grid of a pellet at 100 m", async () => {
+  await renderWindEffect({ load: PELLET_LOAD });
+
+  expect(screen.getAllByLabelText(/ m, 2 m\/s: /).at(-1)).toHaveAccessibleName(/^100 m/);
+});
+
+it("leads to the rifle editor without a load", async () => {
+  await renderApp();
+  await openWindEffect();
+
+  await pressButton("Add rifle");
+
+  expect(getField("Sight height")).toBeVisible();
+});

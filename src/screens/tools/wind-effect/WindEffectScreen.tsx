@@ -1,0 +1,79 @@
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  CorrectionUnitControl,
+  FieldRow,
+  QuantityField,
+  Screen,
+  SolverSetupGate,
+} from "../../../components";
+import { type SolverSetup, useCorrectionUnit, useKeepScreenAwake } from "../../../hooks";
+import { WIND_SPEED_RULE } from "../../../validation";
+import {
+  DEFAULT_WIND_SPEED_RANGES,
+  parseWindSpeedRange,
+  RANGE_BOUNDS,
+  updateWindSpeedRange,
+  type WindSpeedRange,
+} from "../../../validation/tools/windSpeedRange";
+import { DirectionCard } from "./DirectionCard";
+import { WindGridSection } from "./WindGridSection";
+
+const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
+  const { t } = useTranslation();
+  const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
+  useKeepScreenAwake();
+
+  // The direction and the speed unit follow the solver until they are edited here.
+  const defaultFields = DEFAULT_WIND_SPEED_RANGES[setup.input.windSpeed.unit];
+  const [directionDeg = setup.trajectoryInput.windDirectionDeg, setDirectionDeg] =
+    useState<number>();
+  const [fields = defaultFields, setFields] = useState<WindSpeedRange>();
+  const { range, errors } = useMemo(() => parseWindSpeedRange(fields), [fields]);
+
+  return (
+    <>
+      <DirectionCard
+        profile={setup.profile}
+        directionDeg={directionDeg}
+        onChange={setDirectionDeg}
+      />
+      <FieldRow>
+        {RANGE_BOUNDS.map((bound) => (
+          <QuantityField
+            key={bound}
+            label={t(`tools.wind.bounds.${bound}`)}
+            rule={WIND_SPEED_RULE}
+            value={{ text: fields[bound], unit: fields.unit }}
+            error={errors[bound]}
+            onChange={(speed) => setFields(updateWindSpeedRange(fields, bound, speed))}
+          />
+        ))}
+      </FieldRow>
+      <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
+      {range && (
+        <WindGridSection
+          setup={setup}
+          range={range}
+          directionDeg={directionDeg}
+          correctionUnit={correctionUnit}
+        />
+      )}
+    </>
+  );
+};
+
+export const WindEffectScreen = (): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <SolverSetupGate title={t("tools.wind.title")} helpArticleId="windEffect">
+      {(setup, headerProps) => (
+        <Screen {...headerProps}>
+          <WindEffect setup={setup} />
+        </Screen>
+      )}
+    </SolverSetupGate>
+  );
+};

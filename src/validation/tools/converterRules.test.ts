@@ -1,0 +1,12 @@
+import { getConverterRule, parseConverterField } from "./converterRules";
+
+const parseTemperature = (text) =>
+  parseConverterField({ text, unit: "°C" }, getConverterRule("temperature"));
+
+it.each(["", " ", "-", ".", "−,"])("reports no error for the incomplete number %j", (text) => {
+  expect(parseTemperature(text)).toEqual({});
+});
+
+it.each(["-273.16", "100001", "12abc"])("refuses a temperature of %s °C", (text) => {
+  expect(parseTemperature(text).error).toBe("Enter a temperature from -273.1 to 100000 °C.");
+});
