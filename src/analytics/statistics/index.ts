@@ -1,1 +1,4 @@
-export const statisticsArea = "statistics";
+export * from "./assessCentreMovement";
+export * from "./estimateMeanRadius";
+export * from "./estimateStandardDeviation";
+export type { IntervalEstimate } from "./types";
