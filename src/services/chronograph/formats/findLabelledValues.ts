@@ -1,0 +1,5 @@
+import type { Row } from "../types";
+
+/** The remaining cells of the last row whose first cell matches `labelPattern`. */
+export const findLabelledValues = (rows: Row[], labelPattern: RegExp): string[] =>
+  rows.findLast(({ cells }) => labelPattern.test(cells[0]))?.cells.slice(1) ?? [];

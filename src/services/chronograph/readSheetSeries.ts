@@ -1,0 +1,53 @@
+import { i18n } from "../../i18n";
+import { ChronographFileError } from "./ChronographFileError";
+import { findDeviceFormat } from "./formats/findDeviceFormat";
+import { readPlainList } from "./formats/plainList";
+import type { ChronographSeries, Sheet } from "./types";
+
+/** Garmin's and Athlon's deviation column, and LabRadar's muzzle energy. */
+const DEVICE_COLUMN_PATTERN = /^([Δ∆].*|dev\/avg )\([fm]ps\)$|^ke0$/i;
+
+/** An edited session must not be skipped as if it were a sheet of notes. */
+const assertNoEditedHeader = ({ rows }: Sheet): void => {
+  const header = rows.find(({ cells }) => cells.some((cell) => DEVICE_COLUMN_PATTERN.test(cell)));
+  if (header) throw new ChronographFileError("editedColumns", { rowNumber: header.rowNumber });
+};
+
+const listSeries = (sheet: Sheet): ChronographSeries[] => {
+  const { name: sheetName, delimiter, rows } = sheet;
+  const headers = rows.flatMap(({ cells }, rowIndex) => {
+    const format = findDeviceFormat(cells);
+    return format ? [{ format, rowIndex }] : [];
+  });
+
+  if (headers.length === 0) {
+    assertNoEditedHeader(sheet);
+    const series = readPlainList(sheet);
+    return series ? [series] : [];
+  }
+
+  return headers.map(({ format, rowIndex }, index) =>
+    format.readSeries({
+      sheetName,
+      delimiter,
+      preamble: rows.slice(index === 0 ? 0 : headers[index - 1].rowIndex + 1, rowIndex),
+      header: rows[rowIndex],
+      body: rows.slice(rowIndex + 1, headers.at(index + 1)?.rowIndex),
+    }),
+  );
+};
+
+/** One series per device header in `sheet`, else its plain list, else none. */
+export const readSheetSeries = (sheet: Sheet): ChronographSeries[] => {
+  try {
+    return listSeries(sheet);
+  } catch (error) {
+    if (error instanceof ChronographFileError && sheet.name !== null) {
+      error.message = i18n.t("chronograph.sheetError", {
+        sheetName: sheet.name,
+        message: error.message,
+      });
+    }
+    throw error;
+  }
+};
