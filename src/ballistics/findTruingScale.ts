@@ -36,15 +36,19 @@ const scaleParameter = (
         })),
       };
 
-/** The elevation at `distanceM`, with the zero solved again. `undefined` if either is unreachable. */
-export const solveElevationMil = (
+/** The elevation at each of `distancesM` that is reached, with the zero solved again. */
+export const solveElevationsMil = (
   input: TrajectoryInput,
-  distanceM: number,
-): number | undefined => {
-  const result = solveTrajectory(input, [distanceM]);
-  const row = result.status === "solved" ? result.rows.at(0) : undefined;
-  return row && -row.totalPathMm / distanceM;
+  distancesM: readonly number[],
+): number[] => {
+  const result = solveTrajectory(input, distancesM);
+  return result.status === "solved"
+    ? result.rows.map((row) => -row.totalPathMm / row.distanceM)
+    : [];
 };
+
+export const solveElevationMil = (input: TrajectoryInput, distanceM: number): number | undefined =>
+  solveElevationsMil(input, [distanceM]).at(0);
 
 type Trial = { scale: number; errorMil: number };
 

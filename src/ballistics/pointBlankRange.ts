@@ -10,19 +10,31 @@ export type PointBlankRange = {
   endsAboveZone: boolean;
 };
 
+const getHeightMm = (point: PathPoint): number => point.totalPathMm;
+
+/** Where `path` first rises above `heightMm`, if it does. */
+const findAscentDistanceM = (path: readonly PathPoint[], heightMm: number): number | undefined =>
+  findDistanceBelowM(path, (point) => -getHeightMm(point), -heightMm);
+
+/** Where `path` falls below `heightMm` after its apex, if it does. */
+export const findDescentDistanceM = (
+  path: readonly PathPoint[],
+  heightMm: number,
+): number | undefined =>
+  findDistanceBelowM(path.slice(maxIndex(path, getHeightMm)), getHeightMm, heightMm);
+
 /** The first interval in which `path` is within `radiusMm` of the line of sight, if there is one. */
 export const findPointBlankRange = (
   path: readonly PathPoint[],
   radiusMm: number,
 ): PointBlankRange | undefined => {
-  const nearM = findDistanceBelowM(path, (point) => -point.totalPathMm, radiusMm);
+  const nearM = findAscentDistanceM(path, -radiusMm);
   if (nearM === undefined) return undefined;
 
-  const upperExitM = findDistanceBelowM(path, (point) => -point.totalPathMm, -radiusMm);
+  const upperExitM = findAscentDistanceM(path, radiusMm);
   if (upperExitM !== undefined) return { nearM, farM: upperExitM, endsAboveZone: true };
 
-  const descent = path.slice(maxIndex(path, (point) => point.totalPathMm));
-  const lowerExitM = findDistanceBelowM(descent, (point) => point.totalPathMm, -radiusMm);
+  const lowerExitM = findDescentDistanceM(path, -radiusMm);
   return { nearM, farM: lowerExitM ?? path[path.length - 1].distanceM, endsAboveZone: false };
 };
 
@@ -48,8 +60,7 @@ export const findOptimalZero = (
     min(currentPath, (point) => (apexMm - point.totalPathMm) / point.distanceM) ?? 0;
   const path = rotatePath(currentPath, elevationChangeMil);
 
-  const descent = path.slice(maxIndex(path, (point) => point.totalPathMm));
-  const zeroDistanceM = findDistanceBelowM(descent, (point) => point.totalPathMm, 0);
+  const zeroDistanceM = findDescentDistanceM(path, 0);
   const range = findPointBlankRange(path, radiusMm);
   return range && zeroDistanceM !== undefined
     ? { elevationChangeMil, zeroDistanceM, range, path }

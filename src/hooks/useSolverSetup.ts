@@ -1,26 +1,20 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { calculateMuzzleVelocityMps, findBoreAngleRad, type TrajectoryInput } from "../ballistics";
+import type { SolverSetup } from "../analytics";
+import { calculateMuzzleVelocityMps, findBoreAngleRad } from "../ballistics";
 import { formatQuantity, isInRange } from "../units";
 import {
   createCorrectionInput,
   createTrajectoryInput,
   createZeroTrajectoryInput,
   type Profile,
-  type SolverInput,
   VELOCITY_RULE,
 } from "../validation";
 import { useCorrectionSettings } from "./useSolverToolsPreferences";
 import { useSolverDraft } from "./useSolverDraft";
 
-/** What `integrateFlight(trajectoryInput, boreAngleRad, distancesM)` needs, with its sources. */
-export type SolverSetup = {
-  profile: Profile;
-  input: SolverInput;
-  trajectoryInput: TrajectoryInput;
-  boreAngleRad: number;
-};
+export type { SolverSetup };
 
 /** `setup` is present exactly when `errors` is empty. */
 type SolverSetupResult = { setup?: SolverSetup; errors: string[] };

@@ -1,4 +1,6 @@
 export * from "./correctionParts";
+export * from "./createRangeCard";
+export * from "./findHuntingRange";
 export * from "./includedCorrections";
 export * from "./rateStability";
 export * from "./reticle";

@@ -5,8 +5,14 @@ import {
   type TruingParameter,
   type TruingScaleResult,
 } from "../../ballistics";
-import { formatDecimal } from "../../units";
-import { createRoundedQuantity, type Load, loadSchema, selectBcSource } from "../../validation";
+import { formatDecimal, formatQuantity } from "../../units";
+import {
+  createRoundedQuantity,
+  listActiveBcBands,
+  type Load,
+  loadSchema,
+  selectBcSource,
+} from "../../validation";
 
 /** A scaled value that rounds to the typed one keeps the typed digits. */
 const selectText = (typedText: string, scaledText: string): string =>
@@ -34,6 +40,18 @@ const scaleLoad = (load: Load, parameter: TruingParameter, scale: number): Load 
   const bcText = load[source];
   return { ...load, [source]: bcText && scaleBc(bcText, scale) };
 };
+
+/** The muzzle velocity with its unit, or the BC of each band in use, joined by `separator`. */
+export const formatTruingValue = (
+  load: Load,
+  parameter: TruingParameter,
+  separator: string = " / ",
+): string =>
+  parameter === "velocity"
+    ? formatQuantity(load.muzzleVelocity)
+    : listActiveBcBands(load)
+        .map((band) => band.bc)
+        .join(separator);
 
 export type SolvedTruing = Extract<TruingScaleResult, { status: "solved" }> & { truedLoad: Load };
 export type TruingResult = SolvedTruing | Exclude<TruingScaleResult, { status: "solved" }>;

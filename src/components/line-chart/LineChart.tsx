@@ -18,6 +18,8 @@ type Props = ChartAxes & {
   summary: string;
   series: readonly ChartSeries[];
   height: number;
+  /** Undrawn points that the axes cover in addition to those of `series`. */
+  domainPoints?: readonly ChartPoint[];
   /** A shaded interval of the x axis. */
   band?: { fromX: number; toX: number };
   /** A point of the first series, marked with a vertical line. */
@@ -34,6 +36,7 @@ export const LineChart = ({
   summary,
   series,
   height,
+  domainPoints,
   band,
   cursor,
   onCursorChange,
@@ -48,11 +51,11 @@ export const LineChart = ({
   const geometry = useMemo(
     () =>
       createChartGeometry(
-        series.flatMap(({ points }) => points),
+        series.flatMap(({ points }) => points).concat(domainPoints ?? []),
         { width, height },
         { xTickValues, formatXTick, includesZeroY },
       ),
-    [series, width, height, xTickValues, formatXTick, includesZeroY],
+    [series, domainPoints, width, height, xTickValues, formatXTick, includesZeroY],
   );
   const { plot, xScale } = geometry;
 

@@ -1,1 +1,8 @@
-export type SolverToolsRoutes = object;
+export type SolverToolsRoutes = {
+  ShotDetails: undefined;
+  OptionalCorrections: undefined;
+  Truing: undefined;
+  Reticle: undefined;
+  HuntingRange: undefined;
+  RangeCard: undefined;
+};

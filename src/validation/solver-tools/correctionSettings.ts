@@ -1,9 +1,10 @@
 import { z } from "zod";
 
 import type { TrajectoryInput } from "../../ballistics";
-import { type FieldResult, isBlank, parseQuantityField, type QuantityRule } from "../fields";
+import type { NumberRule } from "../fields";
+import { LATITUDE_RULE } from "../log";
 import { DIRECTION_RULE } from "../solver";
-import { CORIOLIS_LATITUDE_RULE } from "./rules";
+import { type OptionalNumberResult, parseOptionalQuantity } from "./parseOptionalQuantity";
 
 export const OPTIONAL_CORRECTIONS = ["spinDrift", "crosswindJump", "coriolis"] as const;
 export type OptionalCorrection = (typeof OPTIONAL_CORRECTIONS)[number];
@@ -19,19 +20,13 @@ export const correctionSettingsSchema = z.object({
 
 export type CorrectionSettings = z.infer<typeof correctionSettingsSchema>;
 
-type OptionalDegrees = FieldResult<number | undefined>;
-
-const parseOptionalDegrees = (text: string, rule: QuantityRule<"°">): OptionalDegrees => {
-  if (isBlank(text)) return { value: undefined };
-
-  const { value, error } = parseQuantityField({ text, unit: "°" }, rule);
-  return value ? { value: Number(value.text) } : { error };
-};
+const parseOptionalDegrees = (text: string, rule: NumberRule): OptionalNumberResult =>
+  parseOptionalQuantity({ text, unit: "°" }, { ...rule, limitUnit: "°", units: ["°"] }, "°");
 
 export const parseCoriolisFields = (
   settings: CorrectionSettings,
-): Record<"latitude" | "azimuth", OptionalDegrees> => ({
-  latitude: parseOptionalDegrees(settings.latitudeText, CORIOLIS_LATITUDE_RULE),
+): Record<"latitude" | "azimuth", OptionalNumberResult> => ({
+  latitude: parseOptionalDegrees(settings.latitudeText, LATITUDE_RULE),
   azimuth: parseOptionalDegrees(settings.azimuthText, DIRECTION_RULE),
 });
 

@@ -1,14 +1,8 @@
 import { z } from "zod";
 
-import type { Quantity, Unit, UnitSystem } from "../../units";
-import {
-  createDraftQuantitySchema,
-  createFieldQuantity,
-  type FieldResult,
-  isBlank,
-  parseQuantityField,
-  type QuantityRule,
-} from "../fields";
+import type { UnitSystem } from "../../units";
+import { createDraftQuantitySchema, createFieldQuantity } from "../fields";
+import { parseOptionalQuantity } from "./parseOptionalQuantity";
 import { MINIMUM_ENERGY_RULE, VITAL_ZONE_RULE } from "./rules";
 
 /** The fields as the user left them, valid or not. */
@@ -25,14 +19,20 @@ export const createHuntingLimits = (unitSystem: UnitSystem): HuntingLimits => ({
   minimumEnergy: createFieldQuantity(MINIMUM_ENERGY_RULE, unitSystem),
 });
 
-type OptionalLimit = FieldResult<Quantity | undefined>;
+/** A value is absent while its field is blank or invalid. */
+type ParsedHuntingLimits = {
+  vitalRadiusMm?: number;
+  minimumEnergyJ?: number;
+  errors: Partial<Record<keyof HuntingLimits, string>>;
+};
 
-const parseLimit = <U extends Unit>(quantity: Quantity<U>, rule: QuantityRule<U>): OptionalLimit =>
-  isBlank(quantity.text) ? { value: undefined } : parseQuantityField(quantity, rule);
+export const parseHuntingLimits = (limits: HuntingLimits): ParsedHuntingLimits => {
+  const diameter = parseOptionalQuantity(limits.vitalZone, VITAL_ZONE_RULE, "mm");
+  const energy = parseOptionalQuantity(limits.minimumEnergy, MINIMUM_ENERGY_RULE, "J");
 
-export const parseHuntingLimits = (
-  limits: HuntingLimits,
-): Record<keyof HuntingLimits, OptionalLimit> => ({
-  vitalZone: parseLimit(limits.vitalZone, VITAL_ZONE_RULE),
-  minimumEnergy: parseLimit(limits.minimumEnergy, MINIMUM_ENERGY_RULE),
-});
+  return {
+    vitalRadiusMm: diameter.value === undefined ? undefined : diameter.value / 2,
+    minimumEnergyJ: energy.value,
+    errors: { vitalZone: diameter.error, minimumEnergy: energy.error },
+  };
+};

@@ -2,3 +2,4 @@ export * from "./correctionSettings";
 export * from "./huntingLimits";
 export * from "./rules";
 export * from "./solverToolsPreferences";
+export * from "./truingDraft";

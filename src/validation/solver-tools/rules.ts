@@ -1,14 +1,6 @@
 import type { AngularUnit } from "../../units";
 import type { QuantityRule } from "../fields";
 
-export const CORIOLIS_LATITUDE_RULE: QuantityRule<"°"> = {
-  subjectKey: "solverTools.subjects.latitude",
-  minimum: -90,
-  maximum: 90,
-  limitUnit: "°",
-  units: ["°"],
-};
-
 export const OBSERVED_ELEVATION_RULE: QuantityRule<AngularUnit> = {
   subjectKey: "solverTools.subjects.elevation",
   minimum: -50,

@@ -3,21 +3,20 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { calculateCorrections } from "../../../analytics";
-import type { TrajectoryRow } from "../../../ballistics";
+import { formatDropTableRow, listDropTableHeadings } from "../../../analytics";
 import { type TableColumn, TableHeader, TableRow, Text } from "../../../components";
 import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
-import {
-  convertValue,
-  type CorrectionUnit,
-  formatDecimal,
-  formatDirectedCorrection,
-  formatDistance,
-  formatEnergy,
-  formatTrimmedDecimal,
-} from "../../../units";
+import { type CorrectionUnit, formatDistance } from "../../../units";
 import type { TableRange } from "../../../validation";
 import { type DropTableItem, listDropTableItems } from "./listDropTableItems";
+
+const COLUMN_STYLES: Partial<TableColumn>[] = [
+  { flex: 1 },
+  { flex: 1.3, tone: "accent" },
+  { flex: 1.4, tone: "wind" },
+  { flex: 1 },
+  { flex: 1.2 },
+];
 
 type Props = { setup: SolverSetup; tableRange: TableRange; correctionUnit: CorrectionUnit };
 
@@ -32,31 +31,17 @@ export const DropTableList = ({ setup, tableRange, correctionUnit }: Props): Rea
   );
 
   const distanceUnit = setup.input.distance.unit;
-  const correctionUnitLabel = t(`solver.correctionUnits.${correctionUnit}`);
-  const columns: TableColumn[] = [
-    { title: t("solver.range"), unit: distanceUnit },
-    { title: t("solver.axes.elevation"), unit: correctionUnitLabel, flex: 1.3, tone: "accent" },
-    { title: t("solver.axes.windage"), unit: correctionUnitLabel, flex: 1.4, tone: "wind" },
-    { title: t("solver.table.velocity"), unit: units.velocity },
-    { title: t("solver.energy"), unit: units.energy, flex: 1.2 },
-  ];
-
-  const formatCells = (row: TrajectoryRow): string[] => {
-    const { elevation, windage } = calculateCorrections(row, setup.profile.rifle);
-    return [
-      formatTrimmedDecimal(convertValue(row.distanceM, "m", distanceUnit), 1),
-      formatDirectedCorrection(elevation, "elevation", correctionUnit),
-      formatDirectedCorrection(windage, "windage", correctionUnit),
-      formatDecimal(convertValue(row.velocityMps, "m/s", units.velocity), 0),
-      formatEnergy(row.energyJ, units.energy),
-    ];
-  };
+  const format = { rifle: setup.profile.rifle, distanceUnit, correctionUnit, units };
+  const columns = listDropTableHeadings(format).map((heading, index) => ({
+    ...heading,
+    ...COLUMN_STYLES[index],
+  }));
 
   const renderItem = ({ item }: { item: DropTableItem }): ReactElement =>
     item.type === "row" ? (
       <TableRow
         columns={columns}
-        cells={formatCells(item.row)}
+        cells={formatDropTableRow(item.row, format)}
         highlight={item.isTarget ? "inverse" : "none"}
       />
     ) : (

@@ -8,6 +8,7 @@ import {
   Screen,
   SolverSetupGate,
 } from "../../../components";
+import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
 import {
   type SolverSetup,
   useCorrectionUnit,
@@ -29,6 +30,7 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
         <NumberField label={t("solver.table.step")} {...stepField} />
         <NumberField label={t("solver.table.maximum")} {...maximumField} />
       </FieldRow>
+      <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
       {tableRange && (
         <DropTableList setup={setup} tableRange={tableRange} correctionUnit={correctionUnit} />
       )}

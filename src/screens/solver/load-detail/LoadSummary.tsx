@@ -79,6 +79,19 @@ export const LoadSummary = ({ load, children }: Props): ReactElement => {
       <Notice
         message={t(`rifles.bcInUse.${selectBcSource(load)}`, { dragModel: load.dragModel })}
       />
+      {load.powderSensitivity && (
+        <View>
+          <SectionHeader title={t("rifles.powder")} />
+          <KeyValueRow
+            label={t("rifles.fields.powderSensitivity")}
+            value={formatQuantity(load.powderSensitivity)}
+          />
+          <KeyValueRow
+            label={t("rifles.fields.powderTemperature")}
+            value={load.powderTemperature && formatQuantity(load.powderTemperature)}
+          />
+        </View>
+      )}
     </>
   );
 };

@@ -16,7 +16,9 @@ import { saveLoad } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { createLoadForm, createLoadFormSchema, type Load, type Rifle } from "../../../validation";
 import { DragSection } from "./DragSection";
+import { PowderSection } from "./PowderSection";
 import { ProjectileSection } from "./ProjectileSection";
+import { StabilitySection } from "./StabilitySection";
 import { ZeroSection } from "./ZeroSection";
 
 const LoadEditor = ({ rifle, load }: { rifle: Rifle; load?: Load }): ReactElement => {
@@ -56,7 +58,9 @@ const LoadEditor = ({ rifle, load }: { rifle: Rifle; load?: Load }): ReactElemen
       />
       <ProjectileSection form={form} />
       <DragSection form={form} />
+      <StabilitySection form={form} rifle={rifle} />
       <ZeroSection form={form} />
+      <PowderSection form={form} />
     </Screen>
   );
 };

@@ -2,10 +2,12 @@ import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { TWIST_DIRECTIONS } from "../../../ballistics";
 import {
   Button,
   ClickValueField,
   FormQuantityField,
+  FormSelectField,
   FormTextField,
   Screen,
   SectionHeader,
@@ -85,6 +87,15 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
         label={t("rifles.fields.twist")}
         hint={t("rifles.rifleEditor.twistHint")}
         rule={TWIST_RULE}
+      />
+      <FormSelectField
+        control={control}
+        name="twistDirection"
+        label={t("rifles.fields.twistDirection")}
+        options={TWIST_DIRECTIONS.map((direction) => ({
+          value: direction,
+          label: t(`rifles.twistDirections.${direction}`),
+        }))}
       />
     </Screen>
   );

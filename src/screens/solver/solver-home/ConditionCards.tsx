@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Sheet } from "../../../components";
+import { SolutionSummary } from "../../../components/solver/SolutionSummary";
 import type { Profile } from "../../../validation";
 import { AirCard } from "./AirCard";
 import { AirFields } from "./AirFields";
-import { SolutionSummary } from "./SolutionSummary";
 import { WindCard } from "./WindCard";
 import { WindFields } from "./WindFields";
 

@@ -4,30 +4,13 @@ import { View } from "react-native";
 
 import { calculateCorrections } from "../../../analytics";
 import { Card, Readout, ReadoutRow } from "../../../components";
-import { type SolverSetup, useDisplayUnits, useFlightLimits, useTargetRow } from "../../../hooks";
-import {
-  convertValue,
-  formatDecimal,
-  formatDistance,
-  formatEnergy,
-  formatQuantity,
-} from "../../../units";
+import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
+import { OutOfReachCard } from "../../../components/solver/OutOfReachCard";
+import { type SolverSetup, useDisplayUnits, useTargetRow } from "../../../hooks";
+import { convertValue, formatDecimal, formatEnergy } from "../../../units";
 import { CorrectionReadout } from "./CorrectionReadout";
-import { NoSolutionCard } from "./NoSolutionCard";
 
 type Props = { setup: SolverSetup };
-
-const OutOfReachCard = ({ setup }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const { distance } = setup.input;
-  const reach = formatDistance(useFlightLimits(setup).reachM, distance.unit);
-
-  return (
-    <NoSolutionCard
-      messages={[t("solver.outOfReach", { distance: formatQuantity(distance), reach })]}
-    />
-  );
-};
 
 export const SolutionCard = ({ setup }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -60,6 +43,7 @@ export const SolutionCard = ({ setup }: Props): ReactElement => {
           unit={t("solver.seconds")}
         />
       </ReadoutRow>
+      <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </Card>
   );
 };

@@ -2,12 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NoProfileView, ProfileCard, Screen } from "../../../components";
+import { NoSolutionCard } from "../../../components/solver/NoSolutionCard";
 import { useKeepScreenAwake, useSelectedProfile, useSolverSetup } from "../../../hooks";
 import type { Profile } from "../../../validation";
 import { ConditionCards } from "./ConditionCards";
 import { DistanceCard } from "./DistanceCard";
-import { NoSolutionCard } from "./NoSolutionCard";
 import { SolutionCard } from "./SolutionCard";
+import { SolverToolList } from "./SolverToolList";
 import { TrajectoryPreview } from "./TrajectoryPreview";
 import { ViewButtons } from "./ViewButtons";
 
@@ -23,6 +24,7 @@ const SolverCards = ({ profile }: { profile: Profile }): ReactElement => {
       <ConditionCards profile={profile} />
       <ViewButtons />
       {setup && <TrajectoryPreview setup={setup} />}
+      <SolverToolList />
     </>
   );
 };

@@ -1,4 +1,4 @@
-import { max, range } from "d3-array";
+import { max } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { line } from "d3-shape";
 import { type ReactElement, useMemo } from "react";
@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Line, Path, Rect } from "react-native-svg";
 
-import { integrateFlight, MAXIMUM_DISTANCE_M } from "../../../ballistics";
+import { listDialledPath, MAXIMUM_DISTANCE_M } from "../../../ballistics";
 import { Text } from "../../../components";
 import { type SolverSetup, useAppTheme, useFlightLimits, useMeasuredWidth } from "../../../hooks";
 import { convertQuantity, formatDistance, formatQuantity } from "../../../units";
@@ -15,21 +15,6 @@ const SEGMENT_COUNT = 32;
 const HEIGHT = 54;
 const MARKER_SIZE = 8;
 
-/** Heights above the line of sight once the elevation is dialled; none if the target is out of reach. */
-const listDialledHeightsMm = ({ trajectoryInput, boreAngleRad, input }: SolverSetup): number[] => {
-  const fractions = range(SEGMENT_COUNT + 1).map((index) => index / SEGMENT_COUNT);
-  const distanceM = convertQuantity(input.distance, "m");
-  const rows = integrateFlight(
-    trajectoryInput,
-    boreAngleRad,
-    fractions.map((fraction) => fraction * distanceM),
-  );
-  const targetRow = rows.at(SEGMENT_COUNT);
-  return targetRow
-    ? rows.map((row, index) => row.pathMm - targetRow.pathMm * fractions[index])
-    : [];
-};
-
 type Props = { setup: SolverSetup };
 
 export const TrajectoryPreview = ({ setup }: Props): ReactElement | null => {
@@ -37,7 +22,16 @@ export const TrajectoryPreview = ({ setup }: Props): ReactElement | null => {
   const { colors } = useAppTheme();
   const { width, onLayout } = useMeasuredWidth();
   const { subsonicDistanceM } = useFlightLimits(setup);
-  const heightsMm = useMemo(() => listDialledHeightsMm(setup), [setup]);
+  const heightsMm = useMemo(() => {
+    const distanceM = convertQuantity(setup.input.distance, "m");
+    const path = listDialledPath(
+      setup.trajectoryInput,
+      setup.boreAngleRad,
+      distanceM,
+      SEGMENT_COUNT,
+    );
+    return path.map((point) => point.totalPathMm);
+  }, [setup]);
   if (heightsMm.length === 0) return null;
 
   const { distance } = setup.input;

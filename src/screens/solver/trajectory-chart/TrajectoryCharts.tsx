@@ -3,17 +3,16 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { describeIncludedCorrections } from "../../../analytics";
 import {
   Card,
   type ChartSeries,
   LineChart,
-  Notice,
   Readout,
   ReadoutRow,
   SectionHeader,
   Text,
 } from "../../../components";
+import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
 import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
 import { convertValue, formatOffset, formatTrimmedDecimal } from "../../../units";
 import { listChartRows } from "./listChartRows";
@@ -58,7 +57,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
   const isTransonicShown = Boolean(
     transonicDistanceM && transonicDistanceM < rows[rows.length - 1].distanceM,
   );
-  const includedCorrections = describeIncludedCorrections(setup.trajectoryInput);
+  const isWindDriftOnly = rows.every((row) => row.totalDriftMm === row.windDriftMm);
   const sharedProps = {
     includesZeroY: true,
     onCursorChange: setCursorDistance,
@@ -95,7 +94,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
           gestureTestId="path-chart"
         />
         <SectionHeader
-          title={t(includedCorrections ? "solver.chart.totalDrift" : "solver.chart.windDrift")}
+          title={t(isWindDriftOnly ? "solver.chart.windDrift" : "solver.chart.totalDrift")}
           tone="wind"
           detail={t("solver.chart.driftAxis", { unit: offsetUnit })}
         />
@@ -110,7 +109,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
         <Text variant="caption" tone="muted">
           {t(isTransonicShown ? "solver.chart.hintWithBand" : "solver.chart.hint")}
         </Text>
-        {includedCorrections && <Notice message={includedCorrections} />}
+        <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
       </View>
     </>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { calculateCorrections, type SightCorrections } from "../../../analytics";
-import { Card, Readout, ReadoutRow } from "../../../components";
-import { type SolverSetup, useSolverSetup, useTargetRow } from "../../../hooks";
-import { formatDirectedCorrection, NO_VALUE } from "../../../units";
-import type { Profile } from "../../../validation";
+import { calculateCorrections, type SightCorrections } from "../../analytics";
+import { type SolverSetup, useSolverSetup, useTargetRow } from "../../hooks";
+import { formatDirectedCorrection, NO_VALUE } from "../../units";
+import type { Profile } from "../../validation";
+import { Card } from "../card/Card";
+import { Readout, ReadoutRow } from "../readout/Readout";
 
 const CorrectionPair = ({ corrections }: { corrections?: SightCorrections }): ReactElement => {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ const SolvedCorrectionPair = ({ setup }: { setup: SolverSetup }): ReactElement =
   return <CorrectionPair corrections={row && calculateCorrections(row, setup.profile.rifle)} />;
 };
 
-/** The correction in one line, for a sheet that covers the solution card. */
+/** The correction in one line, for a sheet or screen whose fields change it. */
 export const SolutionSummary = ({ profile }: { profile: Profile }): ReactElement => {
   const { setup } = useSolverSetup(profile);
   return setup ? <SolvedCorrectionPair setup={setup} /> : <CorrectionPair />;

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, Notice, Text } from "../../../components";
+import { Card } from "../card/Card";
+import { Notice } from "../notice/Notice";
+import { Text } from "../text/Text";
 
 type Props = { messages: readonly string[] };
 

@@ -1,0 +1,104 @@
+import { fillFields, getField, pressButton, pressSegment } from "../actions";
+import { defineScreenshots } from "./defineScreenshots";
+
+const SAMPLE = { data: "sample" };
+
+const scrollToText = (page, text) =>
+  page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
+
+const selectLoad = async (page, name) => {
+  await pressButton(page, /^Selected load/);
+  await pressButton(page, name);
+};
+
+defineScreenshots("solver tools corrections", SAMPLE, async (page, capture) => {
+  await scrollToText(page, "Range card");
+  await capture("solver-tools-list");
+  await pressButton(page, /^Corrections/);
+  await page.getByRole("switch", { name: "Spin drift" }).click();
+  await page.getByRole("switch", { name: "Coriolis" }).click();
+  await fillFields(page, { Latitude: "95" });
+  await capture("solver-tools-corrections-invalid");
+  await fillFields(page, { Latitude: "51.3", "Direction of fire": "290" });
+  await capture("solver-tools-corrections");
+  await pressButton(page, "Back");
+  await scrollToText(page, "Match rifle");
+  await capture("solver-tools-corrections-home");
+  await pressButton(page, /^Shot details/);
+  await capture("solver-tools-details");
+  await scrollToText(page, "Stability factor");
+  await capture("solver-tools-details-stability");
+});
+
+defineScreenshots("solver tools load editor", SAMPLE, async (page, capture) => {
+  await selectLoad(page, "Edit load");
+  await fillFields(page, { Length: "1.600" });
+  await scrollToText(page, "Stability factor");
+  await capture("solver-tools-editor-stability");
+  await fillFields(page, { Length: "", "Change per degree": "0.6" });
+  await pressButton(page, "Save load");
+  await getField(page, "Measured at").scrollIntoViewIfNeeded();
+  await capture("solver-tools-editor-powder");
+  await fillFields(page, { "Measured at": "25" });
+  await pressButton(page, "Save load");
+  await pressButton(page, /^Shot details/);
+  await scrollToText(page, "Missing for stability");
+  await capture("solver-tools-details-missing");
+});
+
+defineScreenshots("solver tools truing", SAMPLE, async (page, capture) => {
+  await pressButton(page, /^Truing/);
+  await capture("solver-tools-truing-empty");
+  await fillFields(page, { "Distance shot": "800", "Elevation that hit": "12" });
+  await capture("solver-tools-truing-refused");
+  await fillFields(page, { "Elevation that hit": "8.0" });
+  await capture("solver-tools-truing");
+  await pressButton(page, "Apply to load");
+  await capture("solver-tools-truing-confirm");
+  await pressButton(page, "Cancel");
+  await selectLoad(page, /^Stalking/);
+  await pressSegment(page, "BC");
+  await capture("solver-tools-truing-bands");
+});
+
+defineScreenshots("solver tools reticle", SAMPLE, async (page, capture) => {
+  await pressButton(page, /^Reticle/);
+  await capture("solver-tools-reticle");
+  await pressButton(page, /^Your reticle/);
+  await pressSegment(page, "MOA");
+  await pressSegment(page, "Second plane");
+  await capture("solver-tools-reticle-sheet");
+  await fillFields(page, { "Marks are true at": "24" });
+  await pressButton(page, "Done");
+  await capture("solver-tools-reticle-second-plane");
+  await pressButton(page, "Back");
+  await fillFields(page, { "Target distance": "1100" });
+  await pressButton(page, /^Reticle/);
+  await capture("solver-tools-reticle-outside");
+});
+
+defineScreenshots("solver tools hunting range", SAMPLE, async (page, capture) => {
+  await selectLoad(page, /^Stalking/);
+  await pressButton(page, /^Hunting range/);
+  await capture("solver-tools-hunting-empty");
+  await fillFields(page, { "Minimum energy": "1350" });
+  await capture("solver-tools-hunting-energy");
+  await fillFields(page, { "Vital diameter": "15" });
+  await capture("solver-tools-hunting");
+  await selectLoad(page, /^Field target/);
+  await fillFields(page, { "Vital diameter": "2.5", "Minimum energy": "11" });
+  await capture("solver-tools-hunting-pellet");
+});
+
+defineScreenshots("solver tools range card", SAMPLE, async (page, capture) => {
+  await pressButton(page, /^Range card/);
+  await capture("solver-tools-card");
+  await pressSegment(page, "cm");
+  await fillFields(page, { Step: "10", "Out to": "2000" });
+  await capture("solver-tools-card-widened");
+  await fillFields(page, { "Out to": "5" });
+  await capture("solver-tools-card-empty");
+});

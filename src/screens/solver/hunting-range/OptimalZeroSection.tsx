@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { OptimalZero } from "../../../ballistics";
+import { KeyValueRow, SectionHeader } from "../../../components";
+import {
+  convertQuantity,
+  convertValue,
+  type DistanceUnit,
+  formatDecimal,
+  formatQuantity,
+} from "../../../units";
+import type { Zero } from "../../../validation";
+import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
+
+/** Rounds down: any higher zero lifts the apex out of the vital zone. */
+const formatZeroHeight = (heightMm: number, unit: Zero["height"]["unit"]): string => {
+  const fractionDigits = unit === "in" ? 2 : 0;
+  const scale = 10 ** fractionDigits;
+  const height = Math.floor(convertValue(heightMm, "mm", unit) * scale) / scale;
+  return `${height > 0 ? "+" : ""}${formatDecimal(height, fractionDigits)} ${unit}`;
+};
+
+type Props = { optimalZero: OptimalZero; zero: Zero; distanceUnit: DistanceUnit };
+
+export const OptimalZeroSection = ({ optimalZero, zero, distanceUnit }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { elevationChangeMil, zeroDistanceM, range } = optimalZero;
+  const heightMm =
+    convertQuantity(zero.height, "mm") + elevationChangeMil * convertQuantity(zero.distance, "m");
+
+  return (
+    <View>
+      <SectionHeader title={t("solverTools.huntingRange.optimalZero")} tone="wind" />
+      <KeyValueRow
+        label={t("solverTools.huntingRange.zeroAt")}
+        value={`${formatRangeLimit(zeroDistanceM, distanceUnit)} ${distanceUnit}`}
+      />
+      <KeyValueRow
+        label={t("solverTools.huntingRange.heightAt", { distance: formatQuantity(zero.distance) })}
+        value={formatZeroHeight(heightMm, zero.height.unit)}
+      />
+      <KeyValueRow
+        label={t("solverTools.huntingRange.optimalRange")}
+        tone="wind"
+        value={`${formatRangeInterval(range, distanceUnit)} ${distanceUnit}`}
+      />
+    </View>
+  );
+};

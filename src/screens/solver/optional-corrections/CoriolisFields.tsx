@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FieldRow, Notice, NumberField } from "../../../components";
+import {
+  type CorrectionSettings,
+  DIRECTION_RULE,
+  LATITUDE_RULE,
+  parseCoriolisFields,
+} from "../../../validation";
+
+type Props = {
+  settings: CorrectionSettings;
+  onChange: (changes: Partial<CorrectionSettings>) => void;
+};
+
+export const CoriolisFields = ({ settings, onChange }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { latitude, azimuth } = parseCoriolisFields(settings);
+  const isComplete = latitude.value !== undefined && azimuth.value !== undefined;
+
+  return (
+    <>
+      <FieldRow>
+        <NumberField
+          label={t("solverTools.corrections.latitude")}
+          hint={t("solverTools.corrections.latitudeHint")}
+          rule={LATITUDE_RULE}
+          unit="°"
+          value={settings.latitudeText}
+          error={latitude.error}
+          onChange={(latitudeText) => onChange({ latitudeText })}
+        />
+        <NumberField
+          label={t("solverTools.corrections.azimuth")}
+          hint={t("solverTools.corrections.azimuthHint")}
+          rule={DIRECTION_RULE}
+          unit="°"
+          value={settings.azimuthText}
+          error={azimuth.error}
+          onChange={(azimuthText) => onChange({ azimuthText })}
+        />
+      </FieldRow>
+      {settings.coriolis && !isComplete && (
+        <Notice tone="wind" message={t("solverTools.corrections.coriolisIncomplete")} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen, SectionHeader, SolverSetupGate, SwitchRow, Text } from "../../../components";
+import { MissingSpinCard } from "../../../components/solver/MissingSpinCard";
+import { SolutionSummary } from "../../../components/solver/SolutionSummary";
+import type { SolverSetup } from "../../../hooks";
+import {
+  useCorrectionSettings,
+  useSolverToolsUpdate,
+} from "../../../hooks/useSolverToolsPreferences";
+import { formatQuantity } from "../../../units";
+import type { CorrectionSettings, OptionalCorrection } from "../../../validation";
+import { CoriolisFields } from "./CoriolisFields";
+
+const CorrectionSwitches = ({ setup }: { setup: SolverSetup }): ReactElement => {
+  const { t } = useTranslation();
+  const settings = useCorrectionSettings();
+  const updatePreferences = useSolverToolsUpdate();
+  const { twist, twistDirection } = setup.profile.rifle;
+
+  const updateSettings = (changes: Partial<CorrectionSettings>): void =>
+    updatePreferences({ corrections: { ...settings, ...changes } });
+
+  const renderSwitch = (name: OptionalCorrection): ReactElement => (
+    <SwitchRow
+      label={t(`solverTools.parts.${name}`)}
+      detail={t(`solverTools.corrections.descriptions.${name}`)}
+      value={settings[name]}
+      onChange={(isEnabled) => updateSettings({ [name]: isEnabled })}
+    />
+  );
+
+  return (
+    <>
+      <SolutionSummary profile={setup.profile} />
+      <Text variant="caption" tone="muted">
+        {t("solverTools.corrections.scope", { distance: formatQuantity(setup.input.distance) })}
+      </Text>
+
+      <SectionHeader
+        title={t("solverTools.corrections.spin")}
+        detail={
+          twist &&
+          t("solverTools.corrections.twist", {
+            direction: t(`rifles.twistDirections.${twistDirection}`),
+            twist: formatQuantity(twist),
+          })
+        }
+      />
+      {renderSwitch("spinDrift")}
+      {renderSwitch("crosswindJump")}
+      {!setup.trajectoryInput.spin && <MissingSpinCard profile={setup.profile} />}
+
+      <SectionHeader title={t("solverTools.corrections.earth")} />
+      {renderSwitch("coriolis")}
+      <CoriolisFields settings={settings} onChange={updateSettings} />
+    </>
+  );
+};
+
+export const OptionalCorrectionsScreen = (): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <SolverSetupGate title={t("solverTools.corrections.title")} helpArticleId="optionalCorrections">
+      {(setup, headerProps) => (
+        <Screen {...headerProps}>
+          <CorrectionSwitches setup={setup} />
+        </Screen>
+      )}
+    </SolverSetupGate>
+  );
+};

@@ -1,0 +1,93 @@
+import FileText from "lucide-react-native/icons/file-text";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { createRangeCard, MAXIMUM_RANGE_CARD_ROW_COUNT } from "../../../analytics";
+import {
+  Button,
+  CorrectionUnitControl,
+  FieldRow,
+  Notice,
+  NumberField,
+  Screen,
+  type ScreenHeaderProps,
+  SolverSetupGate,
+} from "../../../components";
+import {
+  type SolverSetup,
+  useCorrectionUnit,
+  useDatabase,
+  useDisplayUnits,
+  useFlightLimits,
+  useTableRangeFields,
+} from "../../../hooks";
+import { usePdfExport } from "../../../hooks/usePdfExport";
+import { createRangeCardReport } from "../../../services/reports/range-card/createRangeCardReport";
+import { getReportDirectoryUri } from "../../../services/storage";
+import { RangeCardPreview } from "./RangeCardPreview";
+
+/** Inside the current generation, so that deleting all data deletes the last card too. */
+const REPORT_DIRECTORY_NAME = "range-card";
+
+type Props = { setup: SolverSetup; headerProps: ScreenHeaderProps };
+
+const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const units = useDisplayUnits();
+  const limits = useFlightLimits(setup);
+  const directoryUri = getReportDirectoryUri(useDatabase(), REPORT_DIRECTORY_NAME);
+  const { isExporting, exportPdf } = usePdfExport();
+  const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
+  const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
+  const card =
+    tableRange && createRangeCard(setup, limits, { ...tableRange, correctionUnit, units });
+
+  return (
+    <Screen
+      {...headerProps}
+      isScrollable={false}
+      footer={
+        <Button
+          className="flex-1"
+          variant="primary"
+          icon={FileText}
+          label={t("solverTools.rangeCard.export")}
+          isDisabled={!card?.rows.length}
+          isBusy={isExporting}
+          onPress={() =>
+            card && exportPdf(() => createRangeCardReport(card, new Date()), directoryUri)
+          }
+        />
+      }
+    >
+      <RangeCardPreview card={card}>
+        <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
+        <FieldRow>
+          <NumberField label={t("solver.table.step")} {...stepField} />
+          <NumberField label={t("solver.table.maximum")} {...maximumField} />
+        </FieldRow>
+        {card && card.step !== tableRange.step && (
+          <Notice
+            tone="wind"
+            message={t("solverTools.rangeCard.widenedStep", {
+              rowCount: MAXIMUM_RANGE_CARD_ROW_COUNT,
+              step: `${card.step} ${stepField.unit}`,
+            })}
+          />
+        )}
+      </RangeCardPreview>
+    </Screen>
+  );
+};
+
+export const RangeCardScreen = (): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <SolverSetupGate title={t("solverTools.rangeCard.title")} helpArticleId="rangeCard">
+      {(setup, headerProps) => (
+        <RangeCardView key={setup.profile.load.id} setup={setup} headerProps={headerProps} />
+      )}
+    </SolverSetupGate>
+  );
+};

@@ -1,0 +1,40 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, Sheet } from "../../../components";
+import { joinSummary } from "../../../units";
+import type { Reticle, Rifle } from "../../../validation";
+import { ReticleFields } from "./ReticleFields";
+
+type Props = { rifle: Rifle; reticle: Reticle };
+
+/** Shows the rifle's reticle, and opens a sheet that edits it. */
+export const ReticleCard = ({ rifle, reticle }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { unit, focalPlane, calibratedMagnification: magnification } = reticle;
+  const title = t("solverTools.reticle.scope");
+  const detail = joinSummary([
+    unit,
+    t(`solverTools.reticle.focalPlanes.${focalPlane}`),
+    focalPlane === "second" && magnification && t("solverTools.reticle.trueAt", { magnification }),
+  ]);
+
+  return (
+    <>
+      <ListRow
+        title={rifle.name}
+        detail={detail}
+        accessibilityLabel={`${title}: ${rifle.name}, ${detail}`}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
+          <ReticleFields rifle={rifle} reticle={reticle} />
+        </Sheet>
+      )}
+    </>
+  );
+};

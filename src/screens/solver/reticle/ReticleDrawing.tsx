@@ -1,0 +1,111 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
+
+import { useAppTheme, useMeasuredWidth } from "../../../hooks";
+import { FONT_FAMILIES } from "../../../theme";
+import { formatTrimmedDecimal } from "../../../units";
+import { listReticleMarks } from "./listReticleMarks";
+
+const MAXIMUM_SIZE = 400;
+const FONT_SIZE = 12;
+const MARK_LABEL_OFFSET = 20;
+const DISTANCE_LABEL_OFFSET = 50;
+
+/** One hash mark on each of the four arms. */
+const createHashPath = (offset: number, length: number): string =>
+  [offset, -offset]
+    .map((position) => `M${position} ${-length / 2}v${length}M${-length / 2} ${position}h${length}`)
+    .join("");
+
+type Props = {
+  summary: string;
+  /** Reticle units from the centre to the edge. */
+  visibleRadius: number;
+  /** In reticle units, positive to the right and downward. */
+  target: { x: number; y: number } | undefined;
+  formatMarkDistance: (mark: number) => string | undefined;
+};
+
+export const ReticleDrawing = ({
+  summary,
+  visibleRadius,
+  target,
+  formatMarkDistance,
+}: Props): ReactElement => {
+  const { colors } = useAppTheme();
+  const { width, onLayout } = useMeasuredWidth();
+  const size = Math.min(width, MAXIMUM_SIZE);
+  const radius = size / 2 - 2;
+  const pointsPerUnit = radius / visibleRadius;
+  const marks = listReticleMarks(visibleRadius, radius);
+  const hashPath = marks
+    .map(({ offset, isMajor }) => createHashPath(offset, isMajor ? 14 : 6))
+    .join("");
+  // The labels of the lower arm stay on the side that the target is not on.
+  const labelSide = target && target.x > 0 ? -1 : 1;
+  const labelProps = {
+    fill: colors.muted,
+    fontFamily: FONT_FAMILIES.mono,
+    fontSize: FONT_SIZE,
+    textAnchor: "middle",
+  } as const;
+
+  return (
+    <View accessible role="img" aria-label={summary} className="items-center" onLayout={onLayout}>
+      <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
+        <Circle r={radius} fill={colors.surface} stroke={colors.border} strokeWidth={4} />
+        <Path
+          d={`M${-radius} 0H${radius}M0 ${-radius}V${radius}${hashPath}`}
+          stroke={colors.text}
+        />
+        {marks
+          .filter((mark) => mark.isMajor)
+          .map(({ value, offset }, index) => {
+            const label = formatTrimmedDecimal(value, 2);
+            const labelY = offset + FONT_SIZE / 3;
+            return (
+              <G key={index}>
+                {index % 2 === 1 &&
+                  [-offset, offset].map((x, sideIndex) => (
+                    <SvgText {...labelProps} key={sideIndex} x={x} y={-FONT_SIZE}>
+                      {label}
+                    </SvgText>
+                  ))}
+                <SvgText {...labelProps} x={labelSide * MARK_LABEL_OFFSET} y={labelY}>
+                  {label}
+                </SvgText>
+                <SvgText
+                  {...labelProps}
+                  x={labelSide * DISTANCE_LABEL_OFFSET}
+                  y={labelY}
+                  fill={colors.accent}
+                  fontFamily={FONT_FAMILIES["mono-bold"]}
+                >
+                  {formatMarkDistance(value)}
+                </SvgText>
+              </G>
+            );
+          })}
+        {target && (
+          <G transform={`translate(${target.x * pointsPerUnit} ${target.y * pointsPerUnit})`}>
+            <Path
+              d={`M${-target.x * pointsPerUnit} 0H0V${-target.y * pointsPerUnit}`}
+              stroke={colors.wind}
+              strokeDasharray="2 4"
+              fill="none"
+            />
+            <Circle
+              r={10}
+              stroke={colors.wind}
+              strokeWidth={2}
+              fill={colors.wind}
+              fillOpacity={0.2}
+            />
+            <Circle r={2.5} fill={colors.wind} />
+          </G>
+        )}
+      </Svg>
+    </View>
+  );
+};

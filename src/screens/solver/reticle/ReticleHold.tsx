@@ -1,0 +1,99 @@
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { calculateCorrections, findHoldoverDistanceM, type ReticleScale } from "../../../analytics";
+import { sampleFlight } from "../../../ballistics";
+import { Card, Notice, Readout, ReadoutRow } from "../../../components";
+import { MessageCard } from "../../../components/message-card/MessageCard";
+import { OutOfReachCard } from "../../../components/solver/OutOfReachCard";
+import { type SolverSetup, useTargetRow } from "../../../hooks";
+import {
+  type AngularUnit,
+  calculateAngularSize,
+  convertValue,
+  type Correction,
+  formatDecimal,
+  formatDirectedCorrection,
+  formatQuantity,
+  formatTrimmedDecimal,
+} from "../../../units";
+import { ReticleDrawing } from "./ReticleDrawing";
+
+type Props = { setup: SolverSetup; unit: AngularUnit; scale: ReticleScale | undefined };
+
+export const ReticleHold = ({ setup, unit, scale }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { profile, input, trajectoryInput, boreAngleRad } = setup;
+  const row = useTargetRow(setup);
+  const path = useMemo(
+    () => sampleFlight(trajectoryInput, boreAngleRad),
+    [trajectoryInput, boreAngleRad],
+  );
+  if (!row) return <OutOfReachCard setup={setup} />;
+  if (!scale) {
+    return (
+      <MessageCard
+        icon={LocateFixed}
+        title={t("solverTools.reticle.noCalibration.title")}
+        message={t("solverTools.reticle.noCalibration.message")}
+      />
+    );
+  }
+
+  /** The correction as it reads on the marks. */
+  const scaleToMarks = (correction: Correction): Correction => ({
+    ...correction,
+    offsetMm: correction.offsetMm / scale.subtensionRatio,
+  });
+  const corrections = calculateCorrections(row, profile.rifle);
+  const elevation = scaleToMarks(corrections.elevation);
+  const windage = scaleToMarks(corrections.windage);
+  const holdTexts = {
+    elevation: formatDirectedCorrection(elevation, "elevation", unit),
+    windage: formatDirectedCorrection(windage, "windage", unit),
+  };
+  // Holding up and to the right puts the target below and to the left of the centre.
+  const target = {
+    x: -calculateAngularSize(windage.offsetMm, row.distanceM, unit),
+    y: calculateAngularSize(elevation.offsetMm, row.distanceM, unit),
+  };
+  const isTargetVisible = Math.hypot(target.x, target.y) <= scale.visibleRadius;
+
+  const formatMarkDistance = (mark: number): string | undefined => {
+    const distanceM = findHoldoverDistanceM(path, mark * scale.milPerUnit);
+    if (distanceM === undefined) return undefined;
+    return formatDecimal(convertValue(distanceM, "m", input.distance.unit), 0);
+  };
+
+  return (
+    <>
+      <Card className="py-2">
+        <ReadoutRow>
+          <Readout
+            label={t("solverTools.reticle.hold", { distance: formatQuantity(input.distance) })}
+            tone="accent"
+            value={holdTexts.elevation}
+          />
+          <Readout label={t("solver.axes.windage")} tone="wind" value={holdTexts.windage} />
+          <Readout
+            label={t("solverTools.reticle.markValue")}
+            value={formatTrimmedDecimal(scale.subtensionRatio, 2)}
+            unit={unit}
+          />
+        </ReadoutRow>
+      </Card>
+      <ReticleDrawing
+        summary={t("solverTools.reticle.picture", holdTexts)}
+        visibleRadius={scale.visibleRadius}
+        target={isTargetVisible ? target : undefined}
+        formatMarkDistance={formatMarkDistance}
+      />
+      {isTargetVisible ? (
+        <Notice message={t("solverTools.reticle.legend", { unit: input.distance.unit })} />
+      ) : (
+        <Notice tone="wind" message={t("solverTools.reticle.outsideView")} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { calculateReticleScale } from "../../../analytics";
+import { Screen, SolverSetupGate } from "../../../components";
+import { type SolverSetup, useKeepScreenAwake, usePreference } from "../../../hooks";
+import { createDefaultReticle, type Reticle } from "../../../validation";
+import { MagnificationCard } from "./MagnificationCard";
+import { ReticleCard } from "./ReticleCard";
+import { ReticleHold } from "./ReticleHold";
+
+const ScopeView = ({ setup, reticle }: { setup: SolverSetup; reticle: Reticle }): ReactElement => {
+  const { magnification } = usePreference("solverTools");
+
+  return (
+    <>
+      <ReticleHold
+        setup={setup}
+        unit={reticle.unit}
+        scale={calculateReticleScale(reticle, magnification)}
+      />
+      <MagnificationCard magnification={magnification} />
+    </>
+  );
+};
+
+export const ReticleScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  useKeepScreenAwake();
+
+  return (
+    <SolverSetupGate title={t("solverTools.reticle.title")} helpArticleId="reticle">
+      {(setup, headerProps) => {
+        const { rifle } = setup.profile;
+        const reticle = rifle.reticle ?? createDefaultReticle(rifle.clickValue.unit);
+        return (
+          <Screen {...headerProps}>
+            <ReticleCard rifle={rifle} reticle={reticle} />
+            <ScopeView setup={setup} reticle={reticle} />
+          </Screen>
+        );
+      }}
+    </SolverSetupGate>
+  );
+};

@@ -1,0 +1,114 @@
+import { max } from "d3-array";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { CorrectionPart } from "../../../analytics";
+import { Card, Readout, Text } from "../../../components";
+import {
+  type Correction,
+  type CorrectionAxis,
+  type CorrectionUnit,
+  formatDirectedCorrection,
+  formatQuantity,
+  NO_VALUE,
+  type Quantity,
+} from "../../../units";
+
+/** The small parts read zero at the usual single decimal place. */
+const ANGLE_FRACTION_DIGITS = 2;
+
+const AXIS_STYLES = {
+  elevation: { tone: "accent", barClass: "bg-accent" },
+  windage: { tone: "wind", barClass: "bg-wind" },
+} as const;
+
+type RowProps = { part: CorrectionPart; valueText: string; barFraction: number };
+
+const PartRow = ({ part, valueText, barFraction }: RowProps): ReactElement => {
+  const { t } = useTranslation();
+  const { name, axis, offsetMm, isIncluded } = part;
+  const label = t(`solverTools.parts.${name}`);
+  const tone = isIncluded ? "text" : "muted";
+  const status =
+    !isIncluded &&
+    t(`solverTools.shotDetails.${offsetMm === undefined ? "noInput" : "notIncluded"}`);
+
+  return (
+    <View
+      accessible
+      aria-label={[`${label}: ${valueText}`, status].filter(Boolean).join(", ")}
+      className="gap-1"
+    >
+      <View className="flex-row items-baseline gap-2">
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="label" tone={tone}>
+            {label}
+          </Text>
+          {status && (
+            <Text variant="caption" tone="muted">
+              {status}
+            </Text>
+          )}
+        </View>
+        <Text variant={isIncluded ? "strong" : "table"} tone={tone}>
+          {valueText}
+        </Text>
+      </View>
+      <View className="h-1 bg-border/40">
+        <View
+          className={`h-1 ${isIncluded ? AXIS_STYLES[axis].barClass : "bg-muted"}`}
+          style={{ width: `${barFraction * 100}%` }}
+        />
+      </View>
+    </View>
+  );
+};
+
+type Props = {
+  axis: CorrectionAxis;
+  distance: Quantity;
+  total: Correction;
+  parts: readonly CorrectionPart[];
+  unit: CorrectionUnit;
+};
+
+export const CorrectionPartsCard = ({
+  axis,
+  distance,
+  total,
+  parts,
+  unit,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { tone } = AXIS_STYLES[axis];
+  const getSizeMm = (part: CorrectionPart): number => Math.abs(part.offsetMm ?? 0);
+  const fullBarMm = Math.max(1, max(parts, getSizeMm) ?? 0);
+
+  const formatValue = (offsetMm: number | undefined): string =>
+    offsetMm === undefined
+      ? NO_VALUE
+      : formatDirectedCorrection({ ...total, offsetMm }, axis, unit, ANGLE_FRACTION_DIGITS);
+
+  return (
+    <Card tone={tone} className="gap-2">
+      <Readout
+        label={t("solverTools.shotDetails.atDistance", {
+          axis: t(`solverTools.shotDetails.axes.${axis}`),
+          distance: formatQuantity(distance),
+        })}
+        tone={tone}
+        value={formatValue(total.offsetMm)}
+        unit={t(`solver.correctionUnits.${unit}`)}
+      />
+      {parts.map((part) => (
+        <PartRow
+          key={part.name}
+          part={part}
+          valueText={formatValue(part.offsetMm)}
+          barFraction={getSizeMm(part) / fullBarMm}
+        />
+      ))}
+    </Card>
+  );
+};

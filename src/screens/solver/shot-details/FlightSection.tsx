@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  calculateDensityAltitudeM,
+  calculateMuzzleVelocityMps,
+  findApex,
+  type TrajectoryRow,
+} from "../../../ballistics";
+import { KeyValueRow, SectionHeader } from "../../../components";
+import { type SolverSetup, useDisplayUnits, usePreference } from "../../../hooks";
+import {
+  convertValue,
+  formatDecimal,
+  formatDistance,
+  formatOffset,
+  formatQuantity,
+  type Unit,
+} from "../../../units";
+import { ALTITUDE_RULE, getDefaultUnit } from "../../../validation";
+
+const formatWholeUnits = (value: number, sourceUnit: Unit, unit: Unit): string =>
+  formatQuantity({ text: formatDecimal(convertValue(value, sourceUnit, unit), 0), unit });
+
+type Props = { setup: SolverSetup; row: TrajectoryRow };
+
+export const FlightSection = ({ setup, row }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const units = useDisplayUnits();
+  const altitudeUnit = getDefaultUnit(ALTITUDE_RULE, usePreference("unitSystem"));
+  const { input, trajectoryInput, boreAngleRad } = setup;
+  const apex = findApex(trajectoryInput, boreAngleRad, row.distanceM);
+
+  return (
+    <View>
+      <SectionHeader title={t("solverTools.shotDetails.flight")} />
+      <KeyValueRow label={t("solverTools.shotDetails.mach")} value={formatDecimal(row.mach, 2)} />
+      <KeyValueRow
+        label={t("solverTools.shotDetails.apex")}
+        value={
+          apex &&
+          t("solverTools.shotDetails.apexValue", {
+            height: `${formatOffset(apex.totalPathMm, units.offset)} ${units.offset}`,
+            distance: formatDistance(apex.distanceM, input.distance.unit),
+          })
+        }
+      />
+      <KeyValueRow
+        label={t("solverTools.shotDetails.densityAltitude")}
+        value={formatWholeUnits(
+          calculateDensityAltitudeM(trajectoryInput.atmosphere),
+          "m",
+          altitudeUnit,
+        )}
+      />
+      {trajectoryInput.powder && (
+        <KeyValueRow
+          label={t("solverTools.shotDetails.velocityAt", {
+            temperature: formatQuantity(input.temperature),
+          })}
+          value={formatWholeUnits(
+            calculateMuzzleVelocityMps(trajectoryInput),
+            "m/s",
+            units.velocity,
+          )}
+        />
+      )}
+    </View>
+  );
+};

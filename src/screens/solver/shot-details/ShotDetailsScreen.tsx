@@ -1,0 +1,104 @@
+import Orbit from "lucide-react-native/icons/orbit";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { calculateCorrections, listCorrectionParts } from "../../../analytics";
+import { calculateStabilityFactor, type TrajectoryRow } from "../../../ballistics";
+import {
+  Button,
+  CorrectionUnitControl,
+  Screen,
+  SectionHeader,
+  SolverSetupGate,
+} from "../../../components";
+import { MissingSpinCard } from "../../../components/solver/MissingSpinCard";
+import { OutOfReachCard } from "../../../components/solver/OutOfReachCard";
+import { StabilityGauge } from "../../../components/solver/StabilityGauge";
+import {
+  type SolverSetup,
+  useAppNavigation,
+  useCorrectionUnit,
+  useTargetRow,
+} from "../../../hooks";
+import { useCorrectionSettings } from "../../../hooks/useSolverToolsPreferences";
+import { CorrectionPartsCard } from "./CorrectionPartsCard";
+import { FlightSection } from "./FlightSection";
+
+const CorrectionBreakdown = ({
+  setup,
+  row,
+}: {
+  setup: SolverSetup;
+  row: TrajectoryRow;
+}): ReactElement => {
+  const { profile, input, trajectoryInput, boreAngleRad } = setup;
+  const [unit, setUnit] = useCorrectionUnit(profile.rifle);
+  const settings = useCorrectionSettings();
+  const parts = useMemo(
+    () => listCorrectionParts(trajectoryInput, boreAngleRad, row.distanceM, settings),
+    [trajectoryInput, boreAngleRad, row.distanceM, settings],
+  );
+  const totals = calculateCorrections(row, profile.rifle);
+
+  return (
+    <>
+      <CorrectionUnitControl value={unit} onChange={setUnit} />
+      {(["elevation", "windage"] as const).map((axis) => (
+        <CorrectionPartsCard
+          key={axis}
+          axis={axis}
+          distance={input.distance}
+          total={totals[axis]}
+          parts={parts.filter((part) => part.axis === axis)}
+          unit={unit}
+        />
+      ))}
+    </>
+  );
+};
+
+const ShotDetails = ({ setup }: { setup: SolverSetup }): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const row = useTargetRow(setup);
+  if (!row) return <OutOfReachCard setup={setup} />;
+
+  const { trajectoryInput } = setup;
+  return (
+    <>
+      <CorrectionBreakdown setup={setup} row={row} />
+      <Button
+        variant="subtle"
+        icon={Orbit}
+        label={t("solverTools.shotDetails.chooseCorrections")}
+        onPress={() => navigation.navigate("OptionalCorrections")}
+      />
+      <FlightSection setup={setup} row={row} />
+      <SectionHeader
+        title={t("rifles.stability.title")}
+        detail={t("rifles.stability.inSolverAir")}
+      />
+      {trajectoryInput.spin ? (
+        <StabilityGauge
+          stabilityFactor={calculateStabilityFactor(trajectoryInput.spin, trajectoryInput)}
+        />
+      ) : (
+        <MissingSpinCard profile={setup.profile} />
+      )}
+    </>
+  );
+};
+
+export const ShotDetailsScreen = (): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <SolverSetupGate title={t("solverTools.shotDetails.title")} helpArticleId="shotDetails">
+      {(setup, headerProps) => (
+        <Screen {...headerProps}>
+          <ShotDetails setup={setup} />
+        </Screen>
+      )}
+    </SolverSetupGate>
+  );
+};

@@ -1,0 +1,46 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { TruingResult } from "../../../analytics";
+import { TRUING_LIMITS, type TruingParameter } from "../../../ballistics";
+import { Icon, Text } from "../../../components";
+import { MessageCard } from "../../../components/message-card/MessageCard";
+import { formatQuantity, type Quantity } from "../../../units";
+
+const LIKELY_CAUSES = ["zero", "distance", "turret", "dragModel", "conditions"] as const;
+
+type Props = {
+  status: Exclude<TruingResult["status"], "solved">;
+  parameter: TruingParameter;
+  distance: Quantity;
+};
+
+export const TruingRefusal = ({ status, parameter, distance }: Props): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <MessageCard
+      isWarning
+      icon={TriangleAlert}
+      title={t(`solverTools.truing.${status}.title`)}
+      message={t(`solverTools.truing.${status}.message`, {
+        distance: formatQuantity(distance),
+        parameter: t(`solverTools.truing.inSentence.${parameter}`),
+        percent: TRUING_LIMITS[parameter] * 100,
+      })}
+    >
+      {status === "implausible" &&
+        LIKELY_CAUSES.map((cause) => (
+          <View key={cause} className="flex-row gap-1">
+            <Icon icon={ChevronRight} tone="wind" size={18} />
+            <Text variant="caption" className="flex-1">
+              {t(`solverTools.truing.implausible.causes.${cause}`)}
+            </Text>
+          </View>
+        ))}
+    </MessageCard>
+  );
+};
