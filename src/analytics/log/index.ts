@@ -1,1 +1,10 @@
-export const logArea = "log";
+export * from "./describeDistances";
+export * from "./describeOutcomes";
+export * from "./filterSessions";
+export * from "./formatCoordinates";
+export * from "./formatTravelDistance";
+export * from "./listMonthItems";
+export * from "./sessionGroups";
+export * from "./sortNewestFirst";
+export * from "./sortVenues";
+export * from "./sumRounds";

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import type { KeyValueStore } from "../device";
 import {
   type CollectionName,
@@ -22,6 +24,9 @@ type CollectionSource = {
   getRecords: <Name extends CollectionName>(name: Name) => RecordMap<Name>;
 };
 
+/** A compiled schema parses five times as fast, which repays its compilation from this count. */
+const MINIMUM_COMPILED_RECORD_COUNT = 150;
+
 /** Reads the valid records of a collection. No returned record has a dangling reference. */
 export const readCollection = <Name extends CollectionName>(
   name: Name,
@@ -29,11 +34,13 @@ export const readCollection = <Name extends CollectionName>(
 ): LoadedCollection<Name> => {
   const { schema, references } = COLLECTIONS[name];
   const prefix = getCollectionPrefix(generation, name);
+  const keys = storedKeys.filter((key) => key.startsWith(prefix));
+  const parser = keys.length < MINIMUM_COMPILED_RECORD_COUNT ? schema : z.compile(schema);
   const records = new Map<string, RecordTypes[Name]>();
   const skippedKeys: string[] = [];
 
-  for (const key of storedKeys.filter((storedKey) => storedKey.startsWith(prefix))) {
-    const record = readStoredValue(keyValueStore, key, schema);
+  for (const key of keys) {
+    const record = readStoredValue(keyValueStore, key, parser);
     if (record && key === prefix + record.id) records.set(record.id, record);
     else skippedKeys.push(key);
   }

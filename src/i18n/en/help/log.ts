@@ -1,3 +1,80 @@
 import type { HelpArticle } from "../../helpArticle";
 
-export const logArticles = {} satisfies Record<string, HelpArticle>;
+export const logArticles = {
+  sessions: {
+    title: "Your shooting sessions",
+    summary: "Every trip to the range, newest first, with the rounds fired each month.",
+    sections: [
+      {
+        heading: "Finding a session",
+        body: "Choose a rifle, a venue or both above the list. The monthly totals then count only the sessions shown.",
+      },
+      {
+        heading: "The best group",
+        body: "Groups are compared by angle, so 54 mm at 300 m beats 20 mm at 100 m. More shots make a larger group, so look at the shot count before you compare two.",
+      },
+      {
+        heading: "A rifle's history",
+        body: "Open a rifle from All rifles in the Solver to see its logged rounds, best group and latest sessions. The total counts sessions only: log a session for rounds fired in the field if you are tracking barrel life.",
+      },
+      {
+        heading: "Deleting",
+        body: "Deleting a session deletes its photos too. Deleting a rifle, a load or a venue keeps its sessions.",
+      },
+    ],
+  },
+  sessionEditor: {
+    title: "Logging a session",
+    summary: "Only the round count is needed. Add as much else as you want to remember.",
+    sections: [
+      {
+        heading: "Venue, rifle and load",
+        body: "A new session starts at your last venue, with the load selected in the Solver. Press plus beside the venue to name a new one. You can add its details later under Venues.",
+      },
+      {
+        heading: "Distances and groups",
+        body: "Measure a group between the centres of its two widest holes, or across their outside edges less one bullet diameter. Its size in MOA and MIL shows as you type. A session holds up to 20 distances and 30 groups.",
+      },
+      {
+        heading: "Conditions",
+        body: "Copy from the solver takes the wind, air and shot angle set there. A pressure that the solver only estimated is left blank. Change or clear any of them.",
+      },
+      {
+        heading: "Photos",
+        body: "Photos are kept with the session on this phone. If you discard the form, the photos you added to it are removed.",
+      },
+    ],
+  },
+  fieldLog: {
+    title: "The field log",
+    summary: "Record a hit, a miss or an observation in two taps.",
+    sections: [
+      {
+        heading: "Two taps",
+        body: "Tap Hit, Miss or Observation under the list, then Save entry. The time is now, and the rifle and distance are those in the Solver. Tap an entry later to change anything, add a note or delete it.",
+      },
+      {
+        heading: "Location",
+        body: "Nothing is attached until you switch on Attach my location. It then stays on for new entries until you switch it off.\n\nSaving never waits. If the position arrives after you save, it is added to the entry, so keep Boreline open for a moment. If location is off, or no position is found within 45 seconds, the entry is kept without coordinates.",
+      },
+    ],
+  },
+  venues: {
+    title: "Venues",
+    summary: "The ranges and grounds you shoot at, each with its sessions.",
+    sections: [
+      {
+        heading: "Coordinates",
+        body: "Press Use my location while you are there, or paste a pair in decimal degrees from a map app into either field, such as 51.3105, -0.6572 or 51.3105° N, 0.6572° W. Enter both or neither. Boreline shows no map and sends them nowhere.",
+      },
+      {
+        heading: "Sorting by distance",
+        body: "Distance is in a straight line from where you are. Venues without coordinates come last. If location is off, the list stays in alphabetical order.",
+      },
+      {
+        heading: "Deleting a venue",
+        body: "Its sessions stay in the log, marked No venue.",
+      },
+    ],
+  },
+} satisfies Record<string, HelpArticle>;

@@ -1,14 +1,53 @@
-import type { ReactElement } from "react";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BrandMark, Screen } from "../../../components";
+import { Button, Screen, SegmentedControl } from "../../../components";
+import { useAppNavigation } from "../../../hooks";
+import type { SessionFilter } from "../../../types";
+import { SessionList } from "../session-list/SessionList";
+import { FieldEntryList } from "./FieldEntryList";
+import { OutcomeButtons } from "./OutcomeButtons";
+import { VenueList } from "./VenueList";
+
+const SECTIONS = ["sessions", "fieldLog", "venues"] as const;
 
 export const LogHomeScreen = (): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>("sessions");
+  const [filter, setFilter] = useState<SessionFilter>({});
 
   return (
-    <Screen title={t("log.title")} helpArticleId="solver">
-      <BrandMark />
+    <Screen
+      title={t("log.title")}
+      helpArticleId={section}
+      isScrollable={false}
+      footer={
+        section === "fieldLog" ? (
+          <OutcomeButtons />
+        ) : (
+          <Button
+            className="flex-1"
+            variant="primary"
+            icon={Plus}
+            label={t(`log.${section}.add`)}
+            onPress={() =>
+              navigation.navigate(section === "sessions" ? "SessionEditor" : "VenueEditor")
+            }
+          />
+        )
+      }
+    >
+      <SegmentedControl
+        accessibilityLabel={t("log.title")}
+        options={SECTIONS.map((value) => ({ value, label: t(`log.sections.${value}`) }))}
+        value={section}
+        onChange={setSection}
+      />
+      {section === "sessions" && <SessionList filter={filter} onFilterChange={setFilter} />}
+      {section === "fieldLog" && <FieldEntryList />}
+      {section === "venues" && <VenueList />}
     </Screen>
   );
 };

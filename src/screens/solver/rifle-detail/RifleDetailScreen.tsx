@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
 } from "../../../components";
+import { SessionHistory } from "../../../components/log/SessionHistory";
 import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../../../hooks";
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
@@ -81,6 +82,10 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         </ReadoutRow>
       </Card>
       <RifleLoadList rifle={rifle} />
+      <SessionHistory
+        filter={{ rifleId: rifle.id }}
+        emptyMessage={t("log.history.noRifleSessions")}
+      />
       <DeleteRecordButton
         collection="rifles"
         id={rifle.id}

@@ -1,0 +1,86 @@
+import { fillFields, getField, openTab, pressButton, pressSegment, selectOption } from "../actions";
+import { defineScreenshots } from "./defineScreenshots";
+
+const LONG_NAME = "National long-range shooting centre and small-bore pavilion";
+
+const scrollToButton = (page, name) => page.getByRole("button", { name }).scrollIntoViewIfNeeded();
+
+defineScreenshots("log first run", { location: "pending" }, async (page, capture) => {
+  await openTab(page, "Log");
+  await capture("log-sessions-none");
+  await pressSegment(page, "Field log");
+  await capture("log-field-none");
+  await pressButton(page, "Record an observation");
+  await page.getByRole("switch", { name: "Attach my location" }).click();
+  await getField(page, "Latitude").scrollIntoViewIfNeeded();
+  await capture("log-field-editor-locating");
+  await pressButton(page, "Save entry");
+  await pressSegment(page, "Venues");
+  await capture("log-venues-none");
+  await pressButton(page, "Add venue");
+  await fillFields(page, { Name: LONG_NAME, Latitude: "95" });
+  await pressButton(page, "Save venue");
+  await capture("log-venue-editor-invalid");
+  await fillFields(page, { Latitude: "51.3105, -0.6572" });
+  await pressButton(page, "Save venue");
+  await pressButton(page, /^National/);
+  await capture("log-venue-detail-no-sessions");
+  await pressButton(page, "Log a session here");
+  await pressButton(page, "Add a new venue");
+  await pressButton(page, "Save session");
+  await capture("log-session-editor-invalid");
+});
+
+defineScreenshots("log sessions", { data: "sample" }, async (page, capture) => {
+  await pressButton(page, /^Selected load/);
+  await pressButton(page, "All rifles");
+  await pressButton(page, /^Match rifle/);
+  await scrollToButton(page, "Delete rifle");
+  await capture("log-rifle-history");
+  await openTab(page, "Log");
+  await capture("log-sessions");
+  await selectOption(page, "Filter by rifle", "Stalking rifle .243");
+  await selectOption(page, "Filter by venue", "Heath Range");
+  await capture("log-sessions-no-match");
+  await pressButton(page, "Clear filters");
+  await pressButton(page, /^Quarry Club.*photos/);
+  await capture("log-session-detail-photos");
+  await pressButton(page, "Delete session");
+  await capture("log-session-delete");
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Back");
+  await pressButton(page, /^Heath Range/);
+  await capture("log-session-detail");
+  await pressButton(page, "Edit session");
+  await capture("log-session-editor");
+  await getField(page, "Group 2 size").scrollIntoViewIfNeeded();
+  await capture("log-session-editor-groups");
+  await pressButton(page, "Take photo");
+  await capture("log-session-editor-conditions");
+});
+
+defineScreenshots("log field entries and venues", { data: "sample" }, async (page, capture) => {
+  await openTab(page, "Log");
+  await pressSegment(page, "Field log");
+  await capture("log-field");
+  await pressButton(page, /^Hit · 140 m/);
+  await capture("log-field-editor");
+  await pressButton(page, "Back");
+  await pressButton(page, "Record a hit");
+  await capture("log-field-editor-new");
+  await pressButton(page, "Back");
+  await pressSegment(page, "Venues");
+  await pressSegment(page, "Distance");
+  await capture("log-venues");
+  await pressButton(page, /^Heath Range/);
+  await capture("log-venue-detail");
+  await pressButton(page, "Edit venue");
+  await capture("log-venue-editor");
+});
+
+defineScreenshots("log denial", { data: "sample", location: "denied" }, async (page, capture) => {
+  await openTab(page, "Log");
+  await pressSegment(page, "Venues");
+  await pressSegment(page, "Distance");
+  await capture("log-venues-denied");
+});

@@ -1,0 +1,33 @@
+import { bisector, descending } from "d3-array";
+import { startOfMonth } from "date-fns/startOfMonth";
+
+import { getLogTimestamp, type LogRecord } from "./sortNewestFirst";
+
+/** `id` is the timestamp at which the month starts in the device's time zone. */
+export type LogMonth<Entry> = { id: string; records: Entry[] };
+export type MonthItem<Entry> = LogMonth<Entry> | Entry;
+
+const newestFirstBisector = bisector((record: LogRecord, timestamp: string) =>
+  descending(getLogTimestamp(record), timestamp),
+);
+
+export const isLogMonth = <Entry extends LogRecord>(
+  item: MonthItem<Entry>,
+): item is LogMonth<Entry> => "records" in item;
+
+/** Each month that has records, followed by those records. `records` is sorted newest first. */
+export const listMonthItems = <Entry extends LogRecord>(
+  records: readonly Entry[],
+): MonthItem<Entry>[] => {
+  const items: MonthItem<Entry>[][] = [];
+  let startIndex = 0;
+
+  while (startIndex < records.length) {
+    const monthStart = startOfMonth(getLogTimestamp(records[startIndex])).toISOString();
+    const endIndex = newestFirstBisector.right(records, monthStart, startIndex + 1);
+    const monthRecords = records.slice(startIndex, endIndex);
+    items.push([{ id: monthStart, records: monthRecords }], monthRecords);
+    startIndex = endIndex;
+  }
+  return items.flatMap((monthItems) => monthItems);
+};

@@ -1,0 +1,19 @@
+import { format } from "date-fns/format";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text } from "../text/Text";
+
+type Props = { timestamp: string };
+
+/** The day of the month over the weekday, for a row under a month header. */
+export const DayBlock = ({ timestamp }: Props): ReactElement => (
+  <View className="min-w-10 items-center">
+    <Text variant="value" tone="accent">
+      {format(timestamp, "dd")}
+    </Text>
+    <Text variant="label" tone="muted">
+      {format(timestamp, "EEE")}
+    </Text>
+  </View>
+);

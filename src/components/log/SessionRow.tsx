@@ -1,0 +1,60 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { describeDistances, findBestSessionGroup, getSessionGroupAngle } from "../../analytics";
+import { useAppNavigation, useRecord } from "../../hooks";
+import { formatDay, formatQuantity, joinSummary } from "../../units";
+import type { ShootingSession } from "../../validation";
+import { ListRow } from "../list-row/ListRow";
+import { Text } from "../text/Text";
+import { DayBlock } from "./DayBlock";
+
+const MAXIMUM_LISTED_DISTANCE_COUNT = 3;
+
+type Props = {
+  session: ShootingSession;
+  /** Shows the whole date, for a row without a month header. */
+  hasFullDate?: boolean;
+};
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  hasFullDate = false,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const venue = useRecord("venues", session.venueId);
+  const rifle = useRecord("rifles", session.rifleId);
+  const bestGroup = findBestSessionGroup([session])?.group;
+  const photoCount = session.photoNames.length;
+
+  const day = formatDay(session.date);
+  const title = venue?.name ?? t("log.noVenue");
+  const subtitle = joinSummary([rifle?.name, t("log.roundCount", { count: session.roundCount })]);
+  const detail = joinSummary([
+    describeDistances(session, MAXIMUM_LISTED_DISTANCE_COUNT),
+    bestGroup &&
+      t("log.sessions.bestSummary", {
+        size: formatQuantity(getSessionGroupAngle(bestGroup, "MOA")),
+      }),
+    photoCount > 0 && t("log.photoCount", { count: photoCount }),
+  ]);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      detail={detail}
+      leading={!hasFullDate && <DayBlock timestamp={session.date} />}
+      badge={
+        hasFullDate && (
+          <Text variant="label" tone="accent">
+            {day}
+          </Text>
+        )
+      }
+      accessibilityLabel={joinSummary([title, day, subtitle, detail])}
+      onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
+    />
+  );
+});

@@ -1,0 +1,88 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { LocationFailure, LocationResult } from "../services/device";
+import {
+  attachCoordinates,
+  type LocatedCollectionName,
+} from "../services/storage/operations/logOperations";
+import { formatDecimal } from "../units";
+import type { Coordinates } from "../validation";
+import { useDatabase } from "./useDatabase";
+import { useOverlays } from "./useOverlays";
+import { useServices } from "./useServices";
+import { useWriteOperation } from "./useWriteOperation";
+
+const MAXIMUM_PRECISE_ACCURACY_M = 500;
+
+/** One unit in the last place is about 1 m for a precise fix, and 1 km for an approximate one. */
+const FRACTION_DIGITS = { located: 5, approximate: 2 };
+
+type RequestOutcome =
+  | { status: "located" | "approximate"; coordinates: Coordinates }
+  | { status: LocationFailure; coordinates?: undefined };
+
+export type LocationStatus = "idle" | "pending" | RequestOutcome["status"];
+
+export type LocationRequest = {
+  status: LocationStatus;
+  /** Resolves to `undefined` if the request fails, is cancelled or is replaced by a newer one. */
+  requestCoordinates: () => Promise<Coordinates | undefined>;
+  cancelRequest: () => void;
+  /** Redirects a pending request to a record that was just saved, so that saving does not wait. */
+  attachPendingFix: (collection: LocatedCollectionName, id: string) => Promise<void>;
+};
+
+const convertResult = (result: LocationResult): RequestOutcome => {
+  if (result.status !== "located") return result;
+
+  const status = (result.accuracyM ?? 0) > MAXIMUM_PRECISE_ACCURACY_M ? "approximate" : "located";
+  const coordinates = {
+    latitude: formatDecimal(result.latitudeDeg, FRACTION_DIGITS[status]),
+    longitude: formatDecimal(result.longitudeDeg, FRACTION_DIGITS[status]),
+  };
+  return { status, coordinates };
+};
+
+export const useLocationRequest = (): LocationRequest => {
+  const { t } = useTranslation();
+  const { location } = useServices();
+  const database = useDatabase();
+  const runWrite = useWriteOperation();
+  const { showErrorToast } = useOverlays();
+  const [status, setStatus] = useState<LocationStatus>("idle");
+  const pendingRequest = useRef<Promise<RequestOutcome>>(undefined);
+
+  return {
+    status,
+    requestCoordinates: async () => {
+      const request = location.getCurrentFix().then(convertResult);
+      pendingRequest.current = request;
+      setStatus("pending");
+
+      const outcome = await request;
+      if (pendingRequest.current !== request) return undefined;
+      pendingRequest.current = undefined;
+      setStatus(outcome.status);
+      return outcome.coordinates;
+    },
+    cancelRequest: () => {
+      pendingRequest.current = undefined;
+      setStatus("idle");
+    },
+    attachPendingFix: async (collection, id) => {
+      const request = pendingRequest.current;
+      const savedRecord = database.getRecords(collection).get(id);
+      if (!request || !savedRecord) return;
+      pendingRequest.current = undefined;
+
+      const outcome = await request;
+      if (outcome.coordinates) {
+        runWrite(() => attachCoordinates(database, collection, savedRecord, outcome.coordinates));
+      } else {
+        const reason = t(`log.location.failures.${outcome.status}`);
+        showErrorToast(t("log.location.savedWithout", { reason }));
+      }
+    },
+  };
+};

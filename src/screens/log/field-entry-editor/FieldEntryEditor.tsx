@@ -1,0 +1,123 @@
+import { type ReactElement, useState } from "react";
+import { Controller, FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import {
+  Button,
+  DeleteRecordButton,
+  FormQuantityField,
+  FormSelectField,
+  FormTextField,
+  Screen,
+  SegmentedControl,
+} from "../../../components";
+import { DateTimeField } from "../../../components/fields/DateTimeField";
+import { LocationSection } from "../../../components/log/LocationSection";
+import { useAppNavigation, useEditorForm, usePreference, useRecordId } from "../../../hooks";
+import { useLocationRequest } from "../../../hooks/useLocationRequest";
+import { useNameOptions } from "../../../hooks/useNameOptions";
+import { saveRecord } from "../../../services/storage";
+import { formatDayAndTime } from "../../../units";
+import {
+  createFieldEntryForm,
+  DISTANCE_RULE,
+  FIELD_OUTCOMES,
+  type FieldEntry,
+  fieldEntryFormSchema,
+} from "../../../validation";
+import { LocationSwitch } from "./LocationSwitch";
+
+/** An `entry` without an id holds the values that a new one starts from. */
+type Props = { entry: Partial<FieldEntry> };
+
+export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const id = useRecordId(entry.id);
+  const unitSystem = usePreference("unitSystem");
+  const rifleOptions = useNameOptions("rifles", t("log.noRifle"));
+  const locationRequest = useLocationRequest();
+  const [defaultValues] = useState(() => createFieldEntryForm(entry, unitSystem));
+  const isNew = entry.id === undefined;
+
+  const { form, submitForm } = useEditorForm({
+    schema: fieldEntryFormSchema,
+    defaultValues,
+    saveValues: (database, values) => saveRecord(database, "fieldEntries", { ...values, id }),
+    onSaved: () => {
+      void locationRequest.attachPendingFix("fieldEntries", id);
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <Screen
+      title={t(isNew ? "log.fieldEntryEditor.add" : "log.fieldEntryEditor.edit")}
+      helpArticleId="fieldLog"
+      footer={
+        <Button
+          className="flex-1"
+          variant="primary"
+          label={t("log.fieldEntryEditor.save")}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Controller
+        control={control}
+        name="outcome"
+        render={({ field }) => (
+          <SegmentedControl
+            accessibilityLabel={t("log.fields.outcome")}
+            options={FIELD_OUTCOMES.map((value) => ({
+              value,
+              label: t(`log.fieldEntryEditor.outcomes.${value}`),
+            }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="time"
+        render={({ field }) => <DateTimeField value={field.value} onChange={field.onChange} />}
+      />
+      <FormSelectField
+        control={control}
+        name="rifleId"
+        label={t("log.fields.rifle")}
+        options={rifleOptions}
+      />
+      <FormQuantityField
+        control={control}
+        name="distance"
+        label={t("log.fields.distance")}
+        rule={DISTANCE_RULE}
+      />
+      <FormTextField control={control} name="note" label={t("log.fields.note")} multiline />
+      <FormProvider {...form}>
+        {isNew ? (
+          <LocationSwitch locationRequest={locationRequest} />
+        ) : (
+          <LocationSection
+            locationRequest={locationRequest}
+            storedCoordinates={entry.coordinates}
+          />
+        )}
+      </FormProvider>
+      {!isNew && (
+        <DeleteRecordButton
+          collection="fieldEntries"
+          id={id}
+          label={t("log.fieldEntryEditor.delete")}
+          question={t("log.fieldEntryEditor.deleteQuestion")}
+          describeScope={() =>
+            t("log.fieldEntryEditor.deleteMessage", { time: formatDayAndTime(defaultValues.time) })
+          }
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,81 @@
+import { FlashList } from "@shopify/flash-list";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { type ListedVenue, sortVenues } from "../../../analytics";
+import { SegmentedControl, Text } from "../../../components";
+import { EmptyList } from "../../../components/log/EmptyList";
+import { LocationNotice } from "../../../components/log/LocationNotice";
+import { useRecords } from "../../../hooks";
+import { useLocationRequest } from "../../../hooks/useLocationRequest";
+import { useScrollReset } from "../../../hooks/useScrollReset";
+import type { Coordinates } from "../../../validation";
+import { VenueRow } from "./VenueRow";
+
+const SORT_ORDERS = ["name", "distance"] as const;
+
+const renderVenue = ({ item }: { item: ListedVenue }): ReactElement => (
+  <View className="pb-3">
+    <VenueRow {...item} />
+  </View>
+);
+
+export const VenueList = (): ReactElement => {
+  const { t } = useTranslation();
+  const venues = useRecords("venues");
+  const { status, requestCoordinates, cancelRequest } = useLocationRequest();
+  const [origin, setOrigin] = useState<Coordinates>();
+  const listedVenues = useMemo(() => sortVenues(venues.values(), origin), [venues, origin]);
+  const listRef = useScrollReset<ListedVenue>(origin);
+
+  const changeSortOrder = async (sortOrder: (typeof SORT_ORDERS)[number]): Promise<void> => {
+    if (sortOrder === "name") {
+      cancelRequest();
+      setOrigin(undefined);
+      return;
+    }
+    const coordinates = await requestCoordinates();
+    if (coordinates) setOrigin(coordinates);
+  };
+
+  if (venues.size === 0) {
+    return (
+      <EmptyList
+        icon={MapPin}
+        title={t("log.venues.empty.title")}
+        message={t("log.venues.empty.message")}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <Text variant="label" tone="muted" aria-hidden>
+          {t("log.venues.sortBy")}
+        </Text>
+        <View className="flex-1">
+          <SegmentedControl
+            accessibilityLabel={t("log.venues.sortBy")}
+            options={SORT_ORDERS.map((value) => ({
+              value,
+              label: t(`log.venues.sortOrders.${value}`),
+            }))}
+            value={origin || status === "pending" ? "distance" : "name"}
+            onChange={changeSortOrder}
+          />
+        </View>
+      </View>
+      <LocationNotice status={status} purpose="sorting" />
+      <FlashList
+        ref={listRef}
+        data={listedVenues}
+        renderItem={renderVenue}
+        keyExtractor={({ venue }) => venue.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </>
+  );
+};

@@ -1,0 +1,67 @@
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  Button,
+  DeletedRecordScreen,
+  DeleteRecordButton,
+  PhotoStrip,
+  Screen,
+  SectionHeader,
+} from "../../../components";
+import { NotesSection } from "../../../components/log/NotesSection";
+import { useAppNavigation, useRecord } from "../../../hooks";
+import type { ScreenProps } from "../../../types";
+import { formatDay } from "../../../units";
+import { SessionConditionRows } from "./SessionConditionRows";
+import { SessionGroupTable } from "./SessionGroupTable";
+import { SessionSummary } from "./SessionSummary";
+
+export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const session = useRecord("shootingSessions", route.params.sessionId);
+  const headerProps = { title: t("log.sessionDetail.title"), helpArticleId: "sessions" } as const;
+  if (!session) return <DeletedRecordScreen {...headerProps} />;
+
+  const { id, date, groups, photoNames } = session;
+  return (
+    <Screen
+      {...headerProps}
+      footer={
+        <Button
+          className="flex-1"
+          variant="primary"
+          icon={Pencil}
+          label={t("log.sessions.edit")}
+          onPress={() => navigation.navigate("SessionEditor", { sessionId: id })}
+        />
+      }
+    >
+      <SessionSummary session={session} />
+      {groups.length > 0 && <SessionGroupTable session={session} />}
+      <SessionConditionRows conditions={session.conditions} />
+      {photoNames.length > 0 && (
+        <>
+          <SectionHeader title={t("common.photos.title")} />
+          <PhotoStrip photoNames={photoNames} />
+        </>
+      )}
+      <NotesSection notes={session.notes} />
+      <DeleteRecordButton
+        collection="shootingSessions"
+        id={id}
+        label={t("log.sessionDetail.delete")}
+        question={t("log.sessionDetail.deleteQuestion")}
+        describeScope={() =>
+          t("log.sessionDetail.deleteMessage", {
+            day: formatDay(date),
+            groups: t("log.groupCount", { count: groups.length }),
+            photos: t("log.photoCount", { count: photoNames.length }),
+          })
+        }
+      />
+    </Screen>
+  );
+};

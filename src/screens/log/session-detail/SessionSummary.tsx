@@ -1,0 +1,48 @@
+import { format } from "date-fns/format";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { describeDistances, findBestSessionGroup, getSessionGroupAngle } from "../../../analytics";
+import { Card, KeyValueRow, Readout, ReadoutRow, Text } from "../../../components";
+import { useRecord } from "../../../hooks";
+import { NO_VALUE } from "../../../units";
+import type { ShootingSession } from "../../../validation";
+
+type Props = { session: ShootingSession };
+
+export const SessionSummary = ({ session }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const venue = useRecord("venues", session.venueId);
+  const rifle = useRecord("rifles", session.rifleId);
+  const load = useRecord("loads", session.loadId);
+  const bestGroup = findBestSessionGroup([session])?.group;
+  const bestAngle = bestGroup && getSessionGroupAngle(bestGroup, "MOA");
+
+  return (
+    <View>
+      <Card tone="accent" className="gap-3">
+        <View>
+          <Text variant="value" tone="accent">
+            {venue?.name ?? t("log.noVenue")}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {format(session.date, "EEEE d MMMM yyyy, HH:mm")}
+          </Text>
+        </View>
+        <ReadoutRow>
+          <Readout label={t("log.fields.rounds")} value={String(session.roundCount)} />
+          <Readout label={t("log.fields.groups")} value={String(session.groups.length)} />
+          <Readout
+            label={t("log.fields.bestGroup")}
+            value={bestAngle?.text ?? NO_VALUE}
+            unit={bestAngle?.unit}
+          />
+        </ReadoutRow>
+      </Card>
+      <KeyValueRow label={t("log.fields.rifle")} value={rifle?.name} />
+      <KeyValueRow label={t("log.fields.load")} value={load?.name} />
+      <KeyValueRow label={t("log.fields.distances")} value={describeDistances(session)} />
+    </View>
+  );
+};

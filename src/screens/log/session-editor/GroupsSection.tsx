@@ -1,0 +1,40 @@
+import Plus from "lucide-react-native/icons/plus";
+import { memo, type ReactElement } from "react";
+import { useFieldArray } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Button, SectionHeader } from "../../../components";
+import { usePreference } from "../../../hooks";
+import { createSessionGroupForm, MAXIMUM_SESSION_GROUP_COUNT } from "../../../validation";
+import { GroupRow } from "./GroupRow";
+import type { SessionSectionProps } from "./sessionSectionProps";
+
+export const GroupsSection = memo(function GroupsSection({
+  form,
+}: SessionSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const unitSystem = usePreference("unitSystem");
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: "groups" });
+
+  const addGroup = (): void =>
+    append(createSessionGroupForm(form.getValues(), unitSystem), {
+      focusName: `groups.${fields.length}.size`,
+    });
+
+  return (
+    <>
+      <SectionHeader title={t("log.fields.groups")} detail={t("common.optional")} />
+      {fields.map((field, index) => (
+        <GroupRow key={field.id} form={form} index={index} onRemove={remove} />
+      ))}
+      {fields.length < MAXIMUM_SESSION_GROUP_COUNT && (
+        <Button
+          variant="subtle"
+          icon={Plus}
+          label={t("log.sessionEditor.addGroup")}
+          onPress={addGroup}
+        />
+      )}
+    </>
+  );
+});

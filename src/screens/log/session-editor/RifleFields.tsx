@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { listRifleLoads } from "../../../analytics";
+import { FormSelectField, SelectField } from "../../../components";
+import { useRecords } from "../../../hooks";
+import { listNameOptions, useNameOptions } from "../../../hooks/useNameOptions";
+import type { SessionSectionProps } from "./sessionSectionProps";
+
+export const RifleFields = memo(function RifleFields({ form }: SessionSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = form;
+  const loads = useRecords("loads");
+  const rifleOptions = useNameOptions("rifles", t("log.noRifle"));
+  const { value: rifleId, onChange: setRifleId } = useController({
+    control,
+    name: "rifleId",
+  }).field;
+
+  /** Selects the load too if the rifle has only one. */
+  const changeRifle = (newRifleId: string): void => {
+    if (newRifleId === rifleId) return;
+    const rifleLoads = listRifleLoads(loads.values(), newRifleId);
+    setValue("loadId", rifleLoads.length === 1 ? rifleLoads[0].id : "");
+    setRifleId(newRifleId);
+  };
+
+  return (
+    <>
+      <SelectField
+        label={t("log.fields.rifle")}
+        options={rifleOptions}
+        value={rifleId}
+        onChange={changeRifle}
+      />
+      {rifleId !== "" && (
+        <FormSelectField
+          control={control}
+          name="loadId"
+          label={t("log.fields.load")}
+          options={listNameOptions(listRifleLoads(loads.values(), rifleId), t("log.noLoad"))}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,49 @@
+import Plus from "lucide-react-native/icons/plus";
+import X from "lucide-react-native/icons/x";
+import { memo, type ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FormSelectField, FormTextField } from "../../../components";
+import { useNameOptions } from "../../../hooks/useNameOptions";
+import { FieldWithAction } from "./FieldWithAction";
+import type { SessionSectionProps } from "./sessionSectionProps";
+
+/** Selects a stored venue, or takes the name of one that is added with the session. */
+export const VenueField = memo(function VenueField({ form }: SessionSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = form;
+  const venueOptions = useNameOptions("venues", t("log.noVenue"));
+  const { value: isNew, onChange: setIsNew } = useController({
+    control,
+    name: "venue.isNew",
+  }).field;
+
+  return (
+    <FieldWithAction
+      action={{
+        icon: isNew ? X : Plus,
+        accessibilityLabel: t(`log.sessionEditor.${isNew ? "chooseVenue" : "addVenue"}`),
+        onPress: () => setIsNew(!isNew),
+      }}
+    >
+      {isNew ? (
+        <FormTextField
+          control={control}
+          name="venue.name"
+          label={t("log.sessionEditor.newVenue")}
+          placeholder={t("log.venueEditor.namePlaceholder")}
+          hint={t("log.sessionEditor.newVenueHint")}
+          autoCapitalize="words"
+        />
+      ) : (
+        <FormSelectField
+          control={control}
+          name="venue.id"
+          label={t("log.fields.venue")}
+          options={venueOptions}
+        />
+      )}
+    </FieldWithAction>
+  );
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from "react";
+import { Controller, FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import {
+  Button,
+  FormQuantityField,
+  FormTextField,
+  Screen,
+  SegmentedControl,
+} from "../../../components";
+import { LocationSection } from "../../../components/log/LocationSection";
+import {
+  useAppNavigation,
+  useEditorForm,
+  usePreference,
+  useRecord,
+  useRecordId,
+} from "../../../hooks";
+import { useLocationRequest } from "../../../hooks/useLocationRequest";
+import { saveRecord } from "../../../services/storage";
+import type { ScreenProps } from "../../../types";
+import { createVenueForm, DISTANCE_RULE, VENUE_TYPES, venueFormSchema } from "../../../validation";
+
+export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const venue = useRecord("venues", route.params?.venueId);
+  const id = useRecordId(venue?.id);
+  const locationRequest = useLocationRequest();
+
+  const { form, submitForm } = useEditorForm({
+    schema: venueFormSchema,
+    defaultValues: createVenueForm(venue, usePreference("unitSystem")),
+    saveValues: (database, values) => saveRecord(database, "venues", { ...values, id }),
+    onSaved: () => {
+      void locationRequest.attachPendingFix("venues", id);
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <Screen
+      title={t(venue ? "log.venues.edit" : "log.venues.add")}
+      helpArticleId="venues"
+      footer={
+        <Button
+          className="flex-1"
+          variant="primary"
+          label={t("log.venueEditor.save")}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t("common.name")}
+        placeholder={t("log.venueEditor.namePlaceholder")}
+        autoCapitalize="words"
+      />
+      <Controller
+        control={control}
+        name="type"
+        render={({ field }) => (
+          <SegmentedControl
+            accessibilityLabel={t("log.fields.venueType")}
+            options={VENUE_TYPES.map((value) => ({ value, label: t(`log.venueTypes.${value}`) }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormQuantityField
+        control={control}
+        name="maximumDistance"
+        label={t("log.fields.maximumDistance")}
+        hint={t("log.venueEditor.maximumDistanceHint")}
+        rule={DISTANCE_RULE}
+      />
+      <FormProvider {...form}>
+        <LocationSection locationRequest={locationRequest} storedCoordinates={venue?.coordinates} />
+      </FormProvider>
+      <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
+    </Screen>
+  );
+};

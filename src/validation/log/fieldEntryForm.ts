@@ -1,0 +1,35 @@
+import { z } from "zod";
+
+import type { UnitSystem } from "../../units";
+import {
+  createFieldQuantity,
+  createOptionalQuantityField,
+  notesField,
+  timestampSchema,
+} from "../fields";
+import { DISTANCE_RULE } from "../solver";
+import { BLANK_COORDINATES, coordinatesField } from "./coordinatesField";
+import { FIELD_OUTCOMES, type FieldEntry } from "./fieldEntry";
+import { optionalIdField } from "./optionalIdField";
+
+export const fieldEntryFormSchema = z.object({
+  outcome: z.enum(FIELD_OUTCOMES),
+  time: timestampSchema,
+  rifleId: optionalIdField,
+  distance: createOptionalQuantityField(DISTANCE_RULE),
+  coordinates: coordinatesField,
+  note: notesField,
+});
+
+/** `entry` is a stored entry, or the values that a new one starts from. */
+export const createFieldEntryForm = (
+  entry: Partial<FieldEntry>,
+  unitSystem: UnitSystem,
+): z.input<typeof fieldEntryFormSchema> => ({
+  outcome: entry.outcome ?? "observation",
+  time: entry.time ?? new Date().toISOString(),
+  rifleId: entry.rifleId ?? "",
+  distance: entry.distance ?? createFieldQuantity(DISTANCE_RULE, unitSystem),
+  coordinates: entry.coordinates ?? BLANK_COORDINATES,
+  note: entry.note ?? "",
+});

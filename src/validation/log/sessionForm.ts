@@ -1,0 +1,91 @@
+import { z } from "zod";
+
+import type { UnitSystem } from "../../units";
+import {
+  createFieldQuantity,
+  createIntegerField,
+  createOptionalQuantityField,
+  createQuantityField,
+  isBlank,
+  nameField,
+  notesField,
+  timestampSchema,
+} from "../fields";
+import { DISTANCE_RULE } from "../solver";
+import { optionalIdField } from "./optionalIdField";
+import { ROUND_COUNT_RULE, SESSION_GROUP_SHOT_COUNT_RULE, SESSION_GROUP_SIZE_RULE } from "./rules";
+import { createSessionConditionsForm, sessionConditionsFormSchema } from "./sessionConditionsForm";
+import type { ShootingSession } from "./shootingSession";
+
+const DEFAULT_SHOT_COUNT = "5";
+
+/** The part of a group that gives its angular size. */
+export const groupMeasurementFormSchema = z.object({
+  distance: createQuantityField(DISTANCE_RULE),
+  size: createQuantityField(SESSION_GROUP_SIZE_RULE),
+});
+
+export const sessionFormSchema = z.object({
+  date: timestampSchema,
+  /** A stored venue by `id`, or the `name` of a venue that is added with the session. */
+  venue: z.discriminatedUnion("isNew", [
+    z.object({ isNew: z.literal(false), id: optionalIdField, name: z.string() }),
+    z.object({ isNew: z.literal(true), id: optionalIdField, name: nameField }),
+  ]),
+  rifleId: optionalIdField,
+  loadId: optionalIdField,
+  roundCount: createIntegerField(ROUND_COUNT_RULE),
+  distances: z
+    .array(z.object({ distance: createOptionalQuantityField(DISTANCE_RULE) }))
+    .transform((rows) => rows.flatMap((row) => row.distance ?? [])),
+  groups: z.array(
+    groupMeasurementFormSchema.extend({
+      shotCount: createIntegerField(SESSION_GROUP_SHOT_COUNT_RULE),
+    }),
+  ),
+  conditions: sessionConditionsFormSchema,
+  notes: notesField,
+  photoNames: z.array(z.string()),
+});
+
+export type SessionForm = z.input<typeof sessionFormSchema>;
+export type SessionValues = z.output<typeof sessionFormSchema>;
+
+/** `session` is a stored session, or the values that a new one starts from. */
+export const createSessionForm = (
+  { distances = [], groups = [], ...session }: Partial<ShootingSession>,
+  unitSystem: UnitSystem,
+): SessionForm => ({
+  date: session.date ?? new Date().toISOString(),
+  venue: { isNew: false, id: session.venueId ?? "", name: "" },
+  rifleId: session.rifleId ?? "",
+  loadId: session.loadId ?? "",
+  roundCount: String(session.roundCount ?? ""),
+  distances:
+    distances.length > 0
+      ? distances.map((distance) => ({ distance }))
+      : [{ distance: createFieldQuantity(DISTANCE_RULE, unitSystem) }],
+  groups: groups.map((group) => ({ ...group, shotCount: String(group.shotCount) })),
+  conditions: createSessionConditionsForm(session.conditions, unitSystem),
+  notes: session.notes ?? "",
+  photoNames: session.photoNames ?? [],
+});
+
+/** A new group repeats the previous group without its size, or starts at the last distance. */
+export const createSessionGroupForm = (
+  { groups, distances }: SessionForm,
+  unitSystem: UnitSystem,
+): SessionForm["groups"][number] => {
+  const previousGroup = groups.at(-1);
+  if (previousGroup) {
+    const { distance, shotCount, size } = previousGroup;
+    return { distance, shotCount, size: { text: "", unit: size.unit } };
+  }
+
+  const lastRow = distances.findLast((row) => !isBlank(row.distance.text));
+  return {
+    distance: lastRow?.distance ?? createFieldQuantity(DISTANCE_RULE, unitSystem),
+    shotCount: DEFAULT_SHOT_COUNT,
+    size: createFieldQuantity(SESSION_GROUP_SIZE_RULE, unitSystem),
+  };
+};
