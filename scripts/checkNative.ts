@@ -1,3 +1,4 @@
 import { checkBundles } from "./native/checkBundles";
+import { checkProjects } from "./native/checkProjects";
 
-checkBundles();
+void checkProjects().then(checkBundles);

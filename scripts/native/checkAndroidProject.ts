@@ -1,0 +1,91 @@
+import assert from "node:assert/strict";
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { AndroidConfig, XML } from "expo/config-plugins";
+
+const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+
+/** Sorted. docs/privacy.md gives the purpose of each. */
+const EXPECTED_RELEASE_PERMISSIONS = [
+  "android.permission.ACCESS_COARSE_LOCATION",
+  "android.permission.ACCESS_FINE_LOCATION",
+  "android.permission.CAMERA",
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  "android.permission.VIBRATE",
+];
+
+const REQUIRED_EXCLUDED_DOMAINS = ["root", "file", "database", "sharedpref", "external"];
+
+type ExtractionRules = Partial<
+  Record<string, { exclude?: { $: { domain: string; path: string } }[] }[]>
+>;
+
+const listLibraryManifestPaths = (): string[] =>
+  Object.keys(JSON.parse(readFileSync("package-lock.json", "utf8")).packages)
+    .map((packageDirectory) => path.join(packageDirectory, "android/src/main/AndroidManifest.xml"))
+    .filter((manifestPath) => existsSync(manifestPath));
+
+/** Merges `uses-permission` in Gradle's priority order: libraries, `main`, then `buildType`. */
+const listPermissions = async (sourceDirectory: string, buildType: string): Promise<string[]> => {
+  const permissions = new Set<string>();
+  const appManifestPaths = ["main", buildType].map((sourceSet) =>
+    path.join(sourceDirectory, sourceSet, "AndroidManifest.xml"),
+  );
+
+  for (const manifestPath of [...listLibraryManifestPaths(), ...appManifestPaths]) {
+    const { manifest } = (await XML.readXMLAsync({
+      path: manifestPath,
+    })) as AndroidConfig.Manifest.AndroidManifest;
+    for (const { $: attributes } of manifest["uses-permission"] ?? []) {
+      if (attributes["tools:node"] === "remove") permissions.delete(attributes["android:name"]);
+      else permissions.add(attributes["android:name"]);
+    }
+  }
+  return [...permissions].sort();
+};
+
+const checkPermissions = async (sourceDirectory: string): Promise<void> => {
+  assert.deepEqual(await listPermissions(sourceDirectory, "release"), EXPECTED_RELEASE_PERMISSIONS);
+  assert.ok(
+    (await listPermissions(sourceDirectory, "debug")).includes("android.permission.INTERNET"),
+    "android: the debug build lacks INTERNET, which Metro needs",
+  );
+};
+
+const checkBackupExclusion = async (mainDirectory: string): Promise<void> => {
+  const manifest = await readAndroidManifestAsync(path.join(mainDirectory, "AndroidManifest.xml"));
+  const attributes = getMainApplicationOrThrow(manifest).$;
+  assert.equal(attributes["android:allowBackup"], "false", "android: allowBackup is not false");
+  assert.equal(attributes["android:dataExtractionRules"], "@xml/data_extraction_rules");
+
+  const rulesPath = path.join(mainDirectory, "res/xml/data_extraction_rules.xml");
+  const rulesXml = await XML.readXMLAsync({ path: rulesPath });
+  const rules = rulesXml["data-extraction-rules"] as ExtractionRules;
+  for (const transport of ["cloud-backup", "device-transfer"]) {
+    const exclusions = rules[transport]?.[0].exclude ?? [];
+    for (const domain of REQUIRED_EXCLUDED_DOMAINS) {
+      assert.ok(
+        exclusions.some(({ $ }) => $.domain === domain && $.path === "."),
+        `android: ${transport} does not exclude the domain ${domain}`,
+      );
+    }
+  }
+};
+
+/** `sourceDirectory` is the generated `android/app/src`. */
+export const checkAndroidProject = async (sourceDirectory: string): Promise<void> => {
+  const mainDirectory = path.join(sourceDirectory, "main");
+  await checkPermissions(sourceDirectory);
+  await checkBackupExclusion(mainDirectory);
+  assert.match(
+    readFileSync(path.join(mainDirectory, "java/app/boreline/MainActivity.kt"), "utf8"),
+    /import android\.os\.Build\b.*setRecentsScreenshotEnabled\(false\)/s,
+    "android: MainActivity does not disable the Recents screenshot",
+  );
+
+  console.log(
+    `android: ${EXPECTED_RELEASE_PERMISSIONS.length} release permissions, no INTERNET, no backup`,
+  );
+};
