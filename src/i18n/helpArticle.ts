@@ -1,5 +1,8 @@
-export type HelpArticle = {
-  title: string;
-  summary: string;
-  sections: { heading: string; body: string }[];
+export type HelpSection = {
+  heading: string;
+  body: string;
+  /** A two-column table under `body`. */
+  rows?: { label: string; value: string }[];
 };
+
+export type HelpArticle = { title: string; summary: string; sections: HelpSection[] };

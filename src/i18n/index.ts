@@ -1,8 +1,8 @@
 import { createInstance, type ParseKeys } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { englishResources } from "./en";
-import type { HelpArticle } from "./helpArticle";
+import { articlesByTopic, englishResources } from "./en";
+import type { HelpArticle, HelpSection } from "./helpArticle";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -10,9 +10,10 @@ declare module "i18next" {
   }
 }
 
-export type { HelpArticle };
+export type { HelpArticle, HelpSection };
 export type TranslationKey = ParseKeys;
 export type HelpArticleId = keyof typeof englishResources.help;
+export type HelpTopic = keyof typeof articlesByTopic;
 
 /** Components use `useTranslation`; other modules call `i18n.t`. */
 export const i18n = createInstance();
@@ -24,6 +25,11 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text. Code that builds HTML escapes its own values.
   interpolation: { escapeValue: false },
 });
+
+export const HELP_TOPICS = Object.keys(articlesByTopic) as HelpTopic[];
+
+export const listHelpArticleIds = (topic: HelpTopic): HelpArticleId[] =>
+  Object.keys(articlesByTopic[topic]) as HelpArticleId[];
 
 export const getHelpArticle = (articleId: HelpArticleId): HelpArticle =>
   i18n.getResource(i18n.language, "help", articleId);

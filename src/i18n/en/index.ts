@@ -1,11 +1,16 @@
+import { backup } from "./backup";
+import { chronograph } from "./chronograph";
 import { common } from "./common";
+import { backupArticles } from "./help/backup";
+import { basicsArticles } from "./help/basics";
+import { faqArticle } from "./help/faq";
 import { loadDevelopmentArticles } from "./help/loadDevelopment";
 import { logArticles } from "./help/log";
 import { moreArticles } from "./help/more";
+import { reloadingArticles } from "./help/reloading";
 import { rifleArticles } from "./help/rifles";
 import { solverArticles } from "./help/solver";
 import { solverToolsArticles } from "./help/solverTools";
-import { backupArticles } from "./help/backup";
 import { toolsArticles } from "./help/tools";
 import { loadDevelopment } from "./loadDevelopment";
 import { log } from "./log";
@@ -13,10 +18,19 @@ import { more } from "./more";
 import { rifles } from "./rifles";
 import { solver } from "./solver";
 import { solverTools } from "./solverTools";
-import { backup } from "./backup";
-import { chronograph } from "./chronograph";
 import { statistics } from "./statistics";
 import { tools } from "./tools";
+
+/** The Guidance screen lists topics and articles in this order. */
+export const articlesByTopic = {
+  basics: basicsArticles,
+  rifles: rifleArticles,
+  solver: { ...solverArticles, ...solverToolsArticles },
+  loadDevelopment: { ...reloadingArticles, ...loadDevelopmentArticles },
+  log: logArticles,
+  tools: toolsArticles,
+  app: { faq: faqArticle, ...backupArticles, ...moreArticles },
+};
 
 export const englishResources = {
   translation: {
@@ -33,13 +47,12 @@ export const englishResources = {
     more,
   },
   help: {
-    ...solverArticles,
-    ...rifleArticles,
-    ...loadDevelopmentArticles,
-    ...logArticles,
-    ...toolsArticles,
-    ...solverToolsArticles,
-    ...backupArticles,
-    ...moreArticles,
+    ...articlesByTopic.basics,
+    ...articlesByTopic.rifles,
+    ...articlesByTopic.solver,
+    ...articlesByTopic.loadDevelopment,
+    ...articlesByTopic.log,
+    ...articlesByTopic.tools,
+    ...articlesByTopic.app,
   },
 };
