@@ -12,6 +12,9 @@ import { createOverlays, DatabaseContext, OverlaysContext, ServicesContext } fro
 import { i18n } from "../i18n";
 import type { Services } from "../services/device";
 import { Database } from "../services/storage";
+import { addLockSuspension } from "./app-lock/addLockSuspension";
+import { AppLockGate } from "./app-lock/AppLockGate";
+import { useAppLock } from "./app-lock/useAppLock";
 import { CrashView } from "./CrashView";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { RecoveryGate } from "./recovery/RecoveryGate";
@@ -23,26 +26,30 @@ type Props = { services: Services };
 export const BorelineApp = ({ services }: Props): ReactElement | null => {
   const [database] = useState(() => new Database(services));
   const [overlays] = useState(createOverlays);
+  const appLock = useAppLock(database);
+  const [lockAwareServices] = useState(() => addLockSuspension(services, appLock));
 
   // The splash screen stays until the first view is drawn.
   if (!useAppFonts()) return null;
 
   return (
     <I18nextProvider i18n={i18n}>
-      <ServicesContext value={services}>
+      <ServicesContext value={lockAwareServices}>
         <DatabaseContext value={database}>
           <OverlaysContext value={overlays}>
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <KeyboardProvider>
                   <ThemeProvider>
-                    <ErrorBoundary FallbackComponent={CrashView}>
-                      <OverlayHost>
-                        <RecoveryGate>
-                          <AppNavigator />
-                        </RecoveryGate>
-                      </OverlayHost>
-                    </ErrorBoundary>
+                    <AppLockGate appLock={appLock}>
+                      <ErrorBoundary FallbackComponent={CrashView}>
+                        <OverlayHost>
+                          <RecoveryGate>
+                            <AppNavigator />
+                          </RecoveryGate>
+                        </OverlayHost>
+                      </ErrorBoundary>
+                    </AppLockGate>
                   </ThemeProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>
