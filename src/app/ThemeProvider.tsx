@@ -1,34 +1,23 @@
-import { StatusBar } from "expo-status-bar";
-import { vars } from "nativewind";
-import { type ReactElement, type ReactNode, useMemo } from "react";
-import { useColorScheme, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { useColorScheme } from "react-native";
 
-import { AppThemeContext, usePreference } from "../hooks";
-import { createColorVariables, PALETTES } from "../theme";
+import { ThemeScope } from "../components/theme-scope/ThemeScope";
+import { usePreference } from "../hooks";
+import { NativeAppearance } from "./NativeAppearance";
+import { Scanlines } from "./Scanlines";
 
 type Props = { children: ReactNode };
 
 export const ThemeProvider = ({ children }: Props): ReactElement => {
   const preference = usePreference("theme");
+  const hasScanlines = usePreference("hasScanlines");
   const systemThemeName = useColorScheme() === "light" ? "daylight" : "phosphor";
-  const themeName = preference === "system" ? systemThemeName : preference;
-
-  const theme = useMemo(
-    () =>
-      ({
-        colors: PALETTES[themeName],
-        colorScheme: themeName === "daylight" ? "light" : "dark",
-      }) as const,
-    [themeName],
-  );
-  const colorVariables = useMemo(() => vars(createColorVariables(theme.colors)), [theme]);
 
   return (
-    <AppThemeContext value={theme}>
-      <StatusBar style={theme.colorScheme === "dark" ? "light" : "dark"} />
-      <View className="flex-1 bg-background" style={colorVariables}>
-        {children}
-      </View>
-    </AppThemeContext>
+    <ThemeScope themeName={preference === "system" ? systemThemeName : preference}>
+      <NativeAppearance isFollowingSystem={preference === "system"} />
+      {children}
+      {hasScanlines && <Scanlines />}
+    </ThemeScope>
   );
 };

@@ -1,11 +1,17 @@
+import { AboutScreen } from "../../screens/more/about/AboutScreen";
+import { GuidanceScreen } from "../../screens/more/guidance/GuidanceScreen";
 import { HelpArticleScreen } from "../../screens/more/help-article/HelpArticleScreen";
 import { MoreMenuScreen } from "../../screens/more/more-menu/MoreMenuScreen";
 import { SettingsScreen } from "../../screens/more/settings/SettingsScreen";
+import { SupportScreen } from "../../screens/more/support/SupportScreen";
 import type { MoreRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 
 export const MORE_SCREENS: ScreenTable<MoreRoutes> = {
   MoreMenu: { component: MoreMenuScreen },
   Settings: { component: SettingsScreen },
+  Guidance: { component: GuidanceScreen },
   HelpArticle: { component: HelpArticleScreen },
+  Support: { component: SupportScreen },
+  About: { component: AboutScreen },
 };

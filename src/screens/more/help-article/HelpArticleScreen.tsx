@@ -1,13 +1,26 @@
-import { Fragment, type ReactElement } from "react";
+import { type ComponentType, Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { Card, Screen, SectionHeader, Text } from "../../../components";
-import { getHelpArticle } from "../../../i18n";
+import { Card, KeyValueRow, Screen, SectionHeader, Text } from "../../../components";
+import { getHelpArticle, type HelpArticleId } from "../../../i18n";
 import type { ScreenProps } from "../../../types";
+import { HighlightedText } from "../guidance/HighlightedText";
+import { DragModelFigure } from "./figures/DragModelFigure";
+import { LadderFigure } from "./figures/LadderFigure";
+import { OcwFigure } from "./figures/OcwFigure";
+
+const FIGURES: Partial<Record<HelpArticleId, ComponentType>> = {
+  dragModelGuide: DragModelFigure,
+  ladderGuide: LadderFigure,
+  ocwGuide: OcwFigure,
+};
 
 export const HelpArticleScreen = ({ route }: ScreenProps<"HelpArticle">): ReactElement => {
   const { t } = useTranslation();
-  const { title, summary, sections } = getHelpArticle(route.params.articleId);
+  const { articleId, matchedTerms } = route.params;
+  const { title, summary, sections } = getHelpArticle(articleId);
+  const Figure = FIGURES[articleId];
 
   return (
     <Screen title={t("common.help")} helpArticleId={null}>
@@ -15,12 +28,20 @@ export const HelpArticleScreen = ({ route }: ScreenProps<"HelpArticle">): ReactE
         <Text role="heading" variant="value" tone="accent">
           {title}
         </Text>
-        <Text tone="muted">{summary}</Text>
+        <HighlightedText tone="muted" text={summary} terms={matchedTerms} />
       </Card>
-      {sections.map(({ heading, body }) => (
+      {Figure && <Figure />}
+      {sections.map(({ heading, body, rows }) => (
         <Fragment key={heading}>
           <SectionHeader title={heading} />
-          <Text>{body}</Text>
+          <HighlightedText text={body} terms={matchedTerms} />
+          {rows && (
+            <View className="border-t border-border/50">
+              {rows.map((row) => (
+                <KeyValueRow key={row.label} {...row} />
+              ))}
+            </View>
+          )}
         </Fragment>
       ))}
     </Screen>

@@ -1,0 +1,39 @@
+import { screen } from "@testing-library/react-native";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { colorScheme } from "nativewind";
+import { StatusBar, useColorScheme } from "react-native";
+
+import { pressSegment, pressSwitch } from "../../test/actions";
+import { renderMoreScreen } from "../../test/flows/more";
+
+jest.mock("expo-system-ui", () => ({ setBackgroundColorAsync: jest.fn(async () => undefined) }));
+
+it.each([
+  ["Phosphor", "light", { rootColor: "#0a0a0a", override: "dark", barStyle: "light-content" }],
+  ["Daylight", "dark", { rootColor: "#f6f7f0", override: "light", barStyle: "dark-content" }],
+  ["Night", "light", { rootColor: "#000000", override: "dark", barStyle: "light-content" }],
+  ["System", "light", { rootColor: "#f6f7f0", override: "system", barStyle: "dark-content" }],
+  ["System", "dark", { rootColor: "#0a0a0a", override: "system", barStyle: "light-content" }],
+])("applies %s to native views on a device in %s mode", async (label, systemScheme, expected) => {
+  useColorScheme.mockReturnValue(systemScheme);
+  const setColorScheme = jest.spyOn(colorScheme, "set");
+  await renderMoreScreen(/^Settings/);
+
+  await pressSegment(label);
+
+  expect({
+    rootColor: setBackgroundColorAsync.mock.lastCall[0],
+    override: setColorScheme.mock.lastCall[0],
+    barStyle: screen.UNSAFE_getByType(StatusBar).props.barStyle,
+  }).toEqual(expected);
+});
+
+it("draws scanlines only after they are switched on", async () => {
+  const queryScanlines = () => screen.queryByTestId("scanlines", { includeHiddenElements: true });
+  await renderMoreScreen(/^Settings/);
+  expect(queryScanlines()).toBeNull();
+
+  await pressSwitch("Scanlines");
+
+  expect(queryScanlines()).toBeOnTheScreen();
+});

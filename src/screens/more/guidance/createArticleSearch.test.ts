@@ -1,0 +1,51 @@
+import { assert, property, string } from "fast-check";
+
+import { getHelpArticle, HELP_TOPICS, listHelpArticleIds } from "../../../i18n";
+import { createArticleSearch } from "./createArticleSearch";
+
+const searchArticles = createArticleSearch();
+const listMatchingIds = (query) => searchArticles(query).map(({ articleId }) => articleId);
+
+it.each([
+  ["getting started", "gettingStarted"],
+  ["zeroing", "zeroingGuide"],
+  ["G1 vs G7", "dragModelGuide"],
+  ["  moa,MIL ", "angularUnitGuide"],
+  ["What is station pressure?", "stationPressureGuide"],
+  ["mirage", "windReadingGuide"],
+  ["round robin fouling", "ocwGuide"],
+  ["eject", "reloadingSafety"],
+  ["miliradian", "angularUnitGuide"],
+  ["leaves rustle", "windReadingGuide"],
+])("ranks the best article first for the query %j", (query, expectedId) => {
+  expect(listMatchingIds(query)[0]).toBe(expectedId);
+});
+
+it("finds every article by its title", () => {
+  const missingIds = HELP_TOPICS.flatMap(listHelpArticleIds).filter(
+    (articleId) => !listMatchingIds(getHelpArticle(articleId).title).includes(articleId),
+  );
+
+  expect(missingIds).toEqual([]);
+});
+
+it("does not match a similar word when the typed word exists", () => {
+  expect(searchArticles("charge").flatMap((match) => match.matchedTerms)).not.toContain("change");
+});
+
+it.each([
+  ["an unknown word", "trebuchet"],
+  ["a known and an unknown word", "wind trebuchet"],
+  ["punctuation", "(.*"],
+  ["a 100,000-character word", "x".repeat(100_000)],
+])("finds nothing for %s", (_description, query) => {
+  expect(searchArticles(query)).toEqual([]);
+});
+
+it("gives the same result in upper and lower case", () => {
+  assert(
+    property(string(), (query) => {
+      expect(searchArticles(query.toUpperCase())).toEqual(searchArticles(query.toLowerCase()));
+    }),
+  );
+});

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from "react";
+import Svg, { Text as SvgText } from "react-native-svg";
+
+import { Card, Text } from "../../../../components";
+import { FONT_FAMILIES } from "../../../../theme";
+
+type Props = { caption: string; children: ReactNode };
+
+/** `children` are SVG elements in a 300 × 120 view box. */
+export const FigureFrame = ({ caption, children }: Props): ReactElement => (
+  <Card className="gap-2">
+    <Svg width="100%" height={120} viewBox="0 0 300 120" aria-hidden>
+      {children}
+    </Svg>
+    <Text variant="caption" tone="muted">
+      {caption}
+    </Text>
+  </Card>
+);
+
+type LabelProps = { x: number; y: number; color: string; text: string };
+
+export const FigureLabel = ({ x, y, color, text }: LabelProps): ReactElement => (
+  <SvgText
+    x={x}
+    y={y}
+    fill={color}
+    fontFamily={FONT_FAMILIES.mono}
+    fontSize={14}
+    textAnchor="middle"
+  >
+    {text}
+  </SvgText>
+);

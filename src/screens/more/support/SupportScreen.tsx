@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Screen, SectionHeader, Text } from "../../../components";
+import { getHelpArticle } from "../../../i18n";
+import { FaqItem } from "./FaqItem";
+import { FeedbackButton } from "./FeedbackButton";
+
+export const SupportScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const faq = getHelpArticle("faq");
+
+  return (
+    <Screen title={t("more.support.title")} helpArticleId="support" footer={<FeedbackButton />}>
+      <SectionHeader title={faq.title} />
+      <View className="gap-2">
+        {faq.sections.map(({ heading, body }) => (
+          <FaqItem key={heading} question={heading} answer={body} />
+        ))}
+      </View>
+      <SectionHeader title={t("more.support.feedback")} />
+      <Text tone="muted">{t("more.support.feedbackMessage")}</Text>
+    </Screen>
+  );
+};
