@@ -10,7 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { useServices } from "../../hooks";
+import { useMeasuredWidth, useServices } from "../../hooks";
 import { IconButton } from "../button/IconButton";
 import { RulerScale, TICK_SPACING, TICKS_PER_LABEL } from "./RulerScale";
 
@@ -41,6 +41,12 @@ type Props = {
 
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
+/** Half the width of the longest label. A label nearer to the edge would lose digits. */
+const LABEL_MARGIN = 14;
+
+const roundToLabelIndex = (tickIndex: number, round: (value: number) => number): number =>
+  round(tickIndex / TICKS_PER_LABEL) * TICKS_PER_LABEL;
+
 export const RulerDial = ({
   accessibilityLabel,
   valueText,
@@ -57,6 +63,8 @@ export const RulerDial = ({
   gestureTestId,
 }: Props): ReactElement => {
   const { haptics } = useServices();
+  const { width, onLayout } = useMeasuredWidth();
+  const labelTickRadius = (width / 2 - LABEL_MARGIN) / TICK_SPACING;
   const internalValue = useSharedValue(value);
   const dialValue = sharedValue ?? internalValue;
   const dragStartValue = useSharedValue<number | undefined>(undefined);
@@ -112,12 +120,15 @@ export const RulerDial = ({
             stepValue(nativeEvent.actionName === "increment" ? 1 : -1)
           }
           collapsable={false}
+          onLayout={onLayout}
           className="h-12 flex-1 items-center overflow-hidden"
         >
           <Animated.View style={scaleStyle}>
             <View className="h-12 w-px" />
             <RulerScale
-              centreTickIndex={Math.round(value / step / TICKS_PER_LABEL) * TICKS_PER_LABEL}
+              centreTickIndex={roundToLabelIndex(value / step, Math.round)}
+              firstLabelIndex={roundToLabelIndex(value / step - labelTickRadius, Math.ceil)}
+              lastLabelIndex={roundToLabelIndex(value / step + labelTickRadius, Math.floor)}
               tickInterval={step}
               minimum={minimum}
               maximum={maximum}

@@ -15,6 +15,9 @@ const SCALE_HEIGHT = 48;
 
 type Props = {
   centreTickIndex: number;
+  /** Only the ticks in this index range have a label. */
+  firstLabelIndex: number;
+  lastLabelIndex: number;
   tickInterval: number;
   minimum: number;
   maximum: number;
@@ -24,6 +27,8 @@ type Props = {
 /** The ticks around `centreTickIndex`, positioned so that the value 0 is at x = 0. */
 export const RulerScale = memo(function RulerScale({
   centreTickIndex,
+  firstLabelIndex,
+  lastLabelIndex,
   tickInterval,
   minimum,
   maximum,
@@ -33,9 +38,10 @@ export const RulerScale = memo(function RulerScale({
   const firstIndex = centreTickIndex - TICK_RADIUS;
   const ticks = range(firstIndex + 1, centreTickIndex + TICK_RADIUS)
     .map((index) => ({
+      index,
       value: index * tickInterval,
       x: (index - firstIndex) * TICK_SPACING,
-      hasLabel: index % TICKS_PER_LABEL === 0,
+      isMajor: index % TICKS_PER_LABEL === 0,
     }))
     .filter(({ value }) => value > minimum - tickInterval && value <= maximum);
 
@@ -43,11 +49,13 @@ export const RulerScale = memo(function RulerScale({
     <View className="absolute" style={{ left: firstIndex * TICK_SPACING }} aria-hidden>
       <Svg width={2 * TICK_RADIUS * TICK_SPACING} height={SCALE_HEIGHT}>
         <Path
-          d={ticks.map(({ x, hasLabel }) => `M${x} 4v${hasLabel ? 20 : 10}`).join("")}
+          d={ticks.map(({ x, isMajor }) => `M${x} 4v${isMajor ? 20 : 10}`).join("")}
           stroke={colors.muted}
         />
         {ticks
-          .filter((tick) => tick.hasLabel)
+          .filter(
+            ({ index, isMajor }) => isMajor && index >= firstLabelIndex && index <= lastLabelIndex,
+          )
           .map(({ value, x }) => (
             <SvgText
               key={value}
