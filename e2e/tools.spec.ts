@@ -55,3 +55,11 @@ test("the smallest phone shows the three view buttons in one row", async ({ page
 
   expect(await getTopEdge("Target")).toBe(await getTopEdge("Table"));
 });
+
+test("the smallest phone shows the face and the dial without scrolling", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openTarget(page);
+
+  await expect(page.getByRole("slider", { name: "Windage dial" })).toBeInViewport({ ratio: 1 });
+});

@@ -27,7 +27,7 @@ export const TargetFaceDrawing = memo(function TargetFaceDrawing({
         <Circle
           r={(face.aimingMarkDiameterMm * pointsPerMm) / 2}
           fill={isDark ? colors.background : colors.border}
-          opacity={isDark ? 1 : 0.4}
+          opacity={isDark ? 1 : 0.33}
         />
         {radii.map((radius, index) => {
           const ringWidth = radius - (radii[index - 1] ?? 0);

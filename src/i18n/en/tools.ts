@@ -1,6 +1,6 @@
 export const tools = {
   title: "Tools",
-  conditions: "{{distance}} · wind {{speed}} from {{direction}}",
+  conditions: "{{distance}} · {{speed}} from {{direction}}",
   clickUnit_one: "click",
   clickUnit_other: "clicks",
   directions: {
@@ -27,6 +27,7 @@ export const tools = {
     applyFaceDistance: "Shoot from {{distance}}",
     ringDiameters: "Ring diameters",
     view: "Target face with the crosshair and the impact",
+    dragHint: "Drag to aim",
     aimActions: { left: "Aim left", right: "Aim right", up: "Aim higher", down: "Aim lower" },
     elevation: "Elevation dialled to nearest click: {{clicks}}",
     score: "Score",

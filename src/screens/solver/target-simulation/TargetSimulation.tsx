@@ -1,26 +1,22 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { calculateCorrections, createShotModel, findNearestFace } from "../../../analytics";
+import { calculateCorrections, createShotModel, type TargetFace } from "../../../analytics";
 import type { TrajectoryRow } from "../../../ballistics";
 import { Button, Text } from "../../../components";
-import { type SolverSetup, useKeepScreenAwake } from "../../../hooks";
+import { useKeepScreenAwake } from "../../../hooks";
 import { convertQuantity, formatDirectedCorrection } from "../../../units";
-import { FaceCard } from "./FaceCard";
-import type { FaceSelection } from "./FaceSheet";
+import type { Profile } from "../../../validation";
 import { ShotReadouts } from "./ShotReadouts";
 import { TargetView } from "./TargetView";
 import { useSimulatedShot } from "./useSimulatedShot";
 import { WindageDialCard } from "./WindageDialCard";
 
-type Props = { setup: SolverSetup; row: TrajectoryRow };
+type Props = { profile: Profile; row: TrajectoryRow; face: TargetFace };
 
-export const TargetSimulation = ({ setup, row }: Props): ReactElement => {
+export const TargetSimulation = ({ profile: { rifle, load }, row, face }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { rifle, load } = setup.profile;
-  const [selection, setSelection] = useState<FaceSelection>({ discipline: "targetRifle" });
-  const face = findNearestFace(selection.discipline, selection.distanceM ?? row.distanceM);
   const corrections = useMemo(() => calculateCorrections(row, rifle), [row, rifle]);
   const model = useMemo(() => createShotModel(corrections), [corrections]);
   const holeDiameterMm = load.diameter ? convertQuantity(load.diameter, "mm") : 0;
@@ -29,7 +25,6 @@ export const TargetSimulation = ({ setup, row }: Props): ReactElement => {
 
   return (
     <>
-      <FaceCard input={setup.input} face={face} selection={selection} onChange={setSelection} />
       <View className="gap-1">
         <TargetView face={face} aim={aim} aimStepMm={model.clickSizeMm} sharedShot={sharedShot} />
         <Text variant="caption" tone="muted">

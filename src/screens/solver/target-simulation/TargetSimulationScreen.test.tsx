@@ -15,6 +15,7 @@ import {
 } from "../../../../test/actions";
 import { createTestDatabase } from "../../../../test/factories/database";
 import { addProfile, setSolverFields } from "../../../../test/factories/profile";
+import { renderSolver } from "../../../../test/flows/solver";
 import {
   getFacePosition,
   getTargetView,
@@ -186,13 +187,13 @@ describe("a miss", () => {
 
 describe("face", () => {
   const selectFClassFace = async (distance) => {
-    await renderTargetSimulation();
     await pressButton(/^Target Rifle 600 m face/);
     await pressSegment("F-Class");
     await selectOption("ICFRA face", distance);
   };
 
   it("changes without changing the distance", async () => {
+    await renderTargetSimulation();
     await selectFClassFace("300 m");
 
     await pressButton("Done");
@@ -201,7 +202,18 @@ describe("face", () => {
     expect(screen.getByLabelText("Score 0, miss")).toBeVisible();
   });
 
+  it("centres an aim that the smaller frame would not hold", async () => {
+    await renderTargetSimulation();
+    await dragAim(170, 0);
+
+    await selectFClassFace("300 m");
+    await pressButton("Done");
+
+    expect(getFacePosition("crosshair").xMm).toBe(0);
+  });
+
   it("sets the solver to its distance on request", async () => {
+    await renderTargetSimulation();
     await selectFClassFace("1000 yd");
 
     await pressButton("Shoot from 1000 yd");
@@ -212,12 +224,7 @@ describe("face", () => {
 });
 
 it("says when the load does not reach the target", async () => {
-  await renderApp({
-    seed: (database) => {
-      addProfile(database, { load: PELLET_LOAD });
-      setSolverFields(database, { distance: "2000" });
-    },
-  });
+  await renderSolver({ load: PELLET_LOAD, fields: { distance: "2000" } });
 
   await pressButton("Target");
 

@@ -1,10 +1,13 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { findNearestFace } from "../../../analytics";
 import { EmptyView, Screen, SolverSetupGate } from "../../../components";
 import { type SolverSetup, useAppNavigation, useFlightLimits, useTargetRow } from "../../../hooks";
 import { formatDistance, formatQuantity } from "../../../units";
+import { FaceCard } from "./FaceCard";
+import type { FaceSelection } from "./FaceSheet";
 import { TargetSimulation } from "./TargetSimulation";
 
 type Props = { setup: SolverSetup };
@@ -28,9 +31,22 @@ const OutOfReachView = ({ setup }: Props): ReactElement => {
   );
 };
 
-const TargetRowGate = ({ setup }: Props): ReactElement => {
+const TargetContent = ({ setup }: Props): ReactElement => {
   const row = useTargetRow(setup);
-  return row ? <TargetSimulation setup={setup} row={row} /> : <OutOfReachView setup={setup} />;
+  const [selection, setSelection] = useState<FaceSelection>({ discipline: "targetRifle" });
+  if (!row) return <OutOfReachView setup={setup} />;
+
+  const { profile, input } = setup;
+  const face = findNearestFace(selection.discipline, selection.distanceM ?? row.distanceM);
+  // The dial belongs to one scope and the aim to one frame, so a change of either resets them.
+  const simulationKey = `${profile.rifle.id} ${formatQuantity(face.distance)}`;
+
+  return (
+    <>
+      <FaceCard input={input} face={face} selection={selection} onChange={setSelection} />
+      <TargetSimulation key={simulationKey} profile={profile} row={row} face={face} />
+    </>
+  );
 };
 
 export const TargetSimulationScreen = (): ReactElement => {
@@ -40,7 +56,7 @@ export const TargetSimulationScreen = (): ReactElement => {
     <SolverSetupGate title={t("tools.target.title")} helpArticleId="targetSimulation">
       {(setup, headerProps) => (
         <Screen {...headerProps}>
-          <TargetRowGate key={setup.profile.rifle.id} setup={setup} />
+          <TargetContent setup={setup} />
         </Screen>
       )}
     </SolverSetupGate>

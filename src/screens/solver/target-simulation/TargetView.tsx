@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { TargetFace, TargetPoint } from "../../../analytics";
+import { Text } from "../../../components";
 import { TargetFaceDrawing } from "../../../components/target-face/TargetFaceDrawing";
 import { useMeasuredWidth } from "../../../hooks";
 import { Crosshair } from "./Crosshair";
@@ -16,7 +17,8 @@ import type { ScoredShot } from "./useSimulatedShot";
 
 /** The height of the rest of the screen. The face shrinks to keep the dial in view with it. */
 const CONTROLS_HEIGHT = 460;
-const MINIMUM_HEIGHT = 200;
+const MINIMUM_HEIGHT = 180;
+const WIRE_TO_FRAME_HEIGHT_RATIO = 0.38;
 
 const AIM_ACTIONS = [
   { name: "left", x: -1, y: 0 },
@@ -84,7 +86,15 @@ export const TargetView = memo(function TargetView({
         className="items-center justify-center overflow-hidden"
       >
         <TargetFaceDrawing face={face} pointsPerMm={pointsPerMm} />
-        <Crosshair sharedAim={sharedAim} pointsPerMm={pointsPerMm} armLength={width} />
+        <Text variant="caption" tone="muted" className="absolute left-2 top-1">
+          {t("tools.target.dragHint")}
+        </Text>
+        <Crosshair
+          sharedAim={sharedAim}
+          pointsPerMm={pointsPerMm}
+          armLength={width}
+          wireLength={heightMm * pointsPerMm * WIRE_TO_FRAME_HEIGHT_RATIO}
+        />
         <View className="pointer-events-none absolute inset-0 border-2 border-border" />
         <ImpactMarker sharedShot={sharedShot} pointsPerMm={pointsPerMm} frame={face.frame} />
       </View>
