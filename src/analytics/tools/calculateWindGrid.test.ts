@@ -23,6 +23,14 @@ it("puts the impact low in a headwind", () => {
   expect(calculateGrid(0)[1][0].heightMm).toBeLessThan(0);
 });
 
+it("includes the spin drift of a right-hand twist in a headwind", () => {
+  const spin = { twistMmPerTurn: 254, twistDirection: "right", diameterMm: 7.82, lengthMm: 31.5 };
+
+  expect(calculateGrid(0, { spin, includesSpinDrift: true })[1][0].drift.offsetMm).toBeGreaterThan(
+    0,
+  );
+});
+
 it("omits a distance that the load does not reach", () => {
   const pellet = { dragModel: "G1", ballisticCoefficient: 0.021, muzzleVelocityMps: 240 };
 

@@ -7,7 +7,7 @@ export const toolsArticles = {
     sections: [
       {
         heading: "Wind Effect and the target",
-        body: "Both use the selected load and the air set in the solver. Tap the load at the top to choose another. The shaded strip shows the drift at the solver's distance in five winds: L means the shot lands left, R right.",
+        body: "Both use the selected load and the air set in the solver. Tap the load at the top to choose another. The shaded strip shows the drift at the solver's distance in five winds, and the arrow shows which way they blow.",
       },
       {
         heading: "Converters",

@@ -21,11 +21,13 @@ export const ConverterTiles = memo(function ConverterTiles(): ReactElement {
             key={converterId}
             accessibilityLabel={t("tools.converters.open", { name })}
             onPress={() => navigation.navigate("Converters", { initialConverterId: converterId })}
-            className="min-w-[48%] grow flex-row items-center gap-2 py-2 pr-0"
+            className="grow basis-[48%] flex-row items-center gap-2 py-2 pr-0"
           >
             <Icon icon={CONVERTER_ICONS[converterId]} size={24} />
-            <View>
-              <Text variant="label">{name}</Text>
+            <View className="flex-1">
+              <Text variant="label" maxFontSizeMultiplier={1.15}>
+                {name}
+              </Text>
               <Text variant="caption" tone="muted">
                 {joinSummary(getConverterRule(converterId).units.slice(0, 2))}
               </Text>

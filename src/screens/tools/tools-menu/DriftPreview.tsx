@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { calculateWindGrid, listWindGridSpeeds } from "../../../analytics";
 import { Text } from "../../../components";
 import { useAppTheme, useSolverSetup } from "../../../hooks";
-import { formatClockDirection, formatDirectedCorrection, formatQuantity } from "../../../units";
+import { formatClockDirection, formatQuantity } from "../../../units";
 import type { Profile } from "../../../validation";
 import { DEFAULT_WIND_SPEED_RANGES } from "../../../validation/tools/windSpeedRange";
 import { createShadeColor } from "../wind-effect/createShadeColor";
@@ -37,13 +37,13 @@ export const DriftPreview = ({ profile }: Props): ReactElement | null => {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap">
-        {cells.map(({ cell, intensity }) => (
+        {cells.map(({ cell, text, intensity }) => (
           <View
             key={cell.windSpeed.text}
             className="grow items-center py-1"
             style={{ backgroundColor: createShadeColor(colors.wind, intensity) }}
           >
-            <Text variant="heading">{formatDirectedCorrection(cell.drift, "windage", unit)}</Text>
+            <Text variant="heading">{text}</Text>
             <Text variant="caption">{formatQuantity(cell.windSpeed)}</Text>
           </View>
         ))}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { ListRow, Sheet, Text, WindClock } from "../../../components";
-import { formatClockDirection, formatQuantity, joinSummary } from "../../../units";
+import { formatClockDirection, joinSummary } from "../../../units";
 import type { Profile } from "../../../validation";
 import { DirectionFields } from "./DirectionFields";
 import { getDriftDirection } from "./getDriftDirection";
@@ -26,7 +26,7 @@ export const DirectionCard = memo(function DirectionCard({
       <ListRow
         title={title}
         subtitle={t(`tools.wind.driftDirections.${getDriftDirection(directionDeg)}`)}
-        detail={joinSummary([profile.rifle.name, formatQuantity(profile.load.weight)])}
+        detail={joinSummary([profile.rifle.name, profile.load.name])}
         leading={<WindClock directionDeg={directionDeg} size={52} />}
         trailingIcon={ChevronDown}
         onPress={() => {

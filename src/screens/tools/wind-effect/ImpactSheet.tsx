@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Octant, WindGridCell } from "../../../analytics";
-import { Button, Notice, Readout, ReadoutRow, Sheet, Text } from "../../../components";
+import { Button, KeyValueRow, Notice, Readout, ReadoutRow, Sheet, Text } from "../../../components";
 import { useAppNavigation, useDisplayUnits, useSolverDraft } from "../../../hooks";
 import {
   formatClockDirection,
@@ -58,13 +58,15 @@ export const ImpactSheet = ({ cell, directionDeg, onClose }: Props): ReactElemen
           label={t("tools.wind.height")}
           {...describeOffset(heightMm, heightMm < 0 ? "low" : "high")}
         />
-        <Readout
-          label={t("tools.wind.correction")}
-          tone="accent"
-          value={formatDirectedCorrection(windage, "windage", scopeUnit)}
-          unit={joinSummary([scopeUnit, t("solver.clickCount", { count: clickCount })])}
-        />
       </ReadoutRow>
+      <KeyValueRow
+        label={t("tools.wind.correction")}
+        tone="accent"
+        value={joinSummary([
+          `${formatDirectedCorrection(windage, "windage", scopeUnit)} ${scopeUnit}`,
+          t("solver.clickCount", { count: clickCount }),
+        ])}
+      />
       <Notice message={t("tools.wind.impactHint")} />
       <Button icon={Crosshair} label={t("tools.wind.openInSolver")} onPress={openInSolver} />
     </Sheet>

@@ -70,14 +70,14 @@ it("shows the impact of a pressed cell", async () => {
   await pressButton(/^300 m, 4 m\/s/);
 
   expect(screen.getByLabelText(/^Drift 17\.[56] cm left$/)).toBeVisible();
-  expect(screen.getByLabelText("Dial or hold R 0.6 MIL · 6 clicks")).toBeVisible();
+  expect(screen.getByLabelText("Dial or hold: R 0.6 MIL · 6 clicks")).toBeVisible();
 });
 
 it("agrees with Solver home for a quartering wind", async () => {
   await renderWindEffect();
   await enterDirection("45");
   await pressSegment("cm");
-  const cellLabel = screen.getByLabelText(/^900 m, 10 m\/s/).props.accessibilityLabel;
+  const cellLabel = screen.getByLabelText(/^900 m, 10 m\/s/).props["aria-label"];
   const [cellDrift] = cellLabel.match(/\d+ cm/);
 
   await pressButton(cellLabel);

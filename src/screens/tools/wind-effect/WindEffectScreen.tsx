@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -32,6 +32,10 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const [fields = defaultFields, setFields] = useState<WindSpeedRange>();
   const { range, errors } = useMemo(() => parseWindSpeedRange(fields), [fields]);
 
+  // The fields and the clock render first, and the grid skips inputs that are already outdated.
+  const gridRange = useDeferredValue(range);
+  const gridDirectionDeg = useDeferredValue(directionDeg);
+
   return (
     <>
       <DirectionCard
@@ -52,11 +56,11 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
         ))}
       </FieldRow>
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
-      {range && (
+      {gridRange && (
         <WindGridSection
           setup={setup}
-          range={range}
-          directionDeg={directionDeg}
+          range={gridRange}
+          directionDeg={gridDirectionDeg}
           correctionUnit={correctionUnit}
         />
       )}

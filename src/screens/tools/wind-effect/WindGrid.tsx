@@ -13,7 +13,10 @@ import { WindGridRow } from "./WindGridRow";
 
 const TABLE_FONT_SIZE = 15;
 /** The borders and the padding of a cell. */
-const CELL_INSET = 9;
+const CELL_INSET = 12;
+const RANGE_COLUMN_WIDTH = 44;
+/** The horizontal padding of `TableHeader`, on both sides together. */
+const HEADER_PADDING = 16;
 
 type Props = {
   /** At least one row. */
@@ -39,14 +42,15 @@ export const WindGrid = ({
     [rows, directionDeg, correctionUnit],
   );
 
+  const cellWidth = (width - HEADER_PADDING - RANGE_COLUMN_WIDTH) / rows[0].length;
   const columns = [
-    { title: t("solver.range"), unit: rows[0][0].distance.unit },
-    ...rows[0].map(({ windSpeed }) => ({ title: windSpeed.text, unit: windSpeed.unit })),
+    { title: t("solver.range"), unit: rows[0][0].distance.unit, flex: RANGE_COLUMN_WIDTH },
+    ...rows[0].map(({ windSpeed: { text, unit } }) => ({ title: text, unit, flex: cellWidth })),
   ];
   const characterCount =
     max(grid.rows.flat(), ({ text, cell }) => Math.max(text.length, cell.distance.text.length)) ??
     1;
-  const characterWidth = (width / columns.length - CELL_INSET) / characterCount;
+  const characterWidth = Math.min(cellWidth - CELL_INSET, RANGE_COLUMN_WIDTH) / characterCount;
   const fontSize = Math.min(
     TABLE_FONT_SIZE * fontScale,
     characterWidth / CHARACTER_WIDTH_RATIOS.mono,
@@ -55,13 +59,12 @@ export const WindGrid = ({
   return (
     <>
       <View onLayout={onLayout}>
-        <View className="-ml-2">
-          <TableHeader columns={columns} />
-        </View>
+        <TableHeader columns={columns} />
         {grid.rows.map((cells, index) => (
           <WindGridRow
             key={index}
             cells={cells}
+            cellWidth={cellWidth}
             fontSize={fontSize}
             selectedIndex={cells.findIndex(({ cell }) => cell === selectedCell)}
             onCellPress={onCellPress}

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import type { WindGridCell } from "../../../analytics";
 import { Text } from "../../../components";
@@ -7,8 +7,12 @@ import { useAppTheme } from "../../../hooks";
 import { createShadeColor } from "./createShadeColor";
 import type { FormattedCell } from "./formatWindGrid";
 
+/** With its padding and border, a cell is 48 points tall. */
+const LINE_HEIGHT = 28;
+
 type Props = {
   cells: readonly FormattedCell[];
+  cellWidth: number;
   /** Includes the system's font scale. */
   fontSize: number;
   /** -1 if the selected cell is in another row. */
@@ -16,35 +20,47 @@ type Props = {
   onCellPress: (cell: WindGridCell) => void;
 };
 
+/** A cell is a single pressable `Text`, because every input renders the whole grid again. */
 export const WindGridRow = memo(function WindGridRow({
   cells,
+  cellWidth,
   fontSize,
   selectedIndex,
   onCellPress,
 }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const textProps = { allowFontScaling: false, style: { fontSize } };
-  const width = `${100 / (cells.length + 1)}%` as const;
 
   return (
     <View className="flex-row items-center border-b border-border/50">
-      <Text variant="table" className="flex-1" aria-hidden {...textProps}>
+      <Text
+        variant="table"
+        className="flex-1 pl-2"
+        aria-hidden
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: LINE_HEIGHT }}
+      >
         {cells[0].cell.distance.text}
       </Text>
       {cells.map(({ cell, text, accessibilityLabel, intensity }, index) => (
-        <Pressable
+        <Text
           key={index}
           role="button"
           aria-label={accessibilityLabel}
           aria-selected={index === selectedIndex}
           onPress={() => onCellPress(cell)}
-          className={`h-12 items-end justify-center border-2 pr-1 active:opacity-50 ${index === selectedIndex ? "border-wind" : "border-transparent"}`}
-          style={{ width, backgroundColor: createShadeColor(colors.wind, intensity) }}
+          suppressHighlighting
+          allowFontScaling={false}
+          variant={index === selectedIndex ? "strong" : "table"}
+          className={`border-2 py-2 pr-1.5 text-right active:opacity-50 ${index === selectedIndex ? "border-wind" : "border-transparent"}`}
+          style={{
+            width: cellWidth,
+            fontSize,
+            lineHeight: LINE_HEIGHT,
+            backgroundColor: createShadeColor(colors.wind, intensity),
+          }}
         >
-          <Text variant={index === selectedIndex ? "strong" : "table"} {...textProps}>
-            {text}
-          </Text>
-        </Pressable>
+          {text}
+        </Text>
       ))}
     </View>
   );

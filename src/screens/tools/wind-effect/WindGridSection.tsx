@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -33,12 +33,12 @@ const isSamePosition = (first: CellPosition, second: CellPosition): boolean =>
   );
 
 /** The grid with its notes, and the sheet of the pressed cell. */
-export const WindGridSection = ({
+export const WindGridSection = memo(function WindGridSection({
   setup,
   range,
   directionDeg,
   correctionUnit,
-}: Props): ReactElement => {
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { profile, input, trajectoryInput, boreAngleRad } = setup;
   const { transonicDistanceM } = useFlightLimits(setup);
@@ -98,4 +98,4 @@ export const WindGridSection = ({
       )}
     </>
   );
-};
+});
