@@ -1,7 +1,6 @@
-/** @jsxImportSource react */
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import type { ReactElement } from "react";
+import { createElement, type ReactElement } from "react";
 
 import type { DateTimePickerProps } from "../../src/services/device";
 
@@ -20,14 +19,12 @@ export const FakeDateTimePicker = (props: DateTimePickerProps): ReactElement => 
     if (text !== "" && newValue <= maximumDate) onChange(newValue);
   };
 
-  return (
-    <input
-      type={mode}
-      aria-label={`Pick a ${mode}`}
-      defaultValue={formatParts(value)[mode]}
-      max={formatParts(maximumDate)[mode]}
-      onChange={(event) => changePart(event.target.value)}
-      style={{ colorScheme, color: textColor, font: "20px monospace", padding: 16 }}
-    />
-  );
+  return createElement("input", {
+    type: mode,
+    "aria-label": `Pick a ${mode}`,
+    defaultValue: formatParts(value)[mode],
+    max: formatParts(maximumDate)[mode],
+    onChange: (event) => changePart(event.target.value),
+    style: { colorScheme, color: textColor, font: "20px monospace", padding: 16 },
+  });
 };
