@@ -1,14 +1,16 @@
 import { useMemo } from "react";
 
-import { filterSessions, sortNewestFirst } from "../analytics";
+import { createNewestFirstSelector, filterSessions } from "../analytics";
 import type { SessionFilter } from "../types";
 import type { FieldEntry, ShootingSession } from "../validation";
 import { useRecords } from "./useDatabase";
 
+const selectSessions = createNewestFirstSelector<ShootingSession>();
+const selectFieldEntries = createNewestFirstSelector<FieldEntry>();
+
 /** The sessions that match the filter, newest first. */
 export const useSessions = ({ rifleId, venueId }: SessionFilter = {}): ShootingSession[] => {
-  const records = useRecords("shootingSessions");
-  const sessions = useMemo(() => sortNewestFirst(records.values()), [records]);
+  const sessions = selectSessions(useRecords("shootingSessions"));
   return useMemo(
     () => filterSessions(sessions, { rifleId, venueId }),
     [sessions, rifleId, venueId],
@@ -16,7 +18,5 @@ export const useSessions = ({ rifleId, venueId }: SessionFilter = {}): ShootingS
 };
 
 /** Newest first. */
-export const useFieldEntries = (): FieldEntry[] => {
-  const records = useRecords("fieldEntries");
-  return useMemo(() => sortNewestFirst(records.values()), [records]);
-};
+export const useFieldEntries = (): readonly FieldEntry[] =>
+  selectFieldEntries(useRecords("fieldEntries"));

@@ -1,10 +1,11 @@
+export * from "./createNewestFirstSelector";
 export * from "./describeDistances";
 export * from "./describeOutcomes";
 export * from "./filterSessions";
 export * from "./formatCoordinates";
 export * from "./formatTravelDistance";
 export * from "./listMonthItems";
+export type { LogRecord } from "./logRecord";
 export * from "./sessionGroups";
-export * from "./sortNewestFirst";
 export * from "./sortVenues";
 export * from "./sumRounds";

@@ -1,11 +1,14 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { format } from "date-fns/format";
-import { type ReactElement, useCallback, useMemo } from "react";
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { isLogMonth, listMonthItems, type LogRecord, type MonthItem } from "../../analytics";
-import { useScrollReset } from "../../hooks/useScrollReset";
+import { useAppNavigation } from "../../hooks";
 import { SectionHeader } from "../section-header/SectionHeader";
+
+/** FlashList lays out all of its items on each change, so it gets more only as the user scrolls. */
+const INITIAL_RECORD_COUNT = 20;
 
 type Props<Entry> = {
   /** Newest first. */
@@ -14,7 +17,7 @@ type Props<Entry> = {
   describeMonth: (records: Entry[]) => string;
   renderRecord: (record: Entry) => ReactElement;
   /** The list returns to its first row when this changes. */
-  scrollResetKey?: string;
+  resetKey?: string;
 };
 
 const getItemKey = (item: MonthItem<LogRecord>): string => item.id;
@@ -24,10 +27,25 @@ export const MonthList = <Entry extends LogRecord>({
   records,
   describeMonth,
   renderRecord,
-  scrollResetKey,
+  resetKey,
 }: Props<Entry>): ReactElement => {
-  const items = useMemo(() => listMonthItems(records), [records]);
-  const listRef = useScrollReset<MonthItem<Entry>>(scrollResetKey);
+  const navigation = useAppNavigation();
+  const listRef = useRef<FlashListRef<MonthItem<Entry>>>(null);
+  const [extent, setExtent] = useState({ resetKey, recordCount: INITIAL_RECORD_COUNT });
+  if (extent.resetKey !== resetKey) setExtent({ resetKey, recordCount: INITIAL_RECORD_COUNT });
+  const { recordCount } = extent;
+  const items = useMemo(() => listMonthItems(records, recordCount), [records, recordCount]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
+  // The rows of a covered screen can measure no height, which would extend the list repeatedly.
+  const extendList = (): void => {
+    if (navigation.isFocused() && recordCount < records.length) {
+      setExtent({ resetKey, recordCount: 2 * recordCount });
+    }
+  };
 
   const renderItem = useCallback(
     ({ item }: { item: MonthItem<Entry> }) => (
@@ -53,6 +71,8 @@ export const MonthList = <Entry extends LogRecord>({
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        onEndReached={extendList}
+        onEndReachedThreshold={1}
         // Otherwise a record that is added at the top lands above the visible rows.
         maintainVisibleContentPosition={{ disabled: true }}
       />

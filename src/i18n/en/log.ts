@@ -30,6 +30,7 @@ export const log = {
   },
   outcomes: { hit: "Hit", miss: "Miss", observation: "Observation" },
   venueTypes: { range: "Range", field: "Field" },
+  loading: "Opening the log",
   noLoad: "No load",
   noRifle: "No rifle",
   noVenue: "No venue",
@@ -52,10 +53,10 @@ export const log = {
   sessions: {
     add: "Log a session",
     edit: "Edit session",
-    rifleFilter: "Filter by rifle",
-    venueFilter: "Filter by venue",
-    allRifles: "All rifles",
-    allVenues: "All venues",
+    filters: {
+      rifleId: { label: "Filter by rifle", all: "All rifles" },
+      venueId: { label: "Filter by venue", all: "All venues" },
+    },
     distanceRange: "{{shortest}} to {{longest}}",
     bestSummary: "best {{size}}",
     empty: {

@@ -18,10 +18,11 @@ const createPairPattern = (digits: string, separator: string): RegExp => {
   return new RegExp(String.raw`^\(?${coordinate}${separator}${coordinate}\)?$`, "i");
 };
 
-/** With decimal commas, a bare comma separates nothing: "51,3105" is one number. */
+/** None matches "51,3105", which is one number, or "51 18.63", which is degrees and minutes. */
 const PAIR_PATTERNS = [
   createPairPattern(String.raw`\d*\.\d+`, String.raw`[\s,;]+`),
-  createPairPattern(String.raw`\d+(?:[.,]\d+)?`, String.raw`(?:\s*;\s*|,?\s+)`),
+  createPairPattern(String.raw`\d+,\d+`, String.raw`\s+`),
+  createPairPattern(String.raw`\d+(?:[.,]\d+)?`, String.raw`(?:\s*;\s*|,\s+)`),
 ];
 
 /** Splits "51.3105, -0.6572" into the texts of the two fields. Other text gives `undefined`. */

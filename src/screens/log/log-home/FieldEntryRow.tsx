@@ -4,6 +4,7 @@ import CircleSlash from "lucide-react-native/icons/circle-slash";
 import Target from "lucide-react-native/icons/target";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { formatCoordinates } from "../../../analytics";
 import { Icon, ListRow, Text } from "../../../components";
@@ -12,7 +13,7 @@ import { useAppNavigation, useRecord } from "../../../hooks";
 import { formatDay, formatQuantity, joinSummary } from "../../../units";
 import type { FieldEntry } from "../../../validation";
 
-const OUTCOME_ICONS = {
+const OUTCOME_STYLES = {
   hit: { icon: Target, tone: "accent" },
   miss: { icon: CircleSlash, tone: "wind" },
   observation: { icon: Binoculars, tone: "muted" },
@@ -26,7 +27,9 @@ export const FieldEntryRow = memo(function FieldEntryRow({ entry }: Props): Reac
   const rifle = useRecord("rifles", entry.rifleId);
   const { time, outcome, distance, coordinates, note } = entry;
 
-  const title = joinSummary([t(`log.outcomes.${outcome}`), distance && formatQuantity(distance)]);
+  const { icon, tone } = OUTCOME_STYLES[outcome];
+  const title = t(`log.outcomes.${outcome}`);
+  const distanceText = distance && formatQuantity(distance);
   const subtitle = joinSummary([format(time, "HH:mm"), rifle?.name]);
   const detail = coordinates && formatCoordinates(coordinates);
 
@@ -36,8 +39,22 @@ export const FieldEntryRow = memo(function FieldEntryRow({ entry }: Props): Reac
       subtitle={subtitle}
       detail={detail}
       leading={<DayBlock timestamp={time} />}
-      badge={<Icon {...OUTCOME_ICONS[outcome]} size={18} />}
-      accessibilityLabel={joinSummary([title, formatDay(time), subtitle, detail, note])}
+      badge={
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="caption" tone={tone}>
+            {distanceText}
+          </Text>
+          <Icon icon={icon} tone={tone} size={18} />
+        </View>
+      }
+      accessibilityLabel={joinSummary([
+        title,
+        distanceText,
+        formatDay(time),
+        subtitle,
+        detail,
+        note,
+      ])}
       onPress={() => navigation.navigate("FieldEntryEditor", { entryId: entry.id })}
     >
       {note !== "" && (

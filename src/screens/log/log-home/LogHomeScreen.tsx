@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Screen, SegmentedControl } from "../../../components";
+import { CollectionGate } from "../../../components/log/CollectionGate";
 import { useAppNavigation } from "../../../hooks";
 import type { SessionFilter } from "../../../types";
 import { SessionList } from "../session-list/SessionList";
@@ -45,8 +46,16 @@ export const LogHomeScreen = (): ReactElement => {
         value={section}
         onChange={setSection}
       />
-      {section === "sessions" && <SessionList filter={filter} onFilterChange={setFilter} />}
-      {section === "fieldLog" && <FieldEntryList />}
+      {section === "sessions" && (
+        <CollectionGate collection="shootingSessions">
+          <SessionList filter={filter} setFilter={setFilter} />
+        </CollectionGate>
+      )}
+      {section === "fieldLog" && (
+        <CollectionGate collection="fieldEntries">
+          <FieldEntryList />
+        </CollectionGate>
+      )}
       {section === "venues" && <VenueList />}
     </Screen>
   );

@@ -16,7 +16,6 @@ export const OutcomeButtons = (): ReactElement => {
         <Button
           key={outcome}
           className="grow"
-          variant={outcome === "hit" ? "primary" : "secondary"}
           label={t(`log.outcomes.${outcome}`)}
           accessibilityLabel={t(`log.fieldLog.add.${outcome}`)}
           onPress={() => navigation.navigate("FieldEntryEditor", { outcome })}

@@ -10,7 +10,6 @@ import { EmptyList } from "../../../components/log/EmptyList";
 import { LocationNotice } from "../../../components/log/LocationNotice";
 import { useRecords } from "../../../hooks";
 import { useLocationRequest } from "../../../hooks/useLocationRequest";
-import { useScrollReset } from "../../../hooks/useScrollReset";
 import type { Coordinates } from "../../../validation";
 import { VenueRow } from "./VenueRow";
 
@@ -28,7 +27,6 @@ export const VenueList = (): ReactElement => {
   const { status, requestCoordinates, cancelRequest } = useLocationRequest();
   const [origin, setOrigin] = useState<Coordinates>();
   const listedVenues = useMemo(() => sortVenues(venues.values(), origin), [venues, origin]);
-  const listRef = useScrollReset<ListedVenue>(origin);
 
   const changeSortOrder = async (sortOrder: (typeof SORT_ORDERS)[number]): Promise<void> => {
     if (sortOrder === "name") {
@@ -70,7 +68,8 @@ export const VenueList = (): ReactElement => {
       </View>
       <LocationNotice status={status} purpose="sorting" />
       <FlashList
-        ref={listRef}
+        // A change of order starts again from the first row.
+        key={origin ? "distance" : "name"}
         data={listedVenues}
         renderItem={renderVenue}
         keyExtractor={({ venue }) => venue.id}

@@ -13,7 +13,7 @@ export const SessionGroupTable = ({ session }: Props): ReactElement => {
   const { t } = useTranslation();
   const bestGroup = findBestSessionGroup([session])?.group;
   const columns: TableColumn[] = [
-    { title: t("log.fields.distance"), flex: 1.5 },
+    { title: t("solver.range"), flex: 1.5 },
     { title: t("log.fields.shotCount"), flex: 0.9 },
     { title: t("log.fields.size"), flex: 1.8 },
     { title: t("solver.correctionUnits.MOA"), flex: 1.2, tone: "accent" },

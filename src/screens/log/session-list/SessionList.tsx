@@ -4,28 +4,26 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { sumRounds } from "../../../analytics";
-import { FieldRow, SelectField } from "../../../components";
+import { FieldRow } from "../../../components";
 import { EmptyList } from "../../../components/log/EmptyList";
 import { MonthList } from "../../../components/log/MonthList";
 import { SessionRow } from "../../../components/log/SessionRow";
 import { useRecord, useRecords } from "../../../hooks";
 import { useSessions } from "../../../hooks/useLogRecords";
-import { useNameOptions } from "../../../hooks/useNameOptions";
 import { i18n } from "../../../i18n";
 import type { SessionFilter } from "../../../types";
 import type { ShootingSession } from "../../../validation";
+import { SessionFilterField, type SetSessionFilter } from "./SessionFilterField";
 
 const renderSession = (session: ShootingSession): ReactElement => <SessionRow session={session} />;
 
 const describeMonth = (sessions: ShootingSession[]): string =>
   i18n.t("log.roundCount", { count: sumRounds(sessions) });
 
-type Props = { filter: SessionFilter; onFilterChange: (filter: SessionFilter) => void };
+type Props = { filter: SessionFilter; setFilter: SetSessionFilter };
 
-export const SessionList = ({ filter, onFilterChange }: Props): ReactElement => {
+export const SessionList = ({ filter, setFilter }: Props): ReactElement => {
   const { t } = useTranslation();
-  const rifleOptions = useNameOptions("rifles", t("log.sessions.allRifles"));
-  const venueOptions = useNameOptions("venues", t("log.sessions.allVenues"));
   // A filter on a deleted record no longer applies.
   const rifleId = useRecord("rifles", filter.rifleId)?.id;
   const venueId = useRecord("venues", filter.venueId)?.id;
@@ -45,20 +43,8 @@ export const SessionList = ({ filter, onFilterChange }: Props): ReactElement => 
   return (
     <>
       <FieldRow>
-        <SelectField
-          label={t("log.sessions.rifleFilter")}
-          isLabelHidden
-          options={rifleOptions}
-          value={rifleId ?? ""}
-          onChange={(id) => onFilterChange({ rifleId: id || undefined, venueId })}
-        />
-        <SelectField
-          label={t("log.sessions.venueFilter")}
-          isLabelHidden
-          options={venueOptions}
-          value={venueId ?? ""}
-          onChange={(id) => onFilterChange({ rifleId, venueId: id || undefined })}
-        />
+        <SessionFilterField name="rifleId" value={rifleId} setFilter={setFilter} />
+        <SessionFilterField name="venueId" value={venueId} setFilter={setFilter} />
       </FieldRow>
       {sessions.length === 0 ? (
         <EmptyList
@@ -68,7 +54,7 @@ export const SessionList = ({ filter, onFilterChange }: Props): ReactElement => 
           action={{
             variant: "secondary",
             label: t("log.sessions.noMatch.action"),
-            onPress: () => onFilterChange({}),
+            onPress: () => setFilter({}),
           }}
         />
       ) : (
@@ -76,7 +62,7 @@ export const SessionList = ({ filter, onFilterChange }: Props): ReactElement => 
           records={sessions}
           describeMonth={describeMonth}
           renderRecord={renderSession}
-          scrollResetKey={`${rifleId}/${venueId}`}
+          resetKey={`${rifleId}/${venueId}`}
         />
       )}
     </>

@@ -12,7 +12,7 @@ export const SessionListScreen = ({ route }: ScreenProps<"SessionList">): ReactE
 
   return (
     <Screen title={t("log.sections.sessions")} helpArticleId="sessions" isScrollable={false}>
-      <SessionList filter={filter} onFilterChange={setFilter} />
+      <SessionList filter={filter} setFilter={setFilter} />
     </Screen>
   );
 };

@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
 } from "../../../components";
+import { CollectionGate } from "../../../components/log/CollectionGate";
 import { SessionHistory } from "../../../components/log/SessionHistory";
 import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../../../hooks";
 import { duplicateRifle } from "../../../services/storage";
@@ -82,10 +83,12 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         </ReadoutRow>
       </Card>
       <RifleLoadList rifle={rifle} />
-      <SessionHistory
-        filter={{ rifleId: rifle.id }}
-        emptyMessage={t("log.history.noRifleSessions")}
-      />
+      <CollectionGate collection="shootingSessions">
+        <SessionHistory
+          filter={{ rifleId: rifle.id }}
+          emptyMessage={t("log.history.noRifleSessions")}
+        />
+      </CollectionGate>
       <DeleteRecordButton
         collection="rifles"
         id={rifle.id}
