@@ -107,7 +107,8 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
           />
         )}
       </FormProvider>
-      {!isNew && (
+      {/* With unsaved changes, the discard guard would ask about an entry that is already gone. */}
+      {!isNew && !form.formState.isDirty && (
         <DeleteRecordButton
           collection="fieldEntries"
           id={id}

@@ -1,0 +1,27 @@
+import { createLocalTimestamp, createSession } from "../../../test/factories/log";
+import { isLogMonth, listMonthItems } from "./listMonthItems";
+
+const SESSIONS = [
+  "2024-03-31T23:59",
+  "2024-03-01T00:00",
+  "2024-02-29T23:59",
+  "2023-02-10T12:00",
+].map((id) => createSession({ id, date: createLocalTimestamp(id) }));
+
+const describeItem = (item) => (isLogMonth(item) ? `month of ${item.records.length}` : item.id);
+
+it("splits months at local midnight and keeps years apart", () => {
+  expect(listMonthItems(SESSIONS, Infinity).map(describeItem)).toEqual([
+    "month of 2",
+    "2024-03-31T23:59",
+    "2024-03-01T00:00",
+    "month of 1",
+    "2024-02-29T23:59",
+    "month of 1",
+    "2023-02-10T12:00",
+  ]);
+});
+
+it("keeps the whole month in a header whose rows are cut off", () => {
+  expect(listMonthItems(SESSIONS, 1).map(describeItem)).toEqual(["month of 2", "2024-03-31T23:59"]);
+});

@@ -1,0 +1,74 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  fillFields,
+  getField,
+  pressButton,
+  pressSegment,
+  selectOption,
+} from "../../../../test/actions";
+import { addFieldEntry } from "../../../../test/factories/log";
+import { setSolverFields } from "../../../../test/factories/profile";
+import { listButtonLabels, pickDateTime, renderLog } from "../../../../test/flows/log";
+
+const renderFieldLog = (seed) => renderLog({ section: "Field log", seed });
+const listRows = () => listButtonLabels(/2024/);
+
+it.each([
+  ["Record a hit", "Hit"],
+  ["Record a miss", "Miss"],
+  ["Record an observation", "Observation"],
+])("saves the time, rifle and solver distance in two taps: %s", async (buttonName, outcome) => {
+  jest.setSystemTime(new Date("2024-10-05T18:20"));
+  await renderFieldLog();
+
+  await pressButton(buttonName);
+  await pressButton("Save entry");
+
+  expect(listRows()).toEqual([`${outcome} · 600 m · 5 Oct 2024 · 18:20 · Match rifle .308`]);
+});
+
+it("leaves the distance blank while the solver's is invalid", async () => {
+  await renderFieldLog((database) => setSolverFields(database, { distance: "9000" }));
+
+  await pressButton("Record a hit");
+
+  expect(getField("Distance")).toHaveDisplayValue("");
+});
+
+it("edits every field of an entry", async () => {
+  await renderFieldLog(addFieldEntry);
+  await pressButton(/^Hit ·/);
+
+  await pressSegment("Miss");
+  await pickDateTime("Date", "2024-02-29");
+  await pickDateTime("Time", "06:45");
+  await selectOption("Rifle", "Stalking rifle");
+  await fillFields({ Distance: "140", Note: "Low", Latitude: "57.1", Longitude: "-3,6" });
+  await pressButton("Save entry");
+
+  expect(listRows()).toEqual([
+    "Miss · 140 m · 29 Feb 2024 · 06:45 · Stalking rifle · 57.1, -3.6 · Low",
+  ]);
+});
+
+it("removes the coordinates of an entry when both fields are cleared", async () => {
+  const coordinates = { latitude: "57.1", longitude: "-3.6" };
+  await renderFieldLog((database) => addFieldEntry(database, { coordinates }));
+  await pressButton(/^Hit ·/);
+
+  await fillFields({ Latitude: "", Longitude: "" });
+  await pressButton("Save entry");
+
+  expect(listRows()).toEqual(["Hit · 16 Mar 2024 · 17:05"]);
+});
+
+it("deletes an entry after the confirmation", async () => {
+  await renderFieldLog(addFieldEntry);
+  await pressButton(/^Hit ·/);
+
+  await pressButton("Delete entry");
+  await pressButton("Delete");
+
+  expect(screen.getByText("No entries yet")).toBeVisible();
+});

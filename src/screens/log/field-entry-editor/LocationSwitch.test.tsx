@@ -1,0 +1,126 @@
+import { screen } from "@testing-library/react-native";
+
+import { FAKE_FIX } from "../../../../dev/fakes/fakeLocation";
+import { fillFields, getField, pressButton, pressSwitch } from "../../../../test/actions";
+import { listStoredRecords } from "../../../../test/factories/database";
+import { deferLocation, renderLog } from "../../../../test/flows/log";
+
+const FIX_COORDINATES = { latitude: "51.23620", longitude: "-0.57040" };
+
+const listStoredCoordinates = (services) =>
+  listStoredRecords(services, "fieldEntries").map((entry) => entry.coordinates);
+
+const renderWithLocationEnabled = (failure) =>
+  renderLog({
+    section: "Field log",
+    failures: { location: failure },
+    seed: (database) => database.updatePreferences({ isFieldLocationEnabled: true }),
+  });
+
+it("requests the location only after the switch is turned on", async () => {
+  const { services } = await renderLog({ section: "Field log" });
+  const getCurrentFix = jest.spyOn(services.location, "getCurrentFix");
+  await pressButton("Record a hit");
+  expect(getCurrentFix).not.toHaveBeenCalled();
+
+  await pressSwitch("Attach my location");
+  await pressButton("Save entry");
+
+  expect(listStoredCoordinates(services)).toEqual([FIX_COORDINATES]);
+});
+
+it("drops the fix when the switch is turned off", async () => {
+  const { services } = await renderWithLocationEnabled();
+  await pressButton("Record a hit");
+  expect(getField("Latitude")).toHaveDisplayValue("51.23620");
+
+  await pressSwitch("Attach my location");
+  await pressButton("Save entry");
+
+  expect(listStoredCoordinates(services)).toEqual([undefined]);
+});
+
+it("rounds an approximate fix and says so", async () => {
+  await renderWithLocationEnabled("approximate");
+
+  await pressButton("Record a hit");
+
+  expect(getField("Latitude")).toHaveDisplayValue("51.24");
+  expect(screen.getByText(/^This position is only approximate/)).toBeVisible();
+});
+
+it.each([
+  ["denied", "Location access is off."],
+  ["services-off", "Location services are off on this phone."],
+  ["timeout", "No position was found in time."],
+])("keeps the entry without coordinates on the failure %s", async (failure, reason) => {
+  const { services } = await renderWithLocationEnabled(failure);
+  await pressButton("Record a hit");
+  expect(screen.getByText(`${reason} You can save without coordinates.`)).toBeVisible();
+
+  await pressButton("Save entry");
+
+  expect(listStoredCoordinates(services)).toEqual([undefined]);
+});
+
+describe("an entry saved before its fix", () => {
+  const saveWhileLocating = async () => {
+    const { services } = await renderWithLocationEnabled();
+    const resolveLocation = deferLocation(services);
+    await pressButton("Record a hit");
+    await pressButton("Save entry");
+    return { services, resolveLocation };
+  };
+
+  it("is stored at once and gets the coordinates later", async () => {
+    const { services, resolveLocation } = await saveWhileLocating();
+    expect(listStoredCoordinates(services)).toEqual([undefined]);
+
+    await resolveLocation(FAKE_FIX);
+
+    expect(listStoredCoordinates(services)).toEqual([FIX_COORDINATES]);
+  });
+
+  it("reports a timeout", async () => {
+    const { resolveLocation } = await saveWhileLocating();
+
+    await resolveLocation({ status: "timeout" });
+
+    expect(screen.getByText(/^Saved without your location. No position/)).toBeVisible();
+  });
+
+  it("keeps a fix that arrives during a later edit", async () => {
+    const { services, resolveLocation } = await saveWhileLocating();
+    await pressButton(/^Hit ·/);
+    await fillFields({ Note: "Roe doe" });
+
+    await resolveLocation(FAKE_FIX);
+    await pressButton("Save entry");
+
+    expect(listStoredRecords(services, "fieldEntries")).toMatchObject([
+      { note: "Roe doe", coordinates: FIX_COORDINATES },
+    ]);
+  });
+
+  it("keeps coordinates that were typed in the meantime", async () => {
+    const { services, resolveLocation } = await saveWhileLocating();
+    await pressButton(/^Hit ·/);
+    await fillFields({ Latitude: "57.1, -3.6" });
+    await pressButton("Save entry");
+
+    await resolveLocation(FAKE_FIX);
+
+    expect(listStoredCoordinates(services)).toEqual([{ latitude: "57.1", longitude: "-3.6" }]);
+  });
+
+  it("stays deleted", async () => {
+    const { services, resolveLocation } = await saveWhileLocating();
+    await pressButton(/^Hit ·/);
+    await pressButton("Delete entry");
+    await pressButton("Delete");
+
+    await resolveLocation(FAKE_FIX);
+
+    expect(listStoredRecords(services, "fieldEntries")).toEqual([]);
+  });
+});

@@ -1,0 +1,64 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton, pressSegment, selectOption } from "../../../../test/actions";
+import { addThreeSessions, listButtonLabels, renderLog } from "../../../../test/flows/log";
+
+const renderSessions = () => renderLog({ seed: addThreeSessions });
+const listRows = () => listButtonLabels(/rounds/);
+
+it("is empty on a fresh install", async () => {
+  await renderLog();
+
+  expect(screen.getByText("No sessions yet")).toBeVisible();
+});
+
+it("lists venue, date, rifle and rounds, newest first", async () => {
+  await renderSessions();
+
+  expect(listRows()).toEqual([
+    "Heath Range · 16 Mar 2024 · Match rifle .308 · 40 rounds · 300 m · best 0.62 MOA",
+    "Quarry Club · 2 Mar 2024 · Match rifle .308 · 21 rounds · 100 m · best 0.69 MOA",
+    "Quarry Club · 10 Feb 2024 · Stalking rifle · 12 rounds",
+  ]);
+});
+
+it("totals the rounds of a month", async () => {
+  await renderSessions();
+
+  expect(screen.getByRole("heading", { name: "March 2024" })).toBeVisible();
+  expect(screen.getByText("61 rounds")).toBeVisible();
+});
+
+it("combines the rifle and venue filters", async () => {
+  await renderSessions();
+
+  await selectOption("Filter by rifle", "Match rifle .308");
+  await selectOption("Filter by venue", "Quarry Club");
+
+  expect(listRows()).toEqual([expect.stringContaining("2 Mar 2024")]);
+});
+
+it("offers to clear filters that match no session", async () => {
+  await renderSessions();
+  await selectOption("Filter by rifle", "Stalking rifle");
+  await selectOption("Filter by venue", "Heath Range");
+  expect(screen.getByText("No sessions match")).toBeVisible();
+
+  await pressButton("Clear filters");
+
+  expect(listRows()).toHaveLength(3);
+});
+
+it("keeps the sessions and drops the filter of a deleted venue", async () => {
+  await renderSessions();
+  await selectOption("Filter by venue", "Heath Range");
+  await pressSegment("Venues");
+  await pressButton(/^Heath Range/);
+
+  await pressButton("Delete venue");
+  await pressButton("Delete");
+  await pressSegment("Sessions");
+
+  expect(listRows()).toHaveLength(3);
+  expect(listRows()[0]).toMatch(/^No venue · 16 Mar 2024/);
+});

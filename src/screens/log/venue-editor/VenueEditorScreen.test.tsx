@@ -1,0 +1,91 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
+import { addThreeSessions, renderLog } from "../../../../test/flows/log";
+
+const renderNewVenue = async (failures) => {
+  await renderLog({ section: "Venues", failures });
+  await pressButton("Add venue");
+  await fillFields({ Name: "North Wood" });
+};
+
+it("adds a venue to the list", async () => {
+  await renderNewVenue();
+
+  await pressSegment("Field");
+  await fillFields({ "Max distance": "250" });
+  await pressButton("Save venue");
+
+  expect(screen.getByRole("button", { name: "North Wood · Field · up to 250 m" })).toBeVisible();
+});
+
+it("shows a new name on the venue's sessions", async () => {
+  await renderLog({ section: "Venues", seed: addThreeSessions });
+  await pressButton(/^Quarry Club/);
+
+  await pressButton("Edit venue");
+  await fillFields({ Name: "Old Quarry" });
+  await pressButton("Save venue");
+
+  expect(screen.getAllByRole("button", { name: /^Old Quarry.*rounds/ })).toHaveLength(2);
+});
+
+it.each(["Latitude", "Longitude"])(
+  "fills both fields from a pair pasted into %s",
+  async (label) => {
+    await renderNewVenue();
+
+    await fillFields({ [label]: "51.3105, -0.6572" });
+
+    expect(getField("Latitude")).toHaveDisplayValue("51.3105");
+    expect(getField("Longitude")).toHaveDisplayValue("-0.6572");
+  },
+);
+
+it("saves a pair that is typed key by key into one field", async () => {
+  await renderNewVenue();
+
+  await userEvent.type(getField("Latitude"), "51.31, -0.65");
+  await pressButton("Save venue");
+
+  expect(screen.getByText("51.31, -0.65")).toBeVisible();
+});
+
+it("shows an inline error for a latitude out of range", async () => {
+  await renderNewVenue();
+
+  await fillFields({ Latitude: "91", Longitude: "0" });
+  await pressButton("Save venue");
+
+  expect(screen.getByText("Enter a latitude from -90 to 90.")).toBeVisible();
+});
+
+it("shows an inline error for half a pair until that half is cleared", async () => {
+  await renderNewVenue();
+  await fillFields({ Latitude: "51.3105" });
+  await pressButton("Save venue");
+  expect(screen.getByText("Enter the longitude too, or clear the latitude.")).toBeVisible();
+
+  await fillFields({ Latitude: "" });
+
+  expect(screen.queryByText(/^Enter the longitude/)).toBeNull();
+});
+
+it("fills the coordinates from the current location", async () => {
+  await renderNewVenue();
+
+  await pressButton("Use my location");
+  await pressButton("Save venue");
+
+  expect(screen.getByText("51.23620, -0.57040")).toBeVisible();
+});
+
+it("keeps typed coordinates when the location is denied", async () => {
+  await renderNewVenue({ location: "denied" });
+  await fillFields({ Latitude: "51.3105, -0.6572" });
+
+  await pressButton("Use my location");
+
+  expect(screen.getByText(/^Location access is off/)).toBeVisible();
+  expect(getField("Latitude")).toHaveDisplayValue("51.3105");
+});
