@@ -5,7 +5,7 @@ import { createFakeServices } from "../../../dev/fakes/createFakeServices";
 import { fillFields, getField, pressButton } from "../../../test/actions";
 import { addProfile } from "../../../test/factories/profile";
 import { openLoadEditor, openRifleDetail, renderSolver } from "../../../test/flows/solver";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, restartApp } from "../../../test/renderApp";
 
 beforeEach(() => AppState.addEventListener.mockClear());
 
@@ -36,7 +36,7 @@ const renderWithLock = async (launchResult = "authenticated") => {
       database.updatePreferences({ isAppLockEnabled: true });
     },
   });
-  return { authenticateOwner };
+  return { services, authenticateOwner };
 };
 
 const queryLockTitle = () => screen.queryByText("Boreline is locked");
@@ -141,6 +141,18 @@ it("hides an open dialog", async () => {
   await simulateBackground(30_000);
 
   expect(cancelButton).not.toBeVisible();
+});
+
+it("locks after a lost store is restored from its snapshot", async () => {
+  const { services } = await renderWithLock();
+  await emitAppState("background");
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  for (const key of services.keyValueStore.getAllKeys()) services.keyValueStore.remove(key);
+  await restartApp(services);
+
+  await pressButton("Restore");
+
+  expect(queryLockTitle()).toBeVisible();
 });
 
 it("leaves the app on a back press while locked", async () => {

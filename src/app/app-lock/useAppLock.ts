@@ -14,7 +14,8 @@ export const useAppLock = ({ store }: Database): AppLock => {
       store.subscribe((state, previousState) => {
         const isNewlyEnabled =
           state.preferences.isAppLockEnabled && !previousState.preferences.isAppLockEnabled;
-        if (isNewlyEnabled && state.generation !== previousState.generation) appLock.lockApp();
+        const wasReloaded = state.storedKeys !== previousState.storedKeys;
+        if (isNewlyEnabled && wasReloaded) appLock.lockApp();
       }),
     [appLock, store],
   );
