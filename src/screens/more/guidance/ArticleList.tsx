@@ -12,6 +12,9 @@ type ArticleItem = { articleId: HelpArticleId; matchedTerms?: string[] };
 type HeaderItem = { title: string; articleCount: number };
 type Item = ArticleItem | HeaderItem;
 
+/** One row beyond the viewport, because each keystroke can render every drawn row again. */
+const DRAW_DISTANCE = 80;
+
 const listSectionItems = (title: string, articles: readonly ArticleItem[]): Item[] => [
   { title, articleCount: articles.length },
   ...articles,
@@ -39,6 +42,7 @@ export const ArticleList = memo(function ArticleList({ matches }: Props): ReactE
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       getItemType={(item) => ("articleId" in item ? "article" : "header")}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -8,6 +8,11 @@ import { HighlightedText } from "./HighlightedText";
 
 type Props = { articleId: HelpArticleId; matchedTerms?: string[] };
 
+/** Each search creates new arrays, though a longer query mostly matches the same terms. */
+const arePropsEqual = (previous: Props, next: Props): boolean =>
+  previous.articleId === next.articleId &&
+  previous.matchedTerms?.join() === next.matchedTerms?.join();
+
 /** Shows the summary or, for a search result, the sentence that matched. */
 export const ArticleRow = memo(function ArticleRow({
   articleId,
@@ -21,9 +26,9 @@ export const ArticleRow = memo(function ArticleRow({
     <ListRow
       title={article.title}
       accessibilityLabel={`${article.title}, ${excerpt}`}
-      onPress={() => navigation.push("HelpArticle", { articleId, matchedTerms })}
+      onPress={() => navigation.navigate("HelpArticle", { articleId, matchedTerms })}
     >
       <HighlightedText variant="caption" tone="muted" text={excerpt} terms={matchedTerms} />
     </ListRow>
   );
-});
+}, arePropsEqual);

@@ -1,58 +1,15 @@
-import SearchX from "lucide-react-native/icons/search-x";
-import X from "lucide-react-native/icons/x";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 
-import { EmptyView, IconButton, Screen, TextField } from "../../../components";
-import { isBlank } from "../../../validation";
-import { ArticleList } from "./ArticleList";
-import { createArticleSearch } from "./createArticleSearch";
+import { Screen } from "../../../components";
+import { ArticleBrowser } from "./ArticleBrowser";
 
 export const GuidanceScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const [searchArticles] = useState(createArticleSearch);
-  const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => (isBlank(deferredQuery) ? undefined : searchArticles(deferredQuery)),
-    [deferredQuery, searchArticles],
-  );
-  const clearQuery = (): void => setQuery("");
 
   return (
     <Screen title={t("more.guidance.title")} helpArticleId="guidance" isScrollable={false}>
-      <TextField
-        label={t("more.guidance.search")}
-        placeholder={t("more.guidance.searchPlaceholder")}
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={query}
-        onChange={setQuery}
-        accessory={
-          query !== "" && (
-            <IconButton
-              icon={X}
-              hasBorder={false}
-              className="-my-0.5 self-center"
-              accessibilityLabel={t("more.guidance.clearSearch")}
-              onPress={clearQuery}
-            />
-          )
-        }
-      />
-      {matches?.length === 0 ? (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <EmptyView
-            icon={SearchX}
-            title={t("more.guidance.noMatchTitle")}
-            message={t("more.guidance.noMatchMessage")}
-            action={{ label: t("more.guidance.showAll"), onPress: clearQuery }}
-          />
-        </ScrollView>
-      ) : (
-        <ArticleList matches={matches} />
-      )}
+      <ArticleBrowser />
     </Screen>
   );
 };
