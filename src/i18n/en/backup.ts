@@ -20,6 +20,7 @@ export const backup = {
     preferences: "Settings",
     solverDraft: "Solver inputs",
     exportedAt: "Export date",
+    schemaVersion: "Schema version",
   },
   lastExport: {
     label: "Last export",

@@ -1,5 +1,5 @@
 import type { FileSystem } from "../device";
-import type { BackupSection } from "./backupFormat";
+import type { BackupKey } from "./backupFormat";
 
 type FailureReason =
   | "emptyFile"
@@ -25,7 +25,7 @@ type FailureReason =
 
 export type BackupFailure = {
   reason: FailureReason;
-  section?: BackupSection;
+  section?: Exclude<BackupKey, "format">;
   /** The index of the array element in `section`. */
   index?: number;
   /** The offending field path, id, name or version, or the exceeded depth. */

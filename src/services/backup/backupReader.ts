@@ -48,11 +48,12 @@ export class BackupReader {
 
   private assertValid(): void {
     const { format, schemaVersion } = this.header;
-    if (format !== BACKUP_FORMAT_NAME || schemaVersion === undefined) {
-      throw new BackupError({ reason: "notBackup" });
+    if (format !== BACKUP_FORMAT_NAME) throw new BackupError({ reason: "notBackup" });
+    if (typeof schemaVersion !== "number") {
+      throw new BackupError({ reason: "invalidSection", section: "schemaVersion" });
     }
     if (schemaVersion !== SCHEMA_VERSION) {
-      throw new BackupError({ reason: "wrongVersion", value: JSON.stringify(schemaVersion) });
+      throw new BackupError({ reason: "wrongVersion", value: String(schemaVersion) });
     }
     if (this.deferredError) throw this.deferredError;
   }

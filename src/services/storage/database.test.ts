@@ -59,3 +59,21 @@ it("clears the selection when its load is deleted", () => {
 
   expect(database.store.getState().preferences.lastZeroId).toBeUndefined();
 });
+
+it("advances the stored revision with a change", () => {
+  const database = createTestDatabase();
+
+  database.updatePreferences({ theme: "night" });
+  database.updatePreferences({ theme: "daylight" });
+
+  expect(new Database(database.services).store.getState().revision).toBe(2);
+});
+
+it("keeps a change whose revision cannot be written", () => {
+  const database = createProfileDatabase();
+  failWritesAfter(database.services.keyValueStore, 1);
+
+  database.updatePreferences({ theme: "night" });
+
+  expect(database.store.getState().preferences.theme).toBe("night");
+});

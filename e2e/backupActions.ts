@@ -1,0 +1,41 @@
+import { openTab, pressButton } from "./actions";
+
+export const openBackup = async (page) => {
+  await openTab(page, "More");
+  await pressButton(page, /^Backup/);
+};
+
+/** Returns the exported file in the form that `chooseBackupFile` takes. */
+export const exportBackup = async (page) => {
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    pressButton(page, "Export"),
+  ]);
+  const buffer = Buffer.concat(await (await download.createReadStream()).toArray());
+  return { name: download.suggestedFilename(), mimeType: "application/json", buffer };
+};
+
+export const chooseBackupFile = async (page, file) => {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    pressButton(page, "Import"),
+  ]);
+  await chooser.setFiles(file);
+};
+
+/** Sends the sample preview to the background, empties its record store and reloads it. */
+export const simulateDataLoss = async (page) => {
+  await page.evaluate(() => {
+    Object.defineProperty(document, "visibilityState", { value: "hidden" });
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+  await page.waitForFunction(() => Object.keys(sessionStorage).join().includes("manifest.json"));
+  await page.evaluate(() => {
+    for (const key of Object.keys(sessionStorage)) {
+      if (key.startsWith("boreline:records:")) sessionStorage.removeItem(key);
+    }
+    // The preview would fill a store without any key with the sample data again.
+    sessionStorage.setItem("boreline:records:revision", "0");
+  });
+  await page.reload();
+};
