@@ -17,7 +17,7 @@ import type { ExportPlan } from "./planExport";
 
 const RECORDS_PER_WRITE = 200;
 
-export type BackupFile = { uri: string; exportedAt: string };
+type BackupFile = { uri: string; exportedAt: string };
 
 /** Each array element has its own line. */
 const getSeparator = (index: number): string => (index === 0 ? "\n" : ",\n");

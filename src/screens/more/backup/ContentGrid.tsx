@@ -17,7 +17,7 @@ export const ContentGrid = (): ReactElement => {
   return (
     <View className="flex-row flex-wrap border border-border bg-surface">
       {CONTENT_NAMES.map((name) => (
-        <View key={name} className="min-w-[33%] grow border border-border p-2">
+        <View key={name} className="w-[33%] grow border border-border p-2">
           <Readout
             label={t(`backup.sections.${name}`)}
             value={String(counts[name])}

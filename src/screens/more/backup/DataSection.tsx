@@ -1,4 +1,4 @@
-import Archive from "lucide-react-native/icons/archive";
+import DatabaseBackup from "lucide-react-native/icons/database-backup";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,7 +40,7 @@ export const DataSection = (): ReactElement => {
       <ListRow
         title={t("backup.link")}
         detail={lastExportSummary}
-        leading={<Icon icon={Archive} size={24} />}
+        leading={<Icon icon={DatabaseBackup} size={24} />}
         onPress={() => navigation.navigate("Backup")}
       />
       <Button

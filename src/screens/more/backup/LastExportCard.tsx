@@ -1,5 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import Archive from "lucide-react-native/icons/archive";
+import DatabaseBackup from "lucide-react-native/icons/database-backup";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,7 +24,7 @@ export const LastExportCard = (): ReactElement => {
   return (
     <Card tone={tone} className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Icon icon={isRecent ? Archive : ShieldAlert} tone={tone} size={44} />
+        <Icon icon={isRecent ? DatabaseBackup : ShieldAlert} tone={tone} size={44} />
         <View className="flex-1">
           <Readout
             label={t("backup.lastExport.label")}
