@@ -11,9 +11,7 @@ export type SectionEntry = { section: BackupSection; index?: number; value: unkn
  * decodes the whole text to check it.
  */
 const isBase64 = (text: string): boolean =>
-  text.length % 4 === 0 &&
-  !/[^A-Za-z0-9+/]/.test(text.slice(0, -4)) &&
-  /^[A-Za-z0-9+/]{2,}=*$/.test(text.slice(-4));
+  text.length % 4 === 0 && /^[A-Za-z0-9+/]+={0,2}$/.test(text);
 
 const photoSchema = z.object({ name: z.string(), base64: z.string().refine(isBase64) });
 
