@@ -27,7 +27,7 @@ const unitProject = {
   displayName: "unit",
   testMatch: ["**/*.test.ts"],
   transform: {
-    "\\.(ts|m?js)$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }],
+    "\\.(tsx?|m?js)$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }],
   },
   setupFilesAfterEnv: ["<rootDir>/test/setup/seedPropertyTests.ts"],
 };
