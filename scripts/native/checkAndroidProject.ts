@@ -35,6 +35,7 @@ const listPermissions = async (sourceDirectory: string, buildType: string): Prom
   );
 
   for (const manifestPath of [...listLibraryManifestPaths(), ...appManifestPaths]) {
+    assert.ok(existsSync(manifestPath), `android: the manifest ${manifestPath} is missing`);
     const { manifest } = (await XML.readXMLAsync({
       path: manifestPath,
     })) as AndroidConfig.Manifest.AndroidManifest;

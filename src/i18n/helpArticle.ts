@@ -1,4 +1,4 @@
-export type HelpSection = {
+type HelpSection = {
   heading: string;
   body: string;
   /** A two-column table under `body`. */

@@ -2,7 +2,7 @@ import { createInstance, type ParseKeys } from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { articlesByTopic, englishResources } from "./en";
-import type { HelpArticle, HelpSection } from "./helpArticle";
+import type { HelpArticle } from "./helpArticle";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -10,10 +10,10 @@ declare module "i18next" {
   }
 }
 
-export type { HelpArticle, HelpSection };
+export type { HelpArticle };
 export type TranslationKey = ParseKeys;
 export type HelpArticleId = keyof typeof englishResources.help;
-export type HelpTopic = keyof typeof articlesByTopic;
+type HelpTopic = keyof typeof articlesByTopic;
 
 /** Components use `useTranslation`; other modules call `i18n.t`. */
 export const i18n = createInstance();

@@ -1,6 +1,6 @@
 const WORD_PATTERN = /[a-z0-9]+/gi;
 
-export type TextSegment = { text: string; isMatch: boolean };
+type TextSegment = { text: string; isMatch: boolean };
 
 /** The lower-case words of `text`. */
 export const listTerms = (text: string): string[] => text.toLowerCase().match(WORD_PATTERN) ?? [];
