@@ -1,4 +1,5 @@
 import CameraOff from "lucide-react-native/icons/camera-off";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { storePhoto } from "../services/storage";
@@ -16,6 +17,8 @@ export const usePhotoCapture = (): CapturePhotos => {
   const { camera, linking } = useServices();
   const database = useDatabase();
   const { showDialog, showErrorToast } = useOverlays();
+  // The picker holds one callback, so the launch by a second tap would orphan the first.
+  const isCapturing = useRef(false);
 
   const offerSystemSettings = async (): Promise<void> => {
     const isConfirmed = await showDialog({
@@ -29,6 +32,8 @@ export const usePhotoCapture = (): CapturePhotos => {
   };
 
   return async (source) => {
+    if (isCapturing.current) return [];
+    isCapturing.current = true;
     try {
       const result = await (source === "camera" ? camera.takePhoto() : camera.pickPhotos());
       if (result.status === "captured") {
@@ -39,6 +44,8 @@ export const usePhotoCapture = (): CapturePhotos => {
       if (result.status === "failed") showErrorToast(t("common.photos.failed"));
     } catch {
       showErrorToast(t("common.photos.failed"));
+    } finally {
+      isCapturing.current = false;
     }
     return [];
   };

@@ -17,7 +17,7 @@ const getFigureUnits = ({ velocity, groupSize }: DisplayUnits) => ({
   average: velocity,
   standardDeviation: velocity,
   extremeSpread: velocity,
-  groupSize: groupSize,
+  groupSize,
   groupMoa: "MOA",
   groupMil: "MIL",
   verticalSpread: groupSize,

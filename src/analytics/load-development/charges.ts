@@ -1,9 +1,19 @@
 import { range } from "d3-array";
 
 import { calculateChargeWeight, type ChargeResult, type LoadTest } from "../../validation";
-import { isShotEntered } from "./shots";
+import { hasInvalidVelocity, isShotEntered } from "./shots";
 
 type StoredCharges = ReadonlyMap<string, ChargeResult>;
+
+const getChargeId = (test: LoadTest, index: number): string => `${test.id}_${index}`;
+
+/** The entries of `storedCharges` that belong to `test`. */
+export const selectStoredCharges = (test: LoadTest, storedCharges: StoredCharges): StoredCharges =>
+  new Map(
+    range(test.chargeCount)
+      .flatMap((index) => storedCharges.get(getChargeId(test, index)) ?? [])
+      .map((charge) => [charge.id, charge]),
+  );
 
 /** A charge is stored with its first entry. Until then it is derived from the plan. */
 export const getCharge = (
@@ -11,7 +21,7 @@ export const getCharge = (
   storedCharges: StoredCharges,
   index: number,
 ): ChargeResult => {
-  const id = `${test.id}_${index}`;
+  const id = getChargeId(test, index);
   return (
     storedCharges.get(id) ?? {
       id,
@@ -34,7 +44,10 @@ export const isChargeSaved = (charge: ChargeResult): boolean => charge.recordedA
 export const hasEnteredShot = (charge: ChargeResult): boolean => charge.shots.some(isShotEntered);
 
 export const isChargeUnfired = (charge: ChargeResult): boolean =>
-  !isChargeSaved(charge) && !charge.hasPressureSigns && !hasEnteredShot(charge);
+  !isChargeSaved(charge) &&
+  !charge.hasPressureSigns &&
+  !hasEnteredShot(charge) &&
+  !charge.shots.some(hasInvalidVelocity);
 
 /** The lightest charge that is flagged for pressure signs. */
 export const findPressureLimit = (charges: readonly ChargeResult[]): ChargeResult | undefined =>

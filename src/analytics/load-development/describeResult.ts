@@ -1,7 +1,12 @@
 import { i18n } from "../../i18n";
 import { type DisplayUnits, formatDay, formatQuantity } from "../../units";
 import type { ChargeResult, LoadTest } from "../../validation";
-import { findPressureLimit, isChargeUnfired, listChargesBelowPressureLimit } from "./charges";
+import {
+  findPressureLimit,
+  isChargeSaved,
+  isChargeUnfired,
+  listChargesBelowPressureLimit,
+} from "./charges";
 import { findNode, NODE_CHARGE_COUNT } from "./findNode";
 import { formatChargeList, formatTargetLength } from "./formatFigures";
 import { hasInvalidVelocity, listGroupImpacts } from "./shots";
@@ -9,6 +14,12 @@ import { hasInvalidVelocity, listGroupImpacts } from "./shots";
 /** The day on which recording started or, before that, the day of the plan. */
 export const formatTestDay = (test: LoadTest): string =>
   formatDay(test.startedAt ?? test.createdAt);
+
+export const describeProgress = (charges: readonly ChargeResult[]): string =>
+  i18n.t("loadDevelopment.progress", {
+    saved: charges.filter(isChargeSaved).length,
+    total: charges.length,
+  });
 
 /** How far the centre moves across the node or, if there is no node, what is missing. */
 export const describeNode = (charges: readonly ChargeResult[], units: DisplayUnits): string => {

@@ -6,16 +6,19 @@ import { FONT_FAMILIES } from "../../theme";
 import type { Grid } from "./createGrid";
 import type { Projection } from "./viewport";
 
-/** Labels keep this many points from the corners, where they would collide or be cut. */
-const CORNER_CLEARANCE = 28;
+/** Labels keep these distances, in points, from the grid caption, the zoom buttons and each other. */
+const LABEL_INSETS = { start: 36, right: 84, bottom: 24 };
 const AIM_MARK_PATH = "m-9 0l9 -9l9 9l-9 9z";
 
 type Props = { grid: Grid; projection: Projection };
 
-const listLabelledLines = (lines: Grid["verticalLines"], length: number): Grid["verticalLines"] =>
+const listLabelledLines = (
+  lines: Grid["verticalLines"],
+  endPosition: number,
+): Grid["verticalLines"] =>
   lines.filter(
     ({ index, position }) =>
-      index % 2 === 0 && position > CORNER_CLEARANCE && position < length - CORNER_CLEARANCE,
+      index % 2 === 0 && position > LABEL_INSETS.start && position < endPosition,
   );
 
 export const CanvasGrid = memo(function CanvasGrid({ grid, projection }: Props): ReactElement {
@@ -38,16 +41,20 @@ export const CanvasGrid = memo(function CanvasGrid({ grid, projection }: Props):
         strokeWidth={2}
         fill="none"
       />
-      {listLabelledLines(grid.verticalLines, width).map(({ index, position, label }) => (
-        <SvgText {...labelProps} key={index} x={position + 3} y={height - 7}>
-          {label}
-        </SvgText>
-      ))}
-      {listLabelledLines(grid.horizontalLines, height).map(({ index, position, label }) => (
-        <SvgText {...labelProps} key={index} x={6} y={position - 3}>
-          {label}
-        </SvgText>
-      ))}
+      {listLabelledLines(grid.verticalLines, width - LABEL_INSETS.right).map(
+        ({ index, position, label }) => (
+          <SvgText {...labelProps} key={index} x={position + 3} y={height - 7}>
+            {label}
+          </SvgText>
+        ),
+      )}
+      {listLabelledLines(grid.horizontalLines, height - LABEL_INSETS.bottom).map(
+        ({ index, position, label }) => (
+          <SvgText {...labelProps} key={index} x={6} y={position - 3}>
+            {label}
+          </SvgText>
+        ),
+      )}
     </G>
   );
 });

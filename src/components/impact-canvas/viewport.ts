@@ -5,8 +5,8 @@ import { type Impact, MAXIMUM_IMPACT_OFFSET_MM } from "../../validation";
 export const MINIMUM_SPAN_MM = 10;
 export const MAXIMUM_SPAN_MM = 4000;
 
-/** The ratio of a fitted span to the extent of the impacts. */
-const FIT_MARGIN_FACTOR = 1.6;
+/** The ratio of a fitted span to the extent of the impacts. `x` also clears the zoom buttons. */
+const FIT_FACTORS = { x: 1.7, y: 1.25 };
 const IMPACT_FRACTION_DIGITS = 2;
 
 /** In points from the top left corner of the canvas, with `y` down. */
@@ -87,6 +87,8 @@ export const fitViewport = (impacts: readonly Impact[], spanMm: number): Viewpor
   const [bottom = 0, top = 0] = extent(impacts, ({ y }) => y);
   return {
     centre: { x: (left + right) / 2, y: (bottom + top) / 2 },
-    spanMm: clampSpan(Math.max(spanMm, FIT_MARGIN_FACTOR * Math.max(right - left, top - bottom))),
+    spanMm: clampSpan(
+      Math.max(spanMm, FIT_FACTORS.x * (right - left), FIT_FACTORS.y * (top - bottom)),
+    ),
   };
 };

@@ -81,14 +81,14 @@ export const PhotoStrip = ({ photoNames, captions, onAdd, onRemove }: Props): Re
       {onAdd && (
         <View className="flex-row gap-2">
           <Button
-            className="flex-1"
+            className="shrink grow"
             variant="subtle"
             icon={Camera}
             label={t("common.photos.take")}
             onPress={() => addPhotos("camera")}
           />
           <Button
-            className="flex-1"
+            className="shrink grow"
             variant="subtle"
             icon={Images}
             label={t("common.photos.pick")}

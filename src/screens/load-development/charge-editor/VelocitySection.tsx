@@ -1,12 +1,18 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
 
 import { describeInvalidVelocities } from "../../../analytics";
-import { FieldRow, Notice, SectionHeader } from "../../../components";
+import { Notice, SectionHeader } from "../../../components";
 import { useDisplayUnits, useWriteOperation } from "../../../hooks";
 import { updateShot } from "../../../services/storage/operations/loadTestOperations";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { VelocityField } from "./VelocityField";
+
+/** In points: the border, prompt and unit of a field, and one character of its text. */
+const FIELD_FRAME_WIDTH = 61;
+const CHARACTER_WIDTH = 10.2;
+const MINIMUM_CHARACTER_COUNT = 5;
 
 /**
  * The fields are keyed by shot and not by charge. A change of charge therefore keeps the keyboard
@@ -16,28 +22,35 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
   const displayUnit = useDisplayUnits().velocity;
+  const { fontScale } = useWindowDimensions();
+  const velocities = charges.flatMap(({ shots }) =>
+    shots.flatMap(({ velocity }) => velocity ?? []),
+  );
+  const characterCount = Math.max(
+    MINIMUM_CHARACTER_COUNT,
+    ...velocities.map(({ text }) => text.length),
+  );
+  const flexBasis = fontScale * (FIELD_FRAME_WIDTH + characterCount * CHARACTER_WIDTH);
   // One chronograph serves the whole test, so empty fields take the unit that is already in use.
-  const firstVelocity = charges
-    .flatMap(({ shots }) => shots)
-    .find((shot) => shot.velocity)?.velocity;
-  const emptyVelocity = { text: "", unit: firstVelocity?.unit ?? displayUnit };
+  const emptyVelocity = { text: "", unit: velocities.at(0)?.unit ?? displayUnit };
   const invalidNote = describeInvalidVelocities(charges.filter(({ id }) => id !== charge.id));
 
   return (
     <>
       <SectionHeader title={t("loadDevelopment.figures.velocities")} />
-      <FieldRow>
+      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
         {charge.shots.map((shot, shotIndex) => (
-          <VelocityField
-            key={shotIndex}
-            shotNumber={shotIndex + 1}
-            value={shot.velocity ?? emptyVelocity}
-            onChange={(velocity) =>
-              runWrite((database) => updateShot(database, charge, shotIndex, { velocity }))
-            }
-          />
+          <View key={shotIndex} className="shrink grow" style={{ flexBasis }}>
+            <VelocityField
+              shotNumber={shotIndex + 1}
+              value={shot.velocity ?? emptyVelocity}
+              onChange={(velocity) =>
+                runWrite((database) => updateShot(database, charge, shotIndex, { velocity }))
+              }
+            />
+          </View>
         ))}
-      </FieldRow>
+      </View>
       {invalidNote && <Notice tone="wind" message={invalidNote} />}
     </>
   );

@@ -15,6 +15,7 @@ import { correctTestDetails } from "../../../services/storage/operations/loadTes
 import type { ScreenProps } from "../../../types";
 import { DISTANCE_RULE, testDetailsFormSchema } from "../../../validation";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
+import { FocusedRenderBoundary } from "../shared/FocusedRenderBoundary";
 import { LoadTestGate } from "../shared/LoadTestGate";
 import { useCrossFieldValidation } from "../shared/useCrossFieldValidation";
 import { ChargeCorrectionRow } from "./ChargeCorrectionRow";
@@ -79,6 +80,10 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
 
 export const CorrectDetailsScreen = ({ route }: ScreenProps<"CorrectDetails">): ReactElement => (
   <LoadTestGate testId={route.params.testId}>
-    {(records) => <DetailsEditor {...records} />}
+    {(records) => (
+      <FocusedRenderBoundary>
+        <DetailsEditor {...records} />
+      </FocusedRenderBoundary>
+    )}
   </LoadTestGate>
 );

@@ -2,8 +2,8 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isChargeSaved, type LoadTestRecords } from "../../../analytics";
-import { Button, Readout, ReadoutRow, Screen } from "../../../components";
+import { describePressureLimit, isChargeSaved, type LoadTestRecords } from "../../../analytics";
+import { Button, Notice, Readout, ReadoutRow, Screen } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import {
   selectCharge,
@@ -22,6 +22,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
   const { test, charges } = records;
   const testId = test.id;
   const isPlanned = test.status === "planned";
+  const pressureNote = describePressureLimit(charges);
 
   const openRecording = (index: number): void => {
     const isWritten = runWrite((database) =>
@@ -47,6 +48,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
       }
     >
       <TestIdentityCard {...records} />
+      {pressureNote && <Notice tone="danger" message={pressureNote} />}
       <ReadoutRow>
         <Readout label={t("loadDevelopment.charges")} value={String(test.chargeCount)} />
         <Readout

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatChargeRange, formatTestDay, isChargeSaved } from "../../../analytics";
-import { ListRow, Text } from "../../../components";
+import { describeProgress, formatChargeRange, formatTestDay } from "../../../analytics";
+import { ListRow } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
-import { ChargeProgressBar } from "../shared/ChargeProgressBar";
+import { RecordingProgress } from "../shared/RecordingProgress";
 import { TestStatusBadge } from "../shared/TestStatusBadge";
 import { useLoadTestRecords } from "../shared/useLoadTestRecords";
 
@@ -27,12 +27,7 @@ export const LoadTestRow = memo(function LoadTestRow({ testId }: Props): ReactEl
     formatTestDay(test),
   ]);
   const status = t(`loadDevelopment.statuses.${test.status}`);
-  const progress =
-    test.status === "recording" &&
-    t("loadDevelopment.progress", {
-      saved: charges.filter(isChargeSaved).length,
-      total: charges.length,
-    });
+  const progress = test.status === "recording" && describeProgress(charges);
 
   return (
     <View className="pb-3">
@@ -44,14 +39,7 @@ export const LoadTestRow = memo(function LoadTestRow({ testId }: Props): ReactEl
         accessibilityLabel={[title, status, subtitle, detail, progress].filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("LoadTestDetail", { testId })}
       >
-        {progress && (
-          <View className="mt-2 gap-1">
-            <ChargeProgressBar charges={charges} />
-            <Text variant="caption" tone="wind">
-              {progress}
-            </Text>
-          </View>
-        )}
+        {progress && <RecordingProgress charges={charges} />}
       </ListRow>
     </View>
   );

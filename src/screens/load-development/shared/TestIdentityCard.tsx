@@ -6,9 +6,10 @@ import { formatTestDay, type LoadTestRecords } from "../../../analytics";
 import { Card, Text } from "../../../components";
 import { useRecord } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
+import { RecordingProgress } from "./RecordingProgress";
 import { TestStatusBadge } from "./TestStatusBadge";
 
-export const TestIdentityCard = ({ test, load, rifle }: LoadTestRecords): ReactElement => {
+export const TestIdentityCard = ({ test, charges, load, rifle }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const ladder = useRecord("loadTests", test.sourceLadderId);
 
@@ -30,6 +31,7 @@ export const TestIdentityCard = ({ test, load, rifle }: LoadTestRecords): ReactE
           ladder && t("loadDevelopment.overview.fromLadder", { day: formatTestDay(ladder) }),
         ])}
       </Text>
+      {test.status === "recording" && <RecordingProgress charges={charges} />}
     </Card>
   );
 };

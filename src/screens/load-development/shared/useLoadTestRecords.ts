@@ -1,17 +1,23 @@
 import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
-import { listCharges, type LoadTestRecords } from "../../../analytics";
-import { useRecord, useRecords } from "../../../hooks";
+import { listCharges, type LoadTestRecords, selectStoredCharges } from "../../../analytics";
+import { useDatabase, useRecord } from "../../../hooks";
 
-/** `undefined` if the test was deleted. */
+/** `undefined` if the test was deleted. A change to another test causes no render. */
 export const useLoadTestRecords = (testId: string | undefined): LoadTestRecords | undefined => {
+  const database = useDatabase();
   const test = useRecord("loadTests", testId);
   const load = useRecord("loads", test?.loadId);
   const rifle = useRecord("rifles", load?.rifleId);
-  const storedCharges = useRecords("chargeResults");
-
-  return useMemo(
-    () => test && load && rifle && { test, load, rifle, charges: listCharges(test, storedCharges) },
-    [test, load, rifle, storedCharges],
+  const storedCharges = useStore(
+    database.store,
+    useShallow(() => test && selectStoredCharges(test, database.getRecords("chargeResults"))),
   );
+
+  return useMemo(() => {
+    if (!test || !load || !rifle || !storedCharges) return undefined;
+    return { test, load, rifle, charges: listCharges(test, storedCharges) };
+  }, [test, load, rifle, storedCharges]);
 };

@@ -1,0 +1,112 @@
+import { fillFields, openTab, pressButton, pressSegment } from "../actions";
+import { tapTarget } from "../loadDevelopmentActions";
+import { defineScreenshots } from "./defineScreenshots";
+
+const scrollToHeading = (page, name) =>
+  page.getByRole("heading", { name, exact: true }).evaluate((element) => element.scrollIntoView());
+
+defineScreenshots("load development first run", {}, async (page, capture) => {
+  await openTab(page, "Load Dev");
+  await capture("load-plan-none");
+  await pressButton(page, "New test");
+  await capture("load-plan-no-rifle");
+});
+
+defineScreenshots("load development planning", { data: "sample" }, async (page, capture) => {
+  await openTab(page, "Load Dev");
+  await capture("load-plan-list");
+  await pressButton(page, "New test");
+  await capture("load-plan-blank");
+  await pressSegment(page, "OCW");
+  await fillFields(page, {
+    Powder: "A slow double-base extruded powder from the second 2026 lot",
+    "Start charge": "41",
+    Step: "0.3",
+    Charges: "7",
+    "Shots per charge": "5",
+    "Maximum charge from your manual": "42.2",
+  });
+  await scrollToHeading(page, "To load");
+  await capture("load-plan-over-maximum");
+  await fillFields(page, { Charges: "5" });
+  await pressButton(page, "Save plan");
+  await capture("load-plan-overview");
+  await pressButton(page, "Start recording");
+  await pressButton(page, "Shot 1 velocity unit: m/s");
+  await fillFields(page, { "Shot 1 velocity": "2651.4", "Shot 2 velocity": "26555" });
+  await capture("load-recording-invalid");
+  await pressButton(page, "Save charge");
+  await capture("load-recording-incomplete");
+  await pressButton(page, "Cancel");
+  await page.getByRole("switch", { name: "Pressure signs" }).click();
+  await capture("load-recording-pressure");
+  await pressButton(page, "Stop here");
+  await capture("load-recording-stop");
+  await pressButton(page, "End test");
+  await pressButton(page, "No");
+  await capture("load-result-no-node");
+});
+
+defineScreenshots(
+  "load development recording",
+  { data: "sample", camera: "denied" },
+  async (page, capture) => {
+    await openTab(page, "Load Dev");
+    await pressButton(page, /^OCW · Powder B/);
+    await capture("load-recording-overview");
+    await pressButton(page, "Resume recording");
+    await capture("load-recording");
+    await page.getByRole("switch", { name: "Called flyer" }).click();
+    await scrollToHeading(page, "Impacts");
+    await capture("load-recording-flyer");
+    await pressButton(page, "Save charge");
+    await capture("load-recording-photo-prompt");
+    await pressButton(page, "Yes");
+    await capture("load-recording-camera-denied");
+    await pressButton(page, "Not now");
+    await tapTarget(page, 20, -30);
+    await capture("load-recording-next");
+  },
+);
+
+defineScreenshots(
+  "load development OCW result",
+  { data: "sample", print: "fail" },
+  async (page, capture) => {
+    await openTab(page, "Load Dev");
+    await pressButton(page, /^OCW · Powder A/);
+    await capture("load-result-ocw");
+    await scrollToHeading(page, "Charges");
+    await capture("load-result-ocw-table");
+    await pressButton(page, /^Charge 41\.0 gr/);
+    await capture("load-result-ocw-charge");
+    await pressButton(page, "Done");
+    await scrollToHeading(page, "Photos");
+    await capture("load-result-ocw-photos");
+    await pressButton(page, "View photo 1");
+    await capture("load-result-photo-viewer");
+    await pressButton(page, "Back");
+    await pressButton(page, "Export PDF");
+    await capture("load-result-export-failed");
+  },
+);
+
+defineScreenshots("load development Ladder result", { data: "sample" }, async (page, capture) => {
+  await openTab(page, "Load Dev");
+  await pressButton(page, /^Ladder · Powder A/);
+  await capture("load-result-ladder");
+  await scrollToHeading(page, "Charges");
+  await capture("load-result-ladder-table");
+  await scrollToHeading(page, "Target");
+  await capture("load-result-ladder-target");
+  await pressButton(page, "Correct details");
+  await capture("load-correct-details");
+  await pressButton(page, "Shots and photos of charge 6");
+  await capture("load-correct-shots");
+  await pressButton(page, "Done");
+  await scrollToHeading(page, "Photos");
+  await capture("load-correct-photos");
+  await pressButton(page, "Back");
+  await pressButton(page, "Plan OCW from Ladder");
+  await capture("load-plan-from-ladder");
+});

@@ -1,0 +1,52 @@
+import { range } from "d3-array";
+
+import { TARGET_PHOTO_BASE64 } from "../../dev/fakes/targetPhoto";
+import { createFakeFileSystem } from "../../dev/fakes/fakeFileSystem";
+import { createMemoryKeyValueStore } from "../../dev/fakes/memoryKeyValueStore";
+import { MATCH_LOAD, MATCH_RIFLE } from "../../dev/sample-data/sampleRifles";
+import { createLoadTestReport, renderDocument } from "../../src/services/reports";
+import { Database, getPhotoUri } from "../../src/services/storage";
+import { DISPLAY_UNITS } from "../../src/units";
+import { createLoadTest } from "../../test/factories/loadTest";
+import { test } from "../fixtures";
+
+const PHOTO_NAME = "target.png";
+
+const createCharge = (index, shotCount) => ({
+  shots: range(shotCount).map((shotIndex) => {
+    const phase = 7 * index + 2 * shotIndex;
+    return {
+      velocity: Math.round(780 + 4 * index + 5 * Math.sin(phase)),
+      impact: [14 * Math.cos(phase), 6 * index - 40 + 9 * Math.sin(3 * phase)],
+      isFlyer: phase % 23 === 5,
+    };
+  }),
+});
+
+const TEST_OPTIONS = {
+  ladder: {
+    type: "ladder",
+    distance: { text: "300", unit: "m" },
+    maximumCharge: { text: "44.5", unit: "gr" },
+    photoNames: [PHOTO_NAME],
+    charges: [...range(9).map((index) => createCharge(index, 1)), { hasPressureSigns: true }, {}],
+  },
+  ocw: {
+    powder: '<b>N140 & "co"',
+    shotsPerCharge: 5,
+    charges: range(20).map((index) => ({ ...createCharge(index, 5), photoNames: [PHOTO_NAME] })),
+  },
+};
+
+for (const [name, options] of Object.entries(TEST_OPTIONS)) {
+  test(`load test report ${name}`, async ({ page }) => {
+    const fileSystem = createFakeFileSystem();
+    const database = new Database({ fileSystem, keyValueStore: createMemoryKeyValueStore() });
+    fileSystem.writeBase64(getPhotoUri(database, PHOTO_NAME), TARGET_PHOTO_BASE64);
+    const records = { ...createLoadTest(options), rifle: MATCH_RIFLE, load: MATCH_LOAD };
+
+    const report = await createLoadTestReport(database, records, DISPLAY_UNITS.metric);
+    await page.setContent(renderDocument(report));
+    await page.pdf({ path: `build/screenshots/reports/${name}.pdf`, preferCSSPageSize: true });
+  });
+}

@@ -1,0 +1,55 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { advanceFrame, pressButton } from "../../../test/actions";
+import { listStoredRecords } from "../../../test/factories/database";
+import { renderRecording } from "../../../test/flows/loadDevelopment";
+
+const listPhotoFiles = ({ fileSystem }) =>
+  fileSystem.listEntryNames(fileSystem.getDocumentUri("generations", "1", "photos"));
+
+it.each(["Take photo", "From library"])("keeps the result of %s in the documents", async (name) => {
+  const { services } = await renderRecording();
+
+  await pressButton(name);
+
+  expect(listPhotoFiles(services)).toHaveLength(1);
+  expect(listStoredRecords(services, "chargeResults")[0].photoNames).toEqual(
+    listPhotoFiles(services),
+  );
+});
+
+it("opens the camera once on a double tap", async () => {
+  const { services } = await renderRecording();
+  const takePhoto = jest.spyOn(services.camera, "takePhoto");
+  const button = screen.getByRole("button", { name: "Take photo" });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceFrame();
+
+  expect(takePhoto).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ["Remove", 0],
+  ["Cancel", 1],
+])("answers %s to a removal and keeps %d files", async (answer, expectedCount) => {
+  const { services } = await renderRecording();
+  await pressButton("Take photo");
+
+  await pressButton("Remove photo 1");
+  await pressButton(answer);
+
+  expect(listPhotoFiles(services)).toHaveLength(expectedCount);
+});
+
+it.each([
+  ["unavailable", /^This phone has no camera/],
+  ["failed", /^The photo couldn't be added/],
+])("explains a camera that is %s", async (camera, expected) => {
+  await renderRecording({ failures: { camera } });
+
+  await pressButton("Take photo");
+
+  expect(screen.getByText(expected)).toBeVisible();
+});

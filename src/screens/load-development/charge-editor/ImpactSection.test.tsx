@@ -1,0 +1,128 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import {
+  fillFields,
+  getField,
+  performGesture,
+  pressButton,
+  pressSegment,
+  pressSwitch,
+} from "../../../../test/actions";
+import { createChargesAtHeights } from "../../../../test/factories/loadTest";
+import { POINTS_PER_MM, renderRecording, tapTarget } from "../../../../test/flows/loadDevelopment";
+
+const renderTwoImpacts = async () => {
+  await renderRecording();
+  await tapTarget(0, 0);
+  await tapTarget(12, 16);
+};
+
+it("measures the group as impacts are tapped", async () => {
+  await renderTwoImpacts();
+
+  expect(screen.getByLabelText("Group 20.0 mm")).toBeVisible();
+  expect(screen.getByLabelText("Angle 0.69 MOA")).toBeVisible();
+  expect(screen.getByLabelText("Centre R6 U8 mm")).toBeVisible();
+});
+
+it("adds no impact beyond the shots of the charge", async () => {
+  await renderTwoImpacts();
+  await tapTarget(6, 8);
+
+  await tapTarget(-30, -30);
+
+  expect(screen.getByLabelText("Group 20.0 mm")).toBeVisible();
+});
+
+it("moves a dragged impact", async () => {
+  await renderTwoImpacts();
+  const translationX = -12 * POINTS_PER_MM;
+
+  await performGesture("impact-drag-2", [
+    { x: 24 + translationX, y: 24, translationX, translationY: 0 },
+  ]);
+
+  expect(screen.getByLabelText("Impact 2: 0 U16 mm")).toBeVisible();
+});
+
+it("moves an impact by a screen-reader action", async () => {
+  await renderTwoImpacts();
+
+  fireEvent(screen.getByLabelText(/^Impact 2/), "accessibilityAction", {
+    nativeEvent: { actionName: "up" },
+  });
+
+  expect(screen.getByLabelText("Impact 2: R12 U17 mm")).toBeVisible();
+});
+
+it("removes a tapped impact without renumbering the others", async () => {
+  await renderTwoImpacts();
+
+  await tapTarget(1, 1);
+  await pressButton("Remove 1");
+
+  expect(screen.getByLabelText("Target with 1 impact")).toBeVisible();
+  expect(screen.getByLabelText("Impact 2: R12 U16 mm")).toBeVisible();
+});
+
+it("undoes a removal and keeps a velocity typed since", async () => {
+  await renderTwoImpacts();
+  await pressButton("Remove 2");
+  await fillFields({ "Shot 2 velocity": "804" });
+
+  await pressButton("Undo");
+
+  expect(screen.getByLabelText("Impact 2: R12 U16 mm")).toBeVisible();
+  expect(getField("Shot 2 velocity")).toHaveDisplayValue("804");
+});
+
+it("does not undo the impacts of another charge", async () => {
+  await renderTwoImpacts();
+
+  await pressButton("Next charge");
+
+  expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
+});
+
+it("marks the selected shot, so that a miss can be skipped", async () => {
+  await renderRecording();
+
+  await pressSegment("3");
+  await tapTarget(-5, -5);
+
+  expect(screen.getByLabelText("Impact 3: L5 D5 mm")).toBeVisible();
+});
+
+it("shows a called flyer but leaves it out of the group", async () => {
+  await renderTwoImpacts();
+  await tapTarget(-30, 0);
+
+  await pressSwitch("Called flyer");
+
+  expect(screen.getByLabelText("Impact 3, called flyer: L30 0 mm")).toBeVisible();
+  expect(screen.getByLabelText("Group 20.0 mm")).toBeVisible();
+});
+
+it("halves the length of a tapped offset after zooming in", async () => {
+  await renderRecording();
+
+  await pressButton("Zoom in");
+  await tapTarget(12, 16);
+
+  expect(screen.getByText("grid 5 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 1: R6 U8 mm")).toBeVisible();
+});
+
+it("zooms out on a pinch", async () => {
+  await renderRecording();
+
+  await performGesture("impact-pinch", [{ scale: 1 }, { scale: 0.2 }]);
+
+  expect(screen.getByText("grid 50 mm")).toBeVisible();
+});
+
+it("shows all charges of a Ladder on one canvas", async () => {
+  await renderRecording({ type: "ladder", charges: createChargesAtHeights([-200, 0, 200]) });
+
+  expect(screen.getByLabelText("Target with 3 impacts")).toBeVisible();
+});

@@ -1,0 +1,34 @@
+import { screen } from "@testing-library/react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
+
+import { performGesture, pressButton } from "../../../../test/actions";
+import { renderResult } from "../../../../test/flows/loadDevelopment";
+
+const renderPhotoViewer = async () => {
+  await renderResult({ photoNames: ["a.jpg"], charges: [{}, { photoNames: ["b.jpg"] }] });
+  await pressButton("View photo 1");
+};
+
+it("steps to the last photo and shows its caption", async () => {
+  await renderPhotoViewer();
+
+  await pressButton("Next");
+
+  expect(screen.getByRole("heading", { name: "Photo 2 of 2" })).toBeVisible();
+  expect(screen.getByText("41.3 gr")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Next" })).toBeDisabled();
+});
+
+it.each([
+  [2, 2],
+  [20, 8],
+  [0.5, 1],
+])("turns a pinch by %d into a scale of %d", async (scale, expected) => {
+  await renderPhotoViewer();
+
+  await performGesture("photo-pinch", [{ scale: 1 }, { scale }]);
+
+  expect(getAnimatedStyle(screen.getByTestId("zoomable-photo")).transform).toContainEqual({
+    scale: expected,
+  });
+});

@@ -1,0 +1,54 @@
+import {
+  createTestDatabase,
+  failWritesAfter,
+  listStoredRecords,
+} from "../../../../test/factories/database";
+import { addLoadTest } from "../../../../test/factories/loadTest";
+import { addProfile } from "../../../../test/factories/profile";
+import { Database } from "../database";
+import { saveCharge, saveTestPlan } from "./loadTestOperations";
+
+const SAVED = { recordedAt: "2027-01-02T12:00:00.000Z" };
+
+const createRecordingDatabase = (options) => {
+  const database = createTestDatabase();
+  addProfile(database);
+  return { database, ...addLoadTest(database, options) };
+};
+
+const readStoredTest = (database) => listStoredRecords(database.services, "loadTests")[0];
+
+it("continues at the next unsaved charge, wrapping around", () => {
+  const { database, charges } = createRecordingDatabase({ charges: [SAVED] });
+
+  saveCharge(database, charges[2]);
+
+  expect(readStoredTest(database)).toMatchObject({ status: "recording", currentChargeIndex: 1 });
+});
+
+it("records the test when its last unsaved charge is saved", () => {
+  const { database, charges } = createRecordingDatabase({ charges: [{}, SAVED, SAVED] });
+
+  saveCharge(database, charges[0]);
+
+  expect(readStoredTest(database).status).toBe("recorded");
+});
+
+it("completes a final save that was interrupted when it is repeated", () => {
+  const { database, charges } = createRecordingDatabase({ charges: [{}, SAVED, SAVED] });
+  const { restoreWrites } = failWritesAfter(database.services.keyValueStore, 1);
+  expect(() => saveCharge(database, charges[0])).toThrow("Simulated write failure");
+  restoreWrites();
+
+  saveCharge(new Database(database.services), charges[0]);
+
+  expect(readStoredTest(database).status).toBe("recorded");
+});
+
+it("refuses a new plan for a test that has started", () => {
+  const { database, test } = createRecordingDatabase();
+
+  expect(() => saveTestPlan(database, { id: test.id }, { ...test, chargeCount: 5 })).toThrow(
+    "expected status planned, got recording",
+  );
+});

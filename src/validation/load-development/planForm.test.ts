@@ -1,0 +1,68 @@
+import { assert, integer, property } from "fast-check";
+
+import { calculateLastChargeWeight, listChargeWeights } from "./chargeWeights";
+import { createBlankPlanForm, planFormSchema } from "./planForm";
+
+const createWeight = (text) => ({ text, unit: "gr" });
+
+const createSeries = (start, step, chargeCount) => ({
+  startCharge: createWeight(start),
+  step: createWeight(step),
+  chargeCount,
+});
+
+const listErrors = (changes) => {
+  const form = {
+    ...createBlankPlanForm("load-1", "metric"),
+    ...createSeries("40.1", "0.3", "5"),
+    powder: "Powder A",
+    ...changes,
+  };
+  return planFormSchema.safeParse(form).error?.issues.map(({ message }) => message) ?? [];
+};
+
+it.each([
+  ["40.1", "0.3", ["40.1", "40.4", "40.7", "41.0", "41.3"]],
+  ["40", "1", ["40.0", "41.0", "42.0"]],
+  ["3.2", ".05", ["3.20", "3.25", "3.30"]],
+])("lists exact charges from %s in steps of %s", (start, step, expected) => {
+  const weights = listChargeWeights(createSeries(start, step, expected.length));
+
+  expect(weights.map(({ text }) => text)).toEqual(expected);
+});
+
+it("agrees with integer arithmetic in hundredths of a grain", () => {
+  const formatHundredths = (count) => String(count).padStart(3, "0").replace(/\d\d$/, ".$&");
+
+  assert(
+    property(
+      integer({ min: 50, max: 30_000 }),
+      integer({ min: 1, max: 500 }),
+      integer({ min: 3, max: 20 }),
+      (start, step, count) => {
+        const series = createSeries(formatHundredths(start), formatHundredths(step), count);
+        expect(calculateLastChargeWeight(series).text).toBe(
+          formatHundredths(start + (count - 1) * step),
+        );
+      },
+    ),
+  );
+});
+
+it("accepts a plan that ends exactly at the maximum", () => {
+  expect(listErrors({ maximumCharge: createWeight("41,3") })).toEqual([]);
+});
+
+it.each([
+  [{ maximumCharge: createWeight("41.2") }, "41.3 gr, is above your maximum of 41.2 gr"],
+  [{ maximumCharge: createWeight("4x") }, "Enter a charge from 0.5 to 300 gr."],
+  [{ startCharge: createWeight("299") }, "300.2 gr, is above the 300 gr"],
+  [{ startCharge: createWeight("") }, "Enter a charge from 0.5 to 300 gr."],
+  [{ step: createWeight("0") }, "Enter a step from 0.01 to 5 gr."],
+  [{ step: createWeight(`0.${"3".repeat(200)}`) }, "Use at most 2 decimal places."],
+  [{ chargeCount: "2" }, "Enter a number from 3 to 20."],
+  [{ chargeCount: "21" }, "Enter a number from 3 to 20."],
+  [{ shotsPerCharge: "6" }, "Enter a number from 1 to 5."],
+])("refuses invalid plan %#", (changes, expected) => {
+  expect(listErrors(changes)).toEqual([expect.stringContaining(expected)]);
+});
