@@ -3,14 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { SectionHeader, SwitchRow } from "../../../components";
-import { useWriteOperation } from "../../../hooks";
-import { updateCharge } from "../../../services/storage/operations/loadTestOperations";
 import { formatQuantity } from "../../../units";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { ChargeHeader } from "./ChargeHeader";
 import { ImpactSection } from "./ImpactSection";
+import { PressureSection } from "./PressureSection";
 import { VelocitySection } from "./VelocitySection";
 
 /** Space between the keyboard and the focused field, for the footer. */
@@ -27,7 +25,6 @@ type Props = ChargeEditorProps & {
  */
 export const ChargeEditor = ({ children, ...editorProps }: Props): ReactElement => {
   const { t } = useTranslation();
-  const runWrite = useWriteOperation();
   const { test, charge } = editorProps;
   const photoProps =
     test.type === "ladder"
@@ -50,14 +47,10 @@ export const ChargeEditor = ({ children, ...editorProps }: Props): ReactElement 
             <VelocitySection {...editorProps} />
             <ImpactSection {...editorProps} />
             <EditablePhotoSection testId={test.id} {...photoProps} />
-            <SectionHeader title={t("loadDevelopment.recording.pressure")} />
-            <SwitchRow
-              label={t("loadDevelopment.recording.pressureSigns")}
-              detail={t("loadDevelopment.recording.pressureDetail")}
-              value={charge.hasPressureSigns}
-              onChange={(hasPressureSigns) =>
-                runWrite((database) => updateCharge(database, charge, { hasPressureSigns }))
-              }
+            <PressureSection
+              testId={test.id}
+              index={charge.index}
+              hasPressureSigns={charge.hasPressureSigns}
             />
             {children}
           </View>

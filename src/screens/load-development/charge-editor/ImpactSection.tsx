@@ -1,6 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
 import Undo from "lucide-react-native/icons/undo-2";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -19,7 +19,18 @@ import type { ChargeEditorProps } from "./chargeEditorProps";
 import { SelectedShotSection } from "./SelectedShotSection";
 import { useImpactEditing } from "./useImpactEditing";
 
-export const ImpactSection = ({ test, charges, charge }: ChargeEditorProps): ReactElement => {
+const serialiseWithoutVelocities = (props: ChargeEditorProps): string =>
+  JSON.stringify(props, (key, value) => (key === "velocity" ? undefined : value));
+
+/** Typing a velocity does not render the canvas. */
+const arePropsEqual = (previousProps: ChargeEditorProps, nextProps: ChargeEditorProps): boolean =>
+  serialiseWithoutVelocities(previousProps) === serialiseWithoutVelocities(nextProps);
+
+export const ImpactSection = memo(function ImpactSection({
+  test,
+  charges,
+  charge,
+}: ChargeEditorProps): ReactElement {
   const { t } = useTranslation();
   const { selectedIndex, unmarkedIndex, canUndo, selectShot, changeImpact, undoChange } =
     useImpactEditing(charge);
@@ -75,4 +86,4 @@ export const ImpactSection = ({ test, charges, charge }: ChargeEditorProps): Rea
       <SelectedShotSection charge={charge} selectedIndex={selectedIndex} onSelect={selectShot} />
     </>
   );
-};
+}, arePropsEqual);

@@ -1,35 +1,46 @@
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QuantityField } from "../../../components";
+import { useWriteOperation } from "../../../hooks";
+import {
+  type ChargeKey,
+  updateShot,
+} from "../../../services/storage/operations/loadTestOperations";
 import { type DisplayUnits, parseDecimal, type Quantity } from "../../../units";
 import { getRangeInUnit, isBlank, parseQuantityField, VELOCITY_RULE } from "../../../validation";
+import { arePropsJsonEqual } from "../shared/arePropsJsonEqual";
 
 type Velocity = Quantity<DisplayUnits["velocity"]>;
-type Props = { shotNumber: number; value: Velocity; onChange: (value: Velocity) => void };
+type Props = ChargeKey & { shotIndex: number; value: Velocity };
 
 /** Whether more digits could still make the text valid, as with the "8" of "801". */
 const isBelowMinimum = ({ text, unit }: Velocity): boolean =>
   parseDecimal(text, { minimum: 0, maximum: getRangeInUnit(VELOCITY_RULE, unit).minimum })
     .status === "parsed";
 
-export const VelocityField = ({ shotNumber, value, onChange }: Props): ReactElement => {
+export const VelocityField = memo(function VelocityField({
+  shotIndex,
+  value,
+  ...chargeKey
+}: Props): ReactElement {
   const { t } = useTranslation();
+  const runWrite = useWriteOperation();
   const [isTyping, setIsTyping] = useState(false);
   const isIncomplete = isBlank(value.text) || (isTyping && isBelowMinimum(value));
 
   return (
     <QuantityField
-      label={t("loadDevelopment.shotNumber", { number: shotNumber })}
-      accessibilityLabel={t("loadDevelopment.recording.velocityLabel", { number: shotNumber })}
+      label={t("loadDevelopment.shotNumber", { number: shotIndex + 1 })}
+      accessibilityLabel={t("loadDevelopment.recording.velocityLabel", { number: shotIndex + 1 })}
       rule={VELOCITY_RULE}
       value={value}
       error={isIncomplete ? undefined : parseQuantityField(value, VELOCITY_RULE).error}
       onChange={(velocity) => {
         setIsTyping(velocity.unit === value.unit);
-        onChange(velocity);
+        runWrite((database) => updateShot(database, chargeKey, shotIndex, { velocity }));
       }}
       onBlur={() => setIsTyping(false)}
     />
   );
-};
+}, arePropsJsonEqual);

@@ -4,8 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { describeInvalidVelocities } from "../../../analytics";
 import { Notice, SectionHeader } from "../../../components";
-import { useDisplayUnits, useWriteOperation } from "../../../hooks";
-import { updateShot } from "../../../services/storage/operations/loadTestOperations";
+import { useDisplayUnits } from "../../../hooks";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { VelocityField } from "./VelocityField";
 
@@ -20,7 +19,6 @@ const MINIMUM_CHARACTER_COUNT = 5;
  */
 export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactElement => {
   const { t } = useTranslation();
-  const runWrite = useWriteOperation();
   const displayUnit = useDisplayUnits().velocity;
   const { fontScale } = useWindowDimensions();
   const velocities = charges.flatMap(({ shots }) =>
@@ -42,11 +40,10 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
         {charge.shots.map((shot, shotIndex) => (
           <View key={shotIndex} className="shrink grow" style={{ flexBasis }}>
             <VelocityField
-              shotNumber={shotIndex + 1}
+              testId={charge.testId}
+              index={charge.index}
+              shotIndex={shotIndex}
               value={shot.velocity ?? emptyVelocity}
-              onChange={(velocity) =>
-                runWrite((database) => updateShot(database, charge, shotIndex, { velocity }))
-              }
             />
           </View>
         ))}

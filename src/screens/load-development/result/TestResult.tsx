@@ -1,5 +1,5 @@
 import FlaskConical from "lucide-react-native/icons/flask-conical";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listResultCharts, type LoadTestRecords } from "../../../analytics";
@@ -20,6 +20,8 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
   const { test, charges } = records;
   const [mainChart, ...otherCharts] = listResultCharts(charges, useDisplayUnits());
   const isLadder = test.type === "ladder";
+  // The sections below the first screenful follow in a background render.
+  const hasLowerSections = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -46,13 +48,17 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
         />
       )}
       {mainChart && <ChartSection chart={mainChart} />}
-      <ChargeTableSection {...records} />
-      {otherCharts.map((chart) => (
-        <ChartSection key={chart.title} chart={chart} />
-      ))}
-      {isLadder && <LadderTargetSection {...records} />}
-      <PhotoSection {...records} />
-      <DeleteTestButton testId={test.id} />
+      {hasLowerSections && (
+        <>
+          <ChargeTableSection {...records} />
+          {otherCharts.map((chart) => (
+            <ChartSection key={chart.title} chart={chart} />
+          ))}
+          {isLadder && <LadderTargetSection {...records} />}
+          <PhotoSection {...records} />
+          <DeleteTestButton testId={test.id} />
+        </>
+      )}
     </Screen>
   );
 };

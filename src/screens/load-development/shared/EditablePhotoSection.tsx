@@ -7,6 +7,7 @@ import {
   type PhotoOwner,
   updateTestPhotos,
 } from "../../../services/storage/operations/loadTestOperations";
+import { arePropsJsonEqual } from "./arePropsJsonEqual";
 
 type Props = PhotoOwner & { photoNames: readonly string[]; detail: string };
 
@@ -32,4 +33,4 @@ export const EditablePhotoSection = memo(function EditablePhotoSection({
       />
     </>
   );
-});
+}, arePropsJsonEqual);

@@ -11,7 +11,7 @@ import { saveRecord, saveRecords } from "../saveRecords";
 
 // Each operation reads the current records, because its caller may have waited for the camera.
 
-type ChargeKey = Pick<ChargeResult, "testId" | "index">;
+export type ChargeKey = Pick<ChargeResult, "testId" | "index">;
 
 /** Without `index`, the owner is the test itself. */
 export type PhotoOwner = { testId: string; index?: number };

@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SectionHeader, SwitchRow } from "../../../components";
+import { useWriteOperation } from "../../../hooks";
+import {
+  type ChargeKey,
+  updateCharge,
+} from "../../../services/storage/operations/loadTestOperations";
+
+type Props = ChargeKey & { hasPressureSigns: boolean };
+
+export const PressureSection = memo(function PressureSection({
+  hasPressureSigns,
+  ...chargeKey
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const runWrite = useWriteOperation();
+
+  return (
+    <>
+      <SectionHeader title={t("loadDevelopment.recording.pressure")} />
+      <SwitchRow
+        label={t("loadDevelopment.recording.pressureSigns")}
+        detail={t("loadDevelopment.recording.pressureDetail")}
+        value={hasPressureSigns}
+        onChange={(value) =>
+          runWrite((database) => updateCharge(database, chargeKey, { hasPressureSigns: value }))
+        }
+      />
+    </>
+  );
+});
