@@ -1,6 +1,6 @@
 import { dragBy, fillFields, getField, openTab, pressButton } from "./actions";
 import { expect, test } from "./fixtures";
-import { exportReportHtml, getTarget, tapTarget } from "./loadDevelopmentActions";
+import { exportReportHtml, getTarget, swipeTarget, tapTarget } from "./loadDevelopmentActions";
 
 const POWDER = '<b>N140 & "co"';
 const ACCENT_COLOR = "rgb(43, 255, 91)";
@@ -92,4 +92,30 @@ test("a sideways drag on the canvas pans it and marks nothing", async ({ page })
   await tapTarget(page, 0, 0);
 
   await expect(page.getByLabel(/^Impact 1: R2\d 0 mm/)).toBeVisible();
+});
+
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true });
+
+  test("a pinch that starts on an impact zooms without moving it", async ({ page }) => {
+    await startSampleOcw(page);
+    await tapTarget(page, -40, 0);
+
+    await swipeTarget(page, [
+      { startX: -40, deltaX: -70, deltaY: 0 },
+      { startX: 40, deltaX: 70, deltaY: 0 },
+    ]);
+
+    await expect(page.getByText("grid 5 mm")).toBeVisible();
+    await expect(page.getByLabel("Impact 1: L10 0 mm")).toBeVisible();
+  });
+
+  test("a vertical swipe on the canvas scrolls the screen and marks nothing", async ({ page }) => {
+    await startSampleOcw(page);
+
+    await swipeTarget(page, [{ startX: 0, deltaX: 0, deltaY: -250 }]);
+
+    await expect(page.getByRole("switch", { name: "Called flyer" })).toBeInViewport();
+    await expect(getTarget(page)).toHaveAccessibleName("Target with 0 impacts");
+  });
 });

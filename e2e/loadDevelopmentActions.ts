@@ -20,3 +20,23 @@ export const exportReportHtml = async (page) => {
   ]);
   return readFile(await download.path(), "utf8");
 };
+
+const SWIPE_STEP_COUNT = 20;
+
+/** Moves each of `touches` at once. `startX` is in points from the centre of the impact canvas. */
+export const swipeTarget = async (page, touches) => {
+  const { x, y, width, height } = await getTarget(page).boundingBox();
+  const cdpSession = await page.context().newCDPSession(page);
+
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+    const progress = step / SWIPE_STEP_COUNT;
+    await cdpSession.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: touches.map(({ startX, deltaX, deltaY }) => ({
+        x: x + width / 2 + startX + progress * deltaX,
+        y: y + height / 2 + progress * deltaY,
+      })),
+    });
+  }
+  await cdpSession.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+};

@@ -1,14 +1,17 @@
-import { FlashList } from "@shopify/flash-list";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
 
 import { sortLoadTests } from "../../../analytics";
 import { Button, EmptyView, Screen } from "../../../components";
 import { useAppNavigation, useRecords } from "../../../hooks";
 import type { LoadTest } from "../../../validation";
 import { LoadTestRow } from "./LoadTestRow";
+
+const INITIAL_ROW_COUNT = 8;
+const RENDERED_VIEWPORT_COUNT = 3;
 
 const renderRow = ({ item }: { item: LoadTest }): ReactElement => <LoadTestRow testId={item.id} />;
 
@@ -39,11 +42,12 @@ export const LoadTestListScreen = (): ReactElement => {
           action={newTestAction}
         />
       ) : (
-        <FlashList
+        // FlashList measures the rows of a hidden screen as empty, and then mounts all of them.
+        <FlatList
           data={tests}
           renderItem={renderRow}
-          keyExtractor={(test) => test.id}
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={RENDERED_VIEWPORT_COUNT}
         />
       )}
     </Screen>

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { pressButton } from "../../../../test/actions";
 import { listStoredRecords } from "../../../../test/factories/database";
 import { createChargesAtHeights } from "../../../../test/factories/loadTest";
-import { renderResult } from "../../../../test/flows/loadDevelopment";
+import { exportReportHtml, renderResult } from "../../../../test/flows/loadDevelopment";
 import { Database, getReportDirectoryUri } from "../../../services/storage";
 
 const listReportNames = (services) =>
@@ -14,6 +14,12 @@ it("shows the node and how far its centre moves", async () => {
 
   expect(screen.getByText("41.3–41.9")).toBeVisible();
   expect(screen.getByText("The centre moves 4.2 mm across these charges.")).toBeVisible();
+});
+
+it("keeps markup in a powder name out of the whole report", async () => {
+  const { services } = await renderResult({ powder: "</title><b>N140" });
+
+  expect(await exportReportHtml(services)).not.toContain("<b>");
 });
 
 it("does not offer an OCW from an OCW", async () => {
