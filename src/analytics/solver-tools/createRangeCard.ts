@@ -7,6 +7,7 @@ import {
   type DistanceUnit,
   formatCorrection,
   formatDistance,
+  formatQuantity,
   joinSummary,
 } from "../../units";
 import type { SolverInput, TableRange } from "../../validation";
@@ -108,7 +109,11 @@ export const createRangeCard = (
 
   return {
     title: rifle.name,
-    loadSummary: describeLoad(load, zero, load.name),
+    loadSummary: joinSummary([
+      describeLoad(load, zero, load.name),
+      correctionUnit === "clicks" &&
+        i18n.t("rifles.clickSummary", { clickValue: formatQuantity(rifle.clickValue) }),
+    ]),
     conditionsSummary: describeSolverInput(input),
     notes: [
       i18n.t("solverTools.rangeCard.windNote", {

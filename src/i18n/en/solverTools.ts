@@ -87,7 +87,7 @@ export const solverTools = {
     implausible: {
       title: "That doesn't add up",
       message:
-        "No believable {{parameter}} within {{percent}}% of yours gives that elevation. Check these first:",
+        "No {{parameter}} within {{percent}}% of yours gives that elevation. Check these first:",
       causes: {
         zero: "The zero has moved, or its distance or height is wrong.",
         distance: "The distance is off, or yards and metres are mixed up.",
@@ -101,7 +101,7 @@ export const solverTools = {
     title: "Reticle",
     summary: "Hold over without dialling",
     hold: "Hold at {{distance}}",
-    markValue: "1.0 covers",
+    subtension: "As marked. 1 covers {{angle}} {{unit}} now.",
     picture: "Reticle with a hold of {{elevation}} and {{windage}}",
     legend: "Put the target in the ring. Bold figures are ranges in {{unit}}.",
     outsideView: "The hold is outside the view. Lower the magnification, or dial instead.",

@@ -131,3 +131,49 @@ it("leaves the load unchanged when the user discards", async () => {
 
   expect(screen.getByRole("button", { name: /^Selected load: .*175 gr match/ })).toBeVisible();
 });
+
+// Miller's formula gives 1.896 at 1:11.25 and 792 m/s (py-ballisticcalc), so 2.46 at 1:10 and 850.
+describe("stability", () => {
+  it("shows the factor without a warning", async () => {
+    await renderLoadEditor();
+
+    expect(screen.getByLabelText("Stability factor 2.46")).toBeVisible();
+    expect(screen.queryByText(/^Below 1\./)).toBeNull();
+  });
+
+  it("warns below 1.4 as the length is typed", async () => {
+    await renderLoadEditor();
+
+    await fillFields({ Length: "1.600" });
+
+    expect(screen.getByText(/^Below 1\.4 groups can open up/)).toBeVisible();
+  });
+
+  it("names a missing diameter", async () => {
+    await renderLoadEditor({ load: { diameter: undefined } });
+
+    expect(screen.getByText(/^Missing for stability.*: bullet diameter\.$/)).toBeVisible();
+  });
+});
+
+describe("powder temperature", () => {
+  it("needs the temperature of the measured velocity", async () => {
+    await renderLoadEditor();
+
+    await fillFields({ "Change per degree": "0.6" });
+    await pressButton("Save load");
+
+    expect(
+      screen.getByText("Enter the temperature at which you measured the velocity."),
+    ).toBeVisible();
+  });
+
+  it("changes the solver's velocity after saving", async () => {
+    await renderLoadEditor({ fields: { distance: "1" } });
+
+    await fillFields({ "Change per degree": "1", "Measured at": "35" });
+    await pressButton("Save load");
+
+    expect(screen.getByLabelText("Velocity 829 m/s")).toBeVisible();
+  });
+});

@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { calculateCorrections, findHoldoverDistanceM, type ReticleScale } from "../../../analytics";
 import { sampleFlight } from "../../../ballistics";
-import { Card, Notice, Readout, ReadoutRow } from "../../../components";
+import { Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
 import { MessageCard } from "../../../components/message-card/MessageCard";
 import { OutOfReachCard } from "../../../components/solver/OutOfReachCard";
 import { type SolverSetup, useTargetRow } from "../../../hooks";
 import {
-  type AngularUnit,
   calculateAngularSize,
   convertValue,
   type Correction,
@@ -18,11 +17,16 @@ import {
   formatQuantity,
   formatTrimmedDecimal,
 } from "../../../units";
+import type { Reticle } from "../../../validation";
 import { ReticleDrawing } from "./ReticleDrawing";
 
-type Props = { setup: SolverSetup; unit: AngularUnit; scale: ReticleScale | undefined };
+type Props = { setup: SolverSetup; reticle: Reticle; scale: ReticleScale | undefined };
 
-export const ReticleHold = ({ setup, unit, scale }: Props): ReactElement => {
+export const ReticleHold = ({
+  setup,
+  reticle: { unit, focalPlane },
+  scale,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { profile, input, trajectoryInput, boreAngleRad } = setup;
   const row = useTargetRow(setup);
@@ -53,6 +57,7 @@ export const ReticleHold = ({ setup, unit, scale }: Props): ReactElement => {
     elevation: formatDirectedCorrection(elevation, "elevation", unit),
     windage: formatDirectedCorrection(windage, "windage", unit),
   };
+  const holdUnit = focalPlane === "first" ? unit : undefined;
   // Holding up and to the right puts the target below and to the left of the centre.
   const target = {
     x: -calculateAngularSize(windage.offsetMm, row.distanceM, unit),
@@ -74,14 +79,23 @@ export const ReticleHold = ({ setup, unit, scale }: Props): ReactElement => {
             label={t("solverTools.reticle.hold", { distance: formatQuantity(input.distance) })}
             tone="accent"
             value={holdTexts.elevation}
+            unit={holdUnit}
           />
-          <Readout label={t("solver.axes.windage")} tone="wind" value={holdTexts.windage} />
           <Readout
-            label={t("solverTools.reticle.markValue")}
-            value={formatTrimmedDecimal(scale.subtensionRatio, 2)}
-            unit={unit}
+            label={t("solver.axes.windage")}
+            tone="wind"
+            value={holdTexts.windage}
+            unit={holdUnit}
           />
         </ReadoutRow>
+        {focalPlane === "second" && (
+          <Text variant="caption" tone="muted">
+            {t("solverTools.reticle.subtension", {
+              unit,
+              angle: formatTrimmedDecimal(scale.subtensionRatio, 2),
+            })}
+          </Text>
+        )}
       </Card>
       <ReticleDrawing
         summary={t("solverTools.reticle.picture", holdTexts)}

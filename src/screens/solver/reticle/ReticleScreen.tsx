@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { calculateReticleScale } from "../../../analytics";
 import { Screen, SolverSetupGate } from "../../../components";
+import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
 import { type SolverSetup, useKeepScreenAwake, usePreference } from "../../../hooks";
 import { createDefaultReticle, type Reticle } from "../../../validation";
 import { MagnificationCard } from "./MagnificationCard";
@@ -16,10 +17,11 @@ const ScopeView = ({ setup, reticle }: { setup: SolverSetup; reticle: Reticle })
     <>
       <ReticleHold
         setup={setup}
-        unit={reticle.unit}
+        reticle={reticle}
         scale={calculateReticleScale(reticle, magnification)}
       />
       <MagnificationCard magnification={magnification} />
+      <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>
   );
 };

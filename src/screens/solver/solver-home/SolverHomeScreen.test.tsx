@@ -74,6 +74,19 @@ describe("solution", () => {
     ).toBeVisible();
   });
 
+  it("refuses a temperature that takes the muzzle velocity below 50 m/s", async () => {
+    const powder = {
+      powderSensitivity: { text: "3", unit: "m/s/°C" },
+      powderTemperature: { text: "15", unit: "°C" },
+    };
+
+    await renderSolver({ load: { ...PELLET_LOAD, ...powder }, fields: { temperature: "-50" } });
+
+    expect(
+      screen.getByText(/^At -50 °C this load's muzzle velocity is out of range/),
+    ).toBeVisible();
+  });
+
   it("gives one result for 914.4 m and 1000 yd", async () => {
     await renderSolver({ fields: { distance: "914.4" } });
     const metricLabel = getDropLabel();

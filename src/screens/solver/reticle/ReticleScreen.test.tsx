@@ -1,0 +1,85 @@
+import { screen } from "@testing-library/react-native";
+
+import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
+import { fillFields, performGesture, pressButton, pressSegment } from "../../../../test/actions";
+import { listStoredRecords } from "../../../../test/factories/database";
+import { openRifleDetail } from "../../../../test/flows/solver";
+import { renderSolverTool } from "../../../../test/flows/solverTools";
+
+const renderReticle = (options) => renderSolverTool("Reticle", options);
+
+const selectSecondFocalPlane = async (calibrationText) => {
+  await pressButton(/^Your reticle/);
+  await pressSegment("Second plane");
+  await fillFields({ "Marks are true at": calibrationText });
+};
+
+it("shows the solver's correction as the first focal plane hold", async () => {
+  await renderReticle();
+
+  expect(screen.getByLabelText("Reticle with a hold of U 4.7 and R 1.3")).toBeVisible();
+});
+
+it("starts in MOA for an MOA scope", async () => {
+  await renderReticle({ rifle: { clickValue: { text: "0.25", unit: "MOA" } } });
+
+  expect(screen.getByLabelText("Windage R 4.6 MOA")).toBeVisible();
+});
+
+it("halves the second focal plane hold at half the calibrated magnification", async () => {
+  await renderReticle();
+
+  await selectSecondFocalPlane("30");
+  await pressButton("Done");
+
+  expect(screen.getByLabelText("Reticle with a hold of U 2.3 and R 0.7")).toBeVisible();
+});
+
+it("asks for the calibrated magnification of a second focal plane scope", async () => {
+  await renderReticle();
+
+  await selectSecondFocalPlane("");
+  await pressButton("Done");
+
+  expect(screen.getByText("Where are the marks true?")).toBeVisible();
+});
+
+it("refuses a calibrated magnification of 0", async () => {
+  await renderReticle();
+
+  await selectSecondFocalPlane("0");
+
+  expect(screen.getByText("Enter a magnification from 1 to 80.")).toBeVisible();
+});
+
+it("warns of a hold outside the view until the magnification is lowered", async () => {
+  await renderReticle({ fields: { distance: "1000" } });
+  expect(screen.getByText(/^The hold is outside the view/)).toBeVisible();
+
+  await performGesture("magnification-dial", [{ translationX: 0 }, { translationX: 63 }]);
+
+  expect(screen.queryByText(/^The hold is outside the view/)).toBeNull();
+});
+
+it("says when the distance is out of reach", async () => {
+  await renderReticle({ load: PELLET_LOAD, fields: { distance: "2000" } });
+
+  expect(screen.getByText(/^This load can't reach 2000 m/)).toBeVisible();
+});
+
+it("keeps the reticle when the rifle is edited", async () => {
+  const { services } = await renderReticle();
+  await selectSecondFocalPlane("24");
+  await pressButton("Done");
+  await pressButton("Back");
+
+  await openRifleDetail();
+  await pressButton("Edit rifle");
+  await pressButton("Save rifle");
+
+  expect(listStoredRecords(services, "rifles")[0].reticle).toEqual({
+    unit: "MIL",
+    focalPlane: "second",
+    calibratedMagnification: "24",
+  });
+});

@@ -1,0 +1,73 @@
+import { screen } from "@testing-library/react-native";
+
+import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
+import { fillFields, pressButton, selectOption } from "../../../../test/actions";
+import { renderSolverTool } from "../../../../test/flows/solverTools";
+
+const renderShotDetails = (options) => renderSolverTool("Shot details", options);
+
+// With a stability factor of 2.46, Litz's formulas give 96.7 mm of drift and 0.42 MOA of jump.
+it.each([
+  "Elevation at 600 m U 4.67 MIL",
+  "Drop: U 4.67",
+  "Wind: R 1.33",
+  "Spin drift: L 0.16, not included",
+  "Crosswind jump: D 0.12, not included",
+  "Mach at the target: 1.52",
+  "Stability factor 2.46",
+  /^Highest point: (99\.\d|100) cm at 3[23]\d m$/,
+])("shows %s", async (expectedLabel) => {
+  await renderShotDetails();
+
+  expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+});
+
+it("shows the density altitude of the standard air at 2000 m", async () => {
+  await renderShotDetails({ fields: { temperature: "2", pressure: "794.95" } });
+
+  expect(screen.getByLabelText("Density altitude: 2000 m")).toBeVisible();
+});
+
+it("shows the muzzle velocity at the air temperature", async () => {
+  await renderShotDetails({
+    load: {
+      powderSensitivity: { text: "1", unit: "fps/°F" },
+      powderTemperature: { text: "95", unit: "°F" },
+    },
+  });
+
+  expect(screen.getByLabelText("Muzzle velocity at 15 °C: 839 m/s")).toBeVisible();
+});
+
+it("names a missing twist and length", async () => {
+  await renderShotDetails({ rifle: { twist: undefined }, load: { bulletLength: undefined } });
+
+  expect(screen.getByText(/: the rifle's twist rate, bullet length\.$/)).toBeVisible();
+  expect(screen.getByLabelText("Spin drift: —, not available")).toBeVisible();
+});
+
+it("reverses the spin drift once a left-hand twist is entered", async () => {
+  await renderShotDetails({ rifle: { twist: undefined } });
+
+  await pressButton("Edit rifle");
+  await fillFields({ "Twist rate": "10" });
+  await selectOption("Twist direction", "Left-hand");
+  await pressButton("Save rifle");
+
+  expect(screen.getByLabelText("Spin drift: R 0.16, not included")).toBeVisible();
+});
+
+it("gives a pellet no stability factor", async () => {
+  await renderShotDetails({
+    load: { ...PELLET_LOAD, bulletLength: { text: "0.230", unit: "in" } },
+    fields: { distance: "40" },
+  });
+
+  expect(screen.getByText(/are for bullets, not pellets\.$/)).toBeVisible();
+});
+
+it("says when the distance is out of reach", async () => {
+  await renderShotDetails({ load: PELLET_LOAD, fields: { distance: "2000" } });
+
+  expect(screen.getByText(/^This load can't reach 2000 m/)).toBeVisible();
+});

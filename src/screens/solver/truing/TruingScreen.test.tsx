@@ -1,0 +1,102 @@
+import { screen } from "@testing-library/react-native";
+
+import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
+import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
+import { renderSolverTool } from "../../../../test/flows/solverTools";
+
+const renderTruing = (options) => renderSolverTool("Truing", options);
+
+/** Berger's calculator gives 11.92 MIL at 1000 yd for a G7 BC of 0.243 at 792.48 m/s. */
+const renderBergerShot = async ({ velocityText = "792.48", bc = "0.243" }) => {
+  const view = await renderTruing({
+    rifle: { sightHeight: { text: "1.75", unit: "in" } },
+    load: { bc, muzzleVelocity: { text: velocityText, unit: "m/s" } },
+    zero: { distance: { text: "100", unit: "yd" } },
+    fields: { distance: "914.4" },
+  });
+  await fillFields({ "Elevation that hit": "11.92" });
+  return view;
+};
+
+const getApplyButton = () => screen.getByRole("button", { name: "Apply to load" });
+
+it("asks for the elevation", async () => {
+  await renderTruing();
+
+  expect(screen.getByText("Enter what hit")).toBeVisible();
+  expect(getApplyButton()).toBeDisabled();
+});
+
+it("shows the velocity before and after", async () => {
+  await renderBergerShot({ velocityText: "810" });
+
+  expect(screen.getByLabelText("Before 810 m/s")).toBeVisible();
+  expect(screen.getByLabelText(/^After 79[23](\.\d)? m\/s$/)).toBeVisible();
+});
+
+it("makes the solver agree with the hit after the confirmation", async () => {
+  await renderBergerShot({ velocityText: "810" });
+
+  await pressButton("Apply to load");
+  await pressButton("Apply");
+
+  expect(screen.getByLabelText(/^Drop · dial UP: 11\.9 MIL/)).toBeVisible();
+});
+
+it("changes nothing without the confirmation", async () => {
+  const { services } = await renderBergerShot({ velocityText: "810" });
+
+  await pressButton("Apply to load");
+  await pressButton("Cancel");
+
+  expect(listStoredRecords(services, "loads")).toMatchObject([{ muzzleVelocity: { text: "810" } }]);
+});
+
+it("keeps the earlier BC in the zero history", async () => {
+  const { services } = await renderBergerShot({ bc: "0.270" });
+
+  await pressSegment("BC");
+  await pressButton("Apply to load");
+  await pressButton("Apply");
+
+  expect(listStoredRecords(services, "zeros")).toMatchObject([
+    { bc: "0.270", isLast: false },
+    { bc: "0.243", isLast: true, distance: { text: "100", unit: "yd" } },
+  ]);
+});
+
+it("keeps the fields when the write fails", async () => {
+  const { services } = await renderBergerShot({ velocityText: "810" });
+  failWritesAfter(services.keyValueStore, 0);
+
+  await pressButton("Apply to load");
+  await pressButton("Apply");
+
+  expect(screen.getByText(/^That couldn't be saved/)).toBeVisible();
+  expect(getField("Elevation that hit")).toHaveDisplayValue("11.92");
+});
+
+it.each([
+  ["Velocity", /^No muzzle velocity within 5% of yours/],
+  ["BC", /^No BC within 20% of yours/],
+])("refuses an implausible %s with its likely causes", async (parameter, expectedMessage) => {
+  await renderTruing();
+
+  await pressSegment(parameter);
+  await fillFields({ "Elevation that hit": "16" });
+
+  expect(screen.getByText(expectedMessage)).toBeVisible();
+  expect(screen.getByText(/^MIL and MOA are mixed up/)).toBeVisible();
+  expect(getApplyButton()).toBeDisabled();
+});
+
+it.each([
+  ["120", /^At 120 m the muzzle velocity hardly changes the elevation/],
+  ["2001", "Enter a distance from 1 to 2000 m."],
+])("refuses a distance of %s m", async (distance, expectedMessage) => {
+  await renderTruing();
+
+  await fillFields({ "Distance shot": distance, "Elevation that hit": "0.1" });
+
+  expect(screen.getByText(expectedMessage)).toBeVisible();
+});
