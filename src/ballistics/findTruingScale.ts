@@ -9,8 +9,10 @@ export const TRUING_LIMITS: Record<TruingParameter, number> = { velocity: 0.05, 
 
 /** If the limits differ by less elevation than this, an observation cannot tell them apart. */
 const MINIMUM_ELEVATION_SPAN_MIL = 0.2;
-const SCALE_TOLERANCE = 1e-5;
-const MAXIMUM_ITERATION_COUNT = 40;
+
+/** Convergence is superlinear, so the error after a step of this size is much smaller than it. */
+const SCALE_STEP_TOLERANCE = 1e-3;
+const MAXIMUM_ITERATION_COUNT = 20;
 
 /** `elevationMil` is the correction that hit at `distanceM`, positive up. */
 export type TruingObservation = { distanceM: number; elevationMil: number };
@@ -52,7 +54,7 @@ export const solveElevationMil = (input: TrajectoryInput, distanceM: number): nu
 
 type Trial = { scale: number; errorMil: number };
 
-/** Finds, by false position, the factor on `parameter` that reproduces `observation`. */
+/** Finds, by the secant method, the factor on `parameter` that reproduces `observation`. */
 export const findTruingScale = (
   input: TrajectoryInput,
   parameter: TruingParameter,
@@ -65,8 +67,8 @@ export const findTruingScale = (
     return { scale, errorMil: elevationMil - observation.elevationMil };
   };
 
-  let lower = runTrial(1 - TRUING_LIMITS[parameter]);
-  let upper = runTrial(1 + TRUING_LIMITS[parameter]);
+  const lower = runTrial(1 - TRUING_LIMITS[parameter]);
+  const upper = runTrial(1 + TRUING_LIMITS[parameter]);
   if (!lower || !upper) return { status: "unreachable" };
 
   const spanMil = Math.abs(lower.errorMil - upper.errorMil);
@@ -74,16 +76,16 @@ export const findTruingScale = (
   if (lower.errorMil * upper.errorMil > 0) return { status: "implausible" };
 
   const scalePerMil = (upper.scale - lower.scale) / spanMil;
-  let scale = 1;
+  let [previous, latest] = [upper, lower];
   for (let iteration = 0; iteration < MAXIMUM_ITERATION_COUNT; iteration += 1) {
-    const fraction = lower.errorMil / (lower.errorMil - upper.errorMil);
-    scale = lower.scale + fraction * (upper.scale - lower.scale);
+    const slopeMil = (latest.errorMil - previous.errorMil) / (latest.scale - previous.scale);
+    const scale = latest.scale - latest.errorMil / slopeMil;
+    if (Math.abs(scale - latest.scale) < SCALE_STEP_TOLERANCE)
+      return { status: "solved", scale, scalePerMil };
 
     const trial = runTrial(scale);
     if (!trial) return { status: "unreachable" };
-    if (Math.abs(trial.errorMil) * scalePerMil < SCALE_TOLERANCE) break;
-    if (trial.errorMil * lower.errorMil > 0) lower = trial;
-    else upper = trial;
+    [previous, latest] = [latest, trial];
   }
-  return { status: "solved", scale, scalePerMil };
+  return { status: "implausible" };
 };
