@@ -101,7 +101,8 @@ export const solverTools = {
     title: "Reticle",
     summary: "Hold over without dialling",
     hold: "Hold at {{distance}}",
-    subtension: "As marked. 1 covers {{angle}} {{unit}} now.",
+    subtension:
+      "Read these off the marks. At this power a marked {{unit}} covers {{angle}} {{unit}}.",
     picture: "Reticle with a hold of {{elevation}} and {{windage}}",
     legend: "Put the target in the ring. Bold figures are ranges in {{unit}}.",
     outsideView: "The hold is outside the view. Lower the magnification, or dial instead.",
@@ -164,6 +165,8 @@ export const solverTools = {
       A4: "One A4 page that folds in four, with windage, velocity and energy too.",
     },
     widenedStep: "A card holds {{rowCount}} rows, so it uses a step of {{step}}.",
+    moreRows_one: "The PDF has {{count}} more row.",
+    moreRows_other: "The PDF has {{count}} more rows.",
     export: "Export PDF",
     empty: {
       title: "No rows",

@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,17 +15,12 @@ import {
 } from "../../../components";
 import { MessageCard } from "../../../components/message-card/MessageCard";
 
-/** The range, drop and wind columns. A phone is too narrow for the others. */
-const listPreviewColumns = ({
-  dropTableHeadings: [rangeHeading, dropHeading],
-  windHeadings,
-}: RangeCard): TableColumn[] => [
-  rangeHeading,
-  { ...dropHeading, flex: 1.3, tone: "accent" },
-  ...windHeadings.map((heading): TableColumn => ({ ...heading, flex: 1.1, tone: "wind" })),
-];
+const PREVIEW_ROW_COUNT = 10;
 
-const CardHeader = ({ card }: { card: RangeCard }): ReactElement => {
+type Props = { card: RangeCard };
+
+/** The first rows, with the range, drop and wind columns. A phone is too narrow for the others. */
+export const RangeCardPreview = ({ card }: Props): ReactElement => {
   const { t } = useTranslation();
   if (card.rows.length === 0) {
     return (
@@ -38,6 +32,14 @@ const CardHeader = ({ card }: { card: RangeCard }): ReactElement => {
       />
     );
   }
+
+  const [rangeHeading, dropHeading] = card.dropTableHeadings;
+  const columns: TableColumn[] = [
+    rangeHeading,
+    { ...dropHeading, flex: 1.3, tone: "accent" },
+    ...card.windHeadings.map((heading): TableColumn => ({ ...heading, flex: 1.3, tone: "wind" })),
+  ];
+  const hiddenRowCount = card.rows.length - PREVIEW_ROW_COUNT;
 
   return (
     <>
@@ -54,44 +56,22 @@ const CardHeader = ({ card }: { card: RangeCard }): ReactElement => {
         </Text>
       </Card>
       <Notice message={t(`solverTools.rangeCard.pageSizes.${card.pageSize}`)} />
-      <TableHeader columns={listPreviewColumns(card)} />
-    </>
-  );
-};
-
-type Props = {
-  card: RangeCard | undefined;
-  /** The controls, which scroll with the rows. */
-  children: ReactNode;
-};
-
-export const RangeCardPreview = ({ card, children }: Props): ReactElement => {
-  const columns = card ? listPreviewColumns(card) : [];
-  const notes = card?.rows.length ? card.notes : [];
-
-  return (
-    <FlashList
-      data={card?.rows ?? []}
-      renderItem={({
-        item: {
-          dropTableCells: [rangeCell, dropCell],
-          windCells,
-        },
-      }) => <TableRow columns={columns} cells={[rangeCell, dropCell, ...windCells]} />}
-      ListHeaderComponent={
-        <View className="gap-3">
-          {children}
-          {card && <CardHeader card={card} />}
-        </View>
-      }
-      ListFooterComponent={
-        <Text variant="caption" tone="muted" className="py-3">
-          {notes.join("\n")}
+      <View>
+        <TableHeader columns={columns} />
+        {card.rows
+          .slice(0, PREVIEW_ROW_COUNT)
+          .map(({ dropTableCells: [rangeCell, dropCell], windCells }, index) => (
+            <TableRow key={index} columns={columns} cells={[rangeCell, dropCell, ...windCells]} />
+          ))}
+      </View>
+      {hiddenRowCount > 0 && (
+        <Text variant="caption">
+          {t("solverTools.rangeCard.moreRows", { count: hiddenRowCount })}
         </Text>
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+      )}
+      <Text variant="caption" tone="muted">
+        {card.notes.join("\n")}
+      </Text>
+    </>
   );
 };

@@ -45,7 +45,6 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
   return (
     <Screen
       {...headerProps}
-      isScrollable={false}
       footer={
         <Button
           className="flex-1"
@@ -60,22 +59,21 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
         />
       }
     >
-      <RangeCardPreview card={card}>
-        <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
-        <FieldRow>
-          <NumberField label={t("solver.table.step")} {...stepField} />
-          <NumberField label={t("solver.table.maximum")} {...maximumField} />
-        </FieldRow>
-        {card && card.step !== tableRange.step && (
-          <Notice
-            tone="wind"
-            message={t("solverTools.rangeCard.widenedStep", {
-              rowCount: MAXIMUM_RANGE_CARD_ROW_COUNT,
-              step: `${card.step} ${stepField.unit}`,
-            })}
-          />
-        )}
-      </RangeCardPreview>
+      <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
+      <FieldRow>
+        <NumberField label={t("solver.table.step")} {...stepField} />
+        <NumberField label={t("solver.table.maximum")} {...maximumField} />
+      </FieldRow>
+      {card && card.step !== tableRange.step && (
+        <Notice
+          tone="wind"
+          message={t("solverTools.rangeCard.widenedStep", {
+            rowCount: MAXIMUM_RANGE_CARD_ROW_COUNT,
+            step: `${card.step} ${stepField.unit}`,
+          })}
+        />
+      )}
+      {card && <RangeCardPreview card={card} />}
     </Screen>
   );
 };

@@ -15,11 +15,17 @@ it.each([
   "Crosswind jump: D 0.12, not included",
   "Mach at the target: 1.52",
   "Stability factor 2.46",
-  /^Highest point: (99\.\d|100) cm at 3[23]\d m$/,
 ])("shows %s", async (expectedLabel) => {
   await renderShotDetails();
 
   expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+});
+
+// py-ballisticcalc gives −529.5 mm at 325 m, which an elevation of 4.668 MIL raises to 988 mm.
+it("shows the highest point with the elevation dialled", async () => {
+  await renderShotDetails();
+
+  expect(screen.getByLabelText(/^Highest point: 98\.8 cm at 32\d m$/)).toBeVisible();
 });
 
 it("shows the density altitude of the standard air at 2000 m", async () => {

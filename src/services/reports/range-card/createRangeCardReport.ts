@@ -21,12 +21,12 @@ const PAGE_LAYOUTS: Record<RangeCard["pageSize"], PageLayout> = {
 };
 
 /** The rest of a panel's 392 points holds the headings, the notes and names of maximum length. */
-const TABLE_BODY_HEIGHT_PT = 225;
-const MAXIMUM_ROW_HEIGHT_PT = 22;
+const TABLE_BODY_HEIGHT_PT = 250;
+const MAXIMUM_ROW_HEIGHT_PT = 25;
 
 const createStyleSheet = (panelCount: number, rowHeightPt: number): string => `
   body { font-size: 7pt; line-height: 1.2; }
-  main { display: flex; flex-wrap: wrap; justify-content: space-between; }
+  main { display: flex; flex-wrap: wrap; justify-content: space-between; padding: 0 1pt; }
   section { width: ${panelCount === 1 ? "100%" : `calc(50% - ${MARGIN_PT}pt)`}; }
   section:first-child { min-height: ${panelCount > 2 ? PAGE_LAYOUTS.A6.heightPt : 0}pt; }
   h1 { font-size: 10pt; line-height: 1.1; }
@@ -36,7 +36,7 @@ const createStyleSheet = (panelCount: number, rowHeightPt: number): string => `
   th { padding-block: 1pt; }
   th span { display: block; font-weight: normal; }
   td { font-size: 8pt; line-height: ${rowHeightPt}pt; }
-  td:nth-child(-n + 2) { font-weight: bold; }
+  td:nth-child(-n + 2) { font-weight: bold; font-size: ${Math.min(11, rowHeightPt - 1)}pt; }
   td:nth-child(4), td:nth-child(6) { border-left: 0.5pt solid #000; }
   tbody tr:nth-child(even) { background: #e8e8e8; }
 `;
