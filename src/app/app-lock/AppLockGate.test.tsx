@@ -1,25 +1,17 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState, BackHandler } from "react-native";
+import { BackHandler } from "react-native";
 
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
 import { fillFields, getField, pressButton } from "../../../test/actions";
 import { addProfile } from "../../../test/factories/profile";
+import { changeAppState } from "../../../test/flows/appState";
 import { openLoadEditor, openRifleDetail, renderSolver } from "../../../test/flows/solver";
 import { renderApp, restartApp } from "../../../test/renderApp";
 
-beforeEach(() => AppState.addEventListener.mockClear());
-
-const emitAppState = (appState) =>
-  act(async () => {
-    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
-      if (eventName === "change") listener(appState);
-    }
-  });
-
 const simulateBackground = async (durationMs) => {
-  await emitAppState("background");
+  await changeAppState("background");
   jest.setSystemTime(Date.now() + durationMs);
-  await emitAppState("active");
+  await changeAppState("active");
 };
 
 /** The prompt at launch resolves to `launchResult`, and each later one to `cancelled`. */
@@ -105,7 +97,7 @@ it("stays open after 29 s in the background", async () => {
 it.each(["inactive", "background"])("hides the content while the app is %s", async (appState) => {
   await renderWithLock();
 
-  await emitAppState(appState);
+  await changeAppState(appState);
 
   expect(querySolver()).toBeNull();
 });
@@ -145,7 +137,7 @@ it("hides an open dialog", async () => {
 
 it("locks after a lost store is restored from its snapshot", async () => {
   const { services } = await renderWithLock();
-  await emitAppState("background");
+  await changeAppState("background");
   await act(() => jest.advanceTimersByTimeAsync(1000));
   for (const key of services.keyValueStore.getAllKeys()) services.keyValueStore.remove(key);
   await restartApp(services);
