@@ -10,7 +10,7 @@ export const NODE_CHARGE_COUNT = 3;
 /** Sums are compared at this resolution, so that floating-point error cannot break a tie. */
 const TIE_RESOLUTION_MM = 1e-6;
 
-export type ChargeNode = { charges: ChargeResult[]; centreShiftMm: number };
+type ChargeNode = { charges: ChargeResult[]; centreShiftMm: number };
 
 const measureWindow = (charges: ChargeResult[]): ChargeNode | undefined => {
   const centres = charges.flatMap(({ shots }) => findGroupCentre(listGroupImpacts(shots)) ?? []);

@@ -1,7 +1,7 @@
 import { deviation, mean } from "d3-array";
 
 /** The mean needs one velocity, and every other figure needs two. */
-export type VelocityMeasurement = {
+type VelocityMeasurement = {
   meanMps?: number;
   /** The sample standard deviation, with n − 1 degrees of freedom. */
   standardDeviationMps?: number;

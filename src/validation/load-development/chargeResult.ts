@@ -13,7 +13,7 @@ import { CHARGE_RULE, MAXIMUM_IMPACT_OFFSET_MM, SHOTS_PER_CHARGE_RULE } from "./
 const coordinateSchema = z.number().min(-MAXIMUM_IMPACT_OFFSET_MM).max(MAXIMUM_IMPACT_OFFSET_MM);
 
 /** In mm from the aim point: `x` to the right and `y` up. */
-export const impactSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
+const impactSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
 
 const shotSchema = z.object({
   /** Stored on every keystroke, so its text can be invalid. Read it with `getShotVelocityMps`. */
