@@ -38,12 +38,7 @@ const DEVICE_MODULES = [
   "react-native-permissions",
 ];
 
-const BARREL_MODULES = [
-  "@expo-google-fonts/ibm-plex-mono",
-  "@expo-google-fonts/vt323",
-  "date-fns",
-  "lucide-react-native",
-];
+const BARREL_MODULES = ["@expo-google-fonts/ibm-plex-mono", "date-fns", "lucide-react-native"];
 
 const HERMES_MESSAGE = "Hermes does not implement this built-in.";
 const PROPERTIES_MISSING_IN_HERMES = [

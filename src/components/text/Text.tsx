@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
+import { Text as NativeText, type TextProps } from "react-native";
 
 import type { ColorToken } from "../../theme";
 
@@ -30,21 +30,16 @@ const TONE_CLASSES: Record<Tone, string> = {
 /** Read-outs, labels and tables hold their layout up to this scale. Body text has no limit. */
 export const MAXIMUM_FONT_SCALE = 1.3;
 
-/** VT323 otherwise draws "fl" and "fi" in the width of one character. */
-const NO_LIGATURES: TextStyle = { fontVariant: ["no-common-ligatures"] };
-
 type Props = TextProps & { variant?: keyof typeof VARIANT_CLASSES; tone?: Tone };
 
 export const Text = ({
   variant = "body",
   tone = "text",
   className = "",
-  style,
   ...textProps
 }: Props): ReactElement => (
   <NativeText
     className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
-    style={[NO_LIGATURES, style]}
     maxFontSizeMultiplier={variant === "body" ? undefined : MAXIMUM_FONT_SCALE}
     {...textProps}
   />
