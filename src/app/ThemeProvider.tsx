@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useColorScheme } from "react-native";
 
-import { ThemeScope } from "../components/theme-scope/ThemeScope";
+import { ThemeScope } from "../components";
 import { usePreference } from "../hooks";
 import { NativeAppearance } from "./NativeAppearance";
 import { Scanlines } from "./Scanlines";

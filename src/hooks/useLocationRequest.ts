@@ -2,10 +2,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LocationFailure, LocationResult } from "../services/device";
-import {
-  attachCoordinates,
-  type LocatedCollectionName,
-} from "../services/storage/operations/logOperations";
+import { attachCoordinates, type LocatedCollectionName } from "../services/storage";
 import { formatDecimal } from "../units";
 import type { Coordinates } from "../validation";
 import { useDatabase } from "./useDatabase";

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 
-import { listSkippedKeys } from "../services/storage/skippedRecords";
+import { listSkippedKeys } from "../services/storage";
 import { useDatabase } from "./useDatabase";
 
 /** The number of unreadable records found so far. It grows as screens read their collections. */

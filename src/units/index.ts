@@ -2,6 +2,7 @@ export * from "./angularSize";
 export * from "./clockDirection";
 export * from "./correction";
 export * from "./format";
+export * from "./formatByteCount";
 export * from "./formatDateTime";
 export * from "./parseDecimal";
 export * from "./quantity";

@@ -5,3 +5,5 @@ export * from "./preferences";
 export * from "./rifles";
 export * from "./solver";
 export * from "./solver-tools";
+export * from "./tools/converterRules";
+export * from "./tools/windSpeedRange";

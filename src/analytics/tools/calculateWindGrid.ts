@@ -2,8 +2,7 @@ import { transpose } from "d3-array";
 
 import { integrateFlight, type TrajectoryInput } from "../../ballistics";
 import { convertQuantity, type Correction, type DistanceUnit, type Quantity } from "../../units";
-import type { Rifle } from "../../validation";
-import type { WindSpeed } from "../../validation/tools/windSpeedRange";
+import type { Rifle, WindSpeed } from "../../validation";
 import { calculateCorrections, type SightCorrections } from "../profiles";
 
 export type WindGridCell = {

@@ -2,8 +2,7 @@ import { range, sort } from "d3-array";
 
 import { MAXIMUM_DISTANCE_M } from "../../ballistics";
 import { convertValue, type DistanceUnit, formatTrimmedDecimal, type Quantity } from "../../units";
-import type { ProjectileType } from "../../validation";
-import type { WindSpeed, WindSpeedRange } from "../../validation/tools/windSpeedRange";
+import type { ProjectileType, WindSpeed, WindSpeedRange } from "../../validation";
 
 const COLUMN_COUNT = 5;
 const STEP_COUNT = 10;

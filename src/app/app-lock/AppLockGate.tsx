@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { AppState, View } from "react-native";
 import { useStore } from "zustand";
 
-import { BrandHeader } from "../../components/brand-header/BrandHeader";
+import { BrandHeader } from "../../components";
 import type { AppLock } from "./createAppLock";
 import { LockView } from "./LockView";
 

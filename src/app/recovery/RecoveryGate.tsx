@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 
 import { useDatabase } from "../../hooks";
-import { findRestorableSnapshot } from "../../services/storage/snapshot/restoreSnapshot";
+import { findRestorableSnapshot } from "../../services/storage";
 import { RestoreOffer } from "./RestoreOffer";
 import { useSkippedRecordsToast } from "./useSkippedRecordsToast";
 import { useStorageMaintenance } from "./useStorageMaintenance";

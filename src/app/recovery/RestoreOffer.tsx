@@ -5,15 +5,14 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, EmptyView, Notice } from "../../components";
-import { CountComparison } from "../../components/count-comparison/CountComparison";
+import { Button, CountComparison, EmptyView, Notice } from "../../components";
 import { useDatabase, useOverlays, useWriteOperation } from "../../hooks";
-import { countStoredRecords } from "../../services/storage/recordCounts";
-import { restoreSnapshot } from "../../services/storage/snapshot/restoreSnapshot";
 import {
+  countStoredRecords,
   deleteSnapshots,
+  restoreSnapshot,
   type SnapshotManifest,
-} from "../../services/storage/snapshot/snapshotFiles";
+} from "../../services/storage";
 import { formatDayAndTime } from "../../units";
 
 type Props = { snapshot: SnapshotManifest; onAnswered: () => void };

@@ -1,8 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useOverlays } from "../../hooks";
-import { useSkippedRecordCount } from "../../hooks/useSkippedRecordCount";
+import { useOverlays, useSkippedRecordCount } from "../../hooks";
 
 /** Reports unreadable records when their collection is first read. */
 export const useSkippedRecordsToast = (): void => {

@@ -2,10 +2,12 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { useDatabase } from "../../hooks";
-import { attemptCleanup } from "../../services/storage/attemptCleanup";
-import { deleteInactiveGenerations } from "../../services/storage/generations";
-import { updateSnapshot } from "../../services/storage/snapshot/updateSnapshot";
-import { deleteTemporaryFiles } from "../../services/storage/temporaryFiles";
+import {
+  attemptCleanup,
+  deleteInactiveGenerations,
+  deleteTemporaryFiles,
+  updateSnapshot,
+} from "../../services/storage";
 
 /**
  * On mount, deletes what the previous run left unfinished. Updates the snapshot when the app goes

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CONTENT_NAMES, type ContentCounts } from "../../services/storage/recordCounts";
+import { CONTENT_NAMES, type ContentCounts } from "../../services/storage";
 import { type TableColumn, TableHeader, TableRow } from "../table/Table";
 
 type Props = {

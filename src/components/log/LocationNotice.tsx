@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "../../hooks";
-import type { LocationStatus } from "../../hooks/useLocationRequest";
+import { type LocationStatus, useServices } from "../../hooks";
 import { Button } from "../button/Button";
 import { Notice } from "../notice/Notice";
 

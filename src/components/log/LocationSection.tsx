@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { LocationRequest } from "../../hooks/useLocationRequest";
+import type { LocationRequest } from "../../hooks";
 import type { Coordinates } from "../../validation";
 import { Button } from "../button/Button";
 import { SectionHeader } from "../section-header/SectionHeader";

@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findBestSessionGroup, getSessionGroupAngle, sumRounds } from "../../analytics";
-import { useAppNavigation } from "../../hooks";
-import { useSessions } from "../../hooks/useLogRecords";
+import { useAppNavigation, useSessions } from "../../hooks";
 import type { SessionFilter } from "../../types";
 import { formatDay, formatQuantity, NO_VALUE } from "../../units";
 import { Button } from "../button/Button";

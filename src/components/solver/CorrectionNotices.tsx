@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { describeIncludedCorrections, describeOmittedCorrections } from "../../analytics";
 import type { TrajectoryInput } from "../../ballistics";
-import { useCorrectionSettings } from "../../hooks/useSolverToolsPreferences";
+import { useCorrectionSettings } from "../../hooks";
 import { Notice } from "../notice/Notice";
 
 type Props = { trajectoryInput: TrajectoryInput };

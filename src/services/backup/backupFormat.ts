@@ -1,4 +1,4 @@
-import { CONTENT_NAMES } from "../storage/recordCounts";
+import { CONTENT_NAMES } from "../storage";
 
 export const BACKUP_FORMAT_NAME = "boreline-backup";
 export const BACKUP_MIME_TYPE = "application/json";

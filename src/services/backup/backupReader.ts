@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION } from "../storage/storageKeys";
+import { SCHEMA_VERSION } from "../storage";
 import { BackupError } from "./backupError";
 import { ARRAY_KEYS, BACKUP_FORMAT_NAME } from "./backupFormat";
 import { type BackupContent, ContentBuilder, type WritePhoto } from "./contentBuilder";

@@ -1,7 +1,12 @@
-import { COLLECTION_NAMES, type Database } from "../storage";
-import { attemptCleanup } from "../storage/attemptCleanup";
-import { deleteInactiveGenerations } from "../storage/generations";
-import { getRecordKey, getSingletonKey, SCHEMA_VERSION } from "../storage/storageKeys";
+import {
+  attemptCleanup,
+  COLLECTION_NAMES,
+  type Database,
+  deleteInactiveGenerations,
+  getRecordKey,
+  getSingletonKey,
+  SCHEMA_VERSION,
+} from "../storage";
 import { guardWrite } from "./backupError";
 import type { ReportProgress } from "./createProgressReporter";
 import type { StagedImport } from "./stageImport";

@@ -5,10 +5,10 @@ import {
   type Database,
   getPhotoUri,
   listPhotoNames,
+  listSkippedKeys,
   mapCollections,
   type StoredRecord,
 } from "../storage";
-import { listSkippedKeys } from "../storage/skippedRecords";
 import { MAXIMUM_PHOTO_BYTE_COUNT } from "./backupFormat";
 import type { ReportProgress } from "./createProgressReporter";
 

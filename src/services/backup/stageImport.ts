@@ -1,7 +1,12 @@
-import { type Database, getPhotoUri, mapCollections } from "../storage";
-import { attemptCleanup } from "../storage/attemptCleanup";
-import { createEmptyGeneration, deleteInactiveGenerations } from "../storage/generations";
-import type { ContentCounts } from "../storage/recordCounts";
+import {
+  attemptCleanup,
+  type ContentCounts,
+  createEmptyGeneration,
+  type Database,
+  deleteInactiveGenerations,
+  getPhotoUri,
+  mapCollections,
+} from "../storage";
 import { assertAvailableSpace, BackupError, guardWrite } from "./backupError";
 import { BASE64_LENGTH_PER_BYTE, MAXIMUM_FILE_BYTE_COUNT } from "./backupFormat";
 import { BackupReader } from "./backupReader";

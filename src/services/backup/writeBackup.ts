@@ -2,10 +2,12 @@ import { sum } from "d3-array";
 import { format } from "date-fns/format";
 
 import type { FileSystem } from "../device";
-import { COLLECTION_NAMES } from "../storage";
-import { attemptCleanup } from "../storage/attemptCleanup";
-import { SCHEMA_VERSION } from "../storage/storageKeys";
-import { EXPORT_DIRECTORY_NAME } from "../storage/temporaryFiles";
+import {
+  attemptCleanup,
+  COLLECTION_NAMES,
+  EXPORT_DIRECTORY_NAME,
+  SCHEMA_VERSION,
+} from "../storage";
 import { assertAvailableSpace, BackupError, guardWrite } from "./backupError";
 import {
   BACKUP_FORMAT_NAME,

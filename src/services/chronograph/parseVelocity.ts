@@ -1,4 +1,4 @@
-import { parseDecimal } from "../../units/parseDecimal";
+import { parseDecimal } from "../../units";
 import { ChronographFileError } from "./ChronographFileError";
 import { hasVelocityUnit } from "./velocityUnit";
 

@@ -5,10 +5,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { listGroupImpacts, replaceShotValues } from "../../../analytics";
-import { Button, SectionHeader } from "../../../components";
-import { GroupReadouts } from "../../../components/impact-canvas/GroupReadouts";
-import { ImpactCanvas } from "../../../components/impact-canvas/ImpactCanvas";
-import type { MarkerMove } from "../../../components/impact-canvas/markers";
+import {
+  Button,
+  GroupReadouts,
+  ImpactCanvas,
+  type MarkerMove,
+  SectionHeader,
+} from "../../../components";
 import {
   calculateInitialSpanMm,
   formatMarkerLabel,

@@ -3,10 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { SectionHeader, SwitchRow } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
-import {
-  type ChargeKey,
-  updateCharge,
-} from "../../../services/storage/operations/loadTestOperations";
+import { type ChargeKey, updateCharge } from "../../../services/storage";
 
 type Props = ChargeKey & { hasPressureSigns: boolean };
 

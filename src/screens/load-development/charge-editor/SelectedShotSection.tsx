@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { formatImpactPosition } from "../../../analytics";
 import { SectionHeader, SegmentedControl, SwitchRow } from "../../../components";
 import { useDisplayUnits, useWriteOperation } from "../../../hooks";
-import { updateShot } from "../../../services/storage/operations/loadTestOperations";
+import { updateShot } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 

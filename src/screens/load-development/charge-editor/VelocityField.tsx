@@ -3,10 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { QuantityField } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
-import {
-  type ChargeKey,
-  updateShot,
-} from "../../../services/storage/operations/loadTestOperations";
+import { type ChargeKey, updateShot } from "../../../services/storage";
 import { type DisplayUnits, parseDecimal, type Quantity } from "../../../units";
 import { getRangeInUnit, isBlank, parseQuantityField, VELOCITY_RULE } from "../../../validation";
 import { arePropsJsonEqual } from "../shared/arePropsJsonEqual";

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { findCyclicIndex } from "../../../analytics";
 import { useServices, useWriteOperation } from "../../../hooks";
-import { updateShot } from "../../../services/storage/operations/loadTestOperations";
+import { updateShot } from "../../../services/storage";
 import type { ChargeResult, Impact } from "../../../validation";
 
 type ShotKey = { chargeId: string; shotIndex: number };

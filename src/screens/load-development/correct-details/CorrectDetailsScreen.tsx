@@ -11,7 +11,7 @@ import {
   SectionHeader,
 } from "../../../components";
 import { useAppNavigation, useEditorForm } from "../../../hooks";
-import { correctTestDetails } from "../../../services/storage/operations/loadTestOperations";
+import { correctTestDetails } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { DISTANCE_RULE, testDetailsFormSchema } from "../../../validation";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";

@@ -5,10 +5,7 @@ import { useTranslation } from "react-i18next";
 import { describePressureLimit, isChargeSaved, type LoadTestRecords } from "../../../analytics";
 import { Button, Notice, Readout, ReadoutRow, Screen } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
-import {
-  selectCharge,
-  startRecording,
-} from "../../../services/storage/operations/loadTestOperations";
+import { selectCharge, startRecording } from "../../../services/storage";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { DistanceShot } from "../shared/DistanceShot";

@@ -12,7 +12,7 @@ import {
   SectionHeader,
 } from "../../../components";
 import { useAppNavigation, useEditorForm, useRecordId } from "../../../hooks";
-import { saveTestPlan } from "../../../services/storage/operations/loadTestOperations";
+import { saveTestPlan } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import { DISTANCE_RULE, type PlanForm, planFormSchema } from "../../../validation";
 import { useCrossFieldValidation } from "../shared/useCrossFieldValidation";

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { isShotEntered, type LoadTestRecords } from "../../../analytics";
 import { Button, Screen } from "../../../components";
 import { useKeepScreenAwake, useWriteOperation } from "../../../hooks";
-import { selectCharge } from "../../../services/storage/operations/loadTestOperations";
+import { selectCharge } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { ChargeEditor } from "../charge-editor/ChargeEditor";
 import { ChargeFooter } from "../charge-editor/ChargeFooter";

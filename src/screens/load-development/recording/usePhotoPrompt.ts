@@ -2,7 +2,7 @@ import Camera from "lucide-react-native/icons/camera";
 import { useTranslation } from "react-i18next";
 
 import { useOverlays, usePhotoCapture, useWriteOperation } from "../../../hooks";
-import { updateTestPhotos } from "../../../services/storage/operations/loadTestOperations";
+import { updateTestPhotos } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 

@@ -9,10 +9,7 @@ import {
   isShotEntered,
 } from "../../../analytics";
 import { useAppNavigation, useOverlays, useWriteOperation } from "../../../hooks";
-import {
-  finishRecording,
-  saveCharge,
-} from "../../../services/storage/operations/loadTestOperations";
+import { finishRecording, saveCharge } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import type { ChargeEditorProps } from "../charge-editor/chargeEditorProps";
 import { usePhotoPrompt } from "./usePhotoPrompt";

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatChargeFigures, getChargeFigureHeading } from "../../../analytics";
-import { Notice, Readout, Sheet } from "../../../components";
-import { ImpactCanvas } from "../../../components/impact-canvas/ImpactCanvas";
+import { ImpactCanvas, Notice, Readout, Sheet } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult, LoadTest } from "../../../validation";

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
 import { Button } from "../../../components";
-import { useDatabase, useDisplayUnits } from "../../../hooks";
-import { usePdfExport } from "../../../hooks/usePdfExport";
+import { useDatabase, useDisplayUnits, usePdfExport } from "../../../hooks";
 import { createLoadTestReport } from "../../../services/reports";
 import { getReportDirectoryUri } from "../../../services/storage";
 

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
-import { SectionHeader } from "../../../components";
-import { ImpactCanvas } from "../../../components/impact-canvas/ImpactCanvas";
+import { ImpactCanvas, SectionHeader } from "../../../components";
 import { listLadderMarkers } from "../shared/targetMarkers";
 
 const CANVAS_HEIGHT = 340;

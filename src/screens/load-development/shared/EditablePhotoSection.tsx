@@ -3,10 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PhotoStrip, SectionHeader } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
-import {
-  type PhotoOwner,
-  updateTestPhotos,
-} from "../../../services/storage/operations/loadTestOperations";
+import { type PhotoOwner, updateTestPhotos } from "../../../services/storage";
 import { arePropsJsonEqual } from "./arePropsJsonEqual";
 
 type Props = PhotoOwner & { photoNames: readonly string[]; detail: string };

@@ -1,4 +1,4 @@
-import type { ImpactMarker } from "../../../components/impact-canvas/markers";
+import type { ImpactMarker } from "../../../components";
 import { convertQuantity } from "../../../units";
 import type { ChargeResult, LoadTest } from "../../../validation";
 

@@ -4,18 +4,23 @@ import { useTranslation } from "react-i18next";
 
 import {
   Button,
+  DateTimeField,
   DeleteRecordButton,
   FormQuantityField,
   FormSelectField,
   FormTextField,
+  LocationSection,
   Screen,
   SegmentedControl,
 } from "../../../components";
-import { DateTimeField } from "../../../components/fields/DateTimeField";
-import { LocationSection } from "../../../components/log/LocationSection";
-import { useAppNavigation, useEditorForm, usePreference, useRecordId } from "../../../hooks";
-import { useLocationRequest } from "../../../hooks/useLocationRequest";
-import { useNameOptions } from "../../../hooks/useNameOptions";
+import {
+  useAppNavigation,
+  useEditorForm,
+  useLocationRequest,
+  useNameOptions,
+  usePreference,
+  useRecordId,
+} from "../../../hooks";
 import { saveRecord } from "../../../services/storage";
 import { formatDayAndTime } from "../../../units";
 import {

@@ -2,11 +2,13 @@ import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { SwitchRow } from "../../../components";
-import { CoordinateFields, type CoordinatesForm } from "../../../components/log/CoordinateFields";
-import { LocationNotice } from "../../../components/log/LocationNotice";
-import { usePreference, useWriteOperation } from "../../../hooks";
-import type { LocationRequest } from "../../../hooks/useLocationRequest";
+import {
+  CoordinateFields,
+  type CoordinatesForm,
+  LocationNotice,
+  SwitchRow,
+} from "../../../components";
+import { type LocationRequest, usePreference, useWriteOperation } from "../../../hooks";
 
 type Props = { locationRequest: LocationRequest };
 

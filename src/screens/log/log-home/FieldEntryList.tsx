@@ -3,9 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeOutcomes } from "../../../analytics";
-import { EmptyList } from "../../../components/log/EmptyList";
-import { MonthList } from "../../../components/log/MonthList";
-import { useFieldEntries } from "../../../hooks/useLogRecords";
+import { EmptyList, MonthList } from "../../../components";
+import { useFieldEntries } from "../../../hooks";
 import type { FieldEntry } from "../../../validation";
 import { FieldEntryRow } from "./FieldEntryRow";
 

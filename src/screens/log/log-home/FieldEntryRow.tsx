@@ -7,8 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatCoordinates } from "../../../analytics";
-import { Icon, ListRow, Text } from "../../../components";
-import { DayBlock } from "../../../components/log/DayBlock";
+import { DayBlock, Icon, ListRow, Text } from "../../../components";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import { formatDay, formatQuantity, joinSummary } from "../../../units";
 import type { FieldEntry } from "../../../validation";

@@ -2,8 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Screen, SegmentedControl } from "../../../components";
-import { CollectionGate } from "../../../components/log/CollectionGate";
+import { Button, CollectionGate, Screen, SegmentedControl } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import type { SessionFilter } from "../../../types";
 import { SessionList } from "../session-list/SessionList";

@@ -5,11 +5,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type ListedVenue, sortVenues } from "../../../analytics";
-import { SegmentedControl, Text } from "../../../components";
-import { EmptyList } from "../../../components/log/EmptyList";
-import { LocationNotice } from "../../../components/log/LocationNotice";
-import { useRecords } from "../../../hooks";
-import { useLocationRequest } from "../../../hooks/useLocationRequest";
+import { EmptyList, LocationNotice, SegmentedControl, Text } from "../../../components";
+import { useLocationRequest, useRecords } from "../../../hooks";
 import type { Coordinates } from "../../../validation";
 import { VenueRow } from "./VenueRow";
 

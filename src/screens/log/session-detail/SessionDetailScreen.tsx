@@ -6,11 +6,11 @@ import {
   Button,
   DeletedRecordScreen,
   DeleteRecordButton,
+  NotesSection,
   PhotoStrip,
   Screen,
   SectionHeader,
 } from "../../../components";
-import { NotesSection } from "../../../components/log/NotesSection";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { formatDay } from "../../../units";

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { listRifleLoads } from "../../../analytics";
 import { FormSelectField, SelectField } from "../../../components";
-import { useRecords } from "../../../hooks";
-import { listNameOptions, useNameOptions } from "../../../hooks/useNameOptions";
+import { listNameOptions, useNameOptions, useRecords } from "../../../hooks";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
 export const RifleFields = memo(function RifleFields({ form }: SessionSectionProps): ReactElement {

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import {
   Button,
+  DateTimeField,
   DeletedRecordScreen,
   FormNumberField,
   FormTextField,
   Screen,
   SectionHeader,
 } from "../../../components";
-import { DateTimeField } from "../../../components/fields/DateTimeField";
 import {
   useAppNavigation,
   useEditorForm,
@@ -18,9 +18,9 @@ import {
   useRecord,
   useRecordId,
   useSelectedProfile,
+  useSessions,
 } from "../../../hooks";
-import { useSessions } from "../../../hooks/useLogRecords";
-import { saveShootingSession } from "../../../services/storage/operations/logOperations";
+import { saveShootingSession } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import {
   createSessionForm,

@@ -5,7 +5,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormSelectField, FormTextField } from "../../../components";
-import { useNameOptions } from "../../../hooks/useNameOptions";
+import { useNameOptions } from "../../../hooks";
 import { FieldWithAction } from "./FieldWithAction";
 import type { SessionSectionProps } from "./sessionSectionProps";
 

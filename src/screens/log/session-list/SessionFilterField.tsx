@@ -2,7 +2,7 @@ import { type Dispatch, memo, type ReactElement, type SetStateAction } from "rea
 import { useTranslation } from "react-i18next";
 
 import { SelectField } from "../../../components";
-import { useNameOptions } from "../../../hooks/useNameOptions";
+import { useNameOptions } from "../../../hooks";
 import type { SessionFilter } from "../../../types";
 
 const FILTER_COLLECTIONS = { rifleId: "rifles", venueId: "venues" } as const;

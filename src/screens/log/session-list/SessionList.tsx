@@ -4,12 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { sumRounds } from "../../../analytics";
-import { FieldRow } from "../../../components";
-import { EmptyList } from "../../../components/log/EmptyList";
-import { MonthList } from "../../../components/log/MonthList";
-import { SessionRow } from "../../../components/log/SessionRow";
-import { useRecord, useRecords } from "../../../hooks";
-import { useSessions } from "../../../hooks/useLogRecords";
+import { EmptyList, FieldRow, MonthList, SessionRow } from "../../../components";
+import { useRecord, useRecords, useSessions } from "../../../hooks";
 import { i18n } from "../../../i18n";
 import type { SessionFilter } from "../../../types";
 import type { ShootingSession } from "../../../validation";

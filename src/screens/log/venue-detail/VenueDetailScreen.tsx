@@ -3,9 +3,14 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, DeletedRecordScreen, DeleteRecordButton, Screen } from "../../../components";
-import { NotesSection } from "../../../components/log/NotesSection";
-import { SessionHistory } from "../../../components/log/SessionHistory";
+import {
+  Button,
+  DeletedRecordScreen,
+  DeleteRecordButton,
+  NotesSection,
+  Screen,
+  SessionHistory,
+} from "../../../components";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { VenueCard } from "./VenueCard";

@@ -6,18 +6,18 @@ import {
   Button,
   FormQuantityField,
   FormTextField,
+  LocationSection,
   Screen,
   SegmentedControl,
 } from "../../../components";
-import { LocationSection } from "../../../components/log/LocationSection";
 import {
   useAppNavigation,
   useEditorForm,
+  useLocationRequest,
   usePreference,
   useRecord,
   useRecordId,
 } from "../../../hooks";
-import { useLocationRequest } from "../../../hooks/useLocationRequest";
 import { saveRecord } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { createVenueForm, DISTANCE_RULE, VENUE_TYPES, venueFormSchema } from "../../../validation";

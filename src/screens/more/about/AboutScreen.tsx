@@ -6,8 +6,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Badge, Card, Icon, Notice, Screen, SectionHeader, Text } from "../../../components";
-import { BrandHeader } from "../../../components/brand-header/BrandHeader";
+import {
+  Badge,
+  BrandHeader,
+  Card,
+  Icon,
+  Notice,
+  Screen,
+  SectionHeader,
+  Text,
+} from "../../../components";
 import { APP_VERSION } from "../appConfig";
 
 const CREDITS = [

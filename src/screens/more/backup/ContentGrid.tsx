@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 
 import { Readout } from "../../../components";
 import { useDatabase } from "../../../hooks";
-import { CONTENT_NAMES, countStoredContent } from "../../../services/storage/recordCounts";
+import { CONTENT_NAMES, countStoredContent } from "../../../services/storage";
 
 /** The number of records of each kind, and of photos. It is counted again after each change. */
 export const ContentGrid = (): ReactElement => {

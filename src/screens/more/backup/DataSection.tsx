@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Icon, ListRow, SectionHeader } from "../../../components";
 import { useAppNavigation, useDatabase, useOverlays } from "../../../hooks";
-import { deleteAllData } from "../../../services/storage/deleteAllData";
+import { deleteAllData } from "../../../services/storage";
 import { useLastExportSummary } from "./useLastExportSummary";
 
 /** The last section of Settings. */

@@ -4,13 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Card, Icon, Notice, Screen, Text } from "../../../components";
-import { CountComparison } from "../../../components/count-comparison/CountComparison";
+import { Button, Card, CountComparison, Icon, Notice, Screen, Text } from "../../../components";
 import { useDatabase } from "../../../hooks";
 import { countStagedContent } from "../../../services/backup";
-import { countStoredContent, sumCounts } from "../../../services/storage/recordCounts";
-import { formatDayAndTime, joinSummary } from "../../../units";
-import { formatByteCount } from "../../../units/formatByteCount";
+import { countStoredContent, sumCounts } from "../../../services/storage";
+import { formatByteCount, formatDayAndTime, joinSummary } from "../../../units";
 import { FailureCard } from "./FailureCard";
 import type { PendingImport } from "./useBackupImport";
 import { useLastExportSummary } from "./useLastExportSummary";

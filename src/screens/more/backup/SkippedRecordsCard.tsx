@@ -3,9 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components";
-import { useDatabase, useOverlays, useWriteOperation } from "../../../hooks";
-import { useSkippedRecordCount } from "../../../hooks/useSkippedRecordCount";
-import { deleteSkippedRecords, findAllSkippedKeys } from "../../../services/storage/skippedRecords";
+import { useDatabase, useOverlays, useSkippedRecordCount, useWriteOperation } from "../../../hooks";
+import { deleteSkippedRecords, findAllSkippedKeys } from "../../../services/storage";
 import { WarningCard } from "./WarningCard";
 
 export const SkippedRecordsCard = (): ReactElement | null => {

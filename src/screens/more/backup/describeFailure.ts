@@ -1,7 +1,7 @@
 import { i18n } from "../../../i18n";
 import { BackupError, type BackupFailure } from "../../../services/backup";
-import { SCHEMA_VERSION } from "../../../services/storage/storageKeys";
-import { formatByteCount } from "../../../units/formatByteCount";
+import { SCHEMA_VERSION } from "../../../services/storage";
+import { formatByteCount } from "../../../units";
 
 /** A value comes from the imported file and can have any length. */
 const MAXIMUM_VALUE_LENGTH = 80;

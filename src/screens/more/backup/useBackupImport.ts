@@ -8,7 +8,7 @@ import {
   type StagedImport,
   stageImport,
 } from "../../../services/backup";
-import { attemptCleanup } from "../../../services/storage/attemptCleanup";
+import { attemptCleanup } from "../../../services/storage";
 import type { RunTransfer } from "./useTransfer";
 
 export type PendingImport = StagedImport & { fileName: string };

@@ -4,8 +4,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { Icon, Text, type Tone } from "../../../components";
-import { ThemeScope } from "../../../components/theme-scope/ThemeScope";
+import { Icon, Text, ThemeScope, type Tone } from "../../../components";
 import type { UserPreferences } from "../../../validation";
 
 type ReadoutProps = { icon: LucideIcon; tone: Tone; value: string };

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
+  CorrectionNotices,
   CorrectionUnitControl,
   FieldRow,
   NumberField,
   Screen,
   SolverSetupGate,
 } from "../../../components";
-import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
 import {
   type SolverSetup,
   useCorrectionUnit,

@@ -6,15 +6,14 @@ import { findHuntingRange } from "../../../analytics";
 import { sampleFlight } from "../../../ballistics";
 import {
   FieldRow,
+  MessageCard,
   Notice,
   ProfileCard,
   QuantityField,
   Screen,
   SolverSetupGate,
 } from "../../../components";
-import { MessageCard } from "../../../components/message-card/MessageCard";
-import { type SolverSetup, usePreference } from "../../../hooks";
-import { useSolverToolsUpdate } from "../../../hooks/useSolverToolsPreferences";
+import { type SolverSetup, usePreference, useSolverToolsUpdate } from "../../../hooks";
 import {
   createHuntingLimits,
   type HuntingLimits,

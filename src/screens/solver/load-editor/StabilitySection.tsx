@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Notice, SectionHeader } from "../../../components";
-import { StabilityGauge } from "../../../components/solver/StabilityGauge";
+import { Notice, SectionHeader, StabilityGauge } from "../../../components";
 import { parseFormStability, type Rifle } from "../../../validation";
 import type { LoadSectionProps } from "./loadSectionProps";
 

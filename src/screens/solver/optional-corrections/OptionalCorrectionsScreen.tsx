@@ -1,14 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen, SectionHeader, SolverSetupGate, SwitchRow, Text } from "../../../components";
-import { MissingSpinCard } from "../../../components/solver/MissingSpinCard";
-import { SolutionSummary } from "../../../components/solver/SolutionSummary";
-import type { SolverSetup } from "../../../hooks";
 import {
-  useCorrectionSettings,
-  useSolverToolsUpdate,
-} from "../../../hooks/useSolverToolsPreferences";
+  MissingSpinCard,
+  Screen,
+  SectionHeader,
+  SolutionSummary,
+  SolverSetupGate,
+  SwitchRow,
+  Text,
+} from "../../../components";
+import { type SolverSetup, useCorrectionSettings, useSolverToolsUpdate } from "../../../hooks";
 import { formatQuantity } from "../../../units";
 import type { CorrectionSettings, OptionalCorrection } from "../../../validation";
 import { CoriolisFields } from "./CoriolisFields";

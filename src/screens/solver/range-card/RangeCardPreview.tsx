@@ -7,13 +7,13 @@ import type { RangeCard } from "../../../analytics";
 import {
   Badge,
   Card,
+  MessageCard,
   Notice,
   type TableColumn,
   TableHeader,
   TableRow,
   Text,
 } from "../../../components";
-import { MessageCard } from "../../../components/message-card/MessageCard";
 
 const PREVIEW_ROW_COUNT = 10;
 

@@ -19,10 +19,10 @@ import {
   useDatabase,
   useDisplayUnits,
   useFlightLimits,
+  usePdfExport,
   useTableRangeFields,
 } from "../../../hooks";
-import { usePdfExport } from "../../../hooks/usePdfExport";
-import { createRangeCardReport } from "../../../services/reports/range-card/createRangeCardReport";
+import { createRangeCardReport } from "../../../services/reports";
 import { getReportDirectoryUri } from "../../../services/storage";
 import { RangeCardPreview } from "./RangeCardPreview";
 

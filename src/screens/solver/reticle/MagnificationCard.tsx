@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, RulerDial, Text } from "../../../components";
-import { useSolverToolsUpdate } from "../../../hooks/useSolverToolsPreferences";
+import { useSolverToolsUpdate } from "../../../hooks";
 import { MAGNIFICATION_RULE } from "../../../validation";
 
 const MAGNIFICATION_STEP = 1;

@@ -4,9 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import { calculateCorrections, findHoldoverDistanceM, type ReticleScale } from "../../../analytics";
 import { sampleFlight } from "../../../ballistics";
-import { Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
-import { MessageCard } from "../../../components/message-card/MessageCard";
-import { OutOfReachCard } from "../../../components/solver/OutOfReachCard";
+import {
+  Card,
+  MessageCard,
+  Notice,
+  OutOfReachCard,
+  Readout,
+  ReadoutRow,
+  Text,
+} from "../../../components";
 import { type SolverSetup, useTargetRow } from "../../../hooks";
 import {
   calculateAngularSize,

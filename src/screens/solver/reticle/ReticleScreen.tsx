@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { calculateReticleScale } from "../../../analytics";
-import { Screen, SolverSetupGate } from "../../../components";
-import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
+import { CorrectionNotices, Screen, SolverSetupGate } from "../../../components";
 import { type SolverSetup, useKeepScreenAwake, usePreference } from "../../../hooks";
 import { createDefaultReticle, type Reticle } from "../../../validation";
 import { MagnificationCard } from "./MagnificationCard";

@@ -6,15 +6,15 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   Card,
+  CollectionGate,
   DeletedRecordScreen,
   DeleteRecordButton,
   Readout,
   ReadoutRow,
   Screen,
+  SessionHistory,
   Text,
 } from "../../../components";
-import { CollectionGate } from "../../../components/log/CollectionGate";
-import { SessionHistory } from "../../../components/log/SessionHistory";
 import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../../../hooks";
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";

@@ -7,20 +7,20 @@ import { calculateStabilityFactor, type TrajectoryRow } from "../../../ballistic
 import {
   Button,
   CorrectionUnitControl,
+  MissingSpinCard,
+  OutOfReachCard,
   Screen,
   SectionHeader,
   SolverSetupGate,
+  StabilityGauge,
 } from "../../../components";
-import { MissingSpinCard } from "../../../components/solver/MissingSpinCard";
-import { OutOfReachCard } from "../../../components/solver/OutOfReachCard";
-import { StabilityGauge } from "../../../components/solver/StabilityGauge";
 import {
   type SolverSetup,
   useAppNavigation,
+  useCorrectionSettings,
   useCorrectionUnit,
   useTargetRow,
 } from "../../../hooks";
-import { useCorrectionSettings } from "../../../hooks/useSolverToolsPreferences";
 import { CorrectionPartsCard } from "./CorrectionPartsCard";
 import { FlightSection } from "./FlightSection";
 

@@ -2,8 +2,7 @@ import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Sheet } from "../../../components";
-import { SolutionSummary } from "../../../components/solver/SolutionSummary";
+import { Sheet, SolutionSummary } from "../../../components";
 import type { Profile } from "../../../validation";
 import { AirCard } from "./AirCard";
 import { AirFields } from "./AirFields";

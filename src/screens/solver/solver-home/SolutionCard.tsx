@@ -3,9 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { calculateCorrections } from "../../../analytics";
-import { Card, Readout, ReadoutRow } from "../../../components";
-import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
-import { OutOfReachCard } from "../../../components/solver/OutOfReachCard";
+import { Card, CorrectionNotices, OutOfReachCard, Readout, ReadoutRow } from "../../../components";
 import { type SolverSetup, useDisplayUnits, useTargetRow } from "../../../hooks";
 import { convertValue, formatDecimal, formatEnergy } from "../../../units";
 import { CorrectionReadout } from "./CorrectionReadout";

@@ -7,8 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { TargetFace, TargetPoint } from "../../../analytics";
-import { Text } from "../../../components";
-import { TargetFaceDrawing } from "../../../components/target-face/TargetFaceDrawing";
+import { TargetFaceDrawing, Text } from "../../../components";
 import { useMeasuredWidth } from "../../../hooks";
 import { Crosshair } from "./Crosshair";
 import { ImpactMarker } from "./ImpactMarker";

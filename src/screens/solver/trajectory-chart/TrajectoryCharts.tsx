@@ -6,13 +6,13 @@ import { View } from "react-native";
 import {
   Card,
   type ChartSeries,
+  CorrectionNotices,
   LineChart,
   Readout,
   ReadoutRow,
   SectionHeader,
   Text,
 } from "../../../components";
-import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
 import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
 import { convertValue, formatOffset, formatTrimmedDecimal } from "../../../units";
 import { listChartRows } from "./listChartRows";

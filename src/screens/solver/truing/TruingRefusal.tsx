@@ -6,8 +6,7 @@ import { View } from "react-native";
 
 import type { TruingResult } from "../../../analytics";
 import { TRUING_LIMITS, type TruingParameter } from "../../../ballistics";
-import { Icon, Text } from "../../../components";
-import { MessageCard } from "../../../components/message-card/MessageCard";
+import { Icon, MessageCard, Text } from "../../../components";
 import { formatQuantity, type Quantity } from "../../../units";
 
 const LIKELY_CAUSES = ["zero", "distance", "turret", "dragModel", "conditions"] as const;

@@ -7,6 +7,8 @@ import { describeSolverInput, formatTruingValue, solveTruing } from "../../../an
 import { TRUING_PARAMETERS, type TruingParameter } from "../../../ballistics";
 import {
   Button,
+  CorrectionNotices,
+  MessageCard,
   Notice,
   ProfileCard,
   Screen,
@@ -15,8 +17,6 @@ import {
   SegmentedControl,
   SolverSetupGate,
 } from "../../../components";
-import { MessageCard } from "../../../components/message-card/MessageCard";
-import { CorrectionNotices } from "../../../components/solver/CorrectionNotices";
 import type { SolverSetup } from "../../../hooks";
 import { isBlank, parseTruingDraft, type TruingDraft } from "../../../validation";
 import { ObservationFields } from "./ObservationFields";

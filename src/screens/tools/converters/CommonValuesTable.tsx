@@ -7,7 +7,7 @@ import { formatConversion } from "../../../analytics";
 import { SectionHeader, TableHeader, TableRow } from "../../../components";
 import type { ConverterId } from "../../../types";
 import { convertQuantity, type Quantity } from "../../../units";
-import { type ConverterUnit, getConverterRule } from "../../../validation/tools/converterRules";
+import { type ConverterUnit, getConverterRule } from "../../../validation";
 import { COMMON_VALUES } from "./converterContent";
 
 const SIGNIFICANT_DIGIT_COUNT = 4;

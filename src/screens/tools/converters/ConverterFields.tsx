@@ -6,11 +6,7 @@ import { formatConversion } from "../../../analytics";
 import { Card, Notice, NumberField } from "../../../components";
 import type { ConverterId } from "../../../types";
 import type { Quantity } from "../../../units";
-import {
-  type ConverterUnit,
-  getConverterRule,
-  parseConverterField,
-} from "../../../validation/tools/converterRules";
+import { type ConverterUnit, getConverterRule, parseConverterField } from "../../../validation";
 
 type Props = {
   converterId: ConverterId;

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 
 import { Icon, Text } from "../../../components";
 import type { ConverterId } from "../../../types";
-import { CONVERTER_IDS } from "../../../validation/tools/converterRules";
+import { CONVERTER_IDS } from "../../../validation";
 import { CONVERTER_ICONS } from "./converterContent";
 
 type Props = { value: ConverterId; onChange: (converterId: ConverterId) => void };

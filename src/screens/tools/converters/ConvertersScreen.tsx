@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "../../../components";
 import type { ConverterId, ScreenProps } from "../../../types";
 import type { Quantity } from "../../../units";
-import type { ConverterUnit } from "../../../validation/tools/converterRules";
+import type { ConverterUnit } from "../../../validation";
 import { CommonValuesTable } from "./CommonValuesTable";
 import { COMMON_VALUES } from "./converterContent";
 import { ConverterFields } from "./ConverterFields";

@@ -10,7 +10,7 @@ import Zap from "lucide-react-native/icons/zap";
 
 import type { ConverterId } from "../../../types";
 import type { Quantity } from "../../../units";
-import type { ConverterUnit } from "../../../validation/tools/converterRules";
+import type { ConverterUnit } from "../../../validation";
 
 export const CONVERTER_ICONS: Record<ConverterId, LucideIcon> = {
   distance: MoveHorizontal,

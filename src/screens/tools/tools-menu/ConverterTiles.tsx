@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Card, Icon, Text } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { joinSummary } from "../../../units";
-import { CONVERTER_IDS, getConverterRule } from "../../../validation/tools/converterRules";
+import { CONVERTER_IDS, getConverterRule } from "../../../validation";
 import { CONVERTER_ICONS } from "../converters/converterContent";
 
 export const ConverterTiles = memo(function ConverterTiles(): ReactElement {

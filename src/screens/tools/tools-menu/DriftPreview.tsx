@@ -6,8 +6,7 @@ import { calculateWindGrid, listWindGridSpeeds } from "../../../analytics";
 import { Text } from "../../../components";
 import { useAppTheme, useSolverSetup } from "../../../hooks";
 import { formatClockDirection, formatQuantity } from "../../../units";
-import type { Profile } from "../../../validation";
-import { DEFAULT_WIND_SPEED_RANGES } from "../../../validation/tools/windSpeedRange";
+import { DEFAULT_WIND_SPEED_RANGES, type Profile } from "../../../validation";
 import { createShadeColor } from "../wind-effect/createShadeColor";
 import { formatWindGrid } from "../wind-effect/formatWindGrid";
 

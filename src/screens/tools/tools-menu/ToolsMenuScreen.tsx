@@ -2,8 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findNearestFace } from "../../../analytics";
-import { ProfileCard, Screen, SectionHeader, WindClock } from "../../../components";
-import { TargetFaceDrawing } from "../../../components/target-face/TargetFaceDrawing";
+import {
+  ProfileCard,
+  Screen,
+  SectionHeader,
+  TargetFaceDrawing,
+  WindClock,
+} from "../../../components";
 import { useAppNavigation, useSelectedProfile, useSolverDraft } from "../../../hooks";
 import { parseDirectionDeg } from "../../../validation";
 import { ConverterTiles } from "./ConverterTiles";

@@ -9,14 +9,14 @@ import {
   SolverSetupGate,
 } from "../../../components";
 import { type SolverSetup, useCorrectionUnit, useKeepScreenAwake } from "../../../hooks";
-import { WIND_SPEED_RULE } from "../../../validation";
 import {
   DEFAULT_WIND_SPEED_RANGES,
   parseWindSpeedRange,
   RANGE_BOUNDS,
   updateWindSpeedRange,
+  WIND_SPEED_RULE,
   type WindSpeedRange,
-} from "../../../validation/tools/windSpeedRange";
+} from "../../../validation";
 import { DirectionCard } from "./DirectionCard";
 import { WindGridSection } from "./WindGridSection";
 

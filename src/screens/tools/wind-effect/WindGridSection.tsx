@@ -11,7 +11,7 @@ import {
 import { Notice } from "../../../components";
 import { type SolverSetup, useFlightLimits } from "../../../hooks";
 import { type CorrectionUnit, formatQuantity } from "../../../units";
-import type { WindSpeedRange } from "../../../validation/tools/windSpeedRange";
+import type { WindSpeedRange } from "../../../validation";
 import { getDriftDirection } from "./getDriftDirection";
 import { ImpactSheet } from "./ImpactSheet";
 import { WindGrid } from "./WindGrid";

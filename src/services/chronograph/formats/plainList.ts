@@ -1,4 +1,4 @@
-import { isInRange } from "../../../units/parseDecimal";
+import { isInRange } from "../../../units";
 import { ChronographFileError } from "../ChronographFileError";
 import { parseMagnitude, parseVelocity } from "../parseVelocity";
 import type { ChronographSeries, Row, Sheet } from "../types";
