@@ -1,3 +1,4 @@
+import { ChronographImportScreen } from "../../screens/load-development/chronograph-import/ChronographImportScreen";
 import { CorrectDetailsScreen } from "../../screens/load-development/correct-details/CorrectDetailsScreen";
 import { CorrectShotsScreen } from "../../screens/load-development/correct-shots/CorrectShotsScreen";
 import { LoadTestDetailScreen } from "../../screens/load-development/load-test-detail/LoadTestDetailScreen";
@@ -15,5 +16,6 @@ export const LOAD_DEVELOPMENT_SCREENS: ScreenTable<LoadDevelopmentRoutes> = {
   LoadTestRecording: { component: RecordingScreen, hidesTabBar: true },
   CorrectDetails: { component: CorrectDetailsScreen, hidesTabBar: true },
   CorrectShots: { component: CorrectShotsScreen, hidesTabBar: true },
+  ChronographImport: { component: ChronographImportScreen, hidesTabBar: true },
   PhotoViewer: { component: PhotoViewerScreen, hidesTabBar: true },
 };

@@ -1,4 +1,6 @@
 export const chronograph = {
+  title: "Chronograph",
+  open: "Import chronograph",
   sheetError: "Sheet “{{sheetName}}”. {{message}}",
   errors: {
     fileTooLarge: "This file is over the {{limitMb}} MB limit. Export fewer sessions at a time.",

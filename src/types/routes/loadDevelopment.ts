@@ -7,6 +7,7 @@ export type LoadDevelopmentRoutes = {
   LoadTestRecording: { testId: string };
   CorrectDetails: { testId: string };
   CorrectShots: { testId: string; initialChargeIndex: number };
+  ChronographImport: { testId: string };
   PhotoViewer: {
     photoNames: readonly string[];
     /** One for each of `photoNames`. */
