@@ -1,4 +1,5 @@
 export * from "./profiles";
+export * from "./chronograph";
 export * from "./load-development";
 export * from "./log";
 export * from "./solver-tools";

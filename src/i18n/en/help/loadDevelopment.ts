@@ -67,6 +67,36 @@ export const loadDevelopmentArticles = {
       },
     ],
   },
+  chronographImport: {
+    title: "Importing a chronograph file",
+    summary: "Fill a test's velocities from an export, and check them before anything changes.",
+    sections: [
+      {
+        heading: "Getting the file",
+        body: "Export the session from your chronograph's app, or copy it from its card, to the files on this phone. Boreline reads Garmin Xero, LabRadar, MagnetoSpeed and Athlon exports, and any list with one velocity on each line. A CSV can be up to 1 MB and an XLSX up to 10 MB. If the file names no unit, you are asked for it.",
+      },
+      {
+        heading: "Several series",
+        body: "Tap the series of this test in the order you fired them. By series gives the first one you tapped to the lightest chosen charge, and so on. If each charge has its own file, import them one at a time and choose only that charge.",
+      },
+      {
+        heading: "Order and charges",
+        body: "In order fills one charge before the next. Round-robin gives one reading to each charge in turn. Tap a charge to skip it. Each shows the average it would get: if these don't rise with the charge, check the order.",
+      },
+      {
+        heading: "Sighters and missed shots",
+        body: "The cross drops a reading that isn't part of the test, and the later ones move up. The plus inserts a missed shot above a reading, and the later ones move down; use it too for a shot you didn't fire. A reading of 0 is already a missed shot.",
+      },
+      {
+        heading: "Readings that look wrong",
+        body: "A reading far from the trend of the others is marked, and is imported unless you drop it. If it was your shot but the chronograph misread it, drop it and insert a missed shot in its place.",
+      },
+      {
+        heading: "Velocities you already entered",
+        body: "A reading replaces the velocity of its shot, and a missed shot clears it. The preview shows each one, and Boreline asks first. Shots after the last reading keep theirs.",
+      },
+    ],
+  },
   loadTestResult: {
     title: "Reading a result",
     summary: "The suggested node, the charts and the figures of each charge.",
@@ -76,12 +106,28 @@ export const loadDevelopmentArticles = {
         body: "The node is the three charges in a row whose group centres move least from one to the next. Each needs an impact, and a tie goes to the lighter charges. Nothing at or above a charge with pressure signs is suggested. Confirm a node with more shots before you rely on it.",
       },
       {
+        heading: "What the numbers prove",
+        body: "The rule always names a node, even if all charges shoot alike. The sentence under it says whether the centres move more than the scatter within the groups explains (a one-way ANOVA sideways and another in height, each at 2.5%). Identical charges still pass about 1 time in 20, so a node is never proven. Called flyers and charges at or above pressure signs take no part, and one shot per charge cannot tell.",
+      },
+      {
+        heading: "The 90% ranges",
+        body: "A few shots give only a rough SD: after three, the true SD may be anywhere from 0.6 to 4.4 times the one you measured. The mean radius beside it is the Rayleigh estimate of what many shots would give. It is larger than the one measured on the paper, because a small group sits closer to its own centre than to the true one.",
+      },
+      {
         heading: "Groups",
         body: "Group is the distance between the centres of the two widest holes, and Vertical is the height between the highest and the lowest. Mean radius is the average distance from the group's centre. Each needs two impacts, and shows a dash otherwise. Tap a charge to see its shots.",
       },
       {
         heading: "Velocities",
         body: "Avg is the average, SD the sample standard deviation, and ES the extreme spread from slowest to fastest. SD and ES need two velocities.",
+      },
+      {
+        heading: "Why Garmin's SD is lower",
+        body: "Garmin divides by the number of shots, which gives the population SD: the spread of just those shots. Boreline divides by one fewer, which gives the sample SD: an estimate for the rounds you have yet to fire. For the same readings Garmin's is 18% lower with three shots, and 11% lower with five.",
+      },
+      {
+        heading: "Use this charge",
+        body: "Take the middle of the node, or tap any charge in the table. A new load opens with the tested bullet and that charge's average velocity. Enter its zero height and save; nothing is stored before that, and the tested load stays as it is. It isn't offered without a velocity, or at or above a charge with pressure signs.",
       },
       {
         heading: "Export PDF",

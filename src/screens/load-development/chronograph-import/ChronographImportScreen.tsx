@@ -1,22 +1,31 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { type ReactElement, useState } from "react";
 
-import { Screen } from "../../../components";
 import type { ScreenProps } from "../../../types";
 import { LoadTestGate } from "../shared/LoadTestGate";
-import { TestIdentityCard } from "../shared/TestIdentityCard";
+import { FileStep } from "./FileStep";
+import { createImportSource, type ImportSource, listSelectedSeries } from "./importSource";
+import { PreviewStep } from "./PreviewStep";
+import { SeriesStep } from "./SeriesStep";
 
 export const ChronographImportScreen = ({
   route,
 }: ScreenProps<"ChronographImport">): ReactElement => {
-  const { t } = useTranslation();
+  const [source, setSource] = useState<ImportSource>();
+  if (!source) return <FileStep onPicked={(file) => setSource(createImportSource(file))} />;
+
+  const series = listSelectedSeries(source);
+  if (!series || !source.isConfirmed) return <SeriesStep source={source} onChange={setSource} />;
 
   return (
     <LoadTestGate testId={route.params.testId}>
-      {(records) => (
-        <Screen title={t("chronograph.title")} helpArticleId="loadTestRecording">
-          <TestIdentityCard {...records} />
-        </Screen>
+      {({ test, charges }) => (
+        <PreviewStep
+          test={test}
+          charges={charges}
+          fileName={source.file.fileName}
+          series={series}
+          onEditSource={() => setSource({ ...source, isConfirmed: false })}
+        />
       )}
     </LoadTestGate>
   );

@@ -1,0 +1,65 @@
+import { median } from "d3-array";
+
+import type { ChargeResult, LoadTest } from "../../validation";
+import {
+  findPressureLimit,
+  hasEnteredShot,
+  isChargeSaved,
+  isChargeUnfired,
+  listVelocitiesMps,
+} from "../load-development";
+import type { ImportMapping } from "./planImport";
+import type { VelocitySeries } from "./readings";
+
+/**
+ * An empty charge was not fired if it lies above the pressure limit, or if the test ended with
+ * entries for other charges. Any other empty charge may be waiting for this import.
+ */
+const listFiredCharges = (test: LoadTest, charges: readonly ChargeResult[]): ChargeResult[] => {
+  const isComplete =
+    test.status === "recorded" &&
+    charges.some((charge) => isChargeSaved(charge) || hasEnteredShot(charge));
+  const limitIndex = findPressureLimit(charges)?.index ?? Infinity;
+  return charges.filter(
+    (charge) => !isChargeUnfired(charge) || (!isComplete && charge.index < limitIndex),
+  );
+};
+
+/** `chargeCount` adjacent charges, from the open one or else the first without a velocity. */
+const selectNextCharges = (
+  test: LoadTest,
+  charges: readonly ChargeResult[],
+  chargeCount: number,
+): ChargeResult[] => {
+  const emptyCharges = charges.filter(({ shots }) => listVelocitiesMps(shots).length === 0);
+  const openCharge = emptyCharges.find(
+    ({ index }) =>
+      chargeCount === 1 && test.status === "recording" && index === test.currentChargeIndex,
+  );
+  const firstIndex = charges.indexOf(openCharge ?? emptyCharges[0]);
+  const startIndex = Math.max(0, Math.min(firstIndex, charges.length - chargeCount));
+  return charges.slice(startIndex, startIndex + chargeCount);
+};
+
+/** The mapping that the preview starts with. */
+export const createDefaultMapping = (
+  test: LoadTest,
+  charges: readonly ChargeResult[],
+  series: readonly VelocitySeries[],
+): ImportMapping => {
+  const firedCharges = listFiredCharges(test, charges);
+  const medianShotCount = median(series, ({ velocities }) => velocities.length) ?? 0;
+  const hasSeriesPerCharge =
+    medianShotCount <= test.shotsPerCharge || series.length === firedCharges.length;
+
+  if (!hasSeriesPerCharge) {
+    return {
+      mode: test.type === "ocw" && test.shotsPerCharge > 1 ? "round-robin" : "sequential",
+      chargeIndexes: firedCharges.map(({ index }) => index),
+    };
+  }
+  return {
+    mode: series.length > 1 ? "per-series" : "sequential",
+    chargeIndexes: selectNextCharges(test, firedCharges, series.length).map(({ index }) => index),
+  };
+};

@@ -1,0 +1,3 @@
+export * from "./importDefaults";
+export * from "./planImport";
+export * from "./readings";

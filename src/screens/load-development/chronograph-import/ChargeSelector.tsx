@@ -1,0 +1,73 @@
+import { mean } from "d3-array";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { formatVelocityFigure, listVelocitiesMps } from "../../../analytics";
+import { SectionHeader, Text } from "../../../components";
+import { type DisplayUnits, formatQuantity } from "../../../units";
+import type { ChargeResult } from "../../../validation";
+import { SelectAllButton } from "./SelectAllButton";
+import { toggleIndex } from "./toggleIndex";
+
+type Props = {
+  charges: readonly ChargeResult[];
+  updatedCharges: readonly ChargeResult[];
+  unit: DisplayUnits["velocity"];
+  selectedIndexes: readonly number[];
+  onChange: (selectedIndexes: number[]) => void;
+};
+
+/** One checkbox per charge, with the average velocity that the import would give it. */
+export const ChargeSelector = ({
+  charges,
+  updatedCharges,
+  unit,
+  selectedIndexes,
+  onChange,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <SectionHeader
+        title={t("chronograph.charges.title")}
+        detail={t("chronograph.charges.legend", { unit })}
+      />
+      <View className="-m-1 flex-row flex-wrap">
+        {charges.map(({ id, index, weight }) => {
+          const isSelected = selectedIndexes.includes(index);
+          const shots = updatedCharges.find((charge) => charge.id === id)?.shots ?? [];
+          const average = formatVelocityFigure(mean(listVelocitiesMps(shots)), unit);
+          const detail = isSelected ? average : t("chronograph.charges.skipped");
+          return (
+            <View key={id} className="w-1/4 p-1">
+              <Pressable
+                role="checkbox"
+                aria-checked={isSelected}
+                aria-label={`${formatQuantity(weight)}, ${detail}`}
+                onPress={() => onChange(toggleIndex(selectedIndexes, index))}
+                className={`min-h-12 items-center justify-center border-2 py-1 active:opacity-70 ${isSelected ? "border-accent bg-accent/15" : "border-border"}`}
+              >
+                <Text variant="strong" tone={isSelected ? "accent" : "muted"}>
+                  {weight.text}
+                </Text>
+                <Text variant="caption" tone={isSelected ? "text" : "muted"}>
+                  {detail}
+                </Text>
+              </Pressable>
+            </View>
+          );
+        })}
+        <View className="min-w-[25%] flex-1 p-1">
+          <SelectAllButton
+            className="grow"
+            itemCount={charges.length}
+            selectedCount={selectedIndexes.length}
+            onChange={onChange}
+          />
+        </View>
+      </View>
+    </>
+  );
+};

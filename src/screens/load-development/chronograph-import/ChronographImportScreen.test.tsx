@@ -1,0 +1,169 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { getField, pressButton, pressSegment } from "../../../../test/actions";
+import { writePickedFile } from "../../../../test/factories/backup";
+import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
+import { renderRecording } from "../../../../test/flows/loadDevelopment";
+
+const createList = (...velocities) => ["Velocity (m/s)", ...velocities];
+
+const createLog = (...series) =>
+  series.flatMap((velocities, seriesIndex) => [
+    "Series,Shot,Speed",
+    ...velocities.map((velocity, index) => `${seriesIndex + 1},${index + 1},${velocity},ft/sec`),
+  ]);
+
+const renderImport = async (testOptions) => {
+  const { services } = await renderRecording({ shotsPerCharge: 2, ...testOptions });
+  await pressButton("Import chronograph");
+  return services;
+};
+
+const pickFile = async ({ documentPicker, fileSystem }, lines) => {
+  const temporaryUri = writePickedFile(fileSystem, lines.join("\n"));
+  jest
+    .spyOn(documentPicker, "pickDocument")
+    .mockResolvedValueOnce({ temporaryUri, fileName: "session.csv" });
+  await pressButton("Choose file");
+  return temporaryUri;
+};
+
+const renderPickedFile = async (lines, testOptions) => {
+  const services = await renderImport(testOptions);
+  await pickFile(services, lines);
+  return services;
+};
+
+const pressCheckbox = (name) => userEvent.press(screen.getByRole("checkbox", { name }));
+
+const listStoredVelocities = (services) =>
+  listStoredRecords(services, "chargeResults").map(({ shots }) =>
+    shots.map(({ velocity }) => velocity?.text ?? "-").join(" "),
+  );
+
+describe("the file", () => {
+  it.each([
+    ["a readable", createList(800)],
+    ["a refused", ["Date,Venue", "9 Jan,Bisley"]],
+  ])("deletes the picker's copy of %s file", async (_title, lines) => {
+    const services = await renderImport();
+
+    const temporaryUri = await pickFile(services, lines);
+
+    expect(services.fileSystem.getByteCount(temporaryUri)).toBeUndefined();
+  });
+
+  it("refuses an oversized file without reading it", async () => {
+    const services = await renderImport();
+    jest.spyOn(services.fileSystem, "getByteCount").mockReturnValue(11 * 1024 * 1024);
+    const readBytes = jest.spyOn(services.fileSystem, "readBytes");
+
+    await pickFile(services, createList(800));
+
+    expect(screen.getByText(/over the 10 MB limit/)).toBeVisible();
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  it("is busy before the picker returns", async () => {
+    const { documentPicker } = await renderImport();
+    jest.spyOn(documentPicker, "pickDocument").mockReturnValue(new Promise(() => undefined));
+
+    await pressButton("Choose file");
+
+    expect(screen.getByRole("button", { name: "Reading file" })).toBeBusy();
+  });
+
+  it("asks for a unit that the file does not state", async () => {
+    await renderPickedFile([850, 851]);
+    expect(screen.getByRole("button", { name: "Preview" })).toBeDisabled();
+
+    await pressSegment("fps");
+    await pressButton("Preview");
+
+    expect(screen.getByLabelText("reading 1: 850 fps, 41.0 gr · shot 1")).toBeVisible();
+  });
+});
+
+describe("the mapping", () => {
+  it("stores a round-robin only on confirmation", async () => {
+    const services = await renderPickedFile(createList(800, 0, 810, 801, 806, 811));
+    expect(listStoredVelocities(services)).toEqual(["- -", "- -", "- -"]);
+
+    await pressButton("Import 5 velocities");
+
+    expect(listStoredVelocities(services)).toEqual(["800 801", "- 806", "810 811"]);
+    expect(getField("Shot 2 velocity")).toHaveDisplayValue("801");
+  });
+
+  it("shifts later readings after a drop and an insertion", async () => {
+    const services = await renderPickedFile(createList(795, 800, 801, 806, 810, 811));
+
+    await pressSegment("In order");
+    await pressButton("Drop reading 1");
+    await pressButton("Insert a missed shot before reading 4");
+    await pressButton("Import 5 velocities");
+
+    expect(listStoredVelocities(services)).toEqual(["800 801", "- 806", "810 811"]);
+  });
+
+  it("skips a deselected charge", async () => {
+    const services = await renderPickedFile(createList(800, 810, 801, 811));
+
+    await pressCheckbox(/^41\.3 gr/);
+    await pressButton("Import 4 velocities");
+
+    expect(listStoredVelocities(services)).toEqual(["800 801", "- -", "810 811"]);
+  });
+
+  it("gives each selected series to one charge, in the order of selection", async () => {
+    const services = await renderPickedFile(createLog([2650, 2651], [1050, 1051], [2630]));
+
+    await pressCheckbox(/^Series 3/);
+    await pressCheckbox(/^Series 1/);
+    await pressButton("Preview");
+    await pressButton("Import 3 velocities");
+
+    expect(listStoredVelocities(services)).toEqual(["2630 -", "2650 2651", "- -"]);
+  });
+
+  it("marks a suspect reading and keeps it", async () => {
+    await renderPickedFile(createList(800, 805, 410, 801, 806, 811));
+
+    expect(screen.getByText("Far from the other readings")).toBeVisible();
+    expect(screen.getByLabelText("reading 3: 410 m/s, 41.6 gr · shot 1")).toBeVisible();
+  });
+});
+
+describe("the confirmation", () => {
+  it.each([
+    ["Cancel", "790 -"],
+    ["Replace", "800 801"],
+  ])("asks before overwriting, and %s leaves %s", async (answer, expected) => {
+    const charges = [{ shots: [{ velocity: 790 }] }];
+    const services = await renderPickedFile(createList(800, 805, 810, 801), { charges });
+
+    await pressButton("Import 4 velocities");
+    await pressButton(answer);
+
+    expect(listStoredVelocities(services)[0]).toBe(expected);
+  });
+
+  it("keeps the preview when the write fails", async () => {
+    const services = await renderPickedFile(createList(800, 801));
+    failWritesAfter(services.keyValueStore, 0);
+
+    await pressButton("Import 2 velocities");
+
+    expect(screen.getByText(/^That couldn't be saved/)).toBeVisible();
+    expect(screen.getByRole("button", { name: "Import 2 velocities" })).toBeEnabled();
+  });
+
+  it("asks before discarding edited readings", async () => {
+    await renderPickedFile(createList(800, 801));
+
+    await pressButton("Drop reading 1");
+    await pressButton("Back");
+
+    expect(screen.getByText("Discard your changes?")).toBeVisible();
+  });
+});

@@ -1,0 +1,115 @@
+import FileText from "lucide-react-native/icons/file-text";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+
+import {
+  createDefaultMapping,
+  createReadings,
+  insertMissedShot,
+  type LoadTestRecords,
+  planImport,
+  toggleReading,
+} from "../../../analytics";
+import { Button, Icon, ListRow, Screen, SectionHeader } from "../../../components";
+import { joinSummary } from "../../../units";
+import { ChargeSelector } from "./ChargeSelector";
+import type { NamedSeries } from "./importSource";
+import { MappingModeControl } from "./MappingModeControl";
+import { PlanNotices } from "./PlanNotices";
+import { ReadingRow } from "./ReadingRow";
+import { useImportConfirmation } from "./useImportConfirmation";
+
+const RENDERED_VIEWPORT_COUNT = 3;
+
+type Props = Pick<LoadTestRecords, "test" | "charges"> & {
+  fileName: string;
+  series: readonly NamedSeries[];
+  onEditSource: () => void;
+};
+
+export const PreviewStep = ({
+  test,
+  charges,
+  fileName,
+  series,
+  onEditSource,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [readings, setReadings] = useState(() => createReadings(series));
+  const [mapping, setMapping] = useState(() => createDefaultMapping(test, charges, series));
+  const plan = planImport(readings, charges, mapping);
+  const isEdited = readings.some(({ isDropped, shotNumber }) => isDropped || !shotNumber);
+  const confirmImport = useImportConfirmation(plan, isEdited);
+  const hasSeveralSeries = series.length > 1;
+
+  const header = (
+    <View className="gap-3">
+      <ListRow
+        leading={<Icon icon={FileText} />}
+        title={fileName}
+        detail={joinSummary([
+          hasSeveralSeries
+            ? t("chronograph.series.count", { total: series.length })
+            : series[0].name,
+          t("chronograph.readingCount", {
+            count: readings.filter(({ shotNumber }) => shotNumber).length,
+          }),
+        ])}
+        onPress={onEditSource}
+      />
+      <MappingModeControl
+        mode={mapping.mode}
+        shotsPerCharge={test.shotsPerCharge}
+        seriesCount={series.length}
+        onChange={(mode) => setMapping({ ...mapping, mode })}
+      />
+      <ChargeSelector
+        charges={charges}
+        updatedCharges={plan.updatedCharges}
+        unit={series[0].unit}
+        selectedIndexes={mapping.chargeIndexes}
+        onChange={(chargeIndexes) => setMapping({ ...mapping, chargeIndexes })}
+      />
+      <PlanNotices plan={plan} mapping={mapping} />
+      <SectionHeader
+        title={t("chronograph.readings.title")}
+        detail={t("chronograph.readings.hint")}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t("chronograph.title")}
+      helpArticleId="chronographImport"
+      isScrollable={false}
+      footer={
+        <Button
+          className="flex-1"
+          variant="primary"
+          label={t("chronograph.confirm", { count: plan.velocityCount })}
+          isDisabled={plan.velocityCount === 0}
+          onPress={confirmImport}
+        />
+      }
+    >
+      <FlatList
+        data={readings}
+        keyExtractor={({ id }) => String(id)}
+        windowSize={RENDERED_VIEWPORT_COUNT}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <ReadingRow
+            reading={item}
+            isFirstInSeries={readings[index - 1]?.seriesIndex !== item.seriesIndex}
+            seriesName={hasSeveralSeries ? series[item.seriesIndex].name : undefined}
+            target={plan.targetsByReadingId.get(item.id)}
+            onInsertMissedShot={() => setReadings(insertMissedShot(readings, item))}
+            onToggle={() => setReadings(toggleReading(readings, item))}
+          />
+        )}
+      />
+    </Screen>
+  );
+};
