@@ -1,6 +1,7 @@
 import { i18n } from "../../i18n";
 import { type DisplayUnits, formatDay, formatQuantity } from "../../units";
 import type { ChargeResult, LoadTest } from "../../validation";
+import { assessCentreMovement, describeCentreMovement } from "../statistics";
 import {
   findPressureLimit,
   isChargeSaved,
@@ -36,6 +37,13 @@ export const describeNode = (charges: readonly ChargeResult[], units: DisplayUni
 
   const emptyCharges = candidates.filter(({ shots }) => listGroupImpacts(shots).length === 0);
   return i18n.t("loadDevelopment.node.missingImpacts", { charges: formatChargeList(emptyCharges) });
+};
+
+/** The ANOVA verdict over the charges from which the node is chosen. `undefined` without a node. */
+export const describeNodeEvidence = (charges: readonly ChargeResult[]): string | undefined => {
+  if (!findNode(charges)) return undefined;
+  const groups = listChargesBelowPressureLimit(charges).map(({ shots }) => listGroupImpacts(shots));
+  return describeCentreMovement(assessCentreMovement(groups));
 };
 
 export const describePressureLimit = (charges: readonly ChargeResult[]): string | undefined => {

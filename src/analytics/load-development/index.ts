@@ -1,5 +1,7 @@
 export * from "./chargeFigures";
+export * from "./chargeLoad";
 export * from "./charges";
+export * from "./createIntervalTable";
 export * from "./createOcwPlanForm";
 export * from "./describeResult";
 export * from "./findCyclicIndex";

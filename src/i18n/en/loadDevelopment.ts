@@ -164,6 +164,22 @@ export const loadDevelopment = {
     planOcw: "Plan OCW from Ladder",
     exportPdf: "Export PDF",
   },
+  useCharge: {
+    action: "Use this charge",
+    nodeHint: "Mid-node. Or tap any charge below.",
+    restrictions: {
+      pressure: "A charge at or above one with pressure signs can't become a load.",
+      noVelocity: "To make a load from this charge, add a velocity in Correct details.",
+    },
+    loadName: "{{charge}} {{powder}} · {{load}}",
+    confirmZero:
+      "A new charge can hit higher or lower. Confirm the zero by entering its height: 0 if you have zeroed with this charge.",
+    powderCleared:
+      "The powder temperature figures of {{load}} aren't copied. Enter your own for this charge under Powder.",
+    copyImpact: "Zero as shot in the test",
+    impact: "Height {{height}} at {{distance}}",
+    impactHint: "Only if the turret was on its zero and hasn't been reset since.",
+  },
   correction: {
     title: "Correct details",
     save: "Save details",

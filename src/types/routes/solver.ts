@@ -6,6 +6,6 @@ export type SolverRoutes = {
   RifleDetail: { rifleId: string };
   RifleEditor: { rifleId: string } | undefined;
   LoadDetail: { loadId: string };
-  /** Without `loadId`, the editor adds a load. */
-  LoadEditor: { rifleId: string; loadId?: string };
+  /** Without `loadId`, the editor adds a load: a blank one, or that of `sourceChargeId`. */
+  LoadEditor: { rifleId: string; loadId?: string; sourceChargeId?: string };
 };

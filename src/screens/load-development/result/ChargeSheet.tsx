@@ -1,12 +1,18 @@
+import Crosshair from "lucide-react-native/icons/crosshair";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatChargeFigures, getChargeFigureHeading } from "../../../analytics";
-import { ImpactCanvas, Notice, Readout, Sheet } from "../../../components";
-import { useDisplayUnits } from "../../../hooks";
+import {
+  findChargeRestriction,
+  formatChargeFigures,
+  getChargeFigureHeading,
+  type LoadTestRecords,
+} from "../../../analytics";
+import { Button, ImpactCanvas, Notice, Readout, Sheet } from "../../../components";
+import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { formatQuantity } from "../../../units";
-import type { ChargeResult, LoadTest } from "../../../validation";
+import type { ChargeResult } from "../../../validation";
 import { calculateInitialSpanMm, listChargeMarkers } from "../shared/targetMarkers";
 import { ShotTable } from "./ShotTable";
 
@@ -20,14 +26,21 @@ const FIGURE_NAMES = [
   "centre",
 ] as const;
 
-type Props = { test: LoadTest; charge: ChargeResult; onClose: () => void };
+type Props = LoadTestRecords & { charge: ChargeResult; onClose: () => void };
 
 /** The target, the group figures and the shots of one charge. */
-export const ChargeSheet = ({ test, charge, onClose }: Props): ReactElement => {
+export const ChargeSheet = ({ test, charges, rifle, charge, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const units = useDisplayUnits();
   const figures = formatChargeFigures(charge, test.distance, units);
   const markers = listChargeMarkers(test, charge);
+  const restriction = findChargeRestriction(charges, charge);
+
+  const openLoadEditor = (): void => {
+    onClose();
+    navigation.navigate("LoadEditor", { rifleId: rifle.id, sourceChargeId: charge.id });
+  };
 
   return (
     <Sheet title={formatQuantity(charge.weight)} onClose={onClose}>
@@ -51,6 +64,15 @@ export const ChargeSheet = ({ test, charge, onClose }: Props): ReactElement => {
           );
         })}
       </View>
+      {restriction ? (
+        <Notice message={t(`loadDevelopment.useCharge.restrictions.${restriction}`)} />
+      ) : (
+        <Button
+          icon={Crosshair}
+          label={t("loadDevelopment.useCharge.action")}
+          onPress={openLoadEditor}
+        />
+      )}
       <ShotTable shots={charge.shots} />
     </Sheet>
   );

@@ -6,13 +6,7 @@ import { Notice, SectionHeader } from "../../../components";
 import { ChargeTable } from "../shared/ChargeTable";
 import { ChargeSheet } from "./ChargeSheet";
 
-const SINGLE_SHOT_FIGURES = [
-  "weight",
-  "average",
-  "height",
-  "standardDeviation",
-  "groupSize",
-] as const;
+const SINGLE_SHOT_FIGURES = ["weight", "average", "height"] as const;
 const GROUP_FIGURES = [
   "weight",
   "average",
@@ -22,8 +16,9 @@ const GROUP_FIGURES = [
   "groupMoa",
 ] as const;
 
-export const ChargeTableSection = ({ test, charges }: LoadTestRecords): ReactElement => {
+export const ChargeTableSection = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
+  const { test, charges } = records;
   const [openIndex, setOpenIndex] = useState<number>();
   const nodeCharges = findNode(charges)?.charges ?? [];
 
@@ -45,7 +40,7 @@ export const ChargeTableSection = ({ test, charges }: LoadTestRecords): ReactEle
       ))}
       {openIndex !== undefined && (
         <ChargeSheet
-          test={test}
+          {...records}
           charge={charges[openIndex]}
           onClose={() => setOpenIndex(undefined)}
         />

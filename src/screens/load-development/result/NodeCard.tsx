@@ -4,6 +4,7 @@ import { type TextStyle, View } from "react-native";
 
 import {
   describeNode,
+  describeNodeEvidence,
   describePressureLimit,
   findNode,
   formatChargeRange,
@@ -20,6 +21,7 @@ export const NodeCard = ({ test, charges }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
   const node = findNode(charges);
+  const evidence = describeNodeEvidence(charges);
   const pressureNote = describePressureLimit(charges);
 
   return (
@@ -50,6 +52,11 @@ export const NodeCard = ({ test, charges }: LoadTestRecords): ReactElement => {
       <Text variant="caption" tone="muted">
         {describeNode(charges, units)}
       </Text>
+      {evidence && (
+        <View className="mt-1 border-t border-border pt-2">
+          <Text variant="caption">{evidence}</Text>
+        </View>
+      )}
       {pressureNote && <Notice tone="danger" message={pressureNote} />}
     </Card>
   );

@@ -10,8 +10,10 @@ import { TestIdentityCard } from "../shared/TestIdentityCard";
 import { ChargeTableSection } from "./ChargeTableSection";
 import { ChartSection } from "./ChartSection";
 import { ExportPdfButton } from "./ExportPdfButton";
+import { IntervalSection } from "./IntervalSection";
 import { LadderTargetSection } from "./LadderTargetSection";
 import { NodeCard } from "./NodeCard";
+import { NodeChargeRow } from "./NodeChargeRow";
 import { PhotoSection } from "./PhotoSection";
 
 export const TestResult = (records: LoadTestRecords): ReactElement => {
@@ -20,7 +22,7 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
   const { test, charges } = records;
   const [mainChart, ...otherCharts] = listResultCharts(charges, useDisplayUnits());
   const isLadder = test.type === "ladder";
-  // The sections below the first screenful follow in a background render.
+  // The charts, tables and photos follow the first paint, in a background render.
   const hasLowerSections = useDeferredValue(true, false);
 
   return (
@@ -40,6 +42,7 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
     >
       <NodeCard {...records} />
       <TestIdentityCard {...records} />
+      <NodeChargeRow {...records} />
       {isLadder && (
         <Button
           icon={FlaskConical}
@@ -47,10 +50,11 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
           onPress={() => navigation.navigate("LoadTestPlanner", { sourceLadderId: test.id })}
         />
       )}
-      {mainChart && <ChartSection chart={mainChart} />}
       {hasLowerSections && (
         <>
+          {mainChart && <ChartSection chart={mainChart} />}
           <ChargeTableSection {...records} />
+          <IntervalSection {...records} />
           {otherCharts.map((chart) => (
             <ChartSection key={chart.title} chart={chart} />
           ))}

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findLastZero } from "../../../analytics";
+import { createChargeLoadForm, findLastZero, type TestedCharge } from "../../../analytics";
 import { Button, DeletedRecordScreen, FormTextField, Screen } from "../../../components";
 import {
   useAppNavigation,
@@ -19,9 +19,13 @@ import { DragSection } from "./DragSection";
 import { PowderSection } from "./PowderSection";
 import { ProjectileSection } from "./ProjectileSection";
 import { StabilitySection } from "./StabilitySection";
+import { TestedChargeCard } from "./TestedChargeCard";
+import { useTestedCharge } from "./useTestedCharge";
 import { ZeroSection } from "./ZeroSection";
 
-const LoadEditor = ({ rifle, load }: { rifle: Rifle; load?: Load }): ReactElement => {
+type Props = { rifle: Rifle; load?: Load; testedCharge?: TestedCharge };
+
+const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const loadId = useRecordId(load?.id);
@@ -31,9 +35,11 @@ const LoadEditor = ({ rifle, load }: { rifle: Rifle; load?: Load }): ReactElemen
 
   const { form, submitForm } = useEditorForm({
     schema: useMemo(() => createLoadFormSchema(rifle), [rifle]),
-    defaultValues: createLoadForm({ load, zero, currentAir, unitSystem }),
+    defaultValues: testedCharge
+      ? createChargeLoadForm(testedCharge, currentAir, unitSystem)
+      : createLoadForm({ load, zero, currentAir, unitSystem }),
     saveValues: (database, values) => saveLoad(database, { id: loadId, rifleId: rifle.id }, values),
-    onSaved: navigation.goBack,
+    onSaved: testedCharge ? () => navigation.replace("LoadDetail", { loadId }) : navigation.goBack,
   });
 
   return (
@@ -49,6 +55,7 @@ const LoadEditor = ({ rifle, load }: { rifle: Rifle; load?: Load }): ReactElemen
         />
       }
     >
+      {testedCharge && <TestedChargeCard {...testedCharge} />}
       <FormTextField
         control={form.control}
         name="name"
@@ -56,10 +63,11 @@ const LoadEditor = ({ rifle, load }: { rifle: Rifle; load?: Load }): ReactElemen
         placeholder={t("rifles.loadEditor.namePlaceholder")}
         hint={t("rifles.loadEditor.nameHint", { rifle: rifle.name })}
       />
+      {testedCharge && <ZeroSection form={form} testedCharge={testedCharge} />}
       <ProjectileSection form={form} />
       <DragSection form={form} />
       <StabilitySection form={form} rifle={rifle} />
-      <ZeroSection form={form} />
+      {!testedCharge && <ZeroSection form={form} />}
       <PowderSection form={form} />
     </Screen>
   );
@@ -69,8 +77,9 @@ export const LoadEditorScreen = ({ route }: ScreenProps<"LoadEditor">): ReactEle
   const { t } = useTranslation();
   const rifle = useRecord("rifles", route.params.rifleId);
   const load = useRecord("loads", route.params.loadId);
+  const testedCharge = useTestedCharge(route.params.sourceChargeId);
 
   if (!rifle)
     return <DeletedRecordScreen title={t("rifles.editLoad")} helpArticleId="loadEditor" />;
-  return <LoadEditor rifle={rifle} load={load} />;
+  return <LoadEditor rifle={rifle} load={load} testedCharge={testedCharge} />;
 };

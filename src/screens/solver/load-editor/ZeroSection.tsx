@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { TestedCharge } from "../../../analytics";
 import { Button, FieldRow, FormQuantityField, SectionHeader, Text } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import {
@@ -12,8 +13,11 @@ import {
   ZERO_HEIGHT_RULE,
 } from "../../../validation";
 import type { LoadSectionProps } from "./loadSectionProps";
+import { TestImpactRow } from "./TestImpactRow";
 
-export const ZeroSection = ({ form }: LoadSectionProps): ReactElement => {
+type Props = LoadSectionProps & { testedCharge?: TestedCharge };
+
+export const ZeroSection = ({ form, testedCharge }: Props): ReactElement => {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const solverAir = useSolverDraft().input;
@@ -44,6 +48,7 @@ export const ZeroSection = ({ form }: LoadSectionProps): ReactElement => {
       <Text variant="caption" tone="muted">
         {t("rifles.loadEditor.zeroHeightHint")}
       </Text>
+      {testedCharge && <TestImpactRow form={form} testedCharge={testedCharge} />}
 
       <SectionHeader title={t("rifles.fields.zeroAir")} />
       <FieldRow>
