@@ -10,6 +10,7 @@ import {
 import type { KeyValueStore, Services } from "../device";
 import { type CollectionName, type RecordMap, type StoredRecord } from "./collections";
 import { type LoadedCollection, readCollection } from "./readCollection";
+import { readPreferences } from "./readPreferences";
 import { readStoredValue } from "./readStoredValue";
 import {
   GENERATION_KEY,
@@ -44,9 +45,7 @@ const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
   return {
     generation,
     revision: readStoredValue(keyValueStore, REVISION_KEY, z.int()) ?? 0,
-    preferences:
-      readStoredValue(keyValueStore, preferencesKey, userPreferencesSchema) ??
-      userPreferencesSchema.parse({}),
+    preferences: readPreferences(keyValueStore, preferencesKey),
     solverDraft: readStoredValue(keyValueStore, solverDraftKey, solverDraftSchema),
     storedKeys: keyValueStore.getAllKeys(),
     collections: new Map(),
