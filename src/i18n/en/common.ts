@@ -25,6 +25,7 @@ export const common = {
   copyName: "{{name}} copy",
   unitButton: "{{field}} unit: {{unit}}",
   unitButtonHint: "Changes the unit",
+  selectHint: "Opens the choices",
   writeFailed: "That couldn't be saved. Free some space on this phone and try again.",
   validation: {
     range: "Enter {{subject}} from {{minimum}} to {{maximum}}.",
@@ -38,6 +39,11 @@ export const common = {
     message: "What you entered here has not been saved.",
     confirm: "Discard",
     cancel: "Keep editing",
+  },
+  deletion: {
+    alone: "{{subject}} is deleted.",
+    withOne: "{{subject}} is deleted with {{last}}.",
+    withSeveral: "{{subject}} is deleted with {{others}} and {{last}}.",
   },
   deletedRecord: {
     title: "This was deleted",

@@ -2,12 +2,13 @@ import NativePicker, { DateTimePickerAndroid } from "@react-native-community/dat
 import { render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { changeAppState } from "../../../test/flows/appState";
 import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
 
 const isAndroid = Platform.OS === "android";
@@ -54,4 +55,14 @@ it("opens a dialog once per mount and dismisses it on unmount", () => {
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(EXPECTED_DIALOG_COUNT);
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledTimes(EXPECTED_DIALOG_COUNT);
+});
+
+it("dismisses a dialog in the background, and again on the return after a rejection", async () => {
+  DateTimePickerAndroid.dismiss.mockRejectedValueOnce(new Error("State is already saved"));
+  render(<DeviceDateTimePicker {...createProps()} />);
+
+  await changeAppState("background");
+  await changeAppState("active");
+
+  expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledTimes(2 * EXPECTED_DIALOG_COUNT);
 });

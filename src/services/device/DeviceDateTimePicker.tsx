@@ -1,6 +1,6 @@
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import type { DateTimePicker, DateTimePickerProps } from "./dateTimePicker";
 
@@ -39,8 +39,17 @@ const DialogDateTimePicker = (props: DateTimePickerProps): null => {
   );
 
   useEffect(() => {
+    const dismissDialog = (): void =>
+      void DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    // The dialog is a window above the app lock. A stopped activity rejects the dismissal, so the
+    // return to the foreground repeats it.
+    const subscription = AppState.addEventListener("change", dismissDialog);
+    return () => {
+      subscription.remove();
+      dismissDialog();
+    };
   }, [mode]);
 
   return null;
