@@ -1,10 +1,15 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
-import { BackHandler, Pressable, View } from "react-native";
+import { AccessibilityInfo, BackHandler, Keyboard, Pressable, View } from "react-native";
 
-type Props = { onDismiss: () => void; children: ReactNode };
+type Props = { title: string; onDismiss: () => void; children: ReactNode };
 
 /** A modal layer. A press outside it, Android's back button and VoiceOver's escape dismiss it. */
-export const Backdrop = ({ onDismiss, children }: Props): ReactElement => {
+export const Backdrop = ({ title, onDismiss, children }: Props): ReactElement => {
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
     return true;

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import type { DialogContent } from "../../hooks";
 import { Button } from "../button/Button";
@@ -23,10 +23,8 @@ export const Dialog = ({
   const { t } = useTranslation();
   const tone = isDestructive ? "danger" : "accent";
 
-  useEffect(() => Keyboard.dismiss(), []);
-
   return (
-    <Backdrop onDismiss={() => onAnswer(false)}>
+    <Backdrop title={title} onDismiss={() => onAnswer(false)}>
       <View
         className={`mx-5 my-auto max-h-[80%] gap-3 border-2 bg-surface p-5 ${isDestructive ? "border-danger" : "border-accent"}`}
       >

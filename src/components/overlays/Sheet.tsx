@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useId, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,6 +8,7 @@ import { useOverlays } from "../../hooks";
 import { Button } from "../button/Button";
 import { Text } from "../text/Text";
 import { Backdrop } from "./Backdrop";
+import { SheetScrollView } from "./SheetScrollView";
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
 
@@ -20,9 +21,11 @@ const SheetPanel = ({ title, onClose, children }: Props): ReactElement => {
   const insets = useSafeAreaInsets();
 
   return (
-    <Backdrop onDismiss={onClose}>
+    <Backdrop title={title} onDismiss={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom safe area.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top }]}
       >
         <View
@@ -35,12 +38,7 @@ const SheetPanel = ({ title, onClose, children }: Props): ReactElement => {
             </Text>
             <Button className="min-w-20" label={t("common.done")} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-4 pb-4"
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         </View>
       </KeyboardAvoidingView>
     </Backdrop>
