@@ -52,7 +52,7 @@ export const tools = {
     title: "Wind Effect",
     summary: "How far the wind moves the shot, by range and speed.",
     preview: "{{unit}} of drift at {{distance}}, wind from {{direction}}",
-    bounds: { start: "Wind from", end: "Up to" },
+    bounds: { start: "Speed from", end: "Up to" },
     from: "From {{direction}}",
     driftDirections: {
       left: "Impact moves left",

@@ -10,12 +10,32 @@ export const logArticles = {
         body: "Choose a rifle, a venue or both above the list. The monthly totals then count only the sessions shown.",
       },
       {
-        heading: "The best group",
-        body: "Groups are compared by angle, so 54 mm at 300 m beats 20 mm at 100 m. More shots make a larger group, so look at the shot count before you compare two.",
+        heading: "Reading a row",
+        body: "Each row has the day, the venue, the rifle and the rounds fired, then the distances and the best group. Tap it for the whole session.",
+      },
+    ],
+  },
+  sessionHistory: {
+    title: "The history of a rifle or venue",
+    summary: "The session list, already narrowed to the rifle or venue you came from.",
+    sections: [
+      {
+        heading: "Filters",
+        body: "Change either filter to widen or narrow the list. The monthly totals count only the sessions shown.",
       },
       {
-        heading: "A rifle's history",
-        body: "Open a rifle from All rifles in the Solver to see its logged rounds, best group and latest sessions. The total counts sessions only: log a session for rounds fired in the field if you are tracking barrel life.",
+        heading: "Round counts",
+        body: "Open a rifle from All rifles in the Solver to see its logged rounds and best group. The total counts sessions only. If you are tracking barrel life, also log a session for the rounds of a load test or a day in the field.",
+      },
+    ],
+  },
+  sessionDetail: {
+    title: "Reading a session",
+    summary: "The rounds, groups, conditions, photos and notes of one outing.",
+    sections: [
+      {
+        heading: "The best group",
+        body: "The shaded row is the best group. Groups are compared by angle, so 54 mm at 300 m beats 20 mm at 100 m. More shots make a larger group, so look at the shot count before you compare two.",
       },
       {
         heading: "Deleting",
@@ -54,6 +74,20 @@ export const logArticles = {
         body: "Tap Hit, Miss or Observation under the list, then Save entry. The time is now, and the rifle and distance are those in the Solver. Tap an entry later to change anything, add a note or delete it.",
       },
       {
+        heading: "Monthly totals",
+        body: "The heading of each month counts its hits, misses and observations.",
+      },
+    ],
+  },
+  fieldEntryEditor: {
+    title: "A field entry",
+    summary: "Save it as it is, or change anything first.",
+    sections: [
+      {
+        heading: "What is filled in",
+        body: "A new entry has the time now, and the rifle and distance set in the Solver. For an observation without a shot, you can clear the distance and choose No rifle.",
+      },
+      {
         heading: "Location",
         body: "Nothing is attached until you switch on Attach my location. It then stays on for new entries until you switch it off.\n\nSaving never waits. If the position arrives after you save, it is added to the entry, so keep Boreline open for a moment. If location is off, or no position is found within 45 seconds, the entry is kept without coordinates.",
       },
@@ -64,16 +98,44 @@ export const logArticles = {
     summary: "The ranges and grounds you shoot at, each with its sessions.",
     sections: [
       {
-        heading: "Coordinates",
-        body: "Press Use my location while you are there, or paste a pair in decimal degrees from a map app into either field, such as 51.3105, -0.6572 or 51.3105° N, 0.6572° W. Enter both or neither. Boreline shows no map and sends them nowhere.",
-      },
-      {
         heading: "Sorting by distance",
         body: "Distance is in a straight line from where you are. Venues without coordinates come last. If location is off, the list stays in alphabetical order.",
       },
       {
+        heading: "Adding a venue",
+        body: "Press Add venue, or name a new one while you log a session.",
+      },
+    ],
+  },
+  venueDetail: {
+    title: "A venue and its sessions",
+    summary: "The rounds you have fired there, your best group and your latest visits.",
+    sections: [
+      {
+        heading: "Getting there",
+        body: "Press and hold the coordinates to copy them for a map app.",
+      },
+      {
+        heading: "Logging a visit",
+        body: "The Session button starts a new session at this venue.",
+      },
+      {
         heading: "Deleting a venue",
         body: "Its sessions stay in the log, marked No venue.",
+      },
+    ],
+  },
+  venueEditor: {
+    title: "Setting up a venue",
+    summary: "Only the name is needed.",
+    sections: [
+      {
+        heading: "Type and distance",
+        body: "Choose Range for a target range and Field for ground you hunt over. Max distance is the longest shot you can take there.",
+      },
+      {
+        heading: "Coordinates",
+        body: "Press Use my location while you are there, or paste a pair in decimal degrees from a map app into either field, such as 51.3105, -0.6572 or 51.3105° N, 0.6572° W. Enter both or neither. Boreline shows no map and sends them nowhere.",
       },
     ],
   },

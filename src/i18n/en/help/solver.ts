@@ -41,7 +41,7 @@ export const solverArticles = {
       },
       {
         heading: "Step and length",
-        body: "The step is 10 to 100 for a bullet and 1 to 100 for a pellet, in the unit of the solver's distance. The table runs out to 2000 m, or as far as the load flies.",
+        body: "The step is 10 to 100 for a bullet and 1 to 100 for a pellet, in the unit of the solver's distance. Out to sets the last row, up to 2000 m or as far as the load flies. Both are remembered, separately for bullets and pellets.",
       },
       {
         heading: "Transonic",

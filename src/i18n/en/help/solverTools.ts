@@ -7,7 +7,7 @@ export const solverToolsArticles = {
     sections: [
       {
         heading: "The parts",
-        body: "Each part is shown as what you would dial for it: U, D, L or R. The large figure is the sum of the included parts, and is what the solver shows. A part marked not included tells you what you would gain by switching it on. One marked not available lacks an input.",
+        body: "Each part is shown as what you would dial for it: U, D, L or R. The large figure is the sum of the included parts, and is what the solver shows. A part marked not included shows what switching it on would add. One marked not available lacks an input.",
       },
       {
         heading: "Flight",
@@ -29,7 +29,7 @@ export const solverToolsArticles = {
       },
       {
         heading: "Crosswind jump",
-        body: "Also called aerodynamic jump. With a right-hand twist, a wind from the right throws the shot high and a wind from the left throws it low. It is about 0.1 MIL in a 4 m/s (10 mph) wind, at any distance.",
+        body: "Also called aerodynamic jump. With a right-hand twist, a wind from the right throws the shot high and a wind from the left throws it low. It is about 0.1 MIL in a 4.5 m/s (10 mph) crosswind, at any distance.",
       },
       {
         heading: "Coriolis",

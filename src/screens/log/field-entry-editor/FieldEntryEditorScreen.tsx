@@ -17,7 +17,12 @@ export const FieldEntryEditorScreen = ({
   const solverDistance = parseQuantityField(useSolverDraft().draft.distance, DISTANCE_RULE).value;
 
   if (entryId && !entry) {
-    return <DeletedRecordScreen title={t("log.fieldEntryEditor.edit")} helpArticleId="fieldLog" />;
+    return (
+      <DeletedRecordScreen
+        title={t("log.fieldEntryEditor.edit")}
+        helpArticleId="fieldEntryEditor"
+      />
+    );
   }
   // Without a profile the solver is not in use, and its distance is only a default.
   const newEntry = { outcome, rifleId: profile?.rifle.id, distance: profile && solverDistance };

@@ -11,7 +11,7 @@ export const SessionListScreen = ({ route }: ScreenProps<"SessionList">): ReactE
   const [filter, setFilter] = useState(route.params);
 
   return (
-    <Screen title={t("log.sections.sessions")} helpArticleId="sessions" isScrollable={false}>
+    <Screen title={t("log.sections.sessions")} helpArticleId="sessionHistory" isScrollable={false}>
       <SessionList filter={filter} setFilter={setFilter} />
     </Screen>
   );

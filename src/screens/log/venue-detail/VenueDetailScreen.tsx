@@ -20,7 +20,7 @@ export const VenueDetailScreen = ({ route }: ScreenProps<"VenueDetail">): ReactE
   const navigation = useAppNavigation();
   const { venueId } = route.params;
   const venue = useRecord("venues", venueId);
-  const headerProps = { title: t("log.fields.venue"), helpArticleId: "venues" } as const;
+  const headerProps = { title: t("log.fields.venue"), helpArticleId: "venueDetail" } as const;
   if (!venue) return <DeletedRecordScreen {...headerProps} />;
 
   return (

@@ -43,7 +43,7 @@ export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactE
   return (
     <Screen
       title={t(venue ? "log.venues.edit" : "log.venues.add")}
-      helpArticleId="venues"
+      helpArticleId="venueEditor"
       footer={
         <Button
           className="flex-1"
