@@ -1,5 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "./useAppNavigation";
@@ -7,7 +7,7 @@ import { useOverlays } from "./useOverlays";
 
 /**
  * While `hasUnsavedChanges`, asks before the screen is left by button or gesture.
- * Call the returned `releaseGuard` after saving and before navigating away.
+ * Call the returned `releaseGuard` after saving or deleting, before navigating away.
  */
 export const useDiscardGuard = (hasUnsavedChanges: boolean): (() => void) => {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export const useDiscardGuard = (hasUnsavedChanges: boolean): (() => void) => {
     if (canLeave) navigation.dispatch(data.action);
   });
 
-  return useCallback(() => {
+  return () => {
     isReleased.current = true;
-  }, []);
+  };
 };

@@ -20,6 +20,8 @@ type Editor<Form extends FieldValues, Values> = {
   form: UseFormReturn<Form, unknown, Values>;
   /** Focuses the first invalid field, or saves. A second call after a save does nothing. */
   submitForm: () => Promise<void>;
+  /** Lets the editor be left without a question, such as after its record is deleted. */
+  releaseGuard: () => void;
 };
 
 export const useEditorForm = <Form extends FieldValues, Values>({
@@ -40,5 +42,5 @@ export const useEditorForm = <Form extends FieldValues, Values>({
     onSaved();
   };
 
-  return { form, submitForm: () => form.handleSubmit(saveAndLeave)() };
+  return { form, submitForm: () => form.handleSubmit(saveAndLeave)(), releaseGuard };
 };

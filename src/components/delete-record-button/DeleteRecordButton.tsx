@@ -19,6 +19,8 @@ type Props = {
   question: string;
   /** The message of the confirmation, which names what goes with the record. */
   describeScope: (scope: DeletionScope) => string;
+  /** Called before the screen is left. An editor releases its discard guard here. */
+  onDeleted?: () => void;
 };
 
 /** The last element of a detail screen: asks, deletes the record and leaves the screen. */
@@ -28,6 +30,7 @@ export const DeleteRecordButton = ({
   label,
   question,
   describeScope,
+  onDeleted,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -43,7 +46,10 @@ export const DeleteRecordButton = ({
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed && runWrite(() => deleteRecord(database, collection, id))) navigation.goBack();
+    if (!isConfirmed || !runWrite(() => deleteRecord(database, collection, id))) return;
+
+    onDeleted?.();
+    navigation.goBack();
   };
 
   return (

@@ -73,7 +73,7 @@ export const log = {
     title: "Session",
     delete: "Delete session",
     deleteQuestion: "Delete this session?",
-    deleteMessage: "The session of {{day}} is deleted with {{groups}} and {{photos}}.",
+    deleteSubject: "The session of {{day}}",
   },
   sessionEditor: {
     addVenue: "Add a new venue",

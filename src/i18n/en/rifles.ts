@@ -104,12 +104,11 @@ export const rifles = {
   rifleDetail: {
     title: "Rifle",
     click: "Click",
-    twist: "Twist",
+    twists: { right: "Right twist", left: "Left twist" },
     duplicated: "Rifle copied with its loads. This is the copy.",
     delete: "Delete rifle",
     deleteQuestion: "Delete this rifle?",
-    deleteMessage:
-      "{{rifle}} is deleted with {{loads}}, {{zeros}} and {{tests}}. Its sessions and field entries stay in the log.",
+    deleteMessage: "{{deletion}} Its sessions and field entries stay in the log.",
   },
   loadEditor: {
     namePlaceholder: "What you call this load",
@@ -144,7 +143,6 @@ export const rifles = {
     duplicated: "Load copied with its zero. This is the copy.",
     delete: "Delete load",
     deleteQuestion: "Delete this load?",
-    deleteMessage:
-      "{{load}} is deleted with {{zeros}} and {{tests}}. Its sessions stay in the log.",
+    deleteMessage: "{{deletion}} Its sessions stay in the log.",
   },
 } as const;

@@ -45,7 +45,7 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
   const [defaultValues] = useState(() => createFieldEntryForm(entry, unitSystem));
   const isNew = entry.id === undefined;
 
-  const { form, submitForm } = useEditorForm({
+  const { form, submitForm, releaseGuard } = useEditorForm({
     schema: fieldEntryFormSchema,
     defaultValues,
     saveValues: (database, values) => saveRecord(database, "fieldEntries", { ...values, id }),
@@ -59,7 +59,7 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
   return (
     <Screen
       title={t(isNew ? "log.fieldEntryEditor.add" : "log.fieldEntryEditor.edit")}
-      helpArticleId="fieldLog"
+      helpArticleId="fieldEntryEditor"
       footer={
         <Button
           className="flex-1"
@@ -112,8 +112,7 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
           />
         )}
       </FormProvider>
-      {/* With unsaved changes, the discard guard would ask about an entry that is already gone. */}
-      {!isNew && !form.formState.isDirty && (
+      {!isNew && (
         <DeleteRecordButton
           collection="fieldEntries"
           id={id}
@@ -122,6 +121,7 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
           describeScope={() =>
             t("log.fieldEntryEditor.deleteMessage", { time: formatDayAndTime(defaultValues.time) })
           }
+          onDeleted={releaseGuard}
         />
       )}
     </Screen>

@@ -72,3 +72,14 @@ it("deletes an entry after the confirmation", async () => {
 
   expect(screen.getByText("No entries yet")).toBeVisible();
 });
+
+it("deletes an edited entry without asking about the changes", async () => {
+  await renderFieldLog(addFieldEntry);
+  await pressButton(/^Hit ·/);
+  await fillFields({ Note: "Logged twice" });
+
+  await pressButton("Delete entry");
+  await pressButton("Delete");
+
+  expect(screen.getByText("No entries yet")).toBeVisible();
+});

@@ -11,6 +11,7 @@ import {
   Screen,
   SectionHeader,
 } from "../../../components";
+import { describeDeletion } from "../../../components/delete-record-button/describeDeletion";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { formatDay } from "../../../units";
@@ -22,7 +23,10 @@ export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): Re
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const session = useRecord("shootingSessions", route.params.sessionId);
-  const headerProps = { title: t("log.sessionDetail.title"), helpArticleId: "sessions" } as const;
+  const headerProps = {
+    title: t("log.sessionDetail.title"),
+    helpArticleId: "sessionDetail",
+  } as const;
   if (!session) return <DeletedRecordScreen {...headerProps} />;
 
   const { id, date, groups, photoNames } = session;
@@ -55,10 +59,9 @@ export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): Re
         label={t("log.sessionDetail.delete")}
         question={t("log.sessionDetail.deleteQuestion")}
         describeScope={() =>
-          t("log.sessionDetail.deleteMessage", {
-            day: formatDay(date),
-            groups: t("log.groupCount", { count: groups.length }),
-            photos: t("log.photoCount", { count: photoNames.length }),
+          describeDeletion(t("log.sessionDetail.deleteSubject", { day: formatDay(date) }), {
+            groups: groups.length,
+            photos: photoNames.length,
           })
         }
       />

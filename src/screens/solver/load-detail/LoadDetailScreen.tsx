@@ -4,8 +4,9 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, DeletedRecordScreen, DeleteRecordButton, Screen } from "../../../components";
 import { listZeros } from "../../../analytics";
+import { Button, DeletedRecordScreen, DeleteRecordButton, Screen } from "../../../components";
+import { describeDeletion } from "../../../components/delete-record-button/describeDeletion";
 import {
   useAppNavigation,
   useOverlays,
@@ -78,9 +79,10 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
         question={t("rifles.loadDetail.deleteQuestion")}
         describeScope={(scope) =>
           t("rifles.loadDetail.deleteMessage", {
-            load: load.name,
-            zeros: t("rifles.zeroCount", { count: scope.zeros.size }),
-            tests: t("rifles.testCount", { count: scope.loadTests.size }),
+            deletion: describeDeletion(load.name, {
+              zeros: scope.zeros.size,
+              tests: scope.loadTests.size,
+            }),
           })
         }
       />

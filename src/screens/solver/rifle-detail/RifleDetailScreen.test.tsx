@@ -21,6 +21,14 @@ describe("rifle", () => {
     expect(screen.getByLabelText("Sight height 52.5 mm")).toBeVisible();
   });
 
+  it("shows the twist rate with its direction", async () => {
+    await renderSolver({ rifle: { twist: { text: "8", unit: "in" }, twistDirection: "left" } });
+
+    await openRifleDetail();
+
+    expect(screen.getByLabelText("Left twist 1:8 in")).toBeVisible();
+  });
+
   it("offers quarter-minute clicks for an MOA scope", async () => {
     await renderRifleDetail();
     await pressButton("Edit rifle");
@@ -44,7 +52,7 @@ describe("rifle", () => {
 
     await pressButton("Delete rifle");
 
-    expect(screen.getByText(/is deleted with 1 load, 1 zero and 0 tests/)).toBeVisible();
+    expect(screen.getByText(/is deleted with 1 load and 1 zero\./)).toBeVisible();
   });
 
   it("is deleted after the confirmation", async () => {

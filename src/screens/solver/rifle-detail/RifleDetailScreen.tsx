@@ -15,6 +15,7 @@ import {
   SessionHistory,
   Text,
 } from "../../../components";
+import { describeDeletion } from "../../../components/delete-record-button/describeDeletion";
 import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../../../hooks";
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
@@ -76,7 +77,7 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
             unit={rifle.clickValue.unit}
           />
           <Readout
-            label={t("rifles.rifleDetail.twist")}
+            label={t(`rifles.rifleDetail.twists.${rifle.twistDirection}`)}
             value={rifle.twist ? `1:${rifle.twist.text}` : NO_VALUE}
             unit={rifle.twist?.unit}
           />
@@ -96,10 +97,11 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         question={t("rifles.rifleDetail.deleteQuestion")}
         describeScope={({ loads, zeros, loadTests }) =>
           t("rifles.rifleDetail.deleteMessage", {
-            rifle: rifle.name,
-            loads: t("rifles.loadCount", { count: loads.size }),
-            zeros: t("rifles.zeroCount", { count: zeros.size }),
-            tests: t("rifles.testCount", { count: loadTests.size }),
+            deletion: describeDeletion(rifle.name, {
+              loads: loads.size,
+              zeros: zeros.size,
+              tests: loadTests.size,
+            }),
           })
         }
       />
