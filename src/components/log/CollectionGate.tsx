@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
@@ -11,8 +11,9 @@ type Props = { collection: CollectionName; children: ReactNode };
 export const CollectionGate = ({ collection, children }: Props): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const isRead = useDatabase().store.getState().collections.has(collection);
-  if (useDeferredValue(true, isRead)) return children;
+  const { store } = useDatabase();
+  const [wasReadAtMount] = useState(() => store.getState().collections.has(collection));
+  if (useDeferredValue(true, wasReadAtMount)) return children;
 
   return (
     <View className="grow items-center justify-center py-6">

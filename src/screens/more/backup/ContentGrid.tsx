@@ -1,28 +1,35 @@
+import { range } from "d3-array";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { Readout } from "../../../components";
-import { useDatabase } from "../../../hooks";
-import { CONTENT_NAMES, countStoredContent } from "../../../services/storage";
+import { CONTENT_NAMES } from "../../../services/storage";
+import { useStoredContentCounts } from "./useStoredContentCounts";
 
-/** The number of records of each kind, and of photos. It is counted again after each change. */
+const COLUMN_COUNT = 3;
+const ROWS = range(0, CONTENT_NAMES.length, COLUMN_COUNT).map((startIndex) =>
+  CONTENT_NAMES.slice(startIndex, startIndex + COLUMN_COUNT),
+);
+
+/** The number of records of each kind, and of photos. */
 export const ContentGrid = (): ReactElement => {
   const { t } = useTranslation();
-  const database = useDatabase();
-  useStore(database.store, (state) => state.collections);
-  const counts = countStoredContent(database);
+  const counts = useStoredContentCounts();
 
   return (
-    <View className="flex-row flex-wrap border border-border bg-surface">
-      {CONTENT_NAMES.map((name) => (
-        <View key={name} className="w-[33%] grow border border-border p-2">
-          <Readout
-            label={t(`backup.sections.${name}`)}
-            value={String(counts[name])}
-            tone={counts[name] > 0 ? "text" : "muted"}
-          />
+    <View className="border border-border bg-surface">
+      {ROWS.map((names) => (
+        <View key={names[0]} className="flex-row">
+          {names.map((name) => (
+            <View key={name} className="flex-1 border border-border py-2 pl-2">
+              <Readout
+                label={t(`backup.sections.${name}`)}
+                value={String(counts[name])}
+                tone={counts[name] > 0 ? "text" : "muted"}
+              />
+            </View>
+          ))}
         </View>
       ))}
     </View>

@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, CountComparison, Icon, Notice, Screen, Text } from "../../../components";
-import { useDatabase } from "../../../hooks";
 import { countStagedContent } from "../../../services/backup";
-import { countStoredContent, sumCounts } from "../../../services/storage";
+import { sumCounts } from "../../../services/storage";
 import { formatByteCount, formatDayAndTime, joinSummary } from "../../../units";
 import { FailureCard } from "./FailureCard";
 import type { PendingImport } from "./useBackupImport";
 import { useLastExportSummary } from "./useLastExportSummary";
+import { useStoredContentCounts } from "./useStoredContentCounts";
 import type { TransferFailure } from "./useTransfer";
 import { WarningCard } from "./WarningCard";
 
@@ -33,7 +33,7 @@ export const ImportReview = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const lastExportSummary = useLastExportSummary();
-  const currentCounts = countStoredContent(useDatabase());
+  const currentCounts = useStoredContentCounts();
   const hasData = sumCounts(currentCounts) > 0;
   const { fileName, byteCount, content } = pendingImport;
 
