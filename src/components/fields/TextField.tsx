@@ -49,7 +49,7 @@ export const TextField = ({
         aria-label={accessibilityLabel}
         accessibilityHint={error ?? hint}
         // A font size without a line height: iOS misplaces single-line input text that has one.
-        className={`flex-1 px-0.5 py-2.5 font-mono text-[17px] text-text ${inputProps.multiline ? "min-h-28" : ""}`}
+        className={`flex-1 py-2.5 pl-0.5 font-mono text-[17px] text-text ${accessory ? "pr-0.5" : "pr-2"} ${inputProps.multiline ? "min-h-28" : ""}`}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
