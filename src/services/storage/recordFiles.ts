@@ -25,9 +25,9 @@ export const listPhotoFileNames = (database: Database): string[] =>
     getGenerationsUri(database, String(getActiveGeneration(database)), "photos"),
   );
 
-/** Holds the PDF report of one load test, and is deleted with that test. */
-export const getReportDirectoryUri = (database: Database, testId: string): string =>
-  getGenerationsUri(database, String(getActiveGeneration(database)), "reports", testId);
+/** Holds one PDF report. If `reportId` is the id of a load test, it is deleted with that test. */
+export const getReportDirectoryUri = (database: Database, reportId: string): string =>
+  getGenerationsUri(database, String(getActiveGeneration(database)), "reports", reportId);
 
 /** Moves a temporary image into the documents directory and returns its photo name. */
 export const storePhoto = async (database: Database, temporaryUri: string): Promise<string> => {
