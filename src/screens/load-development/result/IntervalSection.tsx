@@ -6,7 +6,7 @@ import { createIntervalTable, type LoadTestRecords } from "../../../analytics";
 import { Notice, SectionHeader, TableHeader, TableRow } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
 
-const COLUMN_FLEXES = [1.05, 0.75, 1.8, 1.05, 1.75];
+const COLUMN_FLEXES = [6, 4.5, 10, 7, 10];
 
 export const IntervalSection = ({ charges }: LoadTestRecords): ReactElement | null => {
   const { t } = useTranslation();
