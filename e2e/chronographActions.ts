@@ -1,3 +1,4 @@
+import { createLogLines } from "../test/factories/magnetoSpeedLog";
 import { pressButton } from "./actions";
 
 const createCsvFile = (name, lines) => ({
@@ -8,16 +9,7 @@ const createCsvFile = (name, lines) => ({
 
 export const createPlainListFile = (velocities) => createCsvFile("velocities.csv", velocities);
 
-/** A MagnetoSpeed log with one series for each array of velocities in fps. */
-export const createLogFile = (series) =>
-  createCsvFile(
-    "LOG.CSV",
-    series.flatMap((velocities, seriesIndex) => [
-      "Series,Shot,Speed",
-      ...velocities.map((velocity, index) => `${seriesIndex + 1},${index + 1},${velocity},ft/sec`),
-      "----,----,----,----",
-    ]),
-  );
+export const createLogFile = (series) => createCsvFile("LOG.CSV", createLogLines(series));
 
 export const chooseChronographFile = async (page, file) => {
   const [chooser] = await Promise.all([

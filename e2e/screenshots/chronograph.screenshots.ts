@@ -31,6 +31,7 @@ defineScreenshots("chronograph import", { data: "sample" }, async (page, capture
   await capture("chronograph-preview-edited");
 
   await pressButton(page, /^velocities\.csv/);
+  await pressButton(page, "Discard");
   await pressButton(page, /Choose another file/);
   await chooseChronographFile(page, createLogFile(SERIES_PER_CHARGE));
   await page.getByRole("checkbox", { name: /^Series 1/ }).click();

@@ -37,8 +37,8 @@ it("gives the series of a single charge to the open charge", () => {
   expect(getMapping([3], { currentChargeIndex: 3 }).chargeIndexes).toEqual([3]);
 });
 
-it("continues after the charges that have velocities", () => {
-  expect(getMapping([3, 3], { charges: [WITH_VELOCITY] }).chargeIndexes).toEqual([1, 2]);
+it.each(["recording", "recorded"])("continues after the velocities of a %s test", (status) => {
+  expect(getMapping([3, 3], { status, charges: [WITH_VELOCITY] }).chargeIndexes).toEqual([1, 2]);
 });
 
 it("starts at the first charge if every charge has a series", () => {

@@ -3,7 +3,6 @@ import { median } from "d3-array";
 import type { ChargeResult, LoadTest } from "../../validation";
 import {
   findPressureLimit,
-  hasEnteredShot,
   isChargeSaved,
   isChargeUnfired,
   listVelocitiesMps,
@@ -13,12 +12,12 @@ import type { VelocitySeries } from "./readings";
 
 /**
  * An empty charge was not fired if it lies above the pressure limit, or if the test ended with
- * entries for other charges. Any other empty charge may be waiting for this import.
+ * other charges saved or marked. Velocities alone may come from the import of an earlier file.
  */
 const listFiredCharges = (test: LoadTest, charges: readonly ChargeResult[]): ChargeResult[] => {
   const isComplete =
     test.status === "recorded" &&
-    charges.some((charge) => isChargeSaved(charge) || hasEnteredShot(charge));
+    charges.some((charge) => isChargeSaved(charge) || charge.shots.some(({ impact }) => impact));
   const limitIndex = findPressureLimit(charges)?.index ?? Infinity;
   return charges.filter(
     (charge) => !isChargeUnfired(charge) || (!isComplete && charge.index < limitIndex),

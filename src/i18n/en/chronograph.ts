@@ -18,7 +18,7 @@ export const chronograph = {
     labRadar: { name: "LabRadar", fileType: "Report CSV" },
     magnetoSpeed: { name: "MagnetoSpeed", fileType: "Log CSV" },
     athlon: { name: "Athlon", fileType: "XLSX" },
-    plainList: { name: "Any other", fileType: "One velocity a line" },
+    plainList: { name: "Any other", fileType: "One velocity per line" },
   },
   selectAll: "All",
   selectNone: "None",
@@ -73,6 +73,7 @@ export const chronograph = {
     restore: "Restore {{name}}",
     replaces: "Replaces {{velocity}}",
     clears: "Clears {{velocity}}",
+    discardMessage: "Dropped readings come back, and inserted shots are removed.",
   },
   suspectReasons: {
     outlier: "Far from the other readings",

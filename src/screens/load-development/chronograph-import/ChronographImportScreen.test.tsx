@@ -3,15 +3,10 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { getField, pressButton, pressSegment } from "../../../../test/actions";
 import { writePickedFile } from "../../../../test/factories/backup";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
+import { createLogLines } from "../../../../test/factories/magnetoSpeedLog";
 import { renderRecording } from "../../../../test/flows/loadDevelopment";
 
 const createList = (...velocities) => ["Velocity (m/s)", ...velocities];
-
-const createLog = (...series) =>
-  series.flatMap((velocities, seriesIndex) => [
-    "Series,Shot,Speed",
-    ...velocities.map((velocity, index) => `${seriesIndex + 1},${index + 1},${velocity},ft/sec`),
-  ]);
 
 const renderImport = async (testOptions) => {
   const { services } = await renderRecording({ shotsPerCharge: 2, ...testOptions });
@@ -116,7 +111,7 @@ describe("the mapping", () => {
   });
 
   it("gives each selected series to one charge, in the order of selection", async () => {
-    const services = await renderPickedFile(createLog([2650, 2651], [1050, 1051], [2630]));
+    const services = await renderPickedFile(createLogLines([[2650, 2651], [1050, 1051], [2630]]));
 
     await pressCheckbox(/^Series 3/);
     await pressCheckbox(/^Series 1/);
@@ -158,11 +153,11 @@ describe("the confirmation", () => {
     expect(screen.getByRole("button", { name: "Import 2 velocities" })).toBeEnabled();
   });
 
-  it("asks before discarding edited readings", async () => {
+  it.each(["Back", /^session\.csv/])("asks before %s discards edited readings", async (name) => {
     await renderPickedFile(createList(800, 801));
 
     await pressButton("Drop reading 1");
-    await pressButton("Back");
+    await pressButton(name);
 
     expect(screen.getByText("Discard your changes?")).toBeVisible();
   });

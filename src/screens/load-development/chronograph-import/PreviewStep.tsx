@@ -18,7 +18,7 @@ import type { NamedSeries } from "./importSource";
 import { MappingModeControl } from "./MappingModeControl";
 import { PlanNotices } from "./PlanNotices";
 import { ReadingRow } from "./ReadingRow";
-import { useImportConfirmation } from "./useImportConfirmation";
+import { usePreviewActions } from "./usePreviewActions";
 
 const RENDERED_VIEWPORT_COUNT = 3;
 
@@ -40,7 +40,7 @@ export const PreviewStep = ({
   const [mapping, setMapping] = useState(() => createDefaultMapping(test, charges, series));
   const plan = planImport(readings, charges, mapping);
   const isEdited = readings.some(({ isDropped, shotNumber }) => isDropped || !shotNumber);
-  const confirmImport = useImportConfirmation(plan, isEdited);
+  const { confirmImport, editSource } = usePreviewActions(plan, isEdited, onEditSource);
   const hasSeveralSeries = series.length > 1;
 
   const header = (
@@ -56,7 +56,7 @@ export const PreviewStep = ({
             count: readings.filter(({ shotNumber }) => shotNumber).length,
           }),
         ])}
-        onPress={onEditSource}
+        onPress={editSource}
       />
       <MappingModeControl
         mode={mapping.mode}

@@ -5,11 +5,18 @@ import type { ImportPlan } from "../../../analytics";
 import { useAppNavigation, useDiscardGuard, useOverlays, useWriteOperation } from "../../../hooks";
 import { saveImportedVelocities } from "../../../services/storage/operations/chronographOperations";
 
-/** Returns the action that stores `plan` and leaves the screen. It asks before overwriting. */
-export const useImportConfirmation = (
+type PreviewActions = {
+  /** Stores the plan and leaves the screen. It asks before overwriting. */
+  confirmImport: () => Promise<void>;
+  /** Calls `onEditSource`. It asks before discarding changes. */
+  editSource: () => Promise<void>;
+};
+
+export const usePreviewActions = (
   plan: ImportPlan,
   hasUnsavedChanges: boolean,
-): (() => Promise<void>) => {
+  onEditSource: () => void,
+): PreviewActions => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showDialog, showToast } = useOverlays();
@@ -17,7 +24,7 @@ export const useImportConfirmation = (
   const releaseGuard = useDiscardGuard(hasUnsavedChanges);
   const isSaved = useRef(false);
 
-  return async () => {
+  const confirmImport = async (): Promise<void> => {
     const isConfirmed =
       plan.replacedCount === 0 ||
       (await showDialog({
@@ -34,4 +41,18 @@ export const useImportConfirmation = (
     releaseGuard();
     navigation.goBack();
   };
+
+  const editSource = async (): Promise<void> => {
+    const isConfirmed =
+      !hasUnsavedChanges ||
+      (await showDialog({
+        title: t("common.discard.title"),
+        message: t("chronograph.readings.discardMessage"),
+        confirmLabel: t("common.discard.confirm"),
+        isDestructive: true,
+      }));
+    if (isConfirmed) onEditSource();
+  };
+
+  return { confirmImport, editSource };
 };
