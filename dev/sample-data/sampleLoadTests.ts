@@ -6,6 +6,8 @@ import { type Database, getPhotoUri, saveRecords } from "../../src/services/stor
 import type { ChargeResult, LoadTest, Shot } from "../../src/validation";
 import { TARGET_PHOTO_BASE64 } from "../fakes/targetPhoto";
 import type { DataSet } from "./dataSet";
+import { OCW_SHEET_PHOTO_BASE64 } from "./ocwSheetPhoto";
+import { createOcwSheetAlignment, OCW_SHEET_PHOTO_NAME } from "./sampleMeasurements";
 
 // The powders and figures are invented. They are not load data.
 
@@ -87,6 +89,7 @@ const RECORDED_OCW: LoadTest = {
   sourceLadderId: RECORDED_LADDER.id,
   startCharge: { text: "40.7", unit: "gr" },
   status: "recorded",
+  photoNames: [OCW_SHEET_PHOTO_NAME],
   startedAt: "2027-01-05T12:00:00.000Z",
 };
 
@@ -142,14 +145,19 @@ export const addSampleLoadTests = (database: Database, dataSet: DataSet): void =
   const ladderCharges = createCharges(RECORDED_LADDER, LADDER_SHOTS);
   ladderCharges[8].hasPressureSigns = true;
 
-  const ocwCharges = createCharges(RECORDED_OCW, OCW_SHOTS);
+  const ocwCharges = createCharges(RECORDED_OCW, OCW_SHOTS).map((charge) => ({
+    ...charge,
+    photoAlignment: createOcwSheetAlignment(charge.index),
+  }));
   ocwCharges[1].shots[1].isFlyer = true;
   ocwCharges[2].photoNames = [PHOTO_NAME];
 
   const recordingCharges = createCharges(RECORDING_OCW, OCW_SHOTS.slice(0, 9));
   recordingCharges[2].recordedAt = undefined;
 
-  database.services.fileSystem.writeBase64(getPhotoUri(database, PHOTO_NAME), TARGET_PHOTO_BASE64);
+  const { fileSystem } = database.services;
+  fileSystem.writeBase64(getPhotoUri(database, PHOTO_NAME), TARGET_PHOTO_BASE64);
+  fileSystem.writeBase64(getPhotoUri(database, OCW_SHEET_PHOTO_NAME), OCW_SHEET_PHOTO_BASE64);
   saveRecords(database, "loadTests", [RECORDED_LADDER]);
   saveRecords(database, "loadTests", [
     RECORDED_OCW,

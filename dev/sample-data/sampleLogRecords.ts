@@ -3,6 +3,7 @@ import { subDays } from "date-fns/subDays";
 
 import type { Quantity } from "../../src/units";
 import type { FieldEntry, SessionGroup, ShootingSession, Venue } from "../../src/validation";
+import { MEASURED_SESSION_GROUP, SESSION_PHOTO_NAME } from "./sampleMeasurements";
 
 const createTimestamp = (ageDays: number, hours: number, minutes: number): string =>
   set(subDays(new Date(), ageDays), { hours, minutes, seconds: 0, milliseconds: 0 }).toISOString();
@@ -68,8 +69,9 @@ export const SAMPLE_SESSIONS: ShootingSession[] = [
     venueId: "quarry-venue",
     roundCount: 21,
     distances: [createDistance(100)],
+    groups: [MEASURED_SESSION_GROUP],
     notes: "Zero check after remounting the scope.",
-    photoNames: ["session-target-1.png", "session-target-2.png"],
+    photoNames: [SESSION_PHOTO_NAME, "session-target-2.png"],
   },
   {
     ...NO_DETAILS,

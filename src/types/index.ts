@@ -1,4 +1,5 @@
 export type * from "./navigation";
+export type * from "./photoMeasurement";
 export type * from "./routes/loadDevelopment";
 export type * from "./routes/log";
 export type * from "./routes/more";
@@ -6,3 +7,4 @@ export type * from "./routes/solver";
 export type * from "./routes/tools";
 export type * from "./routes/solverTools";
 export type * from "./routes/backup";
+export type * from "./routes/photoMeasurement";

@@ -9,6 +9,7 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { LoadDevelopmentRoutes } from "./routes/loadDevelopment";
 import type { LogRoutes } from "./routes/log";
 import type { MoreRoutes } from "./routes/more";
+import type { PhotoMeasurementRoutes } from "./routes/photoMeasurement";
 import type { SolverRoutes } from "./routes/solver";
 import type { SolverToolsRoutes } from "./routes/solverTools";
 import type { BackupRoutes } from "./routes/backup";
@@ -18,6 +19,7 @@ import type { ToolsRoutes } from "./routes/tools";
 export type StackRoutes = SolverRoutes &
   LoadDevelopmentRoutes &
   LogRoutes &
+  PhotoMeasurementRoutes &
   ToolsRoutes &
   SolverToolsRoutes &
   BackupRoutes &

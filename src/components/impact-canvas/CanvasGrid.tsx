@@ -10,7 +10,7 @@ import type { Projection } from "./viewport";
 const LABEL_INSETS = { start: 36, right: 84, bottom: 24 };
 const AIM_MARK_PATH = "m-9 0l9 -9l9 9l-9 9z";
 
-type Props = { grid: Grid; projection: Projection };
+type Props = { grid: Grid; projection: Projection; isOverPhoto: boolean };
 
 const listLabelledLines = (
   lines: Grid["verticalLines"],
@@ -21,7 +21,11 @@ const listLabelledLines = (
       index % 2 === 0 && position > LABEL_INSETS.start && position < endPosition,
   );
 
-export const CanvasGrid = memo(function CanvasGrid({ grid, projection }: Props): ReactElement {
+export const CanvasGrid = memo(function CanvasGrid({
+  grid,
+  projection,
+  isOverPhoto,
+}: Props): ReactElement {
   const { colors } = useAppTheme();
   const { width, height, projectImpact } = projection;
   const aimPoint = projectImpact({ x: 0, y: 0 });
@@ -29,12 +33,14 @@ export const CanvasGrid = memo(function CanvasGrid({ grid, projection }: Props):
     ...grid.verticalLines.map(({ position }) => `M${position} 0V${height}`),
     ...grid.horizontalLines.map(({ position }) => `M0 ${position}H${width}`),
   ].join("");
-  const labelProps = { fill: colors.muted, fontFamily: FONT_FAMILIES.mono, fontSize: 11 };
+  const lineColor = isOverPhoto ? colors.muted : colors.border;
+  const labelColor = isOverPhoto ? colors.text : colors.muted;
+  const labelProps = { fill: labelColor, fontFamily: FONT_FAMILIES.mono, fontSize: 11 };
 
   return (
     <G>
-      <Path d={gridPath} stroke={colors.border} strokeOpacity={0.6} />
-      <Path d={`M${aimPoint.x} 0V${height}M0 ${aimPoint.y}H${width}`} stroke={colors.muted} />
+      <Path d={gridPath} stroke={lineColor} strokeOpacity={0.6} />
+      <Path d={`M${aimPoint.x} 0V${height}M0 ${aimPoint.y}H${width}`} stroke={labelColor} />
       <Path
         d={`M${aimPoint.x} ${aimPoint.y}${AIM_MARK_PATH}`}
         stroke={colors.text}

@@ -9,11 +9,11 @@ import {
   measureGroup,
 } from "../../analytics";
 import { useDisplayUnits } from "../../hooks";
-import type { Quantity } from "../../units";
+import { NO_VALUE, type Quantity } from "../../units";
 import type { Impact } from "../../validation";
 import { Readout, ReadoutRow } from "../readout/Readout";
 
-type Props = { impacts: readonly Impact[]; distance: Quantity };
+type Props = { impacts: readonly Impact[]; distance: Quantity | undefined };
 
 export const GroupReadouts = ({ impacts, distance }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export const GroupReadouts = ({ impacts, distance }: Props): ReactElement => {
       />
       <Readout
         label={t("loadDevelopment.canvas.angle")}
-        value={formatTargetAngle(groupSizeMm, distance, "MOA")}
+        value={distance ? formatTargetAngle(groupSizeMm, distance, "MOA") : NO_VALUE}
         unit="MOA"
       />
       <Readout

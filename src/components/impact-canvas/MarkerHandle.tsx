@@ -7,8 +7,6 @@ import {
   type PanGestureHandlerEventPayload,
 } from "react-native-gesture-handler";
 
-import { formatImpactPosition } from "../../analytics";
-import { useDisplayUnits } from "../../hooks";
 import {
   findNearestMarker,
   type ImpactMarker,
@@ -29,6 +27,8 @@ const NUDGES = [
 ] as const;
 
 type Props = {
+  testId: string;
+  accessibilityLabel: string;
   marker: ImpactMarker;
   /** Handles overlap in a tight group, so a drag moves the nearest of these markers. */
   candidates: readonly ImpactMarker[];
@@ -40,6 +40,8 @@ type Props = {
 
 /** The touch area of a marker. It stays at the stored position until the drag ends. */
 export const MarkerHandle = ({
+  testId,
+  accessibilityLabel,
   marker,
   candidates,
   projection,
@@ -48,7 +50,6 @@ export const MarkerHandle = ({
   onMove,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const unit = useDisplayUnits().groupSize;
   const centre = projection.projectImpact(marker.impact);
   const left = centre.x - MARKER_TOUCH_RADIUS;
   const top = centre.y - MARKER_TOUCH_RADIUS;
@@ -69,7 +70,7 @@ export const MarkerHandle = ({
   };
 
   const dragGesture = Gesture.Pan()
-    .withTestId(`impact-drag-${marker.label}`)
+    .withTestId(testId)
     .enabled(isEnabled)
     .runOnJS(true)
     .maxPointers(1)
@@ -82,11 +83,7 @@ export const MarkerHandle = ({
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
-        aria-label={t(`loadDevelopment.canvas.${marker.isFlyer ? "flyerMarker" : "marker"}`, {
-          label: marker.label,
-          position: formatImpactPosition(marker.impact, unit),
-          unit,
-        })}
+        aria-label={accessibilityLabel}
         accessibilityActions={NUDGES.map(({ name }) => ({
           name,
           label: t(`loadDevelopment.canvas.nudges.${name}`),

@@ -10,9 +10,14 @@ import { MAXIMUM_SPAN_MM, MINIMUM_SPAN_MM } from "./viewport";
 
 const ZOOM_FACTOR = 2;
 
-type Props = { spanMm: number; onZoom: (factor: number) => void; onFit: () => void };
+type Props = {
+  spanMm: number;
+  fitLabel: string;
+  onZoom: (factor: number) => void;
+  onFit: () => void;
+};
 
-export const ZoomControls = ({ spanMm, onZoom, onFit }: Props): ReactElement => {
+export const ZoomControls = ({ spanMm, fitLabel, onZoom, onFit }: Props): ReactElement => {
   const { t } = useTranslation();
 
   return (
@@ -31,12 +36,7 @@ export const ZoomControls = ({ spanMm, onZoom, onFit }: Props): ReactElement => 
         isDisabled={spanMm >= MAXIMUM_SPAN_MM}
         onPress={() => onZoom(1 / ZOOM_FACTOR)}
       />
-      <IconButton
-        icon={Scan}
-        hasBorder={false}
-        accessibilityLabel={t("loadDevelopment.canvas.fit")}
-        onPress={onFit}
-      />
+      <IconButton icon={Scan} hasBorder={false} accessibilityLabel={fitLabel} onPress={onFit} />
     </View>
   );
 };

@@ -1,11 +1,14 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 
+import { useMeasuredWidth } from "../../hooks";
 import type { Impact } from "../../validation";
 import {
   type CanvasPoint,
   type CanvasSize,
   createProjection,
+  fitRectangle,
   fitViewport,
   isImpactVisible,
   MINIMUM_SPAN_MM,
@@ -15,28 +18,50 @@ import {
   zoomViewport,
 } from "./viewport";
 
-type Options = CanvasSize & {
+/** In points. A shorter movement is a tap. */
+const PAN_THRESHOLDS: [number, number] = [-12, 12];
+
+type Options = {
+  /** The prefix of the test id of each gesture. */
+  testId: string;
+  /** Leaves a vertical one-finger drag to the scroll view. */
+  isInScrollView: boolean;
+  height: number;
   impacts: readonly Impact[];
-  initialSpanMm: number;
-  contentKey: string | undefined;
+  initialSpanMm?: number;
+  /** A rectangle around the origin, which is fitted instead of `impacts`. */
+  contentSize?: CanvasSize;
+  contentKey: string | number | undefined;
 };
 
-type CanvasViewport = {
+export type CanvasViewport = Pick<Options, "testId" | "isInScrollView"> & {
   viewport: Viewport;
   projection: Projection;
-  /** Pinch, two-finger pan, and a one-finger pan that starts sideways. */
+  /** Pinch and pan. */
   viewportGesture: ComposedGesture;
   isMultiTouch: boolean;
   zoomBy: (factor: number, focalPoint?: CanvasPoint) => void;
-  fitImpacts: () => void;
+  fitContent: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
 };
 
-export const useCanvasViewport = (options: Options): CanvasViewport => {
-  const { width, height, impacts, initialSpanMm, contentKey } = options;
-  const size = useMemo(() => ({ width, height }), [width, height]);
-  const [viewport, setViewport] = useState(() => fitViewport(impacts, initialSpanMm));
+export const useCanvasViewport = ({
+  testId,
+  isInScrollView,
+  height,
+  impacts,
+  initialSpanMm = MINIMUM_SPAN_MM,
+  contentSize,
+  contentKey,
+}: Options): CanvasViewport => {
+  const { width, onLayout } = useMeasuredWidth();
+  const size = { width, height };
+  const [initialViewport] = useState(() => fitViewport(impacts, initialSpanMm));
+  const defaultViewport = contentSize ? fitRectangle(contentSize, size) : initialViewport;
+  const [changedViewport, setViewport] = useState<Viewport>();
   const [isMultiTouch, setIsMultiTouch] = useState(false);
-  const projection = useMemo(() => createProjection(viewport, size), [viewport, size]);
+  const viewport = changedViewport ?? defaultViewport;
+  const projection = createProjection(viewport, size);
 
   const [previousContentKey, setPreviousContentKey] = useState(contentKey);
   if (contentKey !== previousContentKey) {
@@ -46,13 +71,18 @@ export const useCanvasViewport = (options: Options): CanvasViewport => {
   }
 
   const zoomBy = (factor: number, focalPoint?: CanvasPoint): void =>
-    setViewport((current) => zoomViewport(current, size, factor, focalPoint));
-  const panBy = ({ changeX, changeY }: { changeX: number; changeY: number }): void =>
-    setViewport((current) => panViewport(current, size, { x: changeX, y: changeY }));
+    setViewport((current) => zoomViewport(current ?? defaultViewport, size, factor, focalPoint));
+  const panBy = ({ changeX: x, changeY: y }: { changeX: number; changeY: number }): void =>
+    setViewport((current) => panViewport(current ?? defaultViewport, size, { x, y }));
 
+  const oneFingerPan = Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .activeOffsetX(PAN_THRESHOLDS)
+    .onChange(panBy);
   const viewportGesture = Gesture.Simultaneous(
     Gesture.Pinch()
-      .withTestId("impact-pinch")
+      .withTestId(`${testId}-pinch`)
       .runOnJS(true)
       .onChange(({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY })),
     Gesture.Pan()
@@ -62,17 +92,25 @@ export const useCanvasViewport = (options: Options): CanvasViewport => {
       .onTouchesDown(({ numberOfTouches }) => setIsMultiTouch(numberOfTouches > 1))
       .onChange(panBy)
       .onFinalize(() => setIsMultiTouch(false)),
-    // A vertical one-finger drag fails this gesture, so that the screen still scrolls.
-    Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .activeOffsetX([-12, 12])
-      .failOffsetY([-12, 12])
-      .onChange(panBy),
+    isInScrollView
+      ? oneFingerPan.failOffsetY(PAN_THRESHOLDS)
+      : oneFingerPan.activeOffsetY(PAN_THRESHOLDS),
   );
 
-  const fitImpacts = (): void =>
-    setViewport(fitViewport(impacts, impacts.length > 1 ? MINIMUM_SPAN_MM : initialSpanMm));
+  const fitContent = (): void => {
+    const spanMm = impacts.length > 1 ? MINIMUM_SPAN_MM : initialSpanMm;
+    setViewport(contentSize ? undefined : fitViewport(impacts, spanMm));
+  };
 
-  return { viewport, projection, viewportGesture, isMultiTouch, zoomBy, fitImpacts };
+  return {
+    testId,
+    isInScrollView,
+    viewport,
+    projection,
+    viewportGesture,
+    isMultiTouch,
+    zoomBy,
+    fitContent,
+    onLayout,
+  };
 };

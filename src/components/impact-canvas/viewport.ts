@@ -2,6 +2,8 @@ import { extent } from "d3-array";
 
 import { type Impact, MAXIMUM_IMPACT_OFFSET_MM } from "../../validation";
 
+// `PhotoCanvas` uses these functions with photo units in the role of millimetres.
+
 export const MINIMUM_SPAN_MM = 10;
 export const MAXIMUM_SPAN_MM = 4000;
 
@@ -92,3 +94,10 @@ export const fitViewport = (impacts: readonly Impact[], spanMm: number): Viewpor
     ),
   };
 };
+
+/** The closest viewport that shows all of a rectangle of `contentSize` around the origin. */
+export const fitRectangle = (contentSize: CanvasSize, { width, height }: CanvasSize): Viewport => ({
+  centre: { x: 0, y: 0 },
+  spanMm:
+    Math.min(width, height) * Math.max(contentSize.width / width, contentSize.height / height),
+});

@@ -5,7 +5,9 @@ import { StyleSheet } from "react-native";
 import { useDatabase, useServices } from "../../hooks";
 import { getPhotoUri } from "../../services/storage";
 
-type Props = Pick<ImageProps, "contentFit" | "onLoad" | "allowDownscaling"> & { photoName: string };
+type Props = Pick<ImageProps, "contentFit" | "onLoad" | "onError" | "allowDownscaling"> & {
+  photoName: string;
+};
 
 /** A stored photo that fills its parent. It is never cached on disk, so deleting it leaves no copy. */
 export const Photo = ({ photoName, ...imageProps }: Props): ReactElement => {

@@ -1,14 +1,12 @@
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 
-import { type PhotoSource, useAppNavigation, useOverlays, usePhotoCapture } from "../../hooks";
-import { Button } from "../button/Button";
+import { useAppNavigation, useOverlays } from "../../hooks";
 import { IconButton } from "../button/IconButton";
 import { Text } from "../text/Text";
+import { AddPhotoButtons } from "./AddPhotoButtons";
 import { Photo } from "./Photo";
 
 type Props = {
@@ -25,13 +23,7 @@ type Props = {
 export const PhotoStrip = ({ photoNames, captions, onAdd, onRemove }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const capturePhotos = usePhotoCapture();
   const { showDialog } = useOverlays();
-
-  const addPhotos = async (source: PhotoSource): Promise<void> => {
-    const addedNames = await capturePhotos(source);
-    if (addedNames.length > 0) onAdd?.(addedNames);
-  };
 
   const confirmRemoval = async (photoName: string): Promise<void> => {
     const isConfirmed = await showDialog({
@@ -78,24 +70,7 @@ export const PhotoStrip = ({ photoNames, captions, onAdd, onRemove }: Props): Re
           ))}
         </ScrollView>
       )}
-      {onAdd && (
-        <View className="flex-row gap-2">
-          <Button
-            className="shrink grow"
-            variant="subtle"
-            icon={Camera}
-            label={t("common.photos.take")}
-            onPress={() => addPhotos("camera")}
-          />
-          <Button
-            className="shrink grow"
-            variant="subtle"
-            icon={Images}
-            label={t("common.photos.pick")}
-            onPress={() => addPhotos("library")}
-          />
-        </View>
-      )}
+      {onAdd && <AddPhotoButtons onAdd={onAdd} />}
     </View>
   );
 };

@@ -7,6 +7,7 @@ import { faqArticle } from "./help/faq";
 import { loadDevelopmentArticles } from "./help/loadDevelopment";
 import { logArticles } from "./help/log";
 import { moreArticles } from "./help/more";
+import { photoMeasurementArticles } from "./help/photoMeasurement";
 import { reloadingArticles } from "./help/reloading";
 import { rifleArticles } from "./help/rifles";
 import { solverArticles } from "./help/solver";
@@ -15,6 +16,7 @@ import { toolsArticles } from "./help/tools";
 import { loadDevelopment } from "./loadDevelopment";
 import { log } from "./log";
 import { more } from "./more";
+import { photoMeasurement } from "./photoMeasurement";
 import { rifles } from "./rifles";
 import { solver } from "./solver";
 import { solverTools } from "./solverTools";
@@ -26,7 +28,11 @@ export const articlesByTopic = {
   basics: basicsArticles,
   rifles: rifleArticles,
   solver: { ...solverArticles, ...solverToolsArticles },
-  loadDevelopment: { ...reloadingArticles, ...loadDevelopmentArticles },
+  loadDevelopment: {
+    ...reloadingArticles,
+    ...loadDevelopmentArticles,
+    ...photoMeasurementArticles,
+  },
   log: logArticles,
   tools: toolsArticles,
   app: { faq: faqArticle, ...backupArticles, ...moreArticles },
@@ -44,6 +50,7 @@ export const englishResources = {
     backup,
     chronograph,
     statistics,
+    photoMeasurement,
     more,
   },
   help: {

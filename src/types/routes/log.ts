@@ -1,3 +1,5 @@
+import type { MeasurementChanges } from "../photoMeasurement";
+
 /** An absent id matches every session. */
 export type SessionFilter = { rifleId?: string; venueId?: string };
 
@@ -6,7 +8,8 @@ export type LogRoutes = {
   SessionList: SessionFilter;
   SessionDetail: { sessionId: string };
   /** Without `sessionId`, the editor adds a session, at `venueId` if that is given. */
-  SessionEditor: { sessionId?: string; venueId?: string } | undefined;
+  SessionEditor:
+    { sessionId?: string; venueId?: string; measurementChanges?: MeasurementChanges } | undefined;
   /** With `outcome`, the editor adds an entry. */
   FieldEntryEditor:
     | { entryId: string; outcome?: undefined }

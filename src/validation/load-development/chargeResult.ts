@@ -8,12 +8,13 @@ import {
   timestampSchema,
 } from "../fields";
 import { VELOCITY_RULE } from "../rifles";
+import { photoAlignmentSchema } from "./photoAlignment";
 import { CHARGE_RULE, MAXIMUM_IMPACT_OFFSET_MM, SHOTS_PER_CHARGE_RULE } from "./rules";
 
 const coordinateSchema = z.number().min(-MAXIMUM_IMPACT_OFFSET_MM).max(MAXIMUM_IMPACT_OFFSET_MM);
 
 /** In mm from the aim point: `x` to the right and `y` up. */
-const impactSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
+export const impactSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
 
 const shotSchema = z.object({
   /** Stored on every keystroke, so its text can be invalid. Read it with `getShotVelocityMps`. */
@@ -31,6 +32,8 @@ export const chargeResultSchema = z.object({
   shots: z.array(shotSchema).min(SHOTS_PER_CHARGE_RULE.minimum).max(SHOTS_PER_CHARGE_RULE.maximum),
   hasPressureSigns: z.boolean(),
   photoNames: z.array(photoNameSchema),
+  /** Locates the impacts on the photo on which they were measured. */
+  photoAlignment: photoAlignmentSchema.optional(),
   /** Set by "Save charge". */
   recordedAt: timestampSchema.optional(),
 });

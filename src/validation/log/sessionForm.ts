@@ -15,7 +15,7 @@ import { DISTANCE_RULE } from "../solver";
 import { optionalIdField } from "./optionalIdField";
 import { ROUND_COUNT_RULE, SESSION_GROUP_SHOT_COUNT_RULE, SESSION_GROUP_SIZE_RULE } from "./rules";
 import { createSessionConditionsForm, sessionConditionsFormSchema } from "./sessionConditionsForm";
-import type { ShootingSession } from "./shootingSession";
+import { groupPhotoMeasurementSchema, type ShootingSession } from "./shootingSession";
 
 const DEFAULT_SHOT_COUNT = "5";
 
@@ -41,6 +41,7 @@ export const sessionFormSchema = z.object({
   groups: z.array(
     groupMeasurementFormSchema.extend({
       shotCount: createIntegerField(SESSION_GROUP_SHOT_COUNT_RULE),
+      photoMeasurement: groupPhotoMeasurementSchema.optional(),
     }),
   ),
   conditions: sessionConditionsFormSchema,
@@ -49,6 +50,7 @@ export const sessionFormSchema = z.object({
 });
 
 export type SessionForm = z.input<typeof sessionFormSchema>;
+export type SessionGroupForm = SessionForm["groups"][number];
 export type SessionValues = z.output<typeof sessionFormSchema>;
 
 /** `session` is a stored session, or the values that a new one starts from. */
@@ -75,7 +77,7 @@ export const createSessionForm = (
 export const createSessionGroupForm = (
   { groups, distances }: SessionForm,
   unitSystem: UnitSystem,
-): SessionForm["groups"][number] => {
+): SessionGroupForm => {
   const previousGroup = groups.at(-1);
   if (previousGroup) {
     const { distance, shotCount, size } = previousGroup;

@@ -8,6 +8,7 @@ import {
   photoNameSchema,
   timestampSchema,
 } from "../fields";
+import { impactSchema, photoAlignmentSchema } from "../load-development";
 import { DISTANCE_RULE, solverInputSchema } from "../solver";
 import {
   MAXIMUM_SESSION_DISTANCE_COUNT,
@@ -21,11 +22,18 @@ const sessionConditionsSchema = solverInputSchema.omit({ distance: true }).parti
 
 export type SessionConditions = z.infer<typeof sessionConditionsSchema>;
 
+export const groupPhotoMeasurementSchema = z.object({
+  alignment: photoAlignmentSchema,
+  impacts: z.array(impactSchema).max(SESSION_GROUP_SHOT_COUNT_RULE.maximum),
+});
+
 const sessionGroupSchema = z.object({
   distance: createQuantitySchema(DISTANCE_RULE),
   shotCount: createIntegerSchema(SESSION_GROUP_SHOT_COUNT_RULE),
   /** The greatest centre-to-centre distance between two impacts. */
   size: createQuantitySchema(SESSION_GROUP_SIZE_RULE),
+  /** It filled `size` and `shotCount`, which the user can then change. */
+  photoMeasurement: groupPhotoMeasurementSchema.optional(),
 });
 
 export type SessionGroup = z.infer<typeof sessionGroupSchema>;

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { formatQuantity } from "../../../units";
+import type { Rifle } from "../../../validation";
+import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { ChargeHeader } from "./ChargeHeader";
@@ -15,6 +17,7 @@ import { VelocitySection } from "./VelocitySection";
 const KEYBOARD_CLEARANCE = 90;
 
 type Props = ChargeEditorProps & {
+  clickValue: Rifle["clickValue"];
   /** Follows the pressure switch. */
   children?: ReactNode;
 };
@@ -23,9 +26,11 @@ type Props = ChargeEditorProps & {
  * The content of a `Screen` that does not scroll. The header stays in view, so that the weight of
  * the charge is never out of sight. Every change is stored at once.
  */
-export const ChargeEditor = ({ children, ...editorProps }: Props): ReactElement => {
+export const ChargeEditor = ({ clickValue, children, ...editorProps }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { test, charge } = editorProps;
+  const { test, charges, charge } = editorProps;
+  // A new scale or aim point invalidates the viewport and the undo history of the impacts.
+  const alignmentKey = JSON.stringify(charges.map(({ photoAlignment }) => photoAlignment));
   const photoProps =
     test.type === "ladder"
       ? { photoNames: test.photoNames, detail: t("loadDevelopment.wholeTarget") }
@@ -45,7 +50,8 @@ export const ChargeEditor = ({ children, ...editorProps }: Props): ReactElement 
         >
           <View className="gap-3 px-4 pb-4">
             <VelocitySection {...editorProps} />
-            <ImpactSection {...editorProps} />
+            <ImpactSection key={alignmentKey} {...editorProps} clickValue={clickValue} />
+            <MeasureOrImportSection test={test} charges={charges} chargeIndex={charge.index} />
             <EditablePhotoSection testId={test.id} {...photoProps} />
             <PressureSection
               testId={test.id}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { listGroupImpacts, replaceShotValues } from "../../../analytics";
+import { getChargeAlignment } from "../../../analytics/photo-measurement";
 import {
   Button,
   GroupReadouts,
@@ -12,6 +13,8 @@ import {
   type MarkerMove,
   SectionHeader,
 } from "../../../components";
+import { AimCorrection } from "../../../components/impact-canvas/AimCorrection";
+import type { Rifle } from "../../../validation";
 import {
   calculateInitialSpanMm,
   formatMarkerLabel,
@@ -22,18 +25,21 @@ import type { ChargeEditorProps } from "./chargeEditorProps";
 import { SelectedShotSection } from "./SelectedShotSection";
 import { useImpactEditing } from "./useImpactEditing";
 
-const serialiseWithoutVelocities = (props: ChargeEditorProps): string =>
+type Props = ChargeEditorProps & Pick<Rifle, "clickValue">;
+
+const serialiseWithoutVelocities = (props: Props): string =>
   JSON.stringify(props, (key, value) => (key === "velocity" ? undefined : value));
 
 /** Typing a velocity does not render the canvas. */
-const arePropsEqual = (previousProps: ChargeEditorProps, nextProps: ChargeEditorProps): boolean =>
+const arePropsEqual = (previousProps: Props, nextProps: Props): boolean =>
   serialiseWithoutVelocities(previousProps) === serialiseWithoutVelocities(nextProps);
 
 export const ImpactSection = memo(function ImpactSection({
   test,
   charges,
   charge,
-}: ChargeEditorProps): ReactElement {
+  clickValue,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { selectedIndex, unmarkedIndex, canUndo, selectShot, changeImpact, undoChange } =
     useImpactEditing(charge);
@@ -41,6 +47,7 @@ export const ImpactSection = memo(function ImpactSection({
   const shots = drag
     ? replaceShotValues(charge.shots, drag.id, { impact: drag.impact })
     : charge.shots;
+  const groupImpacts = listGroupImpacts(shots);
   const otherCharges = test.type === "ladder" ? charges.filter(({ id }) => id !== charge.id) : [];
   const canAdd = unmarkedIndex !== undefined;
   const formatLabel = (shotIndex: number): string =>
@@ -62,12 +69,14 @@ export const ImpactSection = memo(function ImpactSection({
         selectedId={selectedIndex}
         initialSpanMm={calculateInitialSpanMm(test)}
         contentKey={charge.id}
+        photoAlignment={getChargeAlignment(test, charges, charge)}
         onAdd={canAdd ? (impact) => changeImpact(unmarkedIndex, impact) : undefined}
         onSelect={selectShot}
         onDragChange={setDrag}
         onMove={({ id, impact }) => changeImpact(id, impact)}
       />
-      <GroupReadouts impacts={listGroupImpacts(shots)} distance={test.distance} />
+      <GroupReadouts impacts={groupImpacts} distance={test.distance} />
+      <AimCorrection impacts={groupImpacts} distance={test.distance} clickValue={clickValue} />
       <View className="flex-row gap-2">
         <Button
           className="flex-1"

@@ -14,6 +14,7 @@ import { useAppNavigation, useEditorForm } from "../../../hooks";
 import { correctTestDetails } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { DISTANCE_RULE, testDetailsFormSchema } from "../../../validation";
+import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import { FocusedRenderBoundary } from "../shared/FocusedRenderBoundary";
 import { LoadTestGate } from "../shared/LoadTestGate";
@@ -62,6 +63,8 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
         label={t("loadDevelopment.fields.powder")}
         autoCorrect={false}
       />
+
+      <MeasureOrImportSection test={test} charges={charges} />
 
       <SectionHeader title={t("loadDevelopment.charges")} />
       <Notice message={t("loadDevelopment.correction.storedAtOnce")} />

@@ -15,7 +15,7 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
 
   return (
     <LoadTestGate testId={route.params.testId}>
-      {({ test, charges }) => (
+      {({ test, charges, rifle }) => (
         <Screen
           title={t("loadDevelopment.correction.shotsTitle")}
           helpArticleId="correctDetails"
@@ -33,7 +33,12 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
             />
           }
         >
-          <ChargeEditor test={test} charges={charges} charge={charges[chargeIndex]} />
+          <ChargeEditor
+            test={test}
+            charges={charges}
+            charge={charges[chargeIndex]}
+            clickValue={rifle.clickValue}
+          />
         </Screen>
       )}
     </LoadTestGate>

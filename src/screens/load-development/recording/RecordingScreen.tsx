@@ -12,7 +12,7 @@ import { ChargeFooter } from "../charge-editor/ChargeFooter";
 import { LoadTestGate } from "../shared/LoadTestGate";
 import { useRecordingActions } from "./useRecordingActions";
 
-const Recording = ({ test, charges }: LoadTestRecords): ReactElement => {
+const Recording = ({ test, charges, rifle }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
   const charge = charges[test.currentChargeIndex];
@@ -39,7 +39,7 @@ const Recording = ({ test, charges }: LoadTestRecords): ReactElement => {
         />
       }
     >
-      <ChargeEditor test={test} charges={charges} charge={charge}>
+      <ChargeEditor test={test} charges={charges} charge={charge} clickValue={rifle.clickValue}>
         <Button
           variant="destructive"
           icon={OctagonX}

@@ -20,11 +20,21 @@ import {
   SESSION_GROUP_SHOT_COUNT_RULE,
   SESSION_GROUP_SIZE_RULE,
 } from "../../../validation";
+import { GroupMeasurement } from "./GroupMeasurement";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
-type Props = SessionSectionProps & { index: number; onRemove: (index: number) => void };
+type Props = SessionSectionProps & {
+  index: number;
+  onRemove: (index: number) => void;
+  onAddPhotos: (photoNames: string[]) => void;
+};
 
-export const GroupRow = memo(function GroupRow({ form, index, onRemove }: Props): ReactElement {
+export const GroupRow = memo(function GroupRow({
+  form,
+  index,
+  onRemove,
+  onAddPhotos,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const group = useWatch({ control, name: `groups.${index}` });
@@ -43,7 +53,7 @@ export const GroupRow = memo(function GroupRow({ form, index, onRemove }: Props)
           onPress={() => onRemove(index)}
         />
       </View>
-      <View className="gap-3 px-3 pb-2">
+      <View className="gap-3 px-3 pb-3">
         <FieldRow>
           <FormQuantityField
             control={control}
@@ -78,6 +88,7 @@ export const GroupRow = memo(function GroupRow({ form, index, onRemove }: Props)
             />
           ))}
         </View>
+        <GroupMeasurement form={form} index={index} onAddPhotos={onAddPhotos} />
       </View>
     </View>
   );

@@ -3,18 +3,28 @@ import { memo, type ReactElement } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { applySessionMeasurement } from "../../../analytics/photo-measurement";
 import { Button, SectionHeader } from "../../../components";
 import { usePreference } from "../../../hooks";
 import { createSessionGroupForm, MAXIMUM_SESSION_GROUP_COUNT } from "../../../validation";
 import { GroupRow } from "./GroupRow";
 import type { SessionSectionProps } from "./sessionSectionProps";
+import { useAddSessionPhotos } from "./useAddSessionPhotos";
+import { useReturnedMeasurements } from "./useReturnedMeasurements";
 
 export const GroupsSection = memo(function GroupsSection({
   form,
 }: SessionSectionProps): ReactElement {
   const { t } = useTranslation();
   const unitSystem = usePreference("unitSystem");
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: "groups" });
+  const { fields, append, remove, update } = useFieldArray({
+    control: form.control,
+    name: "groups",
+  });
+  const addPhotos = useAddSessionPhotos(form);
+  useReturnedMeasurements((index, measurement) =>
+    update(index, applySessionMeasurement(form.getValues(`groups.${index}`), measurement)),
+  );
 
   const addGroup = (): void =>
     append(createSessionGroupForm(form.getValues(), unitSystem), {
@@ -25,7 +35,13 @@ export const GroupsSection = memo(function GroupsSection({
     <>
       <SectionHeader title={t("log.fields.groups")} detail={t("common.optional")} />
       {fields.map((field, index) => (
-        <GroupRow key={field.id} form={form} index={index} onRemove={remove} />
+        <GroupRow
+          key={field.id}
+          form={form}
+          index={index}
+          onRemove={remove}
+          onAddPhotos={addPhotos}
+        />
       ))}
       {fields.length < MAXIMUM_SESSION_GROUP_COUNT && (
         <Button

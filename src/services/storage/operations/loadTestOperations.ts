@@ -5,6 +5,8 @@ import {
   listCharges,
   replaceShotValues,
 } from "../../../analytics";
+import { applyChargeMeasurement } from "../../../analytics/photo-measurement";
+import type { MeasurementChanges } from "../../../types";
 import type { ChargeResult, LoadTest, PlanValues, Shot, TestDetails } from "../../../validation";
 import type { Database } from "../database";
 import { saveRecord, saveRecords } from "../saveRecords";
@@ -115,4 +117,20 @@ export const updateTestPhotos = (
     const { photoNames } = getCurrentCharge(database, { testId, index });
     updateCharge(database, { testId, index }, { photoNames: updateNames(photoNames) });
   }
+};
+
+/** Each charge holds its impacts with their alignment, so it is consistent after any write. */
+export const saveChargeMeasurements = (
+  database: Database,
+  testId: string,
+  changes: MeasurementChanges,
+): void => {
+  const charges = listCharges(getLoadTest(database, testId), database.getRecords("chargeResults"));
+  saveRecords(
+    database,
+    "chargeResults",
+    changes.flatMap((measurement, index) =>
+      measurement ? applyChargeMeasurement(charges[index], measurement) : [],
+    ),
+  );
 };

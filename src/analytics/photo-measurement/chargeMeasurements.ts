@@ -1,0 +1,40 @@
+import type { PhotoAlignment, PhotoMeasurement } from "../../types";
+import type { ChargeResult, LoadTest } from "../../validation";
+
+/** `undefined` if `charge` was not measured, or the test no longer has that photo. */
+export const getChargeAlignment = (
+  test: LoadTest,
+  charges: readonly ChargeResult[],
+  { photoAlignment }: ChargeResult,
+): PhotoAlignment | undefined =>
+  photoAlignment &&
+  [test, ...charges].some(({ photoNames }) => photoNames.includes(photoAlignment.photoName))
+    ? photoAlignment
+    : undefined;
+
+export const getChargeMeasurement = (
+  { photoAlignment, shots }: ChargeResult,
+  photoName: string,
+): PhotoMeasurement | undefined =>
+  photoAlignment?.photoName === photoName
+    ? { alignment: photoAlignment, impacts: shots.map(({ impact }) => impact) }
+    : undefined;
+
+/** Replaces every impact. Velocities and called flyers stay. */
+export const applyChargeMeasurement = (
+  charge: ChargeResult,
+  { alignment, impacts }: PhotoMeasurement,
+): ChargeResult => ({
+  ...charge,
+  photoAlignment: alignment,
+  shots: charge.shots.map((shot, index) => ({ ...shot, impact: impacts[index] })),
+});
+
+/** Whether charges on one photo differ in what they share, as after an interrupted save. */
+export const hasAlignmentConflict = (test: LoadTest, charges: readonly ChargeResult[]): boolean => {
+  const alignments = charges.flatMap((charge) => getChargeAlignment(test, charges, charge) ?? []);
+  const sharedValues = alignments.map(({ aimPoint, ...scale }) =>
+    JSON.stringify(test.type === "ladder" ? [scale, aimPoint] : scale),
+  );
+  return new Set(sharedValues).size > new Set(alignments.map(({ photoName }) => photoName)).size;
+};

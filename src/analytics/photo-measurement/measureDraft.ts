@@ -1,0 +1,58 @@
+import type { MeasurementChanges, PhotoMeasurement } from "../../types";
+import { KNOWN_LENGTH_RULE, parseQuantityField, photoAlignmentSchema } from "../../validation";
+import { convertPointToImpact } from "./photoGeometry";
+import { listLayerMarks } from "./photoMarks";
+import type {
+  MeasurableGroup,
+  MeasurementDraft,
+  MeasurementSetup,
+  MeasurementStep,
+  PhotoMark,
+} from "./types";
+
+/** `undefined` until the scale is valid and the group has an aim point. */
+export const measureDraftGroup = (
+  setup: MeasurementSetup,
+  draft: MeasurementDraft,
+  groupIndex: number,
+): PhotoMeasurement | undefined => {
+  const listMarks = (step: MeasurementStep): PhotoMark[] =>
+    listLayerMarks(setup, draft.marks, { step, groupIndex });
+
+  const { data: alignment } = photoAlignmentSchema.safeParse({
+    photoName: setup.photoName,
+    quarterTurnCount: draft.quarterTurnCount,
+    scalePoints: listMarks("scale").map(({ point }) => point),
+    knownLength: parseQuantityField(draft.knownLength, KNOWN_LENGTH_RULE).value,
+    aimPoint: listMarks("aim").at(0)?.point,
+  });
+  if (!alignment) return undefined;
+
+  const impactsByIndex = new Map(
+    listMarks("holes").map(({ index, point }) => [index, convertPointToImpact(point, alignment)]),
+  );
+  const impacts = setup.groups[groupIndex].shots.map((_shot, index) => impactsByIndex.get(index));
+  return { alignment, impacts };
+};
+
+const isJsonEqual = (first: unknown, second: unknown): boolean =>
+  JSON.stringify(first) === JSON.stringify(second);
+
+/** An aim point without a hole does not replace figures from another source. */
+const isChange = (group: MeasurableGroup, { alignment, impacts }: PhotoMeasurement): boolean => {
+  const { measurement: storedMeasurement, hasOtherEntry } = group;
+  if (!storedMeasurement) return !hasOtherEntry || impacts.some(Boolean);
+  return (
+    !isJsonEqual(alignment, storedMeasurement.alignment) ||
+    impacts.some((impact, index) => !isJsonEqual(impact, storedMeasurement.impacts[index]))
+  );
+};
+
+export const listMeasurementChanges = (
+  setup: MeasurementSetup,
+  draft: MeasurementDraft,
+): MeasurementChanges =>
+  setup.groups.map((group, groupIndex) => {
+    const measurement = measureDraftGroup(setup, draft, groupIndex);
+    return measurement && isChange(group, measurement) ? measurement : undefined;
+  });

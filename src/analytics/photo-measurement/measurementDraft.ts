@@ -1,0 +1,54 @@
+import type { PhotoMeasurement } from "../../types";
+import type { UnitSystem } from "../../units";
+import { createFieldQuantity, KNOWN_LENGTH_RULE } from "../../validation";
+import { convertImpactToPoint } from "./photoGeometry";
+import { SCALE_LAYER } from "./photoMarks";
+import type { MeasurementDraft, MeasurementSetup, PhotoMark } from "./types";
+
+type IndexedMeasurement = PhotoMeasurement & { groupIndex: number };
+
+const createAimMark = ({ alignment, groupIndex }: IndexedMeasurement): PhotoMark => ({
+  step: "aim",
+  groupIndex,
+  index: 0,
+  point: alignment.aimPoint,
+});
+
+const listHoleMarks = ({ alignment, impacts, groupIndex }: IndexedMeasurement): PhotoMark[] =>
+  impacts.flatMap((impact, index) =>
+    impact
+      ? { step: "holes", groupIndex, index, point: convertImpactToPoint(impact, alignment) }
+      : [],
+  );
+
+/**
+ * Restores the marks of the stored measurements. What the groups share comes from the first of
+ * them: it is written first, so it has the newest values after an interrupted save.
+ */
+export const createMeasurementDraft = (
+  { groups, hasSharedAimPoint }: MeasurementSetup,
+  unitSystem: UnitSystem,
+): MeasurementDraft => {
+  const measurements = groups.flatMap(({ measurement }, groupIndex) =>
+    measurement ? { ...measurement, groupIndex } : [],
+  );
+  if (measurements.length === 0) {
+    const knownLength = createFieldQuantity(KNOWN_LENGTH_RULE, unitSystem);
+    return { quarterTurnCount: 0, knownLength, marks: [] };
+  }
+
+  const { quarterTurnCount, knownLength, scalePoints } = measurements[0].alignment;
+  const marks = [
+    ...scalePoints.map((point, index) => ({ ...SCALE_LAYER, index, point })),
+    ...(hasSharedAimPoint ? [measurements[0]] : measurements).map(createAimMark),
+    ...measurements.flatMap(listHoleMarks),
+  ];
+  return { quarterTurnCount, knownLength, marks };
+};
+
+/** Rotates the photo and its marks by a quarter turn clockwise. */
+export const rotateDraft = (draft: MeasurementDraft): MeasurementDraft => ({
+  ...draft,
+  quarterTurnCount: (draft.quarterTurnCount + 1) % 4,
+  marks: draft.marks.map((mark) => ({ ...mark, point: { x: mark.point.y, y: -mark.point.x } })),
+});

@@ -1,0 +1,48 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { findGroupLayer, type MeasurementSetup } from "../../analytics/photo-measurement";
+import { IconButton } from "../button/IconButton";
+import { Text } from "../text/Text";
+import type { MarkEditing } from "./useMarkEditing";
+
+type Props = { setup: MeasurementSetup; editing: MarkEditing; groupKind: "charge" | "group" };
+
+export const GroupSwitcher = ({ setup, editing, groupKind }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { groupIndex } = editing.selection;
+  const total = setup.groups.length;
+  const { name } = setup.groups[groupIndex];
+  const position = t(`photoMeasurement.${groupKind}.position`, { number: groupIndex + 1, total });
+
+  const moveSelection = (offset: number): void =>
+    editing.setSelection(
+      findGroupLayer(setup, editing.draft.marks, (groupIndex + total + offset) % total),
+    );
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <IconButton
+        icon={ChevronLeft}
+        accessibilityLabel={t(`photoMeasurement.${groupKind}.previous`)}
+        isDisabled={total === 1}
+        onPress={() => moveSelection(-1)}
+      />
+      <View accessible aria-live="polite" className="flex-1 items-center">
+        <Text variant="label" tone="muted">
+          {position}
+        </Text>
+        <Text variant="strong">{name}</Text>
+      </View>
+      <IconButton
+        icon={ChevronRight}
+        accessibilityLabel={t(`photoMeasurement.${groupKind}.next`)}
+        isDisabled={total === 1}
+        onPress={() => moveSelection(1)}
+      />
+    </View>
+  );
+};

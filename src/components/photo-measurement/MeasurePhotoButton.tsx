@@ -1,0 +1,98 @@
+import Ruler from "lucide-react-native/icons/ruler";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Pressable, ScrollView, View } from "react-native";
+
+import { joinSummary } from "../../units";
+import { Badge } from "../badge/Badge";
+import { Button } from "../button/Button";
+import { Notice } from "../notice/Notice";
+import { Sheet } from "../overlays/Sheet";
+import { AddPhotoButtons } from "../photos/AddPhotoButtons";
+import { Photo } from "../photos/Photo";
+import { Text } from "../text/Text";
+
+type PhotoOption = { photoName: string; caption?: string; isMeasured: boolean };
+
+type Props = {
+  photos: readonly PhotoOption[];
+  accessibilityLabel?: string;
+  /** Receives new photos, and returns whether it kept them. If so, the first is selected. */
+  onAdd: (photoNames: string[]) => boolean;
+  onSelect: (photoName: string) => void;
+};
+
+/** Opens a sheet in which the photo to measure on is chosen or added. */
+export const MeasurePhotoButton = ({
+  photos,
+  accessibilityLabel,
+  onAdd,
+  onSelect,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const measuredLabel = t("photoMeasurement.chooser.measured");
+
+  const openSheet = (): void => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+
+  const selectPhoto = (photoName: string): void => {
+    setIsOpen(false);
+    onSelect(photoName);
+  };
+
+  const addPhotos = (photoNames: string[]): void => {
+    if (onAdd(photoNames)) selectPhoto(photoNames[0]);
+  };
+
+  return (
+    <>
+      <Button
+        variant="subtle"
+        icon={Ruler}
+        label={t("photoMeasurement.open")}
+        accessibilityLabel={accessibilityLabel}
+        onPress={openSheet}
+      />
+      {isOpen && (
+        <Sheet title={t("photoMeasurement.chooser.title")} onClose={() => setIsOpen(false)}>
+          {photos.length > 0 && (
+            <ScrollView horizontal contentContainerClassName="gap-2">
+              {photos.map(({ photoName, caption, isMeasured }, index) => (
+                <Pressable
+                  key={photoName}
+                  role="button"
+                  aria-label={joinSummary([
+                    t("photoMeasurement.chooser.select", { number: index + 1 }),
+                    caption,
+                    isMeasured && measuredLabel,
+                  ])}
+                  onPress={() => selectPhoto(photoName)}
+                  className="active:opacity-60"
+                >
+                  <View className="h-32 w-32 items-start justify-end border-2 border-border bg-surface">
+                    <Photo photoName={photoName} />
+                    {isMeasured && (
+                      <View className="bg-background">
+                        <Badge tone="accent" label={measuredLabel} />
+                      </View>
+                    )}
+                  </View>
+                  {caption !== undefined && (
+                    <Text variant="caption" tone="muted">
+                      {caption}
+                    </Text>
+                  )}
+                </Pressable>
+              ))}
+            </ScrollView>
+          )}
+          <Notice message={t("photoMeasurement.chooser.advice")} />
+          <AddPhotoButtons onAdd={addPhotos} />
+        </Sheet>
+      )}
+    </>
+  );
+};

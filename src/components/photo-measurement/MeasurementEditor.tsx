@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { type MeasurementSetup, type PhotoMark, setMark } from "../../analytics/photo-measurement";
+import type { Rifle } from "../../validation";
+import { Screen } from "../screen/Screen";
+import { SegmentedControl } from "../segmented-control/SegmentedControl";
+import { GroupSwitcher } from "./GroupSwitcher";
+import { KnownLengthField } from "./KnownLengthField";
+import { MeasurementFooter } from "./MeasurementFooter";
+import { MeasurementPanel } from "./MeasurementPanel";
+import { PhotoCanvas } from "./PhotoCanvas";
+import { useMarkEditing } from "./useMarkEditing";
+import { type MeasurementCallbacks, useMeasurementSubmit } from "./useMeasurementSubmit";
+
+const STEPS = ["scale", "aim", "holes"] as const;
+
+type Props = MeasurementCallbacks &
+  Pick<Rifle, "clickValue"> & {
+    setup: MeasurementSetup;
+    /** The word for one of `setup.groups`. */
+    groupKind: "charge" | "group";
+    initialGroupIndex: number;
+  };
+
+/** The screen on which the scale, the aim points and the holes of one photo are marked. */
+export const MeasurementEditor = ({
+  setup,
+  groupKind,
+  initialGroupIndex,
+  clickValue,
+  ...callbacks
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const editing = useMarkEditing(setup, initialGroupIndex);
+  const { error, submitStep } = useMeasurementSubmit(setup, editing, callbacks);
+  const [draggedMark, setDraggedMark] = useState<PhotoMark>();
+  const { draft, selection } = editing;
+
+  return (
+    <Screen
+      title={t("photoMeasurement.title")}
+      helpArticleId="photoMeasurement"
+      isScrollable={false}
+      footer={<MeasurementFooter setup={setup} editing={editing} onSubmit={submitStep} />}
+    >
+      <View className="flex-1 gap-1.5">
+        <SegmentedControl
+          accessibilityLabel={t("photoMeasurement.step")}
+          options={STEPS.map((value) => ({ value, label: t(`photoMeasurement.steps.${value}`) }))}
+          value={selection.step}
+          onChange={(step) => editing.setSelection({ step, groupIndex: selection.groupIndex })}
+        />
+        {selection.step === "scale" ? (
+          <KnownLengthField
+            value={draft.knownLength}
+            isValidated={error !== undefined}
+            onChange={editing.changeKnownLength}
+          />
+        ) : (
+          <GroupSwitcher setup={setup} editing={editing} groupKind={groupKind} />
+        )}
+        <PhotoCanvas setup={setup} editing={editing} onDragChange={setDraggedMark} />
+        <MeasurementPanel
+          setup={setup}
+          draft={
+            draggedMark ? { ...draft, marks: setMark(setup, draft.marks, draggedMark) } : draft
+          }
+          layer={selection}
+          clickValue={clickValue}
+          error={error}
+        />
+      </View>
+    </Screen>
+  );
+};

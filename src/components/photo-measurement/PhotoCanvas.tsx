@@ -1,0 +1,136 @@
+import RotateCw from "lucide-react-native/icons/rotate-cw-square";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+
+import {
+  calculatePhotoSize,
+  findNextMarkKey,
+  listLayerMarks,
+  type MeasurementSetup,
+  type PhotoMark,
+} from "../../analytics/photo-measurement";
+import type { PhotoPoint } from "../../types";
+import { IconButton } from "../button/IconButton";
+import { MarkerCanvas } from "../impact-canvas/MarkerCanvas";
+import type { MarkerMove } from "../impact-canvas/markers";
+import { PHOTO_CENTRE, PhotoLayer } from "../impact-canvas/PhotoLayer";
+import { useCanvasViewport } from "../impact-canvas/useCanvasViewport";
+import { Text } from "../text/Text";
+import { ActiveMarks, InactiveMarks } from "./MarkDrawing";
+import { getMarkLabel, isFlyerMark } from "./markLabels";
+import type { MarkEditing } from "./useMarkEditing";
+
+/** In points, until the first layout. */
+const INITIAL_HEIGHT = 400;
+
+type Props = {
+  setup: MeasurementSetup;
+  editing: MarkEditing;
+  onDragChange: (mark: PhotoMark | undefined) => void;
+};
+
+/** Fills the free height. Its viewport is in photo units, so a change of scale moves nothing. */
+export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [height, setHeight] = useState(INITIAL_HEIGHT);
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const [isPhotoMissing, setIsPhotoMissing] = useState(false);
+  const { draft, selection, changeMark } = editing;
+  const { step, groupIndex } = selection;
+  const layerMarks = listLayerMarks(setup, draft.marks, selection);
+  const nextKey = findNextMarkKey(setup, draft.marks, selection);
+  const canvasViewport = useCanvasViewport({
+    testId: "mark",
+    isInScrollView: false,
+    height,
+    impacts: layerMarks.map(({ point }) => point),
+    contentSize: calculatePhotoSize(aspectRatio, draft.quarterTurnCount),
+    contentKey: groupIndex,
+  });
+  const { projection } = canvasViewport;
+  const instruction = nextKey
+    ? t(`photoMeasurement.canvas.tap.${step}`, { label: getMarkLabel(setup, nextKey) })
+    : t("photoMeasurement.canvas.drag");
+
+  const createMark = ({ id, impact }: MarkerMove): PhotoMark => ({
+    step,
+    groupIndex,
+    index: id,
+    point: impact,
+  });
+
+  const addMark = (point: PhotoPoint): void => {
+    Keyboard.dismiss();
+    if (nextKey) changeMark({ ...nextKey, point });
+  };
+
+  return (
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+    >
+      <View className="absolute inset-0 overflow-hidden">
+        <MarkerCanvas
+          canvasViewport={canvasViewport}
+          markers={layerMarks.map((mark) => ({
+            id: mark.index,
+            impact: mark.point,
+            label: getMarkLabel(setup, mark),
+            isFlyer: isFlyerMark(setup, mark),
+          }))}
+          selectedId={selection.index}
+          accessibilityLabel={t("photoMeasurement.canvas.summary")}
+          fitLabel={t("photoMeasurement.canvas.fit")}
+          caption={
+            <Text
+              variant="label"
+              tone={isPhotoMissing ? "danger" : "accent"}
+              aria-live="polite"
+              className="bg-background px-2 py-1"
+            >
+              {isPhotoMissing ? t("loadDevelopment.report.missingPhoto") : instruction}
+            </Text>
+          }
+          background={
+            <PhotoLayer
+              photoName={setup.photoName}
+              quarterTurnCount={draft.quarterTurnCount}
+              centre={projection.projectImpact(PHOTO_CENTRE)}
+              pointsPerUnit={projection.pointsPerMm}
+              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+              onError={() => setIsPhotoMissing(true)}
+            />
+          }
+          describeMarker={({ label }) => t(`photoMeasurement.canvas.marks.${step}`, { label })}
+          onAdd={nextKey && addMark}
+          onSelect={(index) => editing.setSelection({ step, groupIndex, index })}
+          onDragChange={(move) => onDragChange(move && createMark(move))}
+          onMove={(move) => changeMark(createMark(move))}
+        >
+          {(markers, selectedId) => (
+            <>
+              <InactiveMarks
+                setup={setup}
+                marks={draft.marks.filter((mark) => !layerMarks.includes(mark))}
+                projection={projection}
+              />
+              <ActiveMarks
+                step={step}
+                markers={markers}
+                selectedId={selectedId}
+                projection={projection}
+              />
+            </>
+          )}
+        </MarkerCanvas>
+        <IconButton
+          className="absolute bottom-0 left-0 bg-background"
+          icon={RotateCw}
+          accessibilityLabel={t("photoMeasurement.canvas.rotate")}
+          onPress={editing.rotatePhoto}
+        />
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,97 @@
+import Replace from "lucide-react-native/icons/replace";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import {
+  type DraftError,
+  findDraftError,
+  findGroupLayer,
+  findScaleError,
+  listMeasurementChanges,
+  type MeasurementDraft,
+  type MeasurementSetup,
+} from "../../analytics/photo-measurement";
+import { useDiscardGuard, useOverlays } from "../../hooks";
+import type { MeasurementChanges } from "../../types";
+import type { MarkEditing } from "./useMarkEditing";
+
+export type MeasurementCallbacks = {
+  /** Stores the changes. If it returns `false`, the marks stay. */
+  saveChanges?: (changes: MeasurementChanges) => boolean;
+  /** Leaves the editor. */
+  onSaved: (changes: MeasurementChanges) => void;
+};
+
+type MeasurementSubmit = {
+  /** The reason for the last refusal, until the draft changes. */
+  error: DraftError | undefined;
+  /** Opens the next step, or saves after the last. A second call after a save does nothing. */
+  submitStep: () => Promise<void>;
+};
+
+export const useMeasurementSubmit = (
+  setup: MeasurementSetup,
+  { draft, selection, hasChanges, setSelection }: MarkEditing,
+  { saveChanges, onSaved }: MeasurementCallbacks,
+): MeasurementSubmit => {
+  const { t } = useTranslation();
+  const { showDialog } = useOverlays();
+  const releaseGuard = useDiscardGuard(hasChanges);
+  const [refusal, setRefusal] = useState<{ draft: MeasurementDraft; error: DraftError }>();
+  const isSaved = useRef(false);
+  const { step, groupIndex } = selection;
+
+  const showError = (error: DraftError): void => {
+    const layer = { step: error.step, groupIndex: error.groupIndex ?? groupIndex };
+    setRefusal({ draft, error: { ...error, ...layer } });
+    setSelection(layer);
+  };
+
+  const openNextStep = (): void => {
+    const scaleError = findScaleError(setup, draft);
+    const nextLayer = findGroupLayer(setup, draft.marks, groupIndex);
+    if (scaleError) showError(scaleError);
+    else if (nextLayer.step === step) showError({ reason: "missingAimPoint", step });
+    else setSelection(nextLayer);
+  };
+
+  const confirmReplacement = async (changes: MeasurementChanges): Promise<boolean> => {
+    const replacedNames = setup.groups
+      .filter(({ hasOtherEntry }, index) => hasOtherEntry && changes[index])
+      .map(({ name }) => name);
+    if (replacedNames.length === 0) return true;
+
+    return showDialog({
+      icon: Replace,
+      title: t("photoMeasurement.replace.question"),
+      message: t("photoMeasurement.replace.message", { names: replacedNames.join(", ") }),
+      confirmLabel: t("photoMeasurement.replace.confirm"),
+    });
+  };
+
+  const saveAndLeave = async (): Promise<void> => {
+    const error = findDraftError(setup, draft);
+    if (error) return showError(error);
+
+    const changes = listMeasurementChanges(setup, draft);
+    if (!(await confirmReplacement(changes))) return;
+    if (isSaved.current || saveChanges?.(changes) === false) return;
+    isSaved.current = true;
+    releaseGuard();
+    onSaved(changes);
+  };
+
+  const isRefusalCurrent =
+    refusal?.draft === draft &&
+    refusal.error.step === step &&
+    refusal.error.groupIndex === groupIndex;
+  return {
+    error: isRefusalCurrent ? refusal.error : undefined,
+    submitStep: async () => {
+      Keyboard.dismiss();
+      if (step === "holes") await saveAndLeave();
+      else openNextStep();
+    },
+  };
+};

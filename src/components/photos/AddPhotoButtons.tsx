@@ -1,0 +1,40 @@
+import Camera from "lucide-react-native/icons/camera";
+import Images from "lucide-react-native/icons/images";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { type PhotoSource, usePhotoCapture } from "../../hooks";
+import { Button } from "../button/Button";
+
+/** `onAdd` receives the names of the stored photos, of which there is at least one. */
+type Props = { onAdd: (photoNames: string[]) => void };
+
+export const AddPhotoButtons = ({ onAdd }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const capturePhotos = usePhotoCapture();
+
+  const addPhotos = async (source: PhotoSource): Promise<void> => {
+    const addedNames = await capturePhotos(source);
+    if (addedNames.length > 0) onAdd(addedNames);
+  };
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        className="shrink grow"
+        variant="subtle"
+        icon={Camera}
+        label={t("common.photos.take")}
+        onPress={() => addPhotos("camera")}
+      />
+      <Button
+        className="shrink grow"
+        variant="subtle"
+        icon={Images}
+        label={t("common.photos.pick")}
+        onPress={() => addPhotos("library")}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,38 @@
+import type { HelpArticle } from "../../helpArticle";
+
+export const photoMeasurementArticles = {
+  photoMeasurement: {
+    title: "Measuring on a photo",
+    summary: "Turn a photo of the target into impacts, a group size and the clicks to dial.",
+    sections: [
+      {
+        heading: "Where to find it",
+        body: "Tap Measure on photo while you record a test, in Correct details once it is recorded, or on a group while you edit a session.",
+      },
+      {
+        heading: "Taking the photo",
+        body: "Flatten the target and hold the phone level and square-on to it. Boreline doesn't correct a slanted view, so step back and zoom in rather than lean. If the photo lies on its side, turn it with the button in its corner until the top of the target is up.",
+      },
+      {
+        heading: "Scale",
+        body: "Tap two points a known length apart, such as grid lines or the ends of a ruler, and enter that length. A long length is more accurate than a short one. Check the grid of a home-printed target with a ruler: printers often shrink it.",
+      },
+      {
+        heading: "Aim point and holes",
+        body: "Tap the aim point, then the centre of each hole. Pinch or use plus and minus to zoom, drag the photo to move it, and drag a mark to adjust it. For two shots in one hole, mark the second nearby and drag it over. To skip a shot that missed, mark it anywhere and remove it at the end.",
+      },
+      {
+        heading: "Several groups on one photo",
+        body: "The arrows above the photo change the charge or group. All of them share the scale, and each has its own aim point. A Ladder has one aim point, and each tap marks its next charge; use the arrows to skip one.",
+      },
+      {
+        heading: "The clicks",
+        body: "Dial to aim point gives the clicks that move the centre of the group onto the aim point: U is up, D down, L left and R right. It uses your rifle's click value and the distance shot, and leaves called flyers out. A session without a rifle uses the click value in Settings.",
+      },
+      {
+        heading: "Correcting it later",
+        body: "Choose the same photo again and your marks are still there. Correcting the scale updates every charge or group on that photo. A measured charge shows the photo behind its grid, and moving an impact there moves its mark too. If you remove the photo, the impacts and sizes stay.",
+      },
+    ],
+  },
+} satisfies Record<string, HelpArticle>;

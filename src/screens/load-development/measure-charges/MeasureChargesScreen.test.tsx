@@ -1,0 +1,179 @@
+import { screen } from "@testing-library/react-native";
+
+import { fillFields, getField, openTab, pressButton, pressSegment } from "../../../../test/actions";
+import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
+import { addMeasuredTest } from "../../../../test/factories/photoMeasurement";
+import {
+  openLoadTest,
+  renderLoadTestList,
+  renderRecording,
+  tapTarget,
+} from "../../../../test/flows/loadDevelopment";
+import {
+  markGroup,
+  markScale,
+  openFirstPhoto,
+  openNewPhoto,
+  tapPhoto,
+} from "../../../../test/flows/photoMeasurement";
+import { restartApp } from "../../../../test/renderApp";
+
+/** The impacts of `addMeasuredTest` at its own scale, and at twice that scale. */
+const INITIAL_IMPACTS = ["0,0 12,16", "0,5 0,15", "0,0 30,0"];
+const DOUBLED_IMPACTS = ["0,0 24,32", "0,10 0,30", "0,0 30,0"];
+
+/** One text per charge, with "x,y" for each of its impacts. */
+const listStoredImpacts = (services) =>
+  listStoredRecords(services, "chargeResults").map(({ shots }) =>
+    shots.flatMap(({ impact }) => (impact ? `${impact.x},${impact.y}` : [])).join(" "),
+  );
+
+const queryPhotoLayer = () => screen.queryByTestId("photo-layer", { includeHiddenElements: true });
+
+const renderMeasuredTest = async (status = "recording") => {
+  const view = await renderLoadTestList({
+    seed: (database) => addMeasuredTest(database, { status }),
+  });
+  await openLoadTest();
+  await pressButton(status === "recording" ? "Resume recording" : "Correct details");
+  return view;
+};
+
+const doubleScale = async () => {
+  await openFirstPhoto();
+  await pressSegment("Scale");
+  await fillFields({ "Length A to B": "200" });
+  await pressSegment("Holes");
+  await pressButton("Save");
+};
+
+it("measures each charge on one photo from its own aim point", async () => {
+  const { services } = await renderRecording();
+  await openNewPhoto();
+  await markScale();
+
+  await markGroup([-50, 0], [-50, 10], [-35, 30]);
+  await pressButton("Next charge");
+  await markGroup([50, 20], [45, 10]);
+  await pressButton("Save");
+
+  expect(listStoredImpacts(services)).toEqual(["0,10 15,30", "-5,-10", ""]);
+  expect(screen.getByLabelText("Impact 2: R15 U30 mm")).toBeVisible();
+  expect(queryPhotoLayer()).not.toBeNull();
+});
+
+it("marks the charges of a Ladder in turn and moves them with their one aim point", async () => {
+  const { services } = await renderRecording({ type: "ladder" });
+  await openNewPhoto();
+  await markScale();
+  await markGroup([0, 0], [0, -20], [5, 10], [0, 40]);
+  await pressButton("Save");
+
+  await openFirstPhoto();
+  await pressSegment("Aim");
+  await tapPhoto([0, -20]);
+  await pressButton("Next");
+  await pressButton("Save");
+
+  expect(listStoredImpacts(services)).toEqual(["0,0", "5,30", "0,60"]);
+});
+
+it("applies a scale from Correct details to every charge on the photo, and to no other", async () => {
+  const { services } = await renderMeasuredTest("recorded");
+
+  await doubleScale();
+
+  expect(listStoredImpacts(services)).toEqual(DOUBLED_IMPACTS);
+  expect(screen.getByRole("button", { name: "Save details" })).toBeVisible();
+});
+
+it("keeps the velocities of a charge that is measured again", async () => {
+  await renderMeasuredTest();
+
+  await doubleScale();
+
+  expect(getField("Shot 1 velocity")).toHaveDisplayValue("801");
+});
+
+it("rescales edits that were made over the photo on the charge's canvas", async () => {
+  const { services } = await renderMeasuredTest();
+  await pressButton("Remove 2");
+  // The viewport is centred on the group, at 6, 8.
+  await tapTarget(4, -8);
+
+  await doubleScale();
+
+  expect(listStoredImpacts(services)[0]).toBe("0,0 20,0");
+  expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
+});
+
+it.each([
+  ["Replace", "0,10"],
+  ["Cancel", "0,0 30,0"],
+])("answers %s to the replacement of impacts marked by hand", async (answer, expectedImpacts) => {
+  const { services } = await renderMeasuredTest();
+  await openFirstPhoto();
+  await pressButton("Previous charge");
+  await markGroup([-50, 0], [-50, 10]);
+
+  await pressButton("Save");
+  await pressButton(answer);
+
+  expect(listStoredImpacts(services)[2]).toBe(expectedImpacts);
+});
+
+it("keeps impacts marked by hand if their charge gets only an aim point", async () => {
+  const { services } = await renderMeasuredTest();
+  await openFirstPhoto();
+  await pressButton("Previous charge");
+  await markGroup([-50, 0]);
+
+  await pressButton("Save");
+
+  expect(screen.getByRole("button", { name: "Save charge" })).toBeVisible();
+  expect(listStoredImpacts(services)).toEqual(INITIAL_IMPACTS);
+});
+
+it("keeps the impacts when the photo is removed", async () => {
+  const { services } = await renderMeasuredTest();
+
+  await pressButton("Remove photo 1");
+  await pressButton("Remove");
+  await pressButton("Next charge");
+
+  expect(listStoredImpacts(services)).toEqual(INITIAL_IMPACTS);
+  expect(queryPhotoLayer()).toBeNull();
+});
+
+describe("after a save that wrote only the first charge", () => {
+  const renderInterruptedSave = async () => {
+    const { services } = await renderMeasuredTest();
+    const { restoreWrites } = failWritesAfter(services.keyValueStore, 1);
+    await doubleScale();
+    restoreWrites();
+    return { services };
+  };
+
+  it("completes it on a retry", async () => {
+    const { services } = await renderInterruptedSave();
+
+    await pressButton("Save");
+
+    expect(listStoredImpacts(services)).toEqual(DOUBLED_IMPACTS);
+  });
+
+  it("reports it after a restart, and completes it with the new scale", async () => {
+    const { services } = await renderInterruptedSave();
+    await restartApp(services);
+    await openTab("Load Dev");
+    await openLoadTest();
+    await pressButton("Resume recording");
+    expect(screen.getByText(/^Saving a measurement was cut short/)).toBeVisible();
+
+    await openFirstPhoto();
+    await pressButton("Save");
+
+    expect(listStoredImpacts(services)).toEqual(DOUBLED_IMPACTS);
+    expect(screen.queryByText(/^Saving a measurement was cut short/)).toBeNull();
+  });
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+
+import type { LoadTestRecords } from "../../../analytics";
+import { getChargeMeasurement, type MeasurementSetup } from "../../../analytics/photo-measurement";
+import { MeasurementEditor } from "../../../components/photo-measurement/MeasurementEditor";
+import { useAppNavigation, useWriteOperation } from "../../../hooks";
+import { saveChargeMeasurements } from "../../../services/storage";
+import type { ScreenProps } from "../../../types";
+import { formatQuantity } from "../../../units";
+import { LoadTestGate } from "../shared/LoadTestGate";
+import { formatMarkerLabel } from "../shared/targetMarkers";
+
+const createSetup = ({ test, charges }: LoadTestRecords, photoName: string): MeasurementSetup => ({
+  photoName,
+  hasSharedAimPoint: test.type === "ladder",
+  minimumHoleCount: 1,
+  groups: charges.map((charge) => {
+    const measurement = getChargeMeasurement(charge, photoName);
+    return {
+      name: formatQuantity(charge.weight),
+      distance: test.distance,
+      shots: charge.shots.map(({ isFlyer }, shotIndex) => ({
+        label: formatMarkerLabel(test, charge.index, shotIndex),
+        isFlyer,
+      })),
+      measurement,
+      hasOtherEntry: !measurement && charge.shots.some(({ impact }) => impact),
+    };
+  }),
+});
+
+export const MeasureChargesScreen = ({ route }: ScreenProps<"MeasureCharges">): ReactElement => {
+  const { testId, photoName, initialChargeIndex } = route.params;
+  const navigation = useAppNavigation();
+  const runWrite = useWriteOperation();
+
+  return (
+    <LoadTestGate testId={testId}>
+      {(records) => (
+        <MeasurementEditor
+          setup={createSetup(records, photoName)}
+          groupKind="charge"
+          initialGroupIndex={initialChargeIndex}
+          clickValue={records.rifle.clickValue}
+          saveChanges={(changes) =>
+            runWrite((database) => saveChargeMeasurements(database, testId, changes))
+          }
+          onSaved={() => navigation.goBack()}
+        />
+      )}
+    </LoadTestGate>
+  );
+};

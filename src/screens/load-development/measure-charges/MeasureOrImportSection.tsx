@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { listTestPhotos } from "../../../analytics";
+import { hasAlignmentConflict } from "../../../analytics/photo-measurement";
+import { Notice, SectionHeader } from "../../../components";
+import { MeasurePhotoButton } from "../../../components/photo-measurement/MeasurePhotoButton";
+import { useAppNavigation, useWriteOperation } from "../../../hooks";
+import { updateTestPhotos } from "../../../services/storage";
+import type { ChargeResult, LoadTest } from "../../../validation";
+import { ImportChronographButton } from "../chronograph-import/ImportChronographButton";
+
+type Props = {
+  test: LoadTest;
+  charges: readonly ChargeResult[];
+  /** The charge that is being edited. In an OCW, a new photo belongs to it. */
+  chargeIndex?: number;
+};
+
+/** The two alternatives to entering shots by hand. */
+export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const runWrite = useWriteOperation();
+  const testId = test.id;
+
+  const findMeasuredCharge = (photoName: string): ChargeResult | undefined =>
+    charges.find(({ photoAlignment }) => photoAlignment?.photoName === photoName);
+
+  const addPhotos = (addedNames: string[]): boolean => {
+    const owner = { testId, index: test.type === "ocw" ? chargeIndex : undefined };
+    return runWrite((database) =>
+      updateTestPhotos(database, owner, (names) => [...names, ...addedNames]),
+    );
+  };
+
+  const openPhoto = (photoName: string): void => {
+    const photoCharge =
+      charges.find(({ photoNames }) => photoNames.includes(photoName)) ??
+      findMeasuredCharge(photoName);
+    const initialChargeIndex = chargeIndex ?? photoCharge?.index ?? 0;
+    navigation.navigate("MeasureCharges", { testId, photoName, initialChargeIndex });
+  };
+
+  return (
+    <>
+      <SectionHeader title={t("photoMeasurement.section")} detail={t("common.optional")} />
+      {hasAlignmentConflict(test, charges) && (
+        <Notice tone="wind" message={t("photoMeasurement.interrupted")} />
+      )}
+      <MeasurePhotoButton
+        photos={listTestPhotos(test, charges).map((photo) => ({
+          ...photo,
+          isMeasured: findMeasuredCharge(photo.photoName) !== undefined,
+        }))}
+        onAdd={addPhotos}
+        onSelect={openPhoto}
+      />
+      <ImportChronographButton testId={testId} />
+    </>
+  );
+};
