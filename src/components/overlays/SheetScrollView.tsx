@@ -7,7 +7,7 @@ const FIELD_CLEARANCE = 48;
 
 type Props = { children: ReactNode };
 
-/** As tall as its content at most. When the keyboard shortens it, the focused input stays in view. */
+/** Keeps the focused input in view when the keyboard shortens the sheet. */
 export const SheetScrollView = ({ children }: Props): ReactElement => {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -31,8 +31,6 @@ export const SheetScrollView = ({ children }: Props): ReactElement => {
   return (
     <ScrollView
       ref={scrollViewRef}
-      // With the default `flexGrow` of 1, Yoga stretches the sheet to the height of the screen.
-      className="grow-0"
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => {
         viewportHeight.current = nativeEvent.layout.height;
