@@ -104,7 +104,7 @@ export const rifles = {
   rifleDetail: {
     title: "Rifle",
     click: "Click",
-    twists: { right: "Right twist", left: "Left twist" },
+    twists: { right: "RH twist", left: "LH twist" },
     duplicated: "Rifle copied with its loads. This is the copy.",
     delete: "Delete rifle",
     deleteQuestion: "Delete this rifle?",

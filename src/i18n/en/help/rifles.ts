@@ -20,6 +20,10 @@ export const rifleArticles = {
     summary: "Open a load to see its zeros, or add another.",
     sections: [
       {
+        heading: "Twist",
+        body: "RH is a right-hand twist and LH a left-hand one. 1:10 in is one turn in 10 inches.",
+      },
+      {
         heading: "Duplicate",
         body: "Makes a copy of the rifle with each of its loads and their last zeros. Tests and log entries stay with the original.",
       },

@@ -26,7 +26,7 @@ describe("rifle", () => {
 
     await openRifleDetail();
 
-    expect(screen.getByLabelText("Left twist 1:8 in")).toBeVisible();
+    expect(screen.getByLabelText("LH twist 1:8 in")).toBeVisible();
   });
 
   it("offers quarter-minute clicks for an MOA scope", async () => {
