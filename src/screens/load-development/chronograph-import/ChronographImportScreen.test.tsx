@@ -11,7 +11,7 @@ const createList = (...velocities) => ["Velocity (m/s)", ...velocities];
 const renderImport = async (testOptions) => {
   const { services } = await renderRecording({ shotsPerCharge: 2, ...testOptions });
   await pressButton("Import chronograph");
-  return services;
+  return { services };
 };
 
 const pickFile = async ({ documentPicker, fileSystem }, lines) => {
@@ -24,9 +24,9 @@ const pickFile = async ({ documentPicker, fileSystem }, lines) => {
 };
 
 const renderPickedFile = async (lines, testOptions) => {
-  const services = await renderImport(testOptions);
+  const { services } = await renderImport(testOptions);
   await pickFile(services, lines);
-  return services;
+  return { services };
 };
 
 const pressCheckbox = (name) => userEvent.press(screen.getByRole("checkbox", { name }));
@@ -41,7 +41,7 @@ describe("the file", () => {
     ["a readable", createList(800)],
     ["a refused", ["Date,Venue", "9 Jan,Bisley"]],
   ])("deletes the picker's copy of %s file", async (_title, lines) => {
-    const services = await renderImport();
+    const { services } = await renderImport();
 
     const temporaryUri = await pickFile(services, lines);
 
@@ -49,7 +49,7 @@ describe("the file", () => {
   });
 
   it("refuses an oversized file without reading it", async () => {
-    const services = await renderImport();
+    const { services } = await renderImport();
     jest.spyOn(services.fileSystem, "getByteCount").mockReturnValue(11 * 1024 * 1024);
     const readBytes = jest.spyOn(services.fileSystem, "readBytes");
 
@@ -81,7 +81,7 @@ describe("the file", () => {
 
 describe("the mapping", () => {
   it("stores a round-robin only on confirmation", async () => {
-    const services = await renderPickedFile(createList(800, 0, 810, 801, 806, 811));
+    const { services } = await renderPickedFile(createList(800, 0, 810, 801, 806, 811));
     expect(listStoredVelocities(services)).toEqual(["- -", "- -", "- -"]);
 
     await pressButton("Import 5 velocities");
@@ -91,7 +91,7 @@ describe("the mapping", () => {
   });
 
   it("shifts later readings after a drop and an insertion", async () => {
-    const services = await renderPickedFile(createList(795, 800, 801, 806, 810, 811));
+    const { services } = await renderPickedFile(createList(795, 800, 801, 806, 810, 811));
 
     await pressSegment("In order");
     await pressButton("Drop reading 1");
@@ -102,7 +102,7 @@ describe("the mapping", () => {
   });
 
   it("skips a deselected charge", async () => {
-    const services = await renderPickedFile(createList(800, 810, 801, 811));
+    const { services } = await renderPickedFile(createList(800, 810, 801, 811));
 
     await pressCheckbox(/^41\.3 gr/);
     await pressButton("Import 4 velocities");
@@ -111,7 +111,9 @@ describe("the mapping", () => {
   });
 
   it("gives each selected series to one charge, in the order of selection", async () => {
-    const services = await renderPickedFile(createLogLines([[2650, 2651], [1050, 1051], [2630]]));
+    const { services } = await renderPickedFile(
+      createLogLines([[2650, 2651], [1050, 1051], [2630]]),
+    );
 
     await pressCheckbox(/^Series 3/);
     await pressCheckbox(/^Series 1/);
@@ -135,7 +137,7 @@ describe("the confirmation", () => {
     ["Replace", "800 801"],
   ])("asks before overwriting, and %s leaves %s", async (answer, expected) => {
     const charges = [{ shots: [{ velocity: 790 }] }];
-    const services = await renderPickedFile(createList(800, 805, 810, 801), { charges });
+    const { services } = await renderPickedFile(createList(800, 805, 810, 801), { charges });
 
     await pressButton("Import 4 velocities");
     await pressButton(answer);
@@ -144,7 +146,7 @@ describe("the confirmation", () => {
   });
 
   it("keeps the preview when the write fails", async () => {
-    const services = await renderPickedFile(createList(800, 801));
+    const { services } = await renderPickedFile(createList(800, 801));
     failWritesAfter(services.keyValueStore, 0);
 
     await pressButton("Import 2 velocities");

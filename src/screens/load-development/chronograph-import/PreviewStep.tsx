@@ -6,10 +6,8 @@ import { FlatList, View } from "react-native";
 import {
   createDefaultMapping,
   createReadings,
-  insertMissedShot,
   type LoadTestRecords,
   planImport,
-  toggleReading,
 } from "../../../analytics";
 import { Button, Icon, ListRow, Screen, SectionHeader } from "../../../components";
 import { joinSummary } from "../../../units";
@@ -105,8 +103,7 @@ export const PreviewStep = ({
             isFirstInSeries={readings[index - 1]?.seriesIndex !== item.seriesIndex}
             seriesName={hasSeveralSeries ? series[item.seriesIndex].name : undefined}
             target={plan.targetsByReadingId.get(item.id)}
-            onInsertMissedShot={() => setReadings(insertMissedShot(readings, item))}
-            onToggle={() => setReadings(toggleReading(readings, item))}
+            onUpdate={setReadings}
           />
         )}
       />

@@ -5,7 +5,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { ChronographReading, ReadingTarget } from "../../../analytics";
+import {
+  type ChronographReading,
+  insertMissedShot,
+  type ReadingTarget,
+  toggleReading,
+} from "../../../analytics";
 import { IconButton, Notice, Text } from "../../../components";
 import { formatQuantity, joinSummary } from "../../../units";
 
@@ -16,19 +21,18 @@ type Props = {
   isFirstInSeries: boolean;
   /** Absent for a dropped or surplus reading. */
   target?: ReadingTarget;
-  onInsertMissedShot: () => void;
-  onToggle: () => void;
+  onUpdate: (updateReadings: (readings: ChronographReading[]) => ChronographReading[]) => void;
 };
 
 export const ReadingRow = ({
-  reading: { shotNumber, velocity, suspectReason, isDropped },
+  reading,
   seriesName,
   isFirstInSeries,
   target,
-  onInsertMissedShot,
-  onToggle,
+  onUpdate,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const { shotNumber, velocity, suspectReason, isDropped } = reading;
   const name = joinSummary([
     shotNumber
       ? t("chronograph.readings.name", { number: shotNumber })
@@ -70,13 +74,13 @@ export const ReadingRow = ({
           icon={Plus}
           hasBorder={false}
           accessibilityLabel={t("chronograph.readings.insert", { name })}
-          onPress={onInsertMissedShot}
+          onPress={() => onUpdate((readings) => insertMissedShot(readings, reading))}
         />
         <IconButton
           icon={isDropped ? Undo2 : X}
           hasBorder={false}
           accessibilityLabel={t(`chronograph.readings.${isDropped ? "restore" : "drop"}`, { name })}
-          onPress={onToggle}
+          onPress={() => onUpdate((readings) => toggleReading(readings, reading))}
         />
       </View>
       {suspectReason && !isDropped && (

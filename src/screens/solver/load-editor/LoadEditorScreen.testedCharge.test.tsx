@@ -36,7 +36,7 @@ const seed = (database) => {
 const renderTestResult = async () => {
   const { services } = await renderLoadTestList({ seed });
   await openLoadTest();
-  return services;
+  return { services };
 };
 
 const openNodeCharge = () => pressButton(/^Use this charge, 41\.3 gr/);
@@ -45,7 +45,7 @@ const findNewLoad = (services) =>
   listStoredRecords(services, "loads").find(({ id }) => id !== "load-1");
 
 it("adds a load with the measured velocity and leaves the tested load unchanged", async () => {
-  const services = await renderTestResult();
+  const { services } = await renderTestResult();
   const [testedLoad] = listStoredRecords(services, "loads");
 
   await openNodeCharge();
@@ -70,7 +70,7 @@ it("copies no powder temperature values", async () => {
 });
 
 it("blocks saving until the zero height is entered", async () => {
-  const services = await renderTestResult();
+  const { services } = await renderTestResult();
 
   await openNodeCharge();
   await pressButton("Save load");
@@ -91,7 +91,7 @@ it("takes the zero from the group centre on request", async () => {
 });
 
 it("stores no load when the editor is discarded", async () => {
-  const services = await renderTestResult();
+  const { services } = await renderTestResult();
 
   await openNodeCharge();
   await fillFields({ "Zero height": "0" });
