@@ -60,8 +60,10 @@ describe("the file", () => {
   });
 
   it("is busy before the picker returns", async () => {
-    const { documentPicker } = await renderImport();
-    jest.spyOn(documentPicker, "pickDocument").mockReturnValue(new Promise(() => undefined));
+    const { services } = await renderImport();
+    jest
+      .spyOn(services.documentPicker, "pickDocument")
+      .mockReturnValue(new Promise(() => undefined));
 
     await pressButton("Choose file");
 

@@ -10,6 +10,8 @@ import { SeriesRow } from "./SeriesRow";
 import { toggleIndex } from "./toggleIndex";
 import { UnitQuestion } from "./UnitQuestion";
 
+const RENDERED_VIEWPORT_COUNT = 3;
+
 /** `onChange(undefined)` discards the file. */
 type Props = { source: ImportSource; onChange: (source: ImportSource | undefined) => void };
 
@@ -75,6 +77,7 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
     >
       <FlatList
         data={file.series}
+        windowSize={RENDERED_VIEWPORT_COUNT}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
           <SeriesRow
