@@ -1,16 +1,15 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { type MeasurementSetup, type PhotoMark, setMark } from "../../analytics/photo-measurement";
+import type { MeasurementSetup } from "../../analytics/photo-measurement";
 import type { Rifle } from "../../validation";
 import { Screen } from "../screen/Screen";
 import { SegmentedControl } from "../segmented-control/SegmentedControl";
 import { GroupSwitcher } from "./GroupSwitcher";
 import { KnownLengthField } from "./KnownLengthField";
 import { MeasurementFooter } from "./MeasurementFooter";
-import { MeasurementPanel } from "./MeasurementPanel";
-import { PhotoCanvas } from "./PhotoCanvas";
+import { MeasurementView } from "./MeasurementView";
 import { useMarkEditing } from "./useMarkEditing";
 import { type MeasurementCallbacks, useMeasurementSubmit } from "./useMeasurementSubmit";
 
@@ -35,7 +34,6 @@ export const MeasurementEditor = ({
   const { t } = useTranslation();
   const editing = useMarkEditing(setup, initialGroupIndex);
   const { error, submitStep } = useMeasurementSubmit(setup, editing, callbacks);
-  const [draggedMark, setDraggedMark] = useState<PhotoMark>();
   const { draft, selection } = editing;
 
   return (
@@ -61,16 +59,7 @@ export const MeasurementEditor = ({
         ) : (
           <GroupSwitcher setup={setup} editing={editing} groupKind={groupKind} />
         )}
-        <PhotoCanvas setup={setup} editing={editing} onDragChange={setDraggedMark} />
-        <MeasurementPanel
-          setup={setup}
-          draft={
-            draggedMark ? { ...draft, marks: setMark(setup, draft.marks, draggedMark) } : draft
-          }
-          layer={selection}
-          clickValue={clickValue}
-          error={error}
-        />
+        <MeasurementView setup={setup} editing={editing} clickValue={clickValue} error={error} />
       </View>
     </Screen>
   );
