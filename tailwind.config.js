@@ -18,7 +18,8 @@ module.exports = {
         ]),
       ),
     },
-    fontFamily: FONT_FAMILIES,
+    // On phones, NativeWind's preset extends `mono`, which only another extension overrides.
+    extend: { fontFamily: FONT_FAMILIES },
     fontSize: {
       readout: ["72px", "72px"],
       title: ["34px", "38px"],

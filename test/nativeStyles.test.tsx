@@ -4,7 +4,7 @@ import { Platform, processColor, StyleSheet } from "react-native";
 import { getWarnings, registerCSS, setupAllComponents } from "react-native-css-interop/test";
 
 import { addSampleData } from "../dev/sample-data/addSampleData";
-import { PALETTES } from "../src/theme";
+import { FONT_FAMILIES, PALETTES } from "../src/theme";
 import { openTab, pressButton, pressSegment } from "./actions";
 import { renderApp } from "./renderApp";
 
@@ -60,6 +60,14 @@ it.each(ROUTES)("resolves the classes of the %s tab through %p", async (tabName,
 
   expect([...getWarnings().keys()].filter((name) => name !== BROWSER_ONLY_CLASS_NAME)).toEqual([]);
   expect(listForeignColors(textStyles, PALETTES.phosphor)).toEqual([]);
+});
+
+it("sets all text in the bundled fonts", async () => {
+  await renderSample();
+
+  const fontFamilies = listTextStyles().map(({ fontFamily }) => fontFamily);
+
+  expect(new Set(fontFamilies)).toEqual(new Set(Object.values(FONT_FAMILIES)));
 });
 
 it("applies a new theme to mounted screens", async () => {

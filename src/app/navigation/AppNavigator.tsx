@@ -14,9 +14,11 @@ const Stack = createNativeStackNavigator();
 
 /** `Screen` draws the header. A screen without the focus skips the renders of a solver drag. */
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+/** From iOS 26, a swipe anywhere goes back by default, which competes with the dials and targets. */
+const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
 
 const TabStack = ({ initialRouteName }: { initialRouteName: RouteName }): ReactElement => (
-  <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
+  <Stack.Navigator initialRouteName={initialRouteName} screenOptions={STACK_OPTIONS}>
     {Object.entries(ALL_SCREENS).map(([name, { component }]) => (
       <Stack.Screen key={name} name={name} component={component as ComponentType} />
     ))}

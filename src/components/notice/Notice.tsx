@@ -10,11 +10,16 @@ import { Text } from "../text/Text";
 type Props = { message: string; tone?: "muted" | "wind" | "danger" };
 
 export const Notice = ({ message, tone = "muted" }: Props): ReactElement => (
-  <View className="flex-row gap-1.5" role={tone === "danger" ? "alert" : undefined}>
+  <View
+    className="flex-row gap-1.5"
+    aria-live="polite"
+    collapsable={false}
+    role={tone === "danger" ? "alert" : undefined}
+  >
     <View className="pt-px">
       <Icon icon={tone === "muted" ? Info : TriangleAlert} tone={tone} size={16} />
     </View>
-    <Text variant="caption" tone={tone} className="flex-1" aria-live="polite">
+    <Text variant="caption" tone={tone} className="flex-1">
       {message}
     </Text>
   </View>
