@@ -39,6 +39,9 @@ export const solver = {
   wind: {
     title: "Wind",
     speed: "Wind speed",
+    dial: "Wind speed dial",
+    decrease: "Decrease wind speed",
+    increase: "Increase wind speed",
     direction: "Wind direction",
     clock: "Wind clock",
     clockwise: "Turn the wind clockwise",

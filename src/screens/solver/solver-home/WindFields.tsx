@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FieldRow, QuantityField, Text, WindClockDial } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { DIRECTION_RULE, parseDirectionDeg, WIND_SPEED_RULE } from "../../../validation";
+import { WindSpeedDial } from "./WindSpeedDial";
 
 export const WindFields = (): ReactElement => {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export const WindFields = (): ReactElement => {
           onChange={(windDirection) => updateDraft({ windDirection })}
         />
       </FieldRow>
+      <WindSpeedDial value={draft.windSpeed} onChange={(windSpeed) => updateDraft({ windSpeed })} />
       <WindClockDial
         directionDeg={parseDirectionDeg(draft.windDirection) ?? 0}
         onChange={(directionDeg) =>

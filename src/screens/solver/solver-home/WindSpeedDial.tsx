@@ -1,0 +1,36 @@
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RulerDial } from "../../../components";
+import { formatQuantity } from "../../../units";
+import {
+  getRangeInUnit,
+  parseQuantityField,
+  type SolverDraft,
+  WIND_SPEED_RULE,
+} from "../../../validation";
+
+type WindSpeed = SolverDraft["windSpeed"];
+type Props = { value: WindSpeed; onChange: (value: WindSpeed) => void };
+
+export const WindSpeedDial = ({ value, onChange }: Props): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <RulerDial
+      accessibilityLabel={t("solver.wind.dial")}
+      valueText={formatQuantity(value)}
+      value={Number(parseQuantityField(value, WIND_SPEED_RULE).value?.text ?? 0)}
+      onChange={(speed) => onChange({ text: String(speed), unit: value.unit })}
+      minimum={0}
+      maximum={Math.floor(getRangeInUnit(WIND_SPEED_RULE, value.unit).maximum)}
+      step={1}
+      decrementButton={{ icon: Minus, accessibilityLabel: t("solver.wind.decrease") }}
+      incrementButton={{ icon: Plus, accessibilityLabel: t("solver.wind.increase") }}
+      tone="wind"
+      gestureTestId="wind-speed-dial"
+    />
+  );
+};
