@@ -1,8 +1,4 @@
-export {
-  calculateAirDensityKgPerM3,
-  calculateDensityAltitudeM,
-  calculateStationPressureHpa,
-} from "./atmosphere";
+export { calculateDensityAltitudeM, calculateStationPressureHpa } from "./atmosphere";
 export * from "./calculateMuzzleVelocityMps";
 export * from "./dialledPath";
 export * from "./findBoreAngleRad";

@@ -13,6 +13,7 @@ export * from "./useNameOptions";
 export * from "./useOverlays";
 export * from "./usePdfExport";
 export * from "./usePhotoCapture";
+export * from "./useProgressiveItems";
 export * from "./useRecordId";
 export * from "./useSelectedProfile";
 export * from "./useServices";

@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 
 import { calculateChargeWeight, type ChargeResult, type LoadTest } from "../../validation";
+import { reconcileAlignments } from "../photo-measurement/reconcileAlignments";
 import { hasInvalidVelocity, isShotEntered } from "./shots";
 
 type StoredCharges = ReadonlyMap<string, ChargeResult>;
@@ -16,11 +17,7 @@ export const selectStoredCharges = (test: LoadTest, storedCharges: StoredCharges
   );
 
 /** A charge is stored with its first entry. Until then it is derived from the plan. */
-export const getCharge = (
-  test: LoadTest,
-  storedCharges: StoredCharges,
-  index: number,
-): ChargeResult => {
+const getCharge = (test: LoadTest, storedCharges: StoredCharges, index: number): ChargeResult => {
   const id = getChargeId(test, index);
   return (
     storedCharges.get(id) ?? {
@@ -37,7 +34,10 @@ export const getCharge = (
 
 /** Every charge of `test`, from the lightest. */
 export const listCharges = (test: LoadTest, storedCharges: StoredCharges): ChargeResult[] =>
-  range(test.chargeCount).map((index) => getCharge(test, storedCharges, index));
+  reconcileAlignments(
+    test,
+    range(test.chargeCount).map((index) => getCharge(test, storedCharges, index)),
+  );
 
 export const isChargeSaved = (charge: ChargeResult): boolean => charge.recordedAt !== undefined;
 

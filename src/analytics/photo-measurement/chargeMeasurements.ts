@@ -29,12 +29,3 @@ export const applyChargeMeasurement = (
   photoAlignment: alignment,
   shots: charge.shots.map((shot, index) => ({ ...shot, impact: impacts[index] })),
 });
-
-/** Whether charges on one photo differ in what they share, as after an interrupted save. */
-export const hasAlignmentConflict = (test: LoadTest, charges: readonly ChargeResult[]): boolean => {
-  const alignments = charges.flatMap((charge) => getChargeAlignment(test, charges, charge) ?? []);
-  const sharedValues = alignments.map(({ aimPoint, ...scale }) =>
-    JSON.stringify(test.type === "ladder" ? [scale, aimPoint] : scale),
-  );
-  return new Set(sharedValues).size > new Set(alignments.map(({ photoName }) => photoName)).size;
-};

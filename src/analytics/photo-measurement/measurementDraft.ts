@@ -1,7 +1,7 @@
 import type { PhotoMeasurement } from "../../types";
 import type { UnitSystem } from "../../units";
 import { createFieldQuantity, KNOWN_LENGTH_RULE } from "../../validation";
-import { convertImpactToPoint } from "./photoGeometry";
+import { convertImpactToPoint, rotatePoint } from "./photoGeometry";
 import { SCALE_LAYER } from "./photoMarks";
 import type { MeasurementDraft, MeasurementSetup, PhotoMark } from "./types";
 
@@ -21,10 +21,7 @@ const listHoleMarks = ({ alignment, impacts, groupIndex }: IndexedMeasurement): 
       : [],
   );
 
-/**
- * Restores the marks of the stored measurements. What the groups share comes from the first of
- * them: it is written first, so it has the newest values after an interrupted save.
- */
+/** Restores the marks of the stored measurements. What the groups share comes from the first. */
 export const createMeasurementDraft = (
   { groups, hasSharedAimPoint }: MeasurementSetup,
   unitSystem: UnitSystem,
@@ -50,5 +47,5 @@ export const createMeasurementDraft = (
 export const rotateDraft = (draft: MeasurementDraft): MeasurementDraft => ({
   ...draft,
   quarterTurnCount: (draft.quarterTurnCount + 1) % 4,
-  marks: draft.marks.map((mark) => ({ ...mark, point: { x: mark.point.y, y: -mark.point.x } })),
+  marks: draft.marks.map((mark) => ({ ...mark, point: rotatePoint(mark.point) })),
 });

@@ -1,7 +1,7 @@
 import type { PhotoAlignment, PhotoPoint } from "../../types";
 import { convertQuantity } from "../../units";
 import { type Impact, PHOTO_SIZE_UNITS } from "../../validation";
-import { measureSeparationMm } from "../load-development";
+import { measureSeparationMm } from "../load-development/measureGroup";
 
 /** A hole is restored from its impact, so the rounding must survive any correction of the scale. */
 const MEASURED_FRACTION_DIGITS = 5;
@@ -21,6 +21,9 @@ export const convertImpactToPoint = ({ x, y }: Impact, alignment: PhotoAlignment
   const mmPerUnit = calculateMmPerUnit(alignment);
   return { x: alignment.aimPoint.x + x / mmPerUnit, y: alignment.aimPoint.y + y / mmPerUnit };
 };
+
+/** A quarter turn clockwise about the centre of the photo. */
+export const rotatePoint = ({ x, y }: PhotoPoint): PhotoPoint => ({ x: y, y: -x });
 
 /** In photo units. `aspectRatio` is width over height before the rotation. */
 export const calculatePhotoSize = (

@@ -3,7 +3,7 @@ import Undo from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { listLayerMarks, type MeasurementSetup } from "../../analytics/photo-measurement";
+import { listLayerMarks, type MeasurementSetup } from "../../analytics";
 import { Button } from "../button/Button";
 import { IconButton } from "../button/IconButton";
 import type { MarkEditing } from "./useMarkEditing";
@@ -14,8 +14,9 @@ type Props = { setup: MeasurementSetup; editing: MarkEditing; onSubmit: () => vo
 export const MeasurementFooter = ({ setup, editing, onSubmit }: Props): ReactElement => {
   const { t } = useTranslation();
   const { draft, selection } = editing;
+  // An aim point can only be moved: a stored group without one could not follow a new scale.
   const removableMark = listLayerMarks(setup, draft.marks, selection).find(
-    ({ step, index }) => step !== "aim" && index === selection.index,
+    ({ step, index }) => selection.step !== "aim" && step !== "aim" && index === selection.index,
   );
 
   return (

@@ -3,8 +3,6 @@ export const photoMeasurement = {
   section: "Measure or import",
   open: "Measure on photo",
   openForGroup: "Measure on photo: group {{number}}",
-  interrupted:
-    "Saving a measurement was cut short, so some charges are out of date. Open the photo and save it again.",
   chooser: {
     title: "Choose a photo",
     select: "Use photo {{number}}",

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 
-import type { LoadTestRecords } from "../../../analytics";
-import { getChargeMeasurement, type MeasurementSetup } from "../../../analytics/photo-measurement";
-import { MeasurementEditor } from "../../../components/photo-measurement/MeasurementEditor";
+import {
+  getChargeMeasurement,
+  type LoadTestRecords,
+  type MeasurementSetup,
+} from "../../../analytics";
+import { MeasurementEditor } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { saveChargeMeasurements } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";

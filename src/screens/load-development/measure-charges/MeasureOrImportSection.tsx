@@ -2,9 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listTestPhotos } from "../../../analytics";
-import { hasAlignmentConflict } from "../../../analytics/photo-measurement";
-import { Notice, SectionHeader } from "../../../components";
-import { MeasurePhotoButton } from "../../../components/photo-measurement/MeasurePhotoButton";
+import { MeasurePhotoButton, SectionHeader } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { updateTestPhotos } from "../../../services/storage";
 import type { ChargeResult, LoadTest } from "../../../validation";
@@ -45,9 +43,7 @@ export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): R
   return (
     <>
       <SectionHeader title={t("photoMeasurement.section")} detail={t("common.optional")} />
-      {hasAlignmentConflict(test, charges) && (
-        <Notice tone="wind" message={t("photoMeasurement.interrupted")} />
-      )}
+
       <MeasurePhotoButton
         photos={listTestPhotos(test, charges).map((photo) => ({
           ...photo,

@@ -1,11 +1,10 @@
 import {
+  applyChargeMeasurement,
   findCyclicIndex,
-  getCharge,
   isChargeSaved,
   listCharges,
   replaceShotValues,
 } from "../../../analytics";
-import { applyChargeMeasurement } from "../../../analytics/photo-measurement";
 import type { MeasurementChanges } from "../../../types";
 import type { ChargeResult, LoadTest, PlanValues, Shot, TestDetails } from "../../../validation";
 import type { Database } from "../database";
@@ -24,8 +23,11 @@ const getLoadTest = (database: Database, testId: string): LoadTest => {
   return test;
 };
 
+const listCurrentCharges = (database: Database, testId: string): ChargeResult[] =>
+  listCharges(getLoadTest(database, testId), database.getRecords("chargeResults"));
+
 const getCurrentCharge = (database: Database, { testId, index }: ChargeKey): ChargeResult =>
-  getCharge(getLoadTest(database, testId), database.getRecords("chargeResults"), index);
+  listCurrentCharges(database, testId)[index];
 
 const updateLoadTest = (database: Database, testId: string, changes: Partial<LoadTest>): void =>
   saveRecord(database, "loadTests", { ...getLoadTest(database, testId), ...changes });
@@ -85,7 +87,7 @@ export const saveCharge = (database: Database, key: ChargeKey): void => {
   const { testId } = key;
   updateCharge(database, key, { recordedAt: new Date().toISOString() });
 
-  const charges = listCharges(getLoadTest(database, testId), database.getRecords("chargeResults"));
+  const charges = listCurrentCharges(database, testId);
   const index = findCyclicIndex(charges, key.index, (charge) => !isChargeSaved(charge));
   if (index === undefined) finishRecording(database, testId);
   else selectCharge(database, { testId, index });
@@ -96,7 +98,7 @@ export const correctTestDetails = (
   testId: string,
   { weights, ...testChanges }: TestDetails,
 ): void => {
-  const charges = listCharges(getLoadTest(database, testId), database.getRecords("chargeResults"));
+  const charges = listCurrentCharges(database, testId);
   saveRecords(
     database,
     "chargeResults",
@@ -119,18 +121,21 @@ export const updateTestPhotos = (
   }
 };
 
-/** Each charge holds its impacts with their alignment, so it is consistent after any write. */
+/** Rewrites every measured charge in order; `reconcileAlignments` completes an interrupted save. */
 export const saveChargeMeasurements = (
   database: Database,
   testId: string,
   changes: MeasurementChanges,
 ): void => {
-  const charges = listCharges(getLoadTest(database, testId), database.getRecords("chargeResults"));
+  const charges = listCurrentCharges(database, testId);
   saveRecords(
     database,
     "chargeResults",
-    changes.flatMap((measurement, index) =>
-      measurement ? applyChargeMeasurement(charges[index], measurement) : [],
-    ),
+    charges
+      .map((charge) => {
+        const measurement = changes[charge.index];
+        return measurement ? applyChargeMeasurement(charge, measurement) : charge;
+      })
+      .filter((charge) => charge.photoAlignment),
   );
 };

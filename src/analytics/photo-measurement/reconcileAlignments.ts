@@ -1,0 +1,45 @@
+import { range } from "d3-array";
+
+import type { PhotoAlignment, PhotoPoint } from "../../types";
+import type { ChargeResult, LoadTest } from "../../validation";
+import { convertImpactToPoint, convertPointToImpact, rotatePoint } from "./photoGeometry";
+
+const adoptAlignment = (
+  charge: ChargeResult,
+  ownAlignment: PhotoAlignment,
+  newestAlignment: PhotoAlignment,
+  hasSharedAimPoint: boolean,
+): ChargeResult => {
+  const turnCount = (newestAlignment.quarterTurnCount - ownAlignment.quarterTurnCount + 4) % 4;
+  const applyTurns = (point: PhotoPoint): PhotoPoint => range(turnCount).reduce(rotatePoint, point);
+  const aimPoint = hasSharedAimPoint ? newestAlignment.aimPoint : applyTurns(ownAlignment.aimPoint);
+  const photoAlignment = { ...newestAlignment, aimPoint };
+  if (JSON.stringify(photoAlignment) === JSON.stringify(ownAlignment)) return charge;
+
+  const shots = charge.shots.map((shot) => {
+    const hole = shot.impact && applyTurns(convertImpactToPoint(shot.impact, ownAlignment));
+    return { ...shot, impact: hole && convertPointToImpact(hole, photoAlignment) };
+  });
+  return { ...charge, photoAlignment, shots };
+};
+
+/**
+ * Completes a save of several measured charges that was interrupted. Charges are written in order,
+ * so the first charge on a photo has the newest scale, rotation and, in a Ladder, aim point.
+ */
+export const reconcileAlignments = (
+  test: LoadTest,
+  charges: readonly ChargeResult[],
+): ChargeResult[] => {
+  const alignments = charges.flatMap(({ photoAlignment }) => photoAlignment ?? []);
+
+  return charges.map((charge) => {
+    const ownAlignment = charge.photoAlignment;
+    const newestAlignment = alignments.find(
+      ({ photoName }) => photoName === ownAlignment?.photoName,
+    );
+    return ownAlignment && newestAlignment
+      ? adoptAlignment(charge, ownAlignment, newestAlignment, test.type === "ladder")
+      : charge;
+  });
+};
