@@ -6,12 +6,14 @@ import {
   attemptCleanup,
   deleteInactiveGenerations,
   deleteTemporaryFiles,
+  preloadCollections,
   updateSnapshot,
 } from "../../services/storage";
 
 /**
- * On mount, deletes what the previous run left unfinished. Updates the snapshot when the app goes
- * to the background, and after an import, which deletes the photos of the previous snapshot.
+ * On mount, deletes what the previous run left unfinished and starts to preload the records.
+ * Updates the snapshot when the app goes to the background, and after an import, which deletes the
+ * photos of the previous snapshot.
  */
 export const useStorageMaintenance = (): void => {
   const database = useDatabase();
@@ -19,6 +21,7 @@ export const useStorageMaintenance = (): void => {
   useEffect(() => {
     attemptCleanup(() => deleteInactiveGenerations(database));
     attemptCleanup(() => deleteTemporaryFiles(database.services.fileSystem));
+    return preloadCollections(database);
   }, [database]);
 
   useEffect(() => {

@@ -9,7 +9,7 @@ import {
 } from "../../validation";
 import type { KeyValueStore, Services } from "../device";
 import { type CollectionName, type RecordMap, type StoredRecord } from "./collections";
-import { type LoadedCollection, readCollection } from "./readCollection";
+import { type CollectionRead, type LoadedCollection, readCollection } from "./readCollection";
 import { readPreferences } from "./readPreferences";
 import { readStoredValue } from "./readStoredValue";
 import {
@@ -35,6 +35,7 @@ type DatabaseState = {
   storedKeys: readonly string[];
   /** A cache that `getCollection` fills on first use, so that start-up does not read the log. */
   collections: Map<CollectionName, LoadedCollection<CollectionName>>;
+  pendingReads: Map<CollectionName, CollectionRead<CollectionName>>;
 };
 
 const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
@@ -49,6 +50,7 @@ const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
     solverDraft: readStoredValue(keyValueStore, solverDraftKey, solverDraftSchema),
     storedKeys: keyValueStore.getAllKeys(),
     collections: new Map(),
+    pendingReads: new Map(),
   };
 };
 
@@ -65,21 +67,32 @@ export class Database {
   }
 
   getCollection<Name extends CollectionName>(name: Name): LoadedCollection<Name> {
-    const { collections, generation, storedKeys } = this.store.getState();
-    if (!collections.has(name)) {
-      const { keyValueStore } = this.services;
-      const getRecords = this.getRecords.bind(this);
-      const collection = readCollection(name, {
-        keyValueStore,
-        generation,
-        storedKeys,
-        getRecords,
-      });
-      collections.set(name, collection);
-      // The first use is often a render, during which subscribers must not be notified.
-      if (collection.skippedKeys.length > 0) queueMicrotask(() => this.store.setState({}));
-    }
+    const { collections } = this.store.getState();
+    while (!collections.has(name)) this.readNextBatch(name);
     return collections.get(name) as LoadedCollection<Name>;
+  }
+
+  /** Advances the read of an unread collection. The last batch adds it to `collections`. */
+  readNextBatch(name: CollectionName): void {
+    const { collections, pendingReads, generation, storedKeys } = this.store.getState();
+    const { keyValueStore } = this.services;
+    const source = {
+      keyValueStore,
+      generation,
+      storedKeys,
+      getRecords: this.getRecords.bind(this),
+    };
+    const read = pendingReads.get(name) ?? readCollection(name, source);
+    pendingReads.delete(name);
+
+    const { done, value: collection } = read.next();
+    if (!done) {
+      pendingReads.set(name, read);
+      return;
+    }
+    collections.set(name, collection);
+    // The first use is often a render, during which subscribers must not be notified.
+    if (collection.skippedKeys.length > 0) queueMicrotask(() => this.store.setState({}));
   }
 
   /** The returned map keeps its identity until the collection changes. */

@@ -27,11 +27,19 @@ type CollectionSource = {
 /** A compiled schema parses five times as fast, which repays its compilation from this count. */
 const MINIMUM_COMPILED_RECORD_COUNT = 150;
 
-/** Reads the valid records of a collection. No returned record has a dangling reference. */
-export const readCollection = <Name extends CollectionName>(
+/** About 3 ms of parsing without a JIT. */
+const RECORDS_PER_BATCH = 100;
+
+export type CollectionRead<Name extends CollectionName> = Generator<void, LoadedCollection<Name>>;
+
+/**
+ * Reads the valid records of a collection, and yields after each batch. No returned record has a
+ * dangling reference.
+ */
+export function* readCollection<Name extends CollectionName>(
   name: Name,
   { keyValueStore, generation, storedKeys, getRecords }: CollectionSource,
-): LoadedCollection<Name> => {
+): CollectionRead<Name> {
   const { schema, references } = COLLECTIONS[name];
   const prefix = getCollectionPrefix(generation, name);
   const keys = storedKeys.filter((key) => key.startsWith(prefix));
@@ -43,6 +51,7 @@ export const readCollection = <Name extends CollectionName>(
     const record = readStoredValue(keyValueStore, key, parser);
     if (record && key === prefix + record.id) records.set(record.id, record);
     else skippedKeys.push(key);
+    if ((records.size + skippedKeys.length) % RECORDS_PER_BATCH === 0) yield;
   }
 
   for (const reference of references) {
@@ -60,4 +69,4 @@ export const readCollection = <Name extends CollectionName>(
     }
   }
   return { records, skippedKeys };
-};
+}

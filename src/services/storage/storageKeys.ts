@@ -9,7 +9,7 @@ export const INITIAL_GENERATION = 1;
 /** Counts the changes to records and preferences, for comparison with the snapshot. */
 export const REVISION_KEY = "revision";
 
-export type SingletonName = "schemaVersion" | "preferences" | "solverDraft";
+type SingletonName = "schemaVersion" | "preferences" | "solverDraft";
 
 export const getGenerationPrefix = (generation: number): string => `${generation}/`;
 
