@@ -21,6 +21,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "*.screenshots.ts" },
+    { name: "timings", testMatch: "*.timings.ts", timeout: 600_000 },
   ],
   webServer: { command: `sirv dev/build --quiet --host 127.0.0.1 --port ${port}`, port },
 });

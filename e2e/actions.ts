@@ -24,3 +24,6 @@ export const dragBy = async (page, locator, deltaX, deltaY) => {
   await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 20 });
   await page.mouse.up();
 };
+
+export const scrollToHeading = (page, name) =>
+  page.getByRole("heading", matchName(name)).evaluate((element) => element.scrollIntoView());

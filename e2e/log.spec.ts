@@ -41,7 +41,7 @@ test("a long list extends as it scrolls, and a filter returns it to the top", as
   await page.clock.setFixedTime(new Date("2027-01-09T12:00"));
   await page.goto("/?data=large");
   await openTab(page, "Log");
-  await page.getByText(/2 photos/).hover();
+  await page.getByText("2 photos").hover();
   await expect(async () => {
     await page.mouse.wheel(0, 500);
     expect(await page.getByRole("heading", { name: "October 2026" }).count()).toBe(1);
@@ -49,5 +49,5 @@ test("a long list extends as it scrolls, and a filter returns it to the top", as
 
   await selectOption(page, "Filter by rifle", "Match rifle .308");
 
-  await expect(page.getByText(/2 photos/)).toBeInViewport();
+  await expect(page.getByText("2 photos")).toBeInViewport();
 });

@@ -6,7 +6,7 @@ import { TARGET_PHOTO_BASE64 } from "../fakes/targetPhoto";
 import type { DataSet } from "./dataSet";
 import { SAMPLE_FIELD_ENTRIES, SAMPLE_SESSIONS, SAMPLE_VENUES } from "./sampleLogRecords";
 
-export type LogSize = { venueCount: number; sessionCount: number; fieldEntryCount: number };
+type LogSize = { venueCount: number; sessionCount: number; fieldEntryCount: number };
 
 export const LARGE_LOG_SIZE: LogSize = {
   venueCount: 200,

@@ -1,15 +1,12 @@
 import { range } from "d3-array";
 
-import { openTab, pressButton, pressSegment } from "../actions";
+import { openTab, pressButton, pressSegment, scrollToHeading } from "../actions";
 import { chooseChronographFile, createLogFile, createPlainListFile } from "../chronographActions";
 import { defineScreenshots } from "./defineScreenshots";
 
 const SERIES_PER_CHARGE = range(7).map((index) =>
   [2581, 2594, 2588].map((velocity) => velocity + 19 * index),
 );
-
-const scrollToHeading = (page, name) =>
-  page.getByRole("heading", { name, exact: true }).evaluate((element) => element.scrollIntoView());
 
 defineScreenshots("chronograph import", { data: "sample" }, async (page, capture) => {
   await openTab(page, "Load Dev");

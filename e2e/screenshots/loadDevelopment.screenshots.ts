@@ -1,9 +1,6 @@
-import { fillFields, openTab, pressButton, pressSegment } from "../actions";
+import { fillFields, openTab, pressButton, pressSegment, scrollToHeading } from "../actions";
 import { tapTarget } from "../loadDevelopmentActions";
 import { defineScreenshots } from "./defineScreenshots";
-
-const scrollToHeading = (page, name) =>
-  page.getByRole("heading", { name, exact: true }).evaluate((element) => element.scrollIntoView());
 
 defineScreenshots("load development first run", {}, async (page, capture) => {
   await openTab(page, "Load Dev");

@@ -9,6 +9,7 @@ export const useCorrectionUnit = (
   rifle: Rifle,
 ): [CorrectionUnit, (unit: CorrectionUnit) => void] => {
   const offsetUnit = useDisplayUnits().offset;
-  const [unit = rifle.clickValue.unit, setUnit] = useState<CorrectionUnit>();
+  const [selectedUnit, setUnit] = useState<CorrectionUnit>();
+  const unit = selectedUnit ?? rifle.clickValue.unit;
   return [unit === "cm" || unit === "in" ? offsetUnit : unit, setUnit];
 };

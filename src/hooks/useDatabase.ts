@@ -1,5 +1,5 @@
-import { createContext } from "react";
-import { useStore } from "zustand";
+import { NavigationContext } from "@react-navigation/native";
+import { createContext, useCallback, useContext, useSyncExternalStore } from "react";
 
 import type { CollectionName, Database, RecordMap, RecordTypes } from "../services/storage";
 import { DISPLAY_UNITS, type DisplayUnits } from "../units";
@@ -10,23 +10,44 @@ export const DatabaseContext = createContext<Database | undefined>(undefined);
 
 export const useDatabase = (): Database => useRequiredContext(DatabaseContext, "DatabaseContext");
 
-/** All records of a collection by id. The first use reads the collection from storage. */
-export const useRecords = <Name extends CollectionName>(collection: Name): RecordMap<Name> => {
+/**
+ * Subscribes to the result of `selectValue`, which must keep its identity while it is unchanged.
+ * A screen without the focus is not rendered for a change; it catches up when it regains the focus.
+ */
+export const useDatabaseValue = <Value>(selectValue: (database: Database) => Value): Value => {
   const database = useDatabase();
-  return useStore(database.store, () => database.getRecords(collection));
+  const navigation = useContext(NavigationContext);
+
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation?.addListener("focus", onChange);
+      const unsubscribe = database.store.subscribe(() => {
+        if (!navigation || navigation.isFocused()) onChange();
+      });
+      return () => {
+        removeFocusListener?.();
+        unsubscribe();
+      };
+    },
+    [database, navigation],
+  );
+
+  return useSyncExternalStore(subscribe, () => selectValue(database));
 };
+
+/** All records of a collection by id. The first use reads the collection from storage. */
+export const useRecords = <Name extends CollectionName>(collection: Name): RecordMap<Name> =>
+  useDatabaseValue((database) => database.getRecords(collection));
 
 export const useRecord = <Name extends CollectionName>(
   collection: Name,
   id: string | undefined,
-): RecordTypes[Name] | undefined => {
-  const database = useDatabase();
-  return useStore(database.store, () =>
+): RecordTypes[Name] | undefined =>
+  useDatabaseValue((database) =>
     id === undefined ? undefined : database.getRecords(collection).get(id),
   );
-};
 
 export const usePreference = <Key extends keyof UserPreferences>(key: Key): UserPreferences[Key] =>
-  useStore(useDatabase().store, (state) => state.preferences[key]);
+  useDatabaseValue(({ store }) => store.getState().preferences[key]);
 
 export const useDisplayUnits = (): DisplayUnits => DISPLAY_UNITS[usePreference("unitSystem")];

@@ -14,7 +14,7 @@ export type DialogContent = {
   isDestructive?: boolean;
 };
 
-export type ToastContent = { message: string; tone: "accent" | "danger" };
+type ToastContent = { message: string; tone: "accent" | "danger" };
 
 type OverlayState = {
   /** The open sheets by component id, in opening order. */

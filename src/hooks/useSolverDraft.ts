@@ -1,5 +1,4 @@
 import { useCallback, useMemo } from "react";
-import { useStore } from "zustand";
 
 import type { UnitSystem } from "../units";
 import {
@@ -9,7 +8,7 @@ import {
   parseSolverDraft,
   type SolverDraft,
 } from "../validation";
-import { useDatabase, usePreference } from "./useDatabase";
+import { useDatabaseValue, usePreference } from "./useDatabase";
 import { useWriteOperation } from "./useWriteOperation";
 
 type SolverDraftAccess = ParsedSolverDraft & {
@@ -25,7 +24,7 @@ const getDisplayedDraft = (
 
 /** The solver's fields, stored on every change, with their parsed values or errors. */
 export const useSolverDraft = (): SolverDraftAccess => {
-  const storedDraft = useStore(useDatabase().store, (state) => state.solverDraft);
+  const storedDraft = useDatabaseValue(({ store }) => store.getState().solverDraft);
   const unitSystem = usePreference("unitSystem");
   const runWrite = useWriteOperation();
 

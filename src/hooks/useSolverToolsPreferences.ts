@@ -1,16 +1,12 @@
-import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { CorrectionSettings, SolverToolsPreferences } from "../validation";
-import { useDatabase } from "./useDatabase";
+import { useDatabaseValue } from "./useDatabase";
 import { useWriteOperation } from "./useWriteOperation";
 
 /** Compared by value, so that a change to another preference does not solve the shot again. */
 export const useCorrectionSettings = (): CorrectionSettings =>
-  useStore(
-    useDatabase().store,
-    useShallow((state) => state.preferences.solverTools.corrections),
-  );
+  useDatabaseValue(useShallow(({ store }) => store.getState().preferences.solverTools.corrections));
 
 export const useSolverToolsUpdate = (): ((changes: Partial<SolverToolsPreferences>) => void) => {
   const runWrite = useWriteOperation();

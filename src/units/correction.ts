@@ -9,7 +9,7 @@ export type CorrectionUnit = AngularUnit | "cm" | "in" | "clicks";
 export type Correction = { offsetMm: number; distanceM: number; clickValue: Quantity<AngularUnit> };
 
 /** `sign` is that of the displayed figure: 0 if `magnitudeText` reads zero. */
-export type FormattedCorrection = { magnitudeText: string; sign: -1 | 0 | 1 };
+type FormattedCorrection = { magnitudeText: string; sign: -1 | 0 | 1 };
 
 const formatMagnitude = (
   correction: Correction,
@@ -38,7 +38,7 @@ export const formatCorrection = (
 };
 
 export type CorrectionAxis = "elevation" | "windage";
-export type CorrectionDirection = "up" | "down" | "left" | "right";
+type CorrectionDirection = "up" | "down" | "left" | "right";
 
 export const getCorrectionDirection = (axis: CorrectionAxis, sign: number): CorrectionDirection => {
   if (axis === "elevation") return sign > 0 ? "up" : "down";

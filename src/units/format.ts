@@ -25,6 +25,18 @@ export const formatQuantity = ({ text, unit }: Quantity): string =>
 export const joinSummary = (parts: readonly (string | false | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
 
+/** A longer part could be wider than a row of the smallest phone. */
+const MAXIMUM_BOUND_PART_LENGTH = 16;
+
+/** Gives the short parts of a summary no-break spaces, so that it wraps between its parts. */
+export const bindSummaryParts = (summary: string): string =>
+  summary
+    .split(" · ")
+    .map((part) =>
+      part.length > MAXIMUM_BOUND_PART_LENGTH ? part : part.replaceAll(" ", "\u00a0"),
+    )
+    .join("\u00a0· ");
+
 /** A calculated distance in whole units, with the unit: "1007 m". */
 export const formatDistance = (distanceM: number, unit: DistanceUnit): string =>
   formatQuantity({ text: formatDecimal(convertValue(distanceM, "m", unit), 0), unit });

@@ -1,7 +1,7 @@
 /** "sequential" fires each charge's shots together; "round-robin" fires one of each in turn. */
 export type FiringOrder = "sequential" | "round-robin";
 
-export type ReadingAssignment<Reading> = {
+type ReadingAssignment<Reading> = {
   /** The charge index of each planned shot, in firing order, and so of the reading at that index. */
   chargeIndexes: number[];
   readingsByCharge: Reading[][];

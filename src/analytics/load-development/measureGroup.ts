@@ -3,7 +3,7 @@ import { cross, extent, greatest, sum } from "d3-array";
 import type { Impact } from "../../validation";
 
 /** The centre needs one impact, and every other figure needs two. */
-export type GroupMeasurement = {
+type GroupMeasurement = {
   groupSizeMm?: number;
   centreXMm?: number;
   centreYMm?: number;

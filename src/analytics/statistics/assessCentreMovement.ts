@@ -3,7 +3,7 @@ import { anovaftest } from "jstat";
 import { i18n } from "../../i18n";
 import type { Point } from "./types";
 
-export type CentreMovementVerdict =
+type CentreMovementVerdict =
   "exceedsScatter" | "withinScatter" | "oneShotPerCharge" | "tooFewCharges";
 
 const AXES = ["x", "y"] as const;

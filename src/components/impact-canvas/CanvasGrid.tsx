@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { G, Path, Text as SvgText } from "react-native-svg";
 
 import { useAppTheme } from "../../hooks";
@@ -21,11 +21,7 @@ const listLabelledLines = (
       index % 2 === 0 && position > LABEL_INSETS.start && position < endPosition,
   );
 
-export const CanvasGrid = memo(function CanvasGrid({
-  grid,
-  projection,
-  isOverPhoto,
-}: Props): ReactElement {
+export const CanvasGrid = ({ grid, projection, isOverPhoto }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const { width, height, projectImpact } = projection;
   const aimPoint = projectImpact({ x: 0, y: 0 });
@@ -63,4 +59,4 @@ export const CanvasGrid = memo(function CanvasGrid({
       )}
     </G>
   );
-});
+};

@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatImpactPosition, listGroupImpacts } from "../../analytics";
-import { calculateMmPerUnit, convertPointToImpact } from "../../analytics/photo-measurement";
+import {
+  calculateMmPerUnit,
+  convertPointToImpact,
+  formatImpactPosition,
+  listGroupImpacts,
+} from "../../analytics";
 import { useDisplayUnits } from "../../hooks";
 import type { PhotoAlignment } from "../../types";
 import { Text } from "../text/Text";

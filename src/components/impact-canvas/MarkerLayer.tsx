@@ -1,5 +1,5 @@
 import { sort } from "d3-array";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Circle, G, Text as SvgText } from "react-native-svg";
 
 import { useAppTheme } from "../../hooks";
@@ -13,7 +13,7 @@ type SymbolProps = CanvasPoint &
   Pick<ImpactMarker, "label" | "isFlyer"> & { tone: MarkerTone; isSelected: boolean };
 
 /** Its props are primitives, so a drag renders only the marker that moves. */
-const MarkerSymbol = memo(function MarkerSymbol(props: SymbolProps): ReactElement {
+const MarkerSymbol = (props: SymbolProps): ReactElement => {
   const { x, y, label, isFlyer, tone, isSelected } = props;
   const { colors } = useAppTheme();
   const color = colors[isFlyer ? "wind" : tone];
@@ -43,7 +43,7 @@ const MarkerSymbol = memo(function MarkerSymbol(props: SymbolProps): ReactElemen
       </SvgText>
     </G>
   );
-});
+};
 
 type Props = {
   markers: readonly ImpactMarker[];

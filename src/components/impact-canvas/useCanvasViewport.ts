@@ -10,10 +10,10 @@ import {
   createProjection,
   fitRectangle,
   fitViewport,
-  isImpactVisible,
   MINIMUM_SPAN_MM,
   panViewport,
   type Projection,
+  revealImpacts,
   type Viewport,
   zoomViewport,
 } from "./viewport";
@@ -56,7 +56,9 @@ export const useCanvasViewport = ({
 }: Options): CanvasViewport => {
   const { width, onLayout } = useMeasuredWidth();
   const size = { width, height };
-  const [initialViewport] = useState(() => fitViewport(impacts, initialSpanMm));
+  const [initialViewport] = useState(() =>
+    revealImpacts(fitViewport([], initialSpanMm), size, impacts),
+  );
   const defaultViewport = contentSize ? fitRectangle(contentSize, size) : initialViewport;
   const [changedViewport, setViewport] = useState<Viewport>();
   const [isMultiTouch, setIsMultiTouch] = useState(false);
@@ -66,8 +68,8 @@ export const useCanvasViewport = ({
   const [previousContentKey, setPreviousContentKey] = useState(contentKey);
   if (contentKey !== previousContentKey) {
     setPreviousContentKey(contentKey);
-    const areAllVisible = impacts.every((impact) => isImpactVisible(impact, projection));
-    if (!areAllVisible) setViewport(fitViewport(impacts, viewport.spanMm));
+    const revealingViewport = revealImpacts(viewport, size, impacts);
+    if (revealingViewport !== viewport) setViewport(revealingViewport);
   }
 
   const zoomBy = (factor: number, focalPoint?: CanvasPoint): void =>

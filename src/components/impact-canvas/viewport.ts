@@ -95,6 +95,18 @@ export const fitViewport = (impacts: readonly Impact[], spanMm: number): Viewpor
   };
 };
 
+/** Returns `viewport` itself if it shows all of `impacts`, and otherwise one that does. */
+export const revealImpacts = (
+  viewport: Viewport,
+  size: CanvasSize,
+  impacts: readonly Impact[],
+): Viewport => {
+  const projection = createProjection(viewport, size);
+  return impacts.every((impact) => isImpactVisible(impact, projection))
+    ? viewport
+    : fitViewport(impacts, viewport.spanMm);
+};
+
 /** The closest viewport that shows all of a rectangle of `contentSize` around the origin. */
 export const fitRectangle = (contentSize: CanvasSize, { width, height }: CanvasSize): Viewport => ({
   centre: { x: 0, y: 0 },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { G, Line, Text as SvgText } from "react-native-svg";
 
 import { CHART_FONT_SIZE, CHART_LABEL_GAP, type ChartGeometry } from "../../charts";
@@ -7,7 +7,7 @@ import { FONT_FAMILIES } from "../../theme";
 
 type Props = { geometry: ChartGeometry };
 
-export const ChartGrid = memo(function ChartGrid({ geometry }: Props): ReactElement {
+export const ChartGrid = ({ geometry }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const { plot, xTicks, yTicks } = geometry;
   const labelProps = {
@@ -51,4 +51,4 @@ export const ChartGrid = memo(function ChartGrid({ geometry }: Props): ReactElem
       ))}
     </G>
   );
-});
+};

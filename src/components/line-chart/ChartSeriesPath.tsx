@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 
 import type { ChartGeometry, ChartPoint } from "../../charts";
@@ -17,10 +17,7 @@ type Props = { series: ChartSeries; geometry: ChartGeometry };
 
 const MARKER_RADIUS = 4;
 
-export const ChartSeriesPath = memo(function ChartSeriesPath({
-  series,
-  geometry,
-}: Props): ReactElement {
+export const ChartSeriesPath = ({ series, geometry }: Props): ReactElement => {
   const { points, tone, isDashed, hasArea, marker } = series;
   const { xScale, yScale, createAreaPath, createLinePath } = geometry;
   const color = useAppTheme().colors[tone];
@@ -51,4 +48,4 @@ export const ChartSeriesPath = memo(function ChartSeriesPath({
         ))}
     </G>
   );
-});
+};

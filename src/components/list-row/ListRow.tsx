@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { bindSummaryParts } from "../../units";
 import { Card } from "../card/Card";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
@@ -33,12 +34,12 @@ export const ListRow = ({
   badge,
   trailingIcon = ChevronRight,
   isSelected = false,
-  accessibilityLabel = [title, subtitle, detail].filter(Boolean).join(", "),
+  accessibilityLabel,
   children,
 }: Props): ReactElement => (
   <Card
     onPress={onPress}
-    accessibilityLabel={accessibilityLabel}
+    accessibilityLabel={accessibilityLabel ?? [title, subtitle, detail].filter(Boolean).join(", ")}
     tone={isSelected ? "accent" : "border"}
     className="min-h-14 flex-row items-center gap-3 py-2"
   >
@@ -50,10 +51,10 @@ export const ListRow = ({
         </Text>
         {badge}
       </View>
-      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      {subtitle ? <Text variant="caption">{bindSummaryParts(subtitle)}</Text> : null}
       {detail ? (
         <Text variant="caption" tone="muted">
-          {detail}
+          {bindSummaryParts(detail)}
         </Text>
       ) : null}
       {children}

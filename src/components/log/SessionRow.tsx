@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeDistances, findBestSessionGroup, getSessionGroupAngle } from "../../analytics";
@@ -17,10 +17,7 @@ type Props = {
   hasFullDate?: boolean;
 };
 
-export const SessionRow = memo(function SessionRow({
-  session,
-  hasFullDate = false,
-}: Props): ReactElement {
+export const SessionRow = ({ session, hasFullDate = false }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const venue = useRecord("venues", session.venueId);
@@ -57,4 +54,4 @@ export const SessionRow = memo(function SessionRow({
       onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
     />
   );
-});
+};

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { findGroupLayer, type MeasurementSetup } from "../../analytics/photo-measurement";
+import { findGroupLayer, type MeasurementSetup } from "../../analytics";
 import { IconButton } from "../button/IconButton";
 import { Text } from "../text/Text";
 import type { MarkEditing } from "./useMarkEditing";

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { G } from "react-native-svg";
 
-import { findGroupCentre, listGroupImpacts } from "../../analytics";
-import type {
-  MeasurementSetup,
-  MeasurementStep,
-  PhotoMark,
-} from "../../analytics/photo-measurement";
+import {
+  findGroupCentre,
+  listGroupImpacts,
+  type MeasurementSetup,
+  type MeasurementStep,
+  type PhotoMark,
+} from "../../analytics";
 import { GroupOverlay } from "../impact-canvas/GroupOverlay";
 import type { ImpactMarker } from "../impact-canvas/markers";
 import type { CanvasPoint, Projection } from "../impact-canvas/viewport";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { MeasurementSetup } from "../../analytics/photo-measurement";
+import type { MeasurementSetup } from "../../analytics";
 import type { Rifle } from "../../validation";
 import { Screen } from "../screen/Screen";
 import { SegmentedControl } from "../segmented-control/SegmentedControl";

@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import { listGroupImpacts } from "../../analytics";
 import {
   type DraftError,
+  listGroupImpacts,
   type MarkLayer,
   measureDraftGroup,
   type MeasurementDraft,
   type MeasurementSetup,
-} from "../../analytics/photo-measurement";
+} from "../../analytics";
 import type { Rifle } from "../../validation";
 import { AimCorrection } from "../impact-canvas/AimCorrection";
 import { GroupReadouts } from "../impact-canvas/GroupReadouts";

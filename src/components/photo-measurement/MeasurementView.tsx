@@ -1,11 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import {
-  type DraftError,
-  type MeasurementSetup,
-  type PhotoMark,
-  setMark,
-} from "../../analytics/photo-measurement";
+import { type DraftError, type MeasurementSetup, type PhotoMark, setMark } from "../../analytics";
 import type { Rifle } from "../../validation";
 import { MeasurementPanel } from "./MeasurementPanel";
 import { PhotoCanvas } from "./PhotoCanvas";

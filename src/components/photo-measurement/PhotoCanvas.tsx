@@ -9,7 +9,7 @@ import {
   listLayerMarks,
   type MeasurementSetup,
   type PhotoMark,
-} from "../../analytics/photo-measurement";
+} from "../../analytics";
 import type { PhotoPoint } from "../../types";
 import { IconButton } from "../button/IconButton";
 import { MarkerCanvas } from "../impact-canvas/MarkerCanvas";

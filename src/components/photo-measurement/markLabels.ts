@@ -1,4 +1,4 @@
-import type { MarkKey, MeasurementSetup } from "../../analytics/photo-measurement";
+import type { MarkKey, MeasurementSetup } from "../../analytics";
 import { i18n } from "../../i18n";
 
 /** "A" or "B" for a scale point, "Aim" for an aim point, and the label of its shot for a hole. */

@@ -11,7 +11,7 @@ import {
   removeMark,
   rotateDraft,
   setMark,
-} from "../../analytics/photo-measurement";
+} from "../../analytics";
 import { usePreference, useServices } from "../../hooks";
 
 /** The layer that is being edited, and its selected mark. */

@@ -11,7 +11,7 @@ import {
   listMeasurementChanges,
   type MeasurementDraft,
   type MeasurementSetup,
-} from "../../analytics/photo-measurement";
+} from "../../analytics";
 import { useDiscardGuard, useOverlays } from "../../hooks";
 import type { MeasurementChanges } from "../../types";
 import type { MarkEditing } from "./useMarkEditing";

@@ -1,5 +1,5 @@
 import { range } from "d3-array";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 
@@ -25,7 +25,7 @@ type Props = {
 };
 
 /** The ticks around `centreTickIndex`, positioned so that the value 0 is at x = 0. */
-export const RulerScale = memo(function RulerScale({
+export const RulerScale = ({
   centreTickIndex,
   firstLabelIndex,
   lastLabelIndex,
@@ -33,7 +33,7 @@ export const RulerScale = memo(function RulerScale({
   minimum,
   maximum,
   formatLabel,
-}: Props): ReactElement {
+}: Props): ReactElement => {
   const { colors } = useAppTheme();
   const firstIndex = centreTickIndex - TICK_RADIUS;
   const ticks = range(firstIndex + 1, centreTickIndex + TICK_RADIUS)
@@ -72,4 +72,4 @@ export const RulerScale = memo(function RulerScale({
       </Svg>
     </View>
   );
-});
+};

@@ -2,12 +2,12 @@ import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import List from "lucide-react-native/icons/list";
 import Pencil from "lucide-react-native/icons/pencil";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { describeLoad, listProfiles } from "../../analytics";
-import { useAppNavigation, useRecords, useWriteOperation } from "../../hooks";
+import { useAppNavigation, useProgressiveItems, useRecords, useWriteOperation } from "../../hooks";
 import { selectLoad } from "../../services/storage";
 import type { Profile } from "../../validation";
 import { Button } from "../button/Button";
@@ -25,6 +25,7 @@ const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): Re
     loads: useRecords("loads"),
     zeros: useRecords("zeros"),
   });
+  const renderedProfiles = useProgressiveItems(profiles);
 
   const closeAfter = (action: () => void) => (): void => {
     action();
@@ -54,7 +55,7 @@ const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): Re
           onPress={closeAfter(() => navigation.navigate("RifleList"))}
         />
       </View>
-      {profiles.map(({ rifle, load, zero }) => (
+      {renderedProfiles.map(({ rifle, load, zero }) => (
         <ListRow
           key={load.id}
           title={rifle.name}
@@ -70,7 +71,7 @@ const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): Re
 };
 
 /** Shows the selected load, and opens a sheet that selects another. */
-export const ProfileCard = memo(function ProfileCard({ profile }: Props): ReactElement {
+export const ProfileCard = ({ profile }: Props): ReactElement => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { rifle, load, zero } = profile;
@@ -88,4 +89,4 @@ export const ProfileCard = memo(function ProfileCard({ profile }: Props): ReactE
       {isSheetOpen && <ProfileSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-});
+};

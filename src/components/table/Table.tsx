@@ -23,32 +23,36 @@ const getColumnStyle = ({ flex = 1 }: TableColumn, index: number): TextStyle => 
 
 export const TableHeader = ({ columns }: { columns: readonly TableColumn[] }): ReactElement => (
   <View className="border-b-2 border-border px-2 pb-1.5" aria-hidden>
-    <View className="flex-row items-end">
-      {columns.map((column, index) => (
-        <Text
-          key={index}
-          variant="label"
-          tone="muted"
-          maxFontSizeMultiplier={1}
-          style={getColumnStyle(column, index)}
-        >
-          {column.title}
-        </Text>
-      ))}
-    </View>
-    <View className="flex-row">
-      {columns.map((column, index) => (
-        <Text
-          key={index}
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={1}
-          style={getColumnStyle(column, index)}
-        >
-          {column.unit}
-        </Text>
-      ))}
-    </View>
+    {columns.some(({ title }) => title) && (
+      <View className="flex-row items-end">
+        {columns.map((column, index) => (
+          <Text
+            key={index}
+            variant="label"
+            tone="muted"
+            maxFontSizeMultiplier={1}
+            style={getColumnStyle(column, index)}
+          >
+            {column.title}
+          </Text>
+        ))}
+      </View>
+    )}
+    {columns.some(({ unit }) => unit) && (
+      <View className="flex-row">
+        {columns.map((column, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={1}
+            style={getColumnStyle(column, index)}
+          >
+            {column.unit}
+          </Text>
+        ))}
+      </View>
+    )}
   </View>
 );
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import Svg, { Circle, G, Rect, Text as SvgText } from "react-native-svg";
 
 import { RING_SCORES, type TargetFace } from "../../analytics";
@@ -10,10 +10,7 @@ const LABEL_FONT_SIZE = 12;
 type Props = { face: TargetFace; pointsPerMm: number };
 
 /** The frame, aiming mark and rings to scale. A ring has its score if there is room for it. */
-export const TargetFaceDrawing = memo(function TargetFaceDrawing({
-  face,
-  pointsPerMm,
-}: Props): ReactElement {
+export const TargetFaceDrawing = ({ face, pointsPerMm }: Props): ReactElement => {
   const { colors, colorScheme } = useAppTheme();
   const isDark = colorScheme === "dark";
   const width = face.frame.widthMm * pointsPerMm;
@@ -52,4 +49,4 @@ export const TargetFaceDrawing = memo(function TargetFaceDrawing({
       </G>
     </Svg>
   );
-});
+};

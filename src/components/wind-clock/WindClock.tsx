@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 import { pointRadial } from "d3-shape";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 
 import { useAppTheme } from "../../hooks";
@@ -22,11 +22,7 @@ const createArrowPath = (radius: number): string =>
 type Props = { directionDeg: number; size: number; hasHourLabels?: boolean };
 
 /** The target is at 12 o'clock. The arrow points downwind. */
-export const WindClock = memo(function WindClock({
-  directionDeg,
-  size,
-  hasHourLabels = false,
-}: Props): ReactElement {
+export const WindClock = ({ directionDeg, size, hasHourLabels = false }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const unitsPerPoint = 100 / size;
 
@@ -61,4 +57,4 @@ export const WindClock = memo(function WindClock({
       </G>
     </Svg>
   );
-});
+};

@@ -16,7 +16,7 @@ import {
 } from "./backupFormat";
 
 /** A top-level value, or the element at `index` of a top-level array. */
-export type BackupEntry = { key: BackupKey; index?: number; value: unknown };
+type BackupEntry = { key: BackupKey; index?: number; value: unknown };
 
 const PARSER_OPTIONS = {
   paths: [...VALUE_KEYS.map((key) => `$.${key}`), ...ARRAY_KEYS.map((key) => `$.${key}.*`)],

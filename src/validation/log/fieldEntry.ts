@@ -5,7 +5,6 @@ import { DISTANCE_RULE } from "../solver";
 import { coordinatesSchema } from "./coordinates";
 
 export const FIELD_OUTCOMES = ["hit", "miss", "observation"] as const;
-export type FieldOutcome = (typeof FIELD_OUTCOMES)[number];
 
 export const fieldEntrySchema = z.object({
   id: idSchema,

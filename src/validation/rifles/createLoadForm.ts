@@ -7,7 +7,7 @@ import {
   estimateStationPressure,
   TEMPERATURE_RULE,
 } from "../solver";
-import type { BcBand, Load } from "./load";
+import type { BcBand, Load, ProjectileType } from "./load";
 import type { LoadForm } from "./loadForm";
 import {
   BAND_THRESHOLD_RULE,
@@ -17,6 +17,12 @@ import {
   ZERO_HEIGHT_RULE,
 } from "./rules";
 import type { Zero } from "./zero";
+
+/** In metres or yards, by the unit setting. */
+export const DEFAULT_ZERO_DISTANCES: Record<ProjectileType, string> = {
+  bullet: "100",
+  pellet: "25",
+};
 
 type LoadFormSource = {
   load?: Load;
@@ -60,7 +66,9 @@ export const createLoadForm = ({
     pelletBc: load?.pelletBc ?? "",
     bcBands: load?.bcBands.map((band) => createBcBandForm(unitSystem, band)) ?? [],
     zero: {
-      distance: zero?.distance ?? createFieldQuantity(DISTANCE_RULE, unitSystem, "100"),
+      distance:
+        zero?.distance ??
+        createFieldQuantity(DISTANCE_RULE, unitSystem, DEFAULT_ZERO_DISTANCES.bullet),
       height: zero?.height ?? createFieldQuantity(ZERO_HEIGHT_RULE, unitSystem, "0"),
       temperature,
       pressure,

@@ -19,7 +19,7 @@ export const rifleFormSchema = z.object({
   twistDirection: z.enum(TWIST_DIRECTIONS),
 });
 
-export type RifleForm = z.input<typeof rifleFormSchema>;
+type RifleForm = z.input<typeof rifleFormSchema>;
 export type RifleValues = z.output<typeof rifleFormSchema>;
 
 export const createRifleForm = (

@@ -33,6 +33,20 @@ export const loadDevelopmentArticles = {
       },
     ],
   },
+  loadTestOverview: {
+    title: "A planned test",
+    summary: "The charges to load, and how far the recording has got.",
+    sections: [
+      {
+        heading: "At the bench",
+        body: "The table lists every charge, and Rounds is how many to load in all. Mark each case or box row with its charge so that they cannot be mixed up.",
+      },
+      {
+        heading: "At the range",
+        body: "Check the distance shot beside Start recording. Edit plan changes anything until you start; after the test, Correct details does. Once you have started, tap a charge to go straight to it.",
+      },
+    ],
+  },
   loadTestRecording: {
     title: "Recording a test",
     summary: "Every velocity and impact is stored as you enter it, so you can leave at any time.",
@@ -146,6 +160,20 @@ export const loadDevelopmentArticles = {
       {
         heading: "Shots and photos",
         body: "Tap Shots beside a charge to change its velocities, impacts, flyers, photos and pressure signs. These are stored as soon as you change them. Export the PDF again to get the corrected report.",
+      },
+    ],
+  },
+  correctShots: {
+    title: "Correcting shots",
+    summary: "Add or change the shots of a recorded test, such as after walking to the target.",
+    sections: [
+      {
+        heading: "Impacts and velocities",
+        body: "Tap the target to mark a missing impact, or drag one to move it. Undo takes back the last change to an impact. Type over a velocity to correct it, or clear it if the reading was wrong.",
+      },
+      {
+        heading: "Saving",
+        body: "Every change is stored as you make it, and the groups, charts and node follow at once.",
       },
     ],
   },

@@ -4,16 +4,15 @@ import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { listGroupImpacts, replaceShotValues } from "../../../analytics";
-import { getChargeAlignment } from "../../../analytics/photo-measurement";
+import { getChargeAlignment, listGroupImpacts, replaceShotValues } from "../../../analytics";
 import {
+  AimCorrection,
   Button,
   GroupReadouts,
   ImpactCanvas,
   type MarkerMove,
   SectionHeader,
 } from "../../../components";
-import { AimCorrection } from "../../../components/impact-canvas/AimCorrection";
 import type { Rifle } from "../../../validation";
 import {
   calculateInitialSpanMm,

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SectionHeader, SwitchRow } from "../../../components";
@@ -7,10 +7,7 @@ import { type ChargeKey, updateCharge } from "../../../services/storage";
 
 type Props = ChargeKey & { hasPressureSigns: boolean };
 
-export const PressureSection = memo(function PressureSection({
-  hasPressureSigns,
-  ...chargeKey
-}: Props): ReactElement {
+export const PressureSection = ({ hasPressureSigns, ...chargeKey }: Props): ReactElement => {
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
 
@@ -27,4 +24,4 @@ export const PressureSection = memo(function PressureSection({
       />
     </>
   );
-});
+};

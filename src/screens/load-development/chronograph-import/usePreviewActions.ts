@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ImportPlan } from "../../../analytics";
 import { useAppNavigation, useDiscardGuard, useOverlays, useWriteOperation } from "../../../hooks";
-import { saveImportedVelocities } from "../../../services/storage/operations/chronographOperations";
+import { saveImportedVelocities } from "../../../services/storage";
 
 type PreviewActions = {
   /** Stores the plan and leaves the screen. It asks before overwriting. */

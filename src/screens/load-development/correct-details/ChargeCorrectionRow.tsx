@@ -1,5 +1,5 @@
 import Crosshair from "lucide-react-native/icons/crosshair";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,10 +11,10 @@ import { CHARGE_RULE, type ChargeResult, type TestDetails } from "../../../valid
 
 type Props = { control: Control<TestDetails>; charge: ChargeResult };
 
-export const ChargeCorrectionRow = memo(function ChargeCorrectionRow({
+export const ChargeCorrectionRow = ({
   control,
   charge: { testId, index, shots },
-}: Props): ReactElement {
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const number = index + 1;
@@ -46,4 +46,4 @@ export const ChargeCorrectionRow = memo(function ChargeCorrectionRow({
       />
     </View>
   );
-});
+};

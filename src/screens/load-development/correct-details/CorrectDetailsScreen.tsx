@@ -16,7 +16,6 @@ import type { ScreenProps } from "../../../types";
 import { DISTANCE_RULE, testDetailsFormSchema } from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
-import { FocusedRenderBoundary } from "../shared/FocusedRenderBoundary";
 import { LoadTestGate } from "../shared/LoadTestGate";
 import { useCrossFieldValidation } from "../shared/useCrossFieldValidation";
 import { ChargeCorrectionRow } from "./ChargeCorrectionRow";
@@ -83,10 +82,6 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
 
 export const CorrectDetailsScreen = ({ route }: ScreenProps<"CorrectDetails">): ReactElement => (
   <LoadTestGate testId={route.params.testId}>
-    {(records) => (
-      <FocusedRenderBoundary>
-        <DetailsEditor {...records} />
-      </FocusedRenderBoundary>
-    )}
+    {(records) => <DetailsEditor {...records} />}
   </LoadTestGate>
 );

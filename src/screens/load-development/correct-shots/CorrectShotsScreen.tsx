@@ -18,7 +18,7 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
       {({ test, charges, rifle }) => (
         <Screen
           title={t("loadDevelopment.correction.shotsTitle")}
-          helpArticleId="correctDetails"
+          helpArticleId="correctShots"
           isScrollable={false}
           footer={
             <ChargeFooter

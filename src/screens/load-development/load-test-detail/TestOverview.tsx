@@ -31,7 +31,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
   return (
     <Screen
       title={t(`loadDevelopment.testTitles.${test.type}`)}
-      helpArticleId="loadTestRecording"
+      helpArticleId="loadTestOverview"
       footer={
         <>
           <DistanceShot distance={test.distance} className="justify-center pr-3" />

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,7 +12,7 @@ import { useLoadTestRecords } from "../shared/useLoadTestRecords";
 
 type Props = { testId: string };
 
-export const LoadTestRow = memo(function LoadTestRow({ testId }: Props): ReactElement | null {
+export const LoadTestRow = ({ testId }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const records = useLoadTestRecords(testId);
@@ -43,4 +43,4 @@ export const LoadTestRow = memo(function LoadTestRow({ testId }: Props): ReactEl
       </ListRow>
     </View>
   );
-});
+};

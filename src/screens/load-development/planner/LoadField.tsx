@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listRifleLoads, sortByName } from "../../../analytics";
@@ -7,7 +7,7 @@ import { useRecords } from "../../../hooks";
 import { joinSummary } from "../../../units";
 import type { PlanControlProps } from "./planControlProps";
 
-export const LoadField = memo(function LoadField({ control }: PlanControlProps): ReactElement {
+export const LoadField = ({ control }: PlanControlProps): ReactElement => {
   const { t } = useTranslation();
   const loads = useRecords("loads");
   const options = sortByName(useRecords("rifles").values()).flatMap((rifle) =>
@@ -25,4 +25,4 @@ export const LoadField = memo(function LoadField({ control }: PlanControlProps):
       options={options}
     />
   );
-});
+};

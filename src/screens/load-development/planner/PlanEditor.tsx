@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { findPressureLimit, type LoadTestRecords } from "../../../analytics";
 import {
   Button,
+  DeferredContent,
   FieldRow,
   FormQuantityField,
   FormTextField,
@@ -90,7 +91,9 @@ export const PlanEditor = ({
         />
       )}
       <ChargeFields control={control} />
-      <ChargePreview control={control} />
+      <DeferredContent>
+        <ChargePreview control={control} />
+      </DeferredContent>
     </Screen>
   );
 };

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import {
   findChargeRestriction,
   formatChargeFigures,
+  getChargeAlignment,
   getChargeFigureHeading,
   type LoadTestRecords,
 } from "../../../analytics";
@@ -50,6 +51,7 @@ export const ChargeSheet = ({ test, charges, rifle, charge, onClose }: Props): R
       {markers.length > 0 && (
         <ImpactCanvas
           markers={markers}
+          photoAlignment={getChargeAlignment(test, charges, charge)}
           initialSpanMm={calculateInitialSpanMm(test)}
           height={CANVAS_HEIGHT}
         />

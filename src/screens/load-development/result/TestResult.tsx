@@ -1,9 +1,9 @@
 import FlaskConical from "lucide-react-native/icons/flask-conical";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listResultCharts, type LoadTestRecords } from "../../../analytics";
-import { Button, Screen } from "../../../components";
+import { Button, DeferredContent, Screen } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { TestIdentityCard } from "../shared/TestIdentityCard";
@@ -22,8 +22,6 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
   const { test, charges } = records;
   const [mainChart, ...otherCharts] = listResultCharts(charges, useDisplayUnits());
   const isLadder = test.type === "ladder";
-  // The charts, tables and photos follow the first paint, in a background render.
-  const hasLowerSections = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -50,19 +48,17 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
           onPress={() => navigation.navigate("LoadTestPlanner", { sourceLadderId: test.id })}
         />
       )}
-      {hasLowerSections && (
-        <>
-          {mainChart && <ChartSection chart={mainChart} />}
-          <ChargeTableSection {...records} />
-          <IntervalSection {...records} />
-          {otherCharts.map((chart) => (
-            <ChartSection key={chart.title} chart={chart} />
-          ))}
-          {isLadder && <LadderTargetSection {...records} />}
-          <PhotoSection {...records} />
-          <DeleteTestButton testId={test.id} />
-        </>
-      )}
+      <DeferredContent>
+        {mainChart && <ChartSection chart={mainChart} />}
+        <ChargeTableSection {...records} />
+        <IntervalSection {...records} />
+        {otherCharts.map((chart) => (
+          <ChartSection key={chart.title} chart={chart} />
+        ))}
+        {isLadder && <LadderTargetSection {...records} />}
+        <PhotoSection {...records} />
+        <DeleteTestButton testId={test.id} />
+      </DeferredContent>
     </Screen>
   );
 };

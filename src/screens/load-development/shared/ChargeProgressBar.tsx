@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { isChargeSaved, isShotEntered } from "../../../analytics";
@@ -6,22 +6,16 @@ import type { ChargeResult } from "../../../validation";
 
 type SegmentProps = { isCurrent: boolean; isSaved: boolean; enteredPercent: number };
 
-const Segment = memo(function Segment({
-  isCurrent,
-  isSaved,
-  enteredPercent,
-}: SegmentProps): ReactElement {
-  return (
+const Segment = ({ isCurrent, isSaved, enteredPercent }: SegmentProps): ReactElement => (
+  <View
+    className={`flex-1 ${isCurrent ? "h-4 border-2 border-text" : "h-2.5 border border-border"}`}
+  >
     <View
-      className={`flex-1 ${isCurrent ? "h-4 border-2 border-text" : "h-2.5 border border-border"}`}
-    >
-      <View
-        className={`h-full ${isSaved ? "bg-accent" : "bg-accent/40"}`}
-        style={{ width: `${isSaved ? 100 : enteredPercent}%` }}
-      />
-    </View>
-  );
-});
+      className={`h-full ${isSaved ? "bg-accent" : "bg-accent/40"}`}
+      style={{ width: `${isSaved ? 100 : enteredPercent}%` }}
+    />
+  </View>
+);
 
 type Props = { charges: readonly ChargeResult[]; currentIndex?: number };
 

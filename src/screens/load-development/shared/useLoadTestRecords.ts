@@ -1,19 +1,18 @@
 import { useMemo } from "react";
-import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { listCharges, type LoadTestRecords, selectStoredCharges } from "../../../analytics";
-import { useDatabase, useRecord } from "../../../hooks";
+import { useDatabaseValue, useRecord } from "../../../hooks";
 
 /** `undefined` if the test was deleted. A change to another test causes no render. */
 export const useLoadTestRecords = (testId: string | undefined): LoadTestRecords | undefined => {
-  const database = useDatabase();
   const test = useRecord("loadTests", testId);
   const load = useRecord("loads", test?.loadId);
   const rifle = useRecord("rifles", load?.rifleId);
-  const storedCharges = useStore(
-    database.store,
-    useShallow(() => test && selectStoredCharges(test, database.getRecords("chargeResults"))),
+  const storedCharges = useDatabaseValue(
+    useShallow(
+      (database) => test && selectStoredCharges(test, database.getRecords("chargeResults")),
+    ),
   );
 
   return useMemo(() => {

@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import Binoculars from "lucide-react-native/icons/binoculars";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
 import Target from "lucide-react-native/icons/target";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -20,7 +20,7 @@ const OUTCOME_STYLES = {
 
 type Props = { entry: FieldEntry };
 
-export const FieldEntryRow = memo(function FieldEntryRow({ entry }: Props): ReactElement {
+export const FieldEntryRow = ({ entry }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rifle = useRecord("rifles", entry.rifleId);
@@ -63,4 +63,4 @@ export const FieldEntryRow = memo(function FieldEntryRow({ entry }: Props): Reac
       )}
     </ListRow>
   );
-});
+};

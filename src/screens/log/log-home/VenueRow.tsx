@@ -1,6 +1,6 @@
 import Target from "lucide-react-native/icons/target";
 import Trees from "lucide-react-native/icons/trees";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatCoordinates, formatTravelDistance, type ListedVenue } from "../../../analytics";
@@ -10,7 +10,7 @@ import { formatQuantity, joinSummary } from "../../../units";
 
 const TYPE_ICONS = { range: Target, field: Trees };
 
-export const VenueRow = memo(function VenueRow({ venue, distanceM }: ListedVenue): ReactElement {
+export const VenueRow = ({ venue, distanceM }: ListedVenue): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const unitSystem = usePreference("unitSystem");
@@ -33,4 +33,4 @@ export const VenueRow = memo(function VenueRow({ venue, distanceM }: ListedVenue
       onPress={() => navigation.navigate("VenueDetail", { venueId: venue.id })}
     />
   );
-});
+};

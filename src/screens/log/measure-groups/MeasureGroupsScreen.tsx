@@ -2,8 +2,8 @@ import { range } from "d3-array";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { MeasurableGroup } from "../../../analytics/photo-measurement";
-import { MeasurementEditor } from "../../../components/photo-measurement/MeasurementEditor";
+import type { MeasurableGroup } from "../../../analytics";
+import { MeasurementEditor } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import type { ScreenProps, SessionGroupSummary } from "../../../types";
 import { SESSION_GROUP_SHOT_COUNT_RULE } from "../../../validation";

@@ -6,12 +6,12 @@ import {
   Button,
   DeletedRecordScreen,
   DeleteRecordButton,
+  describeDeletion,
   NotesSection,
   PhotoStrip,
   Screen,
   SectionHeader,
 } from "../../../components";
-import { describeDeletion } from "../../../components/delete-record-button/describeDeletion";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { formatDay } from "../../../units";

@@ -1,6 +1,6 @@
 import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, FieldRow, FormQuantityField, SectionHeader } from "../../../components";
@@ -9,9 +9,7 @@ import { isBlank } from "../../../validation";
 import { CONDITION_FIELDS } from "../conditionFields";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
-export const ConditionsSection = memo(function ConditionsSection({
-  form,
-}: SessionSectionProps): ReactElement {
+export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const { draft } = useSolverDraft();
@@ -59,4 +57,4 @@ export const ConditionsSection = memo(function ConditionsSection({
       )}
     </>
   );
-});
+};

@@ -1,6 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -10,9 +10,7 @@ import { DISTANCE_RULE, MAXIMUM_SESSION_DISTANCE_COUNT } from "../../../validati
 import { FieldWithAction } from "./FieldWithAction";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
-export const DistancesSection = memo(function DistancesSection({
-  form,
-}: SessionSectionProps): ReactElement {
+export const DistancesSection = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
   const defaultUnit = useDisplayUnits().distance;
   const { control, getValues } = form;
@@ -54,4 +52,4 @@ export const DistancesSection = memo(function DistancesSection({
       )}
     </>
   );
-});
+};

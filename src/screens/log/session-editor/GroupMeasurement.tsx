@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { summariseSessionGroup } from "../../../analytics/photo-measurement";
-import { AimCorrection } from "../../../components/impact-canvas/AimCorrection";
-import { MeasurePhotoButton } from "../../../components/photo-measurement/MeasurePhotoButton";
+import { summariseSessionGroup } from "../../../analytics";
+import { AimCorrection, MeasurePhotoButton } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { DISTANCE_RULE, parseQuantityField } from "../../../validation";
 import { useClickValue } from "../measure-groups/useClickValue";

@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -29,12 +29,7 @@ type Props = SessionSectionProps & {
   onAddPhotos: (photoNames: string[]) => void;
 };
 
-export const GroupRow = memo(function GroupRow({
-  form,
-  index,
-  onRemove,
-  onAddPhotos,
-}: Props): ReactElement {
+export const GroupRow = ({ form, index, onRemove, onAddPhotos }: Props): ReactElement => {
   const { t } = useTranslation();
   const { control } = form;
   const group = useWatch({ control, name: `groups.${index}` });
@@ -92,4 +87,4 @@ export const GroupRow = memo(function GroupRow({
       </View>
     </View>
   );
-});
+};

@@ -1,9 +1,9 @@
 import Plus from "lucide-react-native/icons/plus";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { applySessionMeasurement } from "../../../analytics/photo-measurement";
+import { applySessionMeasurement } from "../../../analytics";
 import { Button, SectionHeader } from "../../../components";
 import { usePreference } from "../../../hooks";
 import { createSessionGroupForm, MAXIMUM_SESSION_GROUP_COUNT } from "../../../validation";
@@ -12,9 +12,7 @@ import type { SessionSectionProps } from "./sessionSectionProps";
 import { useAddSessionPhotos } from "./useAddSessionPhotos";
 import { useReturnedMeasurements } from "./useReturnedMeasurements";
 
-export const GroupsSection = memo(function GroupsSection({
-  form,
-}: SessionSectionProps): ReactElement {
+export const GroupsSection = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
   const unitSystem = usePreference("unitSystem");
   const { fields, append, remove, update } = useFieldArray({
@@ -53,4 +51,4 @@ export const GroupsSection = memo(function GroupsSection({
       )}
     </>
   );
-});
+};

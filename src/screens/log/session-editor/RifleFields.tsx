@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +7,7 @@ import { FormSelectField, SelectField } from "../../../components";
 import { listNameOptions, useNameOptions, useRecords } from "../../../hooks";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
-export const RifleFields = memo(function RifleFields({ form }: SessionSectionProps): ReactElement {
+export const RifleFields = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const loads = useRecords("loads");
@@ -43,4 +43,4 @@ export const RifleFields = memo(function RifleFields({ form }: SessionSectionPro
       )}
     </>
   );
-});
+};

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   DateTimeField,
+  DeferredContent,
   DeletedRecordScreen,
   FormNumberField,
   FormTextField,
@@ -81,13 +82,18 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
         rule={ROUND_COUNT_RULE}
       />
 
-      <DistancesSection form={form} />
-      <GroupsSection form={form} />
-      <ConditionsSection form={form} />
+      <DeferredContent>
+        <DistancesSection form={form} />
+        <GroupsSection form={form} />
+        <ConditionsSection form={form} />
 
-      <SectionHeader title={t("log.sessionEditor.photosAndNotes")} detail={t("common.optional")} />
-      <SessionPhotos form={form} />
-      <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
+        <SectionHeader
+          title={t("log.sessionEditor.photosAndNotes")}
+          detail={t("common.optional")}
+        />
+        <SessionPhotos form={form} />
+        <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
+      </DeferredContent>
     </Screen>
   );
 };

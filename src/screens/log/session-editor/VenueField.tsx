@@ -1,6 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +10,7 @@ import { FieldWithAction } from "./FieldWithAction";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
 /** Selects a stored venue, or takes the name of one that is added with the session. */
-export const VenueField = memo(function VenueField({ form }: SessionSectionProps): ReactElement {
+export const VenueField = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
   const { control } = form;
   const venueOptions = useNameOptions("venues", t("log.noVenue"));
@@ -46,4 +46,4 @@ export const VenueField = memo(function VenueField({ form }: SessionSectionProps
       )}
     </FieldWithAction>
   );
-});
+};

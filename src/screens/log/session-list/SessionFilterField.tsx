@@ -1,4 +1,4 @@
-import { type Dispatch, memo, type ReactElement, type SetStateAction } from "react";
+import type { Dispatch, ReactElement, SetStateAction } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SelectField } from "../../../components";
@@ -11,11 +11,7 @@ export type SetSessionFilter = Dispatch<SetStateAction<SessionFilter>>;
 
 type Props = { name: keyof SessionFilter; value: string | undefined; setFilter: SetSessionFilter };
 
-export const SessionFilterField = memo(function SessionFilterField({
-  name,
-  value,
-  setFilter,
-}: Props): ReactElement {
+export const SessionFilterField = ({ name, value, setFilter }: Props): ReactElement => {
   const { t } = useTranslation();
   const options = useNameOptions(FILTER_COLLECTIONS[name], t(`log.sessions.filters.${name}.all`));
 
@@ -28,4 +24,4 @@ export const SessionFilterField = memo(function SessionFilterField({
       onChange={(id) => setFilter((filter) => ({ ...filter, [name]: id || undefined }))}
     />
   );
-});
+};

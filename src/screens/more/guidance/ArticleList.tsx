@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -23,7 +23,7 @@ const listSectionItems = (title: string, articles: readonly ArticleItem[]): Item
 /** Without `matches`, the list holds every article by topic. */
 type Props = { matches: readonly ArticleMatch[] | undefined };
 
-export const ArticleList = memo(function ArticleList({ matches }: Props): ReactElement {
+export const ArticleList = ({ matches }: Props): ReactElement => {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
 
@@ -61,4 +61,4 @@ export const ArticleList = memo(function ArticleList({ matches }: Props): ReactE
       )}
     />
   );
-});
+};

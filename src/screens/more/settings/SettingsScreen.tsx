@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen } from "../../../components";
+import { DeferredContent, Screen } from "../../../components";
 import { DataSection } from "../backup/DataSection";
 import { AppLockSection } from "./AppLockSection";
 import { ClickDefaultSection } from "./ClickDefaultSection";
@@ -16,8 +16,10 @@ export const SettingsScreen = (): ReactElement => {
       <UnitSection />
       <ClickDefaultSection />
       <ThemeSection />
-      <AppLockSection />
-      <DataSection />
+      <DeferredContent>
+        <AppLockSection />
+        <DataSection />
+      </DeferredContent>
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -6,10 +6,7 @@ import { Text } from "../../../components";
 
 type Props = { hasVitalZone: boolean; hasEnergyLimit: boolean };
 
-export const HuntingChartLegend = memo(function HuntingChartLegend({
-  hasVitalZone,
-  hasEnergyLimit,
-}: Props): ReactElement {
+export const HuntingChartLegend = ({ hasVitalZone, hasEnergyLimit }: Props): ReactElement => {
   const { t } = useTranslation();
   const entries = [
     { name: "current", swatchClass: "h-[3px] w-4 bg-accent", isShown: true },
@@ -36,4 +33,4 @@ export const HuntingChartLegend = memo(function HuntingChartLegend({
         ))}
     </View>
   );
-});
+};

@@ -5,8 +5,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listZeros } from "../../../analytics";
-import { Button, DeletedRecordScreen, DeleteRecordButton, Screen } from "../../../components";
-import { describeDeletion } from "../../../components/delete-record-button/describeDeletion";
+import {
+  Button,
+  DeletedRecordScreen,
+  DeleteRecordButton,
+  describeDeletion,
+  Screen,
+} from "../../../components";
 import {
   useAppNavigation,
   useOverlays,

@@ -9,7 +9,7 @@ import {
   selectOption,
 } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
-import { openLoadEditor, renderSolver } from "../../../../test/flows/solver";
+import { openLoadEditor, openRifleDetail, renderSolver } from "../../../../test/flows/solver";
 
 const renderLoadEditor = async (options) => {
   const view = await renderSolver(options);
@@ -32,6 +32,24 @@ it("selects G1 for a pellet", async () => {
   await pressSegment("Pellet");
 
   expect(screen.getByText("In use: the ballistic coefficient, as G1.")).toBeVisible();
+});
+
+it("starts a new pellet load with a 25 m zero", async () => {
+  await renderSolver();
+  await openRifleDetail();
+  await pressButton("Add load");
+
+  await pressSegment("Pellet");
+
+  expect(getField("Zero distance")).toHaveDisplayValue("25");
+});
+
+it("keeps a saved zero distance on choosing a pellet", async () => {
+  await renderLoadEditor();
+
+  await pressSegment("Pellet");
+
+  expect(getField("Zero distance")).toHaveDisplayValue("100");
 });
 
 it("restores the drag model on returning to a bullet", async () => {

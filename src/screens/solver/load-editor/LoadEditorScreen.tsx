@@ -2,7 +2,13 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createChargeLoadForm, findLastZero, type TestedCharge } from "../../../analytics";
-import { Button, DeletedRecordScreen, FormTextField, Screen } from "../../../components";
+import {
+  Button,
+  DeferredContent,
+  DeletedRecordScreen,
+  FormTextField,
+  Screen,
+} from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -64,11 +70,13 @@ const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
         hint={t("rifles.loadEditor.nameHint", { rifle: rifle.name })}
       />
       {testedCharge && <ZeroSection form={form} testedCharge={testedCharge} />}
-      <ProjectileSection form={form} />
+      <ProjectileSection form={form} hasDefaultZero={!zero && !testedCharge} />
       <DragSection form={form} />
-      <StabilitySection form={form} rifle={rifle} />
-      {!testedCharge && <ZeroSection form={form} />}
-      <PowderSection form={form} />
+      <DeferredContent>
+        <StabilitySection form={form} rifle={rifle} />
+        {!testedCharge && <ZeroSection form={form} />}
+        <PowderSection form={form} />
+      </DeferredContent>
     </Screen>
   );
 };

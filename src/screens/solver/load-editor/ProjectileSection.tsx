@@ -10,6 +10,7 @@ import {
   Text,
 } from "../../../components";
 import {
+  DEFAULT_ZERO_DISTANCES,
   PROJECTILE_DIAMETER_RULE,
   PROJECTILE_LENGTH_RULE,
   PROJECTILE_TYPES,
@@ -18,7 +19,9 @@ import {
 } from "../../../validation";
 import type { LoadSectionProps } from "./loadSectionProps";
 
-export const ProjectileSection = ({ form }: LoadSectionProps): ReactElement => {
+type Props = LoadSectionProps & { hasDefaultZero: boolean };
+
+export const ProjectileSection = ({ form, hasDefaultZero }: Props): ReactElement => {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const projectile = useWatch({ control, name: "projectile" });
@@ -29,6 +32,11 @@ export const ProjectileSection = ({ form }: LoadSectionProps): ReactElement => {
     if (type === "pellet") setBulletDragModel(getValues("dragModel"));
     setValue("projectile", type, { shouldDirty: true });
     setValue("dragModel", type === "pellet" ? "G1" : bulletDragModel, { shouldDirty: true });
+
+    const { text, unit } = getValues("zero.distance");
+    if (hasDefaultZero && text === DEFAULT_ZERO_DISTANCES[projectile]) {
+      setValue("zero.distance", { text: DEFAULT_ZERO_DISTANCES[type], unit });
+    }
   };
 
   return (

@@ -9,13 +9,13 @@ import {
   CollectionGate,
   DeletedRecordScreen,
   DeleteRecordButton,
+  describeDeletion,
   Readout,
   ReadoutRow,
   Screen,
   SessionHistory,
   Text,
 } from "../../../components";
-import { describeDeletion } from "../../../components/delete-record-button/describeDeletion";
 import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../../../hooks";
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";

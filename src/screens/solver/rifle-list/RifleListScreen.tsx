@@ -4,13 +4,18 @@ import { useTranslation } from "react-i18next";
 
 import { listRifleLoads, sortByName } from "../../../analytics";
 import { Badge, Button, ListRow, NoProfileView, Screen } from "../../../components";
-import { useAppNavigation, useRecords, useSelectedProfile } from "../../../hooks";
+import {
+  useAppNavigation,
+  useProgressiveItems,
+  useRecords,
+  useSelectedProfile,
+} from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
 
 export const RifleListScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const rifles = sortByName(useRecords("rifles").values());
+  const rifles = useProgressiveItems(sortByName(useRecords("rifles").values()));
   const loads = useRecords("loads");
   const selectedRifleId = useSelectedProfile()?.rifle.id;
 

@@ -7,6 +7,7 @@ import { calculateStabilityFactor, type TrajectoryRow } from "../../../ballistic
 import {
   Button,
   CorrectionUnitControl,
+  DeferredContent,
   MissingSpinCard,
   OutOfReachCard,
   Screen,
@@ -73,18 +74,20 @@ const ShotDetails = ({ setup }: { setup: SolverSetup }): ReactElement => {
         label={t("solverTools.shotDetails.chooseCorrections")}
         onPress={() => navigation.navigate("OptionalCorrections")}
       />
-      <FlightSection setup={setup} row={row} />
-      <SectionHeader
-        title={t("rifles.stability.title")}
-        detail={t("rifles.stability.inSolverAir")}
-      />
-      {trajectoryInput.spin ? (
-        <StabilityGauge
-          stabilityFactor={calculateStabilityFactor(trajectoryInput.spin, trajectoryInput)}
+      <DeferredContent>
+        <FlightSection setup={setup} row={row} />
+        <SectionHeader
+          title={t("rifles.stability.title")}
+          detail={t("rifles.stability.inSolverAir")}
         />
-      ) : (
-        <MissingSpinCard profile={setup.profile} />
-      )}
+        {trajectoryInput.spin ? (
+          <StabilityGauge
+            stabilityFactor={calculateStabilityFactor(trajectoryInput.spin, trajectoryInput)}
+          />
+        ) : (
+          <MissingSpinCard profile={setup.profile} />
+        )}
+      </DeferredContent>
     </>
   );
 };

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,7 +12,7 @@ import { WindFields } from "./WindFields";
 type Props = { profile: Profile };
 
 /** The wind and air summaries. Each opens a sheet with its fields and the live correction. */
-export const ConditionCards = memo(function ConditionCards({ profile }: Props): ReactElement {
+export const ConditionCards = ({ profile }: Props): ReactElement => {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<"wind" | "air">();
 
@@ -28,4 +28,4 @@ export const ConditionCards = memo(function ConditionCards({ profile }: Props): 
       )}
     </View>
   );
-});
+};

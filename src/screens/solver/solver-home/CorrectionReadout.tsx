@@ -10,6 +10,7 @@ import { Icon, Text } from "../../../components";
 import { useDisplayUnits, useMeasuredWidth } from "../../../hooks";
 import { CHARACTER_WIDTH_RATIOS } from "../../../theme";
 import {
+  bindSummaryParts,
   type Correction,
   type CorrectionAxis,
   formatCorrection,
@@ -71,7 +72,7 @@ export const CorrectionReadout = ({ axis, correction }: Props): ReactElement => 
       </View>
       <Text variant="strong">{clicksText}</Text>
       <Text variant="caption" tone="muted">
-        {joinSummary(otherTexts)}
+        {bindSummaryParts(joinSummary(otherTexts))}
       </Text>
     </View>
   );

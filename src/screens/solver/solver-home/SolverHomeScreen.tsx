@@ -1,7 +1,13 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NoProfileView, NoSolutionCard, ProfileCard, Screen } from "../../../components";
+import {
+  DeferredContent,
+  NoProfileView,
+  NoSolutionCard,
+  ProfileCard,
+  Screen,
+} from "../../../components";
 import { useKeepScreenAwake, useSelectedProfile, useSolverSetup } from "../../../hooks";
 import type { Profile } from "../../../validation";
 import { ConditionCards } from "./ConditionCards";
@@ -13,6 +19,7 @@ import { ViewButtons } from "./ViewButtons";
 
 const SolverCards = ({ profile }: { profile: Profile }): ReactElement => {
   const { setup, errors } = useSolverSetup(profile);
+  const previewSetup = useDeferredValue(setup);
   useKeepScreenAwake();
 
   return (
@@ -22,8 +29,10 @@ const SolverCards = ({ profile }: { profile: Profile }): ReactElement => {
       <DistanceCard projectile={profile.load.projectile} />
       <ConditionCards profile={profile} />
       <ViewButtons />
-      {setup && <TrajectoryPreview setup={setup} />}
-      <SolverToolList />
+      {previewSetup && <TrajectoryPreview setup={previewSetup} />}
+      <DeferredContent>
+        <SolverToolList />
+      </DeferredContent>
     </>
   );
 };

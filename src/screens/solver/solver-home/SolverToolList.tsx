@@ -4,7 +4,7 @@ import ListTree from "lucide-react-native/icons/list-tree";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Orbit from "lucide-react-native/icons/orbit";
 import PawPrint from "lucide-react-native/icons/paw-print";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -20,7 +20,7 @@ const TOOLS = [
   { name: "rangeCard", routeName: "RangeCard", icon: IdCard },
 ] as const;
 
-export const SolverToolList = memo(function SolverToolList(): ReactElement {
+export const SolverToolList = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -38,4 +38,4 @@ export const SolverToolList = memo(function SolverToolList(): ReactElement {
       ))}
     </View>
   );
-});
+};

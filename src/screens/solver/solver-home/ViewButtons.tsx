@@ -1,14 +1,14 @@
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Table from "lucide-react-native/icons/table";
 import Target from "lucide-react-native/icons/target";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 
-export const ViewButtons = memo(function ViewButtons(): ReactElement {
+export const ViewButtons = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -34,4 +34,4 @@ export const ViewButtons = memo(function ViewButtons(): ReactElement {
       />
     </View>
   );
-});
+};

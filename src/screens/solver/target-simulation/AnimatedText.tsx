@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import Animated, { type DerivedValue, useAnimatedProps } from "react-native-reanimated";
 
@@ -23,12 +23,7 @@ type Props = {
 };
 
 /** Text that changes without a render. Only `TextInput` has its content as a native prop. */
-export const AnimatedText = memo(function AnimatedText({
-  sharedTexts,
-  name,
-  variant,
-  tone,
-}: Props): ReactElement {
+export const AnimatedText = ({ sharedTexts, name, variant, tone }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const animatedProps = useAnimatedProps(() => {
     const text = sharedTexts.get()[name];
@@ -45,4 +40,4 @@ export const AnimatedText = memo(function AnimatedText({
       style={[styles.input, styles[variant], { color: colors[tone] }]}
     />
   );
-});
+};

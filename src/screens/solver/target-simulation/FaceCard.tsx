@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components";
@@ -7,7 +7,7 @@ import { convertQuantity, formatClockDirection, formatQuantity } from "../../../
 import { type FaceProps, FaceSheet } from "./FaceSheet";
 
 /** Names the face and the solver's conditions, and opens a sheet that selects another face. */
-export const FaceCard = memo(function FaceCard(props: FaceProps): ReactElement {
+export const FaceCard = (props: FaceProps): ReactElement => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { input, face, selection } = props;
@@ -30,4 +30,4 @@ export const FaceCard = memo(function FaceCard(props: FaceProps): ReactElement {
       {isSheetOpen && <FaceSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-});
+};

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findNearestFace } from "../../../analytics";
-import { EmptyView, Screen, SolverSetupGate } from "../../../components";
+import { CorrectionNotices, EmptyView, Screen, SolverSetupGate } from "../../../components";
 import { type SolverSetup, useAppNavigation, useFlightLimits, useTargetRow } from "../../../hooks";
 import { formatDistance, formatQuantity } from "../../../units";
 import { FaceCard } from "./FaceCard";
@@ -45,6 +45,7 @@ const TargetContent = ({ setup }: Props): ReactElement => {
     <>
       <FaceCard input={input} face={face} selection={selection} onChange={setSelection} />
       <TargetSimulation key={simulationKey} profile={profile} row={row} face={face} />
+      <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>
   );
 };

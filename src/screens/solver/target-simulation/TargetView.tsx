@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -35,12 +35,12 @@ type Props = {
 };
 
 /** A drag anywhere moves the crosshair by the same distance, so the finger need not cover it. */
-export const TargetView = memo(function TargetView({
+export const TargetView = ({
   face,
   aim: { sharedValue: sharedAim, reportValue: reportAim },
   aimStepMm,
   sharedShot,
-}: Props): ReactElement {
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredWidth();
   const insets = useSafeAreaInsets();
@@ -99,4 +99,4 @@ export const TargetView = memo(function TargetView({
       </View>
     </GestureDetector>
   );
-});
+};

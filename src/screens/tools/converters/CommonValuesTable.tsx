@@ -1,5 +1,5 @@
 import { sort } from "d3-array";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,10 +14,7 @@ const SIGNIFICANT_DIGIT_COUNT = 4;
 
 type Props = { converterId: ConverterId; onSelect: (value: Quantity<ConverterUnit>) => void };
 
-export const CommonValuesTable = memo(function CommonValuesTable({
-  converterId,
-  onSelect,
-}: Props): ReactElement {
+export const CommonValuesTable = ({ converterId, onSelect }: Props): ReactElement => {
   const { t } = useTranslation();
   const { units } = getConverterRule(converterId);
   const columns = units.map((unit) => ({ title: "", unit }));
@@ -46,4 +43,4 @@ export const CommonValuesTable = memo(function CommonValuesTable({
       </View>
     </>
   );
-});
+};

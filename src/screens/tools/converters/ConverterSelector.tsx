@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
@@ -9,10 +9,7 @@ import { CONVERTER_ICONS } from "./converterContent";
 
 type Props = { value: ConverterId; onChange: (converterId: ConverterId) => void };
 
-export const ConverterSelector = memo(function ConverterSelector({
-  value,
-  onChange,
-}: Props): ReactElement {
+export const ConverterSelector = ({ value, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
 
   return (
@@ -43,4 +40,4 @@ export const ConverterSelector = memo(function ConverterSelector({
       })}
     </View>
   );
-});
+};

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen } from "../../../components";
+import { DeferredContent, Screen } from "../../../components";
 import type { ConverterId, ScreenProps } from "../../../types";
 import type { Quantity } from "../../../units";
 import type { ConverterUnit } from "../../../validation";
@@ -31,7 +31,9 @@ export const ConvertersScreen = ({ route }: ScreenProps<"Converters">): ReactEle
         source={sources[converterId] ?? COMMON_VALUES[converterId][0]}
         onChange={setSource}
       />
-      <CommonValuesTable converterId={converterId} onSelect={setSource} />
+      <DeferredContent>
+        <CommonValuesTable converterId={converterId} onSelect={setSource} />
+      </DeferredContent>
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,7 +8,7 @@ import { joinSummary } from "../../../units";
 import { CONVERTER_IDS, getConverterRule } from "../../../validation";
 import { CONVERTER_ICONS } from "../converters/converterContent";
 
-export const ConverterTiles = memo(function ConverterTiles(): ReactElement {
+export const ConverterTiles = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -37,4 +37,4 @@ export const ConverterTiles = memo(function ConverterTiles(): ReactElement {
       })}
     </View>
   );
-});
+};

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { findNearestFace } from "../../../analytics";
 import {
+  DeferredContent,
   ProfileCard,
   Screen,
   SectionHeader,
@@ -47,7 +48,9 @@ export const ToolsMenuScreen = (): ReactElement => {
         onPress={() => navigation.navigate("TargetSimulation")}
       />
       <SectionHeader title={t("tools.converters.title")} />
-      <ConverterTiles />
+      <DeferredContent>
+        <ConverterTiles />
+      </DeferredContent>
     </Screen>
   );
 };

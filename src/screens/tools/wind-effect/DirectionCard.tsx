@@ -1,7 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { ListRow, Sheet, Text, WindClock } from "../../../components";
 import { formatClockDirection, joinSummary } from "../../../units";
@@ -12,11 +11,7 @@ import { getDriftDirection } from "./getDriftDirection";
 type Props = { profile: Profile; directionDeg: number; onChange: (directionDeg: number) => void };
 
 /** Names the load and the side to which the impact moves, and opens the wind clock. */
-export const DirectionCard = memo(function DirectionCard({
-  profile,
-  directionDeg,
-  onChange,
-}: Props): ReactElement {
+export const DirectionCard = ({ profile, directionDeg, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t("tools.wind.from", { direction: formatClockDirection(directionDeg) });
@@ -29,10 +24,7 @@ export const DirectionCard = memo(function DirectionCard({
         detail={joinSummary([profile.rifle.name, profile.load.name])}
         leading={<WindClock directionDeg={directionDeg} size={52} />}
         trailingIcon={ChevronDown}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <Sheet title={t("solver.wind.title")} onClose={() => setIsSheetOpen(false)}>
@@ -44,4 +36,4 @@ export const DirectionCard = memo(function DirectionCard({
       )}
     </>
   );
-});
+};

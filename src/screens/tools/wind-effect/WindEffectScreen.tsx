@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
+  CorrectionNotices,
   CorrectionUnitControl,
   FieldRow,
   QuantityField,
@@ -27,8 +28,8 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
 
   // The direction and the speed unit follow the solver until they are edited here.
   const defaultFields = DEFAULT_WIND_SPEED_RANGES[setup.input.windSpeed.unit];
-  const [directionDeg = setup.trajectoryInput.windDirectionDeg, setDirectionDeg] =
-    useState<number>();
+  const [editedDirectionDeg, setDirectionDeg] = useState<number>();
+  const directionDeg = editedDirectionDeg ?? setup.trajectoryInput.windDirectionDeg;
   const [fields = defaultFields, setFields] = useState<WindSpeedRange>();
   const { range, errors } = useMemo(() => parseWindSpeedRange(fields), [fields]);
 
@@ -64,6 +65,7 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
           correctionUnit={correctionUnit}
         />
       )}
+      <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>
   );
 };

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { WindGridCell } from "../../../analytics";
@@ -21,13 +21,13 @@ type Props = {
 };
 
 /** A cell is a single pressable `Text`, because every input renders the whole grid again. */
-export const WindGridRow = memo(function WindGridRow({
+export const WindGridRow = ({
   cells,
   cellWidth,
   fontSize,
   selectedIndex,
   onCellPress,
-}: Props): ReactElement {
+}: Props): ReactElement => {
   const { colors } = useAppTheme();
 
   return (
@@ -64,4 +64,4 @@ export const WindGridRow = memo(function WindGridRow({
       ))}
     </View>
   );
-});
+};

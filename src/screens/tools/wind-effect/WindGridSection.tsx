@@ -1,6 +1,5 @@
-import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import {
   calculateWindGrid,
@@ -33,12 +32,12 @@ const isSamePosition = (first: CellPosition, second: CellPosition): boolean =>
   );
 
 /** The grid with its notes, and the sheet of the pressed cell. */
-export const WindGridSection = memo(function WindGridSection({
+export const WindGridSection = ({
   setup,
   range,
   directionDeg,
   correctionUnit,
-}: Props): ReactElement {
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { profile, input, trajectoryInput, boreAngleRad } = setup;
   const { transonicDistanceM } = useFlightLimits(setup);
@@ -65,7 +64,6 @@ export const WindGridSection = memo(function WindGridSection({
   const unreachedDistance = distances.at(rows.length);
 
   const openCell = useCallback((cell: WindGridCell) => {
-    Keyboard.dismiss();
     setSelectedPosition(cell);
     setIsSheetOpen(true);
   }, []);
@@ -98,4 +96,4 @@ export const WindGridSection = memo(function WindGridSection({
       )}
     </>
   );
-});
+};
