@@ -65,7 +65,7 @@ defineTimings("Load Dev", async (page, measure) => {
   await measure("open: result", () => pressButton(page, /^OCW · Powder A/));
   await measure("open: correct details", () => pressButton(page, "Correct details"));
   await pressButton(page, "Measure on photo");
-  await measure("open: photo measurement", () => pressButton(page, "Use photo 1"));
+  await measure("open: photo measurement", () => pressButton(page, /^Use photo 1/));
   await measure("input: measured charge", () => pressButton(page, "Next charge"));
   await pressButton(page, "Back");
   await pressButton(page, "Import chronograph");

@@ -1,13 +1,16 @@
 import { useMemo } from "react";
 
-import { findFlightLimits, type FlightLimits } from "../ballistics";
+import { findFlightLimits, type FlightLimits, type TrajectoryInput } from "../ballistics";
 import type { SolverSetup } from "./useSolverSetup";
 
-/** The longest flight of the app. It is memoised by value, so a change of distance skips it. */
-export const useFlightLimits = ({ trajectoryInput, boreAngleRad }: SolverSetup): FlightLimits => {
-  const inputJson = JSON.stringify(trajectoryInput);
-  return useMemo(
-    () => findFlightLimits(JSON.parse(inputJson), boreAngleRad),
-    [inputJson, boreAngleRad],
-  );
+let lastResult: { key: string; limits: FlightLimits } | undefined;
+
+/** Keyed by value, so that a change of distance or of screen does not repeat the flight. */
+const findCachedFlightLimits = (input: TrajectoryInput, boreAngleRad: number): FlightLimits => {
+  const key = JSON.stringify([input, boreAngleRad]);
+  if (lastResult?.key !== key) lastResult = { key, limits: findFlightLimits(input, boreAngleRad) };
+  return lastResult.limits;
 };
+
+export const useFlightLimits = ({ trajectoryInput, boreAngleRad }: SolverSetup): FlightLimits =>
+  useMemo(() => findCachedFlightLimits(trajectoryInput, boreAngleRad), [trajectoryInput, boreAngleRad]);

@@ -10,16 +10,7 @@ import {
   type Quantity,
   type UnitSystem,
 } from "../../units";
-import {
-  type AirConditions,
-  type ChargeResult,
-  createLoadForm,
-  type Load,
-  type LoadForm,
-  type LoadTest,
-  MAXIMUM_NAME_LENGTH,
-  type Zero,
-} from "../../validation";
+import { type AirConditions, type ChargeResult, createLoadForm, type Load, type LoadForm, type LoadTest, MAXIMUM_NAME_LENGTH, truncateName, type Zero } from "../../validation";
 import { listChargesBelowPressureLimit } from "./charges";
 import { listVelocitiesMps } from "./shots";
 
@@ -44,10 +35,6 @@ export const measureMuzzleVelocity = (
   if (meanMps === undefined) return { text: "", unit };
   return { text: formatTrimmedDecimal(convertValue(meanMps, "m/s", unit), 1), unit };
 };
-
-/** Removes whole code points, so that no surrogate pair is split. */
-const truncateName = (name: string): string =>
-  name.length <= MAXIMUM_NAME_LENGTH ? name : truncateName([...name].slice(0, -1).join(""));
 
 /**
  * A new load with the tested projectile and the measured velocity. The zero height is blank, which

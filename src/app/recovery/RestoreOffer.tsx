@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, CountComparison, EmptyView, Notice } from "../../components";
+import { Button, CountComparison, EmptyView, Notice, PrimaryAction } from "../../components";
 import { useDatabase, useOverlays, useWriteOperation } from "../../hooks";
 import {
   countStoredRecords,
@@ -70,9 +70,7 @@ export const RestoreOffer = ({ snapshot, onAnswered }: Props): ReactElement => {
             isDisabled={status === "restoring"}
             onPress={declineOffer}
           />
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             label={t("backup.restore.accept")}
             isBusy={status === "restoring"}
             onPress={acceptOffer}

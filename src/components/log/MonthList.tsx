@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { isLogMonth, listMonthItems, type LogRecord, type MonthItem } from "../../analytics";
 import { useAppNavigation } from "../../hooks";
+import { LIST_DRAW_DISTANCE } from "../list-row/listDrawDistance";
 import { SectionHeader } from "../section-header/SectionHeader";
 
 /** FlashList lays out all of its items on each change, so it gets more only as the user scrolls. */
@@ -68,6 +69,7 @@ export const MonthList = <Entry extends LogRecord>({
       <FlashList
         ref={listRef}
         data={items}
+drawDistance={LIST_DRAW_DISTANCE}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}

@@ -21,38 +21,20 @@ const getColumnStyle = ({ flex = 1 }: TableColumn, index: number): TextStyle => 
   textAlign: index === 0 ? "left" : "right",
 });
 
+const HEADER_LINES = [
+  { field: "title", variant: "label" },
+  { field: "unit", variant: "caption" },
+] as const;
+
 export const TableHeader = ({ columns }: { columns: readonly TableColumn[] }): ReactElement => (
   <View className="border-b-2 border-border px-2 pb-1.5" aria-hidden>
-    {columns.some(({ title }) => title) && (
-      <View className="flex-row items-end">
+    {HEADER_LINES.filter(({ field }) => columns.some((column) => column[field])).map(({ field, variant }) => (
+      <View key={field} className="flex-row items-end">
         {columns.map((column, index) => (
-          <Text
-            key={index}
-            variant="label"
-            tone="muted"
-            maxFontSizeMultiplier={1}
-            style={getColumnStyle(column, index)}
-          >
-            {column.title}
-          </Text>
+          <Text key={index} variant={variant} tone="muted" maxFontSizeMultiplier={1} style={getColumnStyle(column, index)}>{column[field]}</Text>
         ))}
       </View>
-    )}
-    {columns.some(({ unit }) => unit) && (
-      <View className="flex-row">
-        {columns.map((column, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={1}
-            style={getColumnStyle(column, index)}
-          >
-            {column.unit}
-          </Text>
-        ))}
-      </View>
-    )}
+    ))}
   </View>
 );
 

@@ -1,10 +1,12 @@
 import { i18n } from "../../i18n";
 import { MAXIMUM_NAME_LENGTH } from "./recordFields";
 
-/** `name` with a suffix, shortened by whole code points to fit the name limit. */
+/** Removes whole code points, so that no surrogate pair is split. */
+export const truncateName = (name: string, maximumLength: number = MAXIMUM_NAME_LENGTH): string =>
+  name.length <= maximumLength ? name : truncateName([...name].slice(0, -1).join(""), maximumLength);
+
+/** `name` with a suffix, shortened to fit the name limit. */
 export const createCopyName = (name: string): string => {
-  const copyName = i18n.t("common.copyName", { name });
-  return copyName.length <= MAXIMUM_NAME_LENGTH
-    ? copyName
-    : createCopyName([...name].slice(0, -1).join(""));
+  const suffixLength = i18n.t("common.copyName", { name: "" }).length;
+  return i18n.t("common.copyName", { name: truncateName(name, MAXIMUM_NAME_LENGTH - suffixLength) });
 };

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, KeyValueRow, MessageCard, Screen, SectionHeader } from "../../../components";
+import { KeyValueRow, MessageCard, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import { useServices } from "../../../hooks";
 import { ChronographFileError } from "../../../services/chronograph";
 import { pickChronographFile, type PickedFile } from "./pickChronographFile";
@@ -36,9 +36,7 @@ export const FileStep = ({ onPicked }: { onPicked: (file: PickedFile) => void })
       title={t("chronograph.title")}
       helpArticleId="chronographImport"
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           icon={FileUp}
           label={t(isBusy ? "chronograph.file.reading" : "chronograph.file.choose")}
           isBusy={isBusy}

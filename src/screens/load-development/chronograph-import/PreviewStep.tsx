@@ -9,7 +9,7 @@ import {
   type LoadTestRecords,
   planImport,
 } from "../../../analytics";
-import { Button, Icon, ListRow, Screen, SectionHeader } from "../../../components";
+import { Icon, ListRow, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import { joinSummary } from "../../../units";
 import { ChargeSelector } from "./ChargeSelector";
 import type { NamedSeries } from "./importSource";
@@ -83,9 +83,7 @@ export const PreviewStep = ({
       helpArticleId="chronographImport"
       isScrollable={false}
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           label={t("chronograph.confirm", { count: plan.velocityCount })}
           isDisabled={plan.velocityCount === 0}
           onPress={confirmImport}

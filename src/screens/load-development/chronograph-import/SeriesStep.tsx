@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { Button, Icon, ListRow, Screen, SectionHeader, Text } from "../../../components";
+import { Icon, ListRow, PrimaryAction, Screen, SectionHeader, Text } from "../../../components";
 import { formatSeriesName, type ImportSource, listSelectedSeries } from "./importSource";
 import { SelectAllButton } from "./SelectAllButton";
 import { SeriesRow } from "./SeriesRow";
@@ -65,9 +65,7 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
               onChange={selectSeries}
             />
           )}
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             label={t("chronograph.series.confirm")}
             isDisabled={!listSelectedSeries(source)}
             onPress={() => onChange({ ...source, isConfirmed: true })}

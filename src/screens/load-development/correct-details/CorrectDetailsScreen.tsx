@@ -2,14 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
-import {
-  Button,
-  FormQuantityField,
-  FormTextField,
-  Notice,
-  Screen,
-  SectionHeader,
-} from "../../../components";
+import { FormQuantityField, FormTextField, Notice, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import { useAppNavigation, useEditorForm } from "../../../hooks";
 import { correctTestDetails } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
@@ -41,9 +34,7 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
       title={t("loadDevelopment.correction.title")}
       helpArticleId="correctDetails"
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           label={t("loadDevelopment.correction.save")}
           onPress={submitForm}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describePressureLimit, isChargeSaved, type LoadTestRecords } from "../../../analytics";
-import { Button, Notice, Readout, ReadoutRow, Screen } from "../../../components";
+import { Button, Notice, PrimaryAction, Readout, ReadoutRow, Screen } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { selectCharge, startRecording } from "../../../services/storage";
 import { ChargeTable } from "../shared/ChargeTable";
@@ -35,9 +35,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
       footer={
         <>
           <DistanceShot distance={test.distance} className="justify-center pr-3" />
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             label={t(`loadDevelopment.overview.${isPlanned ? "start" : "resume"}`)}
             onPress={() => openRecording(test.currentChargeIndex)}
           />

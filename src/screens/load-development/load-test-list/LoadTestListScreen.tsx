@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { sortLoadTests } from "../../../analytics";
-import { Button, EmptyView, Screen } from "../../../components";
+import { DeferredContent, EmptyView, PrimaryAction, Screen } from "../../../components";
 import { useAppNavigation, useRecords } from "../../../hooks";
 import type { LoadTest } from "../../../validation";
 import { LoadTestRow } from "./LoadTestRow";
@@ -32,7 +32,7 @@ export const LoadTestListScreen = (): ReactElement => {
       title={t("loadDevelopment.title")}
       helpArticleId="loadTestList"
       isScrollable={isEmpty}
-      footer={!isEmpty && <Button className="flex-1" variant="primary" {...newTestAction} />}
+      footer={!isEmpty && <PrimaryAction {...newTestAction} />}
     >
       {isEmpty ? (
         <EmptyView
@@ -43,12 +43,12 @@ export const LoadTestListScreen = (): ReactElement => {
         />
       ) : (
         // FlashList measures the rows of a hidden screen as empty, and then mounts all of them.
-        <FlatList
+        <DeferredContent><FlatList
           data={tests}
           renderItem={renderRow}
           initialNumToRender={INITIAL_ROW_COUNT}
           windowSize={RENDERED_VIEWPORT_COUNT}
-        />
+        /></DeferredContent>
       )}
     </Screen>
   );

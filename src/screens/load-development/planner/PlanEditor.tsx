@@ -2,16 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findPressureLimit, type LoadTestRecords } from "../../../analytics";
-import {
-  Button,
-  DeferredContent,
-  FieldRow,
-  FormQuantityField,
-  FormTextField,
-  Notice,
-  Screen,
-  SectionHeader,
-} from "../../../components";
+import { DeferredContent, FieldRow, FormQuantityField, FormTextField, Notice, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import { useAppNavigation, useEditorForm, useRecordId } from "../../../hooks";
 import { saveTestPlan } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
@@ -56,9 +47,7 @@ export const PlanEditor = ({
       )}
       helpArticleId="loadTestPlanner"
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           label={t("loadDevelopment.planner.save")}
           onPress={submitForm}
         />

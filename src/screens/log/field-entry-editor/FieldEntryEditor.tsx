@@ -2,17 +2,7 @@ import { type ReactElement, useState } from "react";
 import { Controller, FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  DateTimeField,
-  DeleteRecordButton,
-  FormQuantityField,
-  FormSelectField,
-  FormTextField,
-  LocationSection,
-  Screen,
-  SegmentedControl,
-} from "../../../components";
+import { DateTimeField, DeleteRecordButton, FormQuantityField, FormSelectField, FormTextField, LocationSection, PrimaryAction, Screen, SegmentedControl } from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -61,9 +51,7 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
       title={t(isNew ? "log.fieldEntryEditor.add" : "log.fieldEntryEditor.edit")}
       helpArticleId="fieldEntryEditor"
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           label={t("log.fieldEntryEditor.save")}
           onPress={submitForm}
         />

@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, CollectionGate, Screen, SegmentedControl } from "../../../components";
+import { DeferredLogContent, PrimaryAction, Screen, SegmentedControl } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import type { SessionFilter } from "../../../types";
 import { SessionList } from "../session-list/SessionList";
@@ -27,9 +27,7 @@ export const LogHomeScreen = (): ReactElement => {
         section === "fieldLog" ? (
           <OutcomeButtons />
         ) : (
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             icon={Plus}
             label={t(`log.${section}.add`)}
             onPress={() =>
@@ -46,14 +44,14 @@ export const LogHomeScreen = (): ReactElement => {
         onChange={setSection}
       />
       {section === "sessions" && (
-        <CollectionGate collection="shootingSessions">
+        <DeferredLogContent>
           <SessionList filter={filter} setFilter={setFilter} />
-        </CollectionGate>
+        </DeferredLogContent>
       )}
       {section === "fieldLog" && (
-        <CollectionGate collection="fieldEntries">
+        <DeferredLogContent>
           <FieldEntryList />
-        </CollectionGate>
+        </DeferredLogContent>
       )}
       {section === "venues" && <VenueList />}
     </Screen>

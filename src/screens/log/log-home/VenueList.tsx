@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type ListedVenue, sortVenues } from "../../../analytics";
-import { EmptyList, LocationNotice, SegmentedControl, Text } from "../../../components";
+import { DeferredContent, EmptyList, LIST_DRAW_DISTANCE, LocationNotice, SegmentedControl, Text } from "../../../components";
 import { useLocationRequest, useRecords } from "../../../hooks";
 import type { Coordinates } from "../../../validation";
 import { VenueRow } from "./VenueRow";
@@ -64,14 +64,15 @@ export const VenueList = (): ReactElement => {
         </View>
       </View>
       <LocationNotice status={status} purpose="sorting" />
-      <FlashList
+      <DeferredContent><FlashList
         // A change of order starts again from the first row.
         key={origin ? "distance" : "name"}
         data={listedVenues}
+drawDistance={LIST_DRAW_DISTANCE}
         renderItem={renderVenue}
         keyExtractor={({ venue }) => venue.id}
         maintainVisibleContentPosition={{ disabled: true }}
-      />
+      /></DeferredContent>
     </>
   );
 };

@@ -2,16 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  DeletedRecordScreen,
-  DeleteRecordButton,
-  describeDeletion,
-  NotesSection,
-  PhotoStrip,
-  Screen,
-  SectionHeader,
-} from "../../../components";
+import { DeletedRecordScreen, DeleteRecordButton, describeDeletion, NotesSection, PhotoStrip, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { formatDay } from "../../../units";
@@ -34,9 +25,7 @@ export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): Re
     <Screen
       {...headerProps}
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           icon={Pencil}
           label={t("log.sessions.edit")}
           onPress={() => navigation.navigate("SessionEditor", { sessionId: id })}

@@ -2,16 +2,7 @@ import { type ReactElement, useState } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  DateTimeField,
-  DeferredContent,
-  DeletedRecordScreen,
-  FormNumberField,
-  FormTextField,
-  Screen,
-  SectionHeader,
-} from "../../../components";
+import { DateTimeField, DeferredContent, DeletedRecordScreen, FormNumberField, FormTextField, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -57,9 +48,7 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
       title={t(session.id ? "log.sessions.edit" : "log.sessions.add")}
       helpArticleId="sessionEditor"
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           label={t("log.sessionEditor.save")}
           onPress={submitForm}
         />

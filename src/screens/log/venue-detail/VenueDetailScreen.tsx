@@ -3,14 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  DeletedRecordScreen,
-  DeleteRecordButton,
-  NotesSection,
-  Screen,
-  SessionHistory,
-} from "../../../components";
+import { Button, DeletedRecordScreen, DeleteRecordButton, NotesSection, PrimaryAction, Screen, SessionHistory } from "../../../components";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { VenueCard } from "./VenueCard";
@@ -35,9 +28,7 @@ export const VenueDetailScreen = ({ route }: ScreenProps<"VenueDetail">): ReactE
             accessibilityLabel={t("log.venueDetail.addSessionLabel")}
             onPress={() => navigation.navigate("SessionEditor", { venueId })}
           />
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             icon={Pencil}
             label={t("log.venues.edit")}
             onPress={() => navigation.navigate("VenueEditor", { venueId })}

@@ -2,14 +2,7 @@ import type { ReactElement } from "react";
 import { Controller, FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  FormQuantityField,
-  FormTextField,
-  LocationSection,
-  Screen,
-  SegmentedControl,
-} from "../../../components";
+import { FormQuantityField, FormTextField, LocationSection, PrimaryAction, Screen, SegmentedControl } from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -45,9 +38,7 @@ export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactE
       title={t(venue ? "log.venues.edit" : "log.venues.add")}
       helpArticleId="venueEditor"
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           label={t("log.venueEditor.save")}
           onPress={submitForm}
         />

@@ -3,7 +3,7 @@ import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice, Screen, SectionHeader } from "../../../components";
+import { Button, DeferredContent, Notice, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import { ContentGrid } from "./ContentGrid";
 import { FailureCard } from "./FailureCard";
 import { LastExportCard } from "./LastExportCard";
@@ -27,9 +27,7 @@ export const BackupOverview = ({ failure, onExport, onImport }: Props): ReactEle
             label={t("backup.import.action")}
             onPress={onImport}
           />
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             icon={Upload}
             label={t("backup.export.action")}
             onPress={onExport}
@@ -41,8 +39,8 @@ export const BackupOverview = ({ failure, onExport, onImport }: Props): ReactEle
       <SkippedRecordsCard />
       <LastExportCard />
       <SectionHeader title={t("backup.contents")} />
-      <ContentGrid />
-      <Notice message={t("backup.contentsNote")} />
+      <DeferredContent><ContentGrid />
+      <Notice message={t("backup.contentsNote")} /></DeferredContent>
     </Screen>
   );
 };

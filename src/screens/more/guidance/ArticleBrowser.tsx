@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { EmptyView, IconButton, TextField } from "../../../components";
+import { DeferredContent, EmptyView, IconButton, TextField } from "../../../components";
 import { ArticleList } from "./ArticleList";
 import { useArticleMatches } from "./useArticleMatches";
 
@@ -45,7 +45,7 @@ export const ArticleBrowser = (): ReactElement => {
           />
         </ScrollView>
       ) : (
-        <ArticleList matches={matches} />
+        <DeferredContent><ArticleList matches={matches} /></DeferredContent>
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { SectionHeader } from "../../../components";
+import { LIST_DRAW_DISTANCE, SectionHeader } from "../../../components";
 import { HELP_TOPICS, type HelpArticleId, listHelpArticleIds } from "../../../i18n";
 import { ArticleRow } from "./ArticleRow";
 import type { ArticleMatch } from "./createArticleSearch";
@@ -12,8 +12,6 @@ type ArticleItem = { articleId: HelpArticleId; matchedTerms?: string[] };
 type HeaderItem = { title: string; articleCount: number };
 type Item = ArticleItem | HeaderItem;
 
-/** One row beyond the viewport, because each keystroke can render every drawn row again. */
-const DRAW_DISTANCE = 80;
 
 const listSectionItems = (title: string, articles: readonly ArticleItem[]): Item[] => [
   { title, articleCount: articles.length },
@@ -42,7 +40,7 @@ export const ArticleList = ({ matches }: Props): ReactElement => {
     <FlashList
       ref={listRef}
       data={items}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={LIST_DRAW_DISTANCE}
       getItemType={(item) => ("articleId" in item ? "article" : "header")}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

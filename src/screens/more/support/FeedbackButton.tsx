@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
-import { Button } from "../../../components";
+import { PrimaryAction } from "../../../components";
 import { useOverlays, useServices } from "../../../hooks";
 import { APP_VERSION, FEEDBACK_RECIPIENT } from "../appConfig";
 import { createMailtoUrl } from "./createMailtoUrl";
@@ -26,9 +26,7 @@ export const FeedbackButton = (): ReactElement => {
   };
 
   return (
-    <Button
-      className="flex-1"
-      variant="primary"
+    <PrimaryAction
       icon={Mail}
       label={t("more.support.compose")}
       onPress={composeFeedback}

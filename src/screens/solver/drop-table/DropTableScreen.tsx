@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -21,6 +21,7 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const { t } = useTranslation();
   const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
   const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
+  const listRange = useDeferredValue(tableRange);
   useKeepScreenAwake();
 
   return (
@@ -31,8 +32,8 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
         <NumberField label={t("solver.table.maximum")} {...maximumField} />
       </FieldRow>
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
-      {tableRange && (
-        <DropTableList setup={setup} tableRange={tableRange} correctionUnit={correctionUnit} />
+      {tableRange && listRange && (
+        <DropTableList setup={setup} tableRange={listRange} correctionUnit={correctionUnit} />
       )}
     </>
   );

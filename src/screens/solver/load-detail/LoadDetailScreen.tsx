@@ -5,13 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listZeros } from "../../../analytics";
-import {
-  Button,
-  DeletedRecordScreen,
-  DeleteRecordButton,
-  describeDeletion,
-  Screen,
-} from "../../../components";
+import { Button, DeletedRecordScreen, DeleteRecordButton, describeDeletion, PrimaryAction, Screen } from "../../../components";
 import {
   useAppNavigation,
   useOverlays,
@@ -59,9 +53,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
             label={t("common.duplicate")}
             onPress={openDuplicate}
           />
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             icon={Pencil}
             label={t("rifles.editLoad")}
             onPress={() =>

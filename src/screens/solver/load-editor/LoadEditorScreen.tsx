@@ -2,13 +2,7 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createChargeLoadForm, findLastZero, type TestedCharge } from "../../../analytics";
-import {
-  Button,
-  DeferredContent,
-  DeletedRecordScreen,
-  FormTextField,
-  Screen,
-} from "../../../components";
+import { DeferredContent, DeletedRecordScreen, FormTextField, PrimaryAction, Screen } from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -53,9 +47,7 @@ const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
       title={t(load ? "rifles.editLoad" : "rifles.addLoad")}
       helpArticleId="loadEditor"
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           label={t("rifles.loadEditor.save")}
           onPress={submitForm}
         />

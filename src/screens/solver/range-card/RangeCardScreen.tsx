@@ -3,16 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createRangeCard, MAXIMUM_RANGE_CARD_ROW_COUNT } from "../../../analytics";
-import {
-  Button,
-  CorrectionUnitControl,
-  FieldRow,
-  Notice,
-  NumberField,
-  Screen,
-  type ScreenHeaderProps,
-  SolverSetupGate,
-} from "../../../components";
+import { CorrectionUnitControl, DeferredContent, FieldRow, Notice, NumberField, PrimaryAction, Screen, type ScreenHeaderProps, SolverSetupGate } from "../../../components";
 import {
   type SolverSetup,
   useCorrectionUnit,
@@ -46,9 +37,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
     <Screen
       {...headerProps}
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           icon={FileText}
           label={t("solverTools.rangeCard.export")}
           isDisabled={!card?.rows.length}
@@ -73,7 +62,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
           })}
         />
       )}
-      {card && <RangeCardPreview card={card} />}
+      <DeferredContent>{card && <RangeCardPreview card={card} />}</DeferredContent>
     </Screen>
   );
 };

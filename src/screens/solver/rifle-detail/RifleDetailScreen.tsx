@@ -3,19 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  Card,
-  CollectionGate,
-  DeletedRecordScreen,
-  DeleteRecordButton,
-  describeDeletion,
-  Readout,
-  ReadoutRow,
-  Screen,
-  SessionHistory,
-  Text,
-} from "../../../components";
+import { Button, Card, DeferredLogContent, DeletedRecordScreen, DeleteRecordButton, describeDeletion, PrimaryAction, Readout, ReadoutRow, Screen, SessionHistory, Text } from "../../../components";
 import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../../../hooks";
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
@@ -51,9 +39,7 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
             label={t("common.duplicate")}
             onPress={openDuplicate}
           />
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             icon={Pencil}
             label={t("rifles.editRifle")}
             onPress={() => navigation.navigate("RifleEditor", { rifleId: rifle.id })}
@@ -84,12 +70,12 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         </ReadoutRow>
       </Card>
       <RifleLoadList rifle={rifle} />
-      <CollectionGate collection="shootingSessions">
+      <DeferredLogContent>
         <SessionHistory
           filter={{ rifleId: rifle.id }}
           emptyMessage={t("log.history.noRifleSessions")}
         />
-      </CollectionGate>
+      </DeferredLogContent>
       <DeleteRecordButton
         collection="rifles"
         id={rifle.id}

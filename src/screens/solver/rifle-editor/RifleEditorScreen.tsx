@@ -3,15 +3,7 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { TWIST_DIRECTIONS } from "../../../ballistics";
-import {
-  Button,
-  ClickValueField,
-  FormQuantityField,
-  FormSelectField,
-  FormTextField,
-  Screen,
-  SectionHeader,
-} from "../../../components";
+import { ClickValueField, FormQuantityField, FormSelectField, FormTextField, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -49,9 +41,7 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
       title={t(rifle ? "rifles.editRifle" : "rifles.addRifle")}
       helpArticleId="rifleEditor"
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           label={t(rifle ? "rifles.rifleEditor.save" : "rifles.rifleEditor.saveAndContinue")}
           onPress={submitForm}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listRifleLoads, sortByName } from "../../../analytics";
-import { Badge, Button, ListRow, NoProfileView, Screen } from "../../../components";
+import { Badge, ListRow, NoProfileView, PrimaryAction, Screen } from "../../../components";
 import {
   useAppNavigation,
   useProgressiveItems,
@@ -25,9 +25,7 @@ export const RifleListScreen = (): ReactElement => {
       helpArticleId="rifleList"
       footer={
         rifles.length > 0 && (
-          <Button
-            className="flex-1"
-            variant="primary"
+          <PrimaryAction
             icon={Plus}
             label={t("rifles.addRifle")}
             onPress={() => navigation.navigate("RifleEditor")}

@@ -5,18 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { describeSolverInput, formatTruingValue, solveTruing } from "../../../analytics";
 import { TRUING_PARAMETERS, type TruingParameter } from "../../../ballistics";
-import {
-  Button,
-  CorrectionNotices,
-  MessageCard,
-  Notice,
-  ProfileCard,
-  Screen,
-  type ScreenHeaderProps,
-  SectionHeader,
-  SegmentedControl,
-  SolverSetupGate,
-} from "../../../components";
+import { CorrectionNotices, MessageCard, Notice, PrimaryAction, ProfileCard, Screen, type ScreenHeaderProps, SectionHeader, SegmentedControl, SolverSetupGate } from "../../../components";
 import type { SolverSetup } from "../../../hooks";
 import { isBlank, parseTruingDraft, type TruingDraft } from "../../../validation";
 import { ObservationFields } from "./ObservationFields";
@@ -69,9 +58,7 @@ const TruingForm = ({ setup, headerProps }: Props): ReactElement => {
     <Screen
       {...headerProps}
       footer={
-        <Button
-          className="flex-1"
-          variant="primary"
+        <PrimaryAction
           icon={Check}
           label={t("solverTools.truing.apply")}
           isDisabled={!hasChange}

@@ -1,14 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  CorrectionNotices,
-  CorrectionUnitControl,
-  FieldRow,
-  QuantityField,
-  Screen,
-  SolverSetupGate,
-} from "../../../components";
+import { CorrectionNotices, CorrectionUnitControl, DeferredContent, FieldRow, QuantityField, Screen, SolverSetupGate } from "../../../components";
 import { type SolverSetup, useCorrectionUnit, useKeepScreenAwake } from "../../../hooks";
 import {
   DEFAULT_WIND_SPEED_RANGES,
@@ -58,12 +51,12 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
       </FieldRow>
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
       {gridRange && (
-        <WindGridSection
+        <DeferredContent><WindGridSection
           setup={setup}
           range={gridRange}
           directionDeg={gridDirectionDeg}
           correctionUnit={correctionUnit}
-        />
+        /></DeferredContent>
       )}
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>
