@@ -1,4 +1,4 @@
-import { fillFields, getField, pressButton } from "../actions";
+import { fillFields, getField, openTab, pressButton } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("rifles first run", {}, async (page, capture) => {
@@ -34,4 +34,17 @@ defineScreenshots("rifles records", { data: "sample" }, async (page, capture) =>
   await capture("rifles-load-editor");
   await getField(page, "Station pressure").scrollIntoViewIfNeeded();
   await capture("rifles-load-editor-zero");
+});
+
+defineScreenshots("rifles deleted elsewhere", { data: "sample" }, async (page, capture) => {
+  for (const tabName of ["Tools", "Solver"]) {
+    await openTab(page, tabName);
+    await pressButton(page, /^Selected load/);
+    await pressButton(page, "All rifles");
+    await pressButton(page, /^Stalking rifle/);
+  }
+  await pressButton(page, "Delete rifle");
+  await pressButton(page, "Delete");
+  await openTab(page, "Tools");
+  await capture("rifles-deleted");
 });

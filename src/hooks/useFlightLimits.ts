@@ -13,4 +13,7 @@ const findCachedFlightLimits = (input: TrajectoryInput, boreAngleRad: number): F
 };
 
 export const useFlightLimits = ({ trajectoryInput, boreAngleRad }: SolverSetup): FlightLimits =>
-  useMemo(() => findCachedFlightLimits(trajectoryInput, boreAngleRad), [trajectoryInput, boreAngleRad]);
+  useMemo(
+    () => findCachedFlightLimits(trajectoryInput, boreAngleRad),
+    [trajectoryInput, boreAngleRad],
+  );

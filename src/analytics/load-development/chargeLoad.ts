@@ -10,7 +10,17 @@ import {
   type Quantity,
   type UnitSystem,
 } from "../../units";
-import { type AirConditions, type ChargeResult, createLoadForm, type Load, type LoadForm, type LoadTest, MAXIMUM_NAME_LENGTH, truncateName, type Zero } from "../../validation";
+import {
+  type AirConditions,
+  type ChargeResult,
+  createLoadForm,
+  type Load,
+  type LoadForm,
+  type LoadTest,
+  MAXIMUM_NAME_LENGTH,
+  truncateName,
+  type Zero,
+} from "../../validation";
 import { listChargesBelowPressureLimit } from "./charges";
 import { listVelocitiesMps } from "./shots";
 

@@ -28,7 +28,13 @@ export const SelectField = <Value extends string>(props: SelectFieldProps<Value>
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={18} />
       </View>
-      {Platform.OS === "ios" ? <WheelPicker {...props} /> : <DeferredContent><DialogPicker {...props} /></DeferredContent>}
+      {Platform.OS === "ios" ? (
+        <WheelPicker {...props} />
+      ) : (
+        <DeferredContent>
+          <DialogPicker {...props} />
+        </DeferredContent>
+      )}
     </FieldFrame>
   );
 };

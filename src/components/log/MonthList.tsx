@@ -69,7 +69,7 @@ export const MonthList = <Entry extends LogRecord>({
       <FlashList
         ref={listRef}
         data={items}
-drawDistance={LIST_DRAW_DISTANCE}
+        drawDistance={LIST_DRAW_DISTANCE}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}

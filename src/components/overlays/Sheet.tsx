@@ -36,7 +36,7 @@ const SheetPanel = ({ title, onClose, children }: Props): ReactElement => {
             <Text role="heading" variant="value" tone="accent" className="flex-1 uppercase">
               {title}
             </Text>
-            <Button className="min-w-20" label={t("common.done")} onPress={onClose} />
+            <Button className="min-w-16" label={t("common.done")} onPress={onClose} />
           </View>
           <SheetScrollView>{children}</SheetScrollView>
         </View>

@@ -28,13 +28,23 @@ const HEADER_LINES = [
 
 export const TableHeader = ({ columns }: { columns: readonly TableColumn[] }): ReactElement => (
   <View className="border-b-2 border-border px-2 pb-1.5" aria-hidden>
-    {HEADER_LINES.filter(({ field }) => columns.some((column) => column[field])).map(({ field, variant }) => (
-      <View key={field} className="flex-row items-end">
-        {columns.map((column, index) => (
-          <Text key={index} variant={variant} tone="muted" maxFontSizeMultiplier={1} style={getColumnStyle(column, index)}>{column[field]}</Text>
-        ))}
-      </View>
-    ))}
+    {HEADER_LINES.filter(({ field }) => columns.some((column) => column[field])).map(
+      ({ field, variant }) => (
+        <View key={field} className="flex-row items-end">
+          {columns.map((column, index) => (
+            <Text
+              key={index}
+              variant={variant}
+              tone="muted"
+              maxFontSizeMultiplier={1}
+              style={getColumnStyle(column, index)}
+            >
+              {column[field]}
+            </Text>
+          ))}
+        </View>
+      ),
+    )}
   </View>
 );
 

@@ -72,6 +72,7 @@ export const solver = {
     step: "Step",
     maximum: "Out to",
     velocity: "Vel.",
+    invalidRange: { title: "No table yet", message: "Correct the field above and it comes back." },
     markers: {
       transonic: "Transonic from {{distance}}",
       subsonic: "Subsonic from {{distance}}",

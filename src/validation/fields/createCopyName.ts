@@ -3,10 +3,14 @@ import { MAXIMUM_NAME_LENGTH } from "./recordFields";
 
 /** Removes whole code points, so that no surrogate pair is split. */
 export const truncateName = (name: string, maximumLength: number = MAXIMUM_NAME_LENGTH): string =>
-  name.length <= maximumLength ? name : truncateName([...name].slice(0, -1).join(""), maximumLength);
+  name.length <= maximumLength
+    ? name
+    : truncateName([...name].slice(0, -1).join(""), maximumLength);
 
 /** `name` with a suffix, shortened to fit the name limit. */
 export const createCopyName = (name: string): string => {
   const suffixLength = i18n.t("common.copyName", { name: "" }).length;
-  return i18n.t("common.copyName", { name: truncateName(name, MAXIMUM_NAME_LENGTH - suffixLength) });
+  return i18n.t("common.copyName", {
+    name: truncateName(name, MAXIMUM_NAME_LENGTH - suffixLength),
+  });
 };

@@ -5,7 +5,13 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { KeyValueRow, MessageCard, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  KeyValueRow,
+  MessageCard,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import { useServices } from "../../../hooks";
 import { ChronographFileError } from "../../../services/chronograph";
 import { pickChronographFile, type PickedFile } from "./pickChronographFile";

@@ -2,7 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
-import { FormQuantityField, FormTextField, Notice, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  FormQuantityField,
+  FormTextField,
+  Notice,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import { useAppNavigation, useEditorForm } from "../../../hooks";
 import { correctTestDetails } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
@@ -33,12 +40,7 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
     <Screen
       title={t("loadDevelopment.correction.title")}
       helpArticleId="correctDetails"
-      footer={
-        <PrimaryAction
-          label={t("loadDevelopment.correction.save")}
-          onPress={submitForm}
-        />
-      }
+      footer={<PrimaryAction label={t("loadDevelopment.correction.save")} onPress={submitForm} />}
     >
       <FormQuantityField
         control={control}

@@ -43,12 +43,14 @@ export const LoadTestListScreen = (): ReactElement => {
         />
       ) : (
         // FlashList measures the rows of a hidden screen as empty, and then mounts all of them.
-        <DeferredContent><FlatList
-          data={tests}
-          renderItem={renderRow}
-          initialNumToRender={INITIAL_ROW_COUNT}
-          windowSize={RENDERED_VIEWPORT_COUNT}
-        /></DeferredContent>
+        <DeferredContent>
+          <FlatList
+            data={tests}
+            renderItem={renderRow}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            windowSize={RENDERED_VIEWPORT_COUNT}
+          />
+        </DeferredContent>
       )}
     </Screen>
   );

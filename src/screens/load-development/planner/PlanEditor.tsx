@@ -2,7 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findPressureLimit, type LoadTestRecords } from "../../../analytics";
-import { DeferredContent, FieldRow, FormQuantityField, FormTextField, Notice, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  DeferredContent,
+  FieldRow,
+  FormQuantityField,
+  FormTextField,
+  Notice,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import { useAppNavigation, useEditorForm, useRecordId } from "../../../hooks";
 import { saveTestPlan } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
@@ -46,12 +55,7 @@ export const PlanEditor = ({
         existingTestId ? "loadDevelopment.planner.editTitle" : "loadDevelopment.list.newTest",
       )}
       helpArticleId="loadTestPlanner"
-      footer={
-        <PrimaryAction
-          label={t("loadDevelopment.planner.save")}
-          onPress={submitForm}
-        />
-      }
+      footer={<PrimaryAction label={t("loadDevelopment.planner.save")} onPress={submitForm} />}
     >
       <TestTypeField form={form} />
       <LoadField control={control} />

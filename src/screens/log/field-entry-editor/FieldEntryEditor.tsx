@@ -2,7 +2,17 @@ import { type ReactElement, useState } from "react";
 import { Controller, FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { DateTimeField, DeleteRecordButton, FormQuantityField, FormSelectField, FormTextField, LocationSection, PrimaryAction, Screen, SegmentedControl } from "../../../components";
+import {
+  DateTimeField,
+  DeleteRecordButton,
+  FormQuantityField,
+  FormSelectField,
+  FormTextField,
+  LocationSection,
+  PrimaryAction,
+  Screen,
+  SegmentedControl,
+} from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -50,12 +60,7 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
     <Screen
       title={t(isNew ? "log.fieldEntryEditor.add" : "log.fieldEntryEditor.edit")}
       helpArticleId="fieldEntryEditor"
-      footer={
-        <PrimaryAction
-          label={t("log.fieldEntryEditor.save")}
-          onPress={submitForm}
-        />
-      }
+      footer={<PrimaryAction label={t("log.fieldEntryEditor.save")} onPress={submitForm} />}
     >
       <Controller
         control={control}

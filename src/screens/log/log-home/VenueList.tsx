@@ -5,7 +5,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type ListedVenue, sortVenues } from "../../../analytics";
-import { DeferredContent, EmptyList, LIST_DRAW_DISTANCE, LocationNotice, SegmentedControl, Text } from "../../../components";
+import {
+  DeferredContent,
+  EmptyList,
+  LIST_DRAW_DISTANCE,
+  LocationNotice,
+  SegmentedControl,
+  Text,
+} from "../../../components";
 import { useLocationRequest, useRecords } from "../../../hooks";
 import type { Coordinates } from "../../../validation";
 import { VenueRow } from "./VenueRow";
@@ -64,15 +71,17 @@ export const VenueList = (): ReactElement => {
         </View>
       </View>
       <LocationNotice status={status} purpose="sorting" />
-      <DeferredContent><FlashList
-        // A change of order starts again from the first row.
-        key={origin ? "distance" : "name"}
-        data={listedVenues}
-drawDistance={LIST_DRAW_DISTANCE}
-        renderItem={renderVenue}
-        keyExtractor={({ venue }) => venue.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-      /></DeferredContent>
+      <DeferredContent>
+        <FlashList
+          // A change of order starts again from the first row.
+          key={origin ? "distance" : "name"}
+          data={listedVenues}
+          drawDistance={LIST_DRAW_DISTANCE}
+          renderItem={renderVenue}
+          keyExtractor={({ venue }) => venue.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </DeferredContent>
     </>
   );
 };

@@ -2,7 +2,16 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DeletedRecordScreen, DeleteRecordButton, describeDeletion, NotesSection, PhotoStrip, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  DeletedRecordScreen,
+  DeleteRecordButton,
+  describeDeletion,
+  NotesSection,
+  PhotoStrip,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { formatDay } from "../../../units";

@@ -2,7 +2,16 @@ import { type ReactElement, useState } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { DateTimeField, DeferredContent, DeletedRecordScreen, FormNumberField, FormTextField, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  DateTimeField,
+  DeferredContent,
+  DeletedRecordScreen,
+  FormNumberField,
+  FormTextField,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -47,12 +56,7 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
     <Screen
       title={t(session.id ? "log.sessions.edit" : "log.sessions.add")}
       helpArticleId="sessionEditor"
-      footer={
-        <PrimaryAction
-          label={t("log.sessionEditor.save")}
-          onPress={submitForm}
-        />
-      }
+      footer={<PrimaryAction label={t("log.sessionEditor.save")} onPress={submitForm} />}
     >
       <Controller
         control={control}

@@ -3,7 +3,15 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, DeletedRecordScreen, DeleteRecordButton, NotesSection, PrimaryAction, Screen, SessionHistory } from "../../../components";
+import {
+  Button,
+  DeletedRecordScreen,
+  DeleteRecordButton,
+  NotesSection,
+  PrimaryAction,
+  Screen,
+  SessionHistory,
+} from "../../../components";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { VenueCard } from "./VenueCard";

@@ -2,7 +2,14 @@ import type { ReactElement } from "react";
 import { Controller, FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormQuantityField, FormTextField, LocationSection, PrimaryAction, Screen, SegmentedControl } from "../../../components";
+import {
+  FormQuantityField,
+  FormTextField,
+  LocationSection,
+  PrimaryAction,
+  Screen,
+  SegmentedControl,
+} from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -37,12 +44,7 @@ export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactE
     <Screen
       title={t(venue ? "log.venues.edit" : "log.venues.add")}
       helpArticleId="venueEditor"
-      footer={
-        <PrimaryAction
-          label={t("log.venueEditor.save")}
-          onPress={submitForm}
-        />
-      }
+      footer={<PrimaryAction label={t("log.venueEditor.save")} onPress={submitForm} />}
     >
       <FormTextField
         control={control}

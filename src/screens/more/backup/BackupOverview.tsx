@@ -3,7 +3,14 @@ import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, DeferredContent, Notice, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  Button,
+  DeferredContent,
+  Notice,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import { ContentGrid } from "./ContentGrid";
 import { FailureCard } from "./FailureCard";
 import { LastExportCard } from "./LastExportCard";
@@ -27,11 +34,7 @@ export const BackupOverview = ({ failure, onExport, onImport }: Props): ReactEle
             label={t("backup.import.action")}
             onPress={onImport}
           />
-          <PrimaryAction
-            icon={Upload}
-            label={t("backup.export.action")}
-            onPress={onExport}
-          />
+          <PrimaryAction icon={Upload} label={t("backup.export.action")} onPress={onExport} />
         </>
       }
     >
@@ -39,8 +42,10 @@ export const BackupOverview = ({ failure, onExport, onImport }: Props): ReactEle
       <SkippedRecordsCard />
       <LastExportCard />
       <SectionHeader title={t("backup.contents")} />
-      <DeferredContent><ContentGrid />
-      <Notice message={t("backup.contentsNote")} /></DeferredContent>
+      <DeferredContent>
+        <ContentGrid />
+        <Notice message={t("backup.contentsNote")} />
+      </DeferredContent>
     </Screen>
   );
 };

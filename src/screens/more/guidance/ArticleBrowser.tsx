@@ -45,7 +45,9 @@ export const ArticleBrowser = (): ReactElement => {
           />
         </ScrollView>
       ) : (
-        <DeferredContent><ArticleList matches={matches} /></DeferredContent>
+        <DeferredContent>
+          <ArticleList matches={matches} />
+        </DeferredContent>
       )}
     </>
   );

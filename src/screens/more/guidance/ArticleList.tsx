@@ -12,7 +12,6 @@ type ArticleItem = { articleId: HelpArticleId; matchedTerms?: string[] };
 type HeaderItem = { title: string; articleCount: number };
 type Item = ArticleItem | HeaderItem;
 
-
 const listSectionItems = (title: string, articles: readonly ArticleItem[]): Item[] => [
   { title, articleCount: articles.length },
   ...articles,

@@ -25,11 +25,5 @@ export const FeedbackButton = (): ReactElement => {
     linking.openUrl(url).catch(() => showErrorToast(t("more.support.noMailApp")));
   };
 
-  return (
-    <PrimaryAction
-      icon={Mail}
-      label={t("more.support.compose")}
-      onPress={composeFeedback}
-    />
-  );
+  return <PrimaryAction icon={Mail} label={t("more.support.compose")} onPress={composeFeedback} />;
 };

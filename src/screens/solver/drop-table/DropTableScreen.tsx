@@ -5,6 +5,7 @@ import {
   CorrectionNotices,
   CorrectionUnitControl,
   FieldRow,
+  InvalidRangeCard,
   NumberField,
   Screen,
   SolverSetupGate,
@@ -32,6 +33,7 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
         <NumberField label={t("solver.table.maximum")} {...maximumField} />
       </FieldRow>
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
+      {!tableRange && <InvalidRangeCard />}
       {tableRange && listRange && (
         <DropTableList setup={setup} tableRange={listRange} correctionUnit={correctionUnit} />
       )}

@@ -5,7 +5,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listZeros } from "../../../analytics";
-import { Button, DeletedRecordScreen, DeleteRecordButton, describeDeletion, PrimaryAction, Screen } from "../../../components";
+import {
+  Button,
+  DeletedRecordScreen,
+  DeleteRecordButton,
+  describeDeletion,
+  PrimaryAction,
+  Screen,
+} from "../../../components";
 import {
   useAppNavigation,
   useOverlays,

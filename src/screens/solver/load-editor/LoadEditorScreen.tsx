@@ -2,7 +2,13 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createChargeLoadForm, findLastZero, type TestedCharge } from "../../../analytics";
-import { DeferredContent, DeletedRecordScreen, FormTextField, PrimaryAction, Screen } from "../../../components";
+import {
+  DeferredContent,
+  DeletedRecordScreen,
+  FormTextField,
+  PrimaryAction,
+  Screen,
+} from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -46,12 +52,7 @@ const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
     <Screen
       title={t(load ? "rifles.editLoad" : "rifles.addLoad")}
       helpArticleId="loadEditor"
-      footer={
-        <PrimaryAction
-          label={t("rifles.loadEditor.save")}
-          onPress={submitForm}
-        />
-      }
+      footer={<PrimaryAction label={t("rifles.loadEditor.save")} onPress={submitForm} />}
     >
       {testedCharge && <TestedChargeCard {...testedCharge} />}
       <FormTextField

@@ -3,7 +3,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createRangeCard, MAXIMUM_RANGE_CARD_ROW_COUNT } from "../../../analytics";
-import { CorrectionUnitControl, DeferredContent, FieldRow, Notice, NumberField, PrimaryAction, Screen, type ScreenHeaderProps, SolverSetupGate } from "../../../components";
+import {
+  CorrectionUnitControl,
+  DeferredContent,
+  FieldRow,
+  InvalidRangeCard,
+  Notice,
+  NumberField,
+  PrimaryAction,
+  Screen,
+  type ScreenHeaderProps,
+  SolverSetupGate,
+} from "../../../components";
 import {
   type SolverSetup,
   useCorrectionUnit,
@@ -53,6 +64,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
         <NumberField label={t("solver.table.step")} {...stepField} />
         <NumberField label={t("solver.table.maximum")} {...maximumField} />
       </FieldRow>
+      {!card && <InvalidRangeCard />}
       {card && card.step !== tableRange.step && (
         <Notice
           tone="wind"

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, getField, pressButton, selectOption } from "../../../../test/actions";
+import { fillFields, getField, openTab, pressButton, selectOption } from "../../../../test/actions";
 import { listStoredRecords } from "../../../../test/factories/database";
 import { openRifleDetail, renderSolver } from "../../../../test/flows/solver";
 
@@ -53,6 +53,18 @@ describe("rifle", () => {
     await pressButton("Delete rifle");
 
     expect(screen.getByText(/is deleted with 1 load and 1 zero\./)).toBeVisible();
+  });
+
+  it("shows as deleted in another tab that had it open", async () => {
+    await renderRifleDetail();
+    await openTab("Tools");
+    await openRifleDetail();
+    await pressButton("Delete rifle");
+    await pressButton("Delete");
+
+    await openTab("Solver");
+
+    expect(screen.getByText("This was deleted")).toBeVisible();
   });
 
   it("is deleted after the confirmation", async () => {

@@ -3,7 +3,20 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Card, DeferredLogContent, DeletedRecordScreen, DeleteRecordButton, describeDeletion, PrimaryAction, Readout, ReadoutRow, Screen, SessionHistory, Text } from "../../../components";
+import {
+  Button,
+  Card,
+  DeferredLogContent,
+  DeletedRecordScreen,
+  DeleteRecordButton,
+  describeDeletion,
+  PrimaryAction,
+  Readout,
+  ReadoutRow,
+  Screen,
+  SessionHistory,
+  Text,
+} from "../../../components";
 import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../../../hooks";
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";

@@ -3,7 +3,15 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { TWIST_DIRECTIONS } from "../../../ballistics";
-import { ClickValueField, FormQuantityField, FormSelectField, FormTextField, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  ClickValueField,
+  FormQuantityField,
+  FormSelectField,
+  FormTextField,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,

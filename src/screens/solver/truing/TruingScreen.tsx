@@ -5,7 +5,18 @@ import { useTranslation } from "react-i18next";
 
 import { describeSolverInput, formatTruingValue, solveTruing } from "../../../analytics";
 import { TRUING_PARAMETERS, type TruingParameter } from "../../../ballistics";
-import { CorrectionNotices, MessageCard, Notice, PrimaryAction, ProfileCard, Screen, type ScreenHeaderProps, SectionHeader, SegmentedControl, SolverSetupGate } from "../../../components";
+import {
+  CorrectionNotices,
+  MessageCard,
+  Notice,
+  PrimaryAction,
+  ProfileCard,
+  Screen,
+  type ScreenHeaderProps,
+  SectionHeader,
+  SegmentedControl,
+  SolverSetupGate,
+} from "../../../components";
 import type { SolverSetup } from "../../../hooks";
 import { isBlank, parseTruingDraft, type TruingDraft } from "../../../validation";
 import { ObservationFields } from "./ObservationFields";

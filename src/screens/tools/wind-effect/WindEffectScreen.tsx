@@ -1,7 +1,16 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CorrectionNotices, CorrectionUnitControl, DeferredContent, FieldRow, QuantityField, Screen, SolverSetupGate } from "../../../components";
+import {
+  CorrectionNotices,
+  CorrectionUnitControl,
+  DeferredContent,
+  FieldRow,
+  InvalidRangeCard,
+  QuantityField,
+  Screen,
+  SolverSetupGate,
+} from "../../../components";
 import { type SolverSetup, useCorrectionUnit, useKeepScreenAwake } from "../../../hooks";
 import {
   DEFAULT_WIND_SPEED_RANGES,
@@ -50,13 +59,16 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
         ))}
       </FieldRow>
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
+      {!gridRange && <InvalidRangeCard />}
       {gridRange && (
-        <DeferredContent><WindGridSection
-          setup={setup}
-          range={gridRange}
-          directionDeg={gridDirectionDeg}
-          correctionUnit={correctionUnit}
-        /></DeferredContent>
+        <DeferredContent>
+          <WindGridSection
+            setup={setup}
+            range={gridRange}
+            directionDeg={gridDirectionDeg}
+            correctionUnit={correctionUnit}
+          />
+        </DeferredContent>
       )}
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>
