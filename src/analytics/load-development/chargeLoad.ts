@@ -17,7 +17,6 @@ import {
   type Load,
   type LoadForm,
   type LoadTest,
-  MAXIMUM_NAME_LENGTH,
   truncateName,
   type Zero,
 } from "../../validation";
