@@ -37,5 +37,6 @@ export const createPreviewServices = (query: URLSearchParams): Services => {
 
   const theme = THEME_NAMES.find((name) => name === query.get("theme"));
   if (theme) database.updatePreferences({ theme });
+  if (query.get("units") === "imperial") database.updatePreferences({ unitSystem: "imperial" });
   return services;
 };

@@ -54,3 +54,13 @@ defineScreenshots("more support", { mail: "missing" }, async (page, capture) => 
   await page.getByText(/^Found a fault/).scrollIntoViewIfNeeded();
   await capture("more-support-no-mail");
 });
+
+defineScreenshots("crash", {}, async (page, capture) => {
+  await page.evaluate(() => {
+    crypto.randomUUID = () => {
+      throw new Error("Simulated failure of createId");
+    };
+  });
+  await pressButton(page, /^Add .*rifle/);
+  await capture("crash");
+});
