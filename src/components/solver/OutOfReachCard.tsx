@@ -1,20 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { type SolverSetup, useFlightLimits } from "../../hooks";
-import { formatDistance, formatQuantity } from "../../units";
+import type { SolverSetup } from "../../hooks";
 import { NoSolutionCard } from "./NoSolutionCard";
+import { useOutOfReachMessage } from "./useOutOfReachMessage";
 
 type Props = { setup: SolverSetup };
 
-export const OutOfReachCard = ({ setup }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const { distance } = setup.input;
-  const reach = formatDistance(useFlightLimits(setup).reachM, distance.unit);
-
-  return (
-    <NoSolutionCard
-      messages={[t("solver.outOfReach", { distance: formatQuantity(distance), reach })]}
-    />
-  );
-};
+export const OutOfReachCard = ({ setup }: Props): ReactElement => (
+  <NoSolutionCard messages={[useOutOfReachMessage(setup)]} />
+);

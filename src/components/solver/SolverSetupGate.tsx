@@ -1,18 +1,11 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import {
-  type SolverSetup,
-  useAppNavigation,
-  useSelectedProfile,
-  useSolverSetup,
-} from "../../hooks";
+import { type SolverSetup, useSelectedProfile, useSolverSetup } from "../../hooks";
 import type { Profile } from "../../validation";
-import { EmptyView } from "../empty-view/EmptyView";
 import { Screen } from "../screen/Screen";
 import type { ScreenHeaderProps } from "../screen/ScreenHeader";
 import { NoProfileView } from "./NoProfileView";
+import { NoSolutionView } from "./NoSolutionView";
 
 type Props = ScreenHeaderProps & {
   /** Renders the whole screen, with `headerProps` for its `Screen`. */
@@ -24,22 +17,12 @@ const ProfileGate = ({
   children,
   ...headerProps
 }: Props & { profile: Profile }): ReactElement => {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { setup, errors } = useSolverSetup(profile);
   if (setup) return children(setup, headerProps);
 
   return (
     <Screen {...headerProps}>
-      <EmptyView
-        icon={TriangleAlert}
-        title={t("solver.noSolution")}
-        message={errors.join("\n")}
-        action={{
-          label: t("solver.openSolver"),
-          onPress: () => navigation.navigate("SolverTab", { screen: "SolverHome", pop: true }),
-        }}
-      />
+      <NoSolutionView message={errors.join("\n")} />
     </Screen>
   );
 };

@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import {
   CorrectionNotices,
   CorrectionUnitControl,
-  FieldRow,
   InvalidRangeCard,
-  NumberField,
   Screen,
   SolverSetupGate,
+  TableRangeFields,
 } from "../../../components";
 import {
   type SolverSetup,
@@ -19,7 +18,6 @@ import {
 import { DropTableList } from "./DropTableList";
 
 const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
-  const { t } = useTranslation();
   const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
   const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
   const listRange = useDeferredValue(tableRange);
@@ -28,10 +26,7 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
   return (
     <>
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
-      <FieldRow>
-        <NumberField label={t("solver.table.step")} {...stepField} />
-        <NumberField label={t("solver.table.maximum")} {...maximumField} />
-      </FieldRow>
+      <TableRangeFields step={stepField} maximum={maximumField} />
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
       {!tableRange && <InvalidRangeCard />}
       {tableRange && listRange && (

@@ -6,14 +6,13 @@ import { createRangeCard, MAXIMUM_RANGE_CARD_ROW_COUNT } from "../../../analytic
 import {
   CorrectionUnitControl,
   DeferredContent,
-  FieldRow,
   InvalidRangeCard,
   Notice,
-  NumberField,
   PrimaryAction,
   Screen,
   type ScreenHeaderProps,
   SolverSetupGate,
+  TableRangeFields,
 } from "../../../components";
 import {
   type SolverSetup,
@@ -60,10 +59,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
       }
     >
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
-      <FieldRow>
-        <NumberField label={t("solver.table.step")} {...stepField} />
-        <NumberField label={t("solver.table.maximum")} {...maximumField} />
-      </FieldRow>
+      <TableRangeFields step={stepField} maximum={maximumField} />
       {!card && <InvalidRangeCard />}
       {card && card.step !== tableRange.step && (
         <Notice

@@ -9,7 +9,7 @@ import {
   CorrectionUnitControl,
   DeferredContent,
   MissingSpinCard,
-  OutOfReachCard,
+  OutOfReachView,
   Screen,
   SectionHeader,
   SolverSetupGate,
@@ -62,7 +62,7 @@ const ShotDetails = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const row = useTargetRow(setup);
-  if (!row) return <OutOfReachCard setup={setup} />;
+  if (!row) return <OutOfReachView setup={setup} />;
 
   const { trajectoryInput } = setup;
   return (
