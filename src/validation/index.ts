@@ -5,5 +5,4 @@ export * from "./preferences";
 export * from "./rifles";
 export * from "./solver";
 export * from "./solver-tools";
-export * from "./tools/converterRules";
-export * from "./tools/windSpeedRange";
+export * from "./tools";

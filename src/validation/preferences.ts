@@ -5,6 +5,7 @@ import { UNIT_SYSTEMS } from "../units";
 import { createQuantitySchema, idSchema, timestampSchema } from "./fields";
 import { CLICK_VALUE_RULE, tableRangesSchema } from "./rifles";
 import { solverToolsPreferencesSchema } from "./solver-tools";
+import { FACE_DISCIPLINES, windSpeedRangeSchema } from "./tools";
 
 export const THEME_PREFERENCES = [...THEME_NAMES, "system"] as const;
 
@@ -21,6 +22,9 @@ export const userPreferencesSchema = z.object({
   lastExportAt: timestampSchema.optional(),
   solverTools: solverToolsPreferencesSchema.prefault({}),
   tableRanges: tableRangesSchema.prefault({}),
+  faceDiscipline: z.enum(FACE_DISCIPLINES).default("targetRifle"),
+  /** Wind Effect's fields as typed. A range for each unit system keeps its speeds round. */
+  windSpeedRanges: z.partialRecord(z.enum(UNIT_SYSTEMS), windSpeedRangeSchema).default({}),
 });
 
 export type UserPreferences = z.infer<typeof userPreferencesSchema>;

@@ -6,7 +6,7 @@ import { renderApp } from "../renderApp";
 import { renderSolver } from "./solver";
 
 /** The 1800 mm frame of the 600 m face is laid out 360 points wide. */
-const MM_PER_POINT = 5;
+export const MM_PER_POINT = 5;
 
 export const getTargetView = () => screen.getByRole("img", { name: /^Target face/ });
 

@@ -1,12 +1,10 @@
 import { minIndex } from "d3-array";
 
 import { convertQuantity, type DistanceUnit, type Quantity } from "../../units";
+import type { FaceDiscipline } from "../../validation";
 
 // Dimensions: ICFRA TR Technical Rules 2024, Annex T/D, and ICFRA F-Class Rules 2023 Rev 2, Annex
 // F/B, as transcribed in https://github.com/FREESHOTER/GRT-Reloading-Toolkit (IcfraTables.cs).
-
-export const FACE_DISCIPLINES = ["targetRifle", "fClass"] as const;
-export type FaceDiscipline = (typeof FACE_DISCIPLINES)[number];
 
 /** From the centre outwards. */
 export const RING_SCORES = ["V", "5", "4", "3", "2"] as const;

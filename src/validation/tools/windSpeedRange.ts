@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { changeQuantityUnit, parseQuantityField } from "../fields";
 import { type SolverInput, WIND_SPEED_RULE } from "../solver";
 
@@ -7,7 +9,13 @@ export const RANGE_BOUNDS = ["start", "end"] as const;
 type RangeBound = (typeof RANGE_BOUNDS)[number];
 
 /** The texts of both bounds, in either order, and their common unit. */
-export type WindSpeedRange = Record<RangeBound, string> & { unit: WindSpeed["unit"] };
+export const windSpeedRangeSchema = z.object({
+  start: z.string(),
+  end: z.string(),
+  unit: z.enum(WIND_SPEED_RULE.units),
+});
+
+export type WindSpeedRange = z.infer<typeof windSpeedRangeSchema>;
 
 export const DEFAULT_WIND_SPEED_RANGES: Record<WindSpeed["unit"], WindSpeedRange> = {
   "m/s": { start: "2", end: "10", unit: "m/s" },

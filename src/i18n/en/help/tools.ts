@@ -21,7 +21,7 @@ export const toolsArticles = {
     sections: [
       {
         heading: "Aiming off",
-        body: "Drag anywhere on the target. The crosshair moves as far as your finger does, so you need not cover it. The dot is the impact. If the shot misses the target, an arrow at the edge points to it.",
+        body: "Drag anywhere on the target. The crosshair moves as far as your finger does, so you need not cover it. The dot is the impact, and the dashed line is how far it lands from your aim. If the shot misses the target, an arrow at the edge points to it.",
       },
       {
         heading: "The windage dial",
@@ -37,7 +37,7 @@ export const toolsArticles = {
       },
       {
         heading: "Faces",
-        body: "The ICFRA Target Rifle and F-Class faces are drawn to scale. You start on the face nearest to the solver's distance. Tap its name to choose another. That changes only the face, unless you also press Shoot from.",
+        body: "The ICFRA Target Rifle and F-Class faces are drawn to scale. You start on the face nearest to the solver's distance. Tap its name to choose another. That changes only the face, unless you also press Shoot from. Your discipline is remembered.",
       },
     ],
   },
@@ -47,7 +47,7 @@ export const toolsArticles = {
     sections: [
       {
         heading: "Setting the wind",
-        body: "Enter the lightest and strongest wind you expect. Tap the underlined unit for m/s, mph or km/h. Tap the clock to set where the wind comes from, with the target at 12 o'clock. None of this changes the solver.",
+        body: "Enter the lightest and strongest wind you expect. Tap the underlined unit for m/s, mph or km/h. The speeds are remembered. Tap the clock to set where the wind comes from, with the target at 12 o'clock. None of this changes the solver.",
       },
       {
         heading: "Reading the grid",

@@ -1,13 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  FACE_DISCIPLINES,
-  type FaceDiscipline,
-  RING_SCORES,
-  TARGET_FACES,
-  type TargetFace,
-} from "../../../analytics";
+import { RING_SCORES, TARGET_FACES, type TargetFace } from "../../../analytics";
 import {
   Button,
   Readout,
@@ -24,10 +18,8 @@ import {
   formatQuantity,
   formatTrimmedDecimal,
 } from "../../../units";
-import type { SolverInput } from "../../../validation";
-
-/** Without `distanceM`, the face follows the solver's distance. */
-export type FaceSelection = { discipline: FaceDiscipline; distanceM?: number };
+import { FACE_DISCIPLINES, type SolverInput } from "../../../validation";
+import type { FaceSelection } from "./useFaceSelection";
 
 export type FaceProps = {
   input: SolverInput;

@@ -19,10 +19,11 @@ import { renderSolver } from "../../../../test/flows/solver";
 import {
   getFacePosition,
   getTargetView,
+  MM_PER_POINT,
   openTargetSimulation,
   renderTargetSimulation,
 } from "../../../../test/flows/tools";
-import { renderApp } from "../../../../test/renderApp";
+import { renderApp, restartApp } from "../../../../test/renderApp";
 import { BorelineApp } from "../../../app/BorelineApp";
 
 const STILL_AIR = { fields: { windSpeed: "0" } };
@@ -174,6 +175,36 @@ describe("dial", () => {
   });
 });
 
+describe("drift line", () => {
+  /** Positive is right and up. */
+  const getLineEnd = () => {
+    const { width, transform } = getAnimatedStyle(screen.getByTestId("drift-line"));
+    const [{ translateX }] = getAnimatedStyle(screen.getByTestId("drift-line-dashes")).transform;
+    const lengthMm = (width + translateX) * MM_PER_POINT;
+    const angleRad = parseFloat(transform[2].rotate);
+    const { xMm, yMm } = getFacePosition("drift-line");
+    return { xMm: xMm + lengthMm * Math.cos(angleRad), yMm: yMm - lengthMm * Math.sin(angleRad) };
+  };
+
+  it("starts at the aim point", async () => {
+    await renderTargetSimulation();
+
+    await dragAim(30, -10);
+
+    expect(getFacePosition("drift-line")).toEqual({ xMm: 150, yMm: 50 });
+  });
+
+  it("ends at the impact marker", async () => {
+    await renderTargetSimulation();
+    await dragAim(30, -10);
+
+    await pressButton("One click right");
+
+    const { xMm, yMm } = getFacePosition("impact-marker");
+    expect(getLineEnd()).toEqual({ xMm: expect.closeTo(xMm, 0), yMm: expect.closeTo(yMm, 0) });
+  });
+});
+
 describe("a miss", () => {
   it("replaces the marker with an arrow at the downwind edge", async () => {
     await renderTargetSimulation({ fields: { windSpeed: "10" } });
@@ -210,6 +241,17 @@ describe("face", () => {
     await pressButton("Done");
 
     expect(getFacePosition("crosshair").xMm).toBe(0);
+  });
+
+  it("keeps its discipline across a restart, at the solver's distance", async () => {
+    const { services } = await renderSolver();
+    await openTargetSimulation();
+    await selectFClassFace("300 m");
+
+    await restartApp(services);
+    await openTargetSimulation();
+
+    expect(screen.getByRole("button", { name: /^F-Class 600 m face/ })).toBeVisible();
   });
 
   it("sets the solver to its distance on request", async () => {

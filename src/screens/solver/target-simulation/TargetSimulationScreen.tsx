@@ -1,39 +1,19 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findNearestFace } from "../../../analytics";
-import { CorrectionNotices, EmptyView, Screen, SolverSetupGate } from "../../../components";
-import { type SolverSetup, useAppNavigation, useFlightLimits, useTargetRow } from "../../../hooks";
-import { formatDistance, formatQuantity } from "../../../units";
+import { CorrectionNotices, OutOfReachView, Screen, SolverSetupGate } from "../../../components";
+import { type SolverSetup, useTargetRow } from "../../../hooks";
+import { formatQuantity } from "../../../units";
 import { FaceCard } from "./FaceCard";
-import type { FaceSelection } from "./FaceSheet";
 import { TargetSimulation } from "./TargetSimulation";
+import { useFaceSelection } from "./useFaceSelection";
 
 type Props = { setup: SolverSetup };
 
-const OutOfReachView = ({ setup }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { distance } = setup.input;
-  const reach = formatDistance(useFlightLimits(setup).reachM, distance.unit);
-
-  return (
-    <EmptyView
-      icon={TriangleAlert}
-      title={t("solver.noSolution")}
-      message={t("solver.outOfReach", { distance: formatQuantity(distance), reach })}
-      action={{
-        label: t("solver.openSolver"),
-        onPress: () => navigation.navigate("SolverTab", { screen: "SolverHome", pop: true }),
-      }}
-    />
-  );
-};
-
 const TargetContent = ({ setup }: Props): ReactElement => {
   const row = useTargetRow(setup);
-  const [selection, setSelection] = useState<FaceSelection>({ discipline: "targetRifle" });
+  const [selection, selectFace] = useFaceSelection();
   if (!row) return <OutOfReachView setup={setup} />;
 
   const { profile, input } = setup;
@@ -43,7 +23,7 @@ const TargetContent = ({ setup }: Props): ReactElement => {
 
   return (
     <>
-      <FaceCard input={input} face={face} selection={selection} onChange={setSelection} />
+      <FaceCard input={input} face={face} selection={selection} onChange={selectFace} />
       <TargetSimulation key={simulationKey} profile={profile} row={row} face={face} />
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>

@@ -10,6 +10,7 @@ import type { TargetFace, TargetPoint } from "../../../analytics";
 import { TargetFaceDrawing, Text } from "../../../components";
 import { useMeasuredWidth } from "../../../hooks";
 import { Crosshair } from "./Crosshair";
+import { DriftLine } from "./DriftLine";
 import { ImpactMarker } from "./ImpactMarker";
 import type { SharedState } from "./useSharedState";
 import type { ScoredShot } from "./useSimulatedShot";
@@ -94,6 +95,7 @@ export const TargetView = ({
           armLength={width}
           wireLength={heightMm * pointsPerMm * WIRE_TO_FRAME_HEIGHT_RATIO}
         />
+        <DriftLine sharedShot={sharedShot} pointsPerMm={pointsPerMm} frame={face.frame} />
         <View className="pointer-events-none absolute inset-0 border-2 border-border" />
         <ImpactMarker sharedShot={sharedShot} pointsPerMm={pointsPerMm} frame={face.frame} />
       </View>

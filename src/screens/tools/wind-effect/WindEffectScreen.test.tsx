@@ -10,7 +10,7 @@ import {
   pressSegment,
 } from "../../../../test/actions";
 import { renderSolver } from "../../../../test/flows/solver";
-import { renderApp } from "../../../../test/renderApp";
+import { renderApp, restartApp } from "../../../../test/renderApp";
 
 const openWindEffect = async () => {
   await openTab("Tools");
@@ -18,8 +18,9 @@ const openWindEffect = async () => {
 };
 
 const renderWindEffect = async (options) => {
-  await renderSolver(options);
+  const { services } = await renderSolver(options);
   await openWindEffect();
+  return { services };
 };
 
 const enterDirection = async (text) => {
@@ -93,6 +94,29 @@ it("takes the speeds in mph", async () => {
 
   // 10 mph is 4.4704 m/s, and drift is proportional to the crosswind.
   expect(screen.getByLabelText("600 m, 10 mph: 1.5 MIL left")).toBeVisible();
+});
+
+it("keeps the speed range across a restart", async () => {
+  const { services } = await renderWindEffect();
+  await fillFields({ "Speed from": "1", "Up to": "5" });
+
+  await restartApp(services);
+  await openWindEffect();
+
+  expect(getField("Speed from")).toHaveDisplayValue("1");
+  expect(getField("Up to")).toHaveDisplayValue("5");
+});
+
+it("has round speeds in mph after a switch to imperial", async () => {
+  await renderWindEffect();
+  await fillFields({ "Up to": "6" });
+
+  await openTab("More");
+  await pressButton(/^Settings/);
+  await pressSegment("Imperial");
+  await openTab("Tools");
+
+  expect(screen.getByLabelText(/^100 yd, 25 mph/)).toBeVisible();
 });
 
 it("shows the error of a speed instead of a stale grid", async () => {

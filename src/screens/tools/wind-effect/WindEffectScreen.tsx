@@ -13,14 +13,13 @@ import {
 } from "../../../components";
 import { type SolverSetup, useCorrectionUnit, useKeepScreenAwake } from "../../../hooks";
 import {
-  DEFAULT_WIND_SPEED_RANGES,
   parseWindSpeedRange,
   RANGE_BOUNDS,
   updateWindSpeedRange,
   WIND_SPEED_RULE,
-  type WindSpeedRange,
 } from "../../../validation";
 import { DirectionCard } from "./DirectionCard";
+import { useWindSpeedRange } from "./useWindSpeedRange";
 import { WindGridSection } from "./WindGridSection";
 
 const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
@@ -29,10 +28,9 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
   useKeepScreenAwake();
 
   // The direction and the speed unit follow the solver until they are edited here.
-  const defaultFields = DEFAULT_WIND_SPEED_RANGES[setup.input.windSpeed.unit];
   const [editedDirectionDeg, setDirectionDeg] = useState<number>();
   const directionDeg = editedDirectionDeg ?? setup.trajectoryInput.windDirectionDeg;
-  const [fields = defaultFields, setFields] = useState<WindSpeedRange>();
+  const [fields, saveFields] = useWindSpeedRange(setup.input.windSpeed.unit);
   const { range, errors } = useMemo(() => parseWindSpeedRange(fields), [fields]);
 
   // The fields and the clock render first, and the grid skips inputs that are already outdated.
@@ -54,7 +52,7 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
             rule={WIND_SPEED_RULE}
             value={{ text: fields[bound], unit: fields.unit }}
             error={errors[bound]}
-            onChange={(speed) => setFields(updateWindSpeedRange(fields, bound, speed))}
+            onChange={(speed) => saveFields(updateWindSpeedRange(fields, bound, speed))}
           />
         ))}
       </FieldRow>

@@ -1,0 +1,3 @@
+export * from "./converterRules";
+export * from "./faceDiscipline";
+export * from "./windSpeedRange";
