@@ -8,10 +8,13 @@ type MeasuredWidth = { width: number; onLayout: (event: LayoutChangeEvent) => vo
 /** The width of the view that gets `onLayout`. Until it has one, that of a screen's content. */
 export const useMeasuredWidth = (): MeasuredWidth => {
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const [measuredWidth, setMeasuredWidth] = useState<number>();
 
   return {
-    width: measuredWidth || contentWidth,
-    onLayout: (event) => setMeasuredWidth(event.nativeEvent.layout.width),
+    width: measuredWidth ?? contentWidth,
+    onLayout: ({ nativeEvent: { layout } }) => {
+      // A view on a covered screen can report a width of 0.
+      if (layout.width > 0) setMeasuredWidth(layout.width);
+    },
   };
 };

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import memoizeOne from "memoize-one";
 
 import type { UnitSystem } from "../units";
 import {
@@ -22,24 +22,26 @@ const getDisplayedDraft = (
 ): SolverDraft =>
   storedDraft ? convertSolverDraft(storedDraft, unitSystem) : createSolverDraft(unitSystem);
 
+/** Several cards use the draft, and share one parse of each change. */
+const parseStoredDraft = memoizeOne(
+  (storedDraft: SolverDraft | undefined, unitSystem: UnitSystem) => {
+    const draft = getDisplayedDraft(storedDraft, unitSystem);
+    return { draft, ...parseSolverDraft(draft) };
+  },
+);
+
 /** The solver's fields, stored on every change, with their parsed values or errors. */
 export const useSolverDraft = (): SolverDraftAccess => {
   const storedDraft = useDatabaseValue(({ store }) => store.getState().solverDraft);
   const unitSystem = usePreference("unitSystem");
   const runWrite = useWriteOperation();
 
-  const updateDraft = useCallback(
-    (changes: Partial<SolverDraft>) => {
-      runWrite((database) => {
-        const currentDraft = getDisplayedDraft(database.store.getState().solverDraft, unitSystem);
-        database.saveSolverDraft({ ...currentDraft, ...changes });
-      });
-    },
-    [runWrite, unitSystem],
-  );
+  const updateDraft = (changes: Partial<SolverDraft>): void => {
+    runWrite((database) => {
+      const currentDraft = getDisplayedDraft(database.store.getState().solverDraft, unitSystem);
+      database.saveSolverDraft({ ...currentDraft, ...changes });
+    });
+  };
 
-  return useMemo(() => {
-    const draft = getDisplayedDraft(storedDraft, unitSystem);
-    return { draft, updateDraft, ...parseSolverDraft(draft) };
-  }, [storedDraft, unitSystem, updateDraft]);
+  return { ...parseStoredDraft(storedDraft, unitSystem), updateDraft };
 };

@@ -4,11 +4,11 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { type ReactElement, useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Icon, Text } from "../../components";
 import type { RouteName } from "../../types";
 import { ALL_SCREENS } from "./allScreens";
+import { TabButton } from "./TabButton";
 import { TABS } from "./tabs";
 
 /** While hidden, it still fills the bottom safe area, so no screen handles that inset itself. */
@@ -33,30 +33,15 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       {!isHidden && (
         <View role="tablist" className="flex-row border-t-2 border-border">
-          {TABS.map(({ name, icon }, index) => {
-            const isSelected = index === state.index;
-            return (
-              <Pressable
-                key={name}
-                role="tab"
-                aria-label={t(`common.tabs.${name}`)}
-                aria-selected={isSelected}
-                onPress={() => selectTab(index)}
-                className="flex-1 items-center gap-0.5 pb-1.5 pt-2 active:bg-accent/20"
-              >
-                <Icon icon={icon} tone={isSelected ? "accent" : "muted"} size={22} />
-                <View className={`px-0.5 ${isSelected ? "bg-accent" : ""}`}>
-                  <Text
-                    variant="label"
-                    tone={isSelected ? "background" : "muted"}
-                    maxFontSizeMultiplier={1}
-                  >
-                    {t(`common.tabs.${name}`)}
-                  </Text>
-                </View>
-              </Pressable>
-            );
-          })}
+          {TABS.map(({ name, icon }, index) => (
+            <TabButton
+              key={name}
+              icon={icon}
+              label={t(`common.tabs.${name}`)}
+              isSelected={index === state.index}
+              onPress={() => selectTab(index)}
+            />
+          ))}
         </View>
       )}
     </View>

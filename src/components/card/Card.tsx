@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 const BORDER_CLASSES = {
   border: "border-border",
@@ -24,6 +25,7 @@ export const Card = ({
   accessibilityLabel,
   className = "",
 }: Props): ReactElement => {
+  const handlePress = useLatestCallback(() => onPress?.());
   const cardClass = `border-2 bg-surface p-3 ${BORDER_CLASSES[tone]} ${className}`;
   if (!onPress) return <View className={cardClass}>{children}</View>;
 
@@ -31,7 +33,7 @@ export const Card = ({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className={`${cardClass} active:bg-accent/20`}
     >
       {children}

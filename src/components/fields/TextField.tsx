@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
 import { ThemedTextInput, type ThemedTextInputProps } from "./ThemedTextInput";
@@ -35,6 +36,11 @@ export const TextField = ({
   ...inputProps
 }: TextFieldProps): ReactElement => {
   const [isFocused, setIsFocused] = useState(false);
+  const handleChange = useLatestCallback(onChange);
+  const handleBlur = useLatestCallback(() => {
+    setIsFocused(false);
+    onBlur?.();
+  });
 
   return (
     <FieldFrame
@@ -51,12 +57,9 @@ export const TextField = ({
         // A font size without a line height: iOS misplaces single-line input text that has one.
         className={`flex-1 py-2.5 pl-0.5 font-mono text-[17px] text-text ${accessory ? "pr-0.5" : "pr-2"} ${inputProps.multiline ? "min-h-28" : ""}`}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
-        onChangeText={onChange}
+        onChangeText={handleChange}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
+        onBlur={handleBlur}
       />
       {accessory}
     </FieldFrame>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import type { Quantity, Unit } from "../../units";
 import { changeQuantityUnit, type QuantityRule } from "../../validation";
@@ -23,7 +24,7 @@ export const UnitButton = <U extends Unit>({
   const { t } = useTranslation();
   const [conversion, setConversion] = useState<{ source: Quantity<U>; result: Quantity<U> }>();
 
-  const selectNextUnit = (): void => {
+  const selectNextUnit = useLatestCallback(() => {
     const isUnedited =
       conversion?.result.text === value.text && conversion.result.unit === value.unit;
     const source = isUnedited ? conversion.source : value;
@@ -31,7 +32,7 @@ export const UnitButton = <U extends Unit>({
     const result = changeQuantityUnit(source, rule, nextUnit);
     setConversion({ source, result });
     onChange(result);
-  };
+  });
 
   return (
     <Pressable

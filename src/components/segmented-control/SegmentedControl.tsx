@@ -1,9 +1,37 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { Text } from "../text/Text";
 
 export type Option<Value extends string> = { value: Value; label: string };
+
+type SegmentProps = { label: string; isSelected: boolean; onSelect: () => void };
+
+/** Segments share the spare width equally, so a long label keeps its margins at a large text size. */
+const Segment = ({ label, isSelected, onSelect }: SegmentProps): ReactElement => {
+  const handlePress = useLatestCallback(() => !isSelected && onSelect());
+
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      hitSlop={2}
+      onPress={handlePress}
+      className={`min-h-11 min-w-11 shrink grow items-center justify-center px-1 ${isSelected ? "bg-accent active:bg-accent/70" : "active:bg-accent/20"}`}
+    >
+      <Text
+        variant="heading"
+        tone={isSelected ? "background" : "muted"}
+        maxFontSizeMultiplier={1.15}
+        className="text-center"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+};
 
 type Props<Value extends string> = {
   accessibilityLabel: string;
@@ -23,27 +51,13 @@ export const SegmentedControl = <Value extends string>({
     aria-label={accessibilityLabel}
     className="flex-row border-2 border-border"
   >
-    {options.map((option) => {
-      const isSelected = option.value === value;
-      return (
-        <Pressable
-          key={option.value}
-          role="radio"
-          aria-label={option.label}
-          aria-checked={isSelected}
-          hitSlop={2}
-          onPress={() => !isSelected && onChange(option.value)}
-          className={`min-h-11 flex-1 items-center justify-center ${isSelected ? "bg-accent active:bg-accent/70" : "active:bg-accent/20"}`}
-        >
-          <Text
-            variant="heading"
-            tone={isSelected ? "background" : "muted"}
-            className="text-center"
-          >
-            {option.label}
-          </Text>
-        </Pressable>
-      );
-    })}
+    {options.map((option) => (
+      <Segment
+        key={option.value}
+        label={option.label}
+        isSelected={option.value === value}
+        onSelect={() => onChange(option.value)}
+      />
+    ))}
   </View>
 );

@@ -16,9 +16,9 @@ const ROW_CLASSES = { none: "", tint: "bg-accent/15", inverse: "bg-accent" } as 
 /** Below this window width, divided by the font scale, cells use the caption size. */
 const COMPACT_WIDTH = 360;
 
-const getColumnStyle = ({ flex = 1 }: TableColumn, index: number): TextStyle => ({
+const getColumnStyle = (columnIndex: number, flex = 1): TextStyle => ({
   flex,
-  textAlign: index === 0 ? "left" : "right",
+  textAlign: columnIndex === 0 ? "left" : "right",
 });
 
 const HEADER_LINES = [
@@ -37,7 +37,7 @@ export const TableHeader = ({ columns }: { columns: readonly TableColumn[] }): R
               variant={variant}
               tone="muted"
               maxFontSizeMultiplier={1}
-              style={getColumnStyle(column, index)}
+              style={getColumnStyle(index, column.flex)}
             >
               {column[field]}
             </Text>
@@ -46,6 +46,33 @@ export const TableHeader = ({ columns }: { columns: readonly TableColumn[] }): R
       ),
     )}
   </View>
+);
+
+type CellProps = {
+  text: string;
+  columnIndex: number;
+  flex?: number;
+  tone?: Tone;
+  isInverse: boolean;
+  isCompact: boolean;
+};
+
+/** Its props are primitive, so a row renders only the cells that change. */
+const TableCell = ({
+  text,
+  columnIndex,
+  flex,
+  tone,
+  isInverse,
+  isCompact,
+}: CellProps): ReactElement => (
+  <Text
+    variant={isInverse ? "strong" : "table"}
+    tone={isInverse ? "background" : tone}
+    style={[getColumnStyle(columnIndex, flex), isCompact && { fontSize: 12 }]}
+  >
+    {text}
+  </Text>
 );
 
 type RowProps = {
@@ -64,21 +91,21 @@ export const TableRow = ({
 }: RowProps): ReactElement => {
   const { width, fontScale } = useWindowDimensions();
   const isInverse = highlight === "inverse";
-  const sizeStyle = width / fontScale < COMPACT_WIDTH && { fontSize: 12 };
   const accessibilityLabel = columns
     .map(({ title, unit }, index) => [title, cells[index], unit].filter(Boolean).join(" "))
     .join(", ");
   const rowClass = `flex-row items-center border-b border-border/50 px-2 py-1 ${ROW_CLASSES[highlight]}`;
 
   const content = columns.map((column, index) => (
-    <Text
+    <TableCell
       key={index}
-      variant={isInverse ? "strong" : "table"}
-      tone={isInverse ? "background" : column.tone}
-      style={[getColumnStyle(column, index), sizeStyle]}
-    >
-      {cells[index]}
-    </Text>
+      text={cells[index]}
+      columnIndex={index}
+      flex={column.flex}
+      tone={column.tone}
+      isInverse={isInverse}
+      isCompact={width / fontScale < COMPACT_WIDTH}
+    />
   ));
 
   return onPress ? (

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
 import type { ColorToken } from "../../theme";
@@ -32,15 +32,18 @@ export const MAXIMUM_FONT_SCALE = 1.3;
 
 type Props = TextProps & { variant?: keyof typeof VARIANT_CLASSES; tone?: Tone };
 
-export const Text = ({
+/** Memoised, because the React Compiler does not cache the elements of a mapped list one by one. */
+export const Text = memo(function Text({
   variant = "body",
   tone = "text",
   className = "",
   ...textProps
-}: Props): ReactElement => (
-  <NativeText
-    className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
-    maxFontSizeMultiplier={variant === "body" ? undefined : MAXIMUM_FONT_SCALE}
-    {...textProps}
-  />
-);
+}: Props): ReactElement {
+  return (
+    <NativeText
+      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      maxFontSizeMultiplier={variant === "body" ? undefined : MAXIMUM_FONT_SCALE}
+      {...textProps}
+    />
+  );
+});
