@@ -1,8 +1,12 @@
 const matchName = (name) => ({ name, exact: typeof name === "string" });
 
-export const pressButton = (page, name) => page.getByRole("button", matchName(name)).click();
+export const getButton = (page, name) => page.getByRole("button", matchName(name));
 
-export const pressSegment = (page, name) => page.getByRole("radio", matchName(name)).click();
+export const pressButton = (page, name) => getButton(page, name).click();
+
+export const getSegment = (page, name) => page.getByRole("radio", matchName(name));
+
+export const pressSegment = (page, name) => getSegment(page, name).click();
 
 export const openTab = (page, name) => page.getByRole("tab", matchName(name)).click();
 

@@ -1,74 +1,75 @@
 import { median } from "d3-array";
 
+import { getButton, getField, getSegment } from "../actions";
 import { test } from "../fixtures";
+import { installFrameRecorder, readFrameTimes } from "./frameRecorder";
 
 const CPU_THROTTLING_RATE = 4;
-const RUN_COUNT = 3;
+const RUN_COUNT = Number(process.env.RUN_COUNT ?? 3);
 /** Lets `preloadCollections` finish. `npm run bench -- log` times a list that is not preloaded. */
 const PRELOAD_DELAY_MS = 3000;
-const QUIET_PERIOD_MS = 350;
+const QUIET_PERIOD_MS = 250;
 
-/** Runs in the page. Records the last input event, and the end of each frame with a DOM change. */
-const installFrameRecorder = () => {
-  for (const type of ["click", "input"]) {
-    const startRecording = () => (window.timing = { startMs: performance.now(), frameEndsMs: [] });
-    window.addEventListener(type, startRecording, { capture: true });
-  }
+/**
+ * Each `measure…` function times one input event. What a user does before that event, such as
+ * scrolling, touching down or focusing the field, is done and drawn first.
+ */
+const createTimer = (page, session, timingsByName) => {
+  const setThrottlingRate = (rate) => session.send("Emulation.setCPUThrottlingRate", { rate });
 
-  const recordFrameEnd = () => window.timing?.frameEndsMs.push(performance.now());
-  new MutationObserver(() =>
-    requestAnimationFrame(() => scheduler.postTask(recordFrameEnd, { priority: "user-blocking" })),
-  ).observe(document, {
-    subtree: true,
-    childList: true,
-    characterData: true,
-    attributeFilter: ["value", "aria-checked"],
-  });
-};
+  const measureAction = async (name, action) => {
+    await page.waitForTimeout(QUIET_PERIOD_MS);
+    await setThrottlingRate(CPU_THROTTLING_RATE);
+    await action();
+    await page.waitForTimeout(QUIET_PERIOD_MS);
+    (timingsByName[name] ??= []).push(await page.evaluate(readFrameTimes, QUIET_PERIOD_MS));
+    await setThrottlingRate(1);
+  };
 
-/** Runs in the page. Resolves once the main thread has been idle for a whole quiet period. */
-const readTiming = async (quietPeriodMs) => {
-  const { startMs, frameEndsMs } = window.timing;
-  let frameCount;
-  do {
-    frameCount = frameEndsMs.length;
-    await new Promise((resolve) => setTimeout(resolve, quietPeriodMs));
-    await scheduler.postTask(() => undefined, { priority: "background" });
-  } while (frameEndsMs.length > frameCount);
-  return { firstMs: frameEndsMs[0] - startMs, lastMs: frameEndsMs.at(-1) - startMs };
+  const measurePress = async (name, locator) => {
+    await locator.hover();
+    await page.mouse.down();
+    await measureAction(name, () => page.mouse.up());
+  };
+
+  return {
+    measureAction,
+    measurePress,
+    measureButton: (name, label) => measurePress(name, getButton(page, label).first()),
+    measureSegment: (name, label) => measurePress(name, getSegment(page, label)),
+    measureTab: (name, label) => measurePress(name, page.getByRole("tab", { name: label })),
+    measureTyping: async (name, label, text) => {
+      await getField(page, label).selectText();
+      await measureAction(name, () => page.keyboard.insertText(text));
+    },
+  };
 };
 
 /**
- * Prints the median times of the actions in `visitScreens(page, measure)`, for each data set.
- * `measure(name, action)` times the last input event of `action` to the first and to the last frame
- * that it changes. Each run reloads the app, so every screen is timed on its first opening.
+ * Prints the median times of the actions in `visitScreens(page, timer)`, for each data set. Each run
+ * reloads the app, so every screen is timed on its first opening.
  */
 export const defineTimings = (title, visitScreens) => {
   for (const dataSet of ["sample", "large"]) {
     test(`${title} @${dataSet}`, async ({ page }) => {
-      const session = await page.context().newCDPSession(page);
-      const setThrottlingRate = (rate) => session.send("Emulation.setCPUThrottlingRate", { rate });
       const timingsByName = {};
+      const timer = createTimer(page, await page.context().newCDPSession(page), timingsByName);
       await page.addInitScript(installFrameRecorder);
+      // The sample data would otherwise keep the inputs of the previous run.
+      await page.addInitScript(() => sessionStorage.clear());
 
       for (let runIndex = 0; runIndex < RUN_COUNT; runIndex += 1) {
         await page.goto(`/?data=${dataSet}`);
         await page.getByRole("heading").first().waitFor();
         await page.waitForTimeout(PRELOAD_DELAY_MS);
-        await visitScreens(page, async (name, action) => {
-          await page.waitForTimeout(QUIET_PERIOD_MS);
-          await setThrottlingRate(CPU_THROTTLING_RATE);
-          await action();
-          (timingsByName[name] ??= []).push(await page.evaluate(readTiming, QUIET_PERIOD_MS));
-          await setThrottlingRate(1);
-        });
+        await visitScreens(page, timer);
       }
 
       console.table(
         Object.entries(timingsByName).map(([name, timings]) => ({
           [`${title}, ${dataSet} data`]: name,
           "first frame ms": Math.round(median(timings, (timing) => timing.firstMs)),
-          "last frame ms": Math.round(median(timings, (timing) => timing.lastMs)),
+          "complete ms": Math.round(median(timings, (timing) => timing.completeMs)),
         })),
       );
     });

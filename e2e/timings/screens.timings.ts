@@ -4,111 +4,106 @@ import { fillFields, openTab, pressButton, pressSegment, selectOption } from "..
 import { chooseChronographFile, createPlainListFile } from "../chronographActions";
 import { defineTimings } from "./defineTimings";
 
-defineTimings("Solver", async (page, measure) => {
-  await measure("input: step the distance", () => pressButton(page, "Increase distance"));
-  await measure("input: type the distance", () => fillFields(page, { "Target distance": "875" }));
-  await measure("open: wind sheet", () => pressButton(page, /^Wind:/));
-  await measure("input: wind speed", () => fillFields(page, { "Wind speed": "7" }));
+defineTimings("Solver", async (page, timer) => {
+  await timer.measureButton("input: step the distance", "Increase distance");
+  await timer.measureTyping("input: type the distance", "Target distance", "875");
+  await timer.measureButton("open: wind sheet", /^Wind:/);
+  await timer.measureTyping("input: wind speed", "Wind speed", "7");
   await pressButton(page, "Done");
-  await measure("open: drop table", () => pressButton(page, "Table"));
-  await measure("input: table unit", () => pressSegment(page, "MOA"));
-  await measure("input: table step", () => fillFields(page, { Step: "10" }));
+  await timer.measureButton("open: drop table", "Table");
+  await timer.measureSegment("input: table unit", "MOA");
+  await timer.measureTyping("input: table step", "Step", "10");
   await pressButton(page, "Back");
-  await measure("open: chart", () => pressButton(page, "Chart"));
+  await timer.measureButton("open: chart", "Chart");
   await pressButton(page, "Back");
-  await measure("open: target", () => pressButton(page, "Target"));
-  await measure("input: windage dial", () => pressButton(page, /click right/i));
+  await timer.measureButton("open: target", "Target");
+  await timer.measureButton("input: windage dial", /click right/i);
   await pressButton(page, "Back");
-  await measure("open: load chooser", () => pressButton(page, /^Selected load/));
-  await measure("open: load editor", () => pressButton(page, "Edit load"));
-  await measure("input: bullet length", () => fillFields(page, { Length: "1.4" }));
+  await timer.measureButton("open: load chooser", /^Selected load/);
+  await timer.measureButton("open: load editor", "Edit load");
+  await timer.measureTyping("input: bullet length", "Length", "1.4");
   await pressButton(page, "Save load");
   await pressButton(page, /^Selected load/);
-  await measure("open: rifle list", () => pressButton(page, "All rifles"));
-  await measure("open: rifle", () => pressButton(page, /^Match rifle/));
+  await timer.measureButton("open: rifle list", "All rifles");
+  await timer.measureButton("open: rifle", /^Match rifle/);
 });
 
-defineTimings("Long range", async (page, measure) => {
-  await measure("open: shot details", () => pressButton(page, /^Shot details/));
+defineTimings("Long range", async (page, timer) => {
+  await timer.measureButton("open: shot details", /^Shot details/);
   await pressButton(page, "Back");
-  await measure("open: corrections", () => pressButton(page, /^Corrections/));
-  await measure("input: spin drift", () =>
-    page.getByRole("switch", { name: "Spin drift" }).click(),
-  );
+  await timer.measureButton("open: corrections", /^Corrections/);
+  await timer.measurePress("input: spin drift", page.getByRole("switch", { name: "Spin drift" }));
   await pressButton(page, "Back");
-  await measure("open: truing", () => pressButton(page, /^Truing/));
-  await measure("input: truing", () => fillFields(page, { "Elevation that hit": "4.8" }));
+  await timer.measureButton("open: truing", /^Truing/);
+  await timer.measureTyping("input: truing", "Elevation that hit", "4.8");
   await pressButton(page, "Back");
   await pressButton(page, "Discard");
-  await measure("open: reticle", () => pressButton(page, /^Reticle/));
+  await timer.measureButton("open: reticle", /^Reticle/);
   await pressButton(page, "Back");
-  await measure("open: hunting range", () => pressButton(page, /^Hunting range/));
+  await timer.measureButton("open: hunting range", /^Hunting range/);
   await fillFields(page, { "Vital diameter": "1" });
-  await measure("input: vital zone", () => fillFields(page, { "Vital diameter": "15" }));
+  await timer.measureTyping("input: vital zone", "Vital diameter", "15");
   await pressButton(page, "Back");
-  await measure("open: range card", () => pressButton(page, /^Range card/));
+  await timer.measureButton("open: range card", /^Range card/);
 });
 
-defineTimings("Load Dev", async (page, measure) => {
-  await measure("open: test list", () => openTab(page, "Load Dev"));
-  await measure("open: planner", () => pressButton(page, "New test"));
+defineTimings("Load Dev", async (page, timer) => {
+  await timer.measureTab("open: test list", "Load Dev");
+  await timer.measureButton("open: planner", "New test");
   await fillFields(page, { "Start charge": "4", Step: "0.3" });
-  await measure("input: start charge", () => fillFields(page, { "Start charge": "41" }));
+  await timer.measureTyping("input: start charge", "Start charge", "41");
   await pressButton(page, "Back");
   await pressButton(page, "Discard");
-  await measure("open: test overview", () => pressButton(page, /^OCW · Powder B/));
-  await measure("open: recording", () => pressButton(page, "Resume recording"));
-  await measure("input: next charge", () => pressButton(page, "Next charge"));
-  await measure("input: velocity", () => fillFields(page, { "Shot 1 velocity": "806" }));
+  await timer.measureButton("open: test overview", /^OCW · Powder B/);
+  await timer.measureButton("open: recording", "Resume recording");
+  await timer.measureButton("input: next charge", "Next charge");
+  await timer.measureTyping("input: velocity", "Shot 1 velocity", "806");
   await pressButton(page, "Back");
   await pressButton(page, "Back");
-  await measure("open: result", () => pressButton(page, /^OCW · Powder A/));
-  await measure("open: correct details", () => pressButton(page, "Correct details"));
+  await timer.measureButton("open: result", /^OCW · Powder A/);
+  await timer.measureButton("open: correct details", "Correct details");
   await pressButton(page, "Measure on photo");
-  await measure("open: photo measurement", () => pressButton(page, /^Use photo 1/));
-  await measure("input: measured charge", () => pressButton(page, "Next charge"));
+  await timer.measureButton("open: photo measurement", /^Use photo 1/);
+  await timer.measureButton("input: measured charge", "Next charge");
   await pressButton(page, "Back");
   await pressButton(page, "Import chronograph");
   await chooseChronographFile(page, createPlainListFile(range(800, 821)));
   await pressSegment(page, "m/s");
-  await measure("open: chronograph preview", () => pressButton(page, "Preview"));
-  await measure("input: drop a reading", () => pressButton(page, "Drop reading 1"));
+  await timer.measureButton("open: chronograph preview", "Preview");
+  await timer.measureButton("input: drop a reading", "Drop reading 1");
 });
 
-defineTimings("Log", async (page, measure) => {
-  await measure("open: sessions", () => openTab(page, "Log"));
-  await measure("input: filter", () => selectOption(page, "Filter by rifle", "Match rifle .308"));
-  await measure("open: session", () =>
-    page
-      .getByRole("button", { name: /^Heath Range/ })
-      .first()
-      .click(),
+defineTimings("Log", async (page, timer) => {
+  await timer.measureTab("open: sessions", "Log");
+  await timer.measureAction("input: filter", () =>
+    selectOption(page, "Filter by rifle", "Match rifle .308"),
   );
-  await measure("open: session editor", () => pressButton(page, "Edit session"));
-  await measure("input: group size", () => fillFields(page, { "Group 1 size": "60" }));
+  await timer.measureButton("open: session", /^Heath Range/);
+  await timer.measureButton("open: session editor", "Edit session");
+  await timer.measureTyping("input: group size", "Group 1 size", "60");
   await pressButton(page, "Save session");
   await pressButton(page, "Back");
-  await measure("open: field log", () => pressSegment(page, "Field log"));
-  await measure("open: field entry", () => pressButton(page, "Record a hit"));
-  await measure("open: field log after a save", () => pressButton(page, "Save entry"));
-  await measure("open: venues", () => pressSegment(page, "Venues"));
+  await timer.measureSegment("open: field log", "Field log");
+  await timer.measureButton("open: field entry", "Record a hit");
+  await timer.measureButton("open: field log after a save", "Save entry");
+  await timer.measureSegment("open: venues", "Venues");
 });
 
-defineTimings("Tools and More", async (page, measure) => {
-  await measure("open: tools", () => openTab(page, "Tools"));
-  await measure("open: wind effect", () => pressButton(page, /^Wind Effect/));
-  await measure("input: wind range", () => fillFields(page, { "Up to": "14" }));
+defineTimings("Tools and More", async (page, timer) => {
+  await timer.measureTab("open: tools", "Tools");
+  await timer.measureButton("open: wind effect", /^Wind Effect/);
+  await timer.measureTyping("input: wind range", "Up to", "14");
   await pressButton(page, "Back");
-  await measure("open: converter", () => pressButton(page, "Temperature converter"));
-  await measure("input: converter", () => fillFields(page, { Celsius: "-40" }));
-  await measure("open: more", () => openTab(page, "More"));
-  await measure("open: guidance", () => pressButton(page, /^Guidance/));
+  await timer.measureButton("open: converter", "Temperature converter");
+  await timer.measureTyping("input: converter", "Celsius", "-40");
+  await timer.measureTab("open: more", "More");
+  await timer.measureButton("open: guidance", /^Guidance/);
   await fillFields(page, { "Search the guidance": "p" });
-  await measure("input: search", () => fillFields(page, { "Search the guidance": "pressure" }));
+  await timer.measureTyping("input: search", "Search the guidance", "pressure");
   await pressButton(page, "Back");
-  await measure("open: backup", () => pressButton(page, /^Backup/));
+  await timer.measureButton("open: backup", /^Backup/);
   await pressButton(page, "Back");
-  await measure("open: settings", () => pressButton(page, /^Settings/));
-  await measure("input: unit system", () => pressSegment(page, "Imperial"));
-  await measure("input: theme", () => pressSegment(page, /^Daylight/));
+  await timer.measureButton("open: settings", /^Settings/);
+  await timer.measureSegment("input: unit system", "Imperial");
+  await timer.measureSegment("input: theme", /^Daylight/);
 });
