@@ -4,6 +4,7 @@ import {
   COLLECTIONS,
   getReferencedId,
   listPhotoNames,
+  mapCollections,
   type Reference,
   type StoredRecord,
 } from "./collections";
@@ -42,9 +43,7 @@ export const findDeletionScope = (
   collection: CollectionName,
   id: string,
 ): DeletionScope => {
-  const scope = Object.fromEntries(
-    COLLECTION_NAMES.map((name) => [name, new Set()]),
-  ) as DeletionScope;
+  const scope = mapCollections(() => new Set<string>());
   scope[collection].add(id);
 
   for (const name of COLLECTION_NAMES) {

@@ -1,5 +1,6 @@
 import { range } from "d3-array";
 
+import { exportText, importContent } from "../../../test/factories/backup";
 import { createTestDatabase } from "../../../test/factories/database";
 import { createVenue } from "../../../test/factories/log";
 import { Database } from "./database";
@@ -22,6 +23,19 @@ it("reads every collection in the background", () => {
   const database = openDatabaseWithVenues(250);
 
   preloadCollections(database);
+  jest.runAllTimers();
+
+  expect(database.store.getState().collections.get("venues").records.size).toBe(250);
+});
+
+it("reads every collection again after an import", async () => {
+  const backupText = await exportText(openDatabaseWithVenues(250));
+  jest.useFakeTimers();
+  const database = openDatabaseWithVenues(1);
+  preloadCollections(database);
+  jest.runAllTimers();
+
+  await importContent(database, backupText);
   jest.runAllTimers();
 
   expect(database.store.getState().collections.get("venues").records.size).toBe(250);

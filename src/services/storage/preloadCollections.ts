@@ -6,7 +6,8 @@ const START_DELAY_MS = 500;
 
 /**
  * Reads the unread collections one batch per task, so that a long log is in memory before its tab
- * opens and no input waits for it. Returns a function that stops the reading.
+ * opens and no input waits for it. Starts again whenever `database` discards its cache, as it does
+ * after an import. Returns a function that stops the reading.
  */
 export const preloadCollections = (database: Database): (() => void) => {
   const readNextBatch = (): void => {
@@ -18,5 +19,14 @@ export const preloadCollections = (database: Database): (() => void) => {
   };
 
   let timer = setTimeout(readNextBatch, START_DELAY_MS);
-  return () => clearTimeout(timer);
+  const unsubscribe = database.store.subscribe((state, previousState) => {
+    if (state.pendingReads === previousState.pendingReads) return;
+    clearTimeout(timer);
+    timer = setTimeout(readNextBatch, START_DELAY_MS);
+  });
+
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 };
