@@ -13,15 +13,7 @@ import {
   Screen,
   SegmentedControl,
 } from "../../../components";
-import {
-  useAppNavigation,
-  useEditorForm,
-  useLocationRequest,
-  useNameOptions,
-  usePreference,
-  useRecordId,
-} from "../../../hooks";
-import { saveRecord } from "../../../services/storage";
+import { useNameOptions, usePreference } from "../../../hooks";
 import { formatDayAndTime } from "../../../units";
 import {
   createFieldEntryForm,
@@ -30,6 +22,7 @@ import {
   type FieldEntry,
   fieldEntryFormSchema,
 } from "../../../validation";
+import { useLocatedRecordEditor } from "../useLocatedRecordEditor";
 import { LocationSwitch } from "./LocationSwitch";
 
 /** An `entry` without an id holds the values that a new one starts from. */
@@ -37,22 +30,17 @@ type Props = { entry: Partial<FieldEntry> };
 
 export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const id = useRecordId(entry.id);
   const unitSystem = usePreference("unitSystem");
   const rifleOptions = useNameOptions("rifles", t("log.noRifle"));
-  const locationRequest = useLocationRequest();
   const [defaultValues] = useState(() => createFieldEntryForm(entry, unitSystem));
-  const isNew = entry.id === undefined;
+  const { id } = entry;
+  const isNew = id === undefined;
 
-  const { form, submitForm, releaseGuard } = useEditorForm({
+  const { form, submitForm, releaseGuard, locationRequest } = useLocatedRecordEditor({
+    collection: "fieldEntries",
+    storedId: id,
     schema: fieldEntryFormSchema,
     defaultValues,
-    saveValues: (database, values) => saveRecord(database, "fieldEntries", { ...values, id }),
-    onSaved: () => {
-      void locationRequest.attachPendingFix("fieldEntries", id);
-      navigation.goBack();
-    },
   });
   const { control } = form;
 

@@ -10,33 +10,19 @@ import {
   Screen,
   SegmentedControl,
 } from "../../../components";
-import {
-  useAppNavigation,
-  useEditorForm,
-  useLocationRequest,
-  usePreference,
-  useRecord,
-  useRecordId,
-} from "../../../hooks";
-import { saveRecord } from "../../../services/storage";
+import { usePreference, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { createVenueForm, DISTANCE_RULE, VENUE_TYPES, venueFormSchema } from "../../../validation";
+import { useLocatedRecordEditor } from "../useLocatedRecordEditor";
 
 export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const venue = useRecord("venues", route.params?.venueId);
-  const id = useRecordId(venue?.id);
-  const locationRequest = useLocationRequest();
-
-  const { form, submitForm } = useEditorForm({
+  const { form, submitForm, locationRequest } = useLocatedRecordEditor({
+    collection: "venues",
+    storedId: venue?.id,
     schema: venueFormSchema,
     defaultValues: createVenueForm(venue, usePreference("unitSystem")),
-    saveValues: (database, values) => saveRecord(database, "venues", { ...values, id }),
-    onSaved: () => {
-      void locationRequest.attachPendingFix("venues", id);
-      navigation.goBack();
-    },
   });
   const { control } = form;
 
