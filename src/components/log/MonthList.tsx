@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { format } from "date-fns/format";
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { isLogMonth, listMonthItems, type LogRecord, type MonthItem } from "../../analytics";
@@ -35,7 +35,6 @@ export const MonthList = <Entry extends LogRecord>({
   const [extent, setExtent] = useState({ resetKey, recordCount: INITIAL_RECORD_COUNT });
   if (extent.resetKey !== resetKey) setExtent({ resetKey, recordCount: INITIAL_RECORD_COUNT });
   const { recordCount } = extent;
-  const items = useMemo(() => listMonthItems(records, recordCount), [records, recordCount]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -48,27 +47,21 @@ export const MonthList = <Entry extends LogRecord>({
     }
   };
 
-  const renderItem = useCallback(
-    ({ item }: { item: MonthItem<Entry> }) => (
-      <View className="pb-3">
-        {isLogMonth(item) ? (
-          <SectionHeader
-            title={format(item.id, "MMMM yyyy")}
-            detail={describeMonth(item.records)}
-          />
-        ) : (
-          renderRecord(item)
-        )}
-      </View>
-    ),
-    [describeMonth, renderRecord],
+  const renderItem = ({ item }: { item: MonthItem<Entry> }): ReactElement => (
+    <View className="pb-3">
+      {isLogMonth(item) ? (
+        <SectionHeader title={format(item.id, "MMMM yyyy")} detail={describeMonth(item.records)} />
+      ) : (
+        renderRecord(item)
+      )}
+    </View>
   );
 
   return (
     <View className="-mt-2 flex-1">
       <FlashList
         ref={listRef}
-        data={items}
+        data={listMonthItems(records, recordCount)}
         drawDistance={LIST_DRAW_DISTANCE}
         renderItem={renderItem}
         keyExtractor={getItemKey}

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -30,7 +30,7 @@ export const VenueList = (): ReactElement => {
   const venues = useRecords("venues");
   const { status, requestCoordinates, cancelRequest } = useLocationRequest();
   const [origin, setOrigin] = useState<Coordinates>();
-  const listedVenues = useMemo(() => sortVenues(venues.values(), origin), [venues, origin]);
+  const listedVenues = sortVenues(venues.values(), origin);
 
   const changeSortOrder = async (sortOrder: (typeof SORT_ORDERS)[number]): Promise<void> => {
     if (sortOrder === "name") {

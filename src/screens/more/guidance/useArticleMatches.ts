@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from "react";
+import { useDeferredValue, useEffect } from "react";
 
 import { isBlank } from "../../../validation";
 import { type ArticleMatch, createArticleSearch } from "./createArticleSearch";
@@ -20,8 +20,5 @@ export const useArticleMatches = (query: string): ArticleMatch[] | undefined => 
     return () => clearTimeout(timer);
   }, []);
 
-  return useMemo(
-    () => (isBlank(deferredQuery) ? undefined : getArticleSearch()(deferredQuery)),
-    [deferredQuery],
-  );
+  return isBlank(deferredQuery) ? undefined : getArticleSearch()(deferredQuery);
 };
