@@ -1,6 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -12,12 +12,16 @@ import type { SessionSectionProps } from "./sessionSectionProps";
 /** Selects a stored venue, or takes the name of one that is added with the session. */
 export const VenueField = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
-  const { control } = form;
+  const { control, setFocus } = form;
   const venueOptions = useNameOptions("venues", t("log.noVenue"));
   const { value: isNew, onChange: setIsNew } = useController({
     control,
     name: "venue.isNew",
   }).field;
+
+  useEffect(() => {
+    if (isNew) setFocus("venue.name");
+  }, [isNew, setFocus]);
 
   return (
     <FieldWithAction
