@@ -38,6 +38,10 @@ export const logArticles = {
         body: "The shaded row is the best group. Groups are compared by angle, so 54 mm at 300 m beats 20 mm at 100 m. More shots make a larger group, so look at the shot count before you compare two.",
       },
       {
+        heading: "Dial to aim point",
+        body: "A group that you measured on a photo shows the clicks that would move its centre onto the aim point. They use the rifle's click value or, without a rifle, the one in Settings.",
+      },
+      {
         heading: "Deleting",
         body: "Deleting a session deletes its photos too. Deleting a rifle, a load or a venue keeps its sessions.",
       },

@@ -7,7 +7,7 @@ import { MeasurementEditor } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import type { ScreenProps, SessionGroupSummary } from "../../../types";
 import { SESSION_GROUP_SHOT_COUNT_RULE } from "../../../validation";
-import { useClickValue } from "./useClickValue";
+import { useClickValue } from "../useClickValue";
 
 const SHOTS = range(SESSION_GROUP_SHOT_COUNT_RULE.maximum).map((index) => ({
   label: String(index + 1),

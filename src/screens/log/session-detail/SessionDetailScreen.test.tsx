@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillFields, pressButton } from "../../../../test/actions";
+import { addSession, createSessionGroup } from "../../../../test/factories/log";
+import { createAlignment } from "../../../../test/factories/photoMeasurement";
 import { addThreeSessions, listButtonLabels, renderLog } from "../../../../test/flows/log";
 
 const renderSessionDetail = async () => {
@@ -14,6 +16,18 @@ it("shows a group in MOA and MIL", async () => {
   expect(
     screen.getByLabelText("Range 100 m, Shots 5, Size 20 mm, MOA 0.69, MIL 0.20"),
   ).toBeVisible();
+});
+
+it("shows the clicks that move a measured group onto the aim point", async () => {
+  // The centre is 20 mm right and 60 mm low, which is 0.1 and 0.3 MIL at 200 m.
+  const impacts = [-50, -70].map((y) => ({ x: 20, y }));
+  const photoMeasurement = { alignment: createAlignment(), impacts };
+  const groups = [{ ...createSessionGroup(20, 200, 2), photoMeasurement }];
+  await renderLog({ seed: (database) => addSession(database, { rifleId: "rifle-1", groups }) });
+
+  await pressButton(/16 Mar 2024/);
+
+  expect(screen.getByLabelText("Dial to aim point: U 3, L 1 clicks of 0.1 MIL")).toBeVisible();
 });
 
 it("shows an edit after saving", async () => {

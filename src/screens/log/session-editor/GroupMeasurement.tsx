@@ -6,7 +6,7 @@ import { summariseSessionGroup } from "../../../analytics";
 import { AimCorrection, MeasurePhotoButton } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { DISTANCE_RULE, parseQuantityField } from "../../../validation";
-import { useClickValue } from "../measure-groups/useClickValue";
+import { useClickValue } from "../useClickValue";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
 type Props = SessionSectionProps & {
@@ -14,7 +14,7 @@ type Props = SessionSectionProps & {
   onAddPhotos: (photoNames: string[]) => void;
 };
 
-/** The way to the photo of a group and, once it is measured, its clicks. */
+/** The button that measures a group on a photo and, once it is measured, its aim correction. */
 export const GroupMeasurement = ({ form, index, onAddPhotos }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
