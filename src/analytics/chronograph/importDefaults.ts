@@ -11,10 +11,11 @@ import type { ImportMapping } from "./planImport";
 import type { VelocitySeries } from "./readings";
 
 /**
- * An empty charge was not fired if it lies above the pressure limit, or if the test ended with
- * other charges saved or marked. Velocities alone may come from the import of an earlier file.
+ * The charges that may have been fired. An empty one was not if it lies above the pressure limit,
+ * or if the test ended with other charges saved or marked. Velocities alone may come from the
+ * import of an earlier file.
  */
-const listFiredCharges = (test: LoadTest, charges: readonly ChargeResult[]): ChargeResult[] => {
+const listCandidateCharges = (test: LoadTest, charges: readonly ChargeResult[]): ChargeResult[] => {
   const isComplete =
     test.status === "recorded" &&
     charges.some((charge) => isChargeSaved(charge) || charge.shots.some(({ impact }) => impact));
@@ -46,19 +47,21 @@ export const createDefaultMapping = (
   charges: readonly ChargeResult[],
   series: readonly VelocitySeries[],
 ): ImportMapping => {
-  const firedCharges = listFiredCharges(test, charges);
+  const candidateCharges = listCandidateCharges(test, charges);
   const medianShotCount = median(series, ({ velocities }) => velocities.length) ?? 0;
   const hasSeriesPerCharge =
-    medianShotCount <= test.shotsPerCharge || series.length === firedCharges.length;
+    medianShotCount <= test.shotsPerCharge || series.length === candidateCharges.length;
 
   if (!hasSeriesPerCharge) {
     return {
       mode: test.type === "ocw" && test.shotsPerCharge > 1 ? "round-robin" : "sequential",
-      chargeIndexes: firedCharges.map(({ index }) => index),
+      chargeIndexes: candidateCharges.map(({ index }) => index),
     };
   }
   return {
     mode: series.length > 1 ? "per-series" : "sequential",
-    chargeIndexes: selectNextCharges(test, firedCharges, series.length).map(({ index }) => index),
+    chargeIndexes: selectNextCharges(test, candidateCharges, series.length).map(
+      ({ index }) => index,
+    ),
   };
 };

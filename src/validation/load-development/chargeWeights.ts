@@ -11,14 +11,19 @@ export type ChargeSeries = { startCharge: ChargeWeight; step: ChargeWeight; char
 
 export const getWeightGr = (weight: ChargeWeight): number => Number(weight.text);
 
-const countFractionDigits = ({ text }: ChargeWeight): number => text.split(".").at(1)?.length ?? 0;
+const countTypedFractionDigits = ({ text }: ChargeWeight): number =>
+  text.split(".").at(1)?.length ?? 0;
 
 /** Rounding to the decimal places of the operands removes the binary floating-point error. */
 export const calculateChargeWeight = (
   { startCharge, step }: ChargeSeries,
   index: number,
 ): ChargeWeight => {
-  const fractionDigits = Math.max(1, countFractionDigits(startCharge), countFractionDigits(step));
+  const fractionDigits = Math.max(
+    1,
+    countTypedFractionDigits(startCharge),
+    countTypedFractionDigits(step),
+  );
   const weightGr = getWeightGr(startCharge) + index * getWeightGr(step);
   return { text: weightGr.toFixed(fractionDigits), unit: "gr" };
 };
@@ -33,7 +38,7 @@ export const createChargeWeightField = (
   rule: QuantityRule<"gr">,
 ): z.ZodType<ChargeWeight, ChargeWeight> =>
   createQuantityField(rule).refine(
-    (weight) => countFractionDigits(weight) <= MAXIMUM_CHARGE_FRACTION_DIGITS,
+    (weight) => countTypedFractionDigits(weight) <= MAXIMUM_CHARGE_FRACTION_DIGITS,
     {
       error: i18n.t("loadDevelopment.errors.tooPrecise", { count: MAXIMUM_CHARGE_FRACTION_DIGITS }),
       abort: true,
