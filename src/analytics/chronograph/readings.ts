@@ -70,3 +70,24 @@ export const toggleReading = (
     : readings.map((reading) =>
         reading.id === id ? { ...reading, isDropped: !reading.isDropped } : reading,
       );
+
+/** Later readings move up, as is right for a reading from another rifle. */
+export const dropSuspectReadings = (
+  readings: readonly ChronographReading[],
+): ChronographReading[] =>
+  readings.map((reading) => (reading.suspectReason ? { ...reading, isDropped: true } : reading));
+
+/** Later readings keep their shots, as is right for a shot that the chronograph misread. */
+export const replaceSuspectReadingsWithMissedShots = (
+  readings: readonly ChronographReading[],
+): ChronographReading[] =>
+  dropSuspectReadings(
+    readings
+      .filter(({ suspectReason, isDropped }) => suspectReason && !isDropped)
+      .reduce(insertMissedShot, readings),
+  );
+
+/** A state setter that takes only the function form. */
+export type ReadingsUpdater = (
+  updateReadings: (readings: ChronographReading[]) => ChronographReading[],
+) => void;

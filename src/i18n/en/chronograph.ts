@@ -46,8 +46,6 @@ export const chronograph = {
   notices: {
     noCharges: "Tap the charges that these readings belong to.",
     complete: "The number of readings matches the number of shots.",
-    suspectCount_one: "{{count}} reading looks wrong. It is imported unless you drop it.",
-    suspectCount_other: "{{count}} readings look wrong. They are imported unless you drop them.",
     surplusCount_one: "{{count}} reading is left over. Drop any sighter or fouler.",
     surplusCount_other: "{{count}} readings are left over. Drop any sighters or foulers.",
     missingCount_one:
@@ -74,6 +72,15 @@ export const chronograph = {
     replaces: "Replaces {{velocity}}",
     clears: "Clears {{velocity}}",
     discardMessage: "Dropped readings come back, and inserted shots are removed.",
+  },
+  suspects: {
+    message_one:
+      "{{count}} reading looks wrong. Drop it if it wasn't a shot of this test, or mark it missed if it was misread.",
+    message_other:
+      "{{count}} readings look wrong. Drop them if they weren't shots of this test, or mark them missed if they were misread.",
+    drop_one: "Drop it",
+    drop_other: "Drop them",
+    markMissed: "Mark missed",
   },
   suspectReasons: {
     outlier: "Far from the other readings",

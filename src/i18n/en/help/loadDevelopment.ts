@@ -103,7 +103,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Readings that look wrong",
-        body: "A reading far from the trend of the others is marked, and is imported unless you drop it. If it was your shot but the chronograph misread it, drop it and insert a missed shot in its place.",
+        body: "A reading far from the trend of the others is marked, and is imported unless you act. Drop them leaves out every marked reading, such as a neighbour's shots, and the later ones move up. If they were your shots but the chronograph misread them, tap Mark missed: the later readings stay with their charges.",
       },
       {
         heading: "Velocities you already entered",

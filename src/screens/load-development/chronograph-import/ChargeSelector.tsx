@@ -41,7 +41,7 @@ export const ChargeSelector = ({
           const average = formatVelocityFigure(mean(listVelocitiesMps(shots)), unit);
           const detail = isSelected ? average : t("chronograph.charges.skipped");
           return (
-            <View key={id} className="w-1/4 p-1">
+            <View key={id} className="min-w-[25%] p-1">
               <Pressable
                 role="checkbox"
                 aria-checked={isSelected}

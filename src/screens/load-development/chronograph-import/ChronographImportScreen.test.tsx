@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { getField, pressButton, pressSegment } from "../../../../test/actions";
 import { writePickedFile } from "../../../../test/factories/backup";
@@ -57,6 +58,14 @@ describe("the file", () => {
 
     expect(screen.getByText(/over the 10 MB limit/)).toBeVisible();
     expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  it("announces a refusal to screen readers", async () => {
+    await renderPickedFile([]);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "This file is empty. Export the session again.",
+    );
   });
 
   it("is busy before the picker returns", async () => {
@@ -129,7 +138,37 @@ describe("the mapping", () => {
     await renderPickedFile(createList(800, 805, 410, 801, 806, 811));
 
     expect(screen.getByText("Far from the other readings")).toBeVisible();
-    expect(screen.getByLabelText("reading 3: 410 m/s, 41.6 gr · shot 1")).toBeVisible();
+    expect(
+      screen.getByLabelText("reading 3: 410 m/s, 41.6 gr · shot 1, Far from the other readings"),
+    ).toBeVisible();
+  });
+
+  it("drops every suspect reading with one tap", async () => {
+    const { services } = await renderPickedFile(createList(800, 410, 805, 810, 20, 801, 806, 811));
+
+    await pressButton("Drop them");
+    await pressButton("Import 6 velocities");
+
+    expect(listStoredVelocities(services)).toEqual(["800 801", "805 806", "810 811"]);
+  });
+
+  it("keeps later readings on their charges when suspect readings are marked missed", async () => {
+    const { services } = await renderPickedFile(createList(800, 410, 810, 20, 806, 811));
+
+    await pressButton("Mark missed");
+    await pressButton("Import 4 velocities");
+
+    expect(listStoredVelocities(services)).toEqual(["800 -", "- 806", "810 811"]);
+  });
+
+  it("inserts no missed shot for a suspect reading that is already dropped", async () => {
+    const { services } = await renderPickedFile(createList(20, 800, 410, 810, 801, 806, 811));
+
+    await pressButton("Drop reading 1");
+    await pressButton("Mark missed");
+    await pressButton("Import 5 velocities");
+
+    expect(listStoredVelocities(services)).toEqual(["800 801", "- 806", "810 811"]);
   });
 });
 
@@ -164,5 +203,39 @@ describe("the confirmation", () => {
     await pressButton(name);
 
     expect(screen.getByText("Discard your changes?")).toBeVisible();
+  });
+});
+
+describe("going back", () => {
+  const TWO_SERIES = createLogLines([[2650, 2651], [2630]]);
+
+  it("returns from the preview to the selected series", async () => {
+    await renderPickedFile(TWO_SERIES);
+    await pressCheckbox(/^Series 2/);
+    await pressButton("Preview");
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("checkbox", { name: /^Series 2/ })).toBeChecked();
+  });
+
+  it.each([
+    ["the series", TWO_SERIES],
+    ["the preview of a file that needed no question", createList(800, 801)],
+  ])("returns from %s to the choice of file", async (_title, lines) => {
+    await renderPickedFile(lines);
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("button", { name: "Choose file" })).toBeVisible();
+  });
+
+  it("leaves the import from the choice of file", async () => {
+    await renderPickedFile(TWO_SERIES);
+
+    await pressButton("Back");
+    await pressButton("Back");
+
+    expect(screen.getByRole("button", { name: "Save charge" })).toBeVisible();
   });
 });

@@ -3,7 +3,12 @@ import { type ReactElement, useState } from "react";
 import type { ScreenProps } from "../../../types";
 import { LoadTestGate } from "../shared/LoadTestGate";
 import { FileStep } from "./FileStep";
-import { createImportSource, type ImportSource, listSelectedSeries } from "./importSource";
+import {
+  createImportSource,
+  type ImportSource,
+  listSelectedSeries,
+  needsSeriesStep,
+} from "./importSource";
 import { PreviewStep } from "./PreviewStep";
 import { SeriesStep } from "./SeriesStep";
 
@@ -16,6 +21,7 @@ export const ChronographImportScreen = ({
   const series = listSelectedSeries(source);
   if (!series || !source.isConfirmed) return <SeriesStep source={source} onChange={setSource} />;
 
+  const unconfirmedSource = { ...source, isConfirmed: false };
   return (
     <LoadTestGate testId={route.params.testId}>
       {({ test, charges }) => (
@@ -24,7 +30,8 @@ export const ChronographImportScreen = ({
           charges={charges}
           fileName={source.file.fileName}
           series={series}
-          onEditSource={() => setSource({ ...source, isConfirmed: false })}
+          onBack={() => setSource(needsSeriesStep(source.file) ? unconfirmedSource : undefined)}
+          onEditSource={() => setSource(unconfirmedSource)}
         />
       )}
     </LoadTestGate>

@@ -3,7 +3,7 @@ import Gauge from "lucide-react-native/icons/gauge";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import {
   KeyValueRow,
@@ -24,15 +24,19 @@ export const FileStep = ({ onPicked }: { onPicked: (file: PickedFile) => void })
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  const showError = (error: unknown): void => {
+    const message =
+      error instanceof ChronographFileError ? error.message : t("chronograph.file.unreadable");
+    setErrorMessage(message);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(message);
+  };
+
   const chooseFile = async (): Promise<void> => {
     // Parsing blocks the thread, so the busy state is drawn while the picker is still open.
     setIsBusy(true);
     setErrorMessage(undefined);
-    const file = await pickChronographFile(services).catch((error: unknown) =>
-      setErrorMessage(
-        error instanceof ChronographFileError ? error.message : t("chronograph.file.unreadable"),
-      ),
-    );
+    const file = await pickChronographFile(services).catch(showError);
     setIsBusy(false);
     if (file) onPicked(file);
   };
@@ -57,7 +61,7 @@ export const FileStep = ({ onPicked }: { onPicked: (file: PickedFile) => void })
           message={t("chronograph.file.message")}
         />
       ) : (
-        <View role="alert" aria-live="polite">
+        <View role="alert">
           <MessageCard
             isWarning
             icon={TriangleAlert}

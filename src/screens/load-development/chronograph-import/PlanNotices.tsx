@@ -1,26 +1,34 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findPressureLimit, type ImportMapping, type ImportPlan } from "../../../analytics";
+import {
+  findPressureLimit,
+  type ImportMapping,
+  type ImportPlan,
+  type ReadingsUpdater,
+} from "../../../analytics";
 import { Notice } from "../../../components";
 import { formatQuantity } from "../../../units";
+import { SuspectReadingsNotice } from "./SuspectReadingsNotice";
 
-const COUNT_NAMES = ["suspectCount", "surplusCount", "missingCount", "replacedCount"] as const;
+const COUNT_NAMES = ["surplusCount", "missingCount", "replacedCount"] as const;
 
-type Props = { plan: ImportPlan; mapping: ImportMapping };
+type Props = { plan: ImportPlan; mapping: ImportMapping; onUpdate: ReadingsUpdater };
 
-export const PlanNotices = ({ plan, mapping }: Props): ReactElement => {
+export const PlanNotices = ({ plan, mapping, onUpdate }: Props): ReactElement => {
   const { t } = useTranslation();
   if (mapping.chargeIndexes.length === 0) {
     return <Notice tone="wind" message={t("chronograph.notices.noCharges")} />;
   }
 
   const countNames = COUNT_NAMES.filter((name) => plan[name] > 0);
-  if (countNames.length === 0) return <Notice message={t("chronograph.notices.complete")} />;
-
   const pressureLimit = findPressureLimit(plan.updatedCharges);
   return (
     <>
+      {plan.suspectCount > 0 && (
+        <SuspectReadingsNotice count={plan.suspectCount} onUpdate={onUpdate} />
+      )}
+      {countNames.length === 0 && <Notice message={t("chronograph.notices.complete")} />}
       {countNames.map((name) => (
         <Notice
           key={name}

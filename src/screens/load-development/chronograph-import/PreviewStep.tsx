@@ -16,29 +16,29 @@ import type { NamedSeries } from "./importSource";
 import { MappingModeControl } from "./MappingModeControl";
 import { PlanNotices } from "./PlanNotices";
 import { ReadingRow } from "./ReadingRow";
-import { usePreviewActions } from "./usePreviewActions";
+import { type PreviewCallbacks, usePreviewActions } from "./usePreviewActions";
 
 const RENDERED_VIEWPORT_COUNT = 3;
 
-type Props = Pick<LoadTestRecords, "test" | "charges"> & {
-  fileName: string;
-  series: readonly NamedSeries[];
-  onEditSource: () => void;
-};
+type Props = Pick<LoadTestRecords, "test" | "charges"> &
+  PreviewCallbacks & {
+    fileName: string;
+    series: readonly NamedSeries[];
+  };
 
 export const PreviewStep = ({
   test,
   charges,
   fileName,
   series,
-  onEditSource,
+  ...callbacks
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const [readings, setReadings] = useState(() => createReadings(series));
   const [mapping, setMapping] = useState(() => createDefaultMapping(test, charges, series));
   const plan = planImport(readings, charges, mapping);
   const isEdited = readings.some(({ isDropped, shotNumber }) => isDropped || !shotNumber);
-  const { confirmImport, editSource } = usePreviewActions(plan, isEdited, onEditSource);
+  const { confirmImport, editSource } = usePreviewActions(plan, isEdited, callbacks);
   const hasSeveralSeries = series.length > 1;
 
   const header = (
@@ -69,7 +69,7 @@ export const PreviewStep = ({
         selectedIndexes={mapping.chargeIndexes}
         onChange={(chargeIndexes) => setMapping({ ...mapping, chargeIndexes })}
       />
-      <PlanNotices plan={plan} mapping={mapping} />
+      <PlanNotices plan={plan} mapping={mapping} onUpdate={setReadings} />
       <SectionHeader
         title={t("chronograph.readings.title")}
         detail={t("chronograph.readings.hint")}

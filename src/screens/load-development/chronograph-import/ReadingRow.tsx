@@ -1,4 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
@@ -8,10 +9,11 @@ import { View } from "react-native";
 import {
   type ChronographReading,
   insertMissedShot,
+  type ReadingsUpdater,
   type ReadingTarget,
   toggleReading,
 } from "../../../analytics";
-import { IconButton, Notice, Text } from "../../../components";
+import { Icon, IconButton, Text } from "../../../components";
 import { formatQuantity, joinSummary } from "../../../units";
 
 type Props = {
@@ -21,7 +23,7 @@ type Props = {
   isFirstInSeries: boolean;
   /** Absent for a dropped or surplus reading. */
   target?: ReadingTarget;
-  onUpdate: (updateReadings: (readings: ChronographReading[]) => ChronographReading[]) => void;
+  onUpdate: ReadingsUpdater;
 };
 
 export const ReadingRow = ({
@@ -46,6 +48,13 @@ export const ReadingRow = ({
         number: target.shotIndex + 1,
       })
     : t(isDropped ? "chronograph.readings.dropped" : "chronograph.readings.surplus");
+  const warning = suspectReason && !isDropped && t(`chronograph.suspectReasons.${suspectReason}`);
+  const replacement =
+    target?.replacedVelocity &&
+    t(`chronograph.readings.${velocity ? "replaces" : "clears"}`, {
+      velocity: formatQuantity(target.replacedVelocity),
+    });
+  const description = [value, destination, warning, replacement].filter(Boolean).join(", ");
 
   return (
     <View className="border-b border-border/50 py-1.5">
@@ -55,10 +64,13 @@ export const ReadingRow = ({
         </Text>
       )}
       <View className="flex-row items-center">
-        <Text variant="caption" tone="muted" className="min-w-7 pr-1" aria-hidden>
-          {shotNumber ?? "+"}
-        </Text>
-        <View accessible aria-label={`${name}: ${value}, ${destination}`} className="flex-1">
+        <View className="min-w-7 gap-1 pr-1" aria-hidden>
+          <Text variant="caption" tone="muted">
+            {shotNumber ?? "+"}
+          </Text>
+          {warning && <Icon icon={TriangleAlert} tone="wind" size={16} />}
+        </View>
+        <View accessible aria-label={`${name}: ${description}`} className="flex-1">
           <Text
             variant="strong"
             tone={target && velocity ? "text" : "muted"}
@@ -69,6 +81,16 @@ export const ReadingRow = ({
           <Text variant="caption" tone={target ? "accent" : "muted"}>
             {destination}
           </Text>
+          {warning && (
+            <Text variant="caption" tone="wind">
+              {warning}
+            </Text>
+          )}
+          {replacement && (
+            <Text variant="caption" tone="muted">
+              {replacement}
+            </Text>
+          )}
         </View>
         <IconButton
           icon={Plus}
@@ -83,16 +105,6 @@ export const ReadingRow = ({
           onPress={() => onUpdate((readings) => toggleReading(readings, reading))}
         />
       </View>
-      {suspectReason && !isDropped && (
-        <Notice tone="wind" message={t(`chronograph.suspectReasons.${suspectReason}`)} />
-      )}
-      {target?.replacedVelocity && (
-        <Notice
-          message={t(`chronograph.readings.${velocity ? "replaces" : "clears"}`, {
-            velocity: formatQuantity(target.replacedVelocity),
-          })}
-        />
-      )}
     </View>
   );
 };

@@ -9,6 +9,7 @@ import { SelectAllButton } from "./SelectAllButton";
 import { SeriesRow } from "./SeriesRow";
 import { toggleIndex } from "./toggleIndex";
 import { UnitQuestion } from "./UnitQuestion";
+import { useBackOverride } from "./useBackOverride";
 
 const RENDERED_VIEWPORT_COUNT = 3;
 
@@ -20,6 +21,8 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
   const { file, seriesIndexes, fallbackUnit } = source;
   const hasSeveralSeries = file.series.length > 1;
   const selectSeries = (indexes: number[]): void => onChange({ ...source, seriesIndexes: indexes });
+  const discardFile = (): void => onChange(undefined);
+  useBackOverride(discardFile);
 
   const header = (
     <View className="gap-3 pb-3">
@@ -27,7 +30,7 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
         leading={<Icon icon={FileText} />}
         title={file.fileName}
         detail={t("chronograph.file.chooseAnother")}
-        onPress={() => onChange(undefined)}
+        onPress={discardFile}
       />
       {file.series.some(({ unit }) => unit === null) && (
         <UnitQuestion

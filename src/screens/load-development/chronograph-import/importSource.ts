@@ -14,10 +14,14 @@ export type ImportSource = {
 export type NamedSeries = VelocitySeries & { name: string };
 
 /** A single series with a unit leaves nothing to ask. */
-export const createImportSource = (file: PickedFile): ImportSource =>
-  file.series.length === 1
-    ? { file, seriesIndexes: [0], isConfirmed: file.series[0].unit !== null }
-    : { file, seriesIndexes: [], isConfirmed: false };
+export const needsSeriesStep = ({ series }: PickedFile): boolean =>
+  series.length > 1 || series[0].unit === null;
+
+export const createImportSource = (file: PickedFile): ImportSource => ({
+  file,
+  seriesIndexes: file.series.length === 1 ? [0] : [],
+  isConfirmed: !needsSeriesStep(file),
+});
 
 /** LabRadar and MagnetoSpeed name a series with a bare number. */
 export const formatSeriesName = ({ series }: PickedFile, index: number): string => {

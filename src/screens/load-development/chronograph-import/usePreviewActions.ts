@@ -2,27 +2,42 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ImportPlan } from "../../../analytics";
-import { useAppNavigation, useDiscardGuard, useOverlays, useWriteOperation } from "../../../hooks";
+import { useOverlays, useWriteOperation } from "../../../hooks";
 import { saveImportedVelocities } from "../../../services/storage";
+import { useBackOverride } from "./useBackOverride";
+
+/** Each closes the preview, and is called only after the user agrees to discard any changes. */
+export type PreviewCallbacks = { onBack: () => void; onEditSource: () => void };
 
 type PreviewActions = {
   /** Stores the plan and leaves the screen. It asks before overwriting. */
   confirmImport: () => Promise<void>;
-  /** Calls `onEditSource`. It asks before discarding changes. */
   editSource: () => Promise<void>;
 };
 
 export const usePreviewActions = (
   plan: ImportPlan,
   hasUnsavedChanges: boolean,
-  onEditSource: () => void,
+  { onBack, onEditSource }: PreviewCallbacks,
 ): PreviewActions => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { showDialog, showToast } = useOverlays();
   const runWrite = useWriteOperation();
-  const releaseGuard = useDiscardGuard(hasUnsavedChanges);
   const isSaved = useRef(false);
+
+  const closePreview = async (onClose: () => void): Promise<void> => {
+    const isConfirmed =
+      !hasUnsavedChanges ||
+      (await showDialog({
+        title: t("common.discard.title"),
+        message: t("chronograph.readings.discardMessage"),
+        confirmLabel: t("common.discard.confirm"),
+        cancelLabel: t("common.discard.cancel"),
+        isDestructive: true,
+      }));
+    if (isConfirmed) onClose();
+  };
+  const leaveScreen = useBackOverride(() => closePreview(onBack));
 
   const confirmImport = async (): Promise<void> => {
     const isConfirmed =
@@ -38,21 +53,8 @@ export const usePreviewActions = (
 
     isSaved.current = true;
     showToast(t("chronograph.imported", { count: plan.velocityCount }));
-    releaseGuard();
-    navigation.goBack();
+    leaveScreen();
   };
 
-  const editSource = async (): Promise<void> => {
-    const isConfirmed =
-      !hasUnsavedChanges ||
-      (await showDialog({
-        title: t("common.discard.title"),
-        message: t("chronograph.readings.discardMessage"),
-        confirmLabel: t("common.discard.confirm"),
-        isDestructive: true,
-      }));
-    if (isConfirmed) onEditSource();
-  };
-
-  return { confirmImport, editSource };
+  return { confirmImport, editSource: () => closePreview(onEditSource) };
 };
