@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
 import { performGesture, pressButton } from "../../../../test/actions";
@@ -31,4 +31,19 @@ it.each([
   expect(getAnimatedStyle(screen.getByTestId("zoomable-photo")).transform).toContainEqual({
     scale: expected,
   });
+});
+
+it("keeps the double-tapped point of the photo under the finger", async () => {
+  await renderPhotoViewer();
+  fireEvent(screen.getByRole("img", { name: "Photo 1 of 2" }), "layout", {
+    nativeEvent: { layout: { width: 400, height: 600 } },
+  });
+
+  await performGesture("photo-double-tap", [{ x: 300, y: 250 }]);
+
+  expect(getAnimatedStyle(screen.getByTestId("zoomable-photo")).transform).toEqual([
+    { translateX: -200 },
+    { translateY: 100 },
+    { scale: 3 },
+  ]);
 });

@@ -7,6 +7,8 @@ import { Photo } from "../../../components";
 
 const MAXIMUM_SCALE = 8;
 const DOUBLE_TAP_SCALE = 3;
+/** In points. */
+const MAXIMUM_TAP_DISTANCE = 32;
 
 type Props = { photoName: string; accessibilityLabel: string };
 
@@ -15,32 +17,46 @@ export const ZoomablePhoto = ({ photoName, accessibilityLabel }: Props): ReactEl
   const frameSize = useSharedValue({ width: 0, height: 0 });
   const viewport = useSharedValue({ scale: 1, x: 0, y: 0 });
 
-  /** Scales about the centre of the frame, then translates. The photo keeps covering the frame. */
-  const transformViewport = (scaleFactor: number, deltaX: number, deltaY: number): void => {
+  /** Limits the translation, so that the scaled view keeps covering the frame. */
+  const setViewport = (scale: number, x: number, y: number): void => {
     "worklet";
-    const previous = viewport.get();
-    const scale = clamp(previous.scale * scaleFactor, 1, MAXIMUM_SCALE);
     const maximumX = (frameSize.get().width * (scale - 1)) / 2;
     const maximumY = (frameSize.get().height * (scale - 1)) / 2;
-    viewport.set({
+    viewport.set({ scale, x: clamp(x, -maximumX, maximumX), y: clamp(y, -maximumY, maximumY) });
+  };
+
+  /** The part of the photo at `focalX`, `focalY` in the frame stays there. */
+  const zoomViewport = (factor: number, focalX: number, focalY: number): void => {
+    "worklet";
+    const previous = viewport.get();
+    const scale = clamp(previous.scale * factor, 1, MAXIMUM_SCALE);
+    const offsetX = focalX - frameSize.get().width / 2;
+    const offsetY = focalY - frameSize.get().height / 2;
+    setViewport(
       scale,
-      x: clamp((previous.x * scale) / previous.scale + deltaX, -maximumX, maximumX),
-      y: clamp((previous.y * scale) / previous.scale + deltaY, -maximumY, maximumY),
-    });
+      offsetX + ((previous.x - offsetX) * scale) / previous.scale,
+      offsetY + ((previous.y - offsetY) * scale) / previous.scale,
+    );
   };
 
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch()
       .withTestId("photo-pinch")
-      .onChange(({ scaleChange }) => transformViewport(scaleChange, 0, 0)),
+      .onChange(({ scaleChange, focalX, focalY }) => zoomViewport(scaleChange, focalX, focalY)),
     Gesture.Pan()
       .averageTouches(true)
-      .onChange(({ changeX, changeY }) => transformViewport(1, changeX, changeY)),
+      .onChange(({ changeX, changeY }) => {
+        const { scale, x, y } = viewport.get();
+        setViewport(scale, x + changeX, y + changeY);
+      }),
     Gesture.Tap()
+      .withTestId("photo-double-tap")
       .numberOfTaps(2)
-      .onEnd(() => {
+      // Without a limit, two quick drags count as a double tap.
+      .maxDistance(MAXIMUM_TAP_DISTANCE)
+      .onEnd(({ x, y }) => {
         const { scale } = viewport.get();
-        transformViewport(scale > 1 ? 1 / scale : DOUBLE_TAP_SCALE, 0, 0);
+        zoomViewport(scale > 1 ? 1 / scale : DOUBLE_TAP_SCALE, x, y);
       }),
   );
 
