@@ -90,6 +90,9 @@ export const useCanvasViewport = ({
     Gesture.Pan()
       .runOnJS(true)
       .minPointers(2)
+      // Claims the touch at once. On Android a scroll view takes it after 8 points of vertical
+      // movement, before a pinch activates at a change of span of 24 points.
+      .minDistance(0)
       .averageTouches(true)
       .onTouchesDown(({ numberOfTouches }) => setIsMultiTouch(numberOfTouches > 1))
       .onChange(panBy)
