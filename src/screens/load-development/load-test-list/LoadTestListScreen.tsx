@@ -1,6 +1,6 @@
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
@@ -18,8 +18,7 @@ const renderRow = ({ item }: { item: LoadTest }): ReactElement => <LoadTestRow t
 export const LoadTestListScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const testsById = useRecords("loadTests");
-  const tests = useMemo(() => sortLoadTests(testsById.values()), [testsById]);
+  const tests = sortLoadTests(useRecords("loadTests").values());
   const isEmpty = tests.length === 0;
   const newTestAction = {
     icon: Plus,

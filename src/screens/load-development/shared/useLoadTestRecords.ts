@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { listCharges, type LoadTestRecords, selectStoredCharges } from "../../../analytics";
@@ -15,8 +14,6 @@ export const useLoadTestRecords = (testId: string | undefined): LoadTestRecords 
     ),
   );
 
-  return useMemo(() => {
-    if (!test || !load || !rifle || !storedCharges) return undefined;
-    return { test, load, rifle, charges: listCharges(test, storedCharges) };
-  }, [test, load, rifle, storedCharges]);
+  if (!test || !load || !rifle || !storedCharges) return undefined;
+  return { test, load, rifle, charges: listCharges(test, storedCharges) };
 };
