@@ -22,6 +22,8 @@ defineScreenshots("chronograph import", { data: "sample" }, async (page, capture
   await pressSegment(page, "m/s");
   await pressButton(page, "Preview");
   await capture("chronograph-preview-warnings");
+  await page.getByRole("button", { name: "Mark missed" }).scrollIntoViewIfNeeded();
+  await capture("chronograph-preview-suspects");
   await pressButton(page, "Drop reading 1");
   await pressButton(page, "Insert a missed shot before reading 5");
   await scrollToHeading(page, "Readings");
@@ -43,7 +45,6 @@ defineScreenshots("chronograph import", { data: "sample" }, async (page, capture
 defineScreenshots("tested charge", { data: "sample" }, async (page, capture) => {
   await openTab(page, "Load Dev");
   await pressButton(page, /^OCW · Powder A/);
-  await capture("tested-charge-result");
   await scrollToHeading(page, "What the numbers prove");
   await capture("tested-charge-intervals");
   await pressButton(page, /^Charge 41\.6 gr/);

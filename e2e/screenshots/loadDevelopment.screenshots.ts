@@ -1,6 +1,11 @@
+import { range } from "d3-array";
+
 import { fillFields, openTab, pressButton, pressSegment, scrollToHeading } from "../actions";
+import { chooseChronographFile, createLogFile } from "../chronographActions";
 import { tapTarget } from "../loadDevelopmentActions";
 import { defineScreenshots } from "./defineScreenshots";
+
+const LONG_POWDER_NAME = "A slow double-base extruded powder from the second 2026 lot";
 
 defineScreenshots("load development first run", {}, async (page, capture) => {
   await openTab(page, "Load Dev");
@@ -16,7 +21,7 @@ defineScreenshots("load development planning", { data: "sample" }, async (page, 
   await capture("load-plan-blank");
   await pressSegment(page, "OCW");
   await fillFields(page, {
-    Powder: "A slow double-base extruded powder from the second 2026 lot",
+    Powder: LONG_POWDER_NAME,
     "Start charge": "41",
     Step: "0.3",
     Charges: "7",
@@ -94,6 +99,9 @@ defineScreenshots("load development Ladder result", { data: "sample" }, async (p
   await capture("load-result-ladder");
   await scrollToHeading(page, "Charges");
   await capture("load-result-ladder-table");
+  await pressButton(page, /^Charge 42\.8 gr/);
+  await capture("load-result-ladder-pressure-charge");
+  await pressButton(page, "Done");
   await scrollToHeading(page, "Target");
   await capture("load-result-ladder-target");
   await pressButton(page, "Correct details");
@@ -107,3 +115,77 @@ defineScreenshots("load development Ladder result", { data: "sample" }, async (p
   await pressButton(page, "Plan OCW from Ladder");
   await capture("load-plan-from-ladder");
 });
+
+defineScreenshots(
+  "load development imperial",
+  { data: "sample", units: "imperial" },
+  async (page, capture) => {
+    await openTab(page, "Load Dev");
+    await pressButton(page, /^OCW · Powder A/);
+    await scrollToHeading(page, "Groups");
+    await capture("load-imperial-chart");
+    await scrollToHeading(page, "Charges");
+    await capture("load-imperial-table");
+    await scrollToHeading(page, "What the numbers prove");
+    await capture("load-imperial-intervals");
+    await pressButton(page, /^Charge 41\.0 gr/);
+    await capture("load-imperial-charge");
+    await pressButton(page, "Done");
+    await pressButton(page, "Correct details");
+    await pressButton(page, "Measure on photo");
+    await pressButton(page, /^Use photo 1/);
+    await capture("load-imperial-measure");
+  },
+);
+
+defineScreenshots(
+  "load development largest values",
+  { data: "sample", units: "imperial" },
+  async (page, capture) => {
+    await openTab(page, "Load Dev");
+    await pressButton(page, "New test");
+    await fillFields(page, {
+      Powder: LONG_POWDER_NAME,
+      "Distance shot": "1000",
+      "Start charge": "100.25",
+      Step: "0.25",
+      Charges: "20",
+      "Shots per charge": "5",
+    });
+    await pressButton(page, "Save plan");
+    await pressButton(page, "Start recording");
+    for (const chargeIndex of range(3)) {
+      for (const shotIndex of range(5)) {
+        const velocityFps = 2951.5 + 20 * chargeIndex + 27 * shotIndex;
+        await fillFields(page, { [`Shot ${shotIndex + 1} velocity`]: String(velocityFps) });
+      }
+      if (chargeIndex === 0) await capture("load-largest-velocities");
+      await tapTarget(page, -100, 80 - 60 * chargeIndex);
+      await tapTarget(page, -10, 50 - 60 * chargeIndex);
+      await pressButton(page, "Save charge");
+    }
+    await pressButton(page, "Previous charge");
+    await page.getByRole("button", { name: "Undo" }).scrollIntoViewIfNeeded();
+    await capture("load-largest-figures");
+    await pressButton(page, "Back");
+    await page.getByRole("button", { name: /^Charge 100\.75 gr/ }).scrollIntoViewIfNeeded();
+    await capture("load-largest-overview");
+    await pressButton(page, "Resume recording");
+    await pressButton(page, "Stop here");
+    await capture("load-largest-stop");
+    await pressButton(page, "End test");
+    await pressButton(page, "No");
+    await capture("load-largest-result");
+    await scrollToHeading(page, "Charges");
+    await capture("load-largest-table");
+    await scrollToHeading(page, "What the numbers prove");
+    await capture("load-largest-intervals");
+    await pressButton(page, "Correct details");
+    await scrollToHeading(page, "Charges");
+    await capture("load-largest-correct-details");
+    await pressButton(page, "Import chronograph");
+    await chooseChronographFile(page, createLogFile([[2951, 2978, 1130, 3005, 3032]]));
+    await scrollToHeading(page, "Charges");
+    await capture("load-largest-import");
+  },
+);

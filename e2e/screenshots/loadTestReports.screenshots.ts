@@ -1,4 +1,4 @@
-import { range } from "d3-array";
+import { cross, range } from "d3-array";
 
 import { TARGET_PHOTO_BASE64 } from "../../dev/fakes/targetPhoto";
 import { createFakeFileSystem } from "../../dev/fakes/fakeFileSystem";
@@ -38,15 +38,18 @@ const TEST_OPTIONS = {
   },
 };
 
-for (const [name, options] of Object.entries(TEST_OPTIONS)) {
-  test(`load test report ${name}`, async ({ page }) => {
+for (const [type, unitSystem] of cross(Object.keys(TEST_OPTIONS), Object.keys(DISPLAY_UNITS))) {
+  test(`load test report ${type} ${unitSystem}`, async ({ page }) => {
     const fileSystem = createFakeFileSystem();
     const database = new Database({ fileSystem, keyValueStore: createMemoryKeyValueStore() });
     fileSystem.writeBase64(getPhotoUri(database, PHOTO_NAME), TARGET_PHOTO_BASE64);
-    const records = { ...createLoadTest(options), rifle: MATCH_RIFLE, load: MATCH_LOAD };
+    const records = { ...createLoadTest(TEST_OPTIONS[type]), rifle: MATCH_RIFLE, load: MATCH_LOAD };
 
-    const report = await createLoadTestReport(database, records, DISPLAY_UNITS.metric);
+    const report = await createLoadTestReport(database, records, DISPLAY_UNITS[unitSystem]);
     await page.setContent(renderDocument(report));
-    await page.pdf({ path: `build/screenshots/reports/${name}.pdf`, preferCSSPageSize: true });
+    await page.pdf({
+      path: `build/screenshots/reports/${type}-${unitSystem}.pdf`,
+      preferCSSPageSize: true,
+    });
   });
 }

@@ -50,6 +50,6 @@ it("converts to imperial units", () => {
   expect(formatShots(shots, DISPLAY_UNITS.imperial)).toMatchObject({
     average: "1000",
     groupSize: "1.00",
-    centre: "0.0 D0.5",
+    centre: "0.00 D0.50",
   });
 });

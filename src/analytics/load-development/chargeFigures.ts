@@ -1,3 +1,5 @@
+import { range } from "d3-array";
+
 import { i18n } from "../../i18n";
 import type { DisplayUnits, Quantity } from "../../units";
 import type { ChargeResult } from "../../validation";
@@ -11,8 +13,11 @@ import { findGroupCentre, measureGroup } from "./measureGroup";
 import { measureVelocities } from "./measureVelocities";
 import { getShotVelocityMps, listGroupImpacts, listVelocitiesMps } from "./shots";
 
+const VELOCITIES_PER_LINE = 3;
+
 const getFigureUnits = ({ velocity, groupSize }: DisplayUnits) => ({
   weight: "gr",
+  number: "",
   velocities: velocity,
   average: velocity,
   standardDeviation: velocity,
@@ -38,19 +43,25 @@ export const getChargeFigureHeading = (
 
 /** The text of every figure of a charge, for the screens and the report alike. */
 export const formatChargeFigures = (
-  { weight, shots }: ChargeResult,
+  { index, weight, shots }: ChargeResult,
   distance: Quantity,
   units: DisplayUnits,
 ): Record<ChargeFigureName, string> => {
   const impacts = listGroupImpacts(shots);
   const group = measureGroup(impacts);
   const velocity = measureVelocities(listVelocitiesMps(shots));
+  const velocityTexts = shots.map((shot) =>
+    formatVelocityFigure(getShotVelocityMps(shot), units.velocity),
+  );
 
   return {
     weight: weight.text,
-    velocities: shots
-      .map((shot) => formatVelocityFigure(getShotVelocityMps(shot), units.velocity))
-      .join(" "),
+    number: String(index + 1),
+    velocities: range(0, shots.length, VELOCITIES_PER_LINE)
+      .map((startIndex) =>
+        velocityTexts.slice(startIndex, startIndex + VELOCITIES_PER_LINE).join(" "),
+      )
+      .join("\n"),
     average: formatVelocityFigure(velocity.meanMps, units.velocity),
     standardDeviation: formatVelocityFigure(velocity.standardDeviationMps, units.velocity, 1),
     extremeSpread: formatVelocityFigure(velocity.extremeSpreadMps, units.velocity),

@@ -1,3 +1,5 @@
+import { groups } from "d3-array";
+
 import { i18n } from "../../i18n";
 import {
   type AngularUnit,
@@ -17,6 +19,8 @@ import type { ChargeResult, Impact } from "../../validation";
 type SizeUnit = DisplayUnits["groupSize"];
 
 const SIZE_FRACTION_DIGITS: Record<SizeUnit, number> = { mm: 1, in: 2 };
+const OFFSET_FRACTION_DIGITS: Record<SizeUnit, number> = { mm: 0, in: 2 };
+const MINIMUM_RANGE_CHARGE_COUNT = 4;
 
 /** A length on the target, without its unit. */
 export const formatTargetLength = (lengthMm: number | undefined, unit: SizeUnit): string =>
@@ -35,7 +39,7 @@ export const formatTargetAngle = (
 
 const formatAxisOffset = (offsetMm: number, axis: CorrectionAxis, unit: SizeUnit): string => {
   const magnitude = convertValue(Math.abs(offsetMm), "mm", unit);
-  const text = formatDecimal(magnitude, SIZE_FRACTION_DIGITS[unit] - 1);
+  const text = formatDecimal(magnitude, OFFSET_FRACTION_DIGITS[unit]);
   if (Number(text) === 0) return text;
   return i18n.t(`solver.directionInitials.${getCorrectionDirection(axis, offsetMm)}`) + text;
 };
@@ -59,6 +63,13 @@ export const formatVelocityFigure = (
 export const formatChargeRange = (charges: readonly ChargeResult[]): string =>
   `${charges[0].weight.text}–${charges[charges.length - 1].weight.text}`;
 
-/** "41.0, 41.3 gr". */
-export const formatChargeList = (charges: readonly ChargeResult[]): string =>
-  formatQuantity({ text: charges.map(({ weight }) => weight.text).join(", "), unit: "gr" });
+/** "41.0, 41.6–42.5 gr": a long run of adjacent charges becomes a range. */
+export const formatChargeList = (charges: readonly ChargeResult[]): string => {
+  const texts = groups(charges, (charge, listIndex) => charge.index - listIndex).flatMap(
+    ([, run]) =>
+      run.length < MINIMUM_RANGE_CHARGE_COUNT
+        ? run.map(({ weight }) => weight.text)
+        : formatChargeRange(run),
+  );
+  return formatQuantity({ text: texts.join(", "), unit: "gr" });
+};

@@ -6,6 +6,7 @@ export * from "./createOcwPlanForm";
 export * from "./describeResult";
 export * from "./findCyclicIndex";
 export * from "./findNode";
+export * from "./formatAimClicks";
 export * from "./formatFigures";
 export * from "./listResultCharts";
 export * from "./listTestPhotos";

@@ -25,3 +25,11 @@ it("plots the charges that have a value, in the display unit", () => {
     { x: 41.6, y: expect.closeTo(2, 9) },
   ]);
 });
+
+it("ends the charge axis at the last charge with a shot", () => {
+  const { charges } = createLoadTest({ charges: [{}, { shots: [{ velocity: 800 }] }, {}, {}] });
+
+  const [chart] = listResultCharts(charges, DISPLAY_UNITS.metric);
+
+  expect(chart.axes.xTickValues).toEqual([41, 41.3]);
+});

@@ -1,6 +1,7 @@
 import { i18n } from "../../i18n";
 import { convertValue, type DisplayUnits, type Unit } from "../../units";
 import { type ChargeResult, getWeightGr } from "../../validation";
+import { hasEnteredShot } from "./charges";
 import { findNode } from "./findNode";
 import { measureGroup } from "./measureGroup";
 import { measureVelocities } from "./measureVelocities";
@@ -34,7 +35,9 @@ export const listResultCharts = (
   charges: readonly ChargeResult[],
   units: DisplayUnits,
 ): ResultChart[] => {
-  const rows = charges.map(({ weight, shots }) => ({
+  // A test that stopped early would otherwise use only the left end of the axis.
+  const lastFiredIndex = charges.findLastIndex(hasEnteredShot);
+  const rows = charges.slice(0, lastFiredIndex + 1).map(({ weight, shots }) => ({
     x: getWeightGr(weight),
     label: weight.text,
     ...measureGroup(listGroupImpacts(shots)),

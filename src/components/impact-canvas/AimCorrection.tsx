@@ -4,14 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { findGroupCentre } from "../../analytics";
-import {
-  convertQuantity,
-  type CorrectionAxis,
-  formatDirectedCorrection,
-  formatQuantity,
-  type Quantity,
-} from "../../units";
+import { findGroupCentre, formatAimClicks } from "../../analytics";
+import { type CorrectionAxis, formatQuantity, type Quantity } from "../../units";
 import type { Impact, Rifle } from "../../validation";
 import { Icon } from "../icon/Icon";
 import { Notice } from "../notice/Notice";
@@ -44,11 +38,7 @@ export const AimCorrection = ({ impacts, distance, clickValue }: Props): ReactEl
   if (!centre) return null;
   if (!distance) return <Notice message={t("photoMeasurement.correction.noDistance")} />;
 
-  const distanceM = convertQuantity(distance, "m");
-  const formatClicks = (axis: CorrectionAxis, offsetMm: number): string =>
-    formatDirectedCorrection({ offsetMm, distanceM, clickValue }, axis, "clicks");
-  const elevation = formatClicks("elevation", -centre.y);
-  const windage = formatClicks("windage", -centre.x);
+  const { elevation, windage } = formatAimClicks(centre, distance, clickValue);
   const title = t("photoMeasurement.correction.title");
   const unit = t("photoMeasurement.correction.unit", { clickValue: formatQuantity(clickValue) });
 

@@ -1,7 +1,7 @@
 import Ruler from "lucide-react-native/icons/ruler";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 
 import { joinSummary } from "../../units";
 import { Badge } from "../badge/Badge";
@@ -33,11 +33,6 @@ export const MeasurePhotoButton = ({
   const [isOpen, setIsOpen] = useState(false);
   const measuredLabel = t("photoMeasurement.chooser.measured");
 
-  const openSheet = (): void => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
-
   const selectPhoto = (photoName: string): void => {
     setIsOpen(false);
     onSelect(photoName);
@@ -54,7 +49,7 @@ export const MeasurePhotoButton = ({
         icon={Ruler}
         label={t("photoMeasurement.open")}
         accessibilityLabel={accessibilityLabel}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={t("photoMeasurement.chooser.title")} onClose={() => setIsOpen(false)}>

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { performGesture, pressButton, pressSegment } from "../../../test/actions";
 import { renderRecording } from "../../../test/flows/loadDevelopment";
@@ -47,6 +48,17 @@ it("halves the length of a tapped offset after zooming in", async () => {
   await markGroup([0, 0], [0, 10], [0, 60]);
 
   expect(screen.getByLabelText("Group 25.0 mm")).toBeVisible();
+});
+
+it("closes the keyboard on a touch of the photo once both scale points are marked", async () => {
+  await renderEditor();
+  await markScale();
+  await pressSegment("Scale");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  fireEvent(screen.getByRole("img", { name: "Target photo" }), "touchStart");
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it("turns the marks with the photo", async () => {

@@ -10,13 +10,12 @@ import type { MarkEditing } from "./useMarkEditing";
 
 type Props = { setup: MeasurementSetup; editing: MarkEditing; onSubmit: () => void };
 
-/** An aim point can only be moved, because the stored impacts of its group depend on it. */
 export const MeasurementFooter = ({ setup, editing, onSubmit }: Props): ReactElement => {
   const { t } = useTranslation();
   const { draft, selection } = editing;
   // An aim point can only be moved: a stored group without one could not follow a new scale.
   const removableMark = listLayerMarks(setup, draft.marks, selection).find(
-    ({ step, index }) => selection.step !== "aim" && step !== "aim" && index === selection.index,
+    ({ step, index }) => step !== "aim" && index === selection.index,
   );
 
   return (

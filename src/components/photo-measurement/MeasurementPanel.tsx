@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import {
   type DraftError,
@@ -13,11 +13,12 @@ import {
 import type { Rifle } from "../../validation";
 import { AimCorrection } from "../impact-canvas/AimCorrection";
 import { GroupReadouts } from "../impact-canvas/GroupReadouts";
+import { useIsCompactLayout, useLimitedFontScale } from "../impact-canvas/useIsCompactLayout";
 import { Notice } from "../notice/Notice";
-import { MAXIMUM_FONT_SCALE } from "../text/Text";
+import { GroupSummary } from "./GroupSummary";
 
-/** In points. It does not follow the content, so that the photo never moves under the finger. */
-const PANEL_HEIGHT = 104;
+/** In points. They do not follow the content, so that the photo never moves under the finger. */
+const PANEL_HEIGHTS = { regular: 104, compact: 66 };
 
 type Props = Pick<Rifle, "clickValue"> & {
   setup: MeasurementSetup;
@@ -28,6 +29,7 @@ type Props = Pick<Rifle, "clickValue"> & {
 
 const PanelContent = ({ setup, draft, layer, clickValue, error }: Props): ReactElement => {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { name, shots, distance } = setup.groups[layer.groupIndex];
   const measurement = measureDraftGroup(setup, draft, layer.groupIndex);
   const impacts = listGroupImpacts(
@@ -41,6 +43,9 @@ const PanelContent = ({ setup, draft, layer, clickValue, error }: Props): ReactE
     );
   }
   if (impacts.length === 0) return <Notice message={t(`photoMeasurement.advice.${layer.step}`)} />;
+  if (isCompact) {
+    return <GroupSummary impacts={impacts} distance={distance} clickValue={clickValue} />;
+  }
   return (
     <>
       <GroupReadouts impacts={impacts} distance={distance} />
@@ -51,10 +56,11 @@ const PanelContent = ({ setup, draft, layer, clickValue, error }: Props): ReactE
 
 /** The figures of the selected group or, until it has any, advice for the step. */
 export const MeasurementPanel = (props: Props): ReactElement => {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALE);
+  const fontScale = useLimitedFontScale();
+  const height = fontScale * PANEL_HEIGHTS[useIsCompactLayout() ? "compact" : "regular"];
 
   return (
-    <View style={{ height: PANEL_HEIGHT * fontScale }}>
+    <View style={{ height }}>
       <ScrollView alwaysBounceVertical={false}>
         <PanelContent {...props} />
       </ScrollView>

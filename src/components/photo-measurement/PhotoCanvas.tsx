@@ -60,14 +60,16 @@ export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactEleme
     point: impact,
   });
 
-  const addMark = (point: PhotoPoint): void => {
-    Keyboard.dismiss();
-    if (nextKey) changeMark({ ...nextKey, point });
-  };
+  const addMark =
+    nextKey && !isPhotoMissing
+      ? (point: PhotoPoint) => changeMark({ ...nextKey, point })
+      : undefined;
 
   return (
     <View
       className="flex-1"
+      // The keyboard of the known length covers the lower part of the photo.
+      onTouchStart={() => Keyboard.dismiss()}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
     >
       <View className="absolute inset-0 overflow-hidden">
@@ -87,6 +89,7 @@ export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactEleme
               variant="label"
               tone={isPhotoMissing ? "danger" : "accent"}
               aria-live="polite"
+              maxFontSizeMultiplier={1}
               className="bg-background px-2 py-1"
             >
               {isPhotoMissing ? t("loadDevelopment.report.missingPhoto") : instruction}
@@ -103,7 +106,7 @@ export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactEleme
             />
           }
           describeMarker={({ label }) => t(`photoMeasurement.canvas.marks.${step}`, { label })}
-          onAdd={nextKey && addMark}
+          onAdd={addMark}
           onSelect={(index) => editing.setSelection({ step, groupIndex, index })}
           onDragChange={(move) => onDragChange(move && createMark(move))}
           onMove={(move) => changeMark(createMark(move))}

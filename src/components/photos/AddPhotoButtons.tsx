@@ -20,16 +20,16 @@ export const AddPhotoButtons = ({ onAdd }: Props): ReactElement => {
   };
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
-        className="shrink grow"
+        className="grow"
         variant="subtle"
         icon={Camera}
         label={t("common.photos.take")}
         onPress={() => addPhotos("camera")}
       />
       <Button
-        className="shrink grow"
+        className="grow"
         variant="subtle"
         icon={Images}
         label={t("common.photos.pick")}

@@ -13,10 +13,9 @@ export const photoMeasurement = {
   step: "Step",
   steps: { scale: "Scale", aim: "Aim", holes: "Holes" },
   advice: {
-    scale:
-      "Mark two points a known length apart, such as grid lines or the ends of a ruler, and enter that length. The further apart, the better.",
+    scale: "Mark two points far apart on the grid or a ruler, and enter that length.",
     aim: "Mark the point you aimed at. Tap again or drag to move it.",
-    holes: "Mark the centre of each hole. Pinch to zoom in, and drag a mark to adjust it.",
+    holes: "Mark the centre of each hole. Pinch to zoom. Drag a mark to adjust it.",
   },
   knownLength: "Length A to B",
   lengthSubject: "a length",
@@ -54,6 +53,7 @@ export const photoMeasurement = {
   },
   correction: {
     title: "Dial to aim point",
+    shortTitle: "Clicks to dial",
     unit: "clicks of {{clickValue}}",
     noDistance: "Enter the group's distance to see the clicks.",
   },

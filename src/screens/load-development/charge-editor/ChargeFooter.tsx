@@ -3,14 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, IconButton } from "../../../components";
+import { Button, IconButton, useIsCompactLayout } from "../../../components";
 
 type Props = {
   chargeIndex: number;
   chargeCount: number;
   onSelect: (chargeIndex: number) => void;
   /** The button between previous and next. Unless it is primary, "Next charge" is. */
-  action: { label: string; isPrimary: boolean; onPress: () => void };
+  action: { label: string; shortLabel?: string; isPrimary: boolean; onPress: () => void };
 };
 
 /** Previous and next wrap around for round-robin firing. No button changes its position. */
@@ -21,9 +21,11 @@ export const ChargeFooter = ({
   action,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const nextLabel = t("loadDevelopment.recording.next");
 
   return (
-    <View className="flex-1 flex-row gap-1.5">
+    <View className="flex-1 flex-row gap-2">
       <IconButton
         className="self-center"
         icon={ChevronLeft}
@@ -33,13 +35,15 @@ export const ChargeFooter = ({
       <Button
         className="flex-1"
         variant={action.isPrimary ? "primary" : "secondary"}
-        label={action.label}
+        label={isCompact ? (action.shortLabel ?? action.label) : action.label}
+        accessibilityLabel={action.label}
         onPress={action.onPress}
       />
       <Button
         className="flex-1"
         variant={action.isPrimary ? "secondary" : "primary"}
-        label={t("loadDevelopment.recording.next")}
+        label={isCompact ? t("common.next") : nextLabel}
+        accessibilityLabel={nextLabel}
         onPress={() => onSelect((chargeIndex + 1) % chargeCount)}
       />
     </View>

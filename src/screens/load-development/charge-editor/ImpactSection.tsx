@@ -78,7 +78,7 @@ export const ImpactSection = memo(function ImpactSection({
       <AimCorrection impacts={groupImpacts} distance={test.distance} clickValue={clickValue} />
       <View className="flex-row gap-2">
         <Button
-          className="flex-1"
+          className="shrink grow"
           variant="subtle"
           icon={Undo}
           label={t("loadDevelopment.recording.undo")}
@@ -86,7 +86,7 @@ export const ImpactSection = memo(function ImpactSection({
           onPress={undoChange}
         />
         <Button
-          className="flex-1"
+          className="shrink grow"
           variant="subtle"
           icon={Trash}
           label={t("loadDevelopment.recording.removeImpact", { label: formatLabel(selectedIndex) })}

@@ -3,14 +3,16 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
 import { describeInvalidVelocities } from "../../../analytics";
-import { Notice, SectionHeader } from "../../../components";
+import { Notice, SectionHeader, useLimitedFontScale } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { VelocityField } from "./VelocityField";
 
-/** In points: the border, prompt and unit of a field, and one character of its text. */
-const FIELD_FRAME_WIDTH = 61;
+/** In points. The unit and the characters grow with the font scale; the frame includes the gap. */
+const FIELD_FRAME_WIDTH = 47;
+const UNIT_WIDTH = 22;
 const CHARACTER_WIDTH = 10.2;
+const ROW_INSET = 12;
 const MINIMUM_CHARACTER_COUNT = 5;
 
 /**
@@ -20,7 +22,8 @@ const MINIMUM_CHARACTER_COUNT = 5;
 export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactElement => {
   const { t } = useTranslation();
   const displayUnit = useDisplayUnits().velocity;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useLimitedFontScale();
+  const rowWidth = useWindowDimensions().width - 2 * ROW_INSET;
   const velocities = charges.flatMap(({ shots }) =>
     shots.flatMap(({ velocity }) => velocity ?? []),
   );
@@ -28,7 +31,10 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
     MINIMUM_CHARACTER_COUNT,
     ...velocities.map(({ text }) => text.length),
   );
-  const flexBasis = fontScale * (FIELD_FRAME_WIDTH + characterCount * CHARACTER_WIDTH);
+  const fieldWidth =
+    FIELD_FRAME_WIDTH + fontScale * (UNIT_WIDTH + characterCount * CHARACTER_WIDTH);
+  const rowCount = Math.ceil(charge.shots.length / Math.max(1, Math.floor(rowWidth / fieldWidth)));
+  const columnCount = Math.ceil(charge.shots.length / rowCount);
   // One chronograph serves the whole test, so empty fields take the unit that is already in use.
   const emptyVelocity = { text: "", unit: velocities.at(0)?.unit ?? displayUnit };
   const invalidNote = describeInvalidVelocities(charges.filter(({ id }) => id !== charge.id));
@@ -36,9 +42,13 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
   return (
     <>
       <SectionHeader title={t("loadDevelopment.figures.velocities")} />
-      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+      <View className="-mx-1 flex-row flex-wrap gap-y-3">
         {charge.shots.map((shot, shotIndex) => (
-          <View key={shotIndex} className="shrink grow" style={{ flexBasis }}>
+          <View
+            key={shotIndex}
+            className="px-1"
+            style={{ width: Math.floor(rowWidth / columnCount) }}
+          >
             <VelocityField
               testId={charge.testId}
               index={charge.index}

@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { formatVelocityFigure, listVelocitiesMps } from "../../../analytics";
-import { SectionHeader, Text } from "../../../components";
+import { SectionHeader, Text, useIsCompactLayout } from "../../../components";
 import { type DisplayUnits, formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 import { SelectAllButton } from "./SelectAllButton";
 import { toggleIndex } from "./toggleIndex";
+
+const NARROW_CELL_CHARACTER_COUNT = 4;
 
 type Props = {
   charges: readonly ChargeResult[];
@@ -27,6 +29,9 @@ export const ChargeSelector = ({
   onChange,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const hasWideCells =
+    useIsCompactLayout() &&
+    charges.some(({ weight }) => weight.text.length > NARROW_CELL_CHARACTER_COUNT);
 
   return (
     <>
@@ -41,7 +46,7 @@ export const ChargeSelector = ({
           const average = formatVelocityFigure(mean(listVelocitiesMps(shots)), unit);
           const detail = isSelected ? average : t("chronograph.charges.skipped");
           return (
-            <View key={id} className="min-w-[25%] p-1">
+            <View key={id} className={`p-1 ${hasWideCells ? "w-1/3" : "w-1/4"}`}>
               <Pressable
                 role="checkbox"
                 aria-checked={isSelected}

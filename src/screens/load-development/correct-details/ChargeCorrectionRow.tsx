@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { isShotEntered } from "../../../analytics";
-import { Button, FormQuantityField, Text } from "../../../components";
+import { Button, FormQuantityField, Text, useIsCompactLayout } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { CHARGE_RULE, type ChargeResult, type TestDetails } from "../../../validation";
 
@@ -17,6 +17,7 @@ export const ChargeCorrectionRow = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const number = index + 1;
 
   return (
@@ -34,9 +35,9 @@ export const ChargeCorrectionRow = ({
         />
       </View>
       <Button
-        className="min-w-32"
         variant="subtle"
-        icon={Crosshair}
+        className={isCompact ? "" : "min-w-32"}
+        icon={isCompact ? undefined : Crosshair}
         label={t("loadDevelopment.correction.shotCount", {
           entered: shots.filter(isShotEntered).length,
           total: shots.length,

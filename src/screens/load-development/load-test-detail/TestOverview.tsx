@@ -3,12 +3,21 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describePressureLimit, isChargeSaved, type LoadTestRecords } from "../../../analytics";
-import { Button, Notice, PrimaryAction, Readout, ReadoutRow, Screen } from "../../../components";
+import {
+  Button,
+  Notice,
+  PrimaryAction,
+  Readout,
+  ReadoutRow,
+  Screen,
+  useIsCompactLayout,
+} from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { selectCharge, startRecording } from "../../../services/storage";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { DistanceShot } from "../shared/DistanceShot";
+import { ReadoutGrid } from "../shared/ReadoutGrid";
 import { TestIdentityCard } from "../shared/TestIdentityCard";
 
 /** A test that is planned or in recording. */
@@ -16,6 +25,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const runWrite = useWriteOperation();
+  const ReadoutLayout = useIsCompactLayout() ? ReadoutGrid : ReadoutRow;
   const { test, charges } = records;
   const testId = test.id;
   const isPlanned = test.status === "planned";
@@ -44,7 +54,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
     >
       <TestIdentityCard {...records} />
       {pressureNote && <Notice tone="danger" message={pressureNote} />}
-      <ReadoutRow>
+      <ReadoutLayout>
         <Readout label={t("loadDevelopment.charges")} value={String(test.chargeCount)} />
         <Readout
           label={t("loadDevelopment.fields.step")}
@@ -59,7 +69,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
           label={t("loadDevelopment.overview.rounds")}
           value={String(test.chargeCount * test.shotsPerCharge)}
         />
-      </ReadoutRow>
+      </ReadoutLayout>
       <ChargeTable
         charges={charges}
         distance={test.distance}

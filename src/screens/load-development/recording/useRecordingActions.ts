@@ -16,8 +16,8 @@ import { usePhotoPrompt } from "./usePhotoPrompt";
 
 type RecordingActions = { saveCurrentCharge: () => Promise<void>; stopTest: () => Promise<void> };
 
-const joinSentences = (sentences: (string | false | undefined)[]): string =>
-  sentences.filter(Boolean).join(" ");
+const joinLines = (lines: (string | false | undefined)[]): string =>
+  lines.filter(Boolean).join("\n");
 
 /** Both actions write before they offer the photo: Android can end the app behind the camera. */
 export const useRecordingActions = ({
@@ -41,7 +41,7 @@ export const useRecordingActions = ({
     return showDialog({
       icon: TriangleAlert,
       title: t(`loadDevelopment.recording.${invalidNote ? "invalidQuestion" : "missingQuestion"}`),
-      message: joinSentences([
+      message: joinLines([
         invalidNote,
         missingCount > 0 &&
           t("loadDevelopment.recording.missingMessage", {
@@ -67,7 +67,7 @@ export const useRecordingActions = ({
     const isConfirmed = await showDialog({
       icon: OctagonX,
       title: t("loadDevelopment.recording.stopQuestion"),
-      message: joinSentences([
+      message: joinLines([
         t("loadDevelopment.recording.stopMessage"),
         describeUnfiredCharges(charges),
       ]),

@@ -1,7 +1,6 @@
 import Crosshair from "lucide-react-native/icons/crosshair";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import {
   findChargeRestriction,
@@ -14,17 +13,20 @@ import { Button, ImpactCanvas, Notice, Readout, Sheet } from "../../../component
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
+import { ReadoutGrid } from "../shared/ReadoutGrid";
 import { calculateInitialSpanMm, listChargeMarkers } from "../shared/targetMarkers";
 import { ShotTable } from "./ShotTable";
 
 const CANVAS_HEIGHT = 220;
 const FIGURE_NAMES = [
   "groupSize",
+  "verticalSpread",
   "groupMoa",
   "groupMil",
-  "verticalSpread",
   "meanRadius",
   "centre",
+  "standardDeviation",
+  "extremeSpread",
 ] as const;
 
 type Props = LoadTestRecords & { charge: ChargeResult; onClose: () => void };
@@ -56,16 +58,14 @@ export const ChargeSheet = ({ test, charges, rifle, charge, onClose }: Props): R
           height={CANVAS_HEIGHT}
         />
       )}
-      <View className="flex-row flex-wrap gap-y-2">
-        {FIGURE_NAMES.map((name) => {
-          const { title, unit } = getChargeFigureHeading(name, units);
-          return (
-            <View key={name} className="min-w-[33%] pr-2">
-              <Readout label={title} value={figures[name]} unit={unit} />
-            </View>
-          );
-        })}
-      </View>
+      {charge.shots.length > 1 && (
+        <ReadoutGrid>
+          {FIGURE_NAMES.map((name) => {
+            const { title, unit } = getChargeFigureHeading(name, units);
+            return <Readout key={name} label={title} value={figures[name]} unit={unit} />;
+          })}
+        </ReadoutGrid>
+      )}
       {restriction ? (
         <Notice message={t(`loadDevelopment.useCharge.restrictions.${restriction}`)} />
       ) : (

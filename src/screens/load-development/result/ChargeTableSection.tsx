@@ -2,11 +2,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findNode, listChargeTableNotes, type LoadTestRecords } from "../../../analytics";
-import { Notice, SectionHeader } from "../../../components";
+import { Notice, SectionHeader, useIsCompactLayout } from "../../../components";
 import { ChargeTable } from "../shared/ChargeTable";
 import { ChargeSheet } from "./ChargeSheet";
 
-const SINGLE_SHOT_FIGURES = ["weight", "average", "height"] as const;
+const SINGLE_SHOT_FIGURES = ["weight", "number", "average", "height"] as const;
 const GROUP_FIGURES = [
   "weight",
   "average",
@@ -15,11 +15,13 @@ const GROUP_FIGURES = [
   "groupSize",
   "groupMoa",
 ] as const;
+const COMPACT_GROUP_FIGURES = GROUP_FIGURES.filter((name) => name !== "extremeSpread");
 
 export const ChargeTableSection = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const { test, charges } = records;
   const [openIndex, setOpenIndex] = useState<number>();
+  const groupFigures = useIsCompactLayout() ? COMPACT_GROUP_FIGURES : GROUP_FIGURES;
   const nodeCharges = findNode(charges)?.charges ?? [];
 
   return (
@@ -31,7 +33,7 @@ export const ChargeTableSection = (records: LoadTestRecords): ReactElement => {
       <ChargeTable
         charges={charges}
         distance={test.distance}
-        figureNames={test.shotsPerCharge === 1 ? SINGLE_SHOT_FIGURES : GROUP_FIGURES}
+        figureNames={test.shotsPerCharge === 1 ? SINGLE_SHOT_FIGURES : groupFigures}
         isHighlighted={(charge) => nodeCharges.includes(charge)}
         onPress={({ index }) => setOpenIndex(index)}
       />

@@ -3,17 +3,47 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { createIntervalTable, type LoadTestRecords } from "../../../analytics";
-import { Notice, SectionHeader, TableHeader, TableRow } from "../../../components";
+import {
+  Notice,
+  SectionHeader,
+  TableHeader,
+  TableRow,
+  type TableColumn,
+  useIsCompactLayout,
+} from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
 
 const COLUMN_FLEXES = [6, 4.5, 10, 7, 10];
+/** A longer interval would touch the estimate beside it. */
+const MAXIMUM_INLINE_CHARACTER_COUNT = 8;
+
+/** Each interval goes under its estimate. */
+const stackIntervals = ([weight, ...texts]: readonly string[]): string[] => [
+  weight,
+  texts.slice(0, 2).join("\n"),
+  texts.slice(2).join("\n"),
+];
+
+const stackHeadings = ([weight, deviation, interval, meanRadius]: TableColumn[]): TableColumn[] => [
+  { ...weight, flex: 0.6 },
+  ...[deviation, meanRadius].map(({ title, unit }) => ({
+    title: `${title}\n${interval.title}`,
+    unit,
+  })),
+];
 
 export const IntervalSection = ({ charges }: LoadTestRecords): ReactElement | null => {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { headings, rows } = createIntervalTable(charges, useDisplayUnits());
   if (rows.length === 0) return null;
 
-  const columns = headings.map((heading, index) => ({ ...heading, flex: COLUMN_FLEXES[index] }));
+  const isStacked =
+    isCompact ||
+    rows.some(({ cells }) => cells.some(({ length }) => length > MAXIMUM_INLINE_CHARACTER_COUNT));
+  const columns = isStacked
+    ? stackHeadings(headings)
+    : headings.map((heading, index) => ({ ...heading, flex: COLUMN_FLEXES[index] }));
   return (
     <>
       <SectionHeader title={t("statistics.title")} />
@@ -23,7 +53,7 @@ export const IntervalSection = ({ charges }: LoadTestRecords): ReactElement | nu
           <TableRow
             key={chargeId}
             columns={columns}
-            cells={cells}
+            cells={isStacked ? stackIntervals(cells) : cells}
             highlight={isInNode ? "tint" : "none"}
           />
         ))}

@@ -26,7 +26,7 @@ export const NodeCard = ({ test, charges }: LoadTestRecords): ReactElement => {
 
   return (
     <Card tone={node ? "accent" : "wind"} className="gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-6">
         <Text variant="label" tone="muted">
           {t("loadDevelopment.node.title")}
         </Text>

@@ -57,6 +57,6 @@ it("shows SD and mean radius with their 90% intervals on screen and in the repor
 it("omits the figures that need two shots from a one-shot Ladder", async () => {
   await renderResult({ type: "ladder", charges: [{ shots: [{ velocity: 800, impact: [0, 9] }] }] });
 
-  expect(screen.getByLabelText("Charge 41.0 gr, Avg 800 m/s, Height 9.0 mm")).toBeVisible();
+  expect(screen.getByLabelText("Charge 41.0 gr, No. 1, Avg 800 m/s, Height 9.0 mm")).toBeVisible();
   expect(screen.queryByText("What the numbers prove")).toBeNull();
 });

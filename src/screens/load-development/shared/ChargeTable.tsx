@@ -12,6 +12,7 @@ import type { Quantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 
 const COLUMN_FLEXES: Partial<Record<ChargeFigureName, number>> = {
+  number: 0.5,
   velocities: 3.6,
   extremeSpread: 0.8,
   groupSize: 1.1,

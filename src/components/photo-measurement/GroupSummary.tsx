@@ -1,0 +1,64 @@
+import type { ComponentProps, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  findGroupCentre,
+  formatAimClicks,
+  formatImpactPosition,
+  formatTargetAngle,
+  formatTargetLength,
+  measureGroup,
+} from "../../analytics";
+import { useDisplayUnits } from "../../hooks";
+import { formatQuantity, joinSummary, NO_VALUE } from "../../units";
+import type { AimCorrection } from "../impact-canvas/AimCorrection";
+import { Text } from "../text/Text";
+
+const SummaryLine = ({ label, value }: { label: string; value: string }): ReactElement => (
+  <View accessible aria-label={`${label} ${value}`} className="flex-row items-center gap-2">
+    <Text variant="label" tone="muted">
+      {label}
+    </Text>
+    <Text variant="strong" className="flex-1 text-right">
+      {value}
+    </Text>
+  </View>
+);
+
+/** The figures of `GroupReadouts` and `AimCorrection` in three lines of text. */
+export const GroupSummary = ({
+  impacts,
+  distance,
+  clickValue,
+}: ComponentProps<typeof AimCorrection>): ReactElement => {
+  const { t } = useTranslation();
+  const unit = useDisplayUnits().groupSize;
+  const { groupSizeMm } = measureGroup(impacts);
+  const centre = findGroupCentre(impacts);
+  const clicks = centre && distance && formatAimClicks(centre, distance, clickValue);
+  const sizeText = joinSummary([
+    formatQuantity({ text: formatTargetLength(groupSizeMm, unit), unit }),
+    distance &&
+      formatQuantity({ text: formatTargetAngle(groupSizeMm, distance, "MOA"), unit: "MOA" }),
+  ]);
+
+  return (
+    <>
+      <SummaryLine
+        label={t("loadDevelopment.figures.groupSize")}
+        value={groupSizeMm === undefined ? NO_VALUE : sizeText}
+      />
+      <SummaryLine
+        label={t("loadDevelopment.figures.centre")}
+        value={formatQuantity({ text: formatImpactPosition(centre, unit), unit })}
+      />
+      {clicks && (
+        <SummaryLine
+          label={t("photoMeasurement.correction.shortTitle")}
+          value={joinSummary(Object.values(clicks).filter((text) => text !== "0")) || "0"}
+        />
+      )}
+    </>
+  );
+};
