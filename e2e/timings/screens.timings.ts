@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 
-import { fillFields, openTab, pressButton, pressSegment, selectOption } from "../actions";
+import { fillFields, pressButton, pressSegment, selectOption } from "../actions";
 import { chooseChronographFile, createPlainListFile } from "../chronographActions";
 import { defineTimings } from "./defineTimings";
 

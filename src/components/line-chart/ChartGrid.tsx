@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { G, Line, Text as SvgText } from "react-native-svg";
+import { G, Path, Text as SvgText } from "react-native-svg";
 
 import { CHART_FONT_SIZE, CHART_LABEL_GAP, type ChartGeometry } from "../../charts";
 import { useAppTheme } from "../../hooks";
@@ -10,38 +10,28 @@ type Props = { geometry: ChartGeometry };
 export const ChartGrid = ({ geometry }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const { plot, xTicks, yTicks } = geometry;
-  const labelProps = {
-    fill: colors.muted,
-    fontFamily: FONT_FAMILIES.mono,
-    fontSize: CHART_FONT_SIZE,
-  };
+
+  const createLinesPath = (ticks: typeof yTicks): string =>
+    ticks.map(({ position }) => `M${plot.left} ${position}H${plot.right}`).join("");
+  const zeroPath = createLinesPath(yTicks.filter(({ value }) => value === 0));
 
   return (
-    <G>
-      {yTicks.map(({ value, position, label }) => (
-        <G key={value}>
-          <Line
-            x1={plot.left}
-            x2={plot.right}
-            y1={position}
-            y2={position}
-            stroke={value === 0 ? colors.muted : colors.border}
-            strokeDasharray={value === 0 ? "3 4" : undefined}
-          />
-          <SvgText
-            {...labelProps}
-            x={plot.left - CHART_LABEL_GAP}
-            y={position + CHART_FONT_SIZE / 3}
-            textAnchor="end"
-          >
-            {label}
-          </SvgText>
-        </G>
-      ))}
-      {xTicks.map(({ value, position, label }) => (
+    <G fill={colors.muted} fontFamily={FONT_FAMILIES.mono} fontSize={CHART_FONT_SIZE}>
+      <Path d={createLinesPath(yTicks.filter(({ value }) => value !== 0))} stroke={colors.border} />
+      {zeroPath !== "" && <Path d={zeroPath} stroke={colors.muted} strokeDasharray="3 4" />}
+      {yTicks.map(({ position, label }, index) => (
         <SvgText
-          {...labelProps}
-          key={value}
+          key={index}
+          x={plot.left - CHART_LABEL_GAP}
+          y={position + CHART_FONT_SIZE / 3}
+          textAnchor="end"
+        >
+          {label}
+        </SvgText>
+      ))}
+      {xTicks.map(({ position, label }, index) => (
+        <SvgText
+          key={index}
           x={position}
           y={plot.bottom + CHART_LABEL_GAP + CHART_FONT_SIZE}
           textAnchor="middle"

@@ -1,8 +1,14 @@
 import type { ReactElement } from "react";
-import { Circle, G, Path, Rect } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import type { ChartGeometry, ChartPoint } from "../../charts";
 import { useAppTheme } from "../../hooks";
+
+/** Outlines 8 points wide, relative to the centre. One path holds all markers of a series. */
+const MARKER_PATHS = {
+  square: "m-4 -4h8v8h-8z",
+  circle: "m-4 0a4 4 0 1 0 8 0a4 4 0 1 0 -8 0z",
+};
 
 export type ChartSeries = {
   points: readonly ChartPoint[];
@@ -10,12 +16,10 @@ export type ChartSeries = {
   isDashed?: boolean;
   /** Shades the area between the line and y = 0. */
   hasArea?: boolean;
-  marker?: "square" | "circle";
+  marker?: keyof typeof MARKER_PATHS;
 };
 
 type Props = { series: ChartSeries; geometry: ChartGeometry };
-
-const MARKER_RADIUS = 4;
 
 export const ChartSeriesPath = ({ series, geometry }: Props): ReactElement => {
   const { points, tone, isDashed, hasArea, marker } = series;
@@ -23,8 +27,8 @@ export const ChartSeriesPath = ({ series, geometry }: Props): ReactElement => {
   const color = useAppTheme().colors[tone];
 
   return (
-    <G fill={color}>
-      {hasArea && <Path d={createAreaPath(points)} opacity={0.1} />}
+    <>
+      {hasArea && <Path d={createAreaPath(points)} fill={color} fillOpacity={0.1} />}
       <Path
         d={createLinePath(points)}
         stroke={color}
@@ -32,20 +36,12 @@ export const ChartSeriesPath = ({ series, geometry }: Props): ReactElement => {
         strokeDasharray={isDashed ? "4 4" : undefined}
         fill="none"
       />
-      {marker === "circle" &&
-        points.map(({ x, y }, index) => (
-          <Circle key={index} cx={xScale(x)} cy={yScale(y)} r={MARKER_RADIUS} />
-        ))}
-      {marker === "square" &&
-        points.map(({ x, y }, index) => (
-          <Rect
-            key={index}
-            x={xScale(x) - MARKER_RADIUS}
-            y={yScale(y) - MARKER_RADIUS}
-            width={2 * MARKER_RADIUS}
-            height={2 * MARKER_RADIUS}
-          />
-        ))}
-    </G>
+      {marker && (
+        <Path
+          d={points.map(({ x, y }) => `M${xScale(x)} ${yScale(y)}${MARKER_PATHS[marker]}`).join("")}
+          fill={color}
+        />
+      )}
+    </>
   );
 };

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Line, Rect } from "react-native-svg";
 
 import {
@@ -10,6 +9,7 @@ import {
   createChartGeometry,
 } from "../../charts";
 import { useAppTheme, useMeasuredWidth } from "../../hooks";
+import { ChartCursorDetector } from "./ChartCursorDetector";
 import { ChartGrid } from "./ChartGrid";
 import { type ChartSeries, ChartSeriesPath } from "./ChartSeriesPath";
 
@@ -48,6 +48,7 @@ export const LineChart = ({
 }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const { width, onLayout } = useMeasuredWidth();
+  // The React Compiler would calculate it again for each position of the cursor.
   const geometry = useMemo(
     () =>
       createChartGeometry(
@@ -59,55 +60,50 @@ export const LineChart = ({
   );
   const { plot, xScale } = geometry;
 
-  const moveCursor = ({ x }: { x: number }): void => onCursorChange?.(xScale.invert(x));
-  const hasCursor = onCursorChange !== undefined;
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .withTestId(gestureTestId)
-      .enabled(hasCursor)
-      .runOnJS(true)
-      .activeOffsetX([-4, 4])
-      .failOffsetY([-12, 12])
-      .onUpdate(moveCursor),
-    Gesture.Tap().enabled(hasCursor).runOnJS(true).onEnd(moveCursor),
+  const chart = (
+    <View accessible role="img" aria-label={summary} collapsable={false} onLayout={onLayout}>
+      <Svg width={width} height={height}>
+        {band && (
+          <Rect
+            x={xScale(band.fromX)}
+            y={plot.top}
+            width={xScale(band.toX) - xScale(band.fromX)}
+            height={plot.bottom - plot.top}
+            fill={colors.muted}
+            opacity={0.16}
+          />
+        )}
+        <ChartGrid geometry={geometry} />
+        {series.map((entry, index) => (
+          <ChartSeriesPath key={index} series={entry} geometry={geometry} />
+        ))}
+        {cursor && (
+          <>
+            <Line
+              x1={xScale(cursor.x)}
+              x2={xScale(cursor.x)}
+              y1={plot.top}
+              y2={plot.bottom}
+              stroke={colors.text}
+            />
+            <ChartSeriesPath
+              series={{ points: [cursor], tone: series[0].tone, marker: "square" }}
+              geometry={geometry}
+            />
+          </>
+        )}
+        {renderOverlay?.(geometry)}
+      </Svg>
+    </View>
   );
+  if (!onCursorChange) return chart;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View accessible role="img" aria-label={summary} collapsable={false} onLayout={onLayout}>
-        <Svg width={width} height={height}>
-          {band && (
-            <Rect
-              x={xScale(band.fromX)}
-              y={plot.top}
-              width={xScale(band.toX) - xScale(band.fromX)}
-              height={plot.bottom - plot.top}
-              fill={colors.muted}
-              opacity={0.16}
-            />
-          )}
-          <ChartGrid geometry={geometry} />
-          {series.map((entry, index) => (
-            <ChartSeriesPath key={index} series={entry} geometry={geometry} />
-          ))}
-          {cursor && (
-            <>
-              <Line
-                x1={xScale(cursor.x)}
-                x2={xScale(cursor.x)}
-                y1={plot.top}
-                y2={plot.bottom}
-                stroke={colors.text}
-              />
-              <ChartSeriesPath
-                series={{ points: [cursor], tone: series[0].tone, marker: "square" }}
-                geometry={geometry}
-              />
-            </>
-          )}
-          {renderOverlay?.(geometry)}
-        </Svg>
-      </View>
-    </GestureDetector>
+    <ChartCursorDetector
+      gestureTestId={gestureTestId}
+      onMove={(position) => onCursorChange(xScale.invert(position))}
+    >
+      {chart}
+    </ChartCursorDetector>
   );
 };

@@ -9,8 +9,10 @@ import Animated, {
   useSharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import useLatestCallback from "use-latest-callback";
 
 import { useMeasuredWidth, useServices } from "../../hooks";
+import { AdjustableView, type StepDirection } from "../adjustable-view/AdjustableView";
 import { IconButton } from "../button/IconButton";
 import { RulerScale, TICK_SPACING, TICKS_PER_LABEL } from "./RulerScale";
 
@@ -38,8 +40,6 @@ type Props = {
   /** Identifies the pan gesture in tests. */
   gestureTestId: string;
 };
-
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 /** Half the width of the longest label. A label nearer to the edge would lose digits. */
 const LABEL_MARGIN = 14;
@@ -74,13 +74,14 @@ export const RulerDial = ({
     if (dragStartValue.get() === undefined) internalValue.set(value);
   }, [value, internalValue, dragStartValue]);
 
-  const reportChange = (newValue: number): void => {
+  // Stable, so that a drag does not rebuild the gesture and its worklets on each step.
+  const reportChange = useLatestCallback((newValue: number) => {
     haptics.playTick();
     onChange(newValue);
-  };
+  });
 
   /** Moves to the next multiple of `step`, so a typed 603 steps to 605 or 600. */
-  const stepValue = (direction: 1 | -1): void => {
+  const stepValue = (direction: StepDirection): void => {
     const tickIndex = direction > 0 ? Math.floor(value / step) : Math.ceil(value / step);
     const newValue = clamp((tickIndex + direction) * step, minimum, maximum);
     dialValue.set(newValue);
@@ -109,37 +110,33 @@ export const RulerDial = ({
   return (
     <View className="flex-row gap-1.5">
       <IconButton {...decrementButton} onPress={() => stepValue(-1)} />
-      <GestureDetector gesture={panGesture} touchAction="pan-y">
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={accessibilityLabel}
-          aria-valuetext={valueText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            stepValue(nativeEvent.actionName === "increment" ? 1 : -1)
-          }
-          collapsable={false}
-          onLayout={onLayout}
-          className="h-12 flex-1 items-center overflow-hidden"
-        >
-          <Animated.View style={scaleStyle}>
-            <View className="h-12 w-px" />
-            <RulerScale
-              centreTickIndex={roundToLabelIndex(value / step, Math.round)}
-              firstLabelIndex={roundToLabelIndex(value / step - labelTickRadius, Math.ceil)}
-              lastLabelIndex={roundToLabelIndex(value / step + labelTickRadius, Math.floor)}
-              tickInterval={step}
-              minimum={minimum}
-              maximum={maximum}
-              formatLabel={formatLabel}
+      <AdjustableView
+        accessibilityLabel={accessibilityLabel}
+        valueText={valueText}
+        onStep={stepValue}
+        onLayout={onLayout}
+        className="flex-1"
+      >
+        <GestureDetector gesture={panGesture} touchAction="pan-y">
+          <View collapsable={false} className="h-12 items-center overflow-hidden">
+            <Animated.View style={scaleStyle}>
+              <View className="h-12 w-px" />
+              <RulerScale
+                centreTickIndex={roundToLabelIndex(value / step, Math.round)}
+                firstLabelIndex={roundToLabelIndex(value / step - labelTickRadius, Math.ceil)}
+                lastLabelIndex={roundToLabelIndex(value / step + labelTickRadius, Math.floor)}
+                tickInterval={step}
+                minimum={minimum}
+                maximum={maximum}
+                formatLabel={formatLabel}
+              />
+            </Animated.View>
+            <View
+              className={`absolute h-[30px] w-[3px] ${tone === "wind" ? "bg-wind" : "bg-accent"}`}
             />
-          </Animated.View>
-          <View
-            className={`absolute h-[30px] w-[3px] ${tone === "wind" ? "bg-wind" : "bg-accent"}`}
-          />
-        </View>
-      </GestureDetector>
+          </View>
+        </GestureDetector>
+      </AdjustableView>
       <IconButton {...incrementButton} onPress={() => stepValue(1)} />
     </View>
   );

@@ -56,9 +56,9 @@ export const RulerScale = ({
           .filter(
             ({ index, isMajor }) => isMajor && index >= firstLabelIndex && index <= lastLabelIndex,
           )
-          .map(({ value, x }) => (
+          .map(({ value, x }, labelIndex) => (
             <SvgText
-              key={value}
+              key={labelIndex}
               x={x}
               y={44}
               textAnchor="middle"

@@ -7,12 +7,12 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { useServices } from "../../hooks";
 import { convertValue, DEGREES_PER_CLOCK_HOUR, formatClockDirection } from "../../units";
+import { AdjustableView } from "../adjustable-view/AdjustableView";
 import { IconButton } from "../button/IconButton";
 import { WindClock } from "./WindClock";
 
 const DIAL_SIZE = 168;
 const STEP_DEG = DEGREES_PER_CLOCK_HOUR / 2;
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type Props = { directionDeg: number; onChange: (directionDeg: number) => void };
 
@@ -45,23 +45,17 @@ export const WindClockDial = ({ directionDeg, onChange }: Props): ReactElement =
         accessibilityLabel={t("solver.wind.anticlockwise")}
         onPress={() => selectDirection(directionDeg - STEP_DEG)}
       />
-      <GestureDetector gesture={panGesture}>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={t("solver.wind.clock")}
-          aria-valuetext={formatClockDirection(directionDeg)}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectDirection(
-              directionDeg + (nativeEvent.actionName === "increment" ? STEP_DEG : -STEP_DEG),
-            )
-          }
-          collapsable={false}
-        >
-          <WindClock directionDeg={directionDeg} size={DIAL_SIZE} hasHourLabels />
-        </View>
-      </GestureDetector>
+      <AdjustableView
+        accessibilityLabel={t("solver.wind.clock")}
+        valueText={formatClockDirection(directionDeg)}
+        onStep={(stepDirection) => selectDirection(directionDeg + stepDirection * STEP_DEG)}
+      >
+        <GestureDetector gesture={panGesture}>
+          <View collapsable={false}>
+            <WindClock directionDeg={directionDeg} size={DIAL_SIZE} hasHourLabels />
+          </View>
+        </GestureDetector>
+      </AdjustableView>
       <IconButton
         icon={RotateCw}
         accessibilityLabel={t("solver.wind.clockwise")}
