@@ -23,7 +23,7 @@ it("keeps the unit of the muzzle velocity", () => {
 it("scales every multi-BC band and leaves the unused BC", () => {
   const threshold = { text: "600", unit: "m/s" };
   const load = { ...MATCH_LOAD, bcBands: [{ bc: ".250", threshold }, { bc: ".200" }] };
-  const bcBands = [{ bc: "0.275", threshold }, { bc: "0.220" }];
+  const bcBands = [{ bc: ".275", threshold }, { bc: ".220" }];
 
   expect(solveAgainst(load, { bcBands }, "bc", 900).truedLoad).toMatchObject({
     bcBands,

@@ -18,10 +18,11 @@ import {
 const selectText = (typedText: string, scaledText: string): string =>
   Number(scaledText) === Number(typedText) ? typedText : scaledText;
 
-/** Rounds to at least three significant digits. */
+/** Rounds to at least three significant digits, with a leading zero only if `bcText` has one. */
 const scaleBc = (bcText: string, scale: number): string => {
   const bc = Number(bcText) * scale;
-  return selectText(bcText, formatDecimal(bc, bc < 0.1 ? 4 : 3));
+  const scaledText = formatDecimal(bc, bc < 0.1 ? 4 : 3);
+  return selectText(bcText, bcText.startsWith(".") ? scaledText.replace(/^0/, "") : scaledText);
 };
 
 /** Scales the muzzle velocity, or the BC in use: the BC, the pellet BC or every band. */

@@ -12,7 +12,11 @@ import {
 } from "../../../validation";
 import { formatElevation } from "./formatElevation";
 
-type Props = { setup: SolverSetup; draft: TruingDraft; onChange: (draft: TruingDraft) => void };
+type Props = {
+  setup: SolverSetup;
+  draft: TruingDraft;
+  onChange: (changes: Partial<TruingDraft>) => void;
+};
 
 export const ObservationFields = ({
   setup: { trajectoryInput },
@@ -34,7 +38,7 @@ export const ObservationFields = ({
         rule={DISTANCE_RULE}
         value={draft.distance}
         error={errors.distance}
-        onChange={(distance) => onChange({ ...draft, distance })}
+        onChange={(distance) => onChange({ distance })}
       />
       <QuantityField
         label={t("solverTools.truing.elevation")}
@@ -45,7 +49,7 @@ export const ObservationFields = ({
         rule={OBSERVED_ELEVATION_RULE}
         value={draft.elevation}
         error={errors.elevation}
-        onChange={(elevation) => onChange({ ...draft, elevation })}
+        onChange={(elevation) => onChange({ elevation })}
       />
     </FieldRow>
   );

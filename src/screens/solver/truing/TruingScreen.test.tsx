@@ -2,7 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
+import { addProfile } from "../../../../test/factories/profile";
 import { renderSolverTool } from "../../../../test/flows/solverTools";
+import { renderApp } from "../../../../test/renderApp";
 
 const renderTruing = (options) => renderSolverTool("Truing", options);
 
@@ -99,4 +101,21 @@ it.each([
   await fillFields({ "Distance shot": distance, "Elevation that hit": "0.1" });
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
+});
+
+it("takes the elevation in MOA after a rifle with an MOA scope is selected", async () => {
+  const rifle = { name: "Stalker", clickValue: { text: "0.25", unit: "MOA" } };
+  await renderApp({
+    seed: (database) => {
+      addProfile(database, { rifleId: "rifle-2", loadId: "load-2", rifle });
+      addProfile(database);
+    },
+  });
+  await pressButton(/^Truing/);
+  await fillFields({ "Distance shot": "800" });
+
+  await pressButton(/^Selected load/);
+  await pressButton(/^Stalker/);
+
+  expect(getField("Elevation that hit unit: MOA")).toBeVisible();
 });
