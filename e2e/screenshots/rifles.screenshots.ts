@@ -1,4 +1,4 @@
-import { fillFields, getField, openTab, pressButton } from "../actions";
+import { fillFields, getField, openTab, pressButton, pressSegment } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("rifles first run", {}, async (page, capture) => {
@@ -13,6 +13,9 @@ defineScreenshots("rifles first run", {}, async (page, capture) => {
   await pressButton(page, "Save load");
   await capture("rifles-load-editor-invalid");
   await fillFields(page, { Name: "140 gr" });
+  await pressSegment(page, "Pellet");
+  await getField(page, "Pellet BC").scrollIntoViewIfNeeded();
+  await capture("rifles-load-editor-pellet");
   await pressButton(page, "Back");
   await capture("rifles-discard");
   await pressButton(page, "Discard");
@@ -30,8 +33,12 @@ defineScreenshots("rifles records", { data: "sample" }, async (page, capture) =>
   await pressButton(page, "Cancel");
   await pressButton(page, /^100 gr soft point/);
   await capture("rifles-load-detail");
+  await page.getByRole("button", { name: "Delete load" }).scrollIntoViewIfNeeded();
+  await capture("rifles-load-detail-zero");
   await pressButton(page, "Edit load");
   await capture("rifles-load-editor");
+  await getField(page, "Band 3 from").scrollIntoViewIfNeeded();
+  await capture("rifles-load-editor-bands");
   await getField(page, "Station pressure").scrollIntoViewIfNeeded();
   await capture("rifles-load-editor-zero");
 });

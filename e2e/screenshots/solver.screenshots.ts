@@ -1,4 +1,4 @@
-import { fillFields, pressButton, pressSegment } from "../actions";
+import { fillFields, openTab, pressButton, pressSegment } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("solver inputs", { data: "sample" }, async (page, capture) => {
@@ -34,6 +34,33 @@ defineScreenshots("solver views", { data: "sample" }, async (page, capture) => {
   await pressButton(page, /^Selected load/);
   await pressButton(page, /^Field target/);
   await capture("solver-home-out-of-reach");
+  await pressButton(page, /^Reticle/);
+  await capture("solver-reticle-out-of-reach");
+  await pressButton(page, "Open the Solver");
   await pressButton(page, "Help");
   await capture("solver-help");
 });
+
+defineScreenshots(
+  "solver imperial",
+  { data: "sample", units: "imperial" },
+  async (page, capture) => {
+    await pressButton(page, /^Selected load/);
+    await pressButton(page, /^Stalking/);
+    await capture("imperial-home");
+    await fillFields(page, { "Target distance": "2000" });
+    for (const name of ["Chart", "Target"]) {
+      await pressButton(page, name);
+      await capture(`imperial-${name.toLowerCase()}-longest`);
+      await pressButton(page, "Back");
+    }
+    await pressButton(page, "Table");
+    await page.getByLabel(/^Range 0 yd/).hover();
+    await page.mouse.wheel(0, 2000);
+    await capture("imperial-table-longest");
+    await openTab(page, "Tools");
+    await capture("imperial-tools-menu");
+    await pressButton(page, /^Wind Effect/);
+    await capture("imperial-wind-grid");
+  },
+);

@@ -1,4 +1,4 @@
-import { pressButton } from "../actions";
+import { openTab, pressButton, pressSegment } from "../actions";
 import { addProfile, setSolverFields } from "../factories/profile";
 import { renderApp } from "../renderApp";
 
@@ -24,4 +24,13 @@ export const openRifleDetail = async (name = /^Match rifle/) => {
   await pressButton(/^Selected load/);
   await pressButton("All rifles");
   await pressButton(name);
+};
+
+/** Changes the setting in the More tab, then opens the tab named `returnTabName`. */
+export const selectUnitSystem = async (name, returnTabName = "Solver") => {
+  await openTab("More");
+  await pressButton(/^Settings/);
+  await pressSegment(name);
+  await pressButton("Back");
+  await openTab(returnTabName);
 };

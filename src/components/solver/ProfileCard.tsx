@@ -1,7 +1,8 @@
-import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import List from "lucide-react-native/icons/list";
 import Pencil from "lucide-react-native/icons/pencil";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -62,7 +63,7 @@ const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): Re
           subtitle={load.name}
           detail={describeLoad(load, zero)}
           isSelected={load.id === profile.load.id}
-          trailingIcon={load.id === profile.load.id ? Check : undefined}
+          trailingIcon={load.id === profile.load.id ? SquareCheck : Square}
           onPress={closeAfter(() => runWrite((database) => selectLoad(database, load.id)))}
         />
       ))}

@@ -108,6 +108,7 @@ export const solverTools = {
     outsideView: "The hold is outside the view. Lower the magnification, or dial instead.",
     magnification: "Magnification",
     power: "{{magnification}}×",
+    powerUnit: "× power",
     zoomOut: "Lower the magnification",
     zoomIn: "Raise the magnification",
     scope: "Your reticle",

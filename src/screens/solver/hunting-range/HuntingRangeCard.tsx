@@ -40,12 +40,12 @@ export const HuntingRangeCard = ({ range, distanceUnit }: Props): ReactElement =
           label={t("solverTools.huntingRange.pointBlank")}
           tone="accent"
           value={pointBlankRange ? formatRangeInterval(pointBlankRange, distanceUnit) : NO_VALUE}
-          unit={distanceUnit}
+          unit={pointBlankRange && distanceUnit}
         />
         <Readout
           label={t("solverTools.huntingRange.energyLimit")}
           value={minimumEnergyJ === undefined ? NO_VALUE : energyLimitText}
-          unit={distanceUnit}
+          unit={minimumEnergyJ === undefined ? undefined : distanceUnit}
         />
       </ReadoutRow>
       {listWarnings(range).map((warning) => (

@@ -10,12 +10,9 @@ import { type ChartSeries, LineChart, SectionHeader } from "../../../components"
 import { useAppTheme, useDisplayUnits } from "../../../hooks";
 import { convertValue, type DistanceUnit } from "../../../units";
 import { clipPath } from "./clipPath";
+import { findChartFloorMm } from "./findChartFloorMm";
 import { HuntingChartLegend } from "./HuntingChartLegend";
 
-/** The paths end this many zone radii below the muzzle, so that the zone stays readable. */
-const FLOOR_RADIUS_COUNT = 2;
-/** Sets the vertical scale while no vital zone is entered. */
-const FALLBACK_RADIUS_MM = 100;
 const ENERGY_AXIS_RATIO = 1.15;
 
 type Props = { path: readonly PathPoint[]; range: HuntingRange; distanceUnit: DistanceUnit };
@@ -30,7 +27,7 @@ export const HuntingRangeChart = ({ path, range, distanceUnit }: Props): ReactEl
     x: convertValue(distanceM, "m", distanceUnit),
     y: convertValue(totalPathMm, "mm", offsetUnit),
   });
-  const floorMm = path[0].totalPathMm - FLOOR_RADIUS_COUNT * (vitalRadiusMm ?? FALLBACK_RADIUS_MM);
+  const floorMm = findChartFloorMm(path, range);
   const series: ChartSeries[] = [
     { points: clipPath(path, floorMm).map(convertPoint), tone: "accent" },
   ];

@@ -68,9 +68,11 @@ export const LoadSummary = ({ load, children }: Props): ReactElement => {
           ({ threshold, bc }, index) => (
             <KeyValueRow
               key={index}
-              label={t("rifles.loadDetail.band", {
-                threshold: threshold ? formatQuantity(threshold) : "0",
-              })}
+              label={
+                threshold
+                  ? t("rifles.loadDetail.band", { threshold: formatQuantity(threshold) })
+                  : t("rifles.loadDetail.lowestBand")
+              }
               value={bc}
             />
           ),

@@ -14,6 +14,7 @@ import {
   TableRow,
   Text,
 } from "../../../components";
+import { bindSummaryParts } from "../../../units";
 
 const PREVIEW_ROW_COUNT = 10;
 
@@ -50,9 +51,9 @@ export const RangeCardPreview = ({ card }: Props): ReactElement => {
           </Text>
           <Badge tone="accent" label={card.pageSize} />
         </View>
-        <Text variant="caption">{card.loadSummary}</Text>
+        <Text variant="caption">{bindSummaryParts(card.loadSummary)}</Text>
         <Text variant="caption" tone="muted">
-          {card.conditionsSummary}
+          {bindSummaryParts(card.conditionsSummary)}
         </Text>
       </Card>
       <Notice message={t(`solverTools.rangeCard.pageSizes.${card.pageSize}`)} />

@@ -52,7 +52,7 @@ export const ReticleFields = ({ rifle, reticle }: Props): ReactElement => {
           label={t("solverTools.reticle.calibration")}
           hint={t("solverTools.reticle.calibrationHint")}
           rule={MAGNIFICATION_RULE}
-          unit="×"
+          unit={t("solverTools.reticle.powerUnit")}
           value={calibrationText}
           error={
             isBlank(calibrationText)

@@ -3,17 +3,9 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { calculateCorrections, findHoldoverDistanceM, type ReticleScale } from "../../../analytics";
-import { sampleFlight } from "../../../ballistics";
-import {
-  Card,
-  MessageCard,
-  Notice,
-  OutOfReachCard,
-  Readout,
-  ReadoutRow,
-  Text,
-} from "../../../components";
-import { type SolverSetup, useTargetRow } from "../../../hooks";
+import { sampleFlight, type TrajectoryRow } from "../../../ballistics";
+import { Card, MessageCard, Notice, Readout, ReadoutRow, Text } from "../../../components";
+import type { SolverSetup } from "../../../hooks";
 import {
   calculateAngularSize,
   convertValue,
@@ -26,21 +18,25 @@ import {
 import type { Reticle } from "../../../validation";
 import { ReticleDrawing } from "./ReticleDrawing";
 
-type Props = { setup: SolverSetup; reticle: Reticle; scale: ReticleScale | undefined };
+type Props = {
+  setup: SolverSetup;
+  row: TrajectoryRow;
+  reticle: Reticle;
+  scale: ReticleScale | undefined;
+};
 
 export const ReticleHold = ({
   setup,
+  row,
   reticle: { unit, focalPlane },
   scale,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { profile, input, trajectoryInput, boreAngleRad } = setup;
-  const row = useTargetRow(setup);
   const path = useMemo(
     () => sampleFlight(trajectoryInput, boreAngleRad),
     [trajectoryInput, boreAngleRad],
   );
-  if (!row) return <OutOfReachCard setup={setup} />;
   if (!scale) {
     return (
       <MessageCard

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { calculateReticleScale } from "../../../analytics";
-import { CorrectionNotices, Screen, SolverSetupGate } from "../../../components";
-import { type SolverSetup, useKeepScreenAwake, usePreference } from "../../../hooks";
+import { CorrectionNotices, OutOfReachView, Screen, SolverSetupGate } from "../../../components";
+import { type SolverSetup, useKeepScreenAwake, usePreference, useTargetRow } from "../../../hooks";
 import { createDefaultReticle, type Reticle } from "../../../validation";
 import { MagnificationCard } from "./MagnificationCard";
 import { ReticleCard } from "./ReticleCard";
@@ -11,11 +11,14 @@ import { ReticleHold } from "./ReticleHold";
 
 const ScopeView = ({ setup, reticle }: { setup: SolverSetup; reticle: Reticle }): ReactElement => {
   const { magnification } = usePreference("solverTools");
+  const row = useTargetRow(setup);
+  if (!row) return <OutOfReachView setup={setup} />;
 
   return (
     <>
       <ReticleHold
         setup={setup}
+        row={row}
         reticle={reticle}
         scale={calculateReticleScale(reticle, magnification)}
       />

@@ -27,6 +27,7 @@ import {
   SIGHT_HEIGHT_RULE,
   TWIST_RULE,
 } from "../../../validation";
+import { SightHeightDiagram } from "./SightHeightDiagram";
 
 export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactElement => {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
       />
 
       <SectionHeader title={t("rifles.rifleEditor.scope")} />
+      <SightHeightDiagram />
       <FormQuantityField
         control={control}
         name="sightHeight"

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { calculateCorrections } from "../../../analytics";
-import { Card, CorrectionNotices, OutOfReachCard, Readout, ReadoutRow } from "../../../components";
+import { Card, CorrectionNotices, Readout, ReadoutRow } from "../../../components";
 import { type SolverSetup, useDisplayUnits, useTargetRow } from "../../../hooks";
 import { convertValue, formatDecimal, formatEnergy } from "../../../units";
 import { CorrectionReadout } from "./CorrectionReadout";
+import { OutOfReachCard } from "./OutOfReachCard";
 
 type Props = { setup: SolverSetup };
 

@@ -7,10 +7,9 @@ import {
   openTab,
   performGesture,
   pressButton,
-  pressSegment,
 } from "../../../../test/actions";
 import { addProfile } from "../../../../test/factories/profile";
-import { renderSolver } from "../../../../test/flows/solver";
+import { renderSolver, selectUnitSystem } from "../../../../test/flows/solver";
 import { renderApp, restartApp } from "../../../../test/renderApp";
 import { saveRifle } from "../../../services/storage";
 
@@ -19,14 +18,6 @@ const getDropLabel = () => screen.getByLabelText(/^Drop/).props["aria-label"];
 const fillAirFields = async (textsByLabel) => {
   await pressButton(/^Air/);
   await fillFields(textsByLabel);
-};
-
-const selectUnitSystem = async (name) => {
-  await openTab("More");
-  await pressButton(/^Settings/);
-  await pressSegment(name);
-  await pressButton("Back");
-  await openTab("Solver");
 };
 
 describe("solution", () => {

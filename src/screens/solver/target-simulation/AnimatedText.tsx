@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions } from "react-native";
 import Animated, { type DerivedValue, useAnimatedProps } from "react-native-reanimated";
 
-import { MAXIMUM_FONT_SCALE, type Tone } from "../../../components";
+import { COLUMN_VALUE_FONT_SCALE, MAXIMUM_FONT_SCALE, type Tone } from "../../../components";
 import { useAppTheme } from "../../../hooks";
 import { FONT_FAMILIES } from "../../../theme";
 import type { ShotTexts } from "./useShotFormatter";
@@ -11,9 +11,15 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 const styles = StyleSheet.create({
   input: { width: "100%", padding: 0, includeFontPadding: false },
-  value: { fontFamily: FONT_FAMILIES.display, fontSize: 32, minHeight: 34 },
-  caption: { fontFamily: FONT_FAMILIES.mono, fontSize: 12, minHeight: 18 },
+  value: { fontFamily: FONT_FAMILIES.display, fontSize: 32 },
+  caption: { fontFamily: FONT_FAMILIES.mono, fontSize: 12 },
 });
+
+/** Those of the `Text` variants in `ReadoutColumn`, so that adjacent columns line up. */
+const LINE_METRICS = {
+  value: { lineHeight: 34, maximumFontScale: COLUMN_VALUE_FONT_SCALE },
+  caption: { lineHeight: 18, maximumFontScale: MAXIMUM_FONT_SCALE },
+};
 
 type Props = {
   sharedTexts: DerivedValue<ShotTexts>;
@@ -25,6 +31,8 @@ type Props = {
 /** Text that changes without a render. Only `TextInput` has its content as a native prop. */
 export const AnimatedText = ({ sharedTexts, name, variant, tone }: Props): ReactElement => {
   const { colors } = useAppTheme();
+  const { lineHeight, maximumFontScale } = LINE_METRICS[variant];
+  const minHeight = lineHeight * Math.min(useWindowDimensions().fontScale, maximumFontScale);
   const animatedProps = useAnimatedProps(() => {
     const text = sharedTexts.get()[name];
     return { text, defaultValue: text };
@@ -35,9 +43,9 @@ export const AnimatedText = ({ sharedTexts, name, variant, tone }: Props): React
       testID={`shot-${name}`}
       aria-hidden
       readOnly
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={maximumFontScale}
       animatedProps={animatedProps}
-      style={[styles.input, styles[variant], { color: colors[tone] }]}
+      style={[styles.input, styles[variant], { color: colors[tone], minHeight }]}
     />
   );
 };

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { calculateCorrections, createShotModel, type TargetFace } from "../../../analytics";
 import type { TrajectoryRow } from "../../../ballistics";
-import { Button, Text } from "../../../components";
+import { Button, Notice } from "../../../components";
 import { useKeepScreenAwake } from "../../../hooks";
 import { convertQuantity, formatDirectedCorrection } from "../../../units";
 import type { Profile } from "../../../validation";
@@ -25,13 +25,8 @@ export const TargetSimulation = ({ profile: { rifle, load }, row, face }: Props)
 
   return (
     <>
-      <View className="gap-1">
+      <View className="gap-2">
         <TargetView face={face} aim={aim} aimStepMm={model.clickSizeMm} sharedShot={sharedShot} />
-        <Text variant="caption" tone="muted">
-          {t("tools.target.elevation", {
-            clicks: formatDirectedCorrection(corrections.elevation, "elevation", "clicks"),
-          })}
-        </Text>
         <ShotReadouts shot={shot} sharedShot={sharedShot} windage={corrections.windage} />
       </View>
       <WindageDialCard
@@ -53,6 +48,11 @@ export const TargetSimulation = ({ profile: { rifle, load }, row, face }: Props)
           onPress={dial.resetValue}
         />
       </View>
+      <Notice
+        message={t("tools.target.elevation", {
+          clicks: formatDirectedCorrection(corrections.elevation, "elevation", "clicks"),
+        })}
+      />
     </>
   );
 };

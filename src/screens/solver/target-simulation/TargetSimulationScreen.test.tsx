@@ -40,7 +40,7 @@ const performAccessibilityAction = async (element, actionName) => {
 };
 
 describe("read-outs", () => {
-  it.each(["Score 1, hit", /^From centre 79\.\d cm left$/, "Wind needs R 13 clicks"])(
+  it.each(["Score 1 hit", /^From centre 79\.\d cm left$/, "Wind needs R 13 clicks"])(
     "show %s",
     async (expectedLabel) => {
       await renderTargetSimulation();
@@ -116,7 +116,7 @@ describe("aim", () => {
 
     await dragAim(160, 0);
 
-    expect(screen.getByLabelText("Score V, V-bull")).toBeVisible();
+    expect(screen.getByLabelText("Score V V-bull")).toBeVisible();
   });
 
   it("moves one click for a screen-reader action", async () => {
@@ -144,7 +144,7 @@ describe("dial", () => {
     await performGesture("windage-dial", [{ translationX: 0 }, { translationX: -117 }]);
 
     expect(getField("Windage dial")).toHaveAccessibilityValue({ text: "R 13 clicks · 1.3 MIL" });
-    expect(screen.getByLabelText("Score V, V-bull")).toBeVisible();
+    expect(screen.getByLabelText("Score V V-bull")).toBeVisible();
   });
 
   it("steps by the rifle's click value", async () => {
@@ -230,7 +230,7 @@ describe("face", () => {
     await pressButton("Done");
 
     expect(screen.getByRole("button", { name: /^F-Class 300 m face, 600 m/ })).toBeVisible();
-    expect(screen.getByLabelText("Score 0, miss")).toBeVisible();
+    expect(screen.getByLabelText("Score 0 miss")).toBeVisible();
   });
 
   it("centres an aim that the smaller frame would not hold", async () => {

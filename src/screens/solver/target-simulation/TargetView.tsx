@@ -16,7 +16,7 @@ import type { SharedState } from "./useSharedState";
 import type { ScoredShot } from "./useSimulatedShot";
 
 /** The height of the rest of the screen. The face shrinks to keep the dial in view with it. */
-const CONTROLS_HEIGHT = 460;
+const CONTROLS_HEIGHT = 450;
 const MINIMUM_HEIGHT = 180;
 const WIRE_TO_FRAME_HEIGHT_RATIO = 0.38;
 

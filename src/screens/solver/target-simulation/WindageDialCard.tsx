@@ -34,22 +34,25 @@ export const WindageDialCard = ({ dial, clickValue, requiredClickCount }: Props)
   const count = Math.abs(dial.value);
   const maximum = Math.abs(requiredClickCount) + EXTRA_CLICK_COUNT;
   const position = formatDialPosition(dial.value);
-  const detail = joinSummary([
-    t("tools.clickUnit", { count }),
-    `${formatTrimmedDecimal(count * Number(clickValue.text), 3)} ${clickValue.unit}`,
-  ]);
+  const clickUnit = t("tools.clickUnit", { count });
+  const angle = `${formatTrimmedDecimal(count * Number(clickValue.text), 3)} ${clickValue.unit}`;
 
   return (
     <Card className="gap-1 pt-1">
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="label" tone="muted" className="shrink" numberOfLines={1} aria-hidden>
-          {t("solver.axes.windage")}
-        </Text>
-        <Readout tone="wind" value={position} unit={detail} />
+      <View className="flex-row items-center justify-between" aria-hidden>
+        <View>
+          <Text variant="label" tone="muted">
+            {label}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {angle}
+          </Text>
+        </View>
+        <Readout tone="wind" value={position} unit={clickUnit} />
       </View>
       <RulerDial
         accessibilityLabel={label}
-        valueText={`${position} ${detail}`}
+        valueText={joinSummary([`${position} ${clickUnit}`, angle])}
         value={dial.value}
         sharedValue={dial.sharedValue}
         onChange={dial.reportValue}

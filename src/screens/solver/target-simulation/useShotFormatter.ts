@@ -6,7 +6,7 @@ import { useDisplayUnits } from "../../../hooks";
 import { convertValue } from "../../../units";
 import type { ScoredShot } from "./useSimulatedShot";
 
-export type ShotTexts = { score: string; scoreName: string; offset: string; direction: string };
+export type ShotTexts = { score: string; scoreName: string; offset: string; offsetUnit: string };
 
 /** Returns a worklet. It holds its strings, because i18next does not run on the UI thread. */
 export const useShotFormatter = (): ((shot: ScoredShot) => ShotTexts) => {
@@ -20,12 +20,13 @@ export const useShotFormatter = (): ((shot: ScoredShot) => ShotTexts) => {
 
     return ({ impact, score }) => {
       "worklet";
-      const offsetText = (Math.hypot(impact.xMm, impact.yMm) * unitsPerMm).toFixed(1);
+      const offset = (Math.hypot(impact.xMm, impact.yMm) * unitsPerMm).toFixed(1);
       return {
         score,
         scoreName: scoreNames[score],
-        offset: `${offsetText} ${unit}`,
-        direction: directions[Number(offsetText) === 0 ? "centre" : findOctant(impact)],
+        offset,
+        offsetUnit:
+          Number(offset) === 0 ? directions.centre : `${unit} ${directions[findOctant(impact)]}`,
       };
     };
   }, [t, unit]);

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { performGesture, pressButton } from "../../../../test/actions";
-import { renderSolver } from "../../../../test/flows/solver";
+import { renderSolver, selectUnitSystem } from "../../../../test/flows/solver";
 
 it("starts with the cursor at the target distance", async () => {
   await renderSolver();
@@ -18,4 +18,13 @@ it("moves the cursor with a drag", async () => {
   await performGesture("path-chart", [{ x: 0 }]);
 
   expect(screen.getByLabelText("Path -4.0 cm")).toBeVisible();
+});
+
+it("keeps the cursor at the target after a switch to imperial", async () => {
+  await renderSolver();
+  await pressButton("Chart");
+
+  await selectUnitSystem("Imperial");
+
+  expect(screen.getByLabelText("Range 656.2 yd")).toBeVisible();
 });

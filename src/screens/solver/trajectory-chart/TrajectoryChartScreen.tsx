@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen, SolverSetupGate } from "../../../components";
+import { formatQuantity } from "../../../units";
 import { TrajectoryCharts } from "./TrajectoryCharts";
 
 export const TrajectoryChartScreen = (): ReactElement => {
@@ -11,7 +12,7 @@ export const TrajectoryChartScreen = (): ReactElement => {
     <SolverSetupGate title={t("solver.chart.title")} helpArticleId="trajectoryChart">
       {(setup, headerProps) => (
         <Screen {...headerProps}>
-          <TrajectoryCharts setup={setup} />
+          <TrajectoryCharts key={formatQuantity(setup.input.distance)} setup={setup} />
         </Screen>
       )}
     </SolverSetupGate>

@@ -9,8 +9,7 @@ import {
   CorrectionNotices,
   DeferredContent,
   LineChart,
-  Readout,
-  ReadoutRow,
+  ReadoutColumn,
   SectionHeader,
   Text,
 } from "../../../components";
@@ -69,17 +68,27 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
 
   return (
     <>
-      <Card className="py-2">
-        <ReadoutRow>
-          <Readout label={t("solver.range")} value={distanceText} unit={distanceUnit} />
-          <Readout
-            label={t("solver.chart.path")}
-            tone="accent"
-            value={pathText}
-            unit={offsetUnit}
-          />
-          <Readout label={t("solver.chart.drift")} tone="wind" value={driftText} unit={driftUnit} />
-        </ReadoutRow>
+      <Card className="flex-row py-2">
+        <ReadoutColumn
+          label={t("solver.range")}
+          value={distanceText}
+          unit={distanceUnit}
+          flex={1}
+        />
+        <ReadoutColumn
+          label={t("solver.chart.path")}
+          tone="accent"
+          value={pathText}
+          unit={offsetUnit}
+          flex={1.2}
+        />
+        <ReadoutColumn
+          label={t("solver.chart.drift")}
+          tone="wind"
+          value={driftText}
+          unit={driftUnit}
+          flex={1}
+        />
       </Card>
       <View className="-mt-3 gap-1">
         <SectionHeader

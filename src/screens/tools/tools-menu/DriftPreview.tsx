@@ -42,8 +42,12 @@ export const DriftPreview = ({ profile }: Props): ReactElement | null => {
             className="grow items-center py-1"
             style={{ backgroundColor: createShadeColor(colors.wind, intensity) }}
           >
-            <Text variant="heading">{text}</Text>
-            <Text variant="caption">{formatQuantity(cell.windSpeed)}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={1.15}>
+              {text}
+            </Text>
+            <Text variant="caption" maxFontSizeMultiplier={1}>
+              {formatQuantity(cell.windSpeed)}
+            </Text>
           </View>
         ))}
       </View>

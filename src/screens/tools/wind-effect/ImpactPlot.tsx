@@ -12,6 +12,7 @@ import { convertValue } from "../../../units";
 const HEIGHT = 168;
 /** The least distance from the impact or a tick label to the edge. */
 const MARGIN = 32;
+const LABEL_ROW_HEIGHT = 22;
 const MINIMUM_EXTENT_MM = 50;
 const APPROXIMATE_TICK_COUNT = 5;
 const AIM_PATH = "M-18 0h12M6 0h12M0 -18v12M0 6v12";
@@ -36,11 +37,12 @@ export const ImpactPlot = ({ impact }: Props): ReactElement => {
     label: String(Math.abs(value)),
     position: convertValue(value, unit, "mm") * pointsPerMm,
   }));
+  const gridBottom = HEIGHT / 2 - LABEL_ROW_HEIGHT;
   const gridPath = gridLines
-    .map(
-      ({ position }) =>
-        `M${position} ${-HEIGHT / 2}v${HEIGHT - 22}M${-width / 2} ${position}h${width}`,
-    )
+    .flatMap(({ position }) => [
+      `M${position} ${-HEIGHT / 2}V${gridBottom}`,
+      Math.abs(position) < gridBottom ? `M${-width / 2} ${position}h${width}` : "",
+    ])
     .join("");
   const labelProps = {
     fontFamily: FONT_FAMILIES.mono,

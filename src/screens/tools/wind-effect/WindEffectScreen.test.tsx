@@ -9,7 +9,7 @@ import {
   pressButton,
   pressSegment,
 } from "../../../../test/actions";
-import { renderSolver } from "../../../../test/flows/solver";
+import { renderSolver, selectUnitSystem } from "../../../../test/flows/solver";
 import { renderApp, restartApp } from "../../../../test/renderApp";
 
 const openWindEffect = async () => {
@@ -111,10 +111,7 @@ it("has round speeds in mph after a switch to imperial", async () => {
   await renderWindEffect();
   await fillFields({ "Up to": "6" });
 
-  await openTab("More");
-  await pressButton(/^Settings/);
-  await pressSegment("Imperial");
-  await openTab("Tools");
+  await selectUnitSystem("Imperial", "Tools");
 
   expect(screen.getByLabelText(/^100 yd, 25 mph/)).toBeVisible();
 });

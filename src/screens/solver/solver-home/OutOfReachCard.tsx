@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import type { SolverSetup } from "../../hooks";
+import { useOutOfReachMessage } from "../../../components";
+import type { SolverSetup } from "../../../hooks";
 import { NoSolutionCard } from "./NoSolutionCard";
-import { useOutOfReachMessage } from "./useOutOfReachMessage";
 
 type Props = { setup: SolverSetup };
 
