@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -32,10 +32,7 @@ export const DropTableList = ({ setup, tableRange, correctionUnit }: Props): Rea
   const units = useDisplayUnits();
   const limits = useFlightLimits(setup);
   const { step, maximum } = tableRange;
-  const items = useMemo(
-    () => listDropTableItems(setup, { step, maximum }, limits),
-    [setup, step, maximum, limits],
-  );
+  const items = listDropTableItems(setup, { step, maximum }, limits);
 
   const distanceUnit = setup.input.distance.unit;
   const format = { rifle: setup.profile.rifle, distanceUnit, correctionUnit, units };

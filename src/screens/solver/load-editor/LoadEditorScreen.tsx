@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createChargeLoadForm, findLastZero, type TestedCharge } from "../../../analytics";
@@ -40,7 +40,7 @@ const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
   const currentAir = useSolverDraft().input;
 
   const { form, submitForm } = useEditorForm({
-    schema: useMemo(() => createLoadFormSchema(rifle), [rifle]),
+    schema: createLoadFormSchema(rifle),
     defaultValues: testedCharge
       ? createChargeLoadForm(testedCharge, currentAir, unitSystem)
       : createLoadForm({ load, zero, currentAir, unitSystem }),

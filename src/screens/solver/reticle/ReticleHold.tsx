@@ -1,5 +1,5 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { calculateCorrections, findHoldoverDistanceM, type ReticleScale } from "../../../analytics";
@@ -33,10 +33,7 @@ export const ReticleHold = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { profile, input, trajectoryInput, boreAngleRad } = setup;
-  const path = useMemo(
-    () => sampleFlight(trajectoryInput, boreAngleRad),
-    [trajectoryInput, boreAngleRad],
-  );
+  const path = sampleFlight(trajectoryInput, boreAngleRad);
   if (!scale) {
     return (
       <MessageCard

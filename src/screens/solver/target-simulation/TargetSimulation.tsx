@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -17,8 +17,8 @@ type Props = { profile: Profile; row: TrajectoryRow; face: TargetFace };
 
 export const TargetSimulation = ({ profile: { rifle, load }, row, face }: Props): ReactElement => {
   const { t } = useTranslation();
-  const corrections = useMemo(() => calculateCorrections(row, rifle), [row, rifle]);
-  const model = useMemo(() => createShotModel(corrections), [corrections]);
+  const corrections = calculateCorrections(row, rifle);
+  const model = createShotModel(corrections);
   const holeDiameterMm = load.diameter ? convertQuantity(load.diameter, "mm") : 0;
   const { aim, dial, shot, sharedShot } = useSimulatedShot(model, face, holeDiameterMm);
   useKeepScreenAwake();

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
 /** A value that gestures change on the UI thread, with a copy for React. */
@@ -15,11 +15,9 @@ export const useSharedState = <Value>(initialValue: Value): SharedState<Value> =
   const sharedValue = useSharedValue(initialValue);
   const [value, reportValue] = useState(initialValue);
 
-  return useMemo(() => {
-    const resetValue = (): void => {
-      sharedValue.set(initialValue);
-      reportValue(initialValue);
-    };
-    return { sharedValue, value, reportValue, resetValue };
-  }, [sharedValue, value, initialValue]);
+  const resetValue = (): void => {
+    sharedValue.set(initialValue);
+    reportValue(initialValue);
+  };
+  return { sharedValue, value, reportValue, resetValue };
 };

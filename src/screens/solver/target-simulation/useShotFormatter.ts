@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findOctant } from "../../../analytics";
@@ -13,21 +12,19 @@ export const useShotFormatter = (): ((shot: ScoredShot) => ShotTexts) => {
   const { t } = useTranslation();
   const unit = useDisplayUnits().offset;
 
-  return useMemo(() => {
-    const scoreNames = t("tools.target.scoreNames", { returnObjects: true });
-    const directions = t("tools.directions", { returnObjects: true });
-    const unitsPerMm = convertValue(1, "mm", unit);
+  const scoreNames = t("tools.target.scoreNames", { returnObjects: true });
+  const directions = t("tools.directions", { returnObjects: true });
+  const unitsPerMm = convertValue(1, "mm", unit);
 
-    return ({ impact, score }) => {
-      "worklet";
-      const offset = (Math.hypot(impact.xMm, impact.yMm) * unitsPerMm).toFixed(1);
-      return {
-        score,
-        scoreName: scoreNames[score],
-        offset,
-        offsetUnit:
-          Number(offset) === 0 ? directions.centre : `${unit} ${directions[findOctant(impact)]}`,
-      };
+  return ({ impact, score }) => {
+    "worklet";
+    const offset = (Math.hypot(impact.xMm, impact.yMm) * unitsPerMm).toFixed(1);
+    return {
+      score,
+      scoreName: scoreNames[score],
+      offset,
+      offsetUnit:
+        Number(offset) === 0 ? directions.centre : `${unit} ${directions[findOctant(impact)]}`,
     };
-  }, [t, unit]);
+  };
 };

@@ -26,7 +26,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
   const { transonicDistanceM } = useFlightLimits(setup);
   const [cursorDistance, setCursorDistance] = useState(Number(setup.input.distance.text));
 
-  const rows = useMemo(() => listChartRows(setup), [setup]);
+  const rows = listChartRows(setup);
   const [pathSeries, driftSeries] = useMemo(() => {
     const createSeries = (
       field: "totalPathMm" | "totalDriftMm",

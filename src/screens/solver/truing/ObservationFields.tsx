@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { solveElevationMil } from "../../../ballistics";
@@ -26,10 +26,8 @@ export const ObservationFields = ({
   const { t } = useTranslation();
   const { distanceM, errors } = parseTruingDraft(draft);
   const { unit } = draft.elevation;
-  const predictedMil = useMemo(
-    () => (distanceM === undefined ? undefined : solveElevationMil(trajectoryInput, distanceM)),
-    [trajectoryInput, distanceM],
-  );
+  const predictedMil =
+    distanceM === undefined ? undefined : solveElevationMil(trajectoryInput, distanceM);
 
   return (
     <FieldRow>

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DeferredContent, Screen } from "../../../components";
@@ -17,11 +17,8 @@ export const ConvertersScreen = ({ route }: ScreenProps<"Converters">): ReactEle
   const [converterId, setConverterId] = useState(route.params.initialConverterId);
   const [sources, setSources] = useState<Sources>({});
 
-  const setSource = useCallback(
-    (source: Quantity<ConverterUnit>) =>
-      setSources((previous) => ({ ...previous, [converterId]: source })),
-    [converterId],
-  );
+  const setSource = (source: Quantity<ConverterUnit>) =>
+    setSources((previous) => ({ ...previous, [converterId]: source }));
 
   return (
     <Screen title={t("tools.converters.title")} helpArticleId="converters">

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -31,7 +31,7 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const [editedDirectionDeg, setDirectionDeg] = useState<number>();
   const directionDeg = editedDirectionDeg ?? setup.trajectoryInput.windDirectionDeg;
   const [fields, saveFields] = useWindSpeedRange(setup.input.windSpeed.unit);
-  const { range, errors } = useMemo(() => parseWindSpeedRange(fields), [fields]);
+  const { range, errors } = parseWindSpeedRange(fields);
 
   // The fields and the clock render first, and the grid skips inputs that are already outdated.
   const gridRange = useDeferredValue(range);

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -44,9 +44,10 @@ export const WindGridSection = ({
   const [selectedPosition = input, setSelectedPosition] = useState<CellPosition>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const distances = useMemo(
-    () => listWindGridDistances(profile.load.projectile, transonicDistanceM, input.distance),
-    [profile, transonicDistanceM, input],
+  const distances = listWindGridDistances(
+    profile.load.projectile,
+    transonicDistanceM,
+    input.distance,
   );
   const rows = useMemo(
     () =>
@@ -63,10 +64,10 @@ export const WindGridSection = ({
   const selectedCell = rows.flat().find((cell) => isSamePosition(cell, selectedPosition));
   const unreachedDistance = distances.at(rows.length);
 
-  const openCell = useCallback((cell: WindGridCell) => {
+  const openCell = (cell: WindGridCell) => {
     setSelectedPosition(cell);
     setIsSheetOpen(true);
-  }, []);
+  };
 
   return (
     <>
