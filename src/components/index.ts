@@ -36,6 +36,7 @@ export * from "./log/CoordinateFields";
 export * from "./log/DayBlock";
 export * from "./log/DeferredLogContent";
 export * from "./log/EmptyList";
+export * from "./log/ListCell";
 export * from "./log/LocationNotice";
 export * from "./log/LocationSection";
 export * from "./log/MonthList";

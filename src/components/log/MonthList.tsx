@@ -7,6 +7,7 @@ import { isLogMonth, listMonthItems, type LogRecord, type MonthItem } from "../.
 import { useAppNavigation } from "../../hooks";
 import { LIST_DRAW_DISTANCE } from "../list-row/listDrawDistance";
 import { SectionHeader } from "../section-header/SectionHeader";
+import { ListCell } from "./ListCell";
 
 /** FlashList lays out all of its items on each change, so it gets more only as the user scrolls. */
 const INITIAL_RECORD_COUNT = 20;
@@ -63,6 +64,7 @@ export const MonthList = <Entry extends LogRecord>({
         ref={listRef}
         data={listMonthItems(records, recordCount)}
         drawDistance={LIST_DRAW_DISTANCE}
+        CellRendererComponent={ListCell}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}

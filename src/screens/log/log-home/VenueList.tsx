@@ -9,6 +9,7 @@ import {
   DeferredContent,
   EmptyList,
   LIST_DRAW_DISTANCE,
+  ListCell,
   LocationNotice,
   SegmentedControl,
   Text,
@@ -77,6 +78,7 @@ export const VenueList = (): ReactElement => {
           key={origin ? "distance" : "name"}
           data={listedVenues}
           drawDistance={LIST_DRAW_DISTANCE}
+          CellRendererComponent={ListCell}
           renderItem={renderVenue}
           keyExtractor={({ venue }) => venue.id}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { LIST_DRAW_DISTANCE, SectionHeader } from "../../../components";
+import { LIST_DRAW_DISTANCE, ListCell, SectionHeader } from "../../../components";
 import { HELP_TOPICS, type HelpArticleId, listHelpArticleIds } from "../../../i18n";
 import { ArticleRow } from "./ArticleRow";
 import type { ArticleMatch } from "./createArticleSearch";
@@ -40,6 +40,7 @@ export const ArticleList = ({ matches }: Props): ReactElement => {
       ref={listRef}
       data={items}
       drawDistance={LIST_DRAW_DISTANCE}
+      CellRendererComponent={ListCell}
       getItemType={(item) => ("articleId" in item ? "article" : "header")}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { fillFields, getField, pressButton } from "../../../../test/actions";
 import { renderMoreScreen } from "../../../../test/flows/more";
@@ -23,6 +23,19 @@ it("lists only matching articles, each with the sentence that matched", async ()
 
   expect(screen.getByRole("button", { name: /^Zeroing a rifle, .*a moderator\.$/ })).toBeVisible();
   expect(screen.queryByText("Getting started")).toBeNull();
+});
+
+it("ignores a late layout event of a row that a search has removed", async () => {
+  await renderMoreScreen(/^Guidance/);
+  let cell = screen.getByText("Reading the wind");
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+  await fillFields({ [SEARCH_LABEL]: "moderator" });
+
+  const deliverEvent = () =>
+    act(() => onLayout({ nativeEvent: { layout: { width: 390, height: 40 } } }));
+
+  expect(deliverEvent).not.toThrow();
 });
 
 it("highlights the matched word in the opened article", async () => {
