@@ -11,7 +11,7 @@ export const logArticles = {
       },
       {
         heading: "Reading a row",
-        body: "Each row has the day, the venue, the rifle and the rounds fired, then the distances and the best group. Tap it for the whole session.",
+        body: "Each row has the day, the venue, the rifle and the rounds fired, then the distances and the best group. A session without a venue is named after its rifle. Tap it for the whole session.",
       },
     ],
   },
@@ -125,7 +125,7 @@ export const logArticles = {
       },
       {
         heading: "Deleting a venue",
-        body: "Its sessions stay in the log, marked No venue.",
+        body: "Press Delete venue, under the history. Its sessions stay in the log, without a venue.",
       },
     ],
   },

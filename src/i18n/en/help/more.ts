@@ -43,7 +43,7 @@ export const moreArticles = {
       },
       {
         heading: "App lock",
-        body: "Boreline asks for your face, fingerprint or the phone's passcode when it starts and after 30 seconds away. Taking a photo, picking a file or sharing does not count, unless it lasts 15 minutes. A half-filled form is still there when you unlock.\n\nIf you remove the phone's passcode, Boreline opens without asking until you set one again.",
+        body: "Boreline asks for your face, fingerprint or the phone's passcode when it starts and after 30 seconds away. On an iPhone, that is Face ID or Touch ID. Taking a photo, picking a file or sharing does not count, unless it lasts 15 minutes. A half-filled form is still there when you unlock.\n\nIf you remove the phone's passcode, Boreline opens without asking until you set one again.",
       },
     ],
   },

@@ -2,6 +2,7 @@ import { assert, property, string } from "fast-check";
 
 import { getHelpArticle, HELP_TOPICS, listHelpArticleIds } from "../../../i18n";
 import { createArticleSearch } from "./createArticleSearch";
+import { SEARCH_SYNONYMS } from "./searchSynonyms";
 
 const searchArticles = createArticleSearch();
 const listMatchingIds = (query) => searchArticles(query).map(({ articleId }) => articleId);
@@ -17,6 +18,9 @@ it.each([
   ["eject", "reloadingSafety"],
   ["miliradian", "angularUnitGuide"],
   ["leaves rustle", "windReadingGuide"],
+  ["mils", "angularUnitGuide"],
+  ["Face ID", "settings"],
+  ["how do I delete a venue", "venueDetail"],
 ])("ranks the best article first for the query %j", (query, expectedId) => {
   expect(listMatchingIds(query)[0]).toBe(expectedId);
 });
@@ -27,6 +31,12 @@ it("finds every article by its title", () => {
   );
 
   expect(missingIds).toEqual([]);
+});
+
+it("finds an article for every synonym", () => {
+  expect([...SEARCH_SYNONYMS.keys()].filter((term) => listMatchingIds(term).length === 0)).toEqual(
+    [],
+  );
 });
 
 it("does not match a similar word when the typed word exists", () => {

@@ -2,6 +2,7 @@ import MiniSearch from "minisearch";
 
 import { getHelpArticle, HELP_TOPICS, type HelpArticleId, listHelpArticleIds } from "../../../i18n";
 import { getArticleText } from "./articleText";
+import { SEARCH_SYNONYMS } from "./searchSynonyms";
 import { listTerms } from "./searchTerms";
 
 /** `matchedTerms` are the article's own words, so a query for "zer" yields "zero" and "zeroing". */
@@ -13,7 +14,7 @@ const FUZZY_TERM_LENGTH = { minimum: 5, maximum: 30 };
 /** The words of a question that say nothing about its subject. */
 const STOP_WORDS = new Set(
   listTerms(
-    "a an and are can do does for how i in is it my of on or s the to vs what when which why",
+    "a an and are can do does for how i in is it my of on or s the to vs what when where which why",
   ),
 );
 
@@ -38,7 +39,8 @@ export const createArticleSearch = (): ((query: string) => ArticleMatch[]) => {
   }
 
   return (query) => {
-    const subjectQuery = removeStopWords([...new Set(listTerms(query))]).join(" ");
+    const terms = listTerms(query).map((term) => SEARCH_SYNONYMS.get(term) ?? term);
+    const subjectQuery = removeStopWords([...new Set(terms)]).join(" ");
     const exactResults = searchIndex.search(subjectQuery);
     // Fuzzy matching is second, or "charge" would also find every "change".
     const results =
