@@ -61,7 +61,7 @@ export const SessionHistory = ({ filter, emptyMessage }: Props): ReactElement =>
         </Card>
       )}
       {sessions.slice(0, LATEST_SESSION_COUNT).map((session) => (
-        <SessionRow key={session.id} session={session} hasFullDate />
+        <SessionRow key={session.id} session={session} historyFilter={filter} />
       ))}
       {sessions.length > LATEST_SESSION_COUNT && (
         <Button

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { describeDistances, findBestSessionGroup, getSessionGroupAngle } from "../../analytics";
 import { useAppNavigation, useRecord } from "../../hooks";
+import type { SessionFilter } from "../../types";
 import { formatDay, formatQuantity, joinSummary } from "../../units";
 import type { ShootingSession } from "../../validation";
 import { ListRow } from "../list-row/ListRow";
@@ -13,11 +14,11 @@ const MAXIMUM_LISTED_DISTANCE_COUNT = 3;
 
 type Props = {
   session: ShootingSession;
-  /** Shows the whole date, for a row without a month header. */
-  hasFullDate?: boolean;
+  /** For a row in the history of a rifle or venue: it omits that name and shows the whole date. */
+  historyFilter?: SessionFilter;
 };
 
-export const SessionRow = ({ session, hasFullDate = false }: Props): ReactElement => {
+export const SessionRow = ({ session, historyFilter }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const venue = useRecord("venues", session.venueId);
@@ -26,8 +27,11 @@ export const SessionRow = ({ session, hasFullDate = false }: Props): ReactElemen
   const photoCount = session.photoNames.length;
 
   const day = formatDay(session.date);
-  const title = venue?.name ?? t("log.noVenue");
-  const subtitle = joinSummary([rifle?.name, t("log.roundCount", { count: session.roundCount })]);
+  const [title = t("log.sessionDetail.title"), secondName] = [
+    historyFilter?.venueId ? undefined : venue?.name,
+    historyFilter?.rifleId ? undefined : rifle?.name,
+  ].filter(Boolean);
+  const subtitle = joinSummary([secondName, t("log.roundCount", { count: session.roundCount })]);
   const detail = joinSummary([
     describeDistances(session, MAXIMUM_LISTED_DISTANCE_COUNT),
     bestGroup &&
@@ -42,9 +46,9 @@ export const SessionRow = ({ session, hasFullDate = false }: Props): ReactElemen
       title={title}
       subtitle={subtitle}
       detail={detail}
-      leading={!hasFullDate && <DayBlock timestamp={session.date} />}
+      leading={!historyFilter && <DayBlock timestamp={session.date} />}
       badge={
-        hasFullDate && (
+        historyFilter && (
           <Text variant="label" tone="accent">
             {day}
           </Text>

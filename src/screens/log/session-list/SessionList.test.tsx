@@ -60,5 +60,16 @@ it("keeps the sessions and drops the filter of a deleted venue", async () => {
   await pressSegment("Sessions");
 
   expect(listRows()).toHaveLength(3);
-  expect(listRows()[0]).toMatch(/^No venue · 16 Mar 2024/);
+  expect(listRows()[0]).toMatch(/^Match rifle \.308 · 16 Mar 2024 · 40 rounds/);
+});
+
+it("names the sessions in a venue's history after their rifles", async () => {
+  await renderLog({ section: "Venues", seed: addThreeSessions });
+
+  await pressButton(/^Quarry Club/);
+
+  expect(listRows()).toEqual([
+    "Match rifle .308 · 2 Mar 2024 · 21 rounds · 100 m · best 0.69 MOA",
+    "Stalking rifle · 10 Feb 2024 · 12 rounds",
+  ]);
 });

@@ -26,6 +26,8 @@ it("shows a new name on the venue's sessions", async () => {
   await pressButton("Edit venue");
   await fillFields({ Name: "Old Quarry" });
   await pressButton("Save venue");
+  await pressButton("Back");
+  await pressSegment("Sessions");
 
   expect(screen.getAllByRole("button", { name: /^Old Quarry.*rounds/ })).toHaveLength(2);
 });
