@@ -117,6 +117,7 @@ export const log = {
     add: "New entry",
     edit: "Field entry",
     outcomes: { hit: "Hit", miss: "Miss", observation: "Observed" },
+    when: "When",
     save: "Save entry",
     delete: "Delete entry",
     deleteQuestion: "Delete this entry?",
@@ -136,6 +137,7 @@ export const log = {
   venueDetail: {
     addSession: "Session",
     addSessionLabel: "Log a session here",
+    edit: "Edit",
     delete: "Delete venue",
     deleteQuestion: "Delete this venue?",
     deleteMessage: "{{venue}} is deleted. Its sessions stay in the log, without a venue.",

@@ -11,6 +11,7 @@ import {
   LocationSection,
   PrimaryAction,
   Screen,
+  SectionHeader,
   SegmentedControl,
 } from "../../../components";
 import { useNameOptions, usePreference } from "../../../hooks";
@@ -65,10 +66,11 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
           />
         )}
       />
-      <Controller
+      <FormQuantityField
         control={control}
-        name="time"
-        render={({ field }) => <DateTimeField value={field.value} onChange={field.onChange} />}
+        name="distance"
+        label={t("log.fields.distance")}
+        rule={DISTANCE_RULE}
       />
       <FormSelectField
         control={control}
@@ -76,13 +78,13 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
         label={t("log.fields.rifle")}
         options={rifleOptions}
       />
-      <FormQuantityField
-        control={control}
-        name="distance"
-        label={t("log.fields.distance")}
-        rule={DISTANCE_RULE}
-      />
       <FormTextField control={control} name="note" label={t("log.fields.note")} multiline />
+      <SectionHeader title={t("log.fieldEntryEditor.when")} />
+      <Controller
+        control={control}
+        name="time"
+        render={({ field }) => <DateTimeField value={field.value} onChange={field.onChange} />}
+      />
       <FormProvider {...form}>
         {isNew ? (
           <LocationSwitch locationRequest={locationRequest} />

@@ -6,6 +6,7 @@ import {
   CoordinateFields,
   type CoordinatesForm,
   LocationNotice,
+  SectionHeader,
   SwitchRow,
 } from "../../../components";
 import { type LocationRequest, usePreference, useWriteOperation } from "../../../hooks";
@@ -37,6 +38,7 @@ export const LocationSwitch = ({ locationRequest }: Props): ReactElement => {
 
   return (
     <>
+      <SectionHeader title={t("log.location.title")} detail={t("common.optional")} />
       <SwitchRow
         label={t("log.location.attach")}
         detail={t("log.location.attachDetail")}

@@ -18,6 +18,22 @@ it("shows a group in MOA and MIL", async () => {
   ).toBeVisible();
 });
 
+it("keeps the unit of each group when the units differ", async () => {
+  const imperialGroup = {
+    distance: { text: "100", unit: "yd" },
+    size: { text: "1.8", unit: "in" },
+    shotCount: 3,
+  };
+  const groups = [createSessionGroup(20, 100), imperialGroup];
+  await renderLog({ seed: (database) => addSession(database, { groups }) });
+
+  await pressButton(/16 Mar 2024/);
+
+  expect(
+    screen.getByLabelText("Range 100 yd, Shots 3, Size 1.8 in, MOA 1.72, MIL 0.50"),
+  ).toBeVisible();
+});
+
 it("shows the clicks that move a measured group onto the aim point", async () => {
   // The centre is 20 mm right and 60 mm low, which is 0.1 and 0.3 MIL at 200 m.
   const impacts = [-50, -70].map((y) => ({ x: 20, y }));

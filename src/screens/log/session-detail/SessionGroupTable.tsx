@@ -10,22 +10,33 @@ import {
   TableHeader,
   TableRow,
 } from "../../../components";
-import { formatQuantity } from "../../../units";
+import { formatQuantity, type Quantity } from "../../../units";
 import type { ShootingSession } from "../../../validation";
 import { useClickValue } from "../useClickValue";
 
+/** A unit that all of `quantities` share moves from the cells to the header. */
+const formatColumn = (quantities: Quantity[]): { unit?: string; cells: string[] } => {
+  const { unit } = quantities[0];
+  return quantities.every((quantity) => quantity.unit === unit)
+    ? { unit, cells: quantities.map(({ text }) => text) }
+    : { cells: quantities.map(formatQuantity) };
+};
+
+/** `session` must have a group. */
 type Props = { session: ShootingSession };
 
 export const SessionGroupTable = ({ session }: Props): ReactElement => {
   const { t } = useTranslation();
   const clickValue = useClickValue(session.rifleId);
   const bestGroup = findBestSessionGroup([session])?.group;
+  const distances = formatColumn(session.groups.map((group) => group.distance));
+  const sizes = formatColumn(session.groups.map((group) => group.size));
   const columns: TableColumn[] = [
-    { title: t("solver.range"), flex: 1.5 },
+    { title: t("solver.range"), unit: distances.unit, flex: distances.unit ? 1 : 1.5 },
     { title: t("log.fields.shotCount"), flex: 0.9 },
-    { title: t("log.fields.size"), flex: 1.8 },
+    { title: t("log.fields.size"), unit: sizes.unit, flex: 1.7 },
     { title: t("solver.correctionUnits.MOA"), flex: 1.2, tone: "accent" },
-    { title: t("solver.correctionUnits.MIL"), flex: 1.1 },
+    { title: t("solver.correctionUnits.MIL"), flex: 1.2 },
   ];
 
   return (
@@ -39,15 +50,15 @@ export const SessionGroupTable = ({ session }: Props): ReactElement => {
               columns={columns}
               highlight={group === bestGroup ? "tint" : "none"}
               cells={[
-                formatQuantity(group.distance),
+                distances.cells[index],
                 String(group.shotCount),
-                formatQuantity(group.size),
+                sizes.cells[index],
                 getSessionGroupAngle(group, "MOA").text,
                 getSessionGroupAngle(group, "MIL").text,
               ]}
             />
             {group.photoMeasurement && (
-              <View className="-mt-px border-b-2 border-border px-2 pb-2">
+              <View className="-mt-px border-b border-border/50 px-2 pb-1.5">
                 <AimCorrection
                   impacts={group.photoMeasurement.impacts}
                   distance={group.distance}

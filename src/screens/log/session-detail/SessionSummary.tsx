@@ -31,10 +31,14 @@ export const SessionSummary = ({ session }: Props): ReactElement => {
           </Text>
         </View>
         <ReadoutRow>
-          <Readout label={t("log.fields.rounds")} value={String(session.roundCount)} />
+          <Readout
+            label={t("log.fields.rounds")}
+            value={t("log.number", { value: session.roundCount })}
+          />
           <Readout label={t("log.fields.groups")} value={String(session.groups.length)} />
           <Readout
             label={t("log.fields.bestGroup")}
+            tone="accent"
             value={bestAngle?.text ?? NO_VALUE}
             unit={bestAngle?.unit}
           />

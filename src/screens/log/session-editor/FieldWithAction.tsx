@@ -1,7 +1,10 @@
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { IconButton } from "../../../components";
+import { IconButton, Text } from "../../../components";
+
+/** It gives the button the offset of the field's label at any text size. */
+const BLANK_LABEL = "\u00a0";
 
 type Props = { action: ComponentProps<typeof IconButton>; children: ReactNode };
 
@@ -9,6 +12,11 @@ type Props = { action: ComponentProps<typeof IconButton>; children: ReactNode };
 export const FieldWithAction = ({ action, children }: Props): ReactElement => (
   <View className="flex-row gap-2">
     <View className="flex-1">{children}</View>
-    <IconButton className="mt-6" {...action} />
+    <View className="gap-1">
+      <Text variant="label" aria-hidden>
+        {BLANK_LABEL}
+      </Text>
+      <IconButton {...action} />
+    </View>
   </View>
 );

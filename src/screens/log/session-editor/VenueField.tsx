@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormSelectField, FormTextField } from "../../../components";
+import { FormSelectField, TextField } from "../../../components";
 import { useNameOptions } from "../../../hooks";
 import { FieldWithAction } from "./FieldWithAction";
 import type { SessionSectionProps } from "./sessionSectionProps";
@@ -18,6 +18,8 @@ export const VenueField = ({ form }: SessionSectionProps): ReactElement => {
     control,
     name: "venue.isNew",
   }).field;
+  // It is registered before its input mounts, because a failed save focuses in registration order.
+  const { field, fieldState } = useController({ control, name: "venue.name" });
 
   useEffect(() => {
     if (isNew) setFocus("venue.name");
@@ -32,9 +34,9 @@ export const VenueField = ({ form }: SessionSectionProps): ReactElement => {
       }}
     >
       {isNew ? (
-        <FormTextField
-          control={control}
-          name="venue.name"
+        <TextField
+          {...field}
+          error={fieldState.error?.message}
           label={t("log.sessionEditor.newVenue")}
           placeholder={t("log.venueEditor.namePlaceholder")}
           hint={t("log.sessionEditor.newVenueHint")}

@@ -38,7 +38,8 @@ export const VenueDetailScreen = ({ route }: ScreenProps<"VenueDetail">): ReactE
           />
           <PrimaryAction
             icon={Pencil}
-            label={t("log.venues.edit")}
+            label={t("log.venueDetail.edit")}
+            accessibilityLabel={t("log.venues.edit")}
             onPress={() => navigation.navigate("VenueEditor", { venueId })}
           />
         </>
