@@ -62,7 +62,7 @@ export const backup = {
     warningMessage: "The records, photos and settings on this phone are deleted, not merged.",
     nothingToReplace:
       "This phone has no records to replace. Your settings will be those of the backup.",
-    exportFirst: "Export this phone first",
+    exportFirst: "Export them first",
     replace: "Replace all",
     confirm: "Import all",
     done: "Backup imported.",

@@ -55,7 +55,7 @@ it("exports the old data first and then replaces it", async () => {
   const { services, shareFile } = await renderBackup();
   await pickBackupFile(services, sampleText);
 
-  await pressButton("Export this phone first");
+  await pressButton("Export them first");
   await pressButton("Replace all");
 
   const exportedText = await readText(services.fileSystem, shareFile.mock.lastCall[0]);

@@ -22,7 +22,7 @@ export const ContentGrid = (): ReactElement => {
       {ROWS.map((names) => (
         <View key={names[0]} className="flex-row">
           {names.map((name) => (
-            <View key={name} className="flex-1 border border-border py-2 pl-2">
+            <View key={name} className="flex-1 justify-end border border-border py-2 pl-2">
               <Readout
                 label={t(`backup.sections.${name}`)}
                 value={String(counts[name])}

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { Button, Card, CountComparison, Icon, Notice, Screen, Text } from "../../../components";
 import { countStagedContent } from "../../../services/backup";
 import { sumCounts } from "../../../services/storage";
-import { formatByteCount, formatDayAndTime, joinSummary } from "../../../units";
+import { bindSummaryParts, formatByteCount, formatDayAndTime, joinSummary } from "../../../units";
 import { FailureCard } from "./FailureCard";
 import type { PendingImport } from "./useBackupImport";
 import { useLastExportSummary } from "./useLastExportSummary";
@@ -43,9 +43,9 @@ export const ImportReview = ({
       helpArticleId="backup"
       footer={
         <>
-          <Button className="flex-1" label={t("common.cancel")} onPress={onCancel} />
+          <Button className="grow" label={t("common.cancel")} onPress={onCancel} />
           <Button
-            className="flex-1"
+            className="grow"
             variant={hasData ? "destructive" : "primary"}
             label={t(hasData ? "backup.import.replace" : "backup.import.confirm")}
             onPress={onConfirm}
@@ -59,7 +59,9 @@ export const ImportReview = ({
         <View className="flex-1">
           <Text variant="strong">{fileName}</Text>
           <Text variant="caption" tone="muted">
-            {joinSummary([formatDayAndTime(content.exportedAt), formatByteCount(byteCount)])}
+            {bindSummaryParts(
+              joinSummary([formatDayAndTime(content.exportedAt), formatByteCount(byteCount)]),
+            )}
           </Text>
         </View>
       </Card>

@@ -7,7 +7,7 @@ import { Card, Icon, Text } from "../../../components";
 type Props = { tone: "wind" | "danger"; title: string; message: string; children: ReactNode };
 
 export const WarningCard = ({ tone, title, message, children }: Props): ReactElement => (
-  <Card tone={tone} className="gap-2">
+  <Card tone={tone} className="gap-3">
     <View className="flex-row items-center gap-2">
       <Icon icon={TriangleAlert} tone={tone} />
       <Text role="heading" variant="heading" tone={tone} className="flex-1">

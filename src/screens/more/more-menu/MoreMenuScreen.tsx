@@ -1,5 +1,5 @@
-import Archive from "lucide-react-native/icons/archive";
 import BookOpen from "lucide-react-native/icons/book-open";
+import DatabaseBackup from "lucide-react-native/icons/database-backup";
 import Info from "lucide-react-native/icons/info";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
@@ -42,7 +42,7 @@ export const MoreMenuScreen = (): ReactElement => {
       <ListRow
         title={t("backup.title")}
         detail={lastExportSummary}
-        leading={<Icon icon={Archive} size={24} />}
+        leading={<Icon icon={DatabaseBackup} size={24} />}
         onPress={() => navigation.navigate("Backup")}
       />
 
