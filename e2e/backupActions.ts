@@ -1,3 +1,5 @@
+import { sort } from "d3-array";
+
 import { openTab, pressButton } from "./actions";
 
 export const openBackup = async (page) => {
@@ -14,6 +16,17 @@ export const exportBackup = async (page) => {
   const buffer = Buffer.concat(await (await download.createReadStream()).toArray());
   return { name: download.suggestedFilename(), mimeType: "application/json", buffer };
 };
+
+/** The parsed file without its export time. Arrays are sorted, because storage has no order. */
+export const readBackupContent = ({ buffer }) =>
+  Object.fromEntries(
+    Object.entries(JSON.parse(buffer))
+      .filter(([key]) => key !== "exportedAt")
+      .map(([key, value]) => [
+        key,
+        Array.isArray(value) ? sort(value, ({ id, name }) => id ?? name) : value,
+      ]),
+  );
 
 export const chooseBackupFile = async (page, file) => {
   const [chooser] = await Promise.all([

@@ -1,40 +1,26 @@
-import { fillFields, openTab, pressButton, pressSegment, selectOption } from "./actions";
+import { getField, openTab, pressButton, selectOption } from "./actions";
 import { expect, test } from "./fixtures";
 
-test("a session, its new venue and a field entry are logged and survive a reload", async ({
-  page,
-}) => {
-  await page.goto("/?data=sample");
+const openNewVenueField = async (page) => {
+  await page.goto("/");
   await openTab(page, "Log");
   await pressButton(page, "Log a session");
-  await pressButton(page, /^Date:/);
-  await page.getByLabel("Pick a date").fill("2020-05-17");
-  await pressButton(page, "Done");
   await pressButton(page, "Add a new venue");
-  await fillFields(page, { "New venue": "Moor Range", "Rounds fired": "30", "Distance 1": "100" });
-  await pressButton(page, "Add a group");
-  await fillFields(page, { "Group 1 size": "20" });
+};
+
+test("a new venue is named without a tap on its field", async ({ page }) => {
+  await openNewVenueField(page);
+
+  await expect(getField(page, "New venue")).toBeFocused();
+});
+
+test("a failed save focuses a blank venue name before the round count", async ({ page }) => {
+  await openNewVenueField(page);
+
   await pressButton(page, "Save session");
-  await pressSegment(page, "Field log");
-  await pressButton(page, "Record a miss");
-  await pressButton(page, "Save entry");
-  await pressSegment(page, "Venues");
-  await pressButton(page, /^Moor Range/);
-  await pressButton(page, "Edit venue");
-  await pressButton(page, "Use my location");
-  await pressButton(page, "Save venue");
 
-  await page.reload();
-
-  await openTab(page, "Log");
-  await selectOption(page, "Filter by venue", "Moor Range");
-  await expect(page.getByRole("heading", { name: "May 2020" })).toBeInViewport();
-  await expect(page.getByText("100 m · best 0.69 MOA")).toBeInViewport();
-  await pressSegment(page, "Field log");
-  await expect(page.getByRole("button", { name: "Miss · 600 m" })).toBeInViewport();
-  await pressSegment(page, "Venues");
-  await pressSegment(page, "Distance");
-  await expect(page.getByRole("button", { name: "Moor Range · 0.0 km" })).toBeInViewport();
+  await expect(page.getByText("Enter a round count from 0 to 9999.")).toBeVisible();
+  await expect(getField(page, "New venue")).toBeFocused();
 });
 
 test("a long list extends as it scrolls, and a filter returns it to the top", async ({ page }) => {

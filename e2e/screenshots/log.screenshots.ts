@@ -1,7 +1,17 @@
-import { fillFields, getField, openTab, pressButton, pressSegment, selectOption } from "../actions";
+import {
+  fillFields,
+  getField,
+  openTab,
+  pressButton,
+  pressSegment,
+  scrollToHeading,
+  selectOption,
+} from "../actions";
+import { addFirstRifle, startSession } from "../logActions";
 import { defineScreenshots } from "./defineScreenshots";
 
-const LONG_NAME = "National long-range shooting centre and small-bore pavilion";
+const LONG_VENUE_NAME = "National long-range shooting centre and small-bore pavilions";
+const LONG_RIFLE_NAME = "Custom long-range target rifle with a 30-inch stainless tube";
 
 const scrollToButton = (page, name) => page.getByRole("button", { name }).scrollIntoViewIfNeeded();
 
@@ -18,7 +28,7 @@ defineScreenshots("log first run", { location: "pending" }, async (page, capture
   await pressSegment(page, "Venues");
   await capture("log-venues-none");
   await pressButton(page, "Add venue");
-  await fillFields(page, { Name: LONG_NAME, Latitude: "95" });
+  await fillFields(page, { Name: LONG_VENUE_NAME, Latitude: "95" });
   await pressButton(page, "Save venue");
   await capture("log-venue-editor-invalid");
   await fillFields(page, { Latitude: "51.3105, -0.6572" });
@@ -45,6 +55,8 @@ defineScreenshots("log sessions", { data: "sample" }, async (page, capture) => {
   await pressButton(page, "Clear filters");
   await pressButton(page, /^Quarry Club.*photos/);
   await capture("log-session-detail-photos");
+  await scrollToHeading(page, "Groups");
+  await capture("log-session-detail-measured");
   await pressButton(page, "Delete session");
   await capture("log-session-delete");
   await pressButton(page, "Cancel");
@@ -78,9 +90,48 @@ defineScreenshots("log field entries and venues", { data: "sample" }, async (pag
   await capture("log-venue-editor");
 });
 
+defineScreenshots("log imperial with long names", { units: "imperial" }, async (page, capture) => {
+  await addFirstRifle(page, "imperial", LONG_RIFLE_NAME);
+  await openTab(page, "Log");
+  await pressButton(page, "Log a session");
+  await capture("log-imperial-editor-new");
+  await pressButton(page, "Back");
+  await startSession(page, LONG_VENUE_NAME, 1200);
+  await fillFields(page, { "Distance 1": "1000" });
+  await pressButton(page, "Add a group");
+  await fillFields(page, { "Group 1 size": "12.375" });
+  await capture("log-imperial-editor-group");
+  await pressButton(page, "Copy from the solver");
+  await scrollToHeading(page, "Conditions");
+  await capture("log-imperial-editor-conditions");
+  await pressButton(page, "Save session");
+  await capture("log-imperial-sessions");
+  await pressButton(page, /^National/);
+  await capture("log-imperial-session-detail");
+  await scrollToHeading(page, "Groups");
+  await capture("log-imperial-session-groups");
+  await pressButton(page, "Back");
+  await pressSegment(page, "Field log");
+  for (const name of ["Record a hit", "Record a miss", "Record an observation"]) {
+    await pressButton(page, name);
+    await pressButton(page, "Save entry");
+  }
+  await capture("log-imperial-field");
+  await pressSegment(page, "Venues");
+  await pressButton(page, /^National/);
+  await capture("log-imperial-venue-detail");
+  await pressButton(page, "Delete venue");
+  await capture("log-venue-delete");
+});
+
 defineScreenshots("log denial", { data: "sample", location: "denied" }, async (page, capture) => {
   await openTab(page, "Log");
   await pressSegment(page, "Venues");
   await pressSegment(page, "Distance");
   await capture("log-venues-denied");
+  await pressSegment(page, "Field log");
+  await pressButton(page, "Record a hit");
+  await page.getByRole("switch", { name: "Attach my location" }).click();
+  await scrollToHeading(page, "Location");
+  await capture("log-field-editor-denied");
 });

@@ -1,0 +1,30 @@
+import { fillFields, pressButton, pressSegment } from "./actions";
+
+/** From the empty Solver, adds a rifle with the load "175 gr". */
+export const addFirstRifle = async (page, unitSystem, name = "My .308") => {
+  const isMetric = unitSystem === "metric";
+  await pressButton(page, "Add rifle");
+  await fillFields(page, { Name: name, "Sight height": isMetric ? "45" : "1.75" });
+  await pressButton(page, "Save and add a load");
+  await fillFields(page, {
+    Weight: "175",
+    Name: "175 gr",
+    "Muzzle velocity": isMetric ? "800" : "2600",
+    "Ballistic coefficient": ".243",
+  });
+  await pressButton(page, "Save load");
+};
+
+/** From the session list, fills a session at a new venue without saving it. */
+export const startSession = async (page, venueName, roundCount) => {
+  await pressButton(page, "Log a session");
+  await pressButton(page, "Add a new venue");
+  await fillFields(page, { "New venue": venueName, "Rounds fired": String(roundCount) });
+};
+
+export const addVenue = async (page, textsByLabel, type = "Range") => {
+  await pressButton(page, "Add venue");
+  await fillFields(page, textsByLabel);
+  await pressSegment(page, type);
+  await pressButton(page, "Save venue");
+};
