@@ -115,6 +115,7 @@ export const rifles = {
     namePlaceholder: "e.g. 175 gr match",
     nameHint: "A load for {{rifle}}.",
     dimensionsHint: "Diameter and length are optional.",
+    pelletBcHint: "A pellet needs only one of these two.",
     addBand: "Add a multi-BC band",
     bandBc: "Band {{number}} BC",
     bandThreshold: "Band {{number}} from",

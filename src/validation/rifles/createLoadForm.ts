@@ -10,7 +10,6 @@ import {
 import type { BcBand, Load, ProjectileType } from "./load";
 import type { LoadForm } from "./loadForm";
 import {
-  BAND_THRESHOLD_RULE,
   POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
   VELOCITY_RULE,
@@ -38,11 +37,11 @@ const createInitialAir = (unitSystem: UnitSystem): AirConditions => {
 };
 
 export const createBcBandForm = (
-  unitSystem: UnitSystem,
+  velocityUnit: Load["muzzleVelocity"]["unit"],
   band?: BcBand,
 ): LoadForm["bcBands"][number] => ({
   bc: band?.bc ?? "",
-  threshold: band?.threshold ?? createFieldQuantity(BAND_THRESHOLD_RULE, unitSystem),
+  threshold: band?.threshold ?? { text: "", unit: velocityUnit },
 });
 
 export const createLoadForm = ({
@@ -52,6 +51,7 @@ export const createLoadForm = ({
   unitSystem,
 }: LoadFormSource): LoadForm => {
   const { temperature, pressure, humidity } = zero ?? currentAir ?? createInitialAir(unitSystem);
+  const muzzleVelocity = load?.muzzleVelocity ?? createFieldQuantity(VELOCITY_RULE, unitSystem);
 
   return {
     name: load?.name ?? "",
@@ -61,10 +61,10 @@ export const createLoadForm = ({
     bulletLength: load?.bulletLength ?? { text: "", unit: "in" },
     diameter: load?.diameter ?? createFieldQuantity(PROJECTILE_DIAMETER_RULE, unitSystem),
     dragModel: load?.dragModel ?? "G7",
-    muzzleVelocity: load?.muzzleVelocity ?? createFieldQuantity(VELOCITY_RULE, unitSystem),
+    muzzleVelocity,
     bc: load?.bc ?? "",
     pelletBc: load?.pelletBc ?? "",
-    bcBands: load?.bcBands.map((band) => createBcBandForm(unitSystem, band)) ?? [],
+    bcBands: load?.bcBands.map((band) => createBcBandForm(muzzleVelocity.unit, band)) ?? [],
     zero: {
       distance:
         zero?.distance ??

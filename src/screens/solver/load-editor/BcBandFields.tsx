@@ -12,7 +12,6 @@ import {
   FormQuantityField,
   IconButton,
 } from "../../../components";
-import { usePreference } from "../../../hooks";
 import {
   BAND_THRESHOLD_RULE,
   BC_RULE,
@@ -25,8 +24,7 @@ type Props = LoadSectionProps & { canAddBand: boolean };
 
 export const BcBandFields = ({ form, canAddBand }: Props): ReactElement => {
   const { t } = useTranslation();
-  const unitSystem = usePreference("unitSystem");
-  const { control } = form;
+  const { control, getValues } = form;
   const { fields, append, remove } = useFieldArray({ control, name: "bcBands" });
 
   return (
@@ -64,7 +62,7 @@ export const BcBandFields = ({ form, canAddBand }: Props): ReactElement => {
           variant="subtle"
           icon={Plus}
           label={t("rifles.loadEditor.addBand")}
-          onPress={() => append(createBcBandForm(unitSystem))}
+          onPress={() => append(createBcBandForm(getValues("muzzleVelocity.unit")))}
         />
       )}
     </>
