@@ -1,12 +1,14 @@
 import { fillFields, getField, openTab, pressButton, pressSegment } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
+const LONGEST_RIFLE_NAME = "Custom long-range competition rifle with a heavy barrel, 6.5";
+
 defineScreenshots("rifles first run", {}, async (page, capture) => {
   await capture("rifles-none");
   await pressButton(page, "Add rifle");
   await capture("rifles-editor");
   await fillFields(page, {
-    Name: "Custom long-range competition rifle with a heavy barrel 6.5",
+    Name: LONGEST_RIFLE_NAME,
     "Sight height": "45",
   });
   await pressButton(page, "Save and add a load");
@@ -54,4 +56,26 @@ defineScreenshots("rifles deleted elsewhere", { data: "sample" }, async (page, c
   await pressButton(page, "Delete");
   await openTab(page, "Tools");
   await capture("rifles-deleted");
+});
+
+defineScreenshots("rifles longest names", { units: "imperial" }, async (page, capture) => {
+  await pressButton(page, "Add rifle");
+  await fillFields(page, { Name: LONGEST_RIFLE_NAME, "Sight height": "1,75" });
+  await pressButton(page, "Save and add a load");
+  await fillFields(page, {
+    Weight: "140",
+    Name: "140 gr hybrid target over 41.5 gr, small primer, 0.020 jump.",
+    "Muzzle velocity": "2,710",
+    "Ballistic coefficient": ",311",
+  });
+  await pressButton(page, "Save load");
+  await capture("rifles-longest-names-home");
+  await openTab(page, "Tools");
+  await pressButton(page, /^Wind Effect/);
+  await capture("rifles-longest-names-wind");
+  await openTab(page, "Solver");
+  await pressButton(page, /^Selected load/);
+  await pressButton(page, "All rifles");
+  await pressButton(page, /^Custom/);
+  await capture("rifles-longest-names-detail");
 });

@@ -60,6 +60,7 @@ export * from "./section-header/SectionHeader";
 export * from "./segmented-control/SegmentedControl";
 export * from "./solver/CorrectionNotices";
 export * from "./solver/CorrectionUnitControl";
+export * from "./solver/FieldPair";
 export * from "./solver/InvalidRangeCard";
 export * from "./solver/MissingSpinCard";
 export * from "./solver/NoProfileView";

@@ -17,12 +17,13 @@ import { type CorrectionUnit, formatDistance } from "../../../units";
 import type { TableRange } from "../../../validation";
 import { type DropTableItem, listDropTableItems } from "./listDropTableItems";
 
+/** Each share is about the character count of the column's longest cell, such as "U 162.1". */
 const COLUMN_STYLES: Partial<TableColumn>[] = [
-  { flex: 1 },
-  { flex: 1.3, tone: "accent" },
-  { flex: 1.4, tone: "wind" },
-  { flex: 1 },
-  { flex: 1.2 },
+  { flex: 5.2 },
+  { flex: 7.3, tone: "accent" },
+  { flex: 6.8, tone: "wind" },
+  { flex: 4.7 },
+  { flex: 5.4 },
 ];
 
 type Props = { setup: SolverSetup; tableRange: TableRange; correctionUnit: CorrectionUnit };

@@ -66,7 +66,7 @@ export const HuntingRangeChart = ({ path, range, distanceUnit }: Props): ReactEl
     <View className="-mt-3 gap-1">
       <SectionHeader
         title={t("solver.chart.path")}
-        detail={t("solver.chart.pathAxis", { unit: offsetUnit })}
+        detail={t(`solver.chart.pathAxis.${offsetUnit}`)}
       />
       <LineChart
         summary={t("solverTools.huntingRange.chartSummary")}

@@ -1,4 +1,3 @@
-import Copy from "lucide-react-native/icons/copy";
 import Crosshair from "lucide-react-native/icons/crosshair";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
@@ -54,12 +53,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
       {...headerProps}
       footer={
         <>
-          <Button
-            className="flex-1"
-            icon={Copy}
-            label={t("common.duplicate")}
-            onPress={openDuplicate}
-          />
+          <Button className="min-w-[36%]" label={t("common.duplicate")} onPress={openDuplicate} />
           <PrimaryAction
             icon={Pencil}
             label={t("rifles.editLoad")}

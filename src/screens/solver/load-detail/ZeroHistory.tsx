@@ -3,13 +3,22 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Notice, SectionHeader, Text } from "../../../components";
-import { formatDayAndTime, formatQuantity, joinSummary } from "../../../units";
+import { bindSummaryParts, formatDayAndTime, formatQuantity, joinSummary } from "../../../units";
 import type { Zero } from "../../../validation";
 
 const ZeroCard = ({ zero }: { zero: Zero }): ReactElement => {
   const { t } = useTranslation();
   const { distance, height, temperature, pressure, humidity, bc, pelletBc, bcBands, bulletLength } =
     zero;
+  const loadSummary = joinSummary([
+    bc && t("rifles.loadDetail.bcSummary", { bc }),
+    pelletBc && t("rifles.loadDetail.pelletBcSummary", { bc: pelletBc }),
+    bcBands.length > 0 &&
+      t("rifles.loadDetail.bandsSummary", {
+        bands: bcBands.map((band) => band.bc).join(" / "),
+      }),
+    bulletLength && t("rifles.loadDetail.lengthSummary", { length: formatQuantity(bulletLength) }),
+  ]);
 
   return (
     <Card className="py-2">
@@ -28,16 +37,7 @@ const ZeroCard = ({ zero }: { zero: Zero }): ReactElement => {
         {joinSummary([temperature, pressure, humidity].map(formatQuantity))}
       </Text>
       <Text variant="caption" tone="muted">
-        {joinSummary([
-          bc && t("rifles.loadDetail.bcSummary", { bc }),
-          pelletBc && t("rifles.loadDetail.pelletBcSummary", { bc: pelletBc }),
-          bcBands.length > 0 &&
-            t("rifles.loadDetail.bandsSummary", {
-              bands: bcBands.map((band) => band.bc).join(" / "),
-            }),
-          bulletLength &&
-            t("rifles.loadDetail.lengthSummary", { length: formatQuantity(bulletLength) }),
-        ])}
+        {bindSummaryParts(loadSummary)}
       </Text>
     </Card>
   );

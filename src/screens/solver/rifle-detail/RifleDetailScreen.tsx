@@ -1,4 +1,3 @@
-import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -46,12 +45,7 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
       {...headerProps}
       footer={
         <>
-          <Button
-            className="flex-1"
-            icon={Copy}
-            label={t("common.duplicate")}
-            onPress={openDuplicate}
-          />
+          <Button className="min-w-[36%]" label={t("common.duplicate")} onPress={openDuplicate} />
           <PrimaryAction
             icon={Pencil}
             label={t("rifles.editRifle")}

@@ -23,10 +23,15 @@ const MAXIMUM_FONT_SIZE = 72;
 const ARROW_SIZE = 30;
 const UNIT_WIDTH = 30;
 
-type Props = { axis: CorrectionAxis; correction: Correction };
+type Props = {
+  axis: CorrectionAxis;
+  correction: Correction;
+  /** The length of the longer figure of both axes, so that they have one font size. */
+  characterCount: number;
+};
 
 /** One correction in the scope's unit, then in clicks, the other angular unit and length. */
-export const CorrectionReadout = ({ axis, correction }: Props): ReactElement => {
+export const CorrectionReadout = ({ axis, correction, characterCount }: Props): ReactElement => {
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredWidth();
   const tone = axis === "elevation" ? "accent" : "wind";
@@ -46,7 +51,7 @@ export const CorrectionReadout = ({ axis, correction }: Props): ReactElement => 
     (unit) => `${formatCorrection(correction, unit).magnitudeText} ${unit}`,
   );
 
-  const characterWidth = (width - ARROW_SIZE - UNIT_WIDTH) / angle.magnitudeText.length;
+  const characterWidth = (width - ARROW_SIZE - UNIT_WIDTH) / characterCount;
   const fontSize = Math.min(MAXIMUM_FONT_SIZE, characterWidth / CHARACTER_WIDTH_RATIOS.display);
 
   return (

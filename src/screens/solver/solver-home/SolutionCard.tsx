@@ -1,28 +1,48 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { calculateCorrections } from "../../../analytics";
 import { Card, CorrectionNotices, Readout, ReadoutRow } from "../../../components";
 import { type SolverSetup, useDisplayUnits, useTargetRow } from "../../../hooks";
-import { convertValue, formatDecimal, formatEnergy } from "../../../units";
+import {
+  convertValue,
+  type Correction,
+  formatCorrection,
+  formatDecimal,
+  formatEnergy,
+} from "../../../units";
 import { CorrectionReadout } from "./CorrectionReadout";
 import { OutOfReachCard } from "./OutOfReachCard";
+
+/** Below this window width, divided by the font scale, one row of read-outs needs a short label. */
+const COMPACT_WIDTH = 360;
+
+const countAngleCharacters = (correction: Correction): number =>
+  formatCorrection(correction, correction.clickValue.unit).magnitudeText.length;
 
 type Props = { setup: SolverSetup };
 
 export const SolutionCard = ({ setup }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < COMPACT_WIDTH;
   const row = useTargetRow(setup);
   if (!row) return <OutOfReachCard setup={setup} />;
 
   const { elevation, windage } = calculateCorrections(row, setup.profile.rifle);
+  const characterCount = Math.max(countAngleCharacters(elevation), countAngleCharacters(windage));
+
   return (
     <Card tone="accent" className="min-h-[226px] gap-2">
       <View className="flex-row gap-2">
-        <CorrectionReadout axis="elevation" correction={elevation} />
-        <CorrectionReadout axis="windage" correction={windage} />
+        <CorrectionReadout
+          axis="elevation"
+          correction={elevation}
+          characterCount={characterCount}
+        />
+        <CorrectionReadout axis="windage" correction={windage} characterCount={characterCount} />
       </View>
       <View className="h-px bg-border" />
       <ReadoutRow>
@@ -37,7 +57,7 @@ export const SolutionCard = ({ setup }: Props): ReactElement => {
           unit={units.energy}
         />
         <Readout
-          label={t("solver.flightTime")}
+          label={t(isCompact ? "solver.shortFlightTime" : "solver.flightTime")}
           value={formatDecimal(row.timeOfFlightS, 2)}
           unit={t("solver.seconds")}
         />

@@ -93,7 +93,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
       <View className="-mt-3 gap-1">
         <SectionHeader
           title={t("solver.chart.path")}
-          detail={t("solver.chart.pathAxis", { unit: offsetUnit })}
+          detail={t(`solver.chart.pathAxis.${offsetUnit}`)}
         />
         <LineChart
           {...sharedProps}
@@ -107,7 +107,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
           <SectionHeader
             title={t(isWindDriftOnly ? "solver.chart.windDrift" : "solver.chart.totalDrift")}
             tone="wind"
-            detail={t("solver.chart.driftAxis", { unit: offsetUnit })}
+            detail={t(`solver.chart.driftAxis.${offsetUnit}`)}
           />
           <LineChart
             {...sharedProps}

@@ -5,7 +5,7 @@ import {
   CorrectionNotices,
   CorrectionUnitControl,
   DeferredContent,
-  FieldRow,
+  FieldPair,
   InvalidRangeCard,
   QuantityField,
   Screen,
@@ -44,7 +44,7 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
         directionDeg={directionDeg}
         onChange={setDirectionDeg}
       />
-      <FieldRow>
+      <FieldPair>
         {RANGE_BOUNDS.map((bound) => (
           <QuantityField
             key={bound}
@@ -55,7 +55,7 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
             onChange={(speed) => saveFields(updateWindSpeedRange(fields, bound, speed))}
           />
         ))}
-      </FieldRow>
+      </FieldPair>
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
       {!gridRange && <InvalidRangeCard />}
       {gridRange && (
