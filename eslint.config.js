@@ -53,6 +53,8 @@ const PROPERTIES_MISSING_IN_HERMES = [
 const GLOBALS_MISSING_IN_HERMES = ["crypto", "Iterator", "Worker", "Buffer", "window", "document"];
 const ITERATOR_HELPER_SELECTOR =
   "MemberExpression[object.callee.property.name=/^(values|keys|entries)$/][object.arguments.length=0][property.name!='next']";
+const STYLE_ARRAY_SELECTOR =
+  "JSXOpeningElement[name.name=/^(Text|View|Pressable|ThemedTextInput)$/] > [name.name='style'] > * > ArrayExpression";
 const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket"];
 
 const JEST_FILES = ["**/*.test.{ts,tsx}"];
@@ -106,6 +108,10 @@ module.exports = defineConfig([
       "no-restricted-syntax": [
         "error",
         { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+        {
+          selector: STYLE_ARRAY_SELECTOR,
+          message: "Pass one object. NativeWind mutates a style array that the compiler caches.",
+        },
       ],
     },
   },

@@ -56,3 +56,16 @@ test("saving scrolls to the first invalid field", async ({ page }) => {
 
   await expect(page.getByText("Enter a name.")).toBeInViewport();
 });
+
+test("the target's row keeps its inverse colours after a change of step", async ({ page }) => {
+  await page.goto("/?data=sample");
+  await fillFields(page, { "Target distance": "200" });
+  await pressButton(page, "Table");
+  const row = page.getByLabel(/^Range 200 m/);
+  await row.waitFor();
+
+  await fillFields(page, { Step: "50" });
+  await page.getByLabel(/^Range 150 m/).waitFor();
+
+  await expect(row.getByText("200", { exact: true })).toHaveCSS("color", "rgb(10, 10, 10)");
+});

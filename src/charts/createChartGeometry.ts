@@ -21,6 +21,8 @@ export type ChartAxes = {
   xTickValues?: readonly number[];
   formatXTick?: (value: number) => string;
   includesZeroY?: boolean;
+  /** A y label to leave room for, so that stacked charts start their x axes at one position. */
+  longestYLabel?: string;
 };
 
 export type ChartGeometry = {
@@ -66,7 +68,12 @@ const removeCrowdedTicks = (ticks: readonly ChartTick[]): ChartTick[] => {
 export const createChartGeometry = (
   points: readonly ChartPoint[],
   size: { width: number; height: number },
-  { xTickValues, formatXTick = formatTick, includesZeroY = false }: ChartAxes = {},
+  {
+    xTickValues,
+    formatXTick = formatTick,
+    includesZeroY = false,
+    longestYLabel = "",
+  }: ChartAxes = {},
 ): ChartGeometry => {
   const top = TOP_MARGIN;
   const bottom = size.height - BOTTOM_MARGIN;
@@ -80,7 +87,8 @@ export const createChartGeometry = (
   const xDomain = xTickValues
     ? findPaddedDomain(xTickValues)
     : findDomain(points.map((point) => point.x));
-  const left = measureLabelWidth(yTicks.map((tick) => tick.label)) + CHART_LABEL_GAP;
+  const left =
+    measureLabelWidth([longestYLabel, ...yTicks.map((tick) => tick.label)]) + CHART_LABEL_GAP;
   const right = size.width - measureLabelWidth([formatXTick(Math.round(xDomain[1]))]) / 2;
   const xScale = scaleLinear(xDomain, [left, right]).clamp(true);
   const xTicks = (xTickValues ?? xScale.ticks((right - left) / WIDTH_PER_X_TICK)).map((value) => ({

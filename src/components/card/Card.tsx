@@ -15,6 +15,8 @@ type Props = {
   /** Makes the whole card a button. */
   onPress?: () => void;
   accessibilityLabel?: string;
+  /** Announced by screen readers. */
+  isSelected?: boolean;
   className?: string;
 };
 
@@ -23,6 +25,7 @@ export const Card = ({
   tone = "border",
   onPress,
   accessibilityLabel,
+  isSelected,
   className = "",
 }: Props): ReactElement => {
   const handlePress = useLatestCallback(() => onPress?.());
@@ -33,6 +36,7 @@ export const Card = ({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-selected={isSelected}
       onPress={handlePress}
       className={`${cardClass} active:bg-accent/20`}
     >

@@ -45,6 +45,7 @@ export const LineChart = ({
   xTickValues,
   formatXTick,
   includesZeroY,
+  longestYLabel,
 }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const { width, onLayout } = useMeasuredWidth();
@@ -54,9 +55,9 @@ export const LineChart = ({
       createChartGeometry(
         series.flatMap(({ points }) => points).concat(domainPoints ?? []),
         { width, height },
-        { xTickValues, formatXTick, includesZeroY },
+        { xTickValues, formatXTick, includesZeroY, longestYLabel },
       ),
-    [series, domainPoints, width, height, xTickValues, formatXTick, includesZeroY],
+    [series, domainPoints, width, height, xTickValues, formatXTick, includesZeroY, longestYLabel],
   );
   const { plot, xScale } = geometry;
 

@@ -40,6 +40,7 @@ export const ListRow = ({
   <Card
     onPress={onPress}
     accessibilityLabel={accessibilityLabel ?? [title, subtitle, detail].filter(Boolean).join(", ")}
+    isSelected={isSelected}
     tone={isSelected ? "accent" : "border"}
     className="min-h-14 flex-row items-center gap-3 py-2"
   >

@@ -33,7 +33,13 @@ const SheetPanel = ({ title, onClose, children }: Props): ReactElement => {
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center gap-3 px-4 py-3">
-            <Text role="heading" variant="value" tone="accent" className="flex-1 uppercase">
+            <Text
+              role="heading"
+              variant="value"
+              tone="accent"
+              maxFontSizeMultiplier={1}
+              className="flex-1 uppercase"
+            >
               {title}
             </Text>
             <Button className="min-w-16" label={t("common.done")} onPress={onClose} />

@@ -69,7 +69,7 @@ const TableCell = ({
   <Text
     variant={isInverse ? "strong" : "table"}
     tone={isInverse ? "background" : tone}
-    style={[getColumnStyle(columnIndex, flex), isCompact && { fontSize: 12 }]}
+    style={{ ...getColumnStyle(columnIndex, flex), ...(isCompact && { fontSize: 12 }) }}
   >
     {text}
   </Text>

@@ -75,7 +75,6 @@ export const HuntingRangeChart = ({ path, range, distanceUnit }: Props): ReactEl
         domainPoints={[{ x: limit.x * ENERGY_AXIS_RATIO, y: limit.y }]}
         band={energyLimitM === undefined ? undefined : { fromX: limit.x, toX: Infinity }}
         renderOverlay={renderLimits}
-        gestureTestId="hunting-chart"
       />
       <HuntingChartLegend
         hasVitalZone={vitalRadiusMm !== undefined}

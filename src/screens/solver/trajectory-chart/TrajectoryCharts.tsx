@@ -60,6 +60,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
   const isWindDriftOnly = rows.every((row) => row.totalDriftMm === row.windDriftMm);
   const sharedProps = {
     includesZeroY: true,
+    longestYLabel: "-10000",
     onCursorChange: setCursorDistance,
     band: transonicDistanceM
       ? { fromX: convertValue(transonicDistanceM, "m", distanceUnit), toX: Infinity }
