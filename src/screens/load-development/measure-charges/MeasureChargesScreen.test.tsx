@@ -63,6 +63,19 @@ it("measures each charge on one photo from its own aim point", async () => {
   expect(queryPhotoLayer()).not.toBeNull();
 });
 
+it.each([
+  ["that charge if it has no impact", [], "Charge 1 of 3"],
+  ["the open charge if it has impacts", [{ impact: [0, 0] }], "Charge 2 of 3"],
+])("opens the photo of another charge at %s", async (_title, shots, expected) => {
+  await renderRecording({ charges: [{ shots, photoNames: ["a.jpg"] }] });
+  await pressButton("Next charge");
+
+  await openFirstPhoto();
+  await pressSegment("Aim");
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
 it("marks the charges of a Ladder in turn and moves them with their one aim point", async () => {
   const { services } = await renderRecording({ type: "ladder" });
   await openNewPhoto();

@@ -33,10 +33,11 @@ export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): R
   };
 
   const openPhoto = (photoName: string): void => {
-    const photoCharge =
-      charges.find(({ photoNames }) => photoNames.includes(photoName)) ??
-      findMeasuredCharge(photoName);
-    const initialChargeIndex = chargeIndex ?? photoCharge?.index ?? 0;
+    const ownerCharge = charges.find(({ photoNames }) => photoNames.includes(photoName));
+    // Recording is already at the next charge when the prompt stores the photo of a saved one.
+    const initialChargeIndex = ownerCharge?.shots.every(({ impact }) => !impact)
+      ? ownerCharge.index
+      : (chargeIndex ?? (ownerCharge ?? findMeasuredCharge(photoName))?.index ?? 0);
     navigation.navigate("MeasureCharges", { testId, photoName, initialChargeIndex });
   };
 
