@@ -110,6 +110,22 @@ test("a photo whose file is lost says so", async ({ page }) => {
   await expect(page.getByText("This photo is no longer on the phone.")).toBeVisible();
 });
 
+test("a narrow screen shows the group, its centre and the clicks without scrolling", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto("/?data=sample&fontScale=1.3");
+  await openTab(page, "Load Dev");
+  await pressButton(page, /^OCW · Powder A/);
+  await pressButton(page, "Correct details");
+  await pressButton(page, "Measure on photo");
+  await pressButton(page, /^Use photo 1/);
+
+  for (const label of [/^Group .* MOA$/, /^Centre /, /^Clicks to dial /]) {
+    await expect(page.getByLabel(label)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test("a corrected scale updates a group of a session", async ({ page }) => {
   await openTab(page, "Log");
   await pressButton(page, /^Quarry Club.*photos/);

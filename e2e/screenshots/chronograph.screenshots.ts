@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 
-import { openTab, pressButton, pressSegment, scrollToHeading } from "../actions";
+import { getButton, openTab, pressButton, pressSegment, scrollToHeading } from "../actions";
 import { chooseChronographFile, createLogFile, createPlainListFile } from "../chronographActions";
 import { defineScreenshots } from "./defineScreenshots";
 
@@ -22,7 +22,7 @@ defineScreenshots("chronograph import", { data: "sample" }, async (page, capture
   await pressSegment(page, "m/s");
   await pressButton(page, "Preview");
   await capture("chronograph-preview-warnings");
-  await page.getByRole("button", { name: "Mark missed" }).scrollIntoViewIfNeeded();
+  await getButton(page, "Mark missed").scrollIntoViewIfNeeded();
   await capture("chronograph-preview-suspects");
   await pressButton(page, "Drop reading 1");
   await pressButton(page, "Insert a missed shot before reading 5");

@@ -1,6 +1,13 @@
 import { range } from "d3-array";
 
-import { fillFields, openTab, pressButton, pressSegment, scrollToHeading } from "../actions";
+import {
+  fillFields,
+  getButton,
+  openTab,
+  pressButton,
+  pressSegment,
+  scrollToHeading,
+} from "../actions";
 import { chooseChronographFile, createLogFile } from "../chronographActions";
 import { tapTarget } from "../loadDevelopmentActions";
 import { defineScreenshots } from "./defineScreenshots";
@@ -165,10 +172,10 @@ defineScreenshots(
       await pressButton(page, "Save charge");
     }
     await pressButton(page, "Previous charge");
-    await page.getByRole("button", { name: "Undo" }).scrollIntoViewIfNeeded();
+    await getButton(page, "Undo").scrollIntoViewIfNeeded();
     await capture("load-largest-figures");
     await pressButton(page, "Back");
-    await page.getByRole("button", { name: /^Charge 100\.75 gr/ }).scrollIntoViewIfNeeded();
+    await getButton(page, /^Charge 100\.75 gr/).scrollIntoViewIfNeeded();
     await capture("load-largest-overview");
     await pressButton(page, "Resume recording");
     await pressButton(page, "Stop here");
