@@ -15,7 +15,7 @@ export const TestIdentityCard = ({ test, charges, load, rifle }: LoadTestRecords
 
   return (
     <Card className="gap-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Text variant="strong" className="shrink">
           {rifle.name}
         </Text>
