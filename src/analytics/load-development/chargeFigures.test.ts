@@ -44,6 +44,20 @@ it("leaves out an invalid velocity without shifting the later ones", () => {
   });
 });
 
+it.each([
+  [{ velocity: 800 }, "800 800 800\n800 800"],
+  [{}, "— — — — —"],
+])("lays out five shots of %j as %j", (shot, expected) => {
+  const { test, charges } = createLoadTest({
+    shotsPerCharge: 5,
+    charges: [{ shots: Array(5).fill(shot) }],
+  });
+
+  expect(formatChargeFigures(charges[0], test.distance, DISPLAY_UNITS.metric).velocities).toBe(
+    expected,
+  );
+});
+
 it("converts to imperial units", () => {
   const shots = [{ velocity: 304.8, impact: [0, 0] }, { impact: [0, -25.4] }];
 

@@ -50,6 +50,7 @@ export const formatChargeFigures = (
   const impacts = listGroupImpacts(shots);
   const group = measureGroup(impacts);
   const velocity = measureVelocities(listVelocitiesMps(shots));
+  const shotsPerLine = velocity.meanMps === undefined ? shots.length : VELOCITIES_PER_LINE;
   const velocityTexts = shots.map((shot) =>
     formatVelocityFigure(getShotVelocityMps(shot), units.velocity),
   );
@@ -57,10 +58,8 @@ export const formatChargeFigures = (
   return {
     weight: weight.text,
     number: String(index + 1),
-    velocities: range(0, shots.length, VELOCITIES_PER_LINE)
-      .map((startIndex) =>
-        velocityTexts.slice(startIndex, startIndex + VELOCITIES_PER_LINE).join(" "),
-      )
+    velocities: range(0, shots.length, shotsPerLine)
+      .map((startIndex) => velocityTexts.slice(startIndex, startIndex + shotsPerLine).join(" "))
       .join("\n"),
     average: formatVelocityFigure(velocity.meanMps, units.velocity),
     standardDeviation: formatVelocityFigure(velocity.standardDeviationMps, units.velocity, 1),

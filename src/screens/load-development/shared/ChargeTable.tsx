@@ -13,7 +13,7 @@ import type { ChargeResult } from "../../../validation";
 
 const COLUMN_FLEXES: Partial<Record<ChargeFigureName, number>> = {
   number: 0.5,
-  velocities: 3.6,
+  velocities: 2.5,
   extremeSpread: 0.8,
   groupSize: 1.1,
   height: 1.2,
