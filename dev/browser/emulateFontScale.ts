@@ -2,8 +2,8 @@ import { Dimensions, type TextProps } from "react-native";
 
 type Fiber = { memoizedProps: TextProps | null; return: Fiber | null; stateNode: unknown };
 
-/** react-native-web gives this attribute to each outermost `Text` and to each `TextInput`. */
-const TEXT_SELECTOR = "[dir=auto]";
+/** In react-native-web: each `TextInput` and outermost `Text`, and each nested `Text`. */
+const TEXT_SELECTOR = "[dir=auto], [dir=auto] span";
 
 /** The scaling props do not reach the DOM, so this reads them from the components of `element`. */
 const findMaximumScale = (element: HTMLElement): number => {

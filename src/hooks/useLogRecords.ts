@@ -1,6 +1,5 @@
-import { useMemo } from "react";
-
 import { createNewestFirstSelector, filterSessions } from "../analytics";
+import type { Database } from "../services/storage";
 import type { SessionFilter } from "../types";
 import type { FieldEntry, ShootingSession } from "../validation";
 import { useRecords } from "./useDatabase";
@@ -8,14 +7,15 @@ import { useRecords } from "./useDatabase";
 const selectSessions = createNewestFirstSelector<ShootingSession>();
 const selectFieldEntries = createNewestFirstSelector<FieldEntry>();
 
-/** The sessions that match the filter, newest first. */
-export const useSessions = ({ rifleId, venueId }: SessionFilter = {}): ShootingSession[] => {
-  const sessions = selectSessions(useRecords("shootingSessions"));
-  return useMemo(
-    () => filterSessions(sessions, { rifleId, venueId }),
-    [sessions, rifleId, venueId],
-  );
+/** Sorts both collections before their first use, so that opening a list does not wait for it. */
+export const presortLogRecords = (database: Database): void => {
+  selectSessions(database.getRecords("shootingSessions"));
+  selectFieldEntries(database.getRecords("fieldEntries"));
 };
+
+/** The sessions that match the filter, newest first. */
+export const useSessions = ({ rifleId, venueId }: SessionFilter = {}): ShootingSession[] =>
+  filterSessions(selectSessions(useRecords("shootingSessions")), { rifleId, venueId });
 
 /** Newest first. */
 export const useFieldEntries = (): readonly FieldEntry[] =>

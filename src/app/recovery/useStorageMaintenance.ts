@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { useDatabase } from "../../hooks";
+import { presortLogRecords, useDatabase } from "../../hooks";
 import {
   attemptCleanup,
   deleteInactiveGenerations,
@@ -21,7 +21,7 @@ export const useStorageMaintenance = (): void => {
   useEffect(() => {
     attemptCleanup(() => deleteInactiveGenerations(database));
     attemptCleanup(() => deleteTemporaryFiles(database.services.fileSystem));
-    return preloadCollections(database);
+    return preloadCollections(database, () => presortLogRecords(database));
   }, [database]);
 
   useEffect(() => {

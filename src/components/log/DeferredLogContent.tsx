@@ -2,15 +2,17 @@ import { type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { useAppTheme } from "../../hooks";
+import { useAppTheme, useDatabaseValue } from "../../hooks";
+import { areCollectionsPreloaded } from "../../services/storage";
 
 type Props = { children: ReactNode };
 
-/** Shows the rest of the screen, with a spinner, before `children` read and sort the log. */
+/** Until the log is preloaded, shows the rest of the screen and a spinner before `children` read it. */
 export const DeferredLogContent = ({ children }: Props): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  if (useDeferredValue(true, false)) return children;
+  const isPreloaded = useDatabaseValue(areCollectionsPreloaded);
+  if (useDeferredValue(true, isPreloaded)) return children;
 
   return (
     <View className="grow items-center justify-center py-6">

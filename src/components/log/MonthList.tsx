@@ -5,9 +5,8 @@ import { View } from "react-native";
 
 import { isLogMonth, listMonthItems, type LogRecord, type MonthItem } from "../../analytics";
 import { useAppNavigation } from "../../hooks";
-import { LIST_DRAW_DISTANCE } from "../list-row/listDrawDistance";
+import { RecyclingList } from "../recycling-list/RecyclingList";
 import { SectionHeader } from "../section-header/SectionHeader";
-import { ListCell } from "./ListCell";
 
 /** FlashList lays out all of its items on each change, so it gets more only as the user scrolls. */
 const INITIAL_RECORD_COUNT = 20;
@@ -60,18 +59,14 @@ export const MonthList = <Entry extends LogRecord>({
 
   return (
     <View className="-mt-2 flex-1">
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={listMonthItems(records, recordCount)}
-        drawDistance={LIST_DRAW_DISTANCE}
-        CellRendererComponent={ListCell}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         onEndReached={extendList}
         onEndReachedThreshold={1}
-        // Otherwise a record that is added at the top lands above the visible rows.
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,11 +5,9 @@ import { View } from "react-native";
 
 import { type ListedVenue, sortVenues } from "../../../analytics";
 import {
-  DeferredContent,
   EmptyList,
-  LIST_DRAW_DISTANCE,
-  ListCell,
   LocationNotice,
+  RecyclingList,
   SegmentedControl,
   Text,
 } from "../../../components";
@@ -72,18 +69,14 @@ export const VenueList = (): ReactElement => {
         </View>
       </View>
       <LocationNotice status={status} purpose="sorting" />
-      <DeferredContent>
-        <FlashList
-          // A change of order starts again from the first row.
-          key={origin ? "distance" : "name"}
-          data={listedVenues}
-          drawDistance={LIST_DRAW_DISTANCE}
-          CellRendererComponent={ListCell}
-          renderItem={renderVenue}
-          keyExtractor={({ venue }) => venue.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      </DeferredContent>
+
+      <RecyclingList
+        // A change of order starts again from the first row.
+        key={origin ? "distance" : "name"}
+        data={listedVenues}
+        renderItem={renderVenue}
+        keyExtractor={({ venue }) => venue.id}
+      />
     </>
   );
 };

@@ -3,14 +3,7 @@ import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  DeferredContent,
-  Notice,
-  PrimaryAction,
-  Screen,
-  SectionHeader,
-} from "../../../components";
+import { Button, Notice, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import { ContentGrid } from "./ContentGrid";
 import { FailureCard } from "./FailureCard";
 import { LastExportCard } from "./LastExportCard";
@@ -42,10 +35,9 @@ export const BackupOverview = ({ failure, onExport, onImport }: Props): ReactEle
       <SkippedRecordsCard />
       <LastExportCard />
       <SectionHeader title={t("backup.contents")} />
-      <DeferredContent>
-        <ContentGrid />
-        <Notice message={t("backup.contentsNote")} />
-      </DeferredContent>
+
+      <ContentGrid />
+      <Notice message={t("backup.contentsNote")} />
     </Screen>
   );
 };

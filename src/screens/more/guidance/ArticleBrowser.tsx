@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { DeferredContent, EmptyView, IconButton, TextField } from "../../../components";
+import { EmptyView, IconButton, TextField } from "../../../components";
 import { ArticleList } from "./ArticleList";
 import { useArticleMatches } from "./useArticleMatches";
 
@@ -45,9 +45,7 @@ export const ArticleBrowser = (): ReactElement => {
           />
         </ScrollView>
       ) : (
-        <DeferredContent>
-          <ArticleList matches={matches} />
-        </DeferredContent>
+        <ArticleList matches={matches} />
       )}
     </>
   );

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { LIST_DRAW_DISTANCE, ListCell, SectionHeader } from "../../../components";
+import { RecyclingList, SectionHeader } from "../../../components";
 import { HELP_TOPICS, type HelpArticleId, listHelpArticleIds } from "../../../i18n";
 import { ArticleRow } from "./ArticleRow";
 import type { ArticleMatch } from "./createArticleSearch";
@@ -36,15 +36,10 @@ export const ArticleList = ({ matches }: Props): ReactElement => {
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [matches]);
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
-      drawDistance={LIST_DRAW_DISTANCE}
-      CellRendererComponent={ListCell}
       getItemType={(item) => ("articleId" in item ? "article" : "header")}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <View className="pb-2">
           {"articleId" in item ? (

@@ -1,17 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatDropTableRow, listDropTableHeadings } from "../../../analytics";
-import {
-  DeferredContent,
-  LIST_DRAW_DISTANCE,
-  type TableColumn,
-  TableHeader,
-  TableRow,
-  Text,
-} from "../../../components";
+import { RecyclingList, type TableColumn, TableHeader, TableRow, Text } from "../../../components";
 import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
 import { type CorrectionUnit, formatDistance } from "../../../units";
 import type { TableRange } from "../../../validation";
@@ -62,16 +54,8 @@ export const DropTableList = ({ setup, tableRange, correctionUnit }: Props): Rea
   return (
     <View className="flex-1">
       <TableHeader columns={columns} />
-      <DeferredContent>
-        <FlashList
-          data={items}
-          drawDistance={LIST_DRAW_DISTANCE}
-          renderItem={renderItem}
-          getItemType={(item) => item.type}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-        />
-      </DeferredContent>
+
+      <RecyclingList data={items} renderItem={renderItem} getItemType={(item) => item.type} />
     </View>
   );
 };

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { createRangeCard, MAXIMUM_RANGE_CARD_ROW_COUNT } from "../../../analytics";
 import {
   CorrectionUnitControl,
-  DeferredContent,
   InvalidRangeCard,
   Notice,
   PrimaryAction,
@@ -70,7 +69,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
           })}
         />
       )}
-      <DeferredContent>{card && <RangeCardPreview card={card} />}</DeferredContent>
+      {card && <RangeCardPreview card={card} />}
     </Screen>
   );
 };

@@ -74,8 +74,8 @@ const ShotDetails = ({ setup }: { setup: SolverSetup }): ReactElement => {
         label={t("solverTools.shotDetails.chooseCorrections")}
         onPress={() => navigation.navigate("OptionalCorrections")}
       />
+      <FlightSection setup={setup} row={row} />
       <DeferredContent>
-        <FlightSection setup={setup} row={row} />
         <SectionHeader
           title={t("rifles.stability.title")}
           detail={t("rifles.stability.inSolverAir")}

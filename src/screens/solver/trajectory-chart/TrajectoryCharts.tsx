@@ -7,7 +7,6 @@ import {
   Card,
   type ChartSeries,
   CorrectionNotices,
-  DeferredContent,
   LineChart,
   ReadoutColumn,
   SectionHeader,
@@ -104,27 +103,27 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
           height={280}
           gestureTestId="path-chart"
         />
-        <DeferredContent>
-          <SectionHeader
-            title={t(isWindDriftOnly ? "solver.chart.windDrift" : "solver.chart.totalDrift")}
-            tone="wind"
-            detail={t(`solver.chart.driftAxis.${offsetUnit}`)}
-          />
-          <LineChart
-            {...sharedProps}
-            summary={t("solver.chart.driftSummary", {
-              drift: `${driftText} ${driftUnit}`,
-              distance,
-            })}
-            series={driftSeries}
-            cursor={driftSeries[0].points[cursorIndex]}
-            height={180}
-            gestureTestId="drift-chart"
-          />
-          <Text variant="caption" tone="muted">
-            {t(isTransonicShown ? "solver.chart.hintWithBand" : "solver.chart.hint")}
-          </Text>
-        </DeferredContent>
+
+        <SectionHeader
+          title={t(isWindDriftOnly ? "solver.chart.windDrift" : "solver.chart.totalDrift")}
+          tone="wind"
+          detail={t(`solver.chart.driftAxis.${offsetUnit}`)}
+        />
+        <LineChart
+          {...sharedProps}
+          summary={t("solver.chart.driftSummary", {
+            drift: `${driftText} ${driftUnit}`,
+            distance,
+          })}
+          series={driftSeries}
+          cursor={driftSeries[0].points[cursorIndex]}
+          height={180}
+          gestureTestId="drift-chart"
+        />
+        <Text variant="caption" tone="muted">
+          {t(isTransonicShown ? "solver.chart.hintWithBand" : "solver.chart.hint")}
+        </Text>
+
         <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
       </View>
     </>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DeferredContent, Screen } from "../../../components";
+import { Screen } from "../../../components";
 import type { ConverterId, ScreenProps } from "../../../types";
 import type { Quantity } from "../../../units";
 import type { ConverterUnit } from "../../../validation";
@@ -28,9 +28,8 @@ export const ConvertersScreen = ({ route }: ScreenProps<"Converters">): ReactEle
         source={sources[converterId] ?? COMMON_VALUES[converterId][0]}
         onChange={setSource}
       />
-      <DeferredContent>
-        <CommonValuesTable converterId={converterId} onSelect={setSource} />
-      </DeferredContent>
+
+      <CommonValuesTable converterId={converterId} onSelect={setSource} />
     </Screen>
   );
 };

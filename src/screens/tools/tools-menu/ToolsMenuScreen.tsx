@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { findNearestFace } from "../../../analytics";
 import {
-  DeferredContent,
   ProfileCard,
   Screen,
   SectionHeader,
@@ -48,9 +47,8 @@ export const ToolsMenuScreen = (): ReactElement => {
         onPress={() => navigation.navigate("TargetSimulation")}
       />
       <SectionHeader title={t("tools.converters.title")} />
-      <DeferredContent>
-        <ConverterTiles />
-      </DeferredContent>
+
+      <ConverterTiles />
     </Screen>
   );
 };

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import {
   CorrectionNotices,
   CorrectionUnitControl,
-  DeferredContent,
   FieldPair,
   InvalidRangeCard,
   QuantityField,
@@ -59,14 +58,12 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
       {!gridRange && <InvalidRangeCard />}
       {gridRange && (
-        <DeferredContent>
-          <WindGridSection
-            setup={setup}
-            range={gridRange}
-            directionDeg={gridDirectionDeg}
-            correctionUnit={correctionUnit}
-          />
-        </DeferredContent>
+        <WindGridSection
+          setup={setup}
+          range={gridRange}
+          directionDeg={gridDirectionDeg}
+          correctionUnit={correctionUnit}
+        />
       )}
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>
