@@ -8,7 +8,9 @@ export const getSegment = (page, name) => page.getByRole("radio", matchName(name
 
 export const pressSegment = (page, name) => getSegment(page, name).click();
 
-export const openTab = (page, name) => page.getByRole("tab", matchName(name)).click();
+export const getTab = (page, name) => page.getByRole("tab", matchName(name));
+
+export const openTab = (page, name) => getTab(page, name).click();
 
 export const getField = (page, name) => page.getByRole("textbox", matchName(name));
 

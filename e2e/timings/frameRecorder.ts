@@ -15,15 +15,15 @@ export const installFrameRecorder = () => {
     subtree: true,
     childList: true,
     characterData: true,
-    attributeFilter: ["value", "aria-checked", "d"],
+    attributeFilter: ["value", "aria-checked", "aria-selected", "d"],
   });
 };
 
 /**
  * Waits until no frame has changed for `quietPeriodMs`. Resolves to the time from the input event to
- * the first changed frame, and to the last frame that changed anything on the display.
+ * the end of the last frame that changed anything on the display.
  */
-export const readFrameTimes = async (quietPeriodMs) => {
+export const readDurationMs = async (quietPeriodMs) => {
   const { startMs, frames } = window.recording;
   let frameCount;
   do {
@@ -55,5 +55,5 @@ export const readFrameTimes = async (quietPeriodMs) => {
     .filter(({ intersectionRatio }) => intersectionRatio > 0)
     .map(({ target }) => endMsByElement.get(target));
 
-  return { firstMs: frames[0].endMs - startMs, completeMs: Math.max(...displayedEndsMs) - startMs };
+  return Math.max(...displayedEndsMs) - startMs;
 };

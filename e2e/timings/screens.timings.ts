@@ -1,109 +1,130 @@
 import { range } from "d3-array";
 
-import { fillFields, pressButton, pressSegment, selectOption } from "../actions";
+import {
+  fillFields,
+  getButton,
+  getSegment,
+  getTab,
+  openTab,
+  pressButton,
+  pressSegment,
+} from "../actions";
 import { chooseChronographFile, createPlainListFile } from "../chronographActions";
 import { defineTimings } from "./defineTimings";
 
-defineTimings("Solver", async (page, timer) => {
-  await timer.measureButton("input: step the distance", "Increase distance");
-  await timer.measureTyping("input: type the distance", "Target distance", "875");
-  await timer.measureButton("open: wind sheet", /^Wind:/);
-  await timer.measureTyping("input: wind speed", "Wind speed", "7");
-  await pressButton(page, "Done");
-  await timer.measureButton("open: drop table", "Table");
-  await timer.measureSegment("input: table unit", "MOA");
-  await timer.measureTyping("input: table step", "Step", "10");
+const pressButtons = async (page, ...names) => {
+  for (const name of names) await pressButton(page, name);
+};
+
+defineTimings("Solver", async (page, { timeOpening, timePresses, timeTyping }) => {
+  const closeSheet = () => pressButton(page, "Done");
+  const returnToChooser = () => pressButtons(page, "Back", /^Selected load/);
+
+  await timePresses("step the distance", getButton(page, "Increase distance"));
+  await timeTyping("type the distance", "Target distance", ["875", "430", "720"]);
+  await timeOpening("wind sheet", getButton(page, /^Wind:/), closeSheet);
+  await timeTyping("wind speed", "Wind speed", ["7", "3", "5"]);
+  await closeSheet();
+  await timeOpening("drop table", getButton(page, "Table"));
+  await timePresses("table unit", getSegment(page, "MOA"), getSegment(page, "cm"));
+  await timeTyping("table step", "Step", ["10", "25", "50"]);
   await pressButton(page, "Back");
-  await timer.measureButton("open: chart", "Chart");
+  await timeOpening("chart", getButton(page, "Chart"));
   await pressButton(page, "Back");
-  await timer.measureButton("open: target", "Target");
-  await timer.measureButton("input: windage dial", /click right/i);
+  await timeOpening("target", getButton(page, "Target"));
+  await timePresses("windage dial", getButton(page, /click right/i));
   await pressButton(page, "Back");
-  await timer.measureButton("open: load chooser", /^Selected load/);
-  await timer.measureButton("open: load editor", "Edit load");
-  await timer.measureTyping("input: bullet length", "Length", "1.4");
-  await pressButton(page, "Save load");
-  await pressButton(page, /^Selected load/);
-  await timer.measureButton("open: rifle list", "All rifles");
-  await timer.measureButton("open: rifle", /^Match rifle/);
+  await timeOpening("load chooser", getButton(page, /^Selected load/), closeSheet);
+  await timeOpening("load editor", getButton(page, "Edit load"), returnToChooser);
+  await timeTyping("bullet length", "Length", ["1.4", "1.3", "1.25"]);
+  await pressButtons(page, "Save load", /^Selected load/);
+  await timeOpening("rifle list", getButton(page, "All rifles"), returnToChooser);
+  await timeOpening("rifle", getButton(page, /^Match rifle/));
 });
 
-defineTimings("Long range", async (page, timer) => {
-  await timer.measureButton("open: shot details", /^Shot details/);
+defineTimings("Long range", async (page, { timeOpening, timePresses, timeTyping }) => {
+  await timeOpening("shot details", getButton(page, /^Shot details/));
   await pressButton(page, "Back");
-  await timer.measureButton("open: corrections", /^Corrections/);
-  await timer.measurePress("input: spin drift", page.getByRole("switch", { name: "Spin drift" }));
+  await timeOpening("corrections", getButton(page, /^Corrections/));
+  await timePresses("spin drift", page.getByRole("switch", { name: "Spin drift" }));
   await pressButton(page, "Back");
-  await timer.measureButton("open: truing", /^Truing/);
-  await timer.measureTyping("input: truing", "Elevation that hit", "4.8");
+  await timeOpening("truing", getButton(page, /^Truing/));
+  await timeTyping("truing", "Elevation that hit", ["4.8", "4.9", "4.5"]);
+  await pressButtons(page, "Back", "Discard");
+  await timeOpening("reticle", getButton(page, /^Reticle/));
   await pressButton(page, "Back");
-  await pressButton(page, "Discard");
-  await timer.measureButton("open: reticle", /^Reticle/);
-  await pressButton(page, "Back");
-  await timer.measureButton("open: hunting range", /^Hunting range/);
+  await timeOpening("hunting range", getButton(page, /^Hunting range/));
   await fillFields(page, { "Vital diameter": "1" });
-  await timer.measureTyping("input: vital zone", "Vital diameter", "15");
+  await timeTyping("vital zone", "Vital diameter", ["15", "20", "12"]);
   await pressButton(page, "Back");
-  await timer.measureButton("open: range card", /^Range card/);
+  await timeOpening("range card", getButton(page, /^Range card/));
 });
 
-defineTimings("Load Dev", async (page, timer) => {
-  await timer.measureTab("open: test list", "Load Dev");
-  await timer.measureButton("open: planner", "New test");
+defineTimings("Load Dev", async (page, { timeOpening, timePresses, timeTyping }) => {
+  await timeOpening("test list", getTab(page, "Load Dev"), () => openTab(page, "Solver"));
+  await timeOpening("planner", getButton(page, "New test"));
   await fillFields(page, { "Start charge": "4", Step: "0.3" });
-  await timer.measureTyping("input: start charge", "Start charge", "41");
-  await pressButton(page, "Back");
-  await pressButton(page, "Discard");
-  await timer.measureButton("open: test overview", /^OCW · Powder B/);
-  await timer.measureButton("open: recording", "Resume recording");
-  await timer.measureButton("input: next charge", "Next charge");
-  await timer.measureTyping("input: velocity", "Shot 1 velocity", "806");
-  await pressButton(page, "Back");
-  await pressButton(page, "Back");
-  await timer.measureButton("open: result", /^OCW · Powder A/);
-  await timer.measureButton("open: correct details", "Correct details");
+  await timeTyping("start charge", "Start charge", ["41", "42", "40.5"]);
+  await pressButtons(page, "Back", "Discard");
+  await timeOpening("test overview", getButton(page, /^OCW · Powder B/));
+  await timeOpening("recording", getButton(page, "Resume recording"));
+  await timePresses("next charge", getButton(page, "Next charge"));
+  await timeTyping("velocity", "Shot 1 velocity", ["826", "827", "828"]);
+  await pressButtons(page, "Back", "Back");
+  await timeOpening("result", getButton(page, /^OCW · Powder A/));
+  await timeOpening("correct details", getButton(page, "Correct details"));
   await pressButton(page, "Measure on photo");
-  await timer.measureButton("open: photo measurement", /^Use photo 1/);
-  await timer.measureButton("input: measured charge", "Next charge");
-  await pressButton(page, "Back");
-  await pressButton(page, "Import chronograph");
+  await timeOpening("photo measurement", getButton(page, /^Use photo 1/), () =>
+    pressButtons(page, "Back", "Measure on photo"),
+  );
+  await timePresses("measured charge", getButton(page, "Next charge"));
+  await pressButtons(page, "Back", "Import chronograph");
   await chooseChronographFile(page, createPlainListFile(range(800, 821)));
   await pressSegment(page, "m/s");
-  await timer.measureButton("open: chronograph preview", "Preview");
-  await timer.measureButton("input: drop a reading", "Drop reading 1");
+  await timeOpening("chronograph preview", getButton(page, "Preview"));
+  await timePresses("drop a reading", getButton(page, /^Drop reading/).first());
 });
 
-defineTimings("Log", async (page, timer) => {
-  await timer.measureTab("open: sessions", "Log");
-  await timer.measureAction("input: filter", () =>
-    selectOption(page, "Filter by rifle", "Match rifle .308"),
+defineTimings("Log", async (page, { timeOpening, timeSelection, timeTyping }) => {
+  const openSessions = () => pressSegment(page, "Sessions");
+
+  await timeOpening("sessions", getTab(page, "Log"), () => openTab(page, "Solver"));
+  await timeSelection("filter", page.getByRole("combobox", { name: "Filter by rifle" }), [
+    "Match rifle .308",
+    "All rifles",
+    "Match rifle .308",
+  ]);
+  await timeOpening("session", getButton(page, /^Heath Range/).first());
+  await timeOpening("session editor", getButton(page, "Edit session"));
+  await timeTyping("group size", "Group 1 size", ["60", "45", "50"]);
+  await pressButtons(page, "Save session", "Back");
+  await timeOpening("field log", getSegment(page, "Field log"), openSessions);
+  await timeOpening("field entry", getButton(page, "Record a hit"), () =>
+    pressButton(page, "Save entry"),
   );
-  await timer.measureButton("open: session", /^Heath Range/);
-  await timer.measureButton("open: session editor", "Edit session");
-  await timer.measureTyping("input: group size", "Group 1 size", "60");
-  await pressButton(page, "Save session");
-  await pressButton(page, "Back");
-  await timer.measureSegment("open: field log", "Field log");
-  await timer.measureButton("open: field entry", "Record a hit");
-  await timer.measureButton("open: field log after a save", "Save entry");
-  await timer.measureSegment("open: venues", "Venues");
+  await timeOpening("field log after a save", getButton(page, "Save entry"), () =>
+    pressButton(page, "Record a hit"),
+  );
+  await timeOpening("venues", getSegment(page, "Venues"), openSessions);
 });
 
-defineTimings("Tools and More", async (page, timer) => {
-  await timer.measureTab("open: tools", "Tools");
-  await timer.measureButton("open: wind effect", /^Wind Effect/);
-  await timer.measureTyping("input: wind range", "Up to", "14");
+defineTimings("Tools and More", async (page, { timeOpening, timePresses, timeTyping }) => {
+  const openSolver = () => openTab(page, "Solver");
+
+  await timeOpening("tools", getTab(page, "Tools"), openSolver);
+  await timeOpening("wind effect", getButton(page, /^Wind Effect/));
+  await timeTyping("wind range", "Up to", ["14", "8", "12"]);
   await pressButton(page, "Back");
-  await timer.measureButton("open: converter", "Temperature converter");
-  await timer.measureTyping("input: converter", "Celsius", "-40");
-  await timer.measureTab("open: more", "More");
-  await timer.measureButton("open: guidance", /^Guidance/);
+  await timeOpening("converter", getButton(page, "Temperature converter"));
+  await timeTyping("converter", "Celsius", ["-40", "21", "37"]);
+  await timeOpening("more", getTab(page, "More"), openSolver);
+  await timeOpening("guidance", getButton(page, /^Guidance/));
   await fillFields(page, { "Search the guidance": "p" });
-  await timer.measureTyping("input: search", "Search the guidance", "pressure");
+  await timeTyping("search", "Search the guidance", ["pressure", "wind", "zero"]);
   await pressButton(page, "Back");
-  await timer.measureButton("open: backup", /^Backup/);
+  await timeOpening("backup", getButton(page, /^Backup/));
   await pressButton(page, "Back");
-  await timer.measureButton("open: settings", /^Settings/);
-  await timer.measureSegment("input: unit system", "Imperial");
-  await timer.measureSegment("input: theme", /^Daylight/);
+  await timeOpening("settings", getButton(page, /^Settings/));
+  await timePresses("unit system", getSegment(page, "Imperial"), getSegment(page, "Metric"));
+  await timePresses("theme", getSegment(page, /^Daylight/), getSegment(page, /^Night/));
 });
