@@ -26,3 +26,19 @@ it("keeps the labels of 20 ticks at least one label width apart", () => {
   // Four characters of IBM Plex Mono at 12 points are 28.8 points wide.
   expect(xTicks[1].position - xTicks[0].position).toBeGreaterThan(28.8);
 });
+
+it("starts two charts with the same longestYLabel at one position", () => {
+  const axes = { longestYLabel: "-10000" };
+
+  const narrowChart = createChartGeometry([{ x: 0, y: 5 }], SIZE, axes);
+  const wideChart = createChartGeometry(
+    [
+      { x: 0, y: -1500 },
+      { x: 1, y: 0 },
+    ],
+    SIZE,
+    axes,
+  );
+
+  expect(narrowChart.plot.left).toBe(wideChart.plot.left);
+});

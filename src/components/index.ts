@@ -26,7 +26,6 @@ export * from "./impact-canvas/AimCorrection";
 export * from "./impact-canvas/GroupReadouts";
 export * from "./impact-canvas/ImpactCanvas";
 export * from "./impact-canvas/markers";
-export * from "./impact-canvas/useIsCompactLayout";
 export * from "./key-value-row/KeyValueRow";
 export * from "./line-chart/ChartSeriesPath";
 export * from "./line-chart/LineChart";

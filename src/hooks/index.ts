@@ -5,6 +5,7 @@ export * from "./useDatabase";
 export * from "./useDiscardGuard";
 export * from "./useEditorForm";
 export * from "./useFlightLimits";
+export * from "./useIsCompactLayout";
 export * from "./useKeepScreenAwake";
 export * from "./useLocationRequest";
 export * from "./useLogRecords";

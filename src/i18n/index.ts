@@ -1,3 +1,4 @@
+import { format } from "d3-format";
 import { createInstance, type ParseKeys } from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -25,6 +26,9 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text. Code that builds HTML escapes its own values.
   interpolation: { escapeValue: false },
 });
+
+// The built-in formatter constructs an `Intl.NumberFormat`, which takes longer than a frame.
+i18n.services.formatter?.add("number", format(","));
 
 export const HELP_TOPICS = Object.keys(articlesByTopic) as HelpTopic[];
 

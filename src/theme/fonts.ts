@@ -7,3 +7,6 @@ export const FONT_FAMILIES = {
 
 /** Advance width of one character over the font size. All three families are monospaced. */
 export const CHARACTER_WIDTH_RATIOS = { display: 0.4, mono: 0.6 } as const;
+
+/** Read-outs, labels and tables hold their layout up to this scale. Body text has no limit. */
+export const MAXIMUM_FONT_SCALE = 1.3;

@@ -1,6 +1,6 @@
 import type { Quantity } from "./quantity";
 import type { DisplayUnits, DistanceUnit } from "./unitSystem";
-import { convertValue } from "./unitTable";
+import { convertValue, isUnit } from "./unitTable";
 
 export const NO_VALUE = "—";
 
@@ -36,6 +36,12 @@ export const bindSummaryParts = (summary: string): string =>
       part.length > MAXIMUM_BOUND_PART_LENGTH ? part : part.replaceAll(" ", "\u00a0"),
     )
     .join("\u00a0· ");
+
+/** Joins each number in `sentence` to its unit with a no-break space, so that they wrap together. */
+export const bindUnits = (sentence: string): string =>
+  sentence.replace(/(\d) ([^\s.,;:?)]+)/g, (match, digit: string, word: string) =>
+    isUnit(word) ? `${digit}\u00a0${word}` : match,
+  );
 
 /** A calculated distance in whole units, with the unit: "1007 m". */
 export const formatDistance = (distanceM: number, unit: DistanceUnit): string =>

@@ -57,6 +57,8 @@ const UNIT_TABLE = {
 
 export type Unit = keyof typeof UNIT_TABLE;
 
+export const isUnit = (text: string): text is Unit => Object.hasOwn(UNIT_TABLE, text);
+
 export const convertValue = (value: number, sourceUnit: Unit, targetUnit: Unit): number => {
   if (sourceUnit === targetUnit) return value;
 

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type Ref, useState } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
 
 import { useAppTheme } from "../../hooks";
-import { MAXIMUM_FONT_SCALE } from "../text/Text";
+import { MAXIMUM_FONT_SCALE } from "../../theme";
 
 export type ThemedTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 

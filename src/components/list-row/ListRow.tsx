@@ -46,8 +46,8 @@ export const ListRow = ({
   >
     {leading}
     <View className="flex-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="strong" className="shrink">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+        <Text variant="strong" className="max-w-full shrink">
           {title}
         </Text>
         {badge}

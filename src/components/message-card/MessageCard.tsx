@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { bindUnits } from "../../units";
 import { Card } from "../card/Card";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
@@ -26,7 +27,7 @@ export const MessageCard = ({ icon, title, message, isWarning, children }: Props
           {title}
         </Text>
       </View>
-      <Text tone="muted">{message}</Text>
+      <Text tone="muted">{bindUnits(message)}</Text>
       {children}
     </Card>
   );

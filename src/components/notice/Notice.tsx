@@ -3,6 +3,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { bindUnits } from "../../units";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
 
@@ -20,7 +21,7 @@ export const Notice = ({ message, tone = "muted" }: Props): ReactElement => (
       <Icon icon={tone === "muted" ? Info : TriangleAlert} tone={tone} size={16} />
     </View>
     <Text variant="caption" tone={tone} className="flex-1">
-      {message}
+      {bindUnits(message)}
     </Text>
   </View>
 );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import type { DialogContent } from "../../hooks";
+import { bindUnits } from "../../units";
 import { Button } from "../button/Button";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
@@ -33,7 +34,7 @@ export const Dialog = ({
           {title}
         </Text>
         <ScrollView className="grow-0">
-          <Text tone="muted">{message}</Text>
+          <Text tone="muted">{bindUnits(message)}</Text>
         </ScrollView>
         <View className="flex-row flex-wrap gap-2">
           <Button

@@ -10,10 +10,10 @@ import {
   type MeasurementDraft,
   type MeasurementSetup,
 } from "../../analytics";
+import { useIsCompactLayout, useLimitedFontScale } from "../../hooks";
 import type { Rifle } from "../../validation";
 import { AimCorrection } from "../impact-canvas/AimCorrection";
 import { GroupReadouts } from "../impact-canvas/GroupReadouts";
-import { useIsCompactLayout, useLimitedFontScale } from "../impact-canvas/useIsCompactLayout";
 import { Notice } from "../notice/Notice";
 import { GroupSummary } from "./GroupSummary";
 

@@ -41,6 +41,9 @@ type Props = {
   gestureTestId: string;
 };
 
+/** Both step buttons with their gaps, and the padding of a card. */
+const SCALE_INSET = 136;
+
 /** Half the width of the longest label. A label nearer to the edge would lose digits. */
 const LABEL_MARGIN = 14;
 
@@ -63,7 +66,7 @@ export const RulerDial = ({
   gestureTestId,
 }: Props): ReactElement => {
   const { haptics } = useServices();
-  const { width, onLayout } = useMeasuredWidth();
+  const { width, onLayout } = useMeasuredWidth(SCALE_INSET);
   const labelTickRadius = (width / 2 - LABEL_MARGIN) / TICK_SPACING;
   const internalValue = useSharedValue(value);
   const dialValue = sharedValue ?? internalValue;

@@ -2,15 +2,22 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
+import { useIsCompactLayout } from "../../hooks";
 import { Text } from "../text/Text";
 
 export type Option<Value extends string> = { value: Value; label: string };
 
-type SegmentProps = { label: string; isSelected: boolean; onSelect: () => void };
+type SegmentProps = {
+  label: string;
+  isSelected: boolean;
+  hasDivider: boolean;
+  onSelect: () => void;
+};
 
-/** Segments share the spare width equally, so a long label keeps its margins at a large text size. */
-const Segment = ({ label, isSelected, onSelect }: SegmentProps): ReactElement => {
+const Segment = ({ label, isSelected, hasDivider, onSelect }: SegmentProps): ReactElement => {
   const handlePress = useLatestCallback(() => !isSelected && onSelect());
+  // In a compact layout, equal widths would wrap the longest label.
+  const widthClass = useIsCompactLayout() ? "shrink grow px-1" : "flex-1";
 
   return (
     <Pressable
@@ -19,7 +26,7 @@ const Segment = ({ label, isSelected, onSelect }: SegmentProps): ReactElement =>
       aria-checked={isSelected}
       hitSlop={2}
       onPress={handlePress}
-      className={`min-h-11 min-w-11 shrink grow items-center justify-center px-1 ${isSelected ? "bg-accent active:bg-accent/70" : "active:bg-accent/20"}`}
+      className={`min-h-11 min-w-11 items-center justify-center ${widthClass} ${hasDivider ? "border-l-2 border-border" : ""} ${isSelected ? "bg-accent active:bg-accent/70" : "active:bg-accent/20"}`}
     >
       <Text
         variant="heading"
@@ -51,11 +58,12 @@ export const SegmentedControl = <Value extends string>({
     aria-label={accessibilityLabel}
     className="flex-row border-2 border-border"
   >
-    {options.map((option) => (
+    {options.map((option, index) => (
       <Segment
         key={option.value}
         label={option.label}
         isSelected={option.value === value}
+        hasDivider={index > 0 && options.every((other) => other.value !== value)}
         onSelect={() => onChange(option.value)}
       />
     ))}

@@ -8,8 +8,13 @@ import { useAppNavigation, useRecords } from "../../hooks";
 import { Button } from "../button/Button";
 import { EmptyView } from "../empty-view/EmptyView";
 
+type Props = {
+  /** Replaces the solver's reason for adding a rifle. */
+  noRifleMessage?: string;
+};
+
 /** Leads to the editor of whatever the solver lacks: a rifle, or a load with its zero. */
-export const NoProfileView = (): ReactElement => {
+export const NoProfileView = ({ noRifleMessage }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const loads = useRecords("loads");
@@ -19,7 +24,7 @@ export const NoProfileView = (): ReactElement => {
     return (
       <EmptyView
         title={t("rifles.noRifle.title")}
-        message={t("rifles.noRifle.message")}
+        message={noRifleMessage ?? t("rifles.noRifle.message")}
         action={{
           icon: Plus,
           label: t("rifles.addRifle"),

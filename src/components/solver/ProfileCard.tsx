@@ -15,6 +15,8 @@ import { Button } from "../button/Button";
 import { ListRow } from "../list-row/ListRow";
 import { Sheet } from "../overlays/Sheet";
 
+const VISIBLE_ROW_COUNT = 9;
+
 type Props = { profile: Profile };
 
 const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): ReactElement => {
@@ -26,7 +28,7 @@ const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): Re
     loads: useRecords("loads"),
     zeros: useRecords("zeros"),
   });
-  const renderedProfiles = useProgressiveItems(profiles);
+  const renderedProfiles = useProgressiveItems(profiles, VISIBLE_ROW_COUNT);
 
   const closeAfter = (action: () => void) => (): void => {
     action();

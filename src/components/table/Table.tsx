@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, type TextStyle, useWindowDimensions, View } from "react-native";
+import { Pressable, type TextStyle, View } from "react-native";
 
+import { useIsCompactLayout } from "../../hooks";
 import { Text, type Tone } from "../text/Text";
 
 export type TableColumn = {
@@ -12,9 +13,6 @@ export type TableColumn = {
 };
 
 const ROW_CLASSES = { none: "", tint: "bg-accent/15", inverse: "bg-accent" } as const;
-
-/** Below this window width, divided by the font scale, cells use the caption size. */
-const COMPACT_WIDTH = 360;
 
 const getColumnStyle = (columnIndex: number, flex = 1): TextStyle => ({
   flex,
@@ -89,7 +87,7 @@ export const TableRow = ({
   highlight = "none",
   onPress,
 }: RowProps): ReactElement => {
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const isInverse = highlight === "inverse";
   const accessibilityLabel = columns
     .map(({ title, unit }, index) => [title, cells[index], unit].filter(Boolean).join(" "))
@@ -104,7 +102,7 @@ export const TableRow = ({
       flex={column.flex}
       tone={column.tone}
       isInverse={isInverse}
-      isCompact={width / fontScale < COMPACT_WIDTH}
+      isCompact={isCompact}
     />
   ));
 

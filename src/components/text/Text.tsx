@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
-import type { ColorToken } from "../../theme";
+import { type ColorToken, MAXIMUM_FONT_SCALE } from "../../theme";
 
 const VARIANT_CLASSES = {
   readout: "font-display text-readout",
@@ -26,9 +26,6 @@ const TONE_CLASSES: Record<Tone, string> = {
   wind: "text-wind",
   danger: "text-danger",
 };
-
-/** Read-outs, labels and tables hold their layout up to this scale. Body text has no limit. */
-export const MAXIMUM_FONT_SCALE = 1.3;
 
 type Props = TextProps & { variant?: keyof typeof VARIANT_CLASSES; tone?: Tone };
 

@@ -57,6 +57,7 @@ export const loadDevelopment = {
   },
   planner: {
     editTitle: "Edit plan",
+    noRifle: "A test belongs to a rifle and a load. Enter them once, then plan a Ladder or an OCW.",
     save: "Save plan",
     typeHints: {
       ladder: "Rising charges at one aim point, usually one shot each.",

@@ -5,7 +5,7 @@ import { createTestDatabase } from "../../../test/factories/database";
 import { createVenue } from "../../../test/factories/log";
 import { Database } from "./database";
 import { deleteAllData } from "./deleteAllData";
-import { preloadCollections } from "./preloadCollections";
+import { areCollectionsPreloaded, preloadCollections } from "./preloadCollections";
 import { saveRecord, saveRecords } from "./saveRecords";
 
 const openDatabaseWithVenues = (venueCount) => {
@@ -57,4 +57,15 @@ it("discards a partial read when all data is replaced", () => {
   deleteAllData(database);
 
   expect(database.getRecords("venues").size).toBe(0);
+});
+
+it("calls onPreloaded once, after the last collection", () => {
+  jest.useFakeTimers();
+  const database = openDatabaseWithVenues(250);
+  const preloadStates = [];
+
+  preloadCollections(database, () => preloadStates.push(areCollectionsPreloaded(database)));
+  jest.runAllTimers();
+
+  expect(preloadStates).toEqual([true]);
 });

@@ -1,9 +1,9 @@
-import { sum } from "d3-array";
+import { rollup, sum } from "d3-array";
 
 import { COLLECTION_NAMES, type CollectionName, mapCollections } from "./collections";
 import type { Database } from "./database";
 import { listPhotoFileNames } from "./recordFiles";
-import { getCollectionPrefix } from "./storageKeys";
+import { getCollectionPrefix, getGenerationPrefix } from "./storageKeys";
 
 export const CONTENT_NAMES = [...COLLECTION_NAMES, "photos"] as const;
 
@@ -12,11 +12,14 @@ export type ContentCounts = RecordCounts & { photos: number };
 
 /** Counts keys, so it reads no record and includes unreadable ones. */
 export const countStoredRecords = (database: Database): RecordCounts => {
-  const keys = database.services.keyValueStore.getAllKeys();
-  return mapCollections((name) => {
-    const prefix = getCollectionPrefix(database.store.getState().generation, name);
-    return keys.filter((key) => key.startsWith(prefix)).length;
-  });
+  const { generation } = database.store.getState();
+  const nameOffset = getGenerationPrefix(generation).length;
+  const countsByPrefix = rollup(
+    database.services.keyValueStore.getAllKeys(),
+    (keys) => keys.length,
+    (key) => key.slice(0, key.indexOf("/", nameOffset) + 1),
+  );
+  return mapCollections((name) => countsByPrefix.get(getCollectionPrefix(generation, name)) ?? 0);
 };
 
 export const countStoredContent = (database: Database): ContentCounts => ({

@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, IconButton, useIsCompactLayout } from "../../../components";
+import { Button, IconButton } from "../../../components";
+import { useIsCompactLayout } from "../../../hooks";
 
 type Props = {
   chargeIndex: number;

@@ -8,6 +8,7 @@ import { getChargeAlignment, listGroupImpacts, replaceShotValues } from "../../.
 import {
   AimCorrection,
   Button,
+  DeferredContent,
   GroupReadouts,
   ImpactCanvas,
   type MarkerMove,
@@ -94,7 +95,9 @@ export const ImpactSection = memo(function ImpactSection({
           onPress={() => changeImpact(selectedIndex, undefined)}
         />
       </View>
-      <SelectedShotSection charge={charge} selectedIndex={selectedIndex} onSelect={selectShot} />
+      <DeferredContent>
+        <SelectedShotSection charge={charge} selectedIndex={selectedIndex} onSelect={selectShot} />
+      </DeferredContent>
     </>
   );
 }, arePropsEqual);

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
 import { describeInvalidVelocities } from "../../../analytics";
-import { Notice, SectionHeader, useLimitedFontScale } from "../../../components";
-import { useDisplayUnits } from "../../../hooks";
+import { Notice, SectionHeader } from "../../../components";
+import { useDisplayUnits, useLimitedFontScale } from "../../../hooks";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { VelocityField } from "./VelocityField";
 

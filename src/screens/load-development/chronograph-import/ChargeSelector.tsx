@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { formatVelocityFigure, listVelocitiesMps } from "../../../analytics";
-import { SectionHeader, Text, useIsCompactLayout } from "../../../components";
+import { SectionHeader, Text } from "../../../components";
+import { useIsCompactLayout } from "../../../hooks";
 import { type DisplayUnits, formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 import { SelectAllButton } from "./SelectAllButton";

@@ -18,6 +18,7 @@ import { PlanNotices } from "./PlanNotices";
 import { ReadingRow } from "./ReadingRow";
 import { type PreviewCallbacks, usePreviewActions } from "./usePreviewActions";
 
+const INITIAL_ROW_COUNT = 6;
 const RENDERED_VIEWPORT_COUNT = 3;
 
 type Props = Pick<LoadTestRecords, "test" | "charges"> &
@@ -93,6 +94,7 @@ export const PreviewStep = ({
       <FlatList
         data={readings}
         keyExtractor={({ id }) => String(id)}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={RENDERED_VIEWPORT_COUNT}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { isShotEntered } from "../../../analytics";
-import { Button, FormQuantityField, Text, useIsCompactLayout } from "../../../components";
-import { useAppNavigation } from "../../../hooks";
+import { Button, FormQuantityField, Text } from "../../../components";
+import { useAppNavigation, useIsCompactLayout } from "../../../hooks";
 import { CHARGE_RULE, type ChargeResult, type TestDetails } from "../../../validation";
 
 type Props = { control: Control<TestDetails>; charge: ChargeResult };

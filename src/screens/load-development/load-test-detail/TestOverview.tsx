@@ -3,16 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describePressureLimit, isChargeSaved, type LoadTestRecords } from "../../../analytics";
-import {
-  Button,
-  Notice,
-  PrimaryAction,
-  Readout,
-  ReadoutRow,
-  Screen,
-  useIsCompactLayout,
-} from "../../../components";
-import { useAppNavigation, useWriteOperation } from "../../../hooks";
+import { Button, Notice, PrimaryAction, Readout, ReadoutRow, Screen } from "../../../components";
+import { useAppNavigation, useIsCompactLayout, useWriteOperation } from "../../../hooks";
 import { selectCharge, startRecording } from "../../../services/storage";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";

@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { sortLoadTests } from "../../../analytics";
-import { DeferredContent, EmptyView, PrimaryAction, Screen } from "../../../components";
+import { EmptyView, PrimaryAction, Screen } from "../../../components";
 import { useAppNavigation, useRecords } from "../../../hooks";
 import type { LoadTest } from "../../../validation";
 import { LoadTestRow } from "./LoadTestRow";
 
-const INITIAL_ROW_COUNT = 8;
+const INITIAL_ROW_COUNT = 7;
 const RENDERED_VIEWPORT_COUNT = 3;
 
 const renderRow = ({ item }: { item: LoadTest }): ReactElement => <LoadTestRow testId={item.id} />;
@@ -42,14 +42,13 @@ export const LoadTestListScreen = (): ReactElement => {
         />
       ) : (
         // FlashList measures the rows of a hidden screen as empty, and then mounts all of them.
-        <DeferredContent>
-          <FlatList
-            data={tests}
-            renderItem={renderRow}
-            initialNumToRender={INITIAL_ROW_COUNT}
-            windowSize={RENDERED_VIEWPORT_COUNT}
-          />
-        </DeferredContent>
+
+        <FlatList
+          data={tests}
+          renderItem={renderRow}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={RENDERED_VIEWPORT_COUNT}
+        />
       )}
     </Screen>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { findPressureLimit, type LoadTestRecords } from "../../../analytics";
 import {
-  DeferredContent,
   FieldRow,
   FormQuantityField,
   FormTextField,
@@ -84,9 +83,8 @@ export const PlanEditor = ({
         />
       )}
       <ChargeFields control={control} />
-      <DeferredContent>
-        <ChargePreview control={control} />
-      </DeferredContent>
+
+      <ChargePreview control={control} />
     </Screen>
   );
 };

@@ -27,7 +27,7 @@ export const PlannerScreen = ({ route }: ScreenProps<"LoadTestPlanner">): ReactE
     <PlanEditor existingTestId={test?.id} sourceLadder={ladder} defaultValues={defaultValues} />
   ) : (
     <Screen title={t("loadDevelopment.list.newTest")} helpArticleId="loadTestPlanner">
-      <NoProfileView />
+      <NoProfileView noRifleMessage={t("loadDevelopment.planner.noRifle")} />
     </Screen>
   );
 };

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findNode, listChargeTableNotes, type LoadTestRecords } from "../../../analytics";
-import { Notice, SectionHeader, useIsCompactLayout } from "../../../components";
+import { Notice, SectionHeader } from "../../../components";
+import { useIsCompactLayout } from "../../../hooks";
 import { ChargeTable } from "../shared/ChargeTable";
 import { ChargeSheet } from "./ChargeSheet";
 

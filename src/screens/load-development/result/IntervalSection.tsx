@@ -6,12 +6,11 @@ import { createIntervalTable, type LoadTestRecords } from "../../../analytics";
 import {
   Notice,
   SectionHeader,
+  type TableColumn,
   TableHeader,
   TableRow,
-  type TableColumn,
-  useIsCompactLayout,
 } from "../../../components";
-import { useDisplayUnits } from "../../../hooks";
+import { useDisplayUnits, useIsCompactLayout } from "../../../hooks";
 
 const COLUMN_FLEXES = [6, 4.5, 10, 7, 10];
 /** A longer interval would touch the estimate beside it. */

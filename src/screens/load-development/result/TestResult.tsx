@@ -48,8 +48,8 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
           onPress={() => navigation.navigate("LoadTestPlanner", { sourceLadderId: test.id })}
         />
       )}
+      {mainChart && <ChartSection chart={mainChart} />}
       <DeferredContent>
-        {mainChart && <ChartSection chart={mainChart} />}
         <ChargeTableSection {...records} />
         <IntervalSection {...records} />
         {otherCharts.map((chart) => (

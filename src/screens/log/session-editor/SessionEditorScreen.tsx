@@ -75,8 +75,8 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
         rule={ROUND_COUNT_RULE}
       />
 
+      <DistancesSection form={form} />
       <DeferredContent>
-        <DistancesSection form={form} />
         <GroupsSection form={form} />
         <ConditionsSection form={form} />
 

@@ -16,8 +16,8 @@ export const SettingsScreen = (): ReactElement => {
       <UnitSection />
       <ClickDefaultSection />
       <ThemeSection />
+      <AppLockSection />
       <DeferredContent>
-        <AppLockSection />
         <DataSection />
       </DeferredContent>
     </Screen>

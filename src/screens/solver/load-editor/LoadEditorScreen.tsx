@@ -65,8 +65,8 @@ const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
       {testedCharge && <ZeroSection form={form} testedCharge={testedCharge} />}
       <ProjectileSection form={form} hasDefaultZero={!zero && !testedCharge} />
       <DragSection form={form} />
+      <StabilitySection form={form} rifle={rifle} />
       <DeferredContent>
-        <StabilitySection form={form} rifle={rifle} />
         {!testedCharge && <ZeroSection form={form} />}
         <PowderSection form={form} />
       </DeferredContent>

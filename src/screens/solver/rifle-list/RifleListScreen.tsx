@@ -12,10 +12,12 @@ import {
 } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
 
+const VISIBLE_ROW_COUNT = 10;
+
 export const RifleListScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const rifles = useProgressiveItems(sortByName(useRecords("rifles").values()));
+  const rifles = useProgressiveItems(sortByName(useRecords("rifles").values()), VISIBLE_ROW_COUNT);
   const loads = useRecords("loads");
   const selectedRifleId = useSelectedProfile()?.rifle.id;
 

@@ -7,7 +7,6 @@ import { calculateStabilityFactor, type TrajectoryRow } from "../../../ballistic
 import {
   Button,
   CorrectionUnitControl,
-  DeferredContent,
   MissingSpinCard,
   OutOfReachView,
   Screen,
@@ -75,19 +74,18 @@ const ShotDetails = ({ setup }: { setup: SolverSetup }): ReactElement => {
         onPress={() => navigation.navigate("OptionalCorrections")}
       />
       <FlightSection setup={setup} row={row} />
-      <DeferredContent>
-        <SectionHeader
-          title={t("rifles.stability.title")}
-          detail={t("rifles.stability.inSolverAir")}
+
+      <SectionHeader
+        title={t("rifles.stability.title")}
+        detail={t("rifles.stability.inSolverAir")}
+      />
+      {trajectoryInput.spin ? (
+        <StabilityGauge
+          stabilityFactor={calculateStabilityFactor(trajectoryInput.spin, trajectoryInput)}
         />
-        {trajectoryInput.spin ? (
-          <StabilityGauge
-            stabilityFactor={calculateStabilityFactor(trajectoryInput.spin, trajectoryInput)}
-          />
-        ) : (
-          <MissingSpinCard profile={setup.profile} />
-        )}
-      </DeferredContent>
+      ) : (
+        <MissingSpinCard profile={setup.profile} />
+      )}
     </>
   );
 };

@@ -1,10 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { calculateCorrections } from "../../../analytics";
 import { Card, CorrectionNotices, Readout, ReadoutRow } from "../../../components";
-import { type SolverSetup, useDisplayUnits, useTargetRow } from "../../../hooks";
+import {
+  type SolverSetup,
+  useDisplayUnits,
+  useIsCompactLayout,
+  useTargetRow,
+} from "../../../hooks";
 import {
   convertValue,
   type Correction,
@@ -15,9 +20,6 @@ import {
 import { CorrectionReadout } from "./CorrectionReadout";
 import { OutOfReachCard } from "./OutOfReachCard";
 
-/** Below this window width, divided by the font scale, one row of read-outs needs a short label. */
-const COMPACT_WIDTH = 360;
-
 const countAngleCharacters = (correction: Correction): number =>
   formatCorrection(correction, correction.clickValue.unit).magnitudeText.length;
 
@@ -26,8 +28,7 @@ type Props = { setup: SolverSetup };
 export const SolutionCard = ({ setup }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_WIDTH;
+  const isCompact = useIsCompactLayout();
   const row = useTargetRow(setup);
   if (!row) return <OutOfReachCard setup={setup} />;
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, TextInput, useWindowDimensions } from "react-native";
 import Animated, { type DerivedValue, useAnimatedProps } from "react-native-reanimated";
 
-import { COLUMN_VALUE_FONT_SCALE, MAXIMUM_FONT_SCALE, type Tone } from "../../../components";
+import { COLUMN_VALUE_FONT_SCALE, type Tone } from "../../../components";
 import { useAppTheme } from "../../../hooks";
-import { FONT_FAMILIES } from "../../../theme";
+import { FONT_FAMILIES, MAXIMUM_FONT_SCALE } from "../../../theme";
 import type { ShotTexts } from "./useShotFormatter";
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-import { MAXIMUM_FONT_SCALE } from "../text/Text";
+import { MAXIMUM_FONT_SCALE } from "../theme";
 
 /** In points at a font scale of 1. */
 const MINIMUM_REGULAR_WIDTH = 360;
