@@ -9,6 +9,7 @@ import {
 } from "./actions";
 import { expect, test } from "./fixtures";
 import { tapTarget } from "./loadDevelopmentActions";
+import { addFirstRifle } from "./logActions";
 
 /** Opens a fresh install and presses the Settings options named `optionNames`. */
 const installWithSettings = async (page, optionNames) => {
@@ -17,19 +18,6 @@ const installWithSettings = async (page, optionNames) => {
   await pressButton(page, /^Settings/);
   for (const name of optionNames) await pressSegment(page, name);
   await openTab(page, "Solver");
-};
-
-const addCentrefireProfile = async (page, sightHeight, muzzleVelocity) => {
-  await pressButton(page, "Add rifle");
-  await fillFields(page, { Name: "My .308", "Sight height": sightHeight });
-  await pressButton(page, "Save and add a load");
-  await fillFields(page, {
-    Weight: "175",
-    Name: "175 gr",
-    "Muzzle velocity": muzzleVelocity,
-    "Ballistic coefficient": ".243",
-  });
-  await pressButton(page, "Save load");
 };
 
 /** A reload stands for a force-quit. */
@@ -65,7 +53,7 @@ test("a metric Ladder and round-robin OCW survive missed readings and force-quit
   await page.goto("/");
   await openTab(page, "Load Dev");
   await pressButton(page, "New test");
-  await addCentrefireProfile(page, "45", "800");
+  await addFirstRifle(page, "metric");
 
   await test.step("Ladder", async () => {
     await fillFields(page, { Powder: "N140", "Distance shot": "300" });
@@ -108,7 +96,7 @@ test("a metric Ladder and round-robin OCW survive missed readings and force-quit
 // Berger's calculator gives 390 mm of drop and 191 mm of drift at 300 yd for this load and wind.
 test("an imperial hold at dusk and its field entry need no keyboard", async ({ page }) => {
   await installWithSettings(page, ["Imperial", "Night"]);
-  await addCentrefireProfile(page, "1.75", "2600");
+  await addFirstRifle(page, "imperial");
   await page.reload();
 
   for (const distance of ["150", "200", "250", "300"]) {

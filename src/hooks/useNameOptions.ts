@@ -1,5 +1,3 @@
-import { useMemo } from "react";
-
 import { sortByName } from "../analytics";
 import { useRecords } from "./useDatabase";
 
@@ -14,10 +12,5 @@ export const listNameOptions = (
   ...sortByName(records).map(({ id, name }) => ({ value: id, label: name })),
 ];
 
-export const useNameOptions = (
-  collection: "rifles" | "venues",
-  noneLabel: string,
-): NameOption[] => {
-  const records = useRecords(collection);
-  return useMemo(() => listNameOptions(records.values(), noneLabel), [records, noneLabel]);
-};
+export const useNameOptions = (collection: "rifles" | "venues", noneLabel: string): NameOption[] =>
+  listNameOptions(useRecords(collection).values(), noneLabel);

@@ -29,7 +29,7 @@ export const usePdfExport = (): PdfExport => {
     try {
       await sharePdf(services, await createReport(), directoryUri);
     } catch {
-      showErrorToast(t("loadDevelopment.report.failed"));
+      showErrorToast(t("common.pdfFailed"));
     } finally {
       isLocked.current = false;
       setIsExporting(false);

@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Database } from "../services/storage";
@@ -13,16 +12,13 @@ export const useWriteOperation = (): RunWrite => {
   const database = useDatabase();
   const { showErrorToast } = useOverlays();
 
-  return useCallback(
-    (operation) => {
-      try {
-        operation(database);
-        return true;
-      } catch {
-        showErrorToast(t("common.writeFailed"));
-        return false;
-      }
-    },
-    [database, showErrorToast, t],
-  );
+  return (operation) => {
+    try {
+      operation(database);
+      return true;
+    } catch {
+      showErrorToast(t("common.writeFailed"));
+      return false;
+    }
+  };
 };

@@ -26,6 +26,7 @@ export const common = {
   unitButton: "{{field}} unit: {{unit}}",
   unitButtonHint: "Changes the unit",
   selectHint: "Opens the choices",
+  pdfFailed: "The PDF couldn't be exported. Nothing was changed. Try again.",
   writeFailed: "That couldn't be saved. Free some space on this phone and try again.",
   validation: {
     range: "Enter {{subject}} from {{minimum}} to {{maximum}}.",

@@ -193,7 +193,6 @@ export const loadDevelopment = {
     shotsTitle: "Correct shots",
   },
   report: {
-    failed: "The PDF couldn't be exported. Nothing was changed. Try again.",
     rifle: "Rifle",
     load: "Load",
     date: "Date",

@@ -1,7 +1,7 @@
 import FileText from "lucide-react-native/icons/file-text";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 
 import {
   createDefaultMapping,
@@ -9,7 +9,14 @@ import {
   type LoadTestRecords,
   planImport,
 } from "../../../analytics";
-import { Icon, ListRow, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  Icon,
+  ListRow,
+  PrimaryAction,
+  RecyclingList,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import { joinSummary } from "../../../units";
 import { ChargeSelector } from "./ChargeSelector";
 import type { NamedSeries } from "./importSource";
@@ -17,9 +24,6 @@ import { MappingModeControl } from "./MappingModeControl";
 import { PlanNotices } from "./PlanNotices";
 import { ReadingRow } from "./ReadingRow";
 import { type PreviewCallbacks, usePreviewActions } from "./usePreviewActions";
-
-const INITIAL_ROW_COUNT = 6;
-const RENDERED_VIEWPORT_COUNT = 3;
 
 type Props = Pick<LoadTestRecords, "test" | "charges"> &
   PreviewCallbacks & {
@@ -91,11 +95,9 @@ export const PreviewStep = ({
         />
       }
     >
-      <FlatList
+      <RecyclingList
         data={readings}
         keyExtractor={({ id }) => String(id)}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={RENDERED_VIEWPORT_COUNT}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
           <ReadingRow

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -20,7 +20,6 @@ import { DropTableList } from "./DropTableList";
 const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
   const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
-  const listRange = useDeferredValue(tableRange);
   useKeepScreenAwake();
 
   return (
@@ -28,9 +27,10 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
       <TableRangeFields step={stepField} maximum={maximumField} />
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
-      {!tableRange && <InvalidRangeCard />}
-      {tableRange && listRange && (
-        <DropTableList setup={setup} tableRange={listRange} correctionUnit={correctionUnit} />
+      {tableRange ? (
+        <DropTableList setup={setup} tableRange={tableRange} correctionUnit={correctionUnit} />
+      ) : (
+        <InvalidRangeCard />
       )}
     </>
   );

@@ -198,6 +198,14 @@ describe("state", () => {
     expect(screen.getByRole("button", { name: /^Selected load: Stalker/ })).toBeVisible();
   });
 
+  it("announces the selected load in the chooser", async () => {
+    await renderApp({ seed: (database) => addProfile(database, { rifle: { name: "Stalker" } }) });
+
+    await pressButton(/^Selected load/);
+
+    expect(screen.getByRole("button", { name: /^Stalker/ })).toBeSelected();
+  });
+
   it("shows the inputs in the new unit system", async () => {
     await renderSolver({ fields: { distance: "914.4" } });
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DeferredContent, NoProfileView, ProfileCard, Screen } from "../../../components";
@@ -13,7 +13,6 @@ import { ViewButtons } from "./ViewButtons";
 
 const SolverCards = ({ profile }: { profile: Profile }): ReactElement => {
   const { setup, errors } = useSolverSetup(profile);
-  const previewSetup = useDeferredValue(setup);
   useKeepScreenAwake();
 
   return (
@@ -23,7 +22,7 @@ const SolverCards = ({ profile }: { profile: Profile }): ReactElement => {
       <DistanceCard projectile={profile.load.projectile} />
       <ConditionCards profile={profile} />
       <ViewButtons />
-      {previewSetup && <TrajectoryPreview setup={previewSetup} />}
+      {setup && <TrajectoryPreview setup={setup} />}
       <DeferredContent>
         <SolverToolList />
       </DeferredContent>

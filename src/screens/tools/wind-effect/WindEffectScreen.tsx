@@ -32,8 +32,7 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const [fields, saveFields] = useWindSpeedRange(setup.input.windSpeed.unit);
   const { range, errors } = parseWindSpeedRange(fields);
 
-  // The fields and the clock render first, and the grid skips inputs that are already outdated.
-  const gridRange = useDeferredValue(range);
+  // During a drag the clock renders first, and the grid skips directions that are already outdated.
   const gridDirectionDeg = useDeferredValue(directionDeg);
 
   return (
@@ -56,11 +55,11 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
         ))}
       </FieldPair>
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
-      {!gridRange && <InvalidRangeCard />}
-      {gridRange && (
+      {!range && <InvalidRangeCard />}
+      {range && (
         <WindGridSection
           setup={setup}
-          range={gridRange}
+          range={range}
           directionDeg={gridDirectionDeg}
           correctionUnit={correctionUnit}
         />
