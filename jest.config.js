@@ -29,7 +29,10 @@ const unitProject = {
   transform: {
     "\\.(tsx?|m?js)$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }],
   },
-  setupFilesAfterEnv: ["<rootDir>/test/setup/seedPropertyTests.ts"],
+  setupFilesAfterEnv: [
+    "<rootDir>/test/setup/seedPropertyTests.ts",
+    "<rootDir>/test/setup/restrictTypedArrays.ts",
+  ],
 };
 
 /** `*.test.tsx`: screens, components and device adapters. */
@@ -51,6 +54,7 @@ const createPlatformProject = (platform) => ({
   setupFilesAfterEnv: [
     "<rootDir>/test/setup/mockNativeModules.ts",
     "<rootDir>/test/setup/failOnConsoleOutput.ts",
+    "<rootDir>/test/setup/restrictTypedArrays.ts",
   ],
 });
 

@@ -1,5 +1,3 @@
-import { median } from "d3-array";
-
 import type { ChargeResult, LoadTest } from "../../validation";
 import {
   findPressureLimit,
@@ -7,6 +5,7 @@ import {
   isChargeUnfired,
   listVelocitiesMps,
 } from "../load-development";
+import { calculateMedian } from "./calculateMedian";
 import type { ImportMapping } from "./planImport";
 import type { VelocitySeries } from "./readings";
 
@@ -48,7 +47,7 @@ export const createDefaultMapping = (
   series: readonly VelocitySeries[],
 ): ImportMapping => {
   const candidateCharges = listCandidateCharges(test, charges);
-  const medianShotCount = median(series, ({ velocities }) => velocities.length) ?? 0;
+  const medianShotCount = calculateMedian(series.map(({ velocities }) => velocities.length));
   const hasSeriesPerCharge =
     medianShotCount <= test.shotsPerCharge || series.length === candidateCharges.length;
 

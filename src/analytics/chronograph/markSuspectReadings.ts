@@ -2,6 +2,7 @@ import { median } from "d3-array";
 
 import { isInRange } from "../../units";
 import { getRangeInUnit, VELOCITY_RULE } from "../../validation";
+import { calculateMedian } from "./calculateMedian";
 
 export type SuspectReason = "out-of-range" | "outlier";
 
@@ -25,18 +26,18 @@ const estimateSlope = (readings: Reading[], maximumSlope: number): number => {
       .slice(index + 1)
       .map((second) => (second.velocity - first.velocity) / (second.index - first.index)),
   );
-  return median(slopes.filter((slope) => Math.abs(slope) <= maximumSlope)) ?? 0;
+  return calculateMedian(slopes.filter((slope) => Math.abs(slope) <= maximumSlope));
 };
 
 const findOutliers = (readings: Reading[]): Reading[] => {
-  const medianVelocity = median(readings, (reading) => reading.velocity) ?? 0;
+  const medianVelocity = calculateMedian(readings.map((reading) => reading.velocity));
   const slope = estimateSlope(readings, MAXIMUM_SLOPE_FRACTION * medianVelocity);
   const detrendedVelocities = readings.map(({ index, velocity }) => velocity - slope * index);
-  const intercept = median(detrendedVelocities) ?? 0;
+  const intercept = calculateMedian(detrendedVelocities);
   const deviations = detrendedVelocities.map((velocity) => Math.abs(velocity - intercept));
 
   const limit = Math.max(
-    OUTLIER_LIMIT_PER_MAD * (median(deviations) ?? 0),
+    OUTLIER_LIMIT_PER_MAD * calculateMedian(deviations),
     MINIMUM_OUTLIER_FRACTION * medianVelocity,
   );
   return readings.filter((_, index) => deviations[index] > limit);
