@@ -1,14 +1,18 @@
-import { groups, median } from "d3-array";
+import { groups, median, min } from "d3-array";
 
 import { test } from "../fixtures";
 import { createTimer } from "./createTimer";
 import { installFrameRecorder } from "./frameRecorder";
 
-const PAGE_LOAD_COUNT = Number(process.env.PAGE_LOAD_COUNT ?? 3);
+const PAGE_LOAD_COUNT = 4;
 /** Lets `preloadCollections` finish. `npm run bench -- log` times a list that is not preloaded. */
 const PRELOAD_DELAY_MS = 4000;
 
-const calculateMedianMs = (timings) => Math.round(median(timings, (timing) => timing.durationMs));
+/** The minimum is the figure that other load on the host affects least. */
+const formatDurations = (timings) =>
+  [min, median]
+    .map((aggregate) => Math.round(aggregate(timings, (timing) => timing.durationMs)))
+    .join(" / ");
 
 /** Prints the median times of the actions in `visitScreens(page, timer)`, for each data set. */
 export const defineTimings = (title, visitScreens) => {
@@ -30,8 +34,12 @@ export const defineTimings = (title, visitScreens) => {
       console.table(
         groups(allTimings, (timing) => timing.name).map(([name, timings]) => ({
           [`${title}, ${dataSet} data`]: name,
-          "first use ms": calculateMedianMs(timings.filter(({ repeatIndex }) => repeatIndex === 0)),
-          "repeat ms": calculateMedianMs(timings.filter(({ repeatIndex }) => repeatIndex > 0)),
+          "first use, min / median ms": formatDurations(
+            timings.filter(({ repeatIndex }) => repeatIndex === 0),
+          ),
+          "repeat, min / median ms": formatDurations(
+            timings.filter(({ repeatIndex }) => repeatIndex > 0),
+          ),
         })),
       );
     });

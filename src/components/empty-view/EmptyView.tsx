@@ -30,6 +30,6 @@ export const EmptyView = ({ icon, title, message, action }: Props): ReactElement
     <Text tone="muted" className="max-w-[300px] text-center">
       {message}
     </Text>
-    {action && <Button variant="primary" className="mt-2 min-w-56" {...action} />}
+    {action && <Button variant="primary" className="mt-2 min-w-56 px-4" {...action} />}
   </View>
 );

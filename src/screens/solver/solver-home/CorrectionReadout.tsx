@@ -76,7 +76,7 @@ export const CorrectionReadout = ({ axis, correction, characterCount }: Props): 
         </View>
       </View>
       <Text variant="strong">{clicksText}</Text>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.15}>
         {bindSummaryParts(joinSummary(otherTexts))}
       </Text>
     </View>
