@@ -1,5 +1,3 @@
-import { median } from "d3-array";
-
 import { isInRange } from "../../units";
 import { getRangeInUnit, VELOCITY_RULE } from "../../validation";
 import { calculateMedian } from "./calculateMedian";

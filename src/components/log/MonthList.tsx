@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { format } from "date-fns/format";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
