@@ -14,7 +14,7 @@ const formatDurations = (timings) =>
     .map((aggregate) => Math.round(aggregate(timings, (timing) => timing.durationMs)))
     .join(" / ");
 
-/** Prints the median times of the actions in `visitScreens(page, timer)`, for each data set. */
+/** Prints the times of the actions in `visitScreens(page, timer)`, for each data set. */
 export const defineTimings = (title, visitScreens) => {
   for (const dataSet of ["sample", "large"]) {
     test(`${title} @${dataSet}`, async ({ page }) => {

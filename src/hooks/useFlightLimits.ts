@@ -1,16 +1,14 @@
+import memoizeOne from "memoize-one";
 import { useMemo } from "react";
 
-import { findFlightLimits, type FlightLimits, type TrajectoryInput } from "../ballistics";
+import { findFlightLimits, type FlightLimits } from "../ballistics";
 import type { SolverSetup } from "./useSolverSetup";
 
-let lastResult: { key: string; limits: FlightLimits } | undefined;
-
 /** Keyed by value, so that a change of distance or of screen does not repeat the flight. */
-const findCachedFlightLimits = (input: TrajectoryInput, boreAngleRad: number): FlightLimits => {
-  const key = JSON.stringify([input, boreAngleRad]);
-  if (lastResult?.key !== key) lastResult = { key, limits: findFlightLimits(input, boreAngleRad) };
-  return lastResult.limits;
-};
+const findCachedFlightLimits = memoizeOne(
+  findFlightLimits,
+  (newArguments, lastArguments) => JSON.stringify(newArguments) === JSON.stringify(lastArguments),
+);
 
 export const useFlightLimits = ({ trajectoryInput, boreAngleRad }: SolverSetup): FlightLimits =>
   useMemo(

@@ -10,3 +10,6 @@ export const CHARACTER_WIDTH_RATIOS = { display: 0.4, mono: 0.6 } as const;
 
 /** Read-outs, labels and tables hold their layout up to this scale. Body text has no limit. */
 export const MAXIMUM_FONT_SCALE = 1.3;
+
+/** The maximum scale of labels that share one row in narrow columns. */
+export const NARROW_COLUMN_FONT_SCALE = 1.15;

@@ -35,7 +35,7 @@ export const MeasurementFooter = ({ setup, editing, onSubmit }: Props): ReactEle
       <Button
         className="flex-1"
         variant="primary"
-        label={t(selection.step === "holes" ? "photoMeasurement.save" : "common.next")}
+        label={t(selection.step === "holes" ? "common.save" : "common.next")}
         onPress={onSubmit}
       />
     </>

@@ -11,7 +11,7 @@ const INITIAL_DRAW_BATCH_SIZE = 16;
 
 type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
-/** A `FlashList` with the settings that all of the app's lists share. */
+/** A `FlashList` with the app's settings and the guard of `ListCell`. */
 export const RecyclingList = <Item,>(props: Props<Item>): ReactElement => (
   <FlashList
     drawDistance={DRAW_DISTANCE}

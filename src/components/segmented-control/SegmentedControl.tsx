@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 import { useIsCompactLayout } from "../../hooks";
+import { NARROW_COLUMN_FONT_SCALE } from "../../theme";
 import { Text } from "../text/Text";
 
 export type Option<Value extends string> = { value: Value; label: string };
@@ -31,7 +32,7 @@ const Segment = ({ label, isSelected, hasDivider, onSelect }: SegmentProps): Rea
       <Text
         variant="heading"
         tone={isSelected ? "background" : "muted"}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}
         className="text-center"
       >
         {label}
@@ -52,20 +53,24 @@ export const SegmentedControl = <Value extends string>({
   options,
   value,
   onChange,
-}: Props<Value>): ReactElement => (
-  <View
-    role="radiogroup"
-    aria-label={accessibilityLabel}
-    className="flex-row border-2 border-border"
-  >
-    {options.map((option, index) => (
-      <Segment
-        key={option.value}
-        label={option.label}
-        isSelected={option.value === value}
-        hasDivider={index > 0 && options.every((other) => other.value !== value)}
-        onSelect={() => onChange(option.value)}
-      />
-    ))}
-  </View>
-);
+}: Props<Value>): ReactElement => {
+  const hasSelection = options.some((option) => option.value === value);
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      className="flex-row border-2 border-border"
+    >
+      {options.map((option, index) => (
+        <Segment
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          hasDivider={index > 0 && !hasSelection}
+          onSelect={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+};

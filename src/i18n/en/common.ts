@@ -15,6 +15,7 @@ export const common = {
   help: "Help",
   name: "Name",
   next: "Next",
+  save: "Save",
   notNow: "Not now",
   off: "Off",
   on: "On",

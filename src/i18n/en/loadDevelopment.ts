@@ -100,7 +100,6 @@ export const loadDevelopment = {
     previous: "Previous charge",
     next: "Next charge",
     save: "Save charge",
-    shortSave: "Save",
     missingQuestion: "Save with shots missing?",
     missingMessage_one: "{{count}} shot of {{charge}} has no velocity and no impact.",
     missingMessage_other: "{{count}} shots of {{charge}} have no velocity and no impact.",

@@ -36,7 +36,6 @@ export const photoMeasurement = {
     rotate: "Turn the photo clockwise",
   },
   removeMark: "Remove the selected mark",
-  save: "Save",
   errors: {
     missingScalePoint: "Mark points A and B on the photo.",
     shortScale: "A and B are too close together to measure from. Mark a longer length.",

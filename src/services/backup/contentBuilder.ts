@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import {
   type SolverDraft,
   solverDraftSchema,
@@ -11,6 +9,7 @@ import {
   COLLECTION_NAMES,
   type CollectionName,
   COLLECTIONS,
+  getCompiledSchema,
   getReferencedId,
   listPhotoNames,
   mapCollections,
@@ -29,12 +28,6 @@ export type BackupContent = {
 };
 
 export type WritePhoto = (name: string, base64: string) => void;
-
-const compiledSchemas: Partial<Record<CollectionName, z.ZodType<StoredRecord>>> = {};
-
-/** A compiled schema parses about five times as fast. */
-const getCompiledSchema = (name: CollectionName): z.ZodType<StoredRecord> =>
-  (compiledSchemas[name] ??= z.compile(COLLECTIONS[name].schema));
 
 /** Validates the entries of a backup, in any order. Photos go to `writePhoto` and are not kept. */
 export class ContentBuilder {

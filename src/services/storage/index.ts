@@ -4,6 +4,7 @@ export * from "./database";
 export * from "./deleteAllData";
 export * from "./deleteRecord";
 export * from "./generations";
+export * from "./getCompiledSchema";
 export * from "./operations/chronographOperations";
 export * from "./operations/loadOperations";
 export * from "./operations/loadTestOperations";

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import type { KeyValueStore } from "../device";
 import {
   type CollectionName,
@@ -8,6 +6,7 @@ import {
   type RecordMap,
   type RecordTypes,
 } from "./collections";
+import { getCompiledSchema } from "./getCompiledSchema";
 import { readStoredValue } from "./readStoredValue";
 import { getCollectionPrefix } from "./storageKeys";
 
@@ -24,7 +23,7 @@ type CollectionSource = {
   getRecords: <Name extends CollectionName>(name: Name) => RecordMap<Name>;
 };
 
-/** A compiled schema parses five times as fast, which repays its compilation from this count. */
+/** From this count, compiling the schema takes less time than it saves. */
 const MINIMUM_COMPILED_RECORD_COUNT = 150;
 
 /** About 3 ms of parsing without a JIT. */
@@ -43,7 +42,7 @@ export function* readCollection<Name extends CollectionName>(
   const { schema, references } = COLLECTIONS[name];
   const prefix = getCollectionPrefix(generation, name);
   const keys = storedKeys.filter((key) => key.startsWith(prefix));
-  const parser = keys.length < MINIMUM_COMPILED_RECORD_COUNT ? schema : z.compile(schema);
+  const parser = keys.length < MINIMUM_COMPILED_RECORD_COUNT ? schema : getCompiledSchema(name);
   const records = new Map<string, RecordTypes[Name]>();
   const skippedKeys: string[] = [];
 

@@ -33,7 +33,7 @@ const Recording = ({ test, charges, rifle }: LoadTestRecords): ReactElement => {
           }
           action={{
             label: t("loadDevelopment.recording.save"),
-            shortLabel: t("loadDevelopment.recording.shortSave"),
+            shortLabel: t("common.save"),
             isPrimary: charge.shots.every(isShotEntered),
             onPress: saveCurrentCharge,
           }}

@@ -8,7 +8,7 @@ import { View } from "react-native";
 
 import { Icon, Text } from "../../../components";
 import { useDisplayUnits, useMeasuredWidth } from "../../../hooks";
-import { CHARACTER_WIDTH_RATIOS } from "../../../theme";
+import { CHARACTER_WIDTH_RATIOS, NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import {
   bindSummaryParts,
   type Correction,
@@ -61,7 +61,7 @@ export const CorrectionReadout = ({ axis, correction, characterCount }: Props): 
       onLayout={onLayout}
       className="flex-1"
     >
-      <Text variant="label" tone="muted" maxFontSizeMultiplier={1.15}>
+      <Text variant="label" tone="muted" maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}>
         {label}
       </Text>
       <View className="h-[68px] flex-row items-center">
@@ -76,7 +76,7 @@ export const CorrectionReadout = ({ axis, correction, characterCount }: Props): 
         </View>
       </View>
       <Text variant="strong">{clicksText}</Text>
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.15}>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}>
         {bindSummaryParts(joinSummary(otherTexts))}
       </Text>
     </View>

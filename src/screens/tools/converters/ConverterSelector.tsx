@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon, Text } from "../../../components";
+import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import type { ConverterId } from "../../../types";
 import { CONVERTER_IDS } from "../../../validation";
 import { CONVERTER_ICONS } from "./converterContent";
@@ -32,7 +33,7 @@ export const ConverterSelector = ({ value, onChange }: Props): ReactElement => {
             className={`grow basis-[24%] items-center gap-0.5 pb-1 pt-2 ${isSelected ? "bg-accent active:bg-accent/70" : "active:bg-accent/20"}`}
           >
             <Icon icon={CONVERTER_ICONS[converterId]} tone={tone} />
-            <Text variant="label" tone={tone} maxFontSizeMultiplier={1.15}>
+            <Text variant="label" tone={tone} maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}>
               {converterId === "temperature" ? t("tools.converters.shortTemperature") : name}
             </Text>
           </Pressable>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Card, Icon, Text } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
+import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import { joinSummary } from "../../../units";
 import { CONVERTER_IDS, getConverterRule } from "../../../validation";
 import { CONVERTER_ICONS } from "../converters/converterContent";
@@ -25,7 +26,7 @@ export const ConverterTiles = (): ReactElement => {
           >
             <Icon icon={CONVERTER_ICONS[converterId]} size={24} />
             <View className="flex-1">
-              <Text variant="label" maxFontSizeMultiplier={1.15}>
+              <Text variant="label" maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}>
                 {name}
               </Text>
               <Text variant="caption" tone="muted">

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { calculateWindGrid, listWindGridSpeeds } from "../../../analytics";
 import { Text } from "../../../components";
 import { useAppTheme, useSolverSetup } from "../../../hooks";
+import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import { formatClockDirection, formatQuantity } from "../../../units";
 import { DEFAULT_WIND_SPEED_RANGES, type Profile } from "../../../validation";
 import { createShadeColor } from "../wind-effect/createShadeColor";
@@ -42,7 +43,7 @@ export const DriftPreview = ({ profile }: Props): ReactElement | null => {
             className="grow items-center py-1"
             style={{ backgroundColor: createShadeColor(colors.wind, intensity) }}
           >
-            <Text variant="heading" maxFontSizeMultiplier={1.15}>
+            <Text variant="heading" maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}>
               {text}
             </Text>
             <Text variant="caption" maxFontSizeMultiplier={1}>

@@ -55,14 +55,15 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
         ))}
       </FieldPair>
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
-      {!range && <InvalidRangeCard />}
-      {range && (
+      {range ? (
         <WindGridSection
           setup={setup}
           range={range}
           directionDeg={gridDirectionDeg}
           correctionUnit={correctionUnit}
         />
+      ) : (
+        <InvalidRangeCard />
       )}
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>
