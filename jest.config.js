@@ -62,7 +62,4 @@ module.exports = {
   projects: [unitProject, createPlatformProject("ios"), createPlatformProject("android")],
   // On a cold cache, the first test of a file also transforms React Native's lazy modules.
   testTimeout: 300_000,
-  // Jest warns if a worker takes over 500 ms to exit, and freeing a larger heap can take that long.
-  // The test script limits the heap's growth, so that workers seldom restart at this limit.
-  workerIdleMemoryLimit: "1000MB",
 };
