@@ -12,6 +12,7 @@ import { type CollectionName, type RecordMap, type StoredRecord } from "./collec
 import { type CollectionRead, type LoadedCollection, readCollection } from "./readCollection";
 import { readPreferences } from "./readPreferences";
 import { readStoredValue } from "./readStoredValue";
+import { reuseEqualValues } from "./reuseEqualValues";
 import {
   GENERATION_KEY,
   getRecordKey,
@@ -54,7 +55,10 @@ const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
   };
 };
 
-/** The stored data and its observable copy. A write reaches storage first, and throws on failure. */
+/**
+ * The stored data and its observable copy. A write reaches storage first, and throws on failure.
+ * The parts of a record or of the preferences that a write does not change keep their identity.
+ */
 export class Database {
   readonly services: StorageServices;
   readonly store: StoreApi<DatabaseState>;
@@ -110,7 +114,7 @@ export class Database {
       for (const { collection, id, record } of changes) {
         const records = changedRecords.get(collection) ?? new Map(this.getRecords(collection));
         this.writeValue(getRecordKey(this.store.getState().generation, collection, id), record);
-        if (record) records.set(id, record);
+        if (record) records.set(id, reuseEqualValues(records.get(id), record));
         else records.delete(id);
         changedRecords.set(collection, records);
       }
@@ -127,7 +131,7 @@ export class Database {
     const state = this.store.getState();
     const preferences = userPreferencesSchema.parse({ ...state.preferences, ...changes });
     this.writeValue(getSingletonKey(state.generation, "preferences"), preferences);
-    this.publishChange({ preferences });
+    this.publishChange({ preferences: reuseEqualValues(state.preferences, preferences) });
   }
 
   /** Runs on each step of a drag, so it does not advance the revision. */

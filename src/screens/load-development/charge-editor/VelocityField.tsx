@@ -6,10 +6,9 @@ import { useWriteOperation } from "../../../hooks";
 import { type ChargeKey, updateShot } from "../../../services/storage";
 import { type DisplayUnits, parseDecimal, type Quantity } from "../../../units";
 import { getRangeInUnit, isBlank, parseQuantityField, VELOCITY_RULE } from "../../../validation";
-import { arePropsJsonEqual } from "../shared/arePropsJsonEqual";
 
 type Velocity = Quantity<DisplayUnits["velocity"]>;
-type Props = ChargeKey & { shotIndex: number; value: Velocity };
+type Props = ChargeKey & Velocity & { shotIndex: number };
 
 /** Whether more digits could still make the text valid, as with the "8" of "801". */
 const isBelowMinimum = ({ text, unit }: Velocity): boolean =>
@@ -18,13 +17,15 @@ const isBelowMinimum = ({ text, unit }: Velocity): boolean =>
 
 export const VelocityField = memo(function VelocityField({
   shotIndex,
-  value,
+  text,
+  unit,
   ...chargeKey
 }: Props): ReactElement {
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
   const [isTyping, setIsTyping] = useState(false);
-  const isIncomplete = isBlank(value.text) || (isTyping && isBelowMinimum(value));
+  const value = { text, unit };
+  const isIncomplete = isBlank(text) || (isTyping && isBelowMinimum(value));
 
   return (
     <QuantityField
@@ -34,10 +35,10 @@ export const VelocityField = memo(function VelocityField({
       value={value}
       error={isIncomplete ? undefined : parseQuantityField(value, VELOCITY_RULE).error}
       onChange={(velocity) => {
-        setIsTyping(velocity.unit === value.unit);
+        setIsTyping(velocity.unit === unit);
         runWrite((database) => updateShot(database, chargeKey, shotIndex, { velocity }));
       }}
       onBlur={() => setIsTyping(false)}
     />
   );
-}, arePropsJsonEqual);
+});

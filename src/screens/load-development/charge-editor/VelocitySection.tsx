@@ -53,7 +53,7 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
               testId={charge.testId}
               index={charge.index}
               shotIndex={shotIndex}
-              value={shot.velocity ?? emptyVelocity}
+              {...(shot.velocity ?? emptyVelocity)}
             />
           </View>
         ))}

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { PhotoStrip, SectionHeader } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
 import { type PhotoOwner, updateTestPhotos } from "../../../services/storage";
-import { arePropsJsonEqual } from "./arePropsJsonEqual";
 
 type Props = PhotoOwner & { photoNames: readonly string[]; detail: string };
 
@@ -30,4 +29,4 @@ export const EditablePhotoSection = memo(function EditablePhotoSection({
       />
     </>
   );
-}, arePropsJsonEqual);
+});

@@ -1,6 +1,4 @@
-import { useShallow } from "zustand/react/shallow";
-
-import { useDatabaseValue, usePreference, useWriteOperation } from "../../../hooks";
+import { usePreference, useWriteOperation } from "../../../hooks";
 import {
   DEFAULT_WIND_SPEED_RANGES,
   type WindSpeed,
@@ -13,9 +11,7 @@ export const useWindSpeedRange = (
 ): [WindSpeedRange, (fields: WindSpeedRange) => void] => {
   const unitSystem = usePreference("unitSystem");
   const runWrite = useWriteOperation();
-  const storedFields = useDatabaseValue(
-    useShallow(({ store }) => store.getState().preferences.windSpeedRanges[unitSystem]),
-  );
+  const storedFields = usePreference("windSpeedRanges")[unitSystem];
 
   const saveFields = (fields: WindSpeedRange): boolean =>
     runWrite((database) => {
