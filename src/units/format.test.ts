@@ -10,9 +10,9 @@ it("shows the energy of an air rifle to one decimal place", () => {
 });
 
 it.each([
-  [0, "12 o'clock"],
-  [360, "12 o'clock"],
-  [90, "3 o'clock"],
+  [0, "12\u00a0o'clock"],
+  [360, "12\u00a0o'clock"],
+  [90, "3\u00a0o'clock"],
   [45, "1:30"],
   [100, "100°"],
 ])("formats a direction of %d° as %s", (directionDeg, expected) => {

@@ -13,7 +13,7 @@ export const Readout = ({ label, value, unit, tone }: Props): ReactElement => (
         {label}
       </Text>
     )}
-    <View className="flex-row items-baseline gap-1.5">
+    <View className="flex-row flex-wrap items-baseline gap-x-1.5">
       <Text variant="value" tone={tone}>
         {value}
       </Text>

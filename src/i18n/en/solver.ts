@@ -47,7 +47,7 @@ export const solver = {
     clock: "Wind clock",
     clockwise: "Turn the wind clockwise",
     anticlockwise: "Turn the wind anticlockwise",
-    clockHour: "{{hour}} o'clock",
+    clockHour: "{{hour}}\u00a0o'clock",
     clockHalfHour: "{{hour}}:30",
     hint: "Drag to where the wind comes from. The target is at 12 o'clock.",
   },

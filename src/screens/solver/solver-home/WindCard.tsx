@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, Text, WindClock } from "../../../components";
+import { Card, Readout, Text, WindClock } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { formatClockDirection, formatQuantity, NO_VALUE } from "../../../units";
 import { parseDirectionDeg } from "../../../validation";
@@ -24,17 +24,12 @@ export const WindCard = ({ onPress }: Props): ReactElement => {
       className="grow basis-[160px] flex-row items-center justify-between py-2 pr-2"
     >
       <View className="flex-1 self-start">
-        <Text variant="label" tone="muted">
-          {title}
-        </Text>
-        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-          <Text variant="value" tone="wind">
-            {errors.windSpeed ? NO_VALUE : draft.windSpeed.text}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {draft.windSpeed.unit}
-          </Text>
-        </View>
+        <Readout
+          label={title}
+          tone="wind"
+          value={errors.windSpeed ? NO_VALUE : draft.windSpeed.text}
+          unit={draft.windSpeed.unit}
+        />
         <Text variant="caption" tone="muted">
           {direction}
         </Text>
