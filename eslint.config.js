@@ -136,6 +136,17 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["e2e/**"],
+    ignores: ["e2e/actions.ts"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { object: "page", property: "getByLabel", message: "Use getVisibleByLabel." },
+        { object: "page", property: "getByText", message: "Use getVisibleByText." },
+      ],
+    },
+  },
+  {
     files: JEST_FILES,
     extends: [jestPlugin.configs["flat/recommended"], testingLibraryPlugin.configs["flat/react"]],
     rules: { "jest/expect-expect": ["error", { assertFunctionNames: ["expect", "expect*"] }] },

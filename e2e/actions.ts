@@ -1,5 +1,13 @@
 const matchName = (name) => ({ name, exact: typeof name === "string" });
 
+// Unlike `getByRole`, the label and text locators also match covered screens and preloaded tabs.
+
+export const getVisibleByLabel = (page, label, options) =>
+  page.getByLabel(label, options).filter({ visible: true });
+
+export const getVisibleByText = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true });
+
 export const getButton = (page, name) => page.getByRole("button", matchName(name));
 
 export const pressButton = (page, name) => getButton(page, name).click();

@@ -1,4 +1,11 @@
-import { fillFields, getField, openTab, pressButton, pressSegment } from "./actions";
+import {
+  fillFields,
+  getField,
+  getVisibleByLabel,
+  openTab,
+  pressButton,
+  pressSegment,
+} from "./actions";
 import { chooseChronographFile, createPlainListFile } from "./chronographActions";
 import { expect, test } from "./fixtures";
 import { exportReportHtml } from "./loadDevelopmentActions";
@@ -25,7 +32,7 @@ test("a chronograph file leads to intervals and a load in the solver", async ({ 
   await pressButton(page, "Back");
 
   await expect(
-    page.getByLabel(/^Charge 41\.6 gr, SD 2\.0 m\/s, 90% range 1\.2–8\.8/),
+    getVisibleByLabel(page, /^Charge 41\.6 gr, SD 2\.0 m\/s, 90% range 1\.2–8\.8/),
   ).toBeVisible();
   expect(await exportReportHtml(page)).toContain("<td>1.2–8.8</td>");
 

@@ -2,6 +2,8 @@ import {
   dragBy,
   fillFields,
   getField,
+  getVisibleByLabel,
+  getVisibleByText,
   openTab,
   pressButton,
   pressSegment,
@@ -9,7 +11,7 @@ import {
 } from "./actions";
 import { expect, test } from "./fixtures";
 import { tapTarget } from "./loadDevelopmentActions";
-import { addFirstRifle } from "./logActions";
+import { addRifleWithLoad } from "./logActions";
 
 /** Opens a fresh install and presses the Settings options named `optionNames`. */
 const installWithSettings = async (page, optionNames) => {
@@ -53,7 +55,7 @@ test("a metric Ladder and round-robin OCW survive missed readings and force-quit
   await page.goto("/");
   await openTab(page, "Load Dev");
   await pressButton(page, "New test");
-  await addFirstRifle(page, "metric");
+  await addRifleWithLoad(page, "metric");
 
   await test.step("Ladder", async () => {
     await fillFields(page, { Powder: "N140", "Distance shot": "300" });
@@ -68,7 +70,7 @@ test("a metric Ladder and round-robin OCW survive missed readings and force-quit
     await recordLadderCharge(page, "820", -90);
     await pressButton(page, "Yes");
 
-    await expect(page.getByText("40.3–40.9", { exact: true })).toBeInViewport();
+    await expect(getVisibleByText(page, "40.3–40.9", { exact: true })).toBeInViewport();
   });
 
   await test.step("OCW", async () => {
@@ -77,7 +79,7 @@ test("a metric Ladder and round-robin OCW survive missed readings and force-quit
     await pressButton(page, "Start recording");
     await recordOcwRound(page, 1, ["800", "806"], [0, 40]);
     await restartAndResume(page, /^OCW/);
-    await expect(page.getByLabel("Charge 3 of 3: 40.9 gr")).toBeInViewport();
+    await expect(getVisibleByLabel(page, "Charge 3 of 3: 40.9 gr")).toBeInViewport();
     await recordOcwRound(page, 1, ["812"], [0, 40]);
     await recordOcwRound(page, 2, ["802", "", "813"], [0, -40]);
     await recordOcwRound(page, 3, ["804", "810", "814"], [30, 0]);
@@ -96,7 +98,7 @@ test("a metric Ladder and round-robin OCW survive missed readings and force-quit
 // Berger's calculator gives 390 mm of drop and 191 mm of drift at 300 yd for this load and wind.
 test("an imperial hold at dusk and its field entry need no keyboard", async ({ page }) => {
   await installWithSettings(page, ["Imperial", "Night"]);
-  await addFirstRifle(page, "imperial");
+  await addRifleWithLoad(page, "imperial");
   await page.reload();
 
   for (const distance of ["150", "200", "250", "300"]) {
@@ -107,8 +109,8 @@ test("an imperial hold at dusk and its field entry need no keyboard", async ({ p
   await dragBy(page, page.getByRole("slider", { name: "Wind speed dial" }), -94, 0);
   await dragBy(page, page.getByRole("slider", { name: "Wind clock" }), -60, 0);
   await pressButton(page, "Done");
-  await expect(page.getByLabel(/^Drop · dial UP: 1\.4 MIL, 14 clicks/)).toBeInViewport();
-  await expect(page.getByLabel(/^Windage · LEFT: 0\.7 MIL, 7 clicks/)).toBeInViewport();
+  await expect(getVisibleByLabel(page, /^Drop · dial UP: 1\.4 MIL, 14 clicks/)).toBeInViewport();
+  await expect(getVisibleByLabel(page, /^Windage · LEFT: 0\.7 MIL, 7 clicks/)).toBeInViewport();
 
   await openTab(page, "Log");
   await pressSegment(page, "Field log");
@@ -137,7 +139,11 @@ test("an air rifle's imperial table from 10 to 55 yd fits one screen", async ({ 
   await pressButton(page, "Table");
   await fillFields(page, { "Out to": "55" });
 
-  await expect(page.getByLabel(/^Range 10 yd, Drop U 5\.3 MOA/)).toBeInViewport({ ratio: 1 });
-  await expect(page.getByLabel(/^Range 55 yd, Drop U 7\.4 MOA/)).toBeInViewport({ ratio: 1 });
-  await expect(page.getByLabel(/^Range 60 yd/)).not.toBeInViewport();
+  await expect(getVisibleByLabel(page, /^Range 10 yd, Drop U 5\.3 MOA/)).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(getVisibleByLabel(page, /^Range 55 yd, Drop U 7\.4 MOA/)).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(getVisibleByLabel(page, /^Range 60 yd/)).not.toBeInViewport();
 });

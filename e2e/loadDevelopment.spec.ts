@@ -1,4 +1,11 @@
-import { dragBy, fillFields, openTab, pressButton } from "./actions";
+import {
+  dragBy,
+  fillFields,
+  getVisibleByLabel,
+  getVisibleByText,
+  openTab,
+  pressButton,
+} from "./actions";
 import { expect, test } from "./fixtures";
 import { getTarget, swipeTarget, tapTarget } from "./loadDevelopmentActions";
 
@@ -32,8 +39,8 @@ test("a drag in a tight group moves the impact under the finger", async ({ page 
 
   await dragBy(page, getTarget(page), 0, -80);
 
-  await expect(page.getByLabel(/^Impact 1: 0 U(18|19|20) mm/)).toBeVisible();
-  await expect(page.getByLabel("Impact 2: R4 0 mm")).toBeVisible();
+  await expect(getVisibleByLabel(page, /^Impact 1: 0 U(18|19|20) mm/)).toBeVisible();
+  await expect(getVisibleByLabel(page, "Impact 2: R4 0 mm")).toBeVisible();
 });
 
 test("a sideways drag on the canvas pans it and marks nothing", async ({ page }) => {
@@ -42,7 +49,7 @@ test("a sideways drag on the canvas pans it and marks nothing", async ({ page })
   await dragBy(page, getTarget(page), -100, 0);
   await tapTarget(page, 0, 0);
 
-  await expect(page.getByLabel(/^Impact 1: R2\d 0 mm/)).toBeVisible();
+  await expect(getVisibleByLabel(page, /^Impact 1: R2\d 0 mm/)).toBeVisible();
 });
 
 test.describe("on a touch screen", () => {
@@ -57,8 +64,8 @@ test.describe("on a touch screen", () => {
       { startX: 40, deltaX: 70, deltaY: 0 },
     ]);
 
-    await expect(page.getByText("grid 5 mm")).toBeVisible();
-    await expect(page.getByLabel("Impact 1: L10 0 mm")).toBeVisible();
+    await expect(getVisibleByText(page, "grid 5 mm")).toBeVisible();
+    await expect(getVisibleByLabel(page, "Impact 1: L10 0 mm")).toBeVisible();
   });
 
   test("a vertical swipe on the canvas scrolls the screen and marks nothing", async ({ page }) => {

@@ -1,4 +1,4 @@
-import { getField, openTab, pressButton, selectOption } from "./actions";
+import { getField, getVisibleByText, openTab, pressButton, selectOption } from "./actions";
 import { expect, test } from "./fixtures";
 
 const openNewVenueField = async (page) => {
@@ -19,7 +19,7 @@ test("a failed save focuses a blank venue name before the round count", async ({
 
   await pressButton(page, "Save session");
 
-  await expect(page.getByText("Enter a round count from 0 to 9999.")).toBeVisible();
+  await expect(getVisibleByText(page, "Enter a round count from 0 to 9999.")).toBeVisible();
   await expect(getField(page, "New venue")).toBeFocused();
 });
 
@@ -27,7 +27,7 @@ test("a long list extends as it scrolls, and a filter returns it to the top", as
   await page.clock.setFixedTime(new Date("2027-01-09T12:00"));
   await page.goto("/?data=large");
   await openTab(page, "Log");
-  await page.getByText("2 photos").hover();
+  await getVisibleByText(page, "2 photos").hover();
   await expect(async () => {
     await page.mouse.wheel(0, 500);
     expect(await page.getByRole("heading", { name: "October 2026" }).count()).toBe(1);
@@ -35,5 +35,5 @@ test("a long list extends as it scrolls, and a filter returns it to the top", as
 
   await selectOption(page, "Filter by rifle", "Match rifle .308");
 
-  await expect(page.getByText("2 photos")).toBeInViewport();
+  await expect(getVisibleByText(page, "2 photos")).toBeInViewport();
 });

@@ -1,11 +1,10 @@
 import { fillFields, pressButton, pressSegment } from "./actions";
+import { addRifle } from "./solverActions";
 
 /** From the empty Solver, adds a rifle with the load "175 gr". */
-export const addFirstRifle = async (page, unitSystem, name = "My .308") => {
+export const addRifleWithLoad = async (page, unitSystem, name = "My .308") => {
   const isMetric = unitSystem === "metric";
-  await pressButton(page, "Add rifle");
-  await fillFields(page, { Name: name, "Sight height": isMetric ? "45" : "1.75" });
-  await pressButton(page, "Save and add a load");
+  await addRifle(page, name, isMetric ? "45" : "1.75");
   await fillFields(page, {
     Weight: "175",
     Name: "175 gr",

@@ -1,4 +1,11 @@
-import { fillFields, getField, openTab, pressButton, pressSegment } from "./actions";
+import {
+  fillFields,
+  getField,
+  getVisibleByText,
+  openTab,
+  pressButton,
+  pressSegment,
+} from "./actions";
 import { expect, test } from "./fixtures";
 
 const TAB_NAMES = ["Load Dev", "Log", "Tools", "More", "Solver"];
@@ -59,9 +66,9 @@ test("a search after scrolling shows its best match at the top", async ({ page }
   await page.goto("/");
   await openTab(page, "More");
   await pressButton(page, /^Guidance/);
-  await page.getByText("Getting started").hover();
+  await getVisibleByText(page, "Getting started").hover();
   await page.mouse.wheel(0, 1500);
-  await expect(page.getByText("Getting started")).not.toBeInViewport();
+  await expect(getVisibleByText(page, "Getting started")).not.toBeInViewport();
 
   await fillFields(page, { "Search the guidance": "pressure" });
 

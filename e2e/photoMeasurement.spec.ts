@@ -1,4 +1,13 @@
-import { dragBy, fillFields, getField, openTab, pressButton, pressSegment } from "./actions";
+import {
+  dragBy,
+  fillFields,
+  getField,
+  getVisibleByLabel,
+  getVisibleByText,
+  openTab,
+  pressButton,
+  pressSegment,
+} from "./actions";
 import { expect, test } from "./fixtures";
 import { drawTarget, findDot } from "./generatedTarget";
 import { getPhotoCanvas, openCapturedPhoto, tapPhoto } from "./photoMeasurementActions";
@@ -50,10 +59,10 @@ const markGroup = async (page) => {
 
 const expectGeneratedGroup = async (page) => {
   await expect(page.getByRole("img", { name: "Target with 3 impacts" })).toBeVisible();
-  const label = await page.getByLabel(/^Group [\d.]+ mm$/).getAttribute("aria-label");
+  const label = await getVisibleByLabel(page, /^Group [\d.]+ mm$/).getAttribute("aria-label");
 
   expect(Math.abs(Number(label.split(" ")[1]) - 25)).toBeLessThanOrEqual(0.5);
-  await expect(page.getByLabel("Centre L10 U20 mm")).toBeVisible();
+  await expect(getVisibleByLabel(page, "Centre L10 U20 mm")).toBeVisible();
 };
 
 for (const [orientation, sheet] of Object.entries(SHEETS)) {
@@ -101,13 +110,13 @@ test("a vertical drag moves the photo and marks nothing", async ({ page }) => {
   await dragBy(page, getPhotoCanvas(page), 0, 100);
 
   expect((await findDot(page, AIM_DOT)).y - initialPoint.y).toBeGreaterThan(80);
-  await expect(page.getByText("Tap point A")).toBeVisible();
+  await expect(getVisibleByText(page, "Tap point A")).toBeVisible();
 });
 
 test("a photo whose file is lost says so", async ({ page }) => {
   await openCapturedPhoto(page, "");
 
-  await expect(page.getByText("This photo is no longer on the phone.")).toBeVisible();
+  await expect(getVisibleByText(page, "This photo is no longer on the phone.")).toBeVisible();
 });
 
 test("a narrow screen shows the group, its centre and the clicks without scrolling", async ({
@@ -122,7 +131,7 @@ test("a narrow screen shows the group, its centre and the clicks without scrolli
   await pressButton(page, /^Use photo 1/);
 
   for (const label of [/^Group .* MOA$/, /^Centre /, /^Clicks to dial /]) {
-    await expect(page.getByLabel(label)).toBeInViewport({ ratio: 1 });
+    await expect(getVisibleByLabel(page, label)).toBeInViewport({ ratio: 1 });
   }
 });
 

@@ -1,4 +1,11 @@
-import { dragBy, fillFields, getField, pressButton } from "./actions";
+import {
+  dragBy,
+  fillFields,
+  getField,
+  getVisibleByLabel,
+  getVisibleByText,
+  pressButton,
+} from "./actions";
 import { expect, test } from "./fixtures";
 
 test("dragging the ruler to the left increases the distance", async ({ page }) => {
@@ -22,7 +29,7 @@ test("the smallest phone shows the correction without scrolling", async ({ page 
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto("/?data=sample");
 
-  await expect(page.getByLabel(/^Windage · RIGHT/)).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleByLabel(page, /^Windage · RIGHT/)).toBeInViewport({ ratio: 1 });
 });
 
 test("the smallest phone shows six table rows at 130% text size", async ({ page }) => {
@@ -31,7 +38,7 @@ test("the smallest phone shows six table rows at 130% text size", async ({ page 
 
   await pressButton(page, "Table");
 
-  await expect(page.getByLabel(/^Range 500 m/)).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleByLabel(page, /^Range 500 m/)).toBeInViewport({ ratio: 1 });
 });
 
 test("clearing the distance does not move its field at 130% text size", async ({ page }) => {
@@ -42,7 +49,7 @@ test("clearing the distance does not move its field at 130% text size", async ({
 
   await field.clear();
 
-  await expect(page.getByText("No solution")).toBeVisible();
+  await expect(getVisibleByText(page, "No solution")).toBeVisible();
   expect((await field.boundingBox()).y).toBeCloseTo(expectedBox.y, -0.5);
 });
 
@@ -54,18 +61,18 @@ test("saving scrolls to the first invalid field", async ({ page }) => {
 
   await pressButton(page, "Save load");
 
-  await expect(page.getByText("Enter a name.")).toBeInViewport();
+  await expect(getVisibleByText(page, "Enter a name.")).toBeInViewport();
 });
 
 test("the target's row keeps its inverse colours after a change of step", async ({ page }) => {
   await page.goto("/?data=sample");
   await fillFields(page, { "Target distance": "200" });
   await pressButton(page, "Table");
-  const row = page.getByLabel(/^Range 200 m/);
+  const row = getVisibleByLabel(page, /^Range 200 m/);
   await row.waitFor();
 
   await fillFields(page, { Step: "50" });
-  await page.getByLabel(/^Range 150 m/).waitFor();
+  await getVisibleByLabel(page, /^Range 150 m/).waitFor();
 
   await expect(row.getByText("200", { exact: true })).toHaveCSS("color", "rgb(10, 10, 10)");
 });

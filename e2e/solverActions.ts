@@ -19,17 +19,22 @@ const REFERENCE_CASES = {
   },
 };
 
-/** From a fresh install: saves a rifle with 0.1 MIL clicks, which opens the load editor. */
-export const addRifle = async (page, unitSystem, sightHeight) => {
-  await page.goto(`/?units=${unitSystem}`);
+/** From an empty state, saves a rifle with the default clicks, which opens the load editor. */
+export const addRifle = async (page, name, sightHeight) => {
   await pressButton(page, "Add rifle");
-  await fillFields(page, { Name: "Match rifle", "Sight height": sightHeight });
+  await fillFields(page, { Name: name, "Sight height": sightHeight });
   await pressButton(page, "Save and add a load");
+};
+
+/** A fresh install, in which the default click is 0.1 MIL, and then `addRifle`. */
+export const installWithRifle = async (page, unitSystem, sightHeight) => {
+  await page.goto(`/?units=${unitSystem}`);
+  await addRifle(page, "Match rifle", sightHeight);
 };
 
 export const fillReferenceLoad = async (page, unitSystem) => {
   const { sightHeight, velocity, zero } = REFERENCE_CASES[unitSystem];
-  await addRifle(page, unitSystem, sightHeight);
+  await installWithRifle(page, unitSystem, sightHeight);
   await fillFields(page, {
     Weight: "168",
     Name: "168 gr",

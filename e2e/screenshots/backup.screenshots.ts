@@ -1,4 +1,4 @@
-import { pressButton } from "../actions";
+import { getVisibleByText, pressButton } from "../actions";
 import { chooseBackupFile, exportBackup, openBackup, simulateDataLoss } from "../backupActions";
 import { defineScreenshots } from "./defineScreenshots";
 
@@ -10,7 +10,7 @@ defineScreenshots("backup transfer", { data: "sample" }, async (page, capture) =
   await chooseBackupFile(page, { ...file, buffer: file.buffer.subarray(0, 1000) });
   await capture("backup-failure");
   await chooseBackupFile(page, file);
-  await page.getByText(file.name).waitFor();
+  await getVisibleByText(page, file.name).waitFor();
   await capture("backup-review");
   await pressButton(page, "Back");
   await pressButton(page, /^Settings/);
@@ -23,7 +23,7 @@ defineScreenshots("backup transfer", { data: "sample" }, async (page, capture) =
   await page.reload();
   await openBackup(page);
   await chooseBackupFile(page, file);
-  await page.getByText(file.name).waitFor();
+  await getVisibleByText(page, file.name).waitFor();
   await capture("backup-review-empty");
 });
 
@@ -44,7 +44,7 @@ defineScreenshots("backup progress", { data: "large" }, async (page, capture) =>
 
 defineScreenshots("backup recovery", { data: "sample" }, async (page, capture) => {
   await simulateDataLoss(page);
-  await page.getByText("Restore your records?").waitFor();
+  await getVisibleByText(page, "Restore your records?").waitFor();
   await capture("backup-restore");
   await pressButton(page, "Don't restore");
   await capture("backup-restore-decline");

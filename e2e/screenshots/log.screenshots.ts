@@ -7,7 +7,7 @@ import {
   scrollToHeading,
   selectOption,
 } from "../actions";
-import { addFirstRifle, startSession } from "../logActions";
+import { addRifleWithLoad, startSession } from "../logActions";
 import { defineScreenshots } from "./defineScreenshots";
 
 const LONG_VENUE_NAME = "National long-range shooting centre and small-bore pavilions";
@@ -91,7 +91,7 @@ defineScreenshots("log field entries and venues", { data: "sample" }, async (pag
 });
 
 defineScreenshots("log imperial with long names", { units: "imperial" }, async (page, capture) => {
-  await addFirstRifle(page, "imperial", LONG_RIFLE_NAME);
+  await addRifleWithLoad(page, "imperial", LONG_RIFLE_NAME);
   await openTab(page, "Log");
   await pressButton(page, "Log a session");
   await capture("log-imperial-editor-new");

@@ -1,4 +1,4 @@
-import { fillFields, openTab, pressButton } from "../actions";
+import { fillFields, getVisibleByText, openTab, pressButton } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 const ARTICLE_TITLES = {
@@ -51,7 +51,7 @@ defineScreenshots("more support", { mail: "missing" }, async (page, capture) => 
   await pressButton(page, "Why does another solver differ?");
   await capture("more-support");
   await pressButton(page, "Compose feedback");
-  await page.getByText(/^Found a fault/).scrollIntoViewIfNeeded();
+  await getVisibleByText(page, /^Found a fault/).scrollIntoViewIfNeeded();
   await capture("more-support-no-mail");
 });
 

@@ -1,4 +1,4 @@
-import { fillFields, openTab, pressButton, pressSegment } from "../actions";
+import { fillFields, getVisibleByLabel, openTab, pressButton, pressSegment } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("solver inputs", { data: "sample" }, async (page, capture) => {
@@ -55,7 +55,7 @@ defineScreenshots(
       await pressButton(page, "Back");
     }
     await pressButton(page, "Table");
-    await page.getByLabel(/^Range 0 yd/).hover();
+    await getVisibleByLabel(page, /^Range 0 yd/).hover();
     await page.mouse.wheel(0, 2000);
     await capture("imperial-table-longest");
     await openTab(page, "Tools");

@@ -1,11 +1,10 @@
-import { fillFields, getField, pressButton, pressSegment } from "../actions";
+import { fillFields, getField, getVisibleByText, pressButton, pressSegment } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 const SAMPLE = { data: "sample" };
 
 const scrollToText = (page, text) =>
-  page
-    .getByText(text)
+  getVisibleByText(page, text)
     .last()
     .evaluate((element) => element.scrollIntoView({ block: "center" }));
 

@@ -1,4 +1,12 @@
-import { dragBy, fillFields, openTab, pressButton, pressSegment, selectOption } from "../actions";
+import {
+  dragBy,
+  fillFields,
+  getVisibleByText,
+  openTab,
+  pressButton,
+  pressSegment,
+  selectOption,
+} from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("tools target", { data: "sample" }, async (page, capture) => {
@@ -32,9 +40,9 @@ defineScreenshots("tools wind", { data: "sample" }, async (page, capture) => {
   await pressButton(page, "Done");
   await pressSegment(page, "cm");
   await fillFields(page, { "Up to": "40" });
-  await page.getByText("Tap a cell to see that impact.").scrollIntoViewIfNeeded();
+  await getVisibleByText(page, "Tap a cell to see that impact.").scrollIntoViewIfNeeded();
   await capture("wind-grid-strongest");
-  await pressButton(page, /^From 3 o'clock/);
+  await pressButton(page, /^From 3\so'clock/);
   await fillFields(page, { "Wind direction": "0" });
   await capture("wind-direction");
   await pressButton(page, "Done");

@@ -1,7 +1,7 @@
-import { fillFields, openTab, pressButton } from "../actions";
+import { fillFields, getVisibleByText, openTab, pressButton } from "../actions";
 import { chooseBackupFile, exportBackup, openBackup, readBackupContent } from "../backupActions";
 import { expect, test } from "../fixtures";
-import { addFirstRifle, startSession } from "../logActions";
+import { addRifleWithLoad, startSession } from "../logActions";
 
 const planLadder = async (page) => {
   await openTab(page, "Load Dev");
@@ -16,7 +16,7 @@ for (const unitSystem of ["metric", "imperial"]) {
   test.describe(`${unitSystem} data`, () => {
     test.beforeEach(async ({ page }) => {
       await page.goto(`/?units=${unitSystem}`);
-      await addFirstRifle(page, unitSystem);
+      await addRifleWithLoad(page, unitSystem);
     });
 
     test("deleting a rifle deletes its loads, zeros and tests, and keeps its sessions", async ({
@@ -32,7 +32,7 @@ for (const unitSystem of ["metric", "imperial"]) {
       await pressButton(page, "All rifles");
       await pressButton(page, /^My \.308/);
       await pressButton(page, "Delete rifle");
-      await expect(page.getByText(/deleted with 1 load, 1 zero and 1 test/)).toBeVisible();
+      await expect(getVisibleByText(page, /deleted with 1 load, 1 zero and 1 test/)).toBeVisible();
       await pressButton(page, "Delete");
 
       await openBackup(page);
@@ -56,7 +56,7 @@ for (const unitSystem of ["metric", "imperial"]) {
 
       await chooseBackupFile(page, { ...file, buffer: Buffer.from(JSON.stringify(newerBackup)) });
 
-      await expect(page.getByText(/^This backup has schema version 2/)).toBeVisible();
+      await expect(getVisibleByText(page, /^This backup has schema version 2/)).toBeVisible();
       expect(readBackupContent(await exportBackup(page))).toEqual(readBackupContent(file));
     });
   });
@@ -70,12 +70,12 @@ for (const unitSystem of ["metric", "imperial"]) {
     await pressButton(page, /^Settings/);
     await pressButton(page, "Delete all data");
     await pressButton(page, "Delete all");
-    await expect(page.getByText("Add a rifle to start")).toBeVisible();
+    await expect(getVisibleByText(page, "Add a rifle to start")).toBeVisible();
 
     await openBackup(page);
     await chooseBackupFile(page, file);
     await pressButton(page, "Import all");
-    await expect(page.getByText("Backup imported.")).toBeVisible();
+    await expect(getVisibleByText(page, "Backup imported.")).toBeVisible();
 
     // Without `units`, the unit system can come only from the import.
     await page.goto("/?data=sample");

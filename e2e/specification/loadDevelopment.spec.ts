@@ -1,7 +1,17 @@
-import { fillFields, getButton, getField, openTab, pressButton, pressSegment } from "../actions";
+import {
+  fillFields,
+  getButton,
+  getField,
+  getVisibleByLabel,
+  getVisibleByText,
+  openTab,
+  pressButton,
+  pressSegment,
+} from "../actions";
 import { expect, test } from "../fixtures";
 import { exportReportHtml, tapTarget } from "../loadDevelopmentActions";
 import { fillReferenceLoad } from "../solverActions";
+import { UNIT_SYSTEM_CASES } from "./unitSystemCases";
 
 // An empty canvas has 200 points per MIL for a Ladder and 400 for an OCW.
 // One MIL is 100 mm at 100 m, and 3.6 in at 100 yd.
@@ -61,8 +71,7 @@ const recordLadder = async (page, unitSystem) => {
   await pressButton(page, "No");
 };
 
-for (const unitSystem of ["metric", "imperial"]) {
-  const selectValue = (metric, imperial) => (unitSystem === "metric" ? metric : imperial);
+for (const { unitSystem, selectValue } of UNIT_SYSTEM_CASES) {
   const distanceUnit = selectValue("m", "yd");
   const velocityUnit = selectValue("m/s", "fps");
   const groupSize = selectValue("20.0 mm", "0.72 in");
@@ -84,12 +93,12 @@ for (const unitSystem of ["metric", "imperial"]) {
       await startTest(page, unitSystem, "OCW");
 
       await tapTarget(page, 16, -8);
-      await expect(page.getByLabel("Angle — MOA")).toBeVisible();
+      await expect(getVisibleByLabel(page, "Angle — MOA")).toBeVisible();
       await tapTarget(page, 64, -72);
 
-      await expect(page.getByLabel(`Group ${groupSize}`, { exact: true })).toBeVisible();
+      await expect(getVisibleByLabel(page, `Group ${groupSize}`, { exact: true })).toBeVisible();
       await expect(
-        page.getByLabel(selectValue("Centre R10 U10 mm", "Centre R0.36 U0.36 in")),
+        getVisibleByLabel(page, selectValue("Centre R10 U10 mm", "Centre R0.36 U0.36 in")),
       ).toBeVisible();
     });
 
@@ -97,11 +106,11 @@ for (const unitSystem of ["metric", "imperial"]) {
       await startTest(page, unitSystem, "Ladder");
 
       await saveLadderCharges(page, [40, 0]);
-      await expect(page.getByLabel("Charge 3 of 3: 40.7 gr")).toBeVisible();
-      await expect(page.getByText(PHOTO_QUESTION)).toBeHidden();
+      await expect(getVisibleByLabel(page, "Charge 3 of 3: 40.7 gr")).toBeVisible();
+      await expect(getVisibleByText(page, PHOTO_QUESTION)).toBeHidden();
       await saveLadderCharges(page, [-40]);
 
-      await expect(page.getByText(PHOTO_QUESTION)).toBeVisible();
+      await expect(getVisibleByText(page, PHOTO_QUESTION)).toBeVisible();
     });
 
     test("shows each charge's group, vertical spread, average and SD", async ({ page }) => {
@@ -112,7 +121,8 @@ for (const unitSystem of ["metric", "imperial"]) {
         `Charge 40.4 gr, Avg 1100 ${velocityUnit}, SD 3.5 ${velocityUnit}, ES 5 ${velocityUnit}, Group ${groupSize}, Group 0.69 MOA`,
       );
       await expect(
-        page.getByLabel(
+        getVisibleByLabel(
+          page,
           `Vertical spread against charge: from ${selectValue("16 to 16 mm", "0.6 to 0.6 in")}`,
         ),
       ).toBeVisible();
@@ -121,8 +131,10 @@ for (const unitSystem of ["metric", "imperial"]) {
     test("suggests the three charges whose centres shift least", async ({ page }) => {
       await recordLadder(page, unitSystem);
 
-      await expect(page.getByText("40.4–41.0", { exact: true })).toBeInViewport();
-      await expect(page.getByText(`moves ${selectValue("30.0 mm", "1.08 in")}`)).toBeInViewport();
+      await expect(getVisibleByText(page, "40.4–41.0", { exact: true })).toBeInViewport();
+      await expect(
+        getVisibleByText(page, `moves ${selectValue("30.0 mm", "1.08 in")}`),
+      ).toBeInViewport();
     });
 
     test("plans an OCW over a Ladder's node at a distance of 100", async ({ page }) => {
@@ -160,11 +172,11 @@ for (const unitSystem of ["metric", "imperial"]) {
 
       await page.setContent(await exportReportHtml(page));
 
-      await expect(page.getByText(`200 ${distanceUnit}`, { exact: true })).toHaveCSS(
+      await expect(getVisibleByText(page, `200 ${distanceUnit}`, { exact: true })).toHaveCSS(
         "font-weight",
         "700",
       );
-      await expect(page.getByText(POWDER, { exact: true })).toBeVisible();
+      await expect(getVisibleByText(page, POWDER, { exact: true })).toBeVisible();
       await expect(page.getByRole("cell", { name: "0.34", exact: true })).toHaveCount(3);
       await expect(page.locator("svg")).toHaveCount(3);
       await expect(page.getByRole("figure")).toHaveText(["40.1 gr", "40.45 gr", "40.7 gr"]);
@@ -181,7 +193,7 @@ for (const unitSystem of ["metric", "imperial"]) {
       await pressSegment(page, selectValue("Imperial", "Metric"));
       await openTab(page, "Load Dev");
 
-      await expect(page.getByLabel(`Distance shot 100 ${distanceUnit}`)).toBeVisible();
+      await expect(getVisibleByLabel(page, `Distance shot 100 ${distanceUnit}`)).toBeVisible();
       await expect(getButton(page, /^Charge 40\.1 gr/)).toHaveAccessibleName(
         `Charge 40.1 gr, Velocities ${selectValue("1000 — — fps, Group 0.79 in", "305 — — m/s, Group 18.3 mm")}`,
       );

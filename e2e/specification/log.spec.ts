@@ -1,6 +1,14 @@
-import { fillFields, openTab, pressButton, pressSegment, selectOption } from "../actions";
+import {
+  fillFields,
+  getVisibleByLabel,
+  getVisibleByText,
+  openTab,
+  pressButton,
+  pressSegment,
+  selectOption,
+} from "../actions";
 import { expect, test } from "../fixtures";
-import { addFirstRifle, addVenue, startSession } from "../logActions";
+import { addRifleWithLoad, addVenue, startSession } from "../logActions";
 
 // MOA = in / (yd / 100 × 1.047) and MIL = mm / m. A tenth of a degree of latitude is 11.1 km.
 const CASES = {
@@ -64,11 +72,11 @@ for (const [unitSystem, expected] of Object.entries(CASES)) {
     });
 
     test("a session keeps every field after a restart", async ({ page }) => {
-      await addFirstRifle(page, unitSystem);
+      await addRifleWithLoad(page, unitSystem);
       await openTab(page, "Log");
       await startSession(page, "Moor Range", 30);
       await pressButton(page, /^Date:/);
-      await page.getByLabel("Pick a date").fill("2020-05-17");
+      await getVisibleByLabel(page, "Pick a date").fill("2020-05-17");
       await pressButton(page, "Done");
       await fillFields(page, { "Distance 1": "300" });
       await pressButton(page, "Add a group");
@@ -93,13 +101,13 @@ for (const [unitSystem, expected] of Object.entries(CASES)) {
         `Temperature: -5 ${expected.temperatureUnit}`,
         "View photo 1",
       ]) {
-        await expect(page.getByLabel(label, { exact: true })).toBeVisible();
+        await expect(getVisibleByLabel(page, label, { exact: true })).toBeVisible();
       }
-      await expect(page.getByText("Cold bore high")).toBeVisible();
+      await expect(getVisibleByText(page, "Cold bore high")).toBeVisible();
     });
 
     test("the sessions are filtered by rifle and by venue", async ({ page }) => {
-      await addFirstRifle(page, unitSystem);
+      await addRifleWithLoad(page, unitSystem);
       await openTab(page, "Log");
       await startSession(page, "Moor Range", 30);
       await pressButton(page, "Save session");
@@ -117,7 +125,7 @@ for (const [unitSystem, expected] of Object.entries(CASES)) {
     });
 
     test("a field entry keeps every field after a restart", async ({ page }) => {
-      await addFirstRifle(page, unitSystem);
+      await addRifleWithLoad(page, unitSystem);
       await recordLocatedMiss(page);
 
       await page.reload();
@@ -147,7 +155,7 @@ for (const [unitSystem, expected] of Object.entries(CASES)) {
     test("the venues stay in alphabetical order", async ({ page }) => {
       await sortTwoVenues(page);
 
-      await expect(page.getByText(/^Location access is off/)).toBeVisible();
+      await expect(getVisibleByText(page, /^Location access is off/)).toBeVisible();
       await expect
         .poll(() => listVenueLabels(page))
         .toEqual(["Far range · Range", `Near wood · Field · up to 250 ${distanceUnit}`]);
@@ -179,5 +187,7 @@ test("a session keeps its typed unit when the unit system changes", async ({ pag
   await pressButton(page, "Save session");
 
   // 76.2 mm at 300 m are 0.254 MIL.
-  await expect(page.getByLabel(/^Range 300 m, Shots 5, Size 3 in, .* MIL 0\.25$/)).toBeVisible();
+  await expect(
+    getVisibleByLabel(page, /^Range 300 m, Shots 5, Size 3 in, .* MIL 0\.25$/),
+  ).toBeVisible();
 });

@@ -1,31 +1,44 @@
-import { fillFields, getField, pressButton, pressSegment, selectOption } from "../actions";
+import {
+  fillFields,
+  getField,
+  getVisibleByLabel,
+  getVisibleByText,
+  pressButton,
+  pressSegment,
+  selectOption,
+} from "../actions";
 import { expect, test } from "../fixtures";
 import {
-  addRifle,
   expectQuantities,
   fillReferenceLoad,
   fillSheet,
+  installWithRifle,
   solveReferenceCase,
 } from "../solverActions";
+import { UNIT_SYSTEM_CASES } from "./unitSystemCases";
 
-for (const unitSystem of ["metric", "imperial"]) {
-  const selectValue = (metric, imperial) => (unitSystem === "metric" ? metric : imperial);
-
+for (const { unitSystem, selectValue } of UNIT_SYSTEM_CASES) {
   test.describe(`Solver home, ${unitSystem}`, () => {
     test("shows every output after a restart", async ({ page }) => {
       await solveReferenceCase(page, unitSystem);
 
       await page.reload();
 
-      await expectQuantities(page.getByLabel(/^Drop · dial UP: 3\.4 MIL, 34 clicks, 11\.8 MOA/), [
-        selectValue("171.85 cm", "67.66 in"),
+      await expectQuantities(
+        getVisibleByLabel(page, /^Drop · dial UP: 3\.4 MIL, 34 clicks, 11\.8 MOA/),
+        [selectValue("171.85 cm", "67.66 in")],
+      );
+      await expectQuantities(
+        getVisibleByLabel(page, /^Windage · RIGHT: 1\.1 MIL, 11 clicks, 3\.6 MOA/),
+        [selectValue("52.92 cm", "20.83 in")],
+      );
+      await expectQuantities(getVisibleByLabel(page, /^Velocity/), [
+        selectValue("568 m/s", "1862 fps"),
       ]);
-      await expectQuantities(page.getByLabel(/^Windage · RIGHT: 1\.1 MIL, 11 clicks, 3\.6 MOA/), [
-        selectValue("52.92 cm", "20.83 in"),
+      await expectQuantities(getVisibleByLabel(page, /^Energy/), [
+        selectValue("1753 J", "1293 ft·lbf"),
       ]);
-      await expectQuantities(page.getByLabel(/^Velocity/), [selectValue("568 m/s", "1862 fps")]);
-      await expectQuantities(page.getByLabel(/^Energy/), [selectValue("1753 J", "1293 ft·lbf")]);
-      await expect(page.getByLabel("Flight time 0.72 s")).toBeInViewport();
+      await expect(getVisibleByLabel(page, "Flight time 0.72 s")).toBeInViewport();
     });
 
     test("halves the drift for a wind from 11 o'clock", async ({ page }) => {
@@ -34,13 +47,13 @@ for (const unitSystem of ["metric", "imperial"]) {
       await fillSheet(page, /^Wind:/, { "Wind direction": "330" });
 
       // sin 330° × 529.2 mm ÷ 500 m is −0.53 MIL.
-      await expect(page.getByLabel(/^Windage · LEFT: 0\.5 MIL, 5 clicks/)).toBeVisible();
-      await expect(page.getByRole("button", { name: /^Wind: .*11 o'clock$/ })).toBeVisible();
+      await expect(getVisibleByLabel(page, /^Windage · LEFT: 0\.5 MIL, 5 clicks/)).toBeVisible();
+      await expect(page.getByRole("button", { name: /^Wind: .*11\so'clock$/ })).toBeVisible();
     });
 
     // py-ballisticcalc gives 2389.2 mm of drop and 636.1 m/s at 600 m.
     test("solves in other air than that of the zero", async ({ page }) => {
-      await addRifle(page, unitSystem, selectValue("50", "1.969"));
+      await installWithRifle(page, unitSystem, selectValue("50", "1.969"));
       await fillFields(page, {
         Weight: "140",
         Name: "140 gr",
@@ -61,14 +74,18 @@ for (const unitSystem of ["metric", "imperial"]) {
         Altitude: selectValue("3000", "9843"),
       });
 
-      await expectQuantities(page.getByLabel(/^Drop/), [selectValue("238.9 cm", "94.06 in")]);
-      await expectQuantities(page.getByLabel(/^Velocity/), [selectValue("636 m/s", "2087 fps")]);
+      await expectQuantities(getVisibleByLabel(page, /^Drop/), [
+        selectValue("238.9 cm", "94.06 in"),
+      ]);
+      await expectQuantities(getVisibleByLabel(page, /^Velocity/), [
+        selectValue("636 m/s", "2087 fps"),
+      ]);
     });
 
     // Exbal gives 6324.6 mm of drop at 800 yd (731.52 m).
     test("takes the BC from the band that the velocity meets", async ({ page }) => {
       const air = { Humidity: "78", "Station pressure": selectValue("1000", "29.53") };
-      await addRifle(page, unitSystem, selectValue("38.1", "1.5"));
+      await installWithRifle(page, unitSystem, selectValue("38.1", "1.5"));
       await selectOption(page, "Drag model", "G1");
       for (let bandIndex = 0; bandIndex < 3; bandIndex += 1) {
         await pressButton(page, "Add a multi-BC band");
@@ -90,7 +107,7 @@ for (const unitSystem of ["metric", "imperial"]) {
       await fillFields(page, { "Target distance": selectValue("731.52", "800") });
       await fillSheet(page, /^Air/, air);
 
-      await expectQuantities(page.getByLabel(/^Drop/), [selectValue("632.5 cm", "249 in")]);
+      await expectQuantities(getVisibleByLabel(page, /^Drop/), [selectValue("632.5 cm", "249 in")]);
     });
 
     test("puts the path at the zero height at the zero distance", async ({ page }) => {
@@ -99,7 +116,7 @@ for (const unitSystem of ["metric", "imperial"]) {
 
       await pressButton(page, "Save load");
 
-      await expect(page.getByLabel(/^Drop/)).toHaveAccessibleName(
+      await expect(getVisibleByLabel(page, /^Drop/)).toHaveAccessibleName(
         `Drop · dial DOWN: 0.5 MIL, 5 clicks, 1.7 MOA, ${selectValue("5.0 cm", "1.8 in")}`,
       );
     });
@@ -113,7 +130,8 @@ for (const unitSystem of ["metric", "imperial"]) {
       await pressSegment(page, "MOA");
 
       await expectQuantities(
-        page.getByLabel(
+        getVisibleByLabel(
+          page,
           `Range ${selectValue("500 m", "546.8 yd")}, Drop U 11.8 MOA, Windage R 3.6 MOA`,
         ),
         selectValue(["568 m/s", "1753 J"], ["1862 fps", "1293 ft·lbf"]),
@@ -126,7 +144,7 @@ for (const unitSystem of ["metric", "imperial"]) {
 
       await fillFields(page, { "Out to": selectValue("2001", "2188") });
 
-      await expect(page.getByText(/^Enter a distance/)).toContainText(
+      await expect(getVisibleByText(page, /^Enter a distance/)).toContainText(
         selectValue("to 2000 m.", "to 2187 yd."),
       );
     });
@@ -136,10 +154,10 @@ for (const unitSystem of ["metric", "imperial"]) {
 
       await pressButton(page, "Chart");
 
-      await expectQuantities(page.getByLabel(/^Chart of the path/), [
+      await expectQuantities(getVisibleByLabel(page, /^Chart of the path/), [
         selectValue("-171.85 cm", "-67.66 in"),
       ]);
-      await expectQuantities(page.getByLabel(/^Chart of the drift: .* left/), [
+      await expectQuantities(getVisibleByLabel(page, /^Chart of the drift: .* left/), [
         selectValue("52.92 cm", "20.83 in"),
       ]);
     });
@@ -147,10 +165,13 @@ for (const unitSystem of ["metric", "imperial"]) {
 
   test.describe(`editors, ${unitSystem}`, () => {
     test("a sight height above 150 mm blocks saving", async ({ page }) => {
-      await addRifle(page, unitSystem, selectValue("151", "5.91"));
+      await installWithRifle(page, unitSystem, selectValue("151", "5.91"));
 
       await expect(
-        page.getByText(`Enter a sight height from 0 to ${selectValue("150 mm", "5.905 in")}.`),
+        getVisibleByText(
+          page,
+          `Enter a sight height from 0 to ${selectValue("150 mm", "5.905 in")}.`,
+        ),
       ).toBeInViewport();
     });
 
@@ -165,7 +186,7 @@ for (const unitSystem of ["metric", "imperial"]) {
 
       await pressButton(page, "Save load");
 
-      await expect(page.getByText(/^Enter an? /)).toHaveText([
+      await expect(getVisibleByText(page, /^Enter an? /)).toHaveText([
         "Enter a length from 0.100 to 3.000 in.",
         `Enter a velocity from ${selectValue("50 to 1500 m/s", "164.1 to 4921 fps")}.`,
         "Enter a BC from 0.010 to 1.200.",
@@ -183,7 +204,7 @@ for (const unitSystem of ["metric", "imperial"]) {
       await openLoadEditor();
       await fillFields(page, { "Zero distance": "200", "Zero height": "2.810" });
       await pressButton(page, "Save load");
-      await expect(page.getByLabel(/^Selected load/)).toHaveAccessibleName(
+      await expect(getVisibleByLabel(page, /^Selected load/)).toHaveAccessibleName(
         selectValue(/zero 200 m$/, /zero 200 yd$/),
       );
 

@@ -1,6 +1,14 @@
-import { fillFields, getField, openTab, pressButton, pressSegment } from "../actions";
+import {
+  fillFields,
+  getField,
+  getVisibleByLabel,
+  openTab,
+  pressButton,
+  pressSegment,
+} from "../actions";
 import { expect, test } from "../fixtures";
 import { expectQuantities, fillSheet, solveReferenceCase } from "../solverActions";
+import { UNIT_SYSTEM_CASES } from "./unitSystemCases";
 
 /** Converter, then two fields with equal values. The angles follow the specification's formulas. */
 const CONVERSIONS = [
@@ -15,16 +23,14 @@ const CONVERSIONS = [
   ["Temperature", ["Celsius", "-20"], ["Fahrenheit", "-4"]],
 ];
 
-for (const unitSystem of ["metric", "imperial"]) {
-  const selectValue = (metric, imperial) => (unitSystem === "metric" ? metric : imperial);
-
+for (const { unitSystem, selectValue } of UNIT_SYSTEM_CASES) {
   test.describe(`tools, ${unitSystem}`, () => {
     test("the target shows the impact of the solver's inputs", async ({ page }) => {
       await solveReferenceCase(page, unitSystem);
 
       await pressButton(page, "Target");
 
-      await expectQuantities(page.getByLabel(/^From centre .* left$/), [
+      await expectQuantities(getVisibleByLabel(page, /^From centre .* left$/), [
         selectValue("52.92 cm", "20.83 in"),
       ]);
     });
@@ -35,12 +41,15 @@ for (const unitSystem of ["metric", "imperial"]) {
       await pressButton(page, /^Wind Effect/);
 
       await fillFields(page, { "Speed from": "4", "Up to": "20" });
-      await fillSheet(page, /^From 3 o'clock/, { "Wind direction": "270" });
+      await fillSheet(page, /^From 3\so'clock/, { "Wind direction": "270" });
       await pressSegment(page, selectValue("cm", "in"));
 
       // Lag drift is proportional to the wind, and is 529.2 mm in 4 m/s (8.948 mph).
       await expectQuantities(
-        page.getByLabel(selectValue(/^500 m, 16 m\/s: .* right/, /^546\.8 yd, 16 mph: .* right/)),
+        getVisibleByLabel(
+          page,
+          selectValue(/^500 m, 16 m\/s: .* right/, /^546\.8 yd, 16 mph: .* right/),
+        ),
         [selectValue("211.7 cm", "37.25 in")],
       );
     });
