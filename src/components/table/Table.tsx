@@ -24,21 +24,35 @@ const HEADER_LINES = [
   { field: "unit", variant: "caption" },
 ] as const;
 
+/** The props of a cell are primitive, so a row renders only the cells that change. */
+type CellProps = { text?: string; columnIndex: number; flex?: number };
+
+type HeaderCellProps = CellProps & { variant: (typeof HEADER_LINES)[number]["variant"] };
+
+const HeaderCell = ({ text, columnIndex, flex, variant }: HeaderCellProps): ReactElement => (
+  <Text
+    variant={variant}
+    tone="muted"
+    maxFontSizeMultiplier={1}
+    style={getColumnStyle(columnIndex, flex)}
+  >
+    {text}
+  </Text>
+);
+
 export const TableHeader = ({ columns }: { columns: readonly TableColumn[] }): ReactElement => (
   <View className="border-b-2 border-border px-2 pb-1.5" aria-hidden>
     {HEADER_LINES.filter(({ field }) => columns.some((column) => column[field])).map(
       ({ field, variant }) => (
         <View key={field} className="flex-row items-end">
           {columns.map((column, index) => (
-            <Text
+            <HeaderCell
               key={index}
+              text={column[field]}
               variant={variant}
-              tone="muted"
-              maxFontSizeMultiplier={1}
-              style={getColumnStyle(index, column.flex)}
-            >
-              {column[field]}
-            </Text>
+              columnIndex={index}
+              flex={column.flex}
+            />
           ))}
         </View>
       ),
@@ -46,24 +60,16 @@ export const TableHeader = ({ columns }: { columns: readonly TableColumn[] }): R
   </View>
 );
 
-type CellProps = {
-  text: string;
-  columnIndex: number;
-  flex?: number;
-  tone?: Tone;
-  isInverse: boolean;
-  isCompact: boolean;
-};
+type BodyCellProps = CellProps & { tone?: Tone; isInverse: boolean; isCompact: boolean };
 
-/** Its props are primitive, so a row renders only the cells that change. */
-const TableCell = ({
+const BodyCell = ({
   text,
   columnIndex,
   flex,
   tone,
   isInverse,
   isCompact,
-}: CellProps): ReactElement => (
+}: BodyCellProps): ReactElement => (
   <Text
     variant={isInverse ? "strong" : "table"}
     tone={isInverse ? "background" : tone}
@@ -95,7 +101,7 @@ export const TableRow = ({
   const rowClass = `flex-row items-center border-b border-border/50 px-2 py-1 ${ROW_CLASSES[highlight]}`;
 
   const content = columns.map((column, index) => (
-    <TableCell
+    <BodyCell
       key={index}
       text={cells[index]}
       columnIndex={index}

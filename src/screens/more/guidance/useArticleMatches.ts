@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from "react";
+import { useEffect } from "react";
 
 import { isBlank } from "../../../validation";
 import { type ArticleMatch, createArticleSearch } from "./createArticleSearch";
@@ -11,14 +11,12 @@ type ArticleSearch = ReturnType<typeof createArticleSearch>;
 let cachedSearch: ArticleSearch | undefined;
 const getArticleSearch = (): ArticleSearch => (cachedSearch ??= createArticleSearch());
 
-/** `undefined` for a blank `query`. The result follows one render later, so typing never waits. */
+/** `undefined` for a blank `query`. */
 export const useArticleMatches = (query: string): ArticleMatch[] | undefined => {
-  const deferredQuery = useDeferredValue(query);
-
   useEffect(() => {
     const timer = setTimeout(getArticleSearch, INDEXING_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  return isBlank(deferredQuery) ? undefined : getArticleSearch()(deferredQuery);
+  return isBlank(query) ? undefined : getArticleSearch()(query);
 };
