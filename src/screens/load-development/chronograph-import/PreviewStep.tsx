@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
+  type ChronographReading,
   createDefaultMapping,
   createReadings,
   type LoadTestRecords,
@@ -24,6 +25,14 @@ import { MappingModeControl } from "./MappingModeControl";
 import { PlanNotices } from "./PlanNotices";
 import { ReadingRow } from "./ReadingRow";
 import { type PreviewCallbacks, usePreviewActions } from "./usePreviewActions";
+
+/** As `ListHeaderComponent`, its height would add to the rows that are drawn below the viewport. */
+const HEADER_ITEM = "header";
+
+type Item = ChronographReading | typeof HEADER_ITEM;
+
+const getItemKey = (item: Item): string => (item === HEADER_ITEM ? item : String(item.id));
+const getItemType = (item: Item): string => (item === HEADER_ITEM ? item : "reading");
 
 type Props = Pick<LoadTestRecords, "test" | "charges"> &
   PreviewCallbacks & {
@@ -82,6 +91,16 @@ export const PreviewStep = ({
     </View>
   );
 
+  const renderReading = (reading: ChronographReading, index: number): ReactElement => (
+    <ReadingRow
+      reading={reading}
+      isFirstInSeries={readings[index - 1]?.seriesIndex !== reading.seriesIndex}
+      seriesName={hasSeveralSeries ? series[reading.seriesIndex].name : undefined}
+      target={plan.targetsByReadingId.get(reading.id)}
+      onUpdate={setReadings}
+    />
+  );
+
   return (
     <Screen
       title={t("chronograph.title")}
@@ -95,19 +114,13 @@ export const PreviewStep = ({
         />
       }
     >
-      <RecyclingList
-        data={readings}
-        keyExtractor={({ id }) => String(id)}
-        ListHeaderComponent={header}
-        renderItem={({ item, index }) => (
-          <ReadingRow
-            reading={item}
-            isFirstInSeries={readings[index - 1]?.seriesIndex !== item.seriesIndex}
-            seriesName={hasSeveralSeries ? series[item.seriesIndex].name : undefined}
-            target={plan.targetsByReadingId.get(item.id)}
-            onUpdate={setReadings}
-          />
-        )}
+      <RecyclingList<Item>
+        data={[HEADER_ITEM, ...readings]}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={({ item, index }) =>
+          item === HEADER_ITEM ? header : renderReading(item, index - 1)
+        }
       />
     </Screen>
   );
