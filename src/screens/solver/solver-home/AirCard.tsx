@@ -35,7 +35,7 @@ export const AirCard = ({ onPress }: Props): ReactElement => {
       <Text variant="label" tone="muted">
         {title}
       </Text>
-      <View className="flex-row flex-wrap gap-x-4">
+      <View aria-hidden className="flex-row flex-wrap gap-x-4">
         <Readout
           value={errors.temperature ? NO_VALUE : draft.temperature.text}
           unit={draft.temperature.unit}

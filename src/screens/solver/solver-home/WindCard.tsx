@@ -23,7 +23,7 @@ export const WindCard = ({ onPress }: Props): ReactElement => {
       tone={errors.windSpeed || errors.windDirection ? "danger" : "border"}
       className="grow basis-[160px] flex-row items-center justify-between py-2 pr-2"
     >
-      <View className="flex-1 self-start">
+      <View aria-hidden className="flex-1 self-start">
         <Readout
           label={title}
           tone="wind"
