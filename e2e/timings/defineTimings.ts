@@ -5,8 +5,8 @@ import { createTimer } from "./createTimer";
 import { installFrameRecorder } from "./frameRecorder";
 
 const PAGE_LOAD_COUNT = 4;
-/** Lets `preloadCollections` finish. `npm run bench -- log` times a list that is not preloaded. */
-const PRELOAD_DELAY_MS = 4000;
+/** Lets `preloadCollections` and `useTabPreloading` finish. */
+const PRELOAD_DELAY_MS = 9000;
 
 /** The minimum is the figure that other load on the host affects least. */
 const formatDurations = (timings) =>

@@ -1,10 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme } from "nativewind";
 import { StatusBar, useColorScheme } from "react-native";
+import { Path } from "react-native-svg";
 
-import { pressSegment, pressSwitch } from "../../test/actions";
+import { openTab, pressSegment, pressSwitch } from "../../test/actions";
 import { renderMoreScreen } from "../../test/flows/more";
+import { PALETTES } from "../theme";
 
 jest.mock("expo-system-ui", () => ({ setBackgroundColorAsync: jest.fn(async () => undefined) }));
 
@@ -26,6 +28,18 @@ it.each([
     override: setColorScheme.mock.lastCall[0],
     barStyle: screen.UNSAFE_getByType(StatusBar).props.barStyle,
   }).toEqual(expected);
+});
+
+it("recolours the icons of a screen that was covered during the change", async () => {
+  await renderMoreScreen(/^Settings/);
+  await pressSegment("Night");
+
+  await openTab("Solver");
+
+  const paths = within(screen.getByLabelText("Add rifle")).UNSAFE_getAllByType(Path);
+  expect(new Set(paths.map(({ props }) => props.stroke))).toEqual(
+    new Set([PALETTES.night.background]),
+  );
 });
 
 it("draws scanlines only after they are switched on", async () => {
