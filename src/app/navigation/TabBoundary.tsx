@@ -1,6 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useDeferredValue } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+
+import { DeferredContent } from "../../components";
 
 type Props = { children: ReactNode };
 
@@ -10,12 +12,15 @@ type Props = { children: ReactNode };
  */
 export const TabBoundary = ({ children }: Props): ReactElement => {
   const isFocused = useIsFocused();
-  const isMounted = useDeferredValue(true, isFocused);
 
   const renderFallback = ({ error }: FallbackProps): null => {
     if (isFocused) throw error;
     return null;
   };
 
-  return <ErrorBoundary fallbackRender={renderFallback}>{isMounted && children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary fallbackRender={renderFallback}>
+      <DeferredContent isDeferred={!isFocused}>{children}</DeferredContent>
+    </ErrorBoundary>
+  );
 };

@@ -1,9 +1,10 @@
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
 import { useAppTheme, useDatabaseValue } from "../../hooks";
 import { areCollectionsPreloaded } from "../../services/storage";
+import { DeferredContent } from "../deferred-content/DeferredContent";
 
 type Props = { children: ReactNode };
 
@@ -12,11 +13,16 @@ export const DeferredLogContent = ({ children }: Props): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isPreloaded = useDatabaseValue(areCollectionsPreloaded);
-  if (useDeferredValue(true, isPreloaded)) return children;
 
-  return (
+  const spinner = (
     <View className="grow items-center justify-center py-6">
       <ActivityIndicator color={colors.accent} aria-label={t("log.loading")} />
     </View>
+  );
+
+  return (
+    <DeferredContent isDeferred={!isPreloaded} fallback={spinner}>
+      {children}
+    </DeferredContent>
   );
 };
