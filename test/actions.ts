@@ -5,7 +5,9 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 const FRAME_MS = 17;
 
-export const advanceFrame = () => act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+export const advanceFrame = () => advanceTime(FRAME_MS);
 
 const pressRole = (role) => async (name) => {
   await userEvent.press(screen.getByRole(role, { name }));

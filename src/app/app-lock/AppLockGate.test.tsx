@@ -1,8 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
-import { fillFields, getField, pressButton } from "../../../test/actions";
+import { advanceTime, fillFields, getField, pressButton } from "../../../test/actions";
 import { addProfile } from "../../../test/factories/profile";
 import { changeAppState } from "../../../test/flows/appState";
 import { openLoadEditor, openRifleDetail, renderSolver } from "../../../test/flows/solver";
@@ -138,7 +138,7 @@ it("hides an open dialog", async () => {
 it("locks after a lost store is restored from its snapshot", async () => {
   const { services } = await renderWithLock();
   await changeAppState("background");
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
   for (const key of services.keyValueStore.getAllKeys()) services.keyValueStore.remove(key);
   await restartApp(services);
 

@@ -1,13 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { range } from "d3-array";
 
-import { fillFields, openTab, pressButton } from "../../../test/actions";
+import { advanceTime, fillFields, openTab, pressButton } from "../../../test/actions";
 import { renderSolver } from "../../../test/flows/solver";
 import { LOAD_DEVELOPMENT_SCREENS } from "./loadDevelopmentScreens";
 
 const OTHER_TAB_TITLES = ["Load Dev", "Log", "Tools", "More"];
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const preloadAllTabs = async () => {
   for (let index = 0; index < OTHER_TAB_TITLES.length; index += 1) await advanceTime(1000);
