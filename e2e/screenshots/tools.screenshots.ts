@@ -42,7 +42,7 @@ defineScreenshots("tools wind", { data: "sample" }, async (page, capture) => {
   await fillFields(page, { "Up to": "40" });
   await getVisibleByText(page, "Tap a cell to see that impact.").scrollIntoViewIfNeeded();
   await capture("wind-grid-strongest");
-  await pressButton(page, /^From 3\so'clock/);
+  await pressButton(page, /^From 3 o'clock/);
   await fillFields(page, { "Wind direction": "0" });
   await capture("wind-direction");
   await pressButton(page, "Done");

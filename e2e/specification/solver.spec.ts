@@ -48,7 +48,7 @@ for (const { unitSystem, selectValue } of UNIT_SYSTEM_CASES) {
 
       // sin 330° × 529.2 mm ÷ 500 m is −0.53 MIL.
       await expect(getVisibleByLabel(page, /^Windage · LEFT: 0\.5 MIL, 5 clicks/)).toBeVisible();
-      await expect(page.getByRole("button", { name: /^Wind: .*11\so'clock$/ })).toBeVisible();
+      await expect(page.getByRole("button", { name: /^Wind: .*11 o'clock$/ })).toBeVisible();
     });
 
     // py-ballisticcalc gives 2389.2 mm of drop and 636.1 m/s at 600 m.

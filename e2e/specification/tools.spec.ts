@@ -41,7 +41,7 @@ for (const { unitSystem, selectValue } of UNIT_SYSTEM_CASES) {
       await pressButton(page, /^Wind Effect/);
 
       await fillFields(page, { "Speed from": "4", "Up to": "20" });
-      await fillSheet(page, /^From 3\so'clock/, { "Wind direction": "270" });
+      await fillSheet(page, /^From 3 o'clock/, { "Wind direction": "270" });
       await pressSegment(page, selectValue("cm", "in"));
 
       // Lag drift is proportional to the wind, and is 529.2 mm in 4 m/s (8.948 mph).
