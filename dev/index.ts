@@ -1,5 +1,3 @@
-import "./browser/detachedScreens.css";
-
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 

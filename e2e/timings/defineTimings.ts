@@ -5,8 +5,6 @@ import { createTimer } from "./createTimer";
 import { installFrameRecorder } from "./frameRecorder";
 
 const PAGE_LOAD_COUNT = 4;
-/** Lets `preloadCollections` and `useTabPreloading` finish. */
-const PRELOAD_DELAY_MS = 9000;
 
 /** The minimum is the figure that other load on the host affects least. */
 const formatDurations = (timings) =>
@@ -27,7 +25,6 @@ export const defineTimings = (title, visitScreens) => {
       for (let loadIndex = 0; loadIndex < PAGE_LOAD_COUNT; loadIndex += 1) {
         await page.goto(`/?data=${dataSet}`);
         await page.getByRole("heading").first().waitFor();
-        await page.waitForTimeout(PRELOAD_DELAY_MS);
         await visitScreens(page, timer);
       }
 

@@ -14,7 +14,6 @@ export * from "./useNameOptions";
 export * from "./useOverlays";
 export * from "./usePdfExport";
 export * from "./usePhotoCapture";
-export * from "./useProgressiveItems";
 export * from "./useRecordId";
 export * from "./useSelectedProfile";
 export * from "./useServices";

@@ -1,4 +1,3 @@
-export * from "./createNewestFirstSelector";
 export * from "./describeDistances";
 export * from "./describeOutcomes";
 export * from "./filterSessions";
@@ -7,5 +6,6 @@ export * from "./formatTravelDistance";
 export * from "./listMonthItems";
 export type { LogRecord } from "./logRecord";
 export * from "./sessionGroups";
+export * from "./sortNewestFirst";
 export * from "./sortVenues";
 export * from "./sumRounds";

@@ -10,24 +10,18 @@ export const isLogMonth = <Entry extends LogRecord>(
   item: MonthItem<Entry>,
 ): item is LogMonth<Entry> => "records" in item;
 
-/**
- * The first `maximumCount` of `records`, which are sorted newest first, each month preceded by its
- * header item. A header holds all records of its month, also those past `maximumCount`.
- */
+/** `records`, which are sorted newest first, with a header item before each month. */
 export const listMonthItems = <Entry extends LogRecord>(
   records: readonly Entry[],
-  maximumCount: number,
 ): MonthItem<Entry>[] => {
   const items: MonthItem<Entry>[] = [];
   let startIndex = 0;
 
-  while (startIndex < Math.min(records.length, maximumCount)) {
+  while (startIndex < records.length) {
     const monthStart = startOfMonth(getLogTimestamp(records[startIndex])).toISOString();
     const endIndex = newestFirstBisector.right(records, monthStart, startIndex + 1);
-    items.push(
-      { id: monthStart, records: records.slice(startIndex, endIndex) },
-      ...records.slice(startIndex, Math.min(endIndex, maximumCount)),
-    );
+    const monthRecords = records.slice(startIndex, endIndex);
+    items.push({ id: monthStart, records: monthRecords }, ...monthRecords);
     startIndex = endIndex;
   }
   return items;

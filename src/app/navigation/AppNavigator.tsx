@@ -1,20 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, type ReactElement, useMemo } from "react";
 
 import { useAppTheme } from "../../hooks";
 import type { RouteName, TabRoutes } from "../../types";
 import { ALL_SCREENS } from "./allScreens";
-import { ScreenThemeProvider } from "./ScreenThemeProvider";
 import { TabBar } from "./TabBar";
-import { TabBoundary } from "./TabBoundary";
 import { TABS } from "./tabs";
-import { useTabPreloading } from "./useTabPreloading";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator();
@@ -25,11 +18,7 @@ const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
 
 const TabStack = ({ initialRouteName }: { initialRouteName: RouteName }): ReactElement => (
-  <Stack.Navigator
-    initialRouteName={initialRouteName}
-    screenOptions={STACK_OPTIONS}
-    screenLayout={({ children }) => <ScreenThemeProvider>{children}</ScreenThemeProvider>}
-  >
+  <Stack.Navigator initialRouteName={initialRouteName} screenOptions={STACK_OPTIONS}>
     {Object.entries(ALL_SCREENS).map(([name, { component }]) => (
       <Stack.Screen key={name} name={name} component={component as ComponentType} />
     ))}
@@ -37,9 +26,6 @@ const TabStack = ({ initialRouteName }: { initialRouteName: RouteName }): ReactE
 );
 
 export const AppNavigator = (): ReactElement => {
-  const navigationRef = useNavigationContainerRef<TabRoutes>();
-  useTabPreloading(navigationRef);
-
   const { colors, colorScheme } = useAppTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -51,19 +37,11 @@ export const AppNavigator = (): ReactElement => {
   );
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
         {TABS.map(({ name, initialRouteName }) => (
           <Tab.Screen key={name} name={name}>
-            {() => (
-              <TabBoundary>
-                <TabStack initialRouteName={initialRouteName} />
-              </TabBoundary>
-            )}
+            {() => <TabStack initialRouteName={initialRouteName} />}
           </Tab.Screen>
         ))}
       </Tab.Navigator>

@@ -1,29 +1,24 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
 import { Icon, Text } from "../../components";
 
 type Props = { icon: LucideIcon; label: string; isSelected: boolean; onPress: () => void };
 
-export const TabButton = ({ icon, label, isSelected, onPress }: Props): ReactElement => {
-  const handlePress = useLatestCallback(onPress);
-
-  return (
-    <Pressable
-      role="tab"
-      aria-label={label}
-      aria-selected={isSelected}
-      onPress={handlePress}
-      className="flex-1 items-center gap-0.5 pb-1.5 pt-2 active:bg-accent/20"
-    >
-      <Icon icon={icon} tone={isSelected ? "accent" : "muted"} size={22} />
-      <View className={`px-0.5 ${isSelected ? "bg-accent" : ""}`}>
-        <Text variant="label" tone={isSelected ? "background" : "muted"} maxFontSizeMultiplier={1}>
-          {label}
-        </Text>
-      </View>
-    </Pressable>
-  );
-};
+export const TabButton = ({ icon, label, isSelected, onPress }: Props): ReactElement => (
+  <Pressable
+    role="tab"
+    aria-label={label}
+    aria-selected={isSelected}
+    onPress={onPress}
+    className="flex-1 items-center gap-0.5 pb-1.5 pt-2 active:bg-accent/20"
+  >
+    <Icon icon={icon} tone={isSelected ? "accent" : "muted"} size={22} />
+    <View className={`px-0.5 ${isSelected ? "bg-accent" : ""}`}>
+      <Text variant="label" tone={isSelected ? "background" : "muted"} maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+    </View>
+  </Pressable>
+);

@@ -1,17 +1,16 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { presortLogRecords, useDatabase } from "../../hooks";
+import { useDatabase } from "../../hooks";
 import {
   attemptCleanup,
   deleteInactiveGenerations,
   deleteTemporaryFiles,
-  preloadCollections,
   updateSnapshot,
 } from "../../services/storage";
 
 /**
- * On mount, deletes what the previous run left unfinished and starts to preload the records.
+ * On mount, deletes what the previous run left unfinished.
  * Updates the snapshot when the app goes to the background, and after an import, which deletes the
  * photos of the previous snapshot.
  */
@@ -21,7 +20,6 @@ export const useStorageMaintenance = (): void => {
   useEffect(() => {
     attemptCleanup(() => deleteInactiveGenerations(database));
     attemptCleanup(() => deleteTemporaryFiles(database.services.fileSystem));
-    return preloadCollections(database, () => presortLogRecords(database));
   }, [database]);
 
   useEffect(() => {

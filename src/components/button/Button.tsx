@@ -1,7 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
 import { useAppTheme } from "../../hooks";
 import { Icon } from "../icon/Icon";
@@ -40,7 +39,6 @@ export const Button = ({
   className = "",
 }: Props): ReactElement => {
   const { colors } = useAppTheme();
-  const handlePress = useLatestCallback(() => onPress());
   const { tone, containerClass } = VARIANTS[variant];
 
   return (
@@ -49,7 +47,7 @@ export const Button = ({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={handlePress}
+      onPress={() => onPress()}
       className={`min-h-12 flex-row items-center justify-center gap-1.5 border-2 px-1.5 py-1.5 ${containerClass} ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
       {isBusy && <ActivityIndicator color={colors[tone]} />}

@@ -1,7 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
 import { Icon } from "../icon/Icon";
 import type { Tone } from "../text/Text";
@@ -24,18 +23,14 @@ export const IconButton = ({
   hasBorder = true,
   isDisabled = false,
   className = "",
-}: Props): ReactElement => {
-  const handlePress = useLatestCallback(() => onPress());
-
-  return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      disabled={isDisabled}
-      onPress={handlePress}
-      className={`h-12 w-12 items-center justify-center active:bg-accent/20 ${hasBorder ? "border-2 border-border" : ""} ${isDisabled ? "opacity-40" : ""} ${className}`}
-    >
-      <Icon icon={icon} tone={tone} size={hasBorder ? 20 : 24} />
-    </Pressable>
-  );
-};
+}: Props): ReactElement => (
+  <Pressable
+    role="button"
+    aria-label={accessibilityLabel}
+    disabled={isDisabled}
+    onPress={() => onPress()}
+    className={`h-12 w-12 items-center justify-center active:bg-accent/20 ${hasBorder ? "border-2 border-border" : ""} ${isDisabled ? "opacity-40" : ""} ${className}`}
+  >
+    <Icon icon={icon} tone={tone} size={hasBorder ? 20 : 24} />
+  </Pressable>
+);

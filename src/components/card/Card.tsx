@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
 const BORDER_CLASSES = {
   border: "border-border",
@@ -28,7 +27,6 @@ export const Card = ({
   isSelected,
   className = "",
 }: Props): ReactElement => {
-  const handlePress = useLatestCallback(() => onPress?.());
   const cardClass = `border-2 bg-surface p-3 ${BORDER_CLASSES[tone]} ${className}`;
   if (!onPress) return <View className={cardClass}>{children}</View>;
 
@@ -37,7 +35,7 @@ export const Card = ({
       role="button"
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
-      onPress={handlePress}
+      onPress={() => onPress()}
       className={`${cardClass} active:bg-accent/20`}
     >
       {children}

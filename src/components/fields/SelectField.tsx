@@ -2,7 +2,6 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
 import { Platform, View } from "react-native";
 
-import { DeferredContent } from "../deferred-content/DeferredContent";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
 import { DialogPicker } from "./DialogPicker";
@@ -28,13 +27,7 @@ export const SelectField = <Value extends string>(props: SelectFieldProps<Value>
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={18} />
       </View>
-      {Platform.OS === "ios" ? (
-        <WheelPicker {...props} />
-      ) : (
-        <DeferredContent>
-          <DialogPicker {...props} />
-        </DeferredContent>
-      )}
+      {Platform.OS === "ios" ? <WheelPicker {...props} /> : <DialogPicker {...props} />}
     </FieldFrame>
   );
 };

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import useLatestCallback from "use-latest-callback";
 
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
 import { ThemedTextInput, type ThemedTextInputProps } from "./ThemedTextInput";
@@ -36,11 +35,10 @@ export const TextField = ({
   ...inputProps
 }: TextFieldProps): ReactElement => {
   const [isFocused, setIsFocused] = useState(false);
-  const handleChange = useLatestCallback(onChange);
-  const handleBlur = useLatestCallback(() => {
+  const handleBlur = (): void => {
     setIsFocused(false);
     onBlur?.();
-  });
+  };
 
   return (
     <FieldFrame
@@ -57,7 +55,7 @@ export const TextField = ({
         // A font size without a line height: iOS misplaces single-line input text that has one.
         className={`flex-1 py-2.5 pl-0.5 font-mono text-[17px] text-text ${accessory ? "pr-0.5" : "pr-2"} ${inputProps.multiline ? "min-h-28" : ""}`}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
-        onChangeText={handleChange}
+        onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
       />

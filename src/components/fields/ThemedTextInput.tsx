@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type Ref, useState } from "react";
+import { type ReactElement, type Ref, useState } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
 
 import { useAppTheme } from "../../hooks";
@@ -6,13 +6,13 @@ import { MAXIMUM_FONT_SCALE } from "../../theme";
 
 export type ThemedTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-export const ThemedTextInput = memo(function ThemedTextInput({
+export const ThemedTextInput = ({
   className = "",
   selectTextOnFocus = false,
   onFocus,
   onBlur,
   ...inputProps
-}: ThemedTextInputProps): ReactElement {
+}: ThemedTextInputProps): ReactElement => {
   const { colors, colorScheme } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -39,4 +39,4 @@ export const ThemedTextInput = memo(function ThemedTextInput({
       {...inputProps}
     />
   );
-});
+};

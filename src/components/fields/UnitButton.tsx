@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
 import type { Quantity, Unit } from "../../units";
 import { changeQuantityUnit, type QuantityRule } from "../../validation";
@@ -24,7 +23,7 @@ export const UnitButton = <U extends Unit>({
   const { t } = useTranslation();
   const [conversion, setConversion] = useState<{ source: Quantity<U>; result: Quantity<U> }>();
 
-  const selectNextUnit = useLatestCallback(() => {
+  const selectNextUnit = (): void => {
     const isUnedited =
       conversion?.result.text === value.text && conversion.result.unit === value.unit;
     const source = isUnedited ? conversion.source : value;
@@ -32,7 +31,7 @@ export const UnitButton = <U extends Unit>({
     const result = changeQuantityUnit(source, rule, nextUnit);
     setConversion({ source, result });
     onChange(result);
-  });
+  };
 
   return (
     <Pressable

@@ -1,15 +1,11 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { format } from "date-fns/format";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { isLogMonth, listMonthItems, type LogRecord, type MonthItem } from "../../analytics";
-import { useAppNavigation } from "../../hooks";
 import { RecyclingList } from "../recycling-list/RecyclingList";
 import { SectionHeader } from "../section-header/SectionHeader";
-
-/** FlashList lays out all of its items on each change, so it gets more only as the user scrolls. */
-const INITIAL_RECORD_COUNT = 20;
 
 type Props<Entry> = {
   /** Newest first. */
@@ -30,22 +26,11 @@ export const MonthList = <Entry extends LogRecord>({
   renderRecord,
   resetKey,
 }: Props<Entry>): ReactElement => {
-  const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<MonthItem<Entry>>>(null);
-  const [extent, setExtent] = useState({ resetKey, recordCount: INITIAL_RECORD_COUNT });
-  if (extent.resetKey !== resetKey) setExtent({ resetKey, recordCount: INITIAL_RECORD_COUNT });
-  const { recordCount } = extent;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
-
-  // The rows of a covered screen can measure no height, which would extend the list repeatedly.
-  const extendList = (): void => {
-    if (navigation.isFocused() && recordCount < records.length) {
-      setExtent({ resetKey, recordCount: 2 * recordCount });
-    }
-  };
 
   const renderItem = ({ item }: { item: MonthItem<Entry> }): ReactElement => (
     <View className="pb-3">
@@ -61,12 +46,10 @@ export const MonthList = <Entry extends LogRecord>({
     <View className="-mt-2 flex-1">
       <RecyclingList
         ref={listRef}
-        data={listMonthItems(records, recordCount)}
+        data={listMonthItems(records)}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        onEndReached={extendList}
-        onEndReachedThreshold={1}
       />
     </View>
   );

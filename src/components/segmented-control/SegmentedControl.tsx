@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
 import { useIsCompactLayout } from "../../hooks";
 import { NARROW_COLUMN_FONT_SCALE } from "../../theme";
@@ -16,7 +15,6 @@ type SegmentProps = {
 };
 
 const Segment = ({ label, isSelected, hasDivider, onSelect }: SegmentProps): ReactElement => {
-  const handlePress = useLatestCallback(() => !isSelected && onSelect());
   // In a compact layout, equal widths would wrap the longest label.
   const widthClass = useIsCompactLayout() ? "shrink grow px-1" : "flex-1";
 
@@ -26,7 +24,7 @@ const Segment = ({ label, isSelected, hasDivider, onSelect }: SegmentProps): Rea
       aria-label={label}
       aria-checked={isSelected}
       hitSlop={2}
-      onPress={handlePress}
+      onPress={() => !isSelected && onSelect()}
       className={`min-h-11 min-w-11 items-center justify-center ${widthClass} ${hasDivider ? "border-l-2 border-border" : ""} ${isSelected ? "bg-accent active:bg-accent/70" : "active:bg-accent/20"}`}
     >
       <Text

@@ -8,14 +8,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { describeLoad, listProfiles } from "../../analytics";
-import { useAppNavigation, useProgressiveItems, useRecords, useWriteOperation } from "../../hooks";
+import { useAppNavigation, useRecords, useWriteOperation } from "../../hooks";
 import { selectLoad } from "../../services/storage";
 import type { Profile } from "../../validation";
 import { Button } from "../button/Button";
 import { ListRow } from "../list-row/ListRow";
 import { Sheet } from "../overlays/Sheet";
-
-const VISIBLE_ROW_COUNT = 9;
 
 type Props = { profile: Profile };
 
@@ -28,7 +26,6 @@ const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): Re
     loads: useRecords("loads"),
     zeros: useRecords("zeros"),
   });
-  const renderedProfiles = useProgressiveItems(profiles, VISIBLE_ROW_COUNT);
 
   const closeAfter = (action: () => void) => (): void => {
     action();
@@ -58,7 +55,7 @@ const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): Re
           onPress={closeAfter(() => navigation.navigate("RifleList"))}
         />
       </View>
-      {renderedProfiles.map(({ rifle, load, zero }) => (
+      {profiles.map(({ rifle, load, zero }) => (
         <ListRow
           key={load.id}
           title={rifle.name}

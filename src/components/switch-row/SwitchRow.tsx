@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
 import { Text } from "../text/Text";
 
@@ -9,7 +8,6 @@ type Props = { label: string; detail?: string; value: boolean; onChange: (value:
 
 export const SwitchRow = ({ label, detail, value, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
-  const toggleValue = useLatestCallback(() => onChange(!value));
 
   return (
     <Pressable
@@ -17,7 +15,7 @@ export const SwitchRow = ({ label, detail, value, onChange }: Props): ReactEleme
       aria-label={label}
       aria-checked={value}
       accessibilityHint={detail}
-      onPress={toggleValue}
+      onPress={() => onChange(!value)}
       className="min-h-14 flex-row items-center gap-3 border-2 border-border bg-surface px-3 py-2 active:bg-accent/20"
     >
       <View className="flex-1">

@@ -9,7 +9,6 @@ import {
   COLLECTION_NAMES,
   type CollectionName,
   COLLECTIONS,
-  getCompiledSchema,
   getReferencedId,
   listPhotoNames,
   mapCollections,
@@ -70,7 +69,7 @@ export class ContentBuilder {
   }
 
   private addRecord(section: CollectionName, entry: SectionEntry): void {
-    const record = parseEntry(getCompiledSchema(section), entry);
+    const record = parseEntry<StoredRecord>(COLLECTIONS[section].schema, entry);
     if (this.records[section].has(record.id)) {
       throw new BackupError({ ...entry, reason: "duplicateId", value: record.id });
     }

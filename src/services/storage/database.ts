@@ -9,10 +9,9 @@ import {
 } from "../../validation";
 import type { KeyValueStore, Services } from "../device";
 import { type CollectionName, type RecordMap, type StoredRecord } from "./collections";
-import { type CollectionRead, type LoadedCollection, readCollection } from "./readCollection";
+import { type LoadedCollection, readCollection } from "./readCollection";
 import { readPreferences } from "./readPreferences";
 import { readStoredValue } from "./readStoredValue";
-import { reuseEqualValues } from "./reuseEqualValues";
 import {
   GENERATION_KEY,
   getRecordKey,
@@ -36,7 +35,6 @@ type DatabaseState = {
   storedKeys: readonly string[];
   /** A cache that `getCollection` fills on first use, so that start-up does not read the log. */
   collections: Map<CollectionName, LoadedCollection<CollectionName>>;
-  pendingReads: Map<CollectionName, CollectionRead<CollectionName>>;
 };
 
 const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
@@ -51,13 +49,11 @@ const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
     solverDraft: readStoredValue(keyValueStore, solverDraftKey, solverDraftSchema),
     storedKeys: keyValueStore.getAllKeys(),
     collections: new Map(),
-    pendingReads: new Map(),
   };
 };
 
 /**
  * The stored data and its observable copy. A write reaches storage first, and throws on failure.
- * The parts of a record or of the preferences that a write does not change keep their identity.
  */
 export class Database {
   readonly services: StorageServices;
@@ -71,32 +67,21 @@ export class Database {
   }
 
   getCollection<Name extends CollectionName>(name: Name): LoadedCollection<Name> {
-    const { collections } = this.store.getState();
-    while (!collections.has(name)) this.readNextBatch(name);
-    return collections.get(name) as LoadedCollection<Name>;
-  }
-
-  /** Advances the read of an unread collection. The last batch adds it to `collections`. */
-  readNextBatch(name: CollectionName): void {
-    const { collections, pendingReads, generation, storedKeys } = this.store.getState();
-    const { keyValueStore } = this.services;
-    const source = {
-      keyValueStore,
-      generation,
-      storedKeys,
-      getRecords: this.getRecords.bind(this),
-    };
-    const read = pendingReads.get(name) ?? readCollection(name, source);
-    pendingReads.delete(name);
-
-    const { done, value: collection } = read.next();
-    if (!done) {
-      pendingReads.set(name, read);
-      return;
+    const { collections, generation, storedKeys } = this.store.getState();
+    if (!collections.has(name)) {
+      const { keyValueStore } = this.services;
+      const getRecords = this.getRecords.bind(this);
+      const collection = readCollection(name, {
+        keyValueStore,
+        generation,
+        storedKeys,
+        getRecords,
+      });
+      collections.set(name, collection);
+      // The first use is often a render, during which subscribers must not be notified.
+      if (collection.skippedKeys.length > 0) queueMicrotask(() => this.store.setState({}));
     }
-    collections.set(name, collection);
-    // The first use is often a render, during which subscribers must not be notified.
-    if (collection.skippedKeys.length > 0) queueMicrotask(() => this.store.setState({}));
+    return collections.get(name) as LoadedCollection<Name>;
   }
 
   /** The returned map keeps its identity until the collection changes. */
@@ -114,7 +99,7 @@ export class Database {
       for (const { collection, id, record } of changes) {
         const records = changedRecords.get(collection) ?? new Map(this.getRecords(collection));
         this.writeValue(getRecordKey(this.store.getState().generation, collection, id), record);
-        if (record) records.set(id, reuseEqualValues(records.get(id), record));
+        if (record) records.set(id, record);
         else records.delete(id);
         changedRecords.set(collection, records);
       }
@@ -131,7 +116,7 @@ export class Database {
     const state = this.store.getState();
     const preferences = userPreferencesSchema.parse({ ...state.preferences, ...changes });
     this.writeValue(getSingletonKey(state.generation, "preferences"), preferences);
-    this.publishChange({ preferences: reuseEqualValues(state.preferences, preferences) });
+    this.publishChange({ preferences });
   }
 
   /** Runs on each step of a drag, so it does not advance the revision. */

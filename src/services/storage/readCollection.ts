@@ -6,7 +6,6 @@ import {
   type RecordMap,
   type RecordTypes,
 } from "./collections";
-import { getCompiledSchema } from "./getCompiledSchema";
 import { readStoredValue } from "./readStoredValue";
 import { getCollectionPrefix } from "./storageKeys";
 
@@ -23,34 +22,21 @@ type CollectionSource = {
   getRecords: <Name extends CollectionName>(name: Name) => RecordMap<Name>;
 };
 
-/** From this count, compiling the schema takes less time than it saves. */
-const MINIMUM_COMPILED_RECORD_COUNT = 150;
-
-/** About 3 ms of parsing without a JIT. */
-const RECORDS_PER_BATCH = 100;
-
-export type CollectionRead<Name extends CollectionName> = Generator<void, LoadedCollection<Name>>;
-
-/**
- * Reads the valid records of a collection, and yields after each batch. No returned record has a
- * dangling reference.
- */
-export function* readCollection<Name extends CollectionName>(
+/** Reads the valid records of a collection. No returned record has a dangling reference. */
+export const readCollection = <Name extends CollectionName>(
   name: Name,
   { keyValueStore, generation, storedKeys, getRecords }: CollectionSource,
-): CollectionRead<Name> {
+): LoadedCollection<Name> => {
   const { schema, references } = COLLECTIONS[name];
   const prefix = getCollectionPrefix(generation, name);
   const keys = storedKeys.filter((key) => key.startsWith(prefix));
-  const parser = keys.length < MINIMUM_COMPILED_RECORD_COUNT ? schema : getCompiledSchema(name);
   const records = new Map<string, RecordTypes[Name]>();
   const skippedKeys: string[] = [];
 
   for (const key of keys) {
-    const record = readStoredValue(keyValueStore, key, parser);
+    const record = readStoredValue(keyValueStore, key, schema);
     if (record && key === prefix + record.id) records.set(record.id, record);
     else skippedKeys.push(key);
-    if ((records.size + skippedKeys.length) % RECORDS_PER_BATCH === 0) yield;
   }
 
   for (const reference of references) {
@@ -68,4 +54,4 @@ export function* readCollection<Name extends CollectionName>(
     }
   }
   return { records, skippedKeys };
-}
+};

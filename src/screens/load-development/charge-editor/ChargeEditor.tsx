@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { DeferredContent } from "../../../components";
 import { formatQuantity } from "../../../units";
 import type { Rifle } from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
@@ -52,16 +51,14 @@ export const ChargeEditor = ({ clickValue, children, ...editorProps }: Props): R
           <View className="gap-3 px-4 pb-4">
             <VelocitySection {...editorProps} />
             <ImpactSection key={alignmentKey} {...editorProps} clickValue={clickValue} />
-            <DeferredContent>
-              <MeasureOrImportSection test={test} charges={charges} chargeIndex={charge.index} />
-              <EditablePhotoSection testId={test.id} {...photoProps} />
-              <PressureSection
-                testId={test.id}
-                index={charge.index}
-                hasPressureSigns={charge.hasPressureSigns}
-              />
-              {children}
-            </DeferredContent>
+            <MeasureOrImportSection test={test} charges={charges} chargeIndex={charge.index} />
+            <EditablePhotoSection testId={test.id} {...photoProps} />
+            <PressureSection
+              testId={test.id}
+              index={charge.index}
+              hasPressureSigns={charge.hasPressureSigns}
+            />
+            {children}
           </View>
         </KeyboardAwareScrollView>
       </View>

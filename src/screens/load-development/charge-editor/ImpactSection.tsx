@@ -1,6 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
 import Undo from "lucide-react-native/icons/undo-2";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,7 +8,6 @@ import { getChargeAlignment, listGroupImpacts, replaceShotValues } from "../../.
 import {
   AimCorrection,
   Button,
-  DeferredContent,
   GroupReadouts,
   ImpactCanvas,
   type MarkerMove,
@@ -27,19 +26,7 @@ import { useImpactEditing } from "./useImpactEditing";
 
 type Props = ChargeEditorProps & Pick<Rifle, "clickValue">;
 
-const serialiseWithoutVelocities = (props: Props): string =>
-  JSON.stringify(props, (key, value) => (key === "velocity" ? undefined : value));
-
-/** Typing a velocity does not render the canvas. */
-const arePropsEqual = (previousProps: Props, nextProps: Props): boolean =>
-  serialiseWithoutVelocities(previousProps) === serialiseWithoutVelocities(nextProps);
-
-export const ImpactSection = memo(function ImpactSection({
-  test,
-  charges,
-  charge,
-  clickValue,
-}: Props): ReactElement {
+export const ImpactSection = ({ test, charges, charge, clickValue }: Props): ReactElement => {
   const { t } = useTranslation();
   const { selectedIndex, unmarkedIndex, canUndo, selectShot, changeImpact, undoChange } =
     useImpactEditing(charge);
@@ -95,9 +82,7 @@ export const ImpactSection = memo(function ImpactSection({
           onPress={() => changeImpact(selectedIndex, undefined)}
         />
       </View>
-      <DeferredContent>
-        <SelectedShotSection charge={charge} selectedIndex={selectedIndex} onSelect={selectShot} />
-      </DeferredContent>
+      <SelectedShotSection charge={charge} selectedIndex={selectedIndex} onSelect={selectShot} />
     </>
   );
-}, arePropsEqual);
+};

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QuantityField } from "../../../components";
@@ -15,12 +15,7 @@ const isBelowMinimum = ({ text, unit }: Velocity): boolean =>
   parseDecimal(text, { minimum: 0, maximum: getRangeInUnit(VELOCITY_RULE, unit).minimum })
     .status === "parsed";
 
-export const VelocityField = memo(function VelocityField({
-  shotIndex,
-  text,
-  unit,
-  ...chargeKey
-}: Props): ReactElement {
+export const VelocityField = ({ shotIndex, text, unit, ...chargeKey }: Props): ReactElement => {
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
   const [isTyping, setIsTyping] = useState(false);
@@ -41,4 +36,4 @@ export const VelocityField = memo(function VelocityField({
       onBlur={() => setIsTyping(false)}
     />
   );
-});
+};

@@ -1,17 +1,23 @@
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 
-import { Icon, ListRow, PrimaryAction, Screen, SectionHeader, Text } from "../../../components";
+import {
+  Icon,
+  ListRow,
+  PrimaryAction,
+  RecyclingList,
+  Screen,
+  SectionHeader,
+  Text,
+} from "../../../components";
 import { formatSeriesName, type ImportSource, listSelectedSeries } from "./importSource";
 import { SelectAllButton } from "./SelectAllButton";
 import { SeriesRow } from "./SeriesRow";
 import { toggleIndex } from "./toggleIndex";
 import { UnitQuestion } from "./UnitQuestion";
 import { useBackOverride } from "./useBackOverride";
-
-const RENDERED_VIEWPORT_COUNT = 3;
 
 /** `onChange(undefined)` discards the file. */
 type Props = { source: ImportSource; onChange: (source: ImportSource | undefined) => void };
@@ -76,9 +82,8 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
         </>
       }
     >
-      <FlatList
+      <RecyclingList
         data={file.series}
-        windowSize={RENDERED_VIEWPORT_COUNT}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
           <SeriesRow

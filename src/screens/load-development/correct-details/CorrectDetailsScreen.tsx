@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
 import {
-  DeferredContent,
   FormQuantityField,
   FormTextField,
   Notice,
@@ -11,7 +10,7 @@ import {
   Screen,
   SectionHeader,
 } from "../../../components";
-import { useAppNavigation, useEditorForm, useProgressiveItems } from "../../../hooks";
+import { useAppNavigation, useEditorForm } from "../../../hooks";
 import { correctTestDetails } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { DISTANCE_RULE, testDetailsFormSchema } from "../../../validation";
@@ -20,8 +19,6 @@ import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import { LoadTestGate } from "../shared/LoadTestGate";
 import { useCrossFieldValidation } from "../shared/useCrossFieldValidation";
 import { ChargeCorrectionRow } from "./ChargeCorrectionRow";
-
-const VISIBLE_CHARGE_COUNT = 5;
 
 const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
@@ -38,7 +35,6 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
   });
   const { control } = form;
   useCrossFieldValidation(form);
-  const renderedCharges = useProgressiveItems(charges, VISIBLE_CHARGE_COUNT);
 
   return (
     <Screen
@@ -64,17 +60,15 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
 
       <SectionHeader title={t("loadDevelopment.charges")} />
       <Notice message={t("loadDevelopment.correction.storedAtOnce")} />
-      {renderedCharges.map((charge) => (
+      {charges.map((charge) => (
         <ChargeCorrectionRow key={charge.id} control={control} charge={charge} />
       ))}
 
-      <DeferredContent>
-        <EditablePhotoSection
-          testId={test.id}
-          photoNames={test.photoNames}
-          detail={t("loadDevelopment.wholeTarget")}
-        />
-      </DeferredContent>
+      <EditablePhotoSection
+        testId={test.id}
+        photoNames={test.photoNames}
+        detail={t("loadDevelopment.wholeTarget")}
+      />
     </Screen>
   );
 };

@@ -2,16 +2,12 @@ import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 
 import { sortLoadTests } from "../../../analytics";
-import { EmptyView, PrimaryAction, Screen } from "../../../components";
+import { EmptyView, PrimaryAction, RecyclingList, Screen } from "../../../components";
 import { useAppNavigation, useRecords } from "../../../hooks";
 import type { LoadTest } from "../../../validation";
 import { LoadTestRow } from "./LoadTestRow";
-
-const INITIAL_ROW_COUNT = 7;
-const RENDERED_VIEWPORT_COUNT = 3;
 
 const renderRow = ({ item }: { item: LoadTest }): ReactElement => <LoadTestRow testId={item.id} />;
 
@@ -41,14 +37,7 @@ export const LoadTestListScreen = (): ReactElement => {
           action={newTestAction}
         />
       ) : (
-        // FlashList measures the rows of a hidden screen as empty, and then mounts all of them.
-
-        <FlatList
-          data={tests}
-          renderItem={renderRow}
-          initialNumToRender={INITIAL_ROW_COUNT}
-          windowSize={RENDERED_VIEWPORT_COUNT}
-        />
+        <RecyclingList data={tests} renderItem={renderRow} />
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listResultCharts, type LoadTestRecords } from "../../../analytics";
-import { Button, DeferredContent, Screen } from "../../../components";
+import { Button, Screen } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { TestIdentityCard } from "../shared/TestIdentityCard";
@@ -49,16 +49,14 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
         />
       )}
       {mainChart && <ChartSection chart={mainChart} />}
-      <DeferredContent>
-        <ChargeTableSection {...records} />
-        <IntervalSection {...records} />
-        {otherCharts.map((chart) => (
-          <ChartSection key={chart.title} chart={chart} />
-        ))}
-        {isLadder && <LadderTargetSection {...records} />}
-        <PhotoSection {...records} />
-        <DeleteTestButton testId={test.id} />
-      </DeferredContent>
+      <ChargeTableSection {...records} />
+      <IntervalSection {...records} />
+      {otherCharts.map((chart) => (
+        <ChartSection key={chart.title} chart={chart} />
+      ))}
+      {isLadder && <LadderTargetSection {...records} />}
+      <PhotoSection {...records} />
+      <DeleteTestButton testId={test.id} />
     </Screen>
   );
 };

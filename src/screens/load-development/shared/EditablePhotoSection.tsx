@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PhotoStrip, SectionHeader } from "../../../components";
@@ -7,11 +7,7 @@ import { type PhotoOwner, updateTestPhotos } from "../../../services/storage";
 
 type Props = PhotoOwner & { photoNames: readonly string[]; detail: string };
 
-export const EditablePhotoSection = memo(function EditablePhotoSection({
-  photoNames,
-  detail,
-  ...owner
-}: Props): ReactElement {
+export const EditablePhotoSection = ({ photoNames, detail, ...owner }: Props): ReactElement => {
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
   const updatePhotos = (updateNames: (names: string[]) => string[]): boolean =>
@@ -29,4 +25,4 @@ export const EditablePhotoSection = memo(function EditablePhotoSection({
       />
     </>
   );
-});
+};

@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DeferredLogContent, PrimaryAction, Screen, SegmentedControl } from "../../../components";
+import { PrimaryAction, Screen, SegmentedControl } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import type { SessionFilter } from "../../../types";
 import { SessionList } from "../session-list/SessionList";
@@ -43,16 +43,8 @@ export const LogHomeScreen = (): ReactElement => {
         value={section}
         onChange={setSection}
       />
-      {section === "sessions" && (
-        <DeferredLogContent>
-          <SessionList filter={filter} setFilter={setFilter} />
-        </DeferredLogContent>
-      )}
-      {section === "fieldLog" && (
-        <DeferredLogContent>
-          <FieldEntryList />
-        </DeferredLogContent>
-      )}
+      {section === "sessions" && <SessionList filter={filter} setFilter={setFilter} />}
+      {section === "fieldLog" && <FieldEntryList />}
       {section === "venues" && <VenueList />}
     </Screen>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import {
   DateTimeField,
-  DeferredContent,
   DeletedRecordScreen,
   FormNumberField,
   FormTextField,
@@ -76,17 +75,12 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
       />
 
       <DistancesSection form={form} />
-      <DeferredContent>
-        <GroupsSection form={form} />
-        <ConditionsSection form={form} />
+      <GroupsSection form={form} />
+      <ConditionsSection form={form} />
 
-        <SectionHeader
-          title={t("log.sessionEditor.photosAndNotes")}
-          detail={t("common.optional")}
-        />
-        <SessionPhotos form={form} />
-        <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
-      </DeferredContent>
+      <SectionHeader title={t("log.sessionEditor.photosAndNotes")} detail={t("common.optional")} />
+      <SessionPhotos form={form} />
+      <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
     </Screen>
   );
 };

@@ -6,12 +6,12 @@ import { ScrollView } from "react-native";
 
 import { EmptyView, IconButton, TextField } from "../../../components";
 import { ArticleList } from "./ArticleList";
-import { useArticleMatches } from "./useArticleMatches";
+import { searchArticles } from "./searchArticles";
 
 export const ArticleBrowser = (): ReactElement => {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const matches = useArticleMatches(query);
+  const matches = searchArticles(query);
   const clearQuery = (): void => setQuery("");
 
   return (

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { ListRow } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
@@ -8,16 +8,8 @@ import { HighlightedText } from "./HighlightedText";
 
 type Props = { articleId: HelpArticleId; matchedTerms?: string[] };
 
-/** Each search creates new arrays, though a longer query mostly matches the same terms. */
-const arePropsEqual = (previous: Props, next: Props): boolean =>
-  previous.articleId === next.articleId &&
-  previous.matchedTerms?.join() === next.matchedTerms?.join();
-
 /** Shows the summary or, for a search result, the sentence that matched. */
-export const ArticleRow = memo(function ArticleRow({
-  articleId,
-  matchedTerms,
-}: Props): ReactElement {
+export const ArticleRow = ({ articleId, matchedTerms }: Props): ReactElement => {
   const navigation = useAppNavigation();
   const article = getHelpArticle(articleId);
   const excerpt = matchedTerms ? findExcerpt(article, matchedTerms) : article.summary;
@@ -31,4 +23,4 @@ export const ArticleRow = memo(function ArticleRow({
       <HighlightedText variant="caption" tone="muted" text={excerpt} terms={matchedTerms} />
     </ListRow>
   );
-}, arePropsEqual);
+};

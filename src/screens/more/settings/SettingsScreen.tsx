@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DeferredContent, Screen } from "../../../components";
+import { Screen } from "../../../components";
 import { DataSection } from "../backup/DataSection";
 import { AppLockSection } from "./AppLockSection";
 import { ClickDefaultSection } from "./ClickDefaultSection";
@@ -17,9 +17,7 @@ export const SettingsScreen = (): ReactElement => {
       <ClickDefaultSection />
       <ThemeSection />
       <AppLockSection />
-      <DeferredContent>
-        <DataSection />
-      </DeferredContent>
+      <DataSection />
     </Screen>
   );
 };

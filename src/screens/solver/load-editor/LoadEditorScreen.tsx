@@ -2,13 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createChargeLoadForm, findLastZero, type TestedCharge } from "../../../analytics";
-import {
-  DeferredContent,
-  DeletedRecordScreen,
-  FormTextField,
-  PrimaryAction,
-  Screen,
-} from "../../../components";
+import { DeletedRecordScreen, FormTextField, PrimaryAction, Screen } from "../../../components";
 import {
   useAppNavigation,
   useEditorForm,
@@ -66,10 +60,8 @@ const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
       <ProjectileSection form={form} hasDefaultZero={!zero && !testedCharge} />
       <DragSection form={form} />
       <StabilitySection form={form} rifle={rifle} />
-      <DeferredContent>
-        {!testedCharge && <ZeroSection form={form} />}
-        <PowderSection form={form} />
-      </DeferredContent>
+      {!testedCharge && <ZeroSection form={form} />}
+      <PowderSection form={form} />
     </Screen>
   );
 };

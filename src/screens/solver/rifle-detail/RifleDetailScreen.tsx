@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   Card,
-  DeferredLogContent,
   DeletedRecordScreen,
   DeleteRecordButton,
   describeDeletion,
@@ -77,12 +76,10 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         </ReadoutRow>
       </Card>
       <RifleLoadList rifle={rifle} />
-      <DeferredLogContent>
-        <SessionHistory
-          filter={{ rifleId: rifle.id }}
-          emptyMessage={t("log.history.noRifleSessions")}
-        />
-      </DeferredLogContent>
+      <SessionHistory
+        filter={{ rifleId: rifle.id }}
+        emptyMessage={t("log.history.noRifleSessions")}
+      />
       <DeleteRecordButton
         collection="rifles"
         id={rifle.id}

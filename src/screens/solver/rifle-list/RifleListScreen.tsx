@@ -4,20 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { listRifleLoads, sortByName } from "../../../analytics";
 import { Badge, ListRow, NoProfileView, PrimaryAction, Screen } from "../../../components";
-import {
-  useAppNavigation,
-  useProgressiveItems,
-  useRecords,
-  useSelectedProfile,
-} from "../../../hooks";
+import { useAppNavigation, useRecords, useSelectedProfile } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
-
-const VISIBLE_ROW_COUNT = 10;
 
 export const RifleListScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const rifles = useProgressiveItems(sortByName(useRecords("rifles").values()), VISIBLE_ROW_COUNT);
+  const rifles = sortByName(useRecords("rifles").values());
   const loads = useRecords("loads");
   const selectedRifleId = useSelectedProfile()?.rifle.id;
 

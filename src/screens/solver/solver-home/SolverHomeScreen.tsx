@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DeferredContent, NoProfileView, ProfileCard, Screen } from "../../../components";
+import { NoProfileView, ProfileCard, Screen } from "../../../components";
 import { useKeepScreenAwake, useSelectedProfile, useSolverSetup } from "../../../hooks";
 import type { Profile } from "../../../validation";
 import { ConditionCards } from "./ConditionCards";
@@ -23,9 +23,7 @@ const SolverCards = ({ profile }: { profile: Profile }): ReactElement => {
       <ConditionCards profile={profile} />
       <ViewButtons />
       {setup && <TrajectoryPreview setup={setup} />}
-      <DeferredContent>
-        <SolverToolList />
-      </DeferredContent>
+      <SolverToolList />
     </>
   );
 };
