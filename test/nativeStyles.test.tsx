@@ -29,7 +29,8 @@ const css = execFileSync(
   { env: { ...process.env, NATIVEWIND_OS: Platform.OS }, encoding: "utf8", stdio: "pipe" },
 );
 
-const renderSample = () => renderApp({ seed: (database) => addSampleData(database, "sample") });
+const renderSample = () =>
+  renderApp({ addRecords: (database) => addSampleData(database, "sample") });
 
 const listTextStyles = () =>
   screen.UNSAFE_root.findAll(({ type }) => type === "Text" || type === "TextInput").map(

@@ -5,13 +5,13 @@ import { BorelineApp } from "../src/app/BorelineApp";
 import { Database } from "../src/services/storage";
 import { advanceFrame } from "./actions";
 
-/** Renders the whole app on fakes. `seed(database)` stores records before the app starts. */
+/** Renders the whole app on fakes. `addRecords(database)` stores records before the app starts. */
 export const renderApp = async ({
-  seed,
+  addRecords,
   failures,
   services = createFakeServices({ failures }),
 } = {}) => {
-  seed?.(new Database(services));
+  addRecords?.(new Database(services));
   render(<BorelineApp services={services} />);
   await advanceFrame();
   return { services };

@@ -54,7 +54,7 @@ const findPaddedDomain = (tickValues: readonly number[]): [number, number] => {
 };
 
 /** Drops each tick whose label would touch the label before it. */
-const removeCrowdedTicks = (ticks: readonly ChartTick[]): ChartTick[] => {
+const removeOverlappingTicks = (ticks: readonly ChartTick[]): ChartTick[] => {
   const minimumSpacing = measureLabelWidth(ticks.map((tick) => tick.label)) + CHART_LABEL_GAP;
   const keptTicks: ChartTick[] = [];
   for (const tick of ticks) {
@@ -103,7 +103,7 @@ export const createChartGeometry = (
     plot: { left, right, top, bottom },
     xScale,
     yScale,
-    xTicks: removeCrowdedTicks(xTicks),
+    xTicks: removeOverlappingTicks(xTicks),
     yTicks,
     createLinePath: (linePoints) => line(getX, getY)(linePoints) ?? "",
     createAreaPath: (areaPoints) => area(getX, yScale(0), getY)(areaPoints) ?? "",

@@ -31,6 +31,7 @@ export * from "./line-chart/LineChart";
 export * from "./list-row/ListRow";
 export * from "./log/CoordinateFields";
 export * from "./log/DayBlock";
+export * from "./log/describeDistances";
 export * from "./log/EmptyList";
 export * from "./log/LocationNotice";
 export * from "./log/LocationSection";

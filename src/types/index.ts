@@ -1,10 +1,7 @@
 export type * from "./navigation";
 export type * from "./photoMeasurement";
-export type * from "./routes/backup";
 export type * from "./routes/loadDevelopment";
 export type * from "./routes/log";
 export type * from "./routes/more";
-export type * from "./routes/photoMeasurement";
 export type * from "./routes/solver";
-export type * from "./routes/solverTools";
 export type * from "./routes/tools";

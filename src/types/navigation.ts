@@ -9,20 +9,14 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { LoadDevelopmentRoutes } from "./routes/loadDevelopment";
 import type { LogRoutes } from "./routes/log";
 import type { MoreRoutes } from "./routes/more";
-import type { PhotoMeasurementRoutes } from "./routes/photoMeasurement";
 import type { SolverRoutes } from "./routes/solver";
-import type { SolverToolsRoutes } from "./routes/solverTools";
-import type { BackupRoutes } from "./routes/backup";
 import type { ToolsRoutes } from "./routes/tools";
 
 /** The stack of every tab has every route, so that following a link never changes the tab. */
 export type StackRoutes = SolverRoutes &
   LoadDevelopmentRoutes &
   LogRoutes &
-  PhotoMeasurementRoutes &
   ToolsRoutes &
-  SolverToolsRoutes &
-  BackupRoutes &
   MoreRoutes;
 export type RouteName = keyof StackRoutes;
 

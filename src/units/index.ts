@@ -4,6 +4,7 @@ export * from "./correction";
 export * from "./format";
 export * from "./formatByteCount";
 export * from "./formatDateTime";
+export * from "./formatFigures";
 export * from "./parseDecimal";
 export * from "./quantity";
 export * from "./unitSystem";

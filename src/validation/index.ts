@@ -4,5 +4,4 @@ export * from "./log";
 export * from "./preferences";
 export * from "./rifles";
 export * from "./solver";
-export * from "./solver-tools";
 export * from "./tools";

@@ -4,8 +4,8 @@ import { THEME_NAMES } from "../theme";
 import { UNIT_SYSTEMS } from "../units";
 import { createQuantitySchema, idSchema, timestampSchema } from "./fields";
 import { CLICK_VALUE_RULE, tableRangesSchema } from "./rifles";
-import { solverToolsPreferencesSchema } from "./solver-tools";
-import { FACE_DISCIPLINES, windSpeedRangeSchema } from "./tools";
+import { FACE_DISCIPLINES, solverToolsPreferencesSchema } from "./solver";
+import { windSpeedRangeSchema } from "./tools";
 
 export const THEME_PREFERENCES = [...THEME_NAMES, "system"] as const;
 

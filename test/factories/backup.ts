@@ -16,9 +16,9 @@ export const createInspectableServices = () => {
 
 export const addSample = (database) => addSampleData(database, "sample");
 
-export const createSeededDatabase = (seed = addSample) => {
+export const createPopulatedDatabase = (addRecords = addSample) => {
   const database = new Database(createInspectableServices());
-  seed(database);
+  addRecords(database);
   return database;
 };
 

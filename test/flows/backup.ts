@@ -9,8 +9,8 @@ export const openBackup = async () => {
 };
 
 /** Renders the Backup screen, by default with one rifle and load. */
-export const renderBackup = async (seed = addProfile) => {
-  const { services } = await renderApp({ seed, services: createInspectableServices() });
+export const renderBackup = async (addRecords = addProfile) => {
+  const { services } = await renderApp({ addRecords, services: createInspectableServices() });
   await openBackup();
   return { services, shareFile: jest.spyOn(services.sharing, "shareFile") };
 };

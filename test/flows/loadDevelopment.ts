@@ -13,13 +13,13 @@ export const PHOTO_PROMPT = "Take the target photo now?";
 export const POINTS_PER_MM = 4;
 const CANVAS_CENTRE = { x: Dimensions.get("window").width / 2 - 16, y: 140 };
 
-export const renderLoadTestList = async ({ unitSystem = "metric", failures, seed } = {}) => {
+export const renderLoadTestList = async ({ unitSystem = "metric", failures, addRecords } = {}) => {
   const view = await renderApp({
     failures,
-    seed: (database) => {
+    addRecords: (database) => {
       addProfile(database);
       database.updatePreferences({ unitSystem });
-      seed?.(database);
+      addRecords?.(database);
     },
   });
   await openTab("Load Dev");
@@ -30,8 +30,8 @@ export const openLoadTest = () => pressButton(/^(Ladder|OCW) · /);
 
 /** Opens the overview or the result of `addLoadTest(database, testOptions)`. */
 export const renderLoadTest = async ({ unitSystem, failures, ...testOptions } = {}) => {
-  const seed = (database) => addLoadTest(database, testOptions);
-  const view = await renderLoadTestList({ unitSystem, failures, seed });
+  const addRecords = (database) => addLoadTest(database, testOptions);
+  const view = await renderLoadTestList({ unitSystem, failures, addRecords });
   await openLoadTest();
   return view;
 };

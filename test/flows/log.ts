@@ -44,12 +44,12 @@ export const addThreeSessions = (database) => {
   });
 };
 
-export const renderLog = async ({ section, seed, failures } = {}) => {
+export const renderLog = async ({ section, addRecords, failures } = {}) => {
   const view = await renderApp({
     failures,
-    seed: (database) => {
+    addRecords: (database) => {
       addLogProfiles(database);
-      seed?.(database);
+      addRecords?.(database);
     },
   });
   await openTab("Log");

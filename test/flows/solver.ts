@@ -9,7 +9,7 @@ import { renderApp } from "../renderApp";
 export const renderSolver = ({ fields, failures, ...profile } = {}) =>
   renderApp({
     failures,
-    seed: (database) => {
+    addRecords: (database) => {
       addProfile(database, profile);
       setSolverFields(database, { distance: "600", windSpeed: "4", humidity: "0", ...fields });
     },
@@ -33,4 +33,11 @@ export const selectUnitSystem = async (name, returnTabName = "Solver") => {
   await pressSegment(name);
   await pressButton("Back");
   await openTab(returnTabName);
+};
+
+/** Opens the tool named `title` from Solver home. `options` are those of `renderSolver`. */
+export const renderSolverTool = async (title, options) => {
+  const view = await renderSolver(options);
+  await pressButton(new RegExp(`^${title},`));
+  return view;
 };

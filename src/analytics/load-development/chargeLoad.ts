@@ -1,25 +1,7 @@
 import { mean } from "d3-array";
 
-import { i18n } from "../../i18n";
-import {
-  convertValue,
-  DISPLAY_UNITS,
-  type DisplayUnits,
-  formatQuantity,
-  formatTrimmedDecimal,
-  type Quantity,
-  type UnitSystem,
-} from "../../units";
-import {
-  type AirConditions,
-  type ChargeResult,
-  createLoadForm,
-  type Load,
-  type LoadForm,
-  type LoadTest,
-  truncateName,
-  type Zero,
-} from "../../validation";
+import { convertValue, type DisplayUnits, formatTrimmedDecimal, type Quantity } from "../../units";
+import type { ChargeResult, Load, LoadTest, Zero } from "../../validation";
 import { listChargesBelowPressureLimit } from "./charges";
 import { listVelocitiesMps } from "./shots";
 
@@ -43,34 +25,4 @@ export const measureMuzzleVelocity = (
   const meanMps = mean(listVelocitiesMps(shots));
   if (meanMps === undefined) return { text: "", unit };
   return { text: formatTrimmedDecimal(convertValue(meanMps, "m/s", unit), 1), unit };
-};
-
-/**
- * A new load with the tested projectile and the measured velocity. The zero height is blank, which
- * blocks saving until the user states it. The zero's air and the powder-temperature values of the
- * tested load were measured with another charge, so they are not copied.
- */
-export const createChargeLoadForm = (
-  { charge, test, load, zero }: TestedCharge,
-  currentAir: AirConditions | undefined,
-  unitSystem: UnitSystem,
-): LoadForm => {
-  const name = i18n.t("loadDevelopment.useCharge.loadName", {
-    charge: formatQuantity(charge.weight),
-    powder: test.powder,
-    load: load.name,
-  });
-  const form = createLoadForm({
-    load: {
-      ...load,
-      name: truncateName(name),
-      muzzleVelocity: measureMuzzleVelocity(charge, DISPLAY_UNITS[unitSystem].velocity),
-      powderSensitivity: undefined,
-      powderTemperature: undefined,
-    },
-    currentAir,
-    unitSystem,
-  });
-  const distance = zero?.distance ?? form.zero.distance;
-  return { ...form, zero: { ...form.zero, distance, height: { ...form.zero.height, text: "" } } };
 };

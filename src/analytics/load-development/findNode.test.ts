@@ -1,6 +1,6 @@
 import { createChargesAtHeights, createLoadTest } from "../../../test/factories/loadTest";
 import { DISPLAY_UNITS } from "../../units";
-import { describeNode } from "./describeResult";
+import { describeNode } from "../../services/reports/load-development/describeResult";
 import { findNode } from "./findNode";
 
 const createLadderCharges = (heightsMm) =>

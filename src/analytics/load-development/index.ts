@@ -1,15 +1,8 @@
-export * from "./chargeFigures";
 export * from "./chargeLoad";
 export * from "./charges";
-export * from "./createIntervalTable";
-export * from "./createOcwPlanForm";
-export * from "./describeResult";
+export * from "./chronograph";
 export * from "./findCyclicIndex";
 export * from "./findNode";
-export * from "./formatAimClicks";
-export * from "./formatFigures";
-export * from "./listResultCharts";
-export * from "./listTestPhotos";
 export type * from "./loadTestRecords";
 export * from "./measureGroup";
 export * from "./measureVelocities";

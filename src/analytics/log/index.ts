@@ -1,8 +1,4 @@
-export * from "./describeDistances";
-export * from "./describeOutcomes";
 export * from "./filterSessions";
-export * from "./formatCoordinates";
-export * from "./formatTravelDistance";
 export * from "./listMonthItems";
 export type { LogRecord } from "./logRecord";
 export * from "./sessionGroups";

@@ -2,7 +2,7 @@ import { sort } from "d3-array";
 import { getDistance } from "geolib";
 
 import type { Coordinates, Venue } from "../../validation";
-import { sortByName } from "../profiles";
+import { sortByName } from "../rifles";
 
 /** `distanceM` is the great-circle distance from the user. */
 export type ListedVenue = { venue: Venue; distanceM?: number };

@@ -4,7 +4,7 @@ import type { PhotoAlignment, PhotoPoint } from "../../types";
 import type { ChargeResult, LoadTest } from "../../validation";
 import { convertImpactToPoint, convertPointToImpact, rotatePoint } from "./photoGeometry";
 
-const adoptAlignment = (
+const applyAlignment = (
   charge: ChargeResult,
   ownAlignment: PhotoAlignment,
   newestAlignment: PhotoAlignment,
@@ -39,7 +39,7 @@ export const reconcileAlignments = (
       ({ photoName }) => photoName === ownAlignment?.photoName,
     );
     return ownAlignment && newestAlignment
-      ? adoptAlignment(charge, ownAlignment, newestAlignment, test.type === "ladder")
+      ? applyAlignment(charge, ownAlignment, newestAlignment, test.type === "ladder")
       : charge;
   });
 };

@@ -1,5 +1,5 @@
 import type { PhotoMeasurement, SessionGroupSummary } from "../../types";
-import { convertQuantity } from "../../units";
+import { convertQuantity, formatTargetLength } from "../../units";
 import {
   DISTANCE_RULE,
   isBlank,
@@ -7,7 +7,7 @@ import {
   SESSION_GROUP_SIZE_RULE,
   type SessionGroupForm,
 } from "../../validation";
-import { formatTargetLength, measureGroup } from "../load-development";
+import { measureGroup } from "../load-development";
 
 /** Covers the rounding of a size to 0.01 in, followed by a change of its unit. */
 const SIZE_ROUNDING_TOLERANCE_MM = 0.2;

@@ -1,6 +1,5 @@
 import { anovaftest } from "jstat";
 
-import { i18n } from "../../i18n";
 import type { Point } from "./types";
 
 type CentreMovementVerdict =
@@ -25,6 +24,3 @@ export const assessCentreMovement = (
   });
   return isSignificant ? "exceedsScatter" : "withinScatter";
 };
-
-export const describeCentreMovement = (verdict: CentreMovementVerdict): string =>
-  i18n.t(`statistics.centreMovement.${verdict}`);

@@ -3,7 +3,7 @@ import { transpose } from "d3-array";
 import { integrateFlight, type TrajectoryInput } from "../../ballistics";
 import { convertQuantity, type Correction, type DistanceUnit, type Quantity } from "../../units";
 import type { Rifle, WindSpeed } from "../../validation";
-import { calculateCorrections, type SightCorrections } from "../profiles";
+import { calculateCorrections, type SightCorrections } from "../solver";
 
 export type WindGridCell = {
   distance: Quantity<DistanceUnit>;

@@ -23,7 +23,7 @@ const renderWithLock = async (launchResult = "authenticated") => {
     .mockResolvedValueOnce(launchResult);
   await renderApp({
     services,
-    seed: (database) => {
+    addRecords: (database) => {
       addProfile(database);
       database.updatePreferences({ isAppLockEnabled: true });
     },

@@ -69,7 +69,7 @@ it("neither locks nor obscures while disabled", () => {
 it.each([
   [14, false],
   [15, true],
-])("after %d min in a suspended operation, sets isLocked to %s", async (durationMin, expected) => {
+])("after %d min in system UI, sets isLocked to %s", async (durationMin, expected) => {
   const appLock = createUnlockedAppLock();
 
   await appLock.runSuspended(SUSPENSION_TIMEOUT_MS, async () =>
@@ -79,7 +79,7 @@ it.each([
   expect(isLockedOnReturn(appLock)).toBe(expected);
 });
 
-it("starts the timeout when a suspended operation ends in the background", async () => {
+it("starts the timeout when system UI ends in the background", async () => {
   const appLock = createUnlockedAppLock();
   await appLock.runSuspended(SUSPENSION_TIMEOUT_MS, async () => simulateBackground(appLock, 1000));
 
@@ -88,10 +88,10 @@ it("starts the timeout when a suspended operation ends in the background", async
   expect(isLockedOnReturn(appLock)).toBe(true);
 });
 
-it("ends the suspension when the operation rejects", async () => {
+it("ends the suspension when `showSystemUi` rejects", async () => {
   const appLock = createUnlockedAppLock();
-  const operation = () => Promise.reject(new Error("Simulated share failure"));
-  await expect(appLock.runSuspended(SUSPENSION_TIMEOUT_MS, operation)).rejects.toThrow(
+  const showSystemUi = () => Promise.reject(new Error("Simulated share failure"));
+  await expect(appLock.runSuspended(SUSPENSION_TIMEOUT_MS, showSystemUi)).rejects.toThrow(
     "Simulated share failure",
   );
 

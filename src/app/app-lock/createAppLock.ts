@@ -14,10 +14,10 @@ export type AppLock = {
   store: StoreApi<AppLockState>;
   handleAppStateChange: (appState: AppStateStatus) => void;
   /**
-   * Runs an `operation` that shows system UI, which Android reports as `background`. Meanwhile
+   * Runs `showSystemUi`, during which Android reports `background`. Meanwhile
    * `timeoutMs` replaces the background timeout, so a device left in that UI still locks.
    */
-  runSuspended: <Result>(timeoutMs: number, operation: () => Promise<Result>) => Promise<Result>;
+  runSuspended: <Result>(timeoutMs: number, showSystemUi: () => Promise<Result>) => Promise<Result>;
   lockApp: () => void;
   unlockApp: () => void;
 };
@@ -64,11 +64,11 @@ export const createAppLock = (isEnabled: () => boolean): AppLock => {
         store.setState({ isObscured: isEnabled() });
       }
     },
-    runSuspended: async (timeoutMs, operation) => {
+    runSuspended: async (timeoutMs, showSystemUi) => {
       const suspension = { timeoutMs };
       suspensions.add(suspension);
       try {
-        return await operation();
+        return await showSystemUi();
       } finally {
         suspensions.delete(suspension);
         shortenDeadline();

@@ -19,8 +19,8 @@ const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
 
 const TabStack = ({ initialRouteName }: { initialRouteName: RouteName }): ReactElement => (
   <Stack.Navigator initialRouteName={initialRouteName} screenOptions={STACK_OPTIONS}>
-    {Object.entries(ALL_SCREENS).map(([name, { component }]) => (
-      <Stack.Screen key={name} name={name} component={component as ComponentType} />
+    {Object.entries(ALL_SCREENS).map(([name, { getComponent }]) => (
+      <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
     ))}
   </Stack.Navigator>
 );

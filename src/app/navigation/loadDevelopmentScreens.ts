@@ -3,6 +3,7 @@ import { CorrectDetailsScreen } from "../../screens/load-development/correct-det
 import { CorrectShotsScreen } from "../../screens/load-development/correct-shots/CorrectShotsScreen";
 import { LoadTestDetailScreen } from "../../screens/load-development/load-test-detail/LoadTestDetailScreen";
 import { LoadTestListScreen } from "../../screens/load-development/load-test-list/LoadTestListScreen";
+import { MeasureChargesScreen } from "../../screens/load-development/measure-charges/MeasureChargesScreen";
 import { PhotoViewerScreen } from "../../screens/load-development/photo-viewer/PhotoViewerScreen";
 import { PlannerScreen } from "../../screens/load-development/planner/PlannerScreen";
 import { RecordingScreen } from "../../screens/load-development/recording/RecordingScreen";
@@ -10,12 +11,13 @@ import type { LoadDevelopmentRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 
 export const LOAD_DEVELOPMENT_SCREENS: ScreenTable<LoadDevelopmentRoutes> = {
-  LoadTestList: { component: LoadTestListScreen },
-  LoadTestPlanner: { component: PlannerScreen, hidesTabBar: true },
-  LoadTestDetail: { component: LoadTestDetailScreen },
-  LoadTestRecording: { component: RecordingScreen, hidesTabBar: true },
-  CorrectDetails: { component: CorrectDetailsScreen, hidesTabBar: true },
-  CorrectShots: { component: CorrectShotsScreen, hidesTabBar: true },
-  ChronographImport: { component: ChronographImportScreen, hidesTabBar: true },
-  PhotoViewer: { component: PhotoViewerScreen, hidesTabBar: true },
+  LoadTestList: { getComponent: () => LoadTestListScreen },
+  LoadTestPlanner: { getComponent: () => PlannerScreen, hidesTabBar: true },
+  LoadTestDetail: { getComponent: () => LoadTestDetailScreen },
+  LoadTestRecording: { getComponent: () => RecordingScreen, hidesTabBar: true },
+  CorrectDetails: { getComponent: () => CorrectDetailsScreen, hidesTabBar: true },
+  CorrectShots: { getComponent: () => CorrectShotsScreen, hidesTabBar: true },
+  ChronographImport: { getComponent: () => ChronographImportScreen, hidesTabBar: true },
+  PhotoViewer: { getComponent: () => PhotoViewerScreen, hidesTabBar: true },
+  MeasureCharges: { getComponent: () => MeasureChargesScreen, hidesTabBar: true },
 };

@@ -1,5 +1,6 @@
 import { FieldEntryEditorScreen } from "../../screens/log/field-entry-editor/FieldEntryEditorScreen";
 import { LogHomeScreen } from "../../screens/log/log-home/LogHomeScreen";
+import { MeasureGroupsScreen } from "../../screens/log/measure-groups/MeasureGroupsScreen";
 import { SessionDetailScreen } from "../../screens/log/session-detail/SessionDetailScreen";
 import { SessionEditorScreen } from "../../screens/log/session-editor/SessionEditorScreen";
 import { SessionListScreen } from "../../screens/log/session-list/SessionListScreen";
@@ -9,11 +10,12 @@ import type { LogRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 
 export const LOG_SCREENS: ScreenTable<LogRoutes> = {
-  LogHome: { component: LogHomeScreen },
-  SessionList: { component: SessionListScreen },
-  SessionDetail: { component: SessionDetailScreen },
-  SessionEditor: { component: SessionEditorScreen, hidesTabBar: true },
-  FieldEntryEditor: { component: FieldEntryEditorScreen, hidesTabBar: true },
-  VenueDetail: { component: VenueDetailScreen },
-  VenueEditor: { component: VenueEditorScreen, hidesTabBar: true },
+  LogHome: { getComponent: () => LogHomeScreen },
+  SessionList: { getComponent: () => SessionListScreen },
+  SessionDetail: { getComponent: () => SessionDetailScreen },
+  SessionEditor: { getComponent: () => SessionEditorScreen, hidesTabBar: true },
+  FieldEntryEditor: { getComponent: () => FieldEntryEditorScreen, hidesTabBar: true },
+  VenueDetail: { getComponent: () => VenueDetailScreen },
+  VenueEditor: { getComponent: () => VenueEditorScreen, hidesTabBar: true },
+  MeasureGroups: { getComponent: () => MeasureGroupsScreen, hidesTabBar: true },
 };

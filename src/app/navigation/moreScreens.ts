@@ -1,4 +1,5 @@
 import { AboutScreen } from "../../screens/more/about/AboutScreen";
+import { BackupScreen } from "../../screens/more/backup/BackupScreen";
 import { GuidanceScreen } from "../../screens/more/guidance/GuidanceScreen";
 import { HelpArticleScreen } from "../../screens/more/help-article/HelpArticleScreen";
 import { MoreMenuScreen } from "../../screens/more/more-menu/MoreMenuScreen";
@@ -8,10 +9,11 @@ import type { MoreRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 
 export const MORE_SCREENS: ScreenTable<MoreRoutes> = {
-  MoreMenu: { component: MoreMenuScreen },
-  Settings: { component: SettingsScreen },
-  Guidance: { component: GuidanceScreen },
-  HelpArticle: { component: HelpArticleScreen },
-  Support: { component: SupportScreen },
-  About: { component: AboutScreen },
+  MoreMenu: { getComponent: () => MoreMenuScreen },
+  Settings: { getComponent: () => SettingsScreen },
+  Guidance: { getComponent: () => GuidanceScreen },
+  HelpArticle: { getComponent: () => HelpArticleScreen },
+  Support: { getComponent: () => SupportScreen },
+  About: { getComponent: () => AboutScreen },
+  Backup: { getComponent: () => BackupScreen, hidesTabBar: true },
 };

@@ -1,21 +1,35 @@
 import { DropTableScreen } from "../../screens/solver/drop-table/DropTableScreen";
-import { LoadDetailScreen } from "../../screens/solver/load-detail/LoadDetailScreen";
-import { LoadEditorScreen } from "../../screens/solver/load-editor/LoadEditorScreen";
-import { RifleDetailScreen } from "../../screens/solver/rifle-detail/RifleDetailScreen";
-import { RifleEditorScreen } from "../../screens/solver/rifle-editor/RifleEditorScreen";
-import { RifleListScreen } from "../../screens/solver/rifle-list/RifleListScreen";
+import { LoadDetailScreen } from "../../screens/rifles/load-detail/LoadDetailScreen";
+import { LoadEditorScreen } from "../../screens/rifles/load-editor/LoadEditorScreen";
+import { RifleDetailScreen } from "../../screens/rifles/rifle-detail/RifleDetailScreen";
+import { RifleEditorScreen } from "../../screens/rifles/rifle-editor/RifleEditorScreen";
+import { RifleListScreen } from "../../screens/rifles/rifle-list/RifleListScreen";
+import { HuntingRangeScreen } from "../../screens/solver/hunting-range/HuntingRangeScreen";
+import { OptionalCorrectionsScreen } from "../../screens/solver/optional-corrections/OptionalCorrectionsScreen";
+import { RangeCardScreen } from "../../screens/solver/range-card/RangeCardScreen";
+import { ReticleScreen } from "../../screens/solver/reticle/ReticleScreen";
+import { ShotDetailsScreen } from "../../screens/solver/shot-details/ShotDetailsScreen";
 import { SolverHomeScreen } from "../../screens/solver/solver-home/SolverHomeScreen";
+import { TargetSimulationScreen } from "../../screens/solver/target-simulation/TargetSimulationScreen";
 import { TrajectoryChartScreen } from "../../screens/solver/trajectory-chart/TrajectoryChartScreen";
+import { TruingScreen } from "../../screens/solver/truing/TruingScreen";
 import type { SolverRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 
 export const SOLVER_SCREENS: ScreenTable<SolverRoutes> = {
-  SolverHome: { component: SolverHomeScreen },
-  DropTable: { component: DropTableScreen },
-  TrajectoryChart: { component: TrajectoryChartScreen },
-  RifleList: { component: RifleListScreen },
-  RifleDetail: { component: RifleDetailScreen },
-  RifleEditor: { component: RifleEditorScreen, hidesTabBar: true },
-  LoadDetail: { component: LoadDetailScreen },
-  LoadEditor: { component: LoadEditorScreen, hidesTabBar: true },
+  SolverHome: { getComponent: () => SolverHomeScreen },
+  DropTable: { getComponent: () => DropTableScreen },
+  TrajectoryChart: { getComponent: () => TrajectoryChartScreen },
+  RifleList: { getComponent: () => RifleListScreen },
+  RifleDetail: { getComponent: () => RifleDetailScreen },
+  RifleEditor: { getComponent: () => RifleEditorScreen, hidesTabBar: true },
+  LoadDetail: { getComponent: () => LoadDetailScreen },
+  LoadEditor: { getComponent: () => LoadEditorScreen, hidesTabBar: true },
+  TargetSimulation: { getComponent: () => TargetSimulationScreen },
+  ShotDetails: { getComponent: () => ShotDetailsScreen },
+  OptionalCorrections: { getComponent: () => OptionalCorrectionsScreen },
+  Truing: { getComponent: () => TruingScreen, hidesTabBar: true },
+  Reticle: { getComponent: () => ReticleScreen },
+  HuntingRange: { getComponent: () => HuntingRangeScreen },
+  RangeCard: { getComponent: () => RangeCardScreen },
 };

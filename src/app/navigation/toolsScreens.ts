@@ -1,4 +1,3 @@
-import { TargetSimulationScreen } from "../../screens/solver/target-simulation/TargetSimulationScreen";
 import { ConvertersScreen } from "../../screens/tools/converters/ConvertersScreen";
 import { ToolsMenuScreen } from "../../screens/tools/tools-menu/ToolsMenuScreen";
 import { WindEffectScreen } from "../../screens/tools/wind-effect/WindEffectScreen";
@@ -6,8 +5,7 @@ import type { ToolsRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 
 export const TOOLS_SCREENS: ScreenTable<ToolsRoutes> = {
-  ToolsMenu: { component: ToolsMenuScreen },
-  TargetSimulation: { component: TargetSimulationScreen },
-  WindEffect: { component: WindEffectScreen },
-  Converters: { component: ConvertersScreen },
+  ToolsMenu: { getComponent: () => ToolsMenuScreen },
+  WindEffect: { getComponent: () => WindEffectScreen },
+  Converters: { getComponent: () => ConvertersScreen },
 };

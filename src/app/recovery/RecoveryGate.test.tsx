@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../../test/actions";
 import {
-  createSeededDatabase,
+  createPopulatedDatabase,
   dumpStorage,
   exportText,
   readUserData,
@@ -15,7 +15,7 @@ import { renderApp, restartApp } from "../../../test/renderApp";
 
 /** Starts the app on the sample data, backgrounds it, empties its store and starts it again. */
 const renderAfterDataLoss = async () => {
-  const { services } = await renderApp({ services: createSeededDatabase().services });
+  const { services } = await renderApp({ services: createPopulatedDatabase().services });
   const lostData = readUserData(services);
   await changeAppState("background");
   services.keyValueStore.clearAll();
@@ -67,7 +67,7 @@ describe("restore offer", () => {
   });
 
   it("covers imported data before the app has gone to the background", async () => {
-    const source = createSeededDatabase();
+    const source = createPopulatedDatabase();
     const { services } = await renderBackup();
     await pickBackupFile(services, await exportText(source));
     await pressButton("Replace all");
@@ -82,7 +82,7 @@ describe("restore offer", () => {
 
 describe("start-up", () => {
   it("deletes the remains of an interrupted import", async () => {
-    const { services } = createSeededDatabase();
+    const { services } = createPopulatedDatabase();
     const expectedStorage = dumpStorage(services);
     services.keyValueStore.set("2/rifles/rifle-1", "{}");
     services.fileSystem.writeBase64("file:///documents/generations/2/photos/a.jpg", "AAAA");
@@ -94,7 +94,7 @@ describe("start-up", () => {
   });
 
   it("reads no log record", async () => {
-    const { services } = createSeededDatabase();
+    const { services } = createPopulatedDatabase();
     const getString = jest.spyOn(services.keyValueStore, "getString");
 
     await renderApp({ services });
@@ -105,7 +105,7 @@ describe("start-up", () => {
 
 describe("unreadable records", () => {
   const renderWithUnreadableRifle = () => {
-    const { services } = createSeededDatabase(addProfile);
+    const { services } = createPopulatedDatabase(addProfile);
     services.keyValueStore.set("1/rifles/rifle-1", "{");
     return renderApp({ services });
   };

@@ -4,12 +4,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { findGroupCentre, formatAimClicks } from "../../analytics";
+import { findGroupCentre } from "../../analytics";
 import { type CorrectionAxis, formatQuantity, type Quantity } from "../../units";
 import type { Impact, Rifle } from "../../validation";
 import { Icon } from "../icon/Icon";
 import { Notice } from "../notice/Notice";
 import { Text } from "../text/Text";
+import { formatAimClicks } from "./formatAimClicks";
 
 const AXIS_STYLES = {
   elevation: { tone: "accent", icon: MoveVertical },

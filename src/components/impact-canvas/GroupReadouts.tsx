@@ -1,15 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  findGroupCentre,
-  formatImpactPosition,
-  formatTargetAngle,
-  formatTargetLength,
-  measureGroup,
-} from "../../analytics";
+import { findGroupCentre, measureGroup } from "../../analytics";
 import { useDisplayUnits } from "../../hooks";
-import { NO_VALUE, type Quantity } from "../../units";
+import { formatImpactPosition } from "../../services/reports";
+import { formatTargetAngle, formatTargetLength, NO_VALUE, type Quantity } from "../../units";
 import type { Impact } from "../../validation";
 import { Readout, ReadoutRow } from "../readout/Readout";
 

@@ -1,13 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  calculateMmPerUnit,
-  convertPointToImpact,
-  formatImpactPosition,
-  listGroupImpacts,
-} from "../../analytics";
+import { calculateMmPerUnit, convertPointToImpact, listGroupImpacts } from "../../analytics";
 import { useDisplayUnits } from "../../hooks";
+import { formatImpactPosition } from "../../services/reports";
 import type { PhotoAlignment } from "../../types";
 import { Text } from "../text/Text";
 import { CanvasGrid } from "./CanvasGrid";

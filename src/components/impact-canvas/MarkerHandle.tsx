@@ -19,7 +19,7 @@ import { type CanvasPoint, normaliseImpact, type Projection } from "./viewport";
 const DRAG_ACTIVATION_DISTANCE = 4;
 
 /** The translation of each screen-reader action, in points. */
-const NUDGES = [
+const ACTION_TRANSLATIONS = [
   { name: "up", x: 0, y: -4 },
   { name: "down", x: 0, y: 4 },
   { name: "left", x: -4, y: 0 },
@@ -84,13 +84,15 @@ export const MarkerHandle = ({
       <View
         accessible
         aria-label={accessibilityLabel}
-        accessibilityActions={NUDGES.map(({ name }) => ({
+        accessibilityActions={ACTION_TRANSLATIONS.map(({ name }) => ({
           name,
-          label: t(`loadDevelopment.canvas.nudges.${name}`),
+          label: t(`loadDevelopment.canvas.moveActions.${name}`),
         }))}
         onAccessibilityAction={({ nativeEvent }) => {
-          const nudge = NUDGES.find(({ name }) => name === nativeEvent.actionName);
-          if (nudge) onMove(translateMarker(marker, nudge));
+          const translation = ACTION_TRANSLATIONS.find(
+            ({ name }) => name === nativeEvent.actionName,
+          );
+          if (translation) onMove(translateMarker(marker, translation));
         }}
         collapsable={false}
         className="absolute"

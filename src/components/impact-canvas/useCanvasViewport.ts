@@ -13,7 +13,7 @@ import {
   MINIMUM_SPAN_MM,
   panViewport,
   type Projection,
-  revealImpacts,
+  expandViewportToImpacts,
   type Viewport,
   zoomViewport,
 } from "./viewport";
@@ -57,7 +57,7 @@ export const useCanvasViewport = ({
   const { width, onLayout } = useMeasuredWidth();
   const size = { width, height };
   const [initialViewport] = useState(() =>
-    revealImpacts(fitViewport([], initialSpanMm), size, impacts),
+    expandViewportToImpacts(fitViewport([], initialSpanMm), size, impacts),
   );
   const defaultViewport = contentSize ? fitRectangle(contentSize, size) : initialViewport;
   const [changedViewport, setViewport] = useState<Viewport>();
@@ -68,8 +68,8 @@ export const useCanvasViewport = ({
   const [previousContentKey, setPreviousContentKey] = useState(contentKey);
   if (contentKey !== previousContentKey) {
     setPreviousContentKey(contentKey);
-    const revealingViewport = revealImpacts(viewport, size, impacts);
-    if (revealingViewport !== viewport) setViewport(revealingViewport);
+    const expandedViewport = expandViewportToImpacts(viewport, size, impacts);
+    if (expandedViewport !== viewport) setViewport(expandedViewport);
   }
 
   const zoomBy = (factor: number, focalPoint?: CanvasPoint): void =>

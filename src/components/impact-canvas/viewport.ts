@@ -96,7 +96,7 @@ export const fitViewport = (impacts: readonly Impact[], spanMm: number): Viewpor
 };
 
 /** Returns `viewport` itself if it shows all of `impacts`, and otherwise one that does. */
-export const revealImpacts = (
+export const expandViewportToImpacts = (
   viewport: Viewport,
   size: CanvasSize,
   impacts: readonly Impact[],

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { describeDistances, findBestSessionGroup, getSessionGroupAngle } from "../../analytics";
+import { findBestSessionGroup, getSessionGroupAngle } from "../../analytics";
 import { useAppNavigation, useRecord } from "../../hooks";
 import type { SessionFilter } from "../../types";
 import { formatDay, formatQuantity, joinSummary } from "../../units";
@@ -9,6 +9,7 @@ import type { ShootingSession } from "../../validation";
 import { ListRow } from "../list-row/ListRow";
 import { Text } from "../text/Text";
 import { DayBlock } from "./DayBlock";
+import { describeDistances } from "./describeDistances";
 
 const MAXIMUM_LISTED_DISTANCE_COUNT = 3;
 

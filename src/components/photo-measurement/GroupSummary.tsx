@@ -2,17 +2,18 @@ import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { findGroupCentre, measureGroup } from "../../analytics";
+import { useDisplayUnits } from "../../hooks";
+import { formatImpactPosition } from "../../services/reports";
 import {
-  findGroupCentre,
-  formatAimClicks,
-  formatImpactPosition,
+  formatQuantity,
   formatTargetAngle,
   formatTargetLength,
-  measureGroup,
-} from "../../analytics";
-import { useDisplayUnits } from "../../hooks";
-import { formatQuantity, joinSummary, NO_VALUE } from "../../units";
+  joinSummary,
+  NO_VALUE,
+} from "../../units";
 import type { AimCorrection } from "../impact-canvas/AimCorrection";
+import { formatAimClicks } from "../impact-canvas/formatAimClicks";
 import { Text } from "../text/Text";
 
 const SummaryLine = ({ label, value }: { label: string; value: string }): ReactElement => (

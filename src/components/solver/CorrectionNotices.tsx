@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { describeIncludedCorrections, describeOmittedCorrections } from "../../analytics";
 import type { TrajectoryInput } from "../../ballistics";
 import { useCorrectionSettings } from "../../hooks";
+import { describeIncludedCorrections, describeOmittedCorrections } from "../../services/reports";
 import { Notice } from "../notice/Notice";
 
 type Props = { trajectoryInput: TrajectoryInput };

@@ -7,8 +7,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { describeLoad, listProfiles } from "../../analytics";
+import { listProfiles } from "../../analytics";
 import { useAppNavigation, useRecords, useWriteOperation } from "../../hooks";
+import { describeLoad } from "../../services/reports";
 import { selectLoad } from "../../services/storage";
 import type { Profile } from "../../validation";
 import { Button } from "../button/Button";

@@ -19,7 +19,6 @@ import { more } from "./more";
 import { photoMeasurement } from "./photoMeasurement";
 import { rifles } from "./rifles";
 import { solver } from "./solver";
-import { solverTools } from "./solverTools";
 import { statistics } from "./statistics";
 import { tools } from "./tools";
 
@@ -46,7 +45,6 @@ export const englishResources = {
     loadDevelopment,
     log,
     tools,
-    solverTools,
     backup,
     chronograph,
     statistics,

@@ -124,7 +124,7 @@ export const loadDevelopment = {
     grid: "grid {{step}} {{unit}}",
     marker: "Impact {{label}}: {{position}} {{unit}}",
     flyerMarker: "Impact {{label}}, called flyer: {{position}} {{unit}}",
-    nudges: { up: "Move up", down: "Move down", left: "Move left", right: "Move right" },
+    moveActions: { up: "Move up", down: "Move down", left: "Move left", right: "Move right" },
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
     fit: "Fit all impacts",

@@ -9,7 +9,7 @@ it.each([
   ["A venue and its sessions", "Venues", /^Heath Range/],
   ["Setting up a venue", "Venues", "Add venue"],
 ])("opens the article %s from its own screen", async (title, section, buttonName) => {
-  await renderLog({ section, seed: addThreeSessions });
+  await renderLog({ section, addRecords: addThreeSessions });
   await pressButton(buttonName);
 
   await pressButton("Help");

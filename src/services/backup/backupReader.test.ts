@@ -1,4 +1,8 @@
-import { createMutation, createSeededDatabase, exportText } from "../../../test/factories/backup";
+import {
+  createMutation,
+  createPopulatedDatabase,
+  exportText,
+} from "../../../test/factories/backup";
 import { addProfile } from "../../../test/factories/profile";
 import { COLLECTION_NAMES, COLLECTIONS } from "../storage";
 import { BackupReader } from "./backupReader";
@@ -19,13 +23,13 @@ const findFailure = (text, chunkByteCount = 1000) => {
 
 let sampleText;
 beforeAll(async () => {
-  sampleText = await exportText(createSeededDatabase());
+  sampleText = await exportText(createPopulatedDatabase());
 });
 
 const findMutationFailure = (mutate) => findFailure(createMutation(mutate)(sampleText));
 
 it("reports a file that ends after any byte as truncated", async () => {
-  const bytes = Buffer.from((await exportText(createSeededDatabase(addProfile))).trimEnd());
+  const bytes = Buffer.from((await exportText(createPopulatedDatabase(addProfile))).trimEnd());
 
   const reasons = new Set();
   for (let length = 1; length < bytes.length; length += 1) {

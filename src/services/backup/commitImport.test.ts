@@ -1,6 +1,6 @@
 import {
   createMutation,
-  createSeededDatabase,
+  createPopulatedDatabase,
   dumpStorage,
   exportText,
   ignoreProgress,
@@ -14,7 +14,7 @@ import { commitImport } from "./commitImport";
 import { stageImport } from "./stageImport";
 
 const createDestination = () =>
-  createSeededDatabase((database) => {
+  createPopulatedDatabase((database) => {
     addProfile(database);
     database.services.fileSystem.writeBase64(getPhotoUri(database, "old.jpg"), "AAAA");
   });
@@ -33,7 +33,7 @@ const observeWrites = ({ keyValueStore, fileStore }, onWrite) => {
 };
 
 it("leaves the old data or the new data, whole, after every write", async () => {
-  const source = createSeededDatabase();
+  const source = createPopulatedDatabase();
   const database = createDestination();
   const oldData = readUserData(database.services);
   const distinctStates = new Set();
@@ -52,7 +52,7 @@ it("leaves the old data or the new data, whole, after every write", async () => 
 it("deletes the keys and files of the old data", async () => {
   const database = createDestination();
 
-  await importContent(database, await exportText(createSeededDatabase()));
+  await importContent(database, await exportText(createPopulatedDatabase()));
 
   expect(JSON.stringify(dumpStorage(database.services))).not.toMatch(/"1\/|old\.jpg/);
 });
@@ -64,7 +64,7 @@ it("does not merge in the remains of an interrupted import", async () => {
     services.keyValueStore.getString("1/rifles/rifle-1"),
   );
   services.fileSystem.writeBase64("file:///documents/generations/2/photos/stale.jpg", "AAAA");
-  const source = createSeededDatabase();
+  const source = createPopulatedDatabase();
 
   await importContent(new Database(services), await exportText(source));
 
@@ -75,7 +75,7 @@ it("changes nothing when it is cancelled", async () => {
   const database = createDestination();
   const uri = writePickedFile(
     database.services.fileSystem,
-    await exportText(createSeededDatabase()),
+    await exportText(createPopulatedDatabase()),
   );
   const expectedStorage = dumpStorage(database.services);
   const stagedImport = await stageImport(database, uri, ignoreProgress);

@@ -1,4 +1,4 @@
-import { createSeededDatabase, exportText, importContent } from "../../../test/factories/backup";
+import { createPopulatedDatabase, exportText, importContent } from "../../../test/factories/backup";
 import { listStoredRecords } from "../../../test/factories/database";
 import { getPhotoUri, listPhotoFileNames } from "../storage";
 
@@ -8,7 +8,7 @@ const listMeasuredValues = ({ services }) => [
 ];
 
 it("imports the impacts and groups of an export whose measured photos are missing", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   const expectedValues = listMeasuredValues(database);
   for (const photoName of listPhotoFileNames(database)) {
     database.services.fileSystem.deleteFile(getPhotoUri(database, photoName));

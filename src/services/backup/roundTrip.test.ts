@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import {
-  createSeededDatabase,
+  createPopulatedDatabase,
   exportText,
   importContent,
   readUserData,
@@ -51,7 +51,7 @@ it("restores identical records and photo bytes after all data is deleted", async
 
   await fc.assert(
     fc.asyncProperty(fc.array(sessionContent), async (contents) => {
-      const database = createSeededDatabase();
+      const database = createPopulatedDatabase();
       addSessions(database, contents);
       await expectIdenticalRoundTrip(database);
     }),
@@ -60,7 +60,7 @@ it("restores identical records and photo bytes after all data is deleted", async
 });
 
 it("restores records and photos that span several chunks", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   addSessions(database, [
     ...Array.from({ length: 450 }, () => ({ notes: "🎯".repeat(300), photos: [] })),
     { notes: "", photos: [Buffer.alloc(600_000, "target")] },
@@ -70,14 +70,14 @@ it("restores records and photos that span several chunks", async () => {
 });
 
 it("restores an empty store", async () => {
-  await expectIdenticalRoundTrip(createSeededDatabase(() => undefined));
+  await expectIdenticalRoundTrip(createPopulatedDatabase(() => undefined));
 });
 
 it("restores the preferences and the solver fields", async () => {
-  const source = createSeededDatabase();
+  const source = createPopulatedDatabase();
   source.updatePreferences({ unitSystem: "imperial", theme: "night" });
   setSolverFields(source, { distance: "825" });
-  const destination = createSeededDatabase(addProfile);
+  const destination = createPopulatedDatabase(addProfile);
 
   await importContent(destination, await exportText(source));
 
@@ -101,8 +101,8 @@ it.each([
   ["a byte order mark", (text) => `\ufeff${text}`],
   ["escaped characters", (text) => text.replaceAll("/", "\\/").replaceAll("°", "\\u00b0")],
 ])("imports a file with %s identically", async (_description, reformat) => {
-  const source = createSeededDatabase();
-  const destination = createSeededDatabase(addProfile);
+  const source = createPopulatedDatabase();
+  const destination = createPopulatedDatabase(addProfile);
 
   await importContent(destination, reformat(await exportText(source)));
 
@@ -110,7 +110,7 @@ it.each([
 });
 
 it("exports an importable file when the selected rifle is unreadable", async () => {
-  const { services } = createSeededDatabase((database) => {
+  const { services } = createPopulatedDatabase((database) => {
     addProfile(database, { rifleId: "rifle-2", loadId: "load-2" });
     addProfile(database);
   });
@@ -123,7 +123,7 @@ it("exports an importable file when the selected rifle is unreadable", async () 
 });
 
 it("exports an importable file when a photo file is missing", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   const [missingName, ...remainingNames] = listPhotoFileNames(database).sort();
   database.services.fileSystem.deleteFile(getPhotoUri(database, missingName));
 

@@ -1,11 +1,11 @@
-import { createSeededDatabase, dumpStorage, exportText } from "../../../test/factories/backup";
+import { createPopulatedDatabase, dumpStorage, exportText } from "../../../test/factories/backup";
 import { Database } from "./database";
 import { deleteAllData } from "./deleteAllData";
 import { getReportDirectoryUri } from "./recordFiles";
 import { updateSnapshot } from "./snapshot/updateSnapshot";
 
 it("removes every record", () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
 
   deleteAllData(database);
 
@@ -19,7 +19,7 @@ it("removes every record", () => {
 });
 
 it("removes photos, reports, snapshots and temporary files, but no file of the system", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   const { fileSystem, fileStore } = database.services;
   await updateSnapshot(database);
   await exportText(database);
@@ -39,7 +39,7 @@ it("removes photos, reports, snapshots and temporary files, but no file of the s
 });
 
 it("removes a snapshot that was in progress", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
 
   const update = updateSnapshot(database);
   deleteAllData(database);
@@ -49,7 +49,7 @@ it("removes a snapshot that was in progress", async () => {
 });
 
 it("resets the preferences except the app lock", () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   database.updatePreferences({ theme: "night", isAppLockEnabled: true });
 
   deleteAllData(database);
@@ -61,7 +61,7 @@ it("resets the preferences except the app lock", () => {
 });
 
 it("overwrites the 16 KB page that MMKV keeps after clearAll", () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   const set = jest.spyOn(database.services.keyValueStore, "set");
   const lengthsBeforeClear = [];
   jest.spyOn(database.services.keyValueStore, "clearAll").mockImplementation(() => {

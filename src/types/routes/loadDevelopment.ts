@@ -14,4 +14,5 @@ export type LoadDevelopmentRoutes = {
     captions?: readonly string[];
     initialIndex: number;
   };
+  MeasureCharges: { testId: string; photoName: string; initialChargeIndex: number };
 };

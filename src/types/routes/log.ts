@@ -1,7 +1,14 @@
-import type { MeasurementChanges } from "../photoMeasurement";
+import type { MeasurementChanges, PhotoMeasurement } from "../photoMeasurement";
 
 /** An absent id matches every session. */
 export type SessionFilter = { rifleId?: string; venueId?: string };
+
+/** A group of the session editor, which may not be stored yet. */
+export type SessionGroupSummary = {
+  distanceM: number | undefined;
+  measurement: PhotoMeasurement | undefined;
+  hasTypedSize: boolean;
+};
 
 export type LogRoutes = {
   LogHome: undefined;
@@ -16,4 +23,11 @@ export type LogRoutes = {
     | { entryId?: undefined; outcome: "hit" | "miss" | "observation" };
   VenueDetail: { venueId: string };
   VenueEditor: { venueId: string } | undefined;
+  /** Returns its result in the `measurementChanges` parameter of `SessionEditor`. */
+  MeasureGroups: {
+    groups: SessionGroupSummary[];
+    rifleId: string;
+    photoName: string;
+    initialGroupIndex: number;
+  };
 };

@@ -8,4 +8,5 @@ export type MoreRoutes = {
   HelpArticle: { articleId: HelpArticleId; matchedTerms?: string[] };
   Support: undefined;
   About: undefined;
+  Backup: undefined;
 };

@@ -8,4 +8,11 @@ export type SolverRoutes = {
   LoadDetail: { loadId: string };
   /** Without `loadId`, the editor adds a load: a blank one, or that of `sourceChargeId`. */
   LoadEditor: { rifleId: string; loadId?: string; sourceChargeId?: string };
+  TargetSimulation: undefined;
+  ShotDetails: undefined;
+  OptionalCorrections: undefined;
+  Truing: undefined;
+  Reticle: undefined;
+  HuntingRange: undefined;
+  RangeCard: undefined;
 };

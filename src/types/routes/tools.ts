@@ -3,7 +3,6 @@ export type ConverterId =
 
 export type ToolsRoutes = {
   ToolsMenu: undefined;
-  TargetSimulation: undefined;
   WindEffect: undefined;
   Converters: { initialConverterId: ConverterId };
 };

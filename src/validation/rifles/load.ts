@@ -10,11 +10,11 @@ import {
   POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
   PROJECTILE_LENGTH_RULE,
+  PROJECTILE_TYPES,
   PROJECTILE_WEIGHT_RULE,
   VELOCITY_RULE,
 } from "./rules";
 
-export const PROJECTILE_TYPES = ["bullet", "pellet"] as const;
 export type ProjectileType = (typeof PROJECTILE_TYPES)[number];
 
 const bcBandSchema = z.object({

@@ -13,7 +13,7 @@ import {
 } from "../fields";
 import { DISTANCE_RULE, HUMIDITY_RULE, PRESSURE_RULE, TEMPERATURE_RULE } from "../solver";
 import { createZeroTrajectoryInput, getBandThresholdMps } from "./createTrajectoryInput";
-import { listActiveBcBands, PROJECTILE_TYPES } from "./load";
+import { listActiveBcBands } from "./load";
 import type { Rifle } from "./rifle";
 import {
   BAND_THRESHOLD_RULE,
@@ -21,6 +21,7 @@ import {
   POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
   PROJECTILE_LENGTH_RULE,
+  PROJECTILE_TYPES,
   PROJECTILE_WEIGHT_RULE,
   VELOCITY_RULE,
   ZERO_HEIGHT_RULE,

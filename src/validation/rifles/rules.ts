@@ -1,6 +1,8 @@
 import type { AngularUnit } from "../../units";
 import type { NumberRule, QuantityRule } from "../fields";
 
+export const PROJECTILE_TYPES = ["bullet", "pellet"] as const;
+
 export const SIGHT_HEIGHT_RULE: QuantityRule<"mm" | "in"> = {
   subjectKey: "rifles.subjects.sightHeight",
   minimum: 0,

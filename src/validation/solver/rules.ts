@@ -1,5 +1,5 @@
 import { MAXIMUM_DISTANCE_M } from "../../ballistics";
-import type { DistanceUnit } from "../../units";
+import type { AngularUnit, DistanceUnit } from "../../units";
 import type { QuantityRule } from "../fields";
 
 export const DISTANCE_RULE: QuantityRule<DistanceUnit> = {
@@ -64,4 +64,28 @@ export const SHOT_ANGLE_RULE: QuantityRule<"°"> = {
   maximum: 90,
   limitUnit: "°",
   units: ["°"],
+};
+
+export const OBSERVED_ELEVATION_RULE: QuantityRule<AngularUnit> = {
+  subjectKey: "solver.subjects.elevation",
+  minimum: -50,
+  maximum: 150,
+  limitUnit: "MIL",
+  units: ["MIL", "MOA"],
+};
+
+export const VITAL_ZONE_RULE: QuantityRule<"cm" | "in" | "mm"> = {
+  subjectKey: "rifles.subjects.diameter",
+  minimum: 0.5,
+  maximum: 60,
+  limitUnit: "cm",
+  units: ["cm", "in", "mm"],
+};
+
+export const MINIMUM_ENERGY_RULE: QuantityRule<"J" | "ft·lbf"> = {
+  subjectKey: "solver.subjects.energy",
+  minimum: 1,
+  maximum: 20_000,
+  limitUnit: "J",
+  units: ["J", "ft·lbf"],
 };

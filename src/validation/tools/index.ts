@@ -1,3 +1,2 @@
 export * from "./converterRules";
-export * from "./faceDiscipline";
 export * from "./windSpeedRange";

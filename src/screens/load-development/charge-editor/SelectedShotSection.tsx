@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatImpactPosition } from "../../../analytics";
 import { SectionHeader, SegmentedControl, SwitchRow } from "../../../components";
 import { useDisplayUnits, useWriteOperation } from "../../../hooks";
+import { formatImpactPosition } from "../../../services/reports";
 import { updateShot } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { describeInvalidVelocities } from "../../../analytics";
 import { Notice, SectionHeader } from "../../../components";
 import { useDisplayUnits, useLimitedFontScale } from "../../../hooks";
+import { describeInvalidVelocities } from "../../../services/reports";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { VelocityField } from "./VelocityField";
 

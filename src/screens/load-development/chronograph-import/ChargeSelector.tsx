@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { formatVelocityFigure, listVelocitiesMps } from "../../../analytics";
+import { listVelocitiesMps } from "../../../analytics";
 import { SectionHeader, Text } from "../../../components";
 import { useIsCompactLayout } from "../../../hooks";
-import { type DisplayUnits, formatQuantity } from "../../../units";
+import { type DisplayUnits, formatQuantity, formatVelocityFigure } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 import { SelectAllButton } from "./SelectAllButton";
 import { toggleIndex } from "./toggleIndex";

@@ -2,9 +2,10 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { describePressureLimit, isChargeSaved, type LoadTestRecords } from "../../../analytics";
+import { isChargeSaved, type LoadTestRecords } from "../../../analytics";
 import { Button, Notice, PrimaryAction, Readout, ReadoutRow, Screen } from "../../../components";
 import { useAppNavigation, useIsCompactLayout, useWriteOperation } from "../../../hooks";
+import { describePressureLimit } from "../../../services/reports";
 import { selectCharge, startRecording } from "../../../services/storage";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";

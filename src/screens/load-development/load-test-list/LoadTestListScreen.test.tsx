@@ -16,7 +16,7 @@ it("asks for a rifle before the first test", async () => {
 
 it("lists a test in recording first, with its progress", async () => {
   await renderLoadTestList({
-    seed: (database) => {
+    addRecords: (database) => {
       addLoadTest(database, { id: "ladder", type: "ladder", status: "recorded" });
       addLoadTest(database, { charges: [{ recordedAt: "2027-01-02T12:00:00.000Z" }] });
     },

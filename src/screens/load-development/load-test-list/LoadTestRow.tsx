@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { describeProgress, formatChargeRange, formatTestDay } from "../../../analytics";
 import { ListRow } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
+import { formatChargeRange, formatTestDay } from "../../../services/reports";
 import { formatQuantity, joinSummary } from "../../../units";
+import { describeProgress } from "../shared/describeProgress";
 import { RecordingProgress } from "../shared/RecordingProgress";
 import { TestStatusBadge } from "../shared/TestStatusBadge";
 import { useLoadTestRecords } from "../shared/useLoadTestRecords";

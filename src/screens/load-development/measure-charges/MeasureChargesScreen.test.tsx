@@ -33,7 +33,7 @@ const queryPhotoLayer = () => screen.queryByTestId("photo-layer", { includeHidde
 
 const renderMeasuredTest = async (status = "recording") => {
   const view = await renderLoadTestList({
-    seed: (database) => addMeasuredTest(database, { status }),
+    addRecords: (database) => addMeasuredTest(database, { status }),
   });
   await openLoadTest();
   await pressButton(status === "recording" ? "Resume recording" : "Correct details");

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { listTestPhotos } from "../../../analytics";
 import { MeasurePhotoButton, SectionHeader } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
+import { listTestPhotos } from "../../../services/reports";
 import { updateTestPhotos } from "../../../services/storage";
 import type { ChargeResult, LoadTest } from "../../../validation";
 import { ImportChronographButton } from "../chronograph-import/ImportChronographButton";

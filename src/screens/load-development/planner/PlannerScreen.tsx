@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createOcwPlanForm } from "../../../analytics";
 import { NoProfileView, Screen } from "../../../components";
 import { usePreference, useRecord, useSelectedProfile } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { createBlankPlanForm, createPlanForm, type PlanForm } from "../../../validation";
 import { useLoadTestRecords } from "../shared/useLoadTestRecords";
+import { createOcwPlanForm } from "./createOcwPlanForm";
 import { PlanEditor } from "./PlanEditor";
 
 export const PlannerScreen = ({ route }: ScreenProps<"LoadTestPlanner">): ReactElement => {

@@ -2,13 +2,9 @@ import OctagonX from "lucide-react-native/icons/octagon-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
-import {
-  describeInvalidVelocities,
-  describeUnfiredCharges,
-  isChargeSaved,
-  isShotEntered,
-} from "../../../analytics";
+import { isChargeSaved, isShotEntered } from "../../../analytics";
 import { useAppNavigation, useOverlays, useWriteOperation } from "../../../hooks";
+import { describeInvalidVelocities, describeUnfiredCharges } from "../../../services/reports";
 import { finishRecording, saveCharge } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import type { ChargeEditorProps } from "../charge-editor/chargeEditorProps";

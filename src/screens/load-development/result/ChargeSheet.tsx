@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import {
   findChargeRestriction,
-  formatChargeFigures,
   getChargeAlignment,
-  getChargeFigureHeading,
   type LoadTestRecords,
 } from "../../../analytics";
 import { Button, ImpactCanvas, Notice, Readout, Sheet } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
+import { formatChargeFigures, getChargeFigureHeading } from "../../../services/reports";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 import { ReadoutGrid } from "../shared/ReadoutGrid";

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findNode, listChargeTableNotes, type LoadTestRecords } from "../../../analytics";
+import { findNode, type LoadTestRecords } from "../../../analytics";
 import { Notice, SectionHeader } from "../../../components";
 import { useIsCompactLayout } from "../../../hooks";
+import { listChargeTableNotes } from "../../../services/reports";
 import { ChargeTable } from "../shared/ChargeTable";
 import { ChargeSheet } from "./ChargeSheet";
 

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { ResultChart } from "../../../analytics";
 import { LineChart, SectionHeader, Text, type Tone } from "../../../components";
+import type { ResultChart } from "../../../services/reports";
 import { formatTrimmedDecimal } from "../../../units";
 
 const CHART_HEIGHT = 180;

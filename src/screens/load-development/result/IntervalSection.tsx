@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { createIntervalTable, type LoadTestRecords } from "../../../analytics";
+import type { LoadTestRecords } from "../../../analytics";
 import {
   Notice,
   SectionHeader,
@@ -11,6 +11,7 @@ import {
   TableRow,
 } from "../../../components";
 import { useDisplayUnits, useIsCompactLayout } from "../../../hooks";
+import { createIntervalTable } from "../../../services/reports";
 
 const COLUMN_FLEXES = [6, 4.5, 10, 7, 10];
 /** A longer interval would touch the estimate beside it. */

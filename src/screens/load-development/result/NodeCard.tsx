@@ -2,16 +2,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextStyle, View } from "react-native";
 
+import { findNode, type LoadTestRecords } from "../../../analytics";
+import { Card, Notice, Text } from "../../../components";
+import { useDisplayUnits } from "../../../hooks";
 import {
   describeNode,
   describeNodeEvidence,
   describePressureLimit,
-  findNode,
   formatChargeRange,
-  type LoadTestRecords,
-} from "../../../analytics";
-import { Card, Notice, Text } from "../../../components";
-import { useDisplayUnits } from "../../../hooks";
+} from "../../../services/reports";
 import { formatQuantity } from "../../../units";
 
 /** The longest range, "100.25–100.75", fits the narrowest screen at this size. */

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { listTestPhotos, type LoadTestRecords } from "../../../analytics";
+import type { LoadTestRecords } from "../../../analytics";
 import { Notice, PhotoStrip, SectionHeader } from "../../../components";
+import { listTestPhotos } from "../../../services/reports";
 
 export const PhotoSection = ({ test, charges }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();

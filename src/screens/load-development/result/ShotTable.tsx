@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatImpactPosition, formatVelocityFigure, getShotVelocityMps } from "../../../analytics";
+import { getShotVelocityMps } from "../../../analytics";
 import { TableHeader, TableRow } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
-import { joinSummary } from "../../../units";
+import { formatImpactPosition } from "../../../services/reports";
+import { formatVelocityFigure, joinSummary } from "../../../units";
 import type { Shot } from "../../../validation";
 
 export const ShotTable = ({ shots }: { shots: readonly Shot[] }): ReactElement => {

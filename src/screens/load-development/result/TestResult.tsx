@@ -2,9 +2,10 @@ import FlaskConical from "lucide-react-native/icons/flask-conical";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { listResultCharts, type LoadTestRecords } from "../../../analytics";
+import type { LoadTestRecords } from "../../../analytics";
 import { Button, Screen } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
+import { listResultCharts } from "../../../services/reports";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { TestIdentityCard } from "../shared/TestIdentityCard";
 import { ChargeTableSection } from "./ChargeTableSection";

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { type TableColumn, TableHeader, TableRow } from "../../../components";
+import { useDisplayUnits } from "../../../hooks";
 import {
   type ChargeFigureName,
   formatChargeFigures,
   getChargeFigureHeading,
-} from "../../../analytics";
-import { type TableColumn, TableHeader, TableRow } from "../../../components";
-import { useDisplayUnits } from "../../../hooks";
+} from "../../../services/reports";
 import type { Quantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 

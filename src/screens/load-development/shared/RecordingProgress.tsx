@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { describeProgress } from "../../../analytics";
 import { Text } from "../../../components";
 import type { ChargeResult } from "../../../validation";
 import { ChargeProgressBar } from "./ChargeProgressBar";
+import { describeProgress } from "./describeProgress";
 
 type Props = { charges: readonly ChargeResult[] };
 

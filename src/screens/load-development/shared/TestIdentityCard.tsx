@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatTestDay, type LoadTestRecords } from "../../../analytics";
+import type { LoadTestRecords } from "../../../analytics";
 import { Card, Text } from "../../../components";
 import { useRecord } from "../../../hooks";
+import { formatTestDay } from "../../../services/reports";
 import { formatQuantity, joinSummary } from "../../../units";
 import { RecordingProgress } from "./RecordingProgress";
 import { TestStatusBadge } from "./TestStatusBadge";

@@ -11,7 +11,7 @@ import { addFieldEntry } from "../../../../test/factories/log";
 import { setSolverFields } from "../../../../test/factories/profile";
 import { listButtonLabels, pickDateTime, renderLog } from "../../../../test/flows/log";
 
-const renderFieldLog = (seed) => renderLog({ section: "Field log", seed });
+const renderFieldLog = (addRecords) => renderLog({ section: "Field log", addRecords });
 const listRows = () => listButtonLabels(/2024/);
 
 it.each([

@@ -14,7 +14,7 @@ const renderWithLocationEnabled = (failure) =>
   renderLog({
     section: "Field log",
     failures: { location: failure },
-    seed: (database) => database.updatePreferences({ isFieldLocationEnabled: true }),
+    addRecords: (database) => database.updatePreferences({ isFieldLocationEnabled: true }),
   });
 
 it("requests the location only after the switch is turned on", async () => {

@@ -2,10 +2,10 @@ import Binoculars from "lucide-react-native/icons/binoculars";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { describeOutcomes } from "../../../analytics";
 import { EmptyList, MonthList } from "../../../components";
 import { useFieldEntries } from "../../../hooks";
 import type { FieldEntry } from "../../../validation";
+import { describeOutcomes } from "./describeOutcomes";
 import { FieldEntryRow } from "./FieldEntryRow";
 
 const renderEntry = (entry: FieldEntry): ReactElement => <FieldEntryRow entry={entry} />;

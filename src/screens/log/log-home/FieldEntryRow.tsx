@@ -6,11 +6,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatCoordinates } from "../../../analytics";
 import { DayBlock, Icon, ListRow, Text } from "../../../components";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import { formatDay, formatQuantity, joinSummary } from "../../../units";
 import type { FieldEntry } from "../../../validation";
+import { formatCoordinates } from "../formatCoordinates";
 
 const OUTCOME_STYLES = {
   hit: { icon: Target, tone: "accent" },

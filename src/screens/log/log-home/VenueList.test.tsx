@@ -12,7 +12,7 @@ const renderVenues = (failures) =>
   renderLog({
     section: "Venues",
     failures,
-    seed: (database) => {
+    addRecords: (database) => {
       const createCoordinates = (latitude) => ({ latitude, longitude: "-0.5704" });
       addVenue(database, { id: "1", name: "Quarry", coordinates: createCoordinates("51.3362") });
       addVenue(database, { id: "2", name: "Abbey" });

@@ -3,10 +3,12 @@ import Trees from "lucide-react-native/icons/trees";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatCoordinates, formatTravelDistance, type ListedVenue } from "../../../analytics";
+import type { ListedVenue } from "../../../analytics";
 import { Icon, ListRow, Text } from "../../../components";
 import { useAppNavigation, usePreference } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
+import { formatCoordinates } from "../formatCoordinates";
+import { formatTravelDistance } from "./formatTravelDistance";
 
 const TYPE_ICONS = { range: Target, field: Trees };
 

@@ -28,7 +28,7 @@ const createMeasuredGroup = (sizeMm) => ({
 /** Opens the editor of a session with groups of 20 and 30 mm on one photo. */
 const renderMeasuredSession = async () => {
   const view = await renderLog({
-    seed: (database) => {
+    addRecords: (database) => {
       addPhotoFile(database);
       addSession(database, { photoNames: [PHOTO_NAME], groups: [20, 30].map(createMeasuredGroup) });
     },

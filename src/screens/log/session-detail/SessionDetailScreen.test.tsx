@@ -6,7 +6,7 @@ import { createAlignment } from "../../../../test/factories/photoMeasurement";
 import { addThreeSessions, listButtonLabels, renderLog } from "../../../../test/flows/log";
 
 const renderSessionDetail = async () => {
-  await renderLog({ seed: addThreeSessions });
+  await renderLog({ addRecords: addThreeSessions });
   await pressButton(/2 Mar 2024/);
 };
 
@@ -25,7 +25,7 @@ it("keeps the unit of each group when the units differ", async () => {
     shotCount: 3,
   };
   const groups = [createSessionGroup(20, 100), imperialGroup];
-  await renderLog({ seed: (database) => addSession(database, { groups }) });
+  await renderLog({ addRecords: (database) => addSession(database, { groups }) });
 
   await pressButton(/16 Mar 2024/);
 
@@ -39,7 +39,9 @@ it("shows the clicks that move a measured group onto the aim point", async () =>
   const impacts = [-50, -70].map((y) => ({ x: 20, y }));
   const photoMeasurement = { alignment: createAlignment(), impacts };
   const groups = [{ ...createSessionGroup(20, 200, 2), photoMeasurement }];
-  await renderLog({ seed: (database) => addSession(database, { rifleId: "rifle-1", groups }) });
+  await renderLog({
+    addRecords: (database) => addSession(database, { rifleId: "rifle-1", groups }),
+  });
 
   await pressButton(/16 Mar 2024/);
 

@@ -3,8 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { describeDistances, findBestSessionGroup, getSessionGroupAngle } from "../../../analytics";
-import { Card, KeyValueRow, Readout, ReadoutRow, Text } from "../../../components";
+import { findBestSessionGroup, getSessionGroupAngle } from "../../../analytics";
+import {
+  Card,
+  describeDistances,
+  KeyValueRow,
+  Readout,
+  ReadoutRow,
+  Text,
+} from "../../../components";
 import { useRecord } from "../../../hooks";
 import { NO_VALUE } from "../../../units";
 import type { ShootingSession } from "../../../validation";

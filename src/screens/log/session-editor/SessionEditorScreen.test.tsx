@@ -6,7 +6,7 @@ import { createLocalTimestamp, createSessionGroup } from "../../../../test/facto
 import { addThreeSessions, pickDateTime, renderLog } from "../../../../test/flows/log";
 
 const renderNewSession = async () => {
-  const { services } = await renderLog({ seed: addThreeSessions });
+  const { services } = await renderLog({ addRecords: addThreeSessions });
   await pressButton("Log a session");
   await fillFields({ "Rounds fired": "30" });
 

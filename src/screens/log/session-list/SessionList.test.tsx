@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { pressButton, pressSegment, selectOption } from "../../../../test/actions";
 import { addThreeSessions, listButtonLabels, renderLog } from "../../../../test/flows/log";
 
-const renderSessions = () => renderLog({ seed: addThreeSessions });
+const renderSessions = () => renderLog({ addRecords: addThreeSessions });
 const listRows = () => listButtonLabels(/rounds/);
 
 it("is empty on a fresh install", async () => {
@@ -64,7 +64,7 @@ it("keeps the sessions and drops the filter of a deleted venue", async () => {
 });
 
 it("names the sessions in a venue's history after their rifles", async () => {
-  await renderLog({ section: "Venues", seed: addThreeSessions });
+  await renderLog({ section: "Venues", addRecords: addThreeSessions });
 
   await pressButton(/^Quarry Club/);
 

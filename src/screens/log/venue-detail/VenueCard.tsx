@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatCoordinates } from "../../../analytics";
 import { Card, Icon, Readout, ReadoutRow, Text } from "../../../components";
 import { NO_VALUE } from "../../../units";
 import type { Venue } from "../../../validation";
+import { formatCoordinates } from "../formatCoordinates";
 
 type Props = { venue: Venue };
 

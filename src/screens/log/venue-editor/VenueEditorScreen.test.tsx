@@ -20,7 +20,7 @@ it("adds a venue to the list", async () => {
 });
 
 it("shows a new name on the venue's sessions", async () => {
-  await renderLog({ section: "Venues", seed: addThreeSessions });
+  await renderLog({ section: "Venues", addRecords: addThreeSessions });
   await pressButton(/^Quarry Club/);
 
   await pressButton("Edit venue");

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { pressButton } from "../../../../test/actions";
 import {
   createMutation,
-  createSeededDatabase,
+  createPopulatedDatabase,
   dumpStorage,
   exportText,
   readText,
@@ -12,14 +12,14 @@ import {
 import { failWritesAfter } from "../../../../test/factories/database";
 import { pickBackupFile, renderBackup } from "../../../../test/flows/backup";
 
-const source = createSeededDatabase();
+const source = createPopulatedDatabase();
 let sampleText;
 beforeAll(async () => {
   sampleText = await exportText(source);
 });
 
 /** Makes the picked file a JSON string without an end, of which each chunk takes `delayMs`. */
-const mockEndlessFile = ({ fileSystem }, delayMs) => {
+const mockUnboundedFile = ({ fileSystem }, delayMs) => {
   const initialChunks = [Buffer.from('{"photos":[{"base64":"')];
   jest.spyOn(fileSystem, "openReader").mockReturnValueOnce({
     readBytes: (byteCount) => {
@@ -84,7 +84,7 @@ it("shows no failure when the picker is cancelled", async () => {
 it("stops checking a file on Cancel", async () => {
   const { services } = await renderBackup();
   const expectedStorage = dumpStorage(services);
-  mockEndlessFile(services, 100);
+  mockUnboundedFile(services, 100);
   await pickBackupFile(services, sampleText);
   expect(screen.getByRole("progressbar", { name: "Checking the backup" })).toBeVisible();
 
@@ -146,7 +146,7 @@ it("refuses a file above the size limit", async () => {
 
 it("refuses a value above the size limit without reading to its end", async () => {
   const { services } = await renderBackup();
-  mockEndlessFile(services, 0);
+  mockUnboundedFile(services, 0);
 
   await pickBackupFile(services, sampleText);
 

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { openTab, pressButton } from "../../../../test/actions";
-import { createSeededDatabase, dumpStorage } from "../../../../test/factories/backup";
+import { createPopulatedDatabase, dumpStorage } from "../../../../test/factories/backup";
 import { renderApp, restartApp } from "../../../../test/renderApp";
 
 const renderSettings = async () => {
-  const { services } = await renderApp({ services: createSeededDatabase().services });
+  const { services } = await renderApp({ services: createPopulatedDatabase().services });
   await openTab("More");
   await pressButton(/^Settings/);
   return { services };

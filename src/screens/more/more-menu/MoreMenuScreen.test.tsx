@@ -6,7 +6,7 @@ import { renderApp } from "../../../../test/renderApp";
 
 it("shows the time of the last export", async () => {
   const lastExportAt = new Date(2026, 2, 14, 12).toISOString();
-  await renderApp({ seed: (database) => database.updatePreferences({ lastExportAt }) });
+  await renderApp({ addRecords: (database) => database.updatePreferences({ lastExportAt }) });
 
   await openTab("More");
 

@@ -16,7 +16,7 @@ it("shows an answer only after its question is pressed", async () => {
 });
 
 it("composes a mail that holds the versions and no records", async () => {
-  const { services } = await renderMoreScreen(/^Support/, { seed: addProfile });
+  const { services } = await renderMoreScreen(/^Support/, { addRecords: addProfile });
   const openUrl = jest.spyOn(services.linking, "openUrl");
   jest.spyOn(Platform, "Version", "get").mockReturnValue(26);
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatDropTableRow, listDropTableHeadings } from "../../../analytics";
 import { RecyclingList, type TableColumn, TableHeader, TableRow, Text } from "../../../components";
 import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
+import { formatDropTableRow, listDropTableHeadings } from "../../../services/reports";
 import { type CorrectionUnit, formatDistance } from "../../../units";
 import type { TableRange } from "../../../validation";
 import { type DropTableItem, listDropTableItems } from "./listDropTableItems";

@@ -27,7 +27,7 @@ export const HuntingChartLegend = ({ hasVitalZone, hasEnergyLimit }: Props): Rea
           <View key={name} className="flex-row items-center gap-1.5">
             <View className={swatchClass} />
             <Text variant="caption" tone="muted">
-              {t(`solverTools.huntingRange.legend.${name}`)}
+              {t(`solver.huntingRange.legend.${name}`)}
             </Text>
           </View>
         ))}

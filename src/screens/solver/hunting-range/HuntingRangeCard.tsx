@@ -30,26 +30,26 @@ export const HuntingRangeCard = ({ range, distanceUnit }: Props): ReactElement =
   const { pointBlankRange, minimumEnergyJ, energyLimitM, reachM } = range;
   const energyLimitText =
     energyLimitM === undefined
-      ? t("solverTools.huntingRange.beyond", { distance: formatRangeLimit(reachM, distanceUnit) })
+      ? t("solver.huntingRange.beyond", { distance: formatRangeLimit(reachM, distanceUnit) })
       : formatRangeLimit(energyLimitM, distanceUnit);
 
   return (
     <Card tone="accent" className="gap-2">
       <ReadoutRow>
         <Readout
-          label={t("solverTools.huntingRange.pointBlank")}
+          label={t("solver.huntingRange.pointBlank")}
           tone="accent"
           value={pointBlankRange ? formatRangeInterval(pointBlankRange, distanceUnit) : NO_VALUE}
           unit={pointBlankRange && distanceUnit}
         />
         <Readout
-          label={t("solverTools.huntingRange.energyLimit")}
+          label={t("solver.huntingRange.energyLimit")}
           value={minimumEnergyJ === undefined ? NO_VALUE : energyLimitText}
           unit={minimumEnergyJ === undefined ? undefined : distanceUnit}
         />
       </ReadoutRow>
       {listWarnings(range).map((warning) => (
-        <Notice key={warning} tone="wind" message={t(`solverTools.huntingRange.${warning}`)} />
+        <Notice key={warning} tone="wind" message={t(`solver.huntingRange.${warning}`)} />
       ))}
     </Card>
   );

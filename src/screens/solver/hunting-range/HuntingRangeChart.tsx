@@ -69,7 +69,7 @@ export const HuntingRangeChart = ({ path, range, distanceUnit }: Props): ReactEl
         detail={t(`solver.chart.pathAxis.${offsetUnit}`)}
       />
       <LineChart
-        summary={t("solverTools.huntingRange.chartSummary")}
+        summary={t("solver.huntingRange.chartSummary")}
         series={series}
         height={200}
         domainPoints={[{ x: limit.x * ENERGY_AXIS_RATIO, y: limit.y }]}

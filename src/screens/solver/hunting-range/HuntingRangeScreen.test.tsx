@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillFields, getField, pressButton } from "../../../../test/actions";
-import { renderSolverTool } from "../../../../test/flows/solverTools";
-import { openLoadEditor } from "../../../../test/flows/solver";
+import { openLoadEditor, renderSolverTool } from "../../../../test/flows/solver";
 
 const renderHuntingRange = (options) => renderSolverTool("Hunting range", options);
 
@@ -39,7 +38,7 @@ it.each([
 ])("gives the promised range within 2 m once %s is entered as the %s", async (row, field) => {
   await renderHuntingRange();
   await fillFields({ "Vital diameter": "15" });
-  const promisedFarM = Number(getRowValue(/^Range with that zero/).split("–")[1]);
+  const expectedFarM = Number(getRowValue(/^Range with that zero/).split("–")[1]);
   const zeroText = getRowValue(row);
 
   await openLoadEditor();
@@ -47,7 +46,7 @@ it.each([
   await pressButton("Save load");
 
   const [, farText] = screen.getByLabelText(/^Point-blank/).props["aria-label"].match(/–(\d+)/);
-  expect(Math.abs(Number(farText) - promisedFarM)).toBeLessThanOrEqual(2);
+  expect(Math.abs(Number(farText) - expectedFarM)).toBeLessThanOrEqual(2);
 });
 
 it.each([

@@ -32,17 +32,17 @@ export const OptimalZeroSection = ({ optimalZero, zero, distanceUnit }: Props): 
 
   return (
     <View>
-      <SectionHeader title={t("solverTools.huntingRange.optimalZero")} tone="wind" />
+      <SectionHeader title={t("solver.huntingRange.optimalZero")} tone="wind" />
       <KeyValueRow
-        label={t("solverTools.huntingRange.zeroAt")}
+        label={t("solver.huntingRange.zeroAt")}
         value={`${formatRangeLimit(zeroDistanceM, distanceUnit)} ${distanceUnit}`}
       />
       <KeyValueRow
-        label={t("solverTools.huntingRange.heightAt", { distance: formatQuantity(zero.distance) })}
+        label={t("solver.huntingRange.heightAt", { distance: formatQuantity(zero.distance) })}
         value={formatZeroHeight(heightMm, zero.height.unit)}
       />
       <KeyValueRow
-        label={t("solverTools.huntingRange.optimalRange")}
+        label={t("solver.huntingRange.optimalRange")}
         tone="wind"
         value={`${formatRangeInterval(range, distanceUnit)} ${distanceUnit}`}
       />

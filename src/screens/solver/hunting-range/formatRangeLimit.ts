@@ -13,5 +13,5 @@ export const formatRangeInterval = (
 ): string => {
   const far = formatRangeLimit(farM, unit);
   const near = Math.min(Math.ceil(convertValue(nearM, "m", unit)), Number(far));
-  return i18n.t("solverTools.huntingRange.interval", { near, far });
+  return i18n.t("solver.huntingRange.interval", { near, far });
 };

@@ -23,8 +23,8 @@ export const CoriolisFields = ({ settings, onChange }: Props): ReactElement => {
     <>
       <FieldRow>
         <NumberField
-          label={t("solverTools.corrections.latitude")}
-          hint={t("solverTools.corrections.latitudeHint")}
+          label={t("solver.corrections.latitude")}
+          hint={t("solver.corrections.latitudeHint")}
           rule={LATITUDE_RULE}
           unit="°"
           value={settings.latitudeText}
@@ -32,8 +32,8 @@ export const CoriolisFields = ({ settings, onChange }: Props): ReactElement => {
           onChange={(latitudeText) => onChange({ latitudeText })}
         />
         <NumberField
-          label={t("solverTools.corrections.azimuth")}
-          hint={t("solverTools.corrections.azimuthHint")}
+          label={t("solver.corrections.azimuth")}
+          hint={t("solver.corrections.azimuthHint")}
           rule={DIRECTION_RULE}
           unit="°"
           value={settings.azimuthText}
@@ -42,7 +42,7 @@ export const CoriolisFields = ({ settings, onChange }: Props): ReactElement => {
         />
       </FieldRow>
       {settings.coriolis && !isComplete && (
-        <Notice tone="wind" message={t("solverTools.corrections.coriolisIncomplete")} />
+        <Notice tone="wind" message={t("solver.corrections.coriolisIncomplete")} />
       )}
     </>
   );

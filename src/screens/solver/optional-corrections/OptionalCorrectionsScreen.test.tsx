@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillFields, pressButton, pressSwitch } from "../../../../test/actions";
-import { renderSolverTool } from "../../../../test/flows/solverTools";
+import { renderSolverTool } from "../../../../test/flows/solver";
 import { restartApp } from "../../../../test/renderApp";
 
 const renderCorrections = (options) => renderSolverTool("Corrections", options);

@@ -26,8 +26,8 @@ const CorrectionSwitches = ({ setup }: { setup: SolverSetup }): ReactElement => 
 
   const renderSwitch = (name: OptionalCorrection): ReactElement => (
     <SwitchRow
-      label={t(`solverTools.parts.${name}`)}
-      detail={t(`solverTools.corrections.descriptions.${name}`)}
+      label={t(`solver.parts.${name}`)}
+      detail={t(`solver.corrections.descriptions.${name}`)}
       value={settings[name]}
       onChange={(isEnabled) => updateSettings({ [name]: isEnabled })}
     />
@@ -37,14 +37,14 @@ const CorrectionSwitches = ({ setup }: { setup: SolverSetup }): ReactElement => 
     <>
       <SolutionSummary profile={setup.profile} />
       <Text variant="caption" tone="muted">
-        {t("solverTools.corrections.scope", { distance: formatQuantity(setup.input.distance) })}
+        {t("solver.corrections.scope", { distance: formatQuantity(setup.input.distance) })}
       </Text>
 
       <SectionHeader
-        title={t("solverTools.corrections.spin")}
+        title={t("solver.corrections.spin")}
         detail={
           twist &&
-          t("solverTools.corrections.twist", {
+          t("solver.corrections.twist", {
             direction: t(`rifles.twistDirections.${twistDirection}`),
             twist: formatQuantity(twist),
           })
@@ -54,7 +54,7 @@ const CorrectionSwitches = ({ setup }: { setup: SolverSetup }): ReactElement => 
       {renderSwitch("crosswindJump")}
       {!setup.trajectoryInput.spin && <MissingSpinCard profile={setup.profile} />}
 
-      <SectionHeader title={t("solverTools.corrections.earth")} />
+      <SectionHeader title={t("solver.corrections.earth")} />
       {renderSwitch("coriolis")}
       <CoriolisFields settings={settings} onChange={updateSettings} />
     </>
@@ -65,7 +65,7 @@ export const OptionalCorrectionsScreen = (): ReactElement => {
   const { t } = useTranslation();
 
   return (
-    <SolverSetupGate title={t("solverTools.corrections.title")} helpArticleId="optionalCorrections">
+    <SolverSetupGate title={t("solver.corrections.title")} helpArticleId="optionalCorrections">
       {(setup, headerProps) => (
         <Screen {...headerProps}>
           <CorrectionSwitches setup={setup} />

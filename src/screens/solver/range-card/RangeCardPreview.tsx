@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { RangeCard } from "../../../analytics";
 import {
   Badge,
   Card,
@@ -14,6 +13,7 @@ import {
   TableRow,
   Text,
 } from "../../../components";
+import type { RangeCard } from "../../../services/reports";
 import { bindSummaryParts } from "../../../units";
 
 const PREVIEW_ROW_COUNT = 10;
@@ -28,8 +28,8 @@ export const RangeCardPreview = ({ card }: Props): ReactElement => {
       <MessageCard
         isWarning
         icon={TriangleAlert}
-        title={t("solverTools.rangeCard.empty.title")}
-        message={t("solverTools.rangeCard.empty.message")}
+        title={t("solver.rangeCard.empty.title")}
+        message={t("solver.rangeCard.empty.message")}
       />
     );
   }
@@ -56,7 +56,7 @@ export const RangeCardPreview = ({ card }: Props): ReactElement => {
           {bindSummaryParts(card.conditionsSummary)}
         </Text>
       </Card>
-      <Notice message={t(`solverTools.rangeCard.pageSizes.${card.pageSize}`)} />
+      <Notice message={t(`solver.rangeCard.pageSizes.${card.pageSize}`)} />
       <View>
         <TableHeader columns={columns} />
         {card.rows
@@ -66,9 +66,7 @@ export const RangeCardPreview = ({ card }: Props): ReactElement => {
           ))}
       </View>
       {hiddenRowCount > 0 && (
-        <Text variant="caption">
-          {t("solverTools.rangeCard.moreRows", { count: hiddenRowCount })}
-        </Text>
+        <Text variant="caption">{t("solver.rangeCard.moreRows", { count: hiddenRowCount })}</Text>
       )}
       <Text variant="caption" tone="muted">
         {card.notes.join("\n")}

@@ -2,7 +2,6 @@ import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createRangeCard, MAXIMUM_RANGE_CARD_ROW_COUNT } from "../../../analytics";
 import {
   CorrectionUnitControl,
   InvalidRangeCard,
@@ -22,7 +21,11 @@ import {
   usePdfExport,
   useTableRangeFields,
 } from "../../../hooks";
-import { createRangeCardReport } from "../../../services/reports";
+import {
+  createRangeCard,
+  createRangeCardReport,
+  MAXIMUM_RANGE_CARD_ROW_COUNT,
+} from "../../../services/reports";
 import { getReportDirectoryUri } from "../../../services/storage";
 import { RangeCardPreview } from "./RangeCardPreview";
 
@@ -48,7 +51,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
       footer={
         <PrimaryAction
           icon={FileText}
-          label={t("solverTools.rangeCard.export")}
+          label={t("solver.rangeCard.export")}
           isDisabled={!card?.rows.length}
           isBusy={isExporting}
           onPress={() =>
@@ -63,7 +66,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
       {card && card.step !== tableRange.step && (
         <Notice
           tone="wind"
-          message={t("solverTools.rangeCard.widenedStep", {
+          message={t("solver.rangeCard.widenedStep", {
             rowCount: MAXIMUM_RANGE_CARD_ROW_COUNT,
             step: `${card.step} ${stepField.unit}`,
           })}
@@ -78,7 +81,7 @@ export const RangeCardScreen = (): ReactElement => {
   const { t } = useTranslation();
 
   return (
-    <SolverSetupGate title={t("solverTools.rangeCard.title")} helpArticleId="rangeCard">
+    <SolverSetupGate title={t("solver.rangeCard.title")} helpArticleId="rangeCard">
       {(setup, headerProps) => (
         <RangeCardView key={setup.profile.load.id} setup={setup} headerProps={headerProps} />
       )}

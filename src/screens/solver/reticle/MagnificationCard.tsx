@@ -15,8 +15,8 @@ type Props = { magnification: number };
 export const MagnificationCard = ({ magnification }: Props): ReactElement => {
   const { t } = useTranslation();
   const updatePreferences = useSolverToolsUpdate();
-  const label = t("solverTools.reticle.magnification");
-  const valueText = t("solverTools.reticle.power", { magnification });
+  const label = t("solver.reticle.magnification");
+  const valueText = t("solver.reticle.power", { magnification });
 
   return (
     <Card className="gap-1 pt-1">
@@ -36,8 +36,8 @@ export const MagnificationCard = ({ magnification }: Props): ReactElement => {
         minimum={MAGNIFICATION_RULE.minimum}
         maximum={MAGNIFICATION_RULE.maximum}
         step={MAGNIFICATION_STEP}
-        decrementButton={{ icon: ZoomOut, accessibilityLabel: t("solverTools.reticle.zoomOut") }}
-        incrementButton={{ icon: ZoomIn, accessibilityLabel: t("solverTools.reticle.zoomIn") }}
+        decrementButton={{ icon: ZoomOut, accessibilityLabel: t("solver.reticle.zoomOut") }}
+        incrementButton={{ icon: ZoomIn, accessibilityLabel: t("solver.reticle.zoomIn") }}
         gestureTestId="magnification-dial"
       />
     </Card>

@@ -14,11 +14,11 @@ export const ReticleCard = ({ rifle, reticle }: Props): ReactElement => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { unit, focalPlane, calibratedMagnification: magnification } = reticle;
-  const title = t("solverTools.reticle.scope");
+  const title = t("solver.reticle.scope");
   const detail = joinSummary([
     unit,
-    t(`solverTools.reticle.focalPlanes.${focalPlane}`),
-    focalPlane === "second" && magnification && t("solverTools.reticle.trueAt", { magnification }),
+    t(`solver.reticle.focalPlanes.${focalPlane}`),
+    focalPlane === "second" && magnification && t("solver.reticle.trueAt", { magnification }),
   ]);
 
   return (

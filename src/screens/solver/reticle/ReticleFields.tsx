@@ -33,26 +33,26 @@ export const ReticleFields = ({ rifle, reticle }: Props): ReactElement => {
   return (
     <>
       <SegmentedControl
-        accessibilityLabel={t("solverTools.reticle.unit")}
+        accessibilityLabel={t("solver.reticle.unit")}
         options={ANGULAR_UNITS.map((unit) => ({ value: unit, label: unit }))}
         value={reticle.unit}
         onChange={(unit) => updateReticle({ unit })}
       />
       <SegmentedControl
-        accessibilityLabel={t("solverTools.reticle.focalPlane")}
+        accessibilityLabel={t("solver.reticle.focalPlane")}
         options={FOCAL_PLANES.map((value) => ({
           value,
-          label: t(`solverTools.reticle.focalPlanes.${value}`),
+          label: t(`solver.reticle.focalPlanes.${value}`),
         }))}
         value={reticle.focalPlane}
         onChange={(focalPlane) => updateReticle({ focalPlane })}
       />
       {reticle.focalPlane === "second" && (
         <NumberField
-          label={t("solverTools.reticle.calibration")}
-          hint={t("solverTools.reticle.calibrationHint")}
+          label={t("solver.reticle.calibration")}
+          hint={t("solver.reticle.calibrationHint")}
           rule={MAGNIFICATION_RULE}
-          unit={t("solverTools.reticle.powerUnit")}
+          unit={t("solver.reticle.powerUnit")}
           value={calibrationText}
           error={
             isBlank(calibrationText)

@@ -38,8 +38,8 @@ export const ReticleHold = ({
     return (
       <MessageCard
         icon={LocateFixed}
-        title={t("solverTools.reticle.noCalibration.title")}
-        message={t("solverTools.reticle.noCalibration.message")}
+        title={t("solver.reticle.noCalibration.title")}
+        message={t("solver.reticle.noCalibration.message")}
       />
     );
   }
@@ -75,7 +75,7 @@ export const ReticleHold = ({
       <Card className="py-2">
         <ReadoutRow>
           <Readout
-            label={t("solverTools.reticle.hold", { distance: formatQuantity(input.distance) })}
+            label={t("solver.reticle.hold", { distance: formatQuantity(input.distance) })}
             tone="accent"
             value={holdTexts.elevation}
             unit={holdUnit}
@@ -89,7 +89,7 @@ export const ReticleHold = ({
         </ReadoutRow>
         {focalPlane === "second" && (
           <Text variant="caption" tone="muted">
-            {t("solverTools.reticle.subtension", {
+            {t("solver.reticle.subtension", {
               unit,
               angle: formatTrimmedDecimal(scale.subtensionRatio, 2),
             })}
@@ -97,15 +97,15 @@ export const ReticleHold = ({
         )}
       </Card>
       <ReticleDrawing
-        summary={t("solverTools.reticle.picture", holdTexts)}
+        summary={t("solver.reticle.picture", holdTexts)}
         visibleRadius={scale.visibleRadius}
         target={isTargetVisible ? target : undefined}
         formatMarkDistance={formatMarkDistance}
       />
       {isTargetVisible ? (
-        <Notice message={t("solverTools.reticle.legend", { unit: input.distance.unit })} />
+        <Notice message={t("solver.reticle.legend", { unit: input.distance.unit })} />
       ) : (
-        <Notice tone="wind" message={t("solverTools.reticle.outsideView")} />
+        <Notice tone="wind" message={t("solver.reticle.outsideView")} />
       )}
     </>
   );

@@ -3,8 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
 import { fillFields, performGesture, pressButton, pressSegment } from "../../../../test/actions";
 import { listStoredRecords } from "../../../../test/factories/database";
-import { openRifleDetail } from "../../../../test/flows/solver";
-import { renderSolverTool } from "../../../../test/flows/solverTools";
+import { openRifleDetail, renderSolverTool } from "../../../../test/flows/solver";
 
 const renderReticle = (options) => renderSolverTool("Reticle", options);
 

@@ -33,7 +33,7 @@ export const ReticleScreen = (): ReactElement => {
   useKeepScreenAwake();
 
   return (
-    <SolverSetupGate title={t("solverTools.reticle.title")} helpArticleId="reticle">
+    <SolverSetupGate title={t("solver.reticle.title")} helpArticleId="reticle">
       {(setup, headerProps) => {
         const { rifle } = setup.profile;
         const reticle = rifle.reticle ?? createDefaultReticle(rifle.clickValue.unit);

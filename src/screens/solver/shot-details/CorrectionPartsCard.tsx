@@ -28,11 +28,10 @@ type RowProps = { part: CorrectionPart; valueText: string; barFraction: number }
 const PartRow = ({ part, valueText, barFraction }: RowProps): ReactElement => {
   const { t } = useTranslation();
   const { name, axis, offsetMm, isIncluded } = part;
-  const label = t(`solverTools.parts.${name}`);
+  const label = t(`solver.parts.${name}`);
   const tone = isIncluded ? "text" : "muted";
   const status =
-    !isIncluded &&
-    t(`solverTools.shotDetails.${offsetMm === undefined ? "noInput" : "notIncluded"}`);
+    !isIncluded && t(`solver.shotDetails.${offsetMm === undefined ? "noInput" : "notIncluded"}`);
 
   return (
     <View
@@ -93,8 +92,8 @@ export const CorrectionPartsCard = ({
   return (
     <Card tone={tone} className="gap-2">
       <Readout
-        label={t("solverTools.shotDetails.atDistance", {
-          axis: t(`solverTools.shotDetails.axes.${axis}`),
+        label={t("solver.shotDetails.atDistance", {
+          axis: t(`solver.shotDetails.axes.${axis}`),
           distance: formatQuantity(distance),
         })}
         tone={tone}

@@ -34,20 +34,20 @@ export const FlightSection = ({ setup, row }: Props): ReactElement => {
 
   return (
     <View>
-      <SectionHeader title={t("solverTools.shotDetails.flight")} />
-      <KeyValueRow label={t("solverTools.shotDetails.mach")} value={formatDecimal(row.mach, 2)} />
+      <SectionHeader title={t("solver.shotDetails.flight")} />
+      <KeyValueRow label={t("solver.shotDetails.mach")} value={formatDecimal(row.mach, 2)} />
       <KeyValueRow
-        label={t("solverTools.shotDetails.apex")}
+        label={t("solver.shotDetails.apex")}
         value={
           apex &&
-          t("solverTools.shotDetails.apexValue", {
+          t("solver.shotDetails.apexValue", {
             height: `${formatOffset(apex.totalPathMm, units.offset)} ${units.offset}`,
             distance: formatDistance(apex.distanceM, input.distance.unit),
           })
         }
       />
       <KeyValueRow
-        label={t("solverTools.shotDetails.densityAltitude")}
+        label={t("solver.shotDetails.densityAltitude")}
         value={formatWholeUnits(
           calculateDensityAltitudeM(trajectoryInput.atmosphere),
           "m",
@@ -56,7 +56,7 @@ export const FlightSection = ({ setup, row }: Props): ReactElement => {
       />
       {trajectoryInput.powder && (
         <KeyValueRow
-          label={t("solverTools.shotDetails.velocityAt", {
+          label={t("solver.shotDetails.velocityAt", {
             temperature: formatQuantity(input.temperature),
           })}
           value={formatWholeUnits(

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
 import { fillFields, pressButton, selectOption } from "../../../../test/actions";
-import { renderSolverTool } from "../../../../test/flows/solverTools";
+import { renderSolverTool } from "../../../../test/flows/solver";
 
 const renderShotDetails = (options) => renderSolverTool("Shot details", options);
 

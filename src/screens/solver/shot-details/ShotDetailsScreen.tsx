@@ -70,7 +70,7 @@ const ShotDetails = ({ setup }: { setup: SolverSetup }): ReactElement => {
       <Button
         variant="subtle"
         icon={Orbit}
-        label={t("solverTools.shotDetails.chooseCorrections")}
+        label={t("solver.shotDetails.chooseCorrections")}
         onPress={() => navigation.navigate("OptionalCorrections")}
       />
       <FlightSection setup={setup} row={row} />
@@ -94,7 +94,7 @@ export const ShotDetailsScreen = (): ReactElement => {
   const { t } = useTranslation();
 
   return (
-    <SolverSetupGate title={t("solverTools.shotDetails.title")} helpArticleId="shotDetails">
+    <SolverSetupGate title={t("solver.shotDetails.title")} helpArticleId="shotDetails">
       {(setup, headerProps) => (
         <Screen {...headerProps}>
           <ShotDetails setup={setup} />

@@ -185,7 +185,7 @@ describe("state", () => {
 
   it("keeps the selected load across a restart", async () => {
     const { services } = await renderApp({
-      seed: (database) => {
+      addRecords: (database) => {
         addProfile(database, { rifleId: "rifle-2", loadId: "load-2", rifle: { name: "Stalker" } });
         addProfile(database);
       },
@@ -199,7 +199,9 @@ describe("state", () => {
   });
 
   it("announces the selected load in the chooser", async () => {
-    await renderApp({ seed: (database) => addProfile(database, { rifle: { name: "Stalker" } }) });
+    await renderApp({
+      addRecords: (database) => addProfile(database, { rifle: { name: "Stalker" } }),
+    });
 
     await pressButton(/^Selected load/);
 
@@ -235,7 +237,7 @@ describe("state", () => {
   });
 
   it("asks for a load when the only rifle has none", async () => {
-    await renderApp({ seed: (database) => saveRifle(database, "rifle-1", MATCH_RIFLE) });
+    await renderApp({ addRecords: (database) => saveRifle(database, "rifle-1", MATCH_RIFLE) });
 
     expect(screen.getByText("Now add a load")).toBeVisible();
   });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../../../test/actions";
-import { renderSolverTool } from "../../../../test/flows/solverTools";
+import { renderSolverTool } from "../../../../test/flows/solver";
 
 describe.each([
   ["Shot details", "The parts"],

@@ -26,13 +26,13 @@ export const SolverToolList = (): ReactElement => {
 
   return (
     <View className="gap-2">
-      <SectionHeader title={t("solverTools.title")} />
+      <SectionHeader title={t("solver.toolsTitle")} />
       {TOOLS.map(({ name, routeName, icon }) => (
         <ListRow
           key={name}
           leading={<Icon icon={icon} />}
-          title={t(`solverTools.${name}.title`)}
-          detail={t(`solverTools.${name}.summary`)}
+          title={t(`solver.${name}.title`)}
+          detail={t(`solver.${name}.summary`)}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}

@@ -32,15 +32,15 @@ export const ObservationFields = ({
   return (
     <FieldRow>
       <QuantityField
-        label={t("solverTools.truing.distance")}
+        label={t("solver.truing.distance")}
         rule={DISTANCE_RULE}
         value={draft.distance}
         error={errors.distance}
         onChange={(distance) => onChange({ distance })}
       />
       <QuantityField
-        label={t("solverTools.truing.elevation")}
-        hint={t("solverTools.truing.elevationHint", {
+        label={t("solver.truing.elevation")}
+        hint={t("solver.truing.elevationHint", {
           elevation: formatElevation(predictedMil, unit),
           unit,
         })}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatTruingValue, type SolvedTruing } from "../../../analytics";
+import type { SolvedTruing } from "../../../analytics";
 import { solveElevationsMil, type TruingParameter } from "../../../ballistics";
 import {
   Card,
@@ -17,6 +17,7 @@ import type { SolverSetup } from "../../../hooks";
 import { convertQuantity, convertValue, formatDecimal, formatTrimmedDecimal } from "../../../units";
 import { createTrajectoryInput, type TruingDraft } from "../../../validation";
 import { formatElevation } from "./formatElevation";
+import { formatTruingValue } from "./formatTruingValue";
 
 /** The rows of the table, as fractions of the observed distance. */
 const DISTANCE_FRACTIONS = [0.5, 0.75, 1, 1.25];
@@ -55,27 +56,27 @@ export const TruingComparison = ({
   const { unit } = draft.elevation;
   const columns: TableColumn[] = [
     { title: t("solver.range"), unit: draft.distance.unit },
-    { title: t("solverTools.truing.before"), unit },
-    { title: t("solverTools.truing.after"), unit, tone: "accent" },
+    { title: t("solver.truing.before"), unit },
+    { title: t("solver.truing.after"), unit, tone: "accent" },
   ];
 
   return (
     <>
       <Card tone="accent" className="gap-2">
         <ReadoutRow>
-          <Readout label={t("solverTools.truing.before")} value={beforeText} />
-          <Readout label={t("solverTools.truing.after")} value={afterText} tone="accent" />
-          <Readout label={t("solverTools.truing.change")} value={formatPercent(result.scale - 1)} />
+          <Readout label={t("solver.truing.before")} value={beforeText} />
+          <Readout label={t("solver.truing.after")} value={afterText} tone="accent" />
+          <Readout label={t("solver.truing.change")} value={formatPercent(result.scale - 1)} />
         </ReadoutRow>
         <Notice
           message={
             beforeText === afterText
-              ? t("solverTools.truing.unchanged")
-              : t("solverTools.truing.clickWorth", {
+              ? t("solver.truing.unchanged")
+              : t("solver.truing.clickWorth", {
                   percent: formatPercent(
                     result.scalePerMil * convertQuantity(profile.rifle.clickValue, "MIL"),
                   ),
-                  parameter: t(`solverTools.truing.inSentence.${parameter}`),
+                  parameter: t(`solver.truing.inSentence.${parameter}`),
                 })
           }
         />

@@ -24,10 +24,10 @@ export const TruingRefusal = ({ status, parameter, distance }: Props): ReactElem
     <MessageCard
       isWarning
       icon={TriangleAlert}
-      title={t(`solverTools.truing.${status}.title`)}
-      message={t(`solverTools.truing.${status}.message`, {
+      title={t(`solver.truing.${status}.title`)}
+      message={t(`solver.truing.${status}.message`, {
         distance: formatQuantity(distance),
-        parameter: t(`solverTools.truing.inSentence.${parameter}`),
+        parameter: t(`solver.truing.inSentence.${parameter}`),
         percent: TRUING_LIMITS[parameter] * 100,
       })}
     >
@@ -36,7 +36,7 @@ export const TruingRefusal = ({ status, parameter, distance }: Props): ReactElem
           <View key={cause} className="flex-row gap-1">
             <Icon icon={ChevronRight} tone="wind" size={18} />
             <Text variant="caption" className="flex-1">
-              {t(`solverTools.truing.implausible.causes.${cause}`)}
+              {t(`solver.truing.implausible.causes.${cause}`)}
             </Text>
           </View>
         ))}

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
 import { addProfile } from "../../../../test/factories/profile";
-import { renderSolverTool } from "../../../../test/flows/solverTools";
+import { renderSolverTool } from "../../../../test/flows/solver";
 import { renderApp } from "../../../../test/renderApp";
 
 const renderTruing = (options) => renderSolverTool("Truing", options);
@@ -106,7 +106,7 @@ it.each([
 it("takes the elevation in MOA after a rifle with an MOA scope is selected", async () => {
   const rifle = { name: "Stalker", clickValue: { text: "0.25", unit: "MOA" } };
   await renderApp({
-    seed: (database) => {
+    addRecords: (database) => {
       addProfile(database, { rifleId: "rifle-2", loadId: "load-2", rifle });
       addProfile(database);
     },

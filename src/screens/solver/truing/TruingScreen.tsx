@@ -3,7 +3,7 @@ import Focus from "lucide-react-native/icons/focus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { describeSolverInput, formatTruingValue, solveTruing } from "../../../analytics";
+import { solveTruing } from "../../../analytics";
 import { TRUING_PARAMETERS, type TruingParameter } from "../../../ballistics";
 import {
   CorrectionNotices,
@@ -18,8 +18,10 @@ import {
   SolverSetupGate,
 } from "../../../components";
 import type { SolverSetup } from "../../../hooks";
+import { describeSolverInput } from "../../../services/reports";
 import { bindSummaryParts } from "../../../units";
 import { isBlank, parseTruingDraft, type TruingDraft } from "../../../validation";
+import { formatTruingValue } from "./formatTruingValue";
 import { ObservationFields } from "./ObservationFields";
 import { TruingComparison } from "./TruingComparison";
 import { TruingRefusal } from "./TruingRefusal";
@@ -51,8 +53,8 @@ const TruingForm = ({ setup, headerProps }: Props): ReactElement => {
       return (
         <MessageCard
           icon={Focus}
-          title={t("solverTools.truing.empty.title")}
-          message={t("solverTools.truing.empty.message")}
+          title={t("solver.truing.empty.title")}
+          message={t("solver.truing.empty.message")}
         />
       );
     }
@@ -75,7 +77,7 @@ const TruingForm = ({ setup, headerProps }: Props): ReactElement => {
       footer={
         <PrimaryAction
           icon={Check}
-          label={t("solverTools.truing.apply")}
+          label={t("solver.truing.apply")}
           isDisabled={!hasChange}
           onPress={() => confirmTruing(truedLoad, parameter)}
         />
@@ -88,18 +90,18 @@ const TruingForm = ({ setup, headerProps }: Props): ReactElement => {
         onChange={(changes) => setEditedFields({ ...editedFields, ...changes })}
       />
       <Notice
-        message={t("solverTools.truing.conditions", {
+        message={t("solver.truing.conditions", {
           conditions: bindSummaryParts(describeSolverInput(input)),
         })}
       />
       <CorrectionNotices trajectoryInput={trajectoryInput} />
 
-      <SectionHeader title={t("solverTools.truing.parameter")} />
+      <SectionHeader title={t("solver.truing.parameter")} />
       <SegmentedControl
-        accessibilityLabel={t("solverTools.truing.parameter")}
+        accessibilityLabel={t("solver.truing.parameter")}
         options={TRUING_PARAMETERS.map((value) => ({
           value,
-          label: t(`solverTools.truing.parameters.${value}`),
+          label: t(`solver.truing.parameters.${value}`),
         }))}
         value={parameter}
         onChange={setParameter}
@@ -113,7 +115,7 @@ export const TruingScreen = (): ReactElement => {
   const { t } = useTranslation();
 
   return (
-    <SolverSetupGate title={t("solverTools.truing.title")} helpArticleId="truing">
+    <SolverSetupGate title={t("solver.truing.title")} helpArticleId="truing">
       {(setup, headerProps) => <TruingForm setup={setup} headerProps={headerProps} />}
     </SolverSetupGate>
   );

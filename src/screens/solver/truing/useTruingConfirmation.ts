@@ -1,11 +1,11 @@
 import Focus from "lucide-react-native/icons/focus";
 import { useTranslation } from "react-i18next";
 
-import { formatTruingValue } from "../../../analytics";
 import type { TruingParameter } from "../../../ballistics";
 import { useAppNavigation, useDiscardGuard, useOverlays, useWriteOperation } from "../../../hooks";
 import { saveTruedLoad } from "../../../services/storage";
 import type { Load, Profile } from "../../../validation";
+import { formatTruingValue } from "./formatTruingValue";
 
 /** Asks, then saves `truedLoad` and leaves the screen. */
 type ConfirmTruing = (truedLoad: Load, parameter: TruingParameter) => Promise<void>;
@@ -23,19 +23,19 @@ export const useTruingConfirmation = (
   return async (truedLoad, parameter) => {
     const values = {
       load: load.name,
-      parameter: t(`solverTools.truing.inSentence.${parameter}`),
+      parameter: t(`solver.truing.inSentence.${parameter}`),
       before: formatTruingValue(load, parameter),
       after: formatTruingValue(truedLoad, parameter),
     };
     const isConfirmed = await showDialog({
       icon: Focus,
-      title: t("solverTools.truing.applyQuestion"),
-      message: t("solverTools.truing.applyMessage", values),
-      confirmLabel: t("solverTools.truing.confirm"),
+      title: t("solver.truing.applyQuestion"),
+      message: t("solver.truing.applyMessage", values),
+      confirmLabel: t("solver.truing.confirm"),
     });
     if (!isConfirmed || !runWrite((database) => saveTruedLoad(database, truedLoad, zero))) return;
 
-    showToast(t("solverTools.truing.applied", values));
+    showToast(t("solver.truing.applied", values));
     releaseGuard();
     navigation.goBack();
   };

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatConversion } from "../../../analytics";
 import { SectionHeader, TableHeader, TableRow } from "../../../components";
 import type { ConverterId } from "../../../types";
 import { convertQuantity, type Quantity } from "../../../units";
 import { type ConverterUnit, getConverterRule } from "../../../validation";
 import { COMMON_VALUES } from "./converterContent";
+import { formatConversion } from "./formatConversion";
 
 const SIGNIFICANT_DIGIT_COUNT = 4;
 

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatConversion } from "../../../analytics";
 import { Card, Notice, NumberField } from "../../../components";
 import type { ConverterId } from "../../../types";
 import type { Quantity } from "../../../units";
 import { type ConverterUnit, getConverterRule, parseConverterField } from "../../../validation";
+import { formatConversion } from "./formatConversion";
 
 type Props = {
   converterId: ConverterId;

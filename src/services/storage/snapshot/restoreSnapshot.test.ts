@@ -1,5 +1,9 @@
 import { addLogRecords } from "../../../../dev/sample-data/sampleLog";
-import { createSeededDatabase, dumpStorage, readUserData } from "../../../../test/factories/backup";
+import {
+  createPopulatedDatabase,
+  dumpStorage,
+  readUserData,
+} from "../../../../test/factories/backup";
 import { failWritesAfter } from "../../../../test/factories/database";
 import { addProfile } from "../../../../test/factories/profile";
 import { Database } from "../database";
@@ -20,7 +24,7 @@ const rollBackStore = async (database, values = {}) => {
 const restoreLatest = (database) => restoreSnapshot(database, findRestorableSnapshot(database));
 
 it("offers nothing when the store is ahead of the snapshot", async () => {
-  const database = createSeededDatabase(addProfile);
+  const database = createPopulatedDatabase(addProfile);
   await updateSnapshot(database);
 
   deleteRecord(database, "rifles", "rifle-1");
@@ -29,7 +33,7 @@ it("offers nothing when the store is ahead of the snapshot", async () => {
 });
 
 it("restores an emptied store from several parts", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   addLogRecords(database, { venueCount: 10, sessionCount: 100, fieldEntryCount: 400 });
   const expectedData = readUserData(database.services);
 
@@ -39,7 +43,7 @@ it("restores an emptied store from several parts", async () => {
 });
 
 it("removes a record that the rollback brought back", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   const expectedData = readUserData(database.services);
   addProfile(database);
   const earlierValues = dumpStorage(database.services).values;
@@ -51,7 +55,7 @@ it("removes a record that the rollback brought back", async () => {
 });
 
 it("restores a store that lost only its generation key", async () => {
-  const database = createSeededDatabase((emptyDatabase) => emptyDatabase.switchGeneration(3));
+  const database = createPopulatedDatabase((emptyDatabase) => emptyDatabase.switchGeneration(3));
   addProfile(database);
   const { values } = dumpStorage(database.services);
 
@@ -61,7 +65,7 @@ it("restores a store that lost only its generation key", async () => {
 });
 
 it.each([0, 1, 3, 6, 7])("offers again after a restore killed at write %i", async (count) => {
-  const database = await rollBackStore(createSeededDatabase(addProfile));
+  const database = await rollBackStore(createPopulatedDatabase(addProfile));
   failWritesAfter(database.services.keyValueStore, count);
 
   await expect(restoreLatest(database)).rejects.toThrow("Simulated write failure");
@@ -70,7 +74,7 @@ it.each([0, 1, 3, 6, 7])("offers again after a restore killed at write %i", asyn
 });
 
 it("writes nothing from a damaged snapshot", async () => {
-  const database = await rollBackStore(createSeededDatabase(addProfile));
+  const database = await rollBackStore(createPopulatedDatabase(addProfile));
   const { fileSystem, keyValueStore } = database.services;
   fileSystem.appendText(getPartUri(fileSystem, findRestorableSnapshot(database).id, 0), "?");
 

@@ -1,4 +1,4 @@
-import { createSeededDatabase, dumpStorage } from "../../../../test/factories/backup";
+import { createPopulatedDatabase, dumpStorage } from "../../../../test/factories/backup";
 import { failWritesAfter } from "../../../../test/factories/database";
 import { Database } from "../database";
 import { getPhotoUri, listPhotoFileNames, storePhoto } from "../recordFiles";
@@ -7,7 +7,7 @@ import { updateSnapshot } from "./updateSnapshot";
 
 /** The sample data with a snapshot, and one later change. */
 const createChangedDatabase = async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   await updateSnapshot(database);
   database.updatePreferences({ theme: "night" });
   const { fileSystem } = database.services;
@@ -24,7 +24,7 @@ it("replaces the previous snapshot", async () => {
 });
 
 it("writes nothing without a change", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   await updateSnapshot(database);
   const expectedStorage = dumpStorage(database.services);
 
@@ -34,7 +34,7 @@ it("writes nothing without a change", async () => {
 });
 
 it("parses no collection", async () => {
-  const database = new Database(createSeededDatabase().services);
+  const database = new Database(createPopulatedDatabase().services);
 
   await updateSnapshot(database);
 
@@ -71,7 +71,7 @@ it("changes no file while the store is behind the snapshot", async () => {
 });
 
 it("deletes a photo that a form left in an earlier run", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   const expectedNames = listPhotoFileNames(database);
   database.services.fileSystem.writeBase64(getPhotoUri(database, "orphan.jpg"), "AAAA");
 
@@ -81,7 +81,7 @@ it("deletes a photo that a form left in an earlier run", async () => {
 });
 
 it("keeps the photo of a form that is still open", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   const { temporaryUris } = await database.services.camera.takePhoto();
   const photoName = await storePhoto(database, temporaryUris[0]);
 
@@ -91,7 +91,7 @@ it("keeps the photo of a form that is still open", async () => {
 });
 
 it("keeps the photo of an unreadable record", async () => {
-  const database = createSeededDatabase();
+  const database = createPopulatedDatabase();
   database.services.keyValueStore.set("1/shootingSessions/a", '{"photoNames":["kept.jpg"],');
   database.services.fileSystem.writeBase64(getPhotoUri(database, "kept.jpg"), "AAAA");
 

@@ -1,0 +1,61 @@
+import type { ChargeResult, LoadTest } from "../../../validation";
+import { findPressureLimit, isChargeSaved, isChargeUnfired, listVelocitiesMps } from "..";
+import { calculateMedian } from "./calculateMedian";
+import type { ImportMapping } from "./planImport";
+import type { VelocitySeries } from "./readings";
+
+/**
+ * The charges that may have been fired. An empty one was not if it lies above the pressure limit,
+ * or if the test ended with other charges saved or marked. Velocities alone may come from the
+ * import of an earlier file.
+ */
+const listCandidateCharges = (test: LoadTest, charges: readonly ChargeResult[]): ChargeResult[] => {
+  const isComplete =
+    test.status === "recorded" &&
+    charges.some((charge) => isChargeSaved(charge) || charge.shots.some(({ impact }) => impact));
+  const limitIndex = findPressureLimit(charges)?.index ?? Infinity;
+  return charges.filter(
+    (charge) => !isChargeUnfired(charge) || (!isComplete && charge.index < limitIndex),
+  );
+};
+
+/** `chargeCount` adjacent charges, from the open one or else the first without a velocity. */
+const selectNextCharges = (
+  test: LoadTest,
+  charges: readonly ChargeResult[],
+  chargeCount: number,
+): ChargeResult[] => {
+  const emptyCharges = charges.filter(({ shots }) => listVelocitiesMps(shots).length === 0);
+  const openCharge = emptyCharges.find(
+    ({ index }) =>
+      chargeCount === 1 && test.status === "recording" && index === test.currentChargeIndex,
+  );
+  const firstIndex = charges.indexOf(openCharge ?? emptyCharges[0]);
+  const startIndex = Math.max(0, Math.min(firstIndex, charges.length - chargeCount));
+  return charges.slice(startIndex, startIndex + chargeCount);
+};
+
+/** The mapping that the preview starts with. */
+export const createDefaultMapping = (
+  test: LoadTest,
+  charges: readonly ChargeResult[],
+  series: readonly VelocitySeries[],
+): ImportMapping => {
+  const candidateCharges = listCandidateCharges(test, charges);
+  const medianShotCount = calculateMedian(series.map(({ velocities }) => velocities.length));
+  const hasSeriesPerCharge =
+    medianShotCount <= test.shotsPerCharge || series.length === candidateCharges.length;
+
+  if (!hasSeriesPerCharge) {
+    return {
+      mode: test.type === "ocw" && test.shotsPerCharge > 1 ? "round-robin" : "sequential",
+      chargeIndexes: candidateCharges.map(({ index }) => index),
+    };
+  }
+  return {
+    mode: series.length > 1 ? "per-series" : "sequential",
+    chargeIndexes: selectNextCharges(test, candidateCharges, series.length).map(
+      ({ index }) => index,
+    ),
+  };
+};

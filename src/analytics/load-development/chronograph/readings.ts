@@ -1,0 +1,93 @@
+import {
+  convertQuantity,
+  type DisplayUnits,
+  formatTrimmedDecimal,
+  type Quantity,
+} from "../../../units";
+import { markSuspectReadings, type SuspectReason } from "./markSuspectReadings";
+
+type VelocityUnit = DisplayUnits["velocity"];
+
+/** No chronograph resolves more, and a spreadsheet cell can hold floating-point error. */
+const MAXIMUM_FRACTION_DIGITS = 2;
+
+export type VelocitySeries = { unit: VelocityUnit; velocities: readonly (number | null)[] };
+
+export type ChronographReading = {
+  id: number;
+  seriesIndex: number;
+  /** One-based position in its series. Absent for a missed shot that the user inserted. */
+  shotNumber?: number;
+  /** Absent for a missed shot. */
+  velocity?: Quantity<VelocityUnit>;
+  suspectReason?: SuspectReason;
+  isDropped: boolean;
+};
+
+/** Concatenates `series` and marks the suspect readings. */
+export const createReadings = (series: readonly VelocitySeries[]): ChronographReading[] => {
+  const shots = series.flatMap(({ unit, velocities }, seriesIndex) =>
+    velocities.map((value, index) => ({
+      seriesIndex,
+      shotNumber: index + 1,
+      velocity:
+        value === null
+          ? undefined
+          : { text: formatTrimmedDecimal(value, MAXIMUM_FRACTION_DIGITS), unit },
+    })),
+  );
+  const suspectReasons = markSuspectReadings(
+    shots.map(({ velocity }) => (velocity ? convertQuantity(velocity, "m/s") : null)),
+    "m/s",
+  );
+  return shots.map((shot, id) => ({
+    ...shot,
+    id,
+    suspectReason: suspectReasons[id] ?? undefined,
+    isDropped: false,
+  }));
+};
+
+/** The missed shot precedes `nextReading` and joins its series. */
+export const insertMissedShot = (
+  readings: readonly ChronographReading[],
+  nextReading: ChronographReading,
+): ChronographReading[] => {
+  const id = readings.reduce((maximumId, reading) => Math.max(maximumId, reading.id), 0) + 1;
+  const missedShot = { id, seriesIndex: nextReading.seriesIndex, isDropped: false };
+  return readings.flatMap((reading) =>
+    reading.id === nextReading.id ? [missedShot, reading] : reading,
+  );
+};
+
+/** Drops or restores a reading of the file. An inserted missed shot is removed instead. */
+export const toggleReading = (
+  readings: readonly ChronographReading[],
+  { id, shotNumber }: ChronographReading,
+): ChronographReading[] =>
+  shotNumber === undefined
+    ? readings.filter((reading) => reading.id !== id)
+    : readings.map((reading) =>
+        reading.id === id ? { ...reading, isDropped: !reading.isDropped } : reading,
+      );
+
+/** Later readings move up, as is right for a reading from another rifle. */
+export const dropSuspectReadings = (
+  readings: readonly ChronographReading[],
+): ChronographReading[] =>
+  readings.map((reading) => (reading.suspectReason ? { ...reading, isDropped: true } : reading));
+
+/** Later readings keep their shots, as is right for a shot that the chronograph misread. */
+export const replaceSuspectReadingsWithMissedShots = (
+  readings: readonly ChronographReading[],
+): ChronographReading[] =>
+  dropSuspectReadings(
+    readings
+      .filter(({ suspectReason, isDropped }) => suspectReason && !isDropped)
+      .reduce(insertMissedShot, readings),
+  );
+
+/** A state setter that takes only the function form. */
+export type ReadingsUpdater = (
+  updateReadings: (readings: ChronographReading[]) => ChronographReading[],
+) => void;

@@ -1,0 +1,5 @@
+export * from "./listProfiles";
+export * from "./listRifleLoads";
+export * from "./listZeros";
+export * from "./rateStability";
+export * from "./sortByName";

@@ -1,0 +1,11 @@
+export * from "./calculateCorrections";
+export * from "./correctionParts";
+export * from "./findHuntingRange";
+export * from "./isCorrectionIncluded";
+export * from "./reticle";
+export * from "./scoreImpact";
+export * from "./shotModel";
+export type * from "./solverSetup";
+export * from "./solveTruing";
+export * from "./targetFaces";
+export * from "./targetPoint";

@@ -1,0 +1,15 @@
+export const shotDetails = {
+  title: "Shot details",
+  summary: "What makes up the correction",
+  axes: { elevation: "Elevation", windage: "Windage" },
+  atDistance: "{{axis}} at {{distance}}",
+  notIncluded: "not included",
+  noInput: "not available",
+  chooseCorrections: "Choose corrections",
+  flight: "Flight",
+  mach: "Mach at the target",
+  apex: "Highest point",
+  apexValue: "{{height}} at {{distance}}",
+  densityAltitude: "Density altitude",
+  velocityAt: "Muzzle velocity at {{temperature}}",
+} as const;

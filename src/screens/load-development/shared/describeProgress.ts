@@ -1,0 +1,9 @@
+import { i18n } from "../../../i18n";
+import type { ChargeResult } from "../../../validation";
+import { isChargeSaved } from "../../../analytics/load-development/charges";
+
+export const describeProgress = (charges: readonly ChargeResult[]): string =>
+  i18n.t("loadDevelopment.progress", {
+    saved: charges.filter(isChargeSaved).length,
+    total: charges.length,
+  });

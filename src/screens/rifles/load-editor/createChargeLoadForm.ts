@@ -1,0 +1,39 @@
+import { measureMuzzleVelocity, type TestedCharge } from "../../../analytics";
+import { i18n } from "../../../i18n";
+import { DISPLAY_UNITS, formatQuantity, type UnitSystem } from "../../../units";
+import {
+  type AirConditions,
+  createLoadForm,
+  type LoadForm,
+  truncateName,
+} from "../../../validation";
+
+/**
+ * A new load with the tested projectile and the measured velocity. The zero height is blank, which
+ * blocks saving until the user states it. The zero's air and the powder-temperature values of the
+ * tested load were measured with another charge, so they are not copied.
+ */
+export const createChargeLoadForm = (
+  { charge, test, load, zero }: TestedCharge,
+  currentAir: AirConditions | undefined,
+  unitSystem: UnitSystem,
+): LoadForm => {
+  const name = i18n.t("loadDevelopment.useCharge.loadName", {
+    charge: formatQuantity(charge.weight),
+    powder: test.powder,
+    load: load.name,
+  });
+  const form = createLoadForm({
+    load: {
+      ...load,
+      name: truncateName(name),
+      muzzleVelocity: measureMuzzleVelocity(charge, DISPLAY_UNITS[unitSystem].velocity),
+      powderSensitivity: undefined,
+      powderTemperature: undefined,
+    },
+    currentAir,
+    unitSystem,
+  });
+  const distance = zero?.distance ?? form.zero.distance;
+  return { ...form, zero: { ...form.zero, distance, height: { ...form.zero.height, text: "" } } };
+};

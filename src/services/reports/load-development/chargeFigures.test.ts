@@ -1,0 +1,69 @@
+import { createLoadTest } from "../../../../test/factories/loadTest";
+import { DISPLAY_UNITS } from "../../../units";
+import { formatChargeFigures } from "./chargeFigures";
+
+const formatShots = (shots, units = DISPLAY_UNITS.metric) => {
+  const { test, charges } = createLoadTest({ charges: [{ shots }] });
+  return formatChargeFigures(charges[0], test.distance, units);
+};
+
+it("gives the average, the sample SD and the extreme spread", () => {
+  expect(formatShots([{ velocity: 798 }, { velocity: 800 }, { velocity: 802 }])).toMatchObject({
+    average: "800",
+    standardDeviation: "2.0",
+    extremeSpread: "4",
+  });
+});
+
+it("gives a dash for each spread of a single shot", () => {
+  expect(formatShots([{ velocity: 800, impact: [-3, 5] }])).toMatchObject({
+    average: "800",
+    standardDeviation: "—",
+    extremeSpread: "—",
+    groupSize: "—",
+    groupMoa: "—",
+    verticalSpread: "—",
+    centre: "L3 U5",
+  });
+});
+
+it("leaves a called flyer out of the group but not out of the velocities", () => {
+  const shots = [
+    { velocity: 800, impact: [0, 0] },
+    { velocity: 800, impact: [6, 8] },
+    { velocity: 830, impact: [90, 0], isFlyer: true },
+  ];
+
+  expect(formatShots(shots)).toMatchObject({ groupSize: "10.0", centre: "R3 U4", average: "810" });
+});
+
+it("leaves out an invalid velocity without shifting the later ones", () => {
+  expect(formatShots([{ velocity: "8011" }, {}, { velocity: " 799,6" }])).toMatchObject({
+    velocities: "— — 800",
+    average: "800",
+  });
+});
+
+it.each([
+  [{ velocity: 800 }, "800 800 800\n800 800"],
+  [{}, "— — — — —"],
+])("lays out five shots of %j as %j", (shot, expected) => {
+  const { test, charges } = createLoadTest({
+    shotsPerCharge: 5,
+    charges: [{ shots: Array(5).fill(shot) }],
+  });
+
+  expect(formatChargeFigures(charges[0], test.distance, DISPLAY_UNITS.metric).velocities).toBe(
+    expected,
+  );
+});
+
+it("converts to imperial units", () => {
+  const shots = [{ velocity: 304.8, impact: [0, 0] }, { impact: [0, -25.4] }];
+
+  expect(formatShots(shots, DISPLAY_UNITS.imperial)).toMatchObject({
+    average: "1000",
+    groupSize: "1.00",
+    centre: "0.00 D0.50",
+  });
+});

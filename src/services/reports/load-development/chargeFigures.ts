@@ -1,0 +1,80 @@
+import { range } from "d3-array";
+
+import { i18n } from "../../../i18n";
+import {
+  type DisplayUnits,
+  formatTargetAngle,
+  formatTargetLength,
+  formatVelocityFigure,
+  type Quantity,
+} from "../../../units";
+import type { ChargeResult } from "../../../validation";
+import { findGroupCentre, measureGroup } from "../../../analytics/load-development/measureGroup";
+import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
+import {
+  getShotVelocityMps,
+  listGroupImpacts,
+  listVelocitiesMps,
+} from "../../../analytics/load-development/shots";
+import { formatImpactPosition } from "./formatImpactPosition";
+
+const VELOCITIES_PER_LINE = 3;
+
+const getFigureUnits = ({ velocity, groupSize }: DisplayUnits) => ({
+  weight: "gr",
+  number: "",
+  velocities: velocity,
+  average: velocity,
+  standardDeviation: velocity,
+  extremeSpread: velocity,
+  groupSize,
+  groupMoa: "MOA",
+  groupMil: "MIL",
+  verticalSpread: groupSize,
+  meanRadius: groupSize,
+  centre: groupSize,
+  height: groupSize,
+});
+
+export type ChargeFigureName = keyof ReturnType<typeof getFigureUnits>;
+
+export const getChargeFigureHeading = (
+  name: ChargeFigureName,
+  units: DisplayUnits,
+): { title: string; unit: string } => ({
+  title: i18n.t(`loadDevelopment.figures.${name}`),
+  unit: getFigureUnits(units)[name],
+});
+
+/** The text of every figure of a charge, for the screens and the report alike. */
+export const formatChargeFigures = (
+  { index, weight, shots }: ChargeResult,
+  distance: Quantity,
+  units: DisplayUnits,
+): Record<ChargeFigureName, string> => {
+  const impacts = listGroupImpacts(shots);
+  const group = measureGroup(impacts);
+  const velocity = measureVelocities(listVelocitiesMps(shots));
+  const shotsPerLine = velocity.meanMps === undefined ? shots.length : VELOCITIES_PER_LINE;
+  const velocityTexts = shots.map((shot) =>
+    formatVelocityFigure(getShotVelocityMps(shot), units.velocity),
+  );
+
+  return {
+    weight: weight.text,
+    number: String(index + 1),
+    velocities: range(0, shots.length, shotsPerLine)
+      .map((startIndex) => velocityTexts.slice(startIndex, startIndex + shotsPerLine).join(" "))
+      .join("\n"),
+    average: formatVelocityFigure(velocity.meanMps, units.velocity),
+    standardDeviation: formatVelocityFigure(velocity.standardDeviationMps, units.velocity, 1),
+    extremeSpread: formatVelocityFigure(velocity.extremeSpreadMps, units.velocity),
+    groupSize: formatTargetLength(group.groupSizeMm, units.groupSize),
+    groupMoa: formatTargetAngle(group.groupSizeMm, distance, "MOA"),
+    groupMil: formatTargetAngle(group.groupSizeMm, distance, "MIL"),
+    verticalSpread: formatTargetLength(group.verticalSpreadMm, units.groupSize),
+    meanRadius: formatTargetLength(group.meanRadiusMm, units.groupSize),
+    centre: formatImpactPosition(findGroupCentre(impacts), units.groupSize),
+    height: formatTargetLength(group.centreYMm, units.groupSize),
+  };
+};

@@ -1,0 +1,62 @@
+import { i18n } from "../../../i18n";
+import {
+  type DisplayUnits,
+  formatTargetLength,
+  formatVelocityFigure,
+  NO_VALUE,
+} from "../../../units";
+import type { ChargeResult } from "../../../validation";
+import {
+  estimateMeanRadius,
+  estimateStandardDeviation,
+  type IntervalEstimate,
+} from "../../../analytics/statistics";
+import { getChargeFigureHeading } from "./chargeFigures";
+import { findNode } from "../../../analytics/load-development/findNode";
+import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
+
+type IntervalTable = {
+  headings: { title: string; unit: string }[];
+  rows: { chargeId: string; cells: string[]; isInNode: boolean }[];
+};
+
+const formatEstimate = (
+  estimate: IntervalEstimate | undefined,
+  formatValue: (value: number) => string,
+): string[] =>
+  estimate
+    ? [formatValue(estimate.value), `${formatValue(estimate.lower)}–${formatValue(estimate.upper)}`]
+    : [NO_VALUE, NO_VALUE];
+
+/** Velocity SD and Rayleigh mean radius with their 90% intervals, for each charge that has either. */
+export const createIntervalTable = (
+  charges: readonly ChargeResult[],
+  units: DisplayUnits,
+): IntervalTable => {
+  const nodeCharges = findNode(charges)?.charges ?? [];
+  const intervalTitle = i18n.t("statistics.interval");
+
+  return {
+    headings: [
+      getChargeFigureHeading("weight", units),
+      getChargeFigureHeading("standardDeviation", units),
+      { title: intervalTitle, unit: units.velocity },
+      { title: i18n.t("statistics.meanRadius"), unit: units.groupSize },
+      { title: intervalTitle, unit: units.groupSize },
+    ],
+    rows: charges.flatMap((charge) => {
+      const deviation = estimateStandardDeviation(listVelocitiesMps(charge.shots));
+      const meanRadius = estimateMeanRadius(listGroupImpacts(charge.shots));
+      if (!deviation && !meanRadius) return [];
+
+      const cells = [
+        charge.weight.text,
+        ...formatEstimate(deviation, (valueMps) =>
+          formatVelocityFigure(valueMps, units.velocity, 1),
+        ),
+        ...formatEstimate(meanRadius, (valueMm) => formatTargetLength(valueMm, units.groupSize)),
+      ];
+      return { chargeId: charge.id, cells, isInNode: nodeCharges.includes(charge) };
+    }),
+  };
+};

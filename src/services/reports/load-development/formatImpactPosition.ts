@@ -1,0 +1,27 @@
+import { i18n } from "../../../i18n";
+import {
+  convertValue,
+  type CorrectionAxis,
+  type DisplayUnits,
+  formatDecimal,
+  getCorrectionDirection,
+  NO_VALUE,
+} from "../../../units";
+import type { Impact } from "../../../validation";
+
+type SizeUnit = DisplayUnits["groupSize"];
+
+const OFFSET_FRACTION_DIGITS: Record<SizeUnit, number> = { mm: 0, in: 2 };
+
+const formatAxisOffset = (offsetMm: number, axis: CorrectionAxis, unit: SizeUnit): string => {
+  const magnitude = convertValue(Math.abs(offsetMm), "mm", unit);
+  const text = formatDecimal(magnitude, OFFSET_FRACTION_DIGITS[unit]);
+  if (Number(text) === 0) return text;
+  return i18n.t(`solver.directionInitials.${getCorrectionDirection(axis, offsetMm)}`) + text;
+};
+
+/** "R3 U5", without the unit. A coordinate that reads zero has no direction. */
+export const formatImpactPosition = (impact: Impact | undefined, unit: SizeUnit): string =>
+  impact
+    ? `${formatAxisOffset(impact.x, "windage", unit)} ${formatAxisOffset(impact.y, "elevation", unit)}`
+    : NO_VALUE;

@@ -1,0 +1,35 @@
+import { createChargesAtHeights, createLoadTest } from "../../../../test/factories/loadTest";
+import { DISPLAY_UNITS } from "../../../units";
+import { listResultCharts } from "./listResultCharts";
+
+const listCharts = (charges, units = DISPLAY_UNITS.metric) =>
+  listResultCharts(createLoadTest({ charges }).charges, units);
+
+it.each([
+  [[], []],
+  [[{ velocity: 800 }], ["Velocity"]],
+  [[{ impact: [0, 0] }], ["Impact height"]],
+  [
+    [{ impact: [0, 0] }, { impact: [3, 4] }],
+    ["Groups", "Impact height"],
+  ],
+])("leaves out the charts that the shots %j cannot fill", (shots, expected) => {
+  expect(listCharts([{ shots }]).map(({ title }) => title)).toEqual(expected);
+});
+
+it("plots the charges that have a value, in the display unit", () => {
+  const [chart] = listCharts(createChargesAtHeights([0, undefined, 50.8]), DISPLAY_UNITS.imperial);
+
+  expect(chart.series[0].points).toEqual([
+    { x: 41, y: 0 },
+    { x: 41.6, y: expect.closeTo(2, 9) },
+  ]);
+});
+
+it("ends the charge axis at the last charge with a shot", () => {
+  const { charges } = createLoadTest({ charges: [{}, { shots: [{ velocity: 800 }] }, {}, {}] });
+
+  const [chart] = listResultCharts(charges, DISPLAY_UNITS.metric);
+
+  expect(chart.axes.xTickValues).toEqual([41, 41.3]);
+});

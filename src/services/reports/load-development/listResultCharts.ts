@@ -1,0 +1,65 @@
+import { i18n } from "../../../i18n";
+import { convertValue, type DisplayUnits, type Unit } from "../../../units";
+import { type ChargeResult, getWeightGr } from "../../../validation";
+import { hasEnteredShot } from "../../../analytics/load-development/charges";
+import { findNode } from "../../../analytics/load-development/findNode";
+import { measureGroup } from "../../../analytics/load-development/measureGroup";
+import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
+import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
+
+const CHART_DEFINITIONS = [
+  { name: "group", sourceUnit: "mm", figures: ["groupSizeMm", "verticalSpreadMm"] },
+  { name: "height", sourceUnit: "mm", figures: ["centreYMm"] },
+  { name: "velocity", sourceUnit: "m/s", figures: ["meanMps"] },
+] as const;
+
+/** The x values are charge weights in grains. */
+export type ResultChart = {
+  title: string;
+  unit: Unit;
+  series: { label: string; points: { x: number; y: number }[] }[];
+  axes: { xTickValues: number[]; formatXTick: (x: number) => string; includesZeroY: boolean };
+  nodeBand?: { fromX: number; toX: number };
+};
+
+/** The node, widened by half a step at each end. */
+const findNodeBand = (charges: readonly ChargeResult[]): ResultChart["nodeBand"] => {
+  const node = findNode(charges);
+  if (!node) return undefined;
+  const [firstGr, middleGr, lastGr] = node.charges.map(({ weight }) => getWeightGr(weight));
+  return { fromX: firstGr - (middleGr - firstGr) / 2, toX: lastGr + (lastGr - middleGr) / 2 };
+};
+
+/** The charts that have at least one point, for the screen and the report alike. */
+export const listResultCharts = (
+  charges: readonly ChargeResult[],
+  units: DisplayUnits,
+): ResultChart[] => {
+  // A test that stopped early would otherwise use only the left end of the axis.
+  const lastFiredIndex = charges.findLastIndex(hasEnteredShot);
+  const rows = charges.slice(0, lastFiredIndex + 1).map(({ weight, shots }) => ({
+    x: getWeightGr(weight),
+    label: weight.text,
+    ...measureGroup(listGroupImpacts(shots)),
+    ...measureVelocities(listVelocitiesMps(shots)),
+  }));
+  const xTickValues = rows.map(({ x }) => x);
+  const formatXTick = (x: number): string => rows.find((row) => row.x === x)?.label ?? x.toFixed(1);
+  const nodeBand = findNodeBand(charges);
+
+  return CHART_DEFINITIONS.map(({ name, sourceUnit, figures }): ResultChart => {
+    const unit = sourceUnit === "mm" ? units.groupSize : units.velocity;
+    return {
+      title: i18n.t(`loadDevelopment.charts.titles.${name}`),
+      unit,
+      series: figures.map((figure) => ({
+        label: i18n.t(`loadDevelopment.charts.series.${figure}`),
+        points: rows.flatMap(({ x, [figure]: value }) =>
+          value === undefined ? [] : { x, y: convertValue(value, sourceUnit, unit) },
+        ),
+      })),
+      axes: { xTickValues, formatXTick, includesZeroY: name === "group" },
+      nodeBand,
+    };
+  }).filter(({ series }) => series.some(({ points }) => points.length > 0));
+};

@@ -1,0 +1,32 @@
+import type { LoadTestRecords } from "../../../analytics";
+import { i18n } from "../../../i18n";
+import { formatQuantity } from "../../../units";
+import { html, type HtmlFragment } from "../html";
+import { formatTestDay } from "./describeResult";
+
+const renderDetail = (label: string, value: string): HtmlFragment =>
+  html`<div>
+    <dt>${label}</dt>
+    <dd>${value}</dd>
+  </div>`;
+
+export const renderHeader = ({ test, load, rifle }: LoadTestRecords): HtmlFragment => {
+  const details = [
+    renderDetail(i18n.t("loadDevelopment.report.rifle"), rifle.name),
+    renderDetail(i18n.t("loadDevelopment.report.load"), load.name),
+    renderDetail(i18n.t("loadDevelopment.fields.powder"), test.powder),
+    test.maximumCharge &&
+      renderDetail(i18n.t("loadDevelopment.report.maximum"), formatQuantity(test.maximumCharge)),
+    renderDetail(i18n.t("loadDevelopment.report.date"), formatTestDay(test)),
+  ];
+
+  return html`<header>
+      <h1>${i18n.t(`loadDevelopment.testTitles.${test.type}`)}</h1>
+      <p class="distance">
+        ${i18n.t("loadDevelopment.fields.distance")}
+        <strong>${formatQuantity(test.distance)}</strong>
+      </p>
+    </header>
+    <dl>${details}</dl>
+    <p><small>${i18n.t("loadDevelopment.report.disclaimer")}</small></p>`;
+};

@@ -1,0 +1,53 @@
+import type { TrajectoryRow } from "../../../ballistics";
+import { i18n } from "../../../i18n";
+import {
+  convertValue,
+  type CorrectionUnit,
+  type DisplayUnits,
+  type DistanceUnit,
+  formatDecimal,
+  formatDirectedCorrection,
+  formatEnergy,
+  formatTrimmedDecimal,
+} from "../../../units";
+import type { Rifle } from "../../../validation";
+import { calculateCorrections } from "../../../analytics/solver/calculateCorrections";
+
+type DropTableFormat = {
+  rifle: Rifle;
+  distanceUnit: DistanceUnit;
+  correctionUnit: CorrectionUnit;
+  units: DisplayUnits;
+};
+
+export type ColumnHeading = { title: string; unit: string };
+
+export const listDropTableHeadings = ({
+  distanceUnit,
+  correctionUnit,
+  units,
+}: DropTableFormat): ColumnHeading[] => {
+  const correctionUnitLabel = i18n.t(`solver.correctionUnits.${correctionUnit}`);
+  return [
+    { title: i18n.t("solver.range"), unit: distanceUnit },
+    { title: i18n.t("solver.axes.elevation"), unit: correctionUnitLabel },
+    { title: i18n.t("solver.axes.windage"), unit: correctionUnitLabel },
+    { title: i18n.t("solver.table.velocity"), unit: units.velocity },
+    { title: i18n.t("solver.energy"), unit: units.energy },
+  ];
+};
+
+/** One cell for each heading of `listDropTableHeadings`. */
+export const formatDropTableRow = (
+  row: TrajectoryRow,
+  { rifle, distanceUnit, correctionUnit, units }: DropTableFormat,
+): string[] => {
+  const { elevation, windage } = calculateCorrections(row, rifle);
+  return [
+    formatTrimmedDecimal(convertValue(row.distanceM, "m", distanceUnit), 1),
+    formatDirectedCorrection(elevation, "elevation", correctionUnit),
+    formatDirectedCorrection(windage, "windage", correctionUnit),
+    formatDecimal(convertValue(row.velocityMps, "m/s", units.velocity), 0),
+    formatEnergy(row.energyJ, units.energy),
+  ];
+};

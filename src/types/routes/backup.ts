@@ -1,1 +1,0 @@
-export type BackupRoutes = { Backup: undefined };

@@ -1,0 +1,18 @@
+import { z } from "zod";
+
+import { MAGNIFICATION_RULE } from "../rifles";
+import { PROJECTILE_TYPES } from "../rifles/rules";
+import { correctionSettingsSchema } from "./correctionSettings";
+import { huntingLimitsSchema } from "./huntingLimits";
+
+export const solverToolsPreferencesSchema = z.object({
+  corrections: correctionSettingsSchema.prefault({}),
+  magnification: z
+    .number()
+    .min(MAGNIFICATION_RULE.minimum)
+    .max(MAGNIFICATION_RULE.maximum)
+    .default(15),
+  huntingLimits: z.partialRecord(z.enum(PROJECTILE_TYPES), huntingLimitsSchema).default({}),
+});
+
+export type SolverToolsPreferences = z.infer<typeof solverToolsPreferencesSchema>;
