@@ -1,7 +1,8 @@
-const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const { getBaseMetroConfig } = require("./scripts/getBaseMetroConfig");
+
+module.exports = withNativeWind(getBaseMetroConfig(__dirname), {
   input: "./src/theme/global.css",
   inlineRem: 16,
 });

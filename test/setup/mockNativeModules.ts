@@ -1,3 +1,5 @@
+// Named imports are lazy, and Testing Library must register its hooks before the first test.
+import "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
 import { setUpTests } from "react-native-reanimated";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MAGNIFICATION_RULE } from "../rifles";
+import { MAGNIFICATION_RULE } from "../rifles/reticle";
 import { PROJECTILE_TYPES } from "../rifles/rules";
 import { correctionSettingsSchema } from "./correctionSettings";
 import { huntingLimitsSchema } from "./huntingLimits";

@@ -52,6 +52,7 @@ it("blocks a plan above the maximum", async () => {
 it("clears the error of the maximum when another field resolves it", async () => {
   await renderFilledPlanner({ "Maximum charge from your manual": "41" });
   await pressButton("Save plan");
+  expect(screen.getByText(/is above your maximum/)).toBeVisible();
 
   await fillFields({ Charges: "4" });
 
