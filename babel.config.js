@@ -1,13 +1,16 @@
+const createExpoPreset = (options) => [
+  "babel-preset-expo",
+  { jsxImportSource: "nativewind", ...options },
+];
+
+/** Jest's equivalent of Metro's `inlineRequires`: a test loads only the screens that it opens. */
+const LAZY_IMPORT_OVERRIDE = {
+  include: "./src",
+  exclude: /\.test\.tsx$/,
+  presets: [createExpoPreset({ lazyImports: () => true })],
+};
+
 module.exports = (api) => ({
-  presets: [
-    [
-      "babel-preset-expo",
-      {
-        jsxImportSource: "nativewind",
-        // Jest's equivalent of Metro's `inlineRequires`: a test loads only the screens that it opens.
-        lazyImports: api.env("test") ? () => true : undefined,
-      },
-    ],
-    "nativewind/babel",
-  ],
+  presets: [createExpoPreset(), "nativewind/babel"],
+  overrides: api.env("test") ? [LAZY_IMPORT_OVERRIDE] : [],
 });

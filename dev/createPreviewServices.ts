@@ -1,7 +1,11 @@
 import type { Services } from "../src/services/device";
 import { Database } from "../src/services/storage";
 import { THEME_NAMES } from "../src/theme";
-import { createBrowserDocumentPicker, createBrowserSharing } from "./browser/browserFileTransfer";
+import {
+  createBrowserDocumentPicker,
+  createBrowserFileSaver,
+  createBrowserSharing,
+} from "./browser/browserFileTransfer";
 import { createBrowserKeyValueStore } from "./browser/browserKeyValueStore";
 import { createFakeServices } from "./fakes/createFakeServices";
 import { createFakeFileSystem } from "./fakes/fakeFileSystem";
@@ -28,6 +32,7 @@ export const createPreviewServices = (query: URLSearchParams): Services => {
       failures: Object.fromEntries(query),
     }),
     documentPicker: createBrowserDocumentPicker(fileSystem),
+    fileSaver: createBrowserFileSaver(fileSystem),
     sharing: createBrowserSharing(fileSystem),
   };
 

@@ -1,31 +1,26 @@
 // The fixtures are what version 1.0 stored and exported. They never change; a later schema version
 // adds a migration and its own fixtures.
-import { COLLECTION_NAMES, Database } from "../src/services/storage";
-import { createInspectableServices, importContent, readUserData } from "./factories/backup";
+import { Database } from "../src/services/storage";
+import { readUserData, runAppLifeCycle } from "./factories/backup";
 import backup from "./fixtures/schema-version-1/backup.json";
 import store from "./fixtures/schema-version-1/store.json";
+import { createVersion1Services, VERSION_1_OPENERS } from "./factories/schemaVersion1";
 
-const openStore = async () => {
-  const services = createInspectableServices();
-  const { keyValueStore, fileSystem } = services;
-  for (const [key, value] of Object.entries(store.values)) keyValueStore.set(key, value);
-  for (const [path, base64] of Object.entries(store.documents)) {
-    fileSystem.writeBase64(fileSystem.getDocumentUri(...path.split("/")), base64);
-  }
-  return services;
-};
+const VERSION_1_COLLECTIONS = [
+  "rifles",
+  "loads",
+  "zeros",
+  "loadTests",
+  "chargeResults",
+  "venues",
+  "shootingSessions",
+  "fieldEntries",
+];
 
-const importBackup = async () => {
-  const services = createInspectableServices();
-  await importContent(new Database(services), JSON.stringify(backup));
-  return services;
-};
+describe.each(Object.entries(VERSION_1_OPENERS))("a schema version 1 %s", (_, openData) => {
+  const openFixture = async () => (await openData()).services;
 
-describe.each([
-  ["store", openStore],
-  ["backup", importBackup],
-])("a schema version 1 %s", (_, openFixture) => {
-  it.each(COLLECTION_NAMES)("opens with all of its %s", async (collection) => {
+  it.each(VERSION_1_COLLECTIONS)("opens with all of its %s", async (collection) => {
     const records = Object.values(readUserData(await openFixture())[collection]);
 
     expect(records).not.toHaveLength(0);
@@ -48,4 +43,15 @@ describe.each([
       solverDraft,
     });
   });
+});
+
+it("does not restore a record that was deleted in version 1 after its last snapshot", async () => {
+  const services = createVersion1Services({ hasSnapshot: true });
+  const [{ id }] = backup.fieldEntries;
+  services.keyValueStore.remove(`1/fieldEntries/${id}`);
+  services.keyValueStore.set("revision", "27");
+
+  const database = await runAppLifeCycle(services);
+
+  expect(database.getRecords("fieldEntries").has(id)).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { fromByteArray } from "base64-js";
 
-import type { DocumentPicker, FileSystem, Sharing } from "../../src/services/device";
+import type { DocumentPicker, FileSaver, FileSystem, Sharing } from "../../src/services/device";
 
 /** Downloads the file. */
 export const createBrowserSharing = (fileSystem: FileSystem): Sharing => ({
@@ -10,6 +10,14 @@ export const createBrowserSharing = (fileSystem: FileSystem): Sharing => ({
     link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
     link.download = decodeURIComponent(uri.slice(uri.lastIndexOf("/") + 1));
     link.click();
+  },
+});
+
+/** Downloads the file. */
+export const createBrowserFileSaver = (fileSystem: FileSystem): FileSaver => ({
+  saveFile: async (uri) => {
+    await createBrowserSharing(fileSystem).shareFile(uri, "application/octet-stream");
+    return true;
   },
 });
 

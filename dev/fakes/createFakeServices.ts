@@ -22,6 +22,7 @@ export const createFakeServices = ({
   camera: createFakeCamera(fileSystem, failures.camera),
   createId: () => crypto.randomUUID(),
   documentPicker: { pickDocument: async () => undefined },
+  fileSaver: { saveFile: async () => true },
   fileSystem,
   haptics: { playTick: () => undefined },
   keepAwake: { activate: () => undefined, deactivate: () => undefined },

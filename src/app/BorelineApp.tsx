@@ -11,10 +11,10 @@ import { OverlayHost } from "../components";
 import { createOverlays, DatabaseContext, OverlaysContext, ServicesContext } from "../hooks";
 import { i18n } from "../i18n";
 import type { Services } from "../services/device";
-import { Database } from "../services/storage";
+import { openDatabase } from "../services/storage";
 import { addLockSuspension } from "./app-lock/addLockSuspension";
 import { AppLockGate } from "./app-lock/AppLockGate";
-import { useAppLock } from "./app-lock/useAppLock";
+import { createAppLock } from "./app-lock/createAppLock";
 import { CrashView } from "./CrashView";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { RecoveryGate } from "./recovery/RecoveryGate";
@@ -24,9 +24,11 @@ import { useAppFonts } from "./useAppFonts";
 type Props = { services: Services };
 
 export const BorelineApp = ({ services }: Props): ReactElement | null => {
-  const [database] = useState(() => new Database(services));
+  const [database] = useState(() => openDatabase(services));
   const [overlays] = useState(createOverlays);
-  const appLock = useAppLock(database);
+  const [appLock] = useState(() =>
+    createAppLock(() => database.store.getState().preferences.isAppLockEnabled),
+  );
   const [lockAwareServices] = useState(() => addLockSuspension(services, appLock));
 
   // The splash screen stays until the first view is drawn.

@@ -6,6 +6,7 @@ export * from "./useDiscardGuard";
 export * from "./useEditorForm";
 export * from "./useFlightLimits";
 export * from "./useIsCompactLayout";
+export * from "./useIsExportOverdue";
 export * from "./useKeepScreenAwake";
 export * from "./useLocationRequest";
 export * from "./useLogRecords";

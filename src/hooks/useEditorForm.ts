@@ -10,7 +10,7 @@ import { useWriteOperation } from "./useWriteOperation";
 type EditorOptions<Form extends FieldValues, Values> = {
   schema: z.ZodType<Values, Form>;
   defaultValues: DefaultValues<Form>;
-  /** The record operation. If it throws, the form stays filled. */
+  /** Runs as one transaction. After a storage failure, the form stays filled. */
   saveValues: (database: Database, values: Values) => void;
   /** Leaves the editor. */
   onSaved: () => void;

@@ -11,6 +11,8 @@ export type DialogContent = {
   confirmLabel: string;
   /** Defaults to "Cancel". */
   cancelLabel?: string;
+  /** `false` for a message that asks nothing. */
+  hasCancelButton?: boolean;
   isDestructive?: boolean;
 };
 

@@ -5,7 +5,10 @@ import { findLastZero } from "../analytics";
 import type { Profile } from "../validation";
 import { usePreference, useRecords } from "./useDatabase";
 
-/** The selected load or, if it was deleted, the load with the newest zero. */
+/**
+ * The selected load or, if it was deleted, the load with the newest zero. No other load or zero
+ * takes the place of an unreadable one.
+ */
 export const useSelectedProfile = (): Profile | undefined => {
   const rifles = useRecords("rifles");
   const loads = useRecords("loads");
@@ -13,8 +16,9 @@ export const useSelectedProfile = (): Profile | undefined => {
   const lastZeroId = usePreference("lastZeroId");
 
   return useMemo(() => {
-    const selectedZero =
-      zeros.get(lastZeroId ?? "") ?? greatest(zeros.values(), (zero) => zero.savedAt);
+    const selectedZero = lastZeroId
+      ? zeros.get(lastZeroId)
+      : greatest(zeros.values(), (zero) => zero.savedAt);
     const load = selectedZero && loads.get(selectedZero.loadId);
     if (!load) return undefined;
 

@@ -8,8 +8,7 @@ import {
   parseSolverDraft,
   type SolverDraft,
 } from "../validation";
-import { useDatabaseValue, usePreference } from "./useDatabase";
-import { useWriteOperation } from "./useWriteOperation";
+import { useDatabase, useDatabaseValue, usePreference } from "./useDatabase";
 
 type SolverDraftAccess = ParsedSolverDraft & {
   draft: SolverDraft;
@@ -34,13 +33,11 @@ const parseStoredDraft = memoizeOne(
 export const useSolverDraft = (): SolverDraftAccess => {
   const storedDraft = useDatabaseValue(({ store }) => store.getState().solverDraft);
   const unitSystem = usePreference("unitSystem");
-  const runWrite = useWriteOperation();
+  const database = useDatabase();
 
   const updateDraft = (changes: Partial<SolverDraft>): void => {
-    runWrite((database) => {
-      const currentDraft = getDisplayedDraft(database.store.getState().solverDraft, unitSystem);
-      database.saveSolverDraft({ ...currentDraft, ...changes });
-    });
+    const currentDraft = getDisplayedDraft(database.store.getState().solverDraft, unitSystem);
+    database.saveSolverDraft({ ...currentDraft, ...changes });
   };
 
   return { ...parseStoredDraft(storedDraft, unitSystem), updateDraft };

@@ -1,23 +1,34 @@
+import { useErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 
-import type { Database } from "../services/storage";
+import { type Database, StorageError } from "../services/storage";
 import { useDatabase } from "./useDatabase";
 import { useOverlays } from "./useOverlays";
 
-/** Returns `true` if `operation` completed. If it throws, shows an error and returns `false`. */
-type RunWrite = (operation: (database: Database) => void) => boolean;
+/**
+ * Runs `writeData` as one transaction and returns whether it was stored. A storage failure shows a
+ * toast, and any other error goes to the error boundary. `writeData` runs before the commit, so
+ * navigation and messages belong in `onStored`.
+ */
+type RunWrite = <Result>(
+  writeData: (database: Database) => Result,
+  onStored?: (result: Result) => void,
+) => boolean;
 
 export const useWriteOperation = (): RunWrite => {
   const { t } = useTranslation();
   const database = useDatabase();
   const { showErrorToast } = useOverlays();
+  const { showBoundary } = useErrorBoundary();
 
-  return (operation) => {
+  return (writeData, onStored) => {
     try {
-      operation(database);
+      const result = database.runTransaction(() => writeData(database));
+      if (onStored) onStored(result);
       return true;
-    } catch {
-      showErrorToast(t("common.writeFailed"));
+    } catch (error) {
+      if (error instanceof StorageError) showErrorToast(t("common.writeFailed"));
+      else showBoundary(error);
       return false;
     }
   };

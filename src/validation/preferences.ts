@@ -20,6 +20,8 @@ export const userPreferencesSchema = z.object({
   isAppLockEnabled: z.boolean().default(false),
   isFieldLocationEnabled: z.boolean().default(false),
   lastExportAt: timestampSchema.optional(),
+  /** The time of the oldest change to a record that no saved export holds. */
+  unexportedSince: timestampSchema.optional(),
   solverTools: solverToolsPreferencesSchema.prefault({}),
   tableRanges: tableRangesSchema.prefault({}),
   faceDiscipline: z.enum(FACE_DISCIPLINES).default("targetRifle"),

@@ -3,7 +3,16 @@ import { createFakeFileSystem } from "../../dev/fakes/fakeFileSystem";
 import { createMemoryKeyValueStore } from "../../dev/fakes/memoryKeyValueStore";
 import { addSampleData } from "../../dev/sample-data/addSampleData";
 import { commitImport, planExport, stageImport, writeBackup } from "../../src/services/backup";
-import { Database, getPhotoUri, mapCollections } from "../../src/services/storage";
+import {
+  completeStartUp,
+  Database,
+  findRestorableSnapshot,
+  getPhotoUri,
+  mapCollections,
+  openDatabase,
+  repairStore,
+  updateSnapshot,
+} from "../../src/services/storage";
 import { listPhotoFileNames } from "../../src/services/storage/recordFiles";
 
 export const ignoreProgress = async () => undefined;
@@ -30,6 +39,23 @@ export const dumpStorage = ({ keyValueStore, fileStore }) => ({
   values: readEntries(keyValueStore),
   files: readEntries(fileStore),
 });
+
+/** New services that hold the result of `dumpStorage`. */
+export const createServicesFromDump = ({ values, files }) => {
+  const services = createInspectableServices();
+  for (const [key, value] of Object.entries(values)) services.keyValueStore.set(key, value);
+  for (const [uri, base64] of Object.entries(files)) services.fileStore.set(uri, base64);
+  return services;
+};
+
+/** Does what the app does from its start, with a restore accepted, until it is in the background. */
+export const runAppLifeCycle = async (services) => {
+  const database = openDatabase(services);
+  if (findRestorableSnapshot(database)) repairStore(database);
+  completeStartUp(database);
+  await updateSnapshot(database);
+  return database;
+};
 
 /** The records and the base64 photos that a fresh start of the app would read. */
 export const readUserData = (services) => {

@@ -23,3 +23,16 @@ export const failWritesAfter = (keyValueStore, writeCount) => {
   Object.assign(keyValueStore, { set: limitWrites(set), remove: limitWrites(remove) });
   return { restoreWrites: () => Object.assign(keyValueStore, { set, remove }) };
 };
+
+/** Calls `onWrite` after each write of a key or a file, where a killed process would stop. */
+export const observeWrites = ({ keyValueStore, fileStore }, onWrite) => {
+  for (const store of [keyValueStore, fileStore]) {
+    for (const method of ["set", "remove", "clearAll"]) {
+      const write = store[method];
+      store[method] = (...parameters) => {
+        write(...parameters);
+        onWrite();
+      };
+    }
+  }
+};

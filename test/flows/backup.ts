@@ -12,7 +12,11 @@ export const openBackup = async () => {
 export const renderBackup = async (addRecords = addProfile) => {
   const { services } = await renderApp({ addRecords, services: createInspectableServices() });
   await openBackup();
-  return { services, shareFile: jest.spyOn(services.sharing, "shareFile") };
+  return {
+    services,
+    saveFile: jest.spyOn(services.fileSaver, "saveFile"),
+    shareFile: jest.spyOn(services.sharing, "shareFile"),
+  };
 };
 
 /** Presses Import and picks a file with `content`. */

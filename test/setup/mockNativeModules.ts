@@ -1,6 +1,7 @@
-// Named imports are lazy, and Testing Library must register its hooks before the first test.
-import "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
+// It captures `setImmediate` when it loads, which must not be the fake timer of the first test.
+import "react-native-gesture-handler";
+import "../../src/i18n";
 
 import { setUpTests } from "react-native-reanimated";
 

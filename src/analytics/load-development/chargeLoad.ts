@@ -12,7 +12,8 @@ export type TestedCharge = { charge: ChargeResult; test: LoadTest; load: Load; z
 export const findChargeRestriction = (
   charges: readonly ChargeResult[],
   charge: ChargeResult,
-): "pressure" | "noVelocity" | undefined => {
+): "unreadable" | "pressure" | "noVelocity" | undefined => {
+  if (charges.some(({ isUnreadable }) => isUnreadable)) return "unreadable";
   if (!listChargesBelowPressureLimit(charges).includes(charge)) return "pressure";
   return listVelocitiesMps(charge.shots).length === 0 ? "noVelocity" : undefined;
 };

@@ -33,10 +33,18 @@ const getCharge = (test: LoadTest, storedCharges: StoredCharges, index: number):
 };
 
 /** Every charge of `test`, from the lightest. */
-export const listCharges = (test: LoadTest, storedCharges: StoredCharges): ChargeResult[] =>
+export const listCharges = (
+  test: LoadTest,
+  storedCharges: StoredCharges,
+  unreadableIds: readonly string[] = [],
+): ChargeResult[] =>
   reconcileAlignments(
     test,
-    range(test.chargeCount).map((index) => getCharge(test, storedCharges, index)),
+    range(test.chargeCount)
+      .map((index) => getCharge(test, storedCharges, index))
+      .map((charge) =>
+        unreadableIds.includes(charge.id) ? { ...charge, isUnreadable: true } : charge,
+      ),
   );
 
 export const isChargeSaved = (charge: ChargeResult): boolean => charge.recordedAt !== undefined;
@@ -53,5 +61,8 @@ export const isChargeUnfired = (charge: ChargeResult): boolean =>
 export const findPressureLimit = (charges: readonly ChargeResult[]): ChargeResult | undefined =>
   charges.find((charge) => charge.hasPressureSigns);
 
+/** None if a charge is unreadable, because it may have been flagged. */
 export const listChargesBelowPressureLimit = (charges: readonly ChargeResult[]): ChargeResult[] =>
-  charges.slice(0, findPressureLimit(charges)?.index);
+  charges.some(({ isUnreadable }) => isUnreadable)
+    ? []
+    : charges.slice(0, findPressureLimit(charges)?.index);

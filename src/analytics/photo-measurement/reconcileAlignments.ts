@@ -24,8 +24,8 @@ const applyAlignment = (
 };
 
 /**
- * Completes a save of several measured charges that was interrupted. Charges are written in order,
- * so the first charge on a photo has the newest scale, rotation and, in a Ladder, aim point.
+ * Completes a save of several measured charges that version 1 left half-way. It wrote them in
+ * order, so the first charge on a photo has the newest scale, rotation and, in a Ladder, aim point.
  */
 export const reconcileAlignments = (
   test: LoadTest,

@@ -11,6 +11,6 @@ export const listZeros = (zeros: Iterable<Zero>, loadId: string): Zero[] =>
         Number(second.isLast) - Number(first.isLast) || descending(first.savedAt, second.savedAt),
     );
 
-/** If an interrupted save left two zeros with `isLast`, returns the newer. */
+/** `undefined` if it is unreadable. Version 1 could leave two with `isLast`; the newer one counts. */
 export const findLastZero = (zeros: Iterable<Zero>, loadId: string): Zero | undefined =>
-  listZeros(zeros, loadId).at(0);
+  listZeros(zeros, loadId).find((zero) => zero.isLast);

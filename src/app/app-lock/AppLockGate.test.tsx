@@ -135,16 +135,16 @@ it("hides an open dialog", async () => {
   expect(cancelButton).not.toBeVisible();
 });
 
-it("locks after a lost store is restored from its snapshot", async () => {
+it("locks before it offers to restore a lost store", async () => {
   const { services } = await renderWithLock();
   await changeAppState("background");
   await advanceTime(1000);
   for (const key of services.keyValueStore.getAllKeys()) services.keyValueStore.remove(key);
+
   await restartApp(services);
 
-  await pressButton("Restore");
-
   expect(queryLockTitle()).toBeVisible();
+  expect(screen.queryByText("Restore your records?")).toBeNull();
 });
 
 it("leaves the app on a back press while locked", async () => {

@@ -21,6 +21,9 @@ export const addLockSuspension = (services: Services, { runSuspended }: AppLock)
     pickDocument: () =>
       runSuspended(PICKER_TIMEOUT_MS, () => services.documentPicker.pickDocument()),
   },
+  fileSaver: {
+    saveFile: (uri) => runSuspended(PICKER_TIMEOUT_MS, () => services.fileSaver.saveFile(uri)),
+  },
   location: {
     getCurrentFix: () => runSuspended(DIALOG_TIMEOUT_MS, () => services.location.getCurrentFix()),
   },

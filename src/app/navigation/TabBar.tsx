@@ -6,6 +6,7 @@ import { type ReactElement, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsExportOverdue } from "../../hooks";
 import type { RouteName } from "../../types";
 import { ALL_SCREENS } from "./allScreens";
 import { TabButton } from "./TabButton";
@@ -15,6 +16,7 @@ import { TABS } from "./tabs";
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
   const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const isExportOverdue = useIsExportOverdue();
   const stackRoutes = state.routes[state.index].state?.routes ?? [];
   const isHidden = stackRoutes.some(({ name }) => ALL_SCREENS[name as RouteName].hidesTabBar);
 
@@ -38,6 +40,9 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
               key={name}
               icon={icon}
               label={t(`common.tabs.${name}`)}
+              badgeLabel={
+                name === "MoreTab" && isExportOverdue ? t("backup.lastExport.overdue") : undefined
+              }
               isSelected={index === state.index}
               onPress={() => selectTab(index)}
             />

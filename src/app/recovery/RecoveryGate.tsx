@@ -2,9 +2,10 @@ import { Fragment, type ReactElement, type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 
 import { useDatabase } from "../../hooks";
-import { findRestorableSnapshot } from "../../services/storage";
+import { findRestorableSnapshot, hasNewerData } from "../../services/storage";
+import { NewerDataView } from "./NewerDataView";
 import { RestoreOffer } from "./RestoreOffer";
-import { useSkippedRecordsToast } from "./useSkippedRecordsToast";
+import { useDamageReports } from "./useDamageReports";
 import { useStorageMaintenance } from "./useStorageMaintenance";
 
 type Props = { children: ReactNode };
@@ -13,19 +14,21 @@ type Props = { children: ReactNode };
 const ActiveGeneration = ({ children }: Props): ReactElement => {
   const generation = useStore(useDatabase().store, (state) => state.generation);
   useStorageMaintenance();
-  useSkippedRecordsToast();
+  useDamageReports();
 
   return <Fragment key={generation}>{children}</Fragment>;
 };
 
 /**
- * If the store opens behind the snapshot, shows the restore offer instead of `children`. Until it
- * is answered, nothing that writes a snapshot or deletes a photo is mounted.
+ * Shows `children` unless the data is from a newer release or the store is behind its snapshot.
+ * Until then, nothing that writes a value or deletes a file is mounted.
  */
 export const RecoveryGate = ({ children }: Props): ReactElement => {
   const database = useDatabase();
+  const [isNewer] = useState(() => hasNewerData(database));
   const [snapshot, setSnapshot] = useState(() => findRestorableSnapshot(database));
 
+  if (isNewer) return <NewerDataView />;
   if (snapshot)
     return <RestoreOffer snapshot={snapshot} onAnswered={() => setSnapshot(undefined)} />;
   return <ActiveGeneration>{children}</ActiveGeneration>;

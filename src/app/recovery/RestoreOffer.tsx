@@ -1,16 +1,16 @@
 import DatabaseBackup from "lucide-react-native/icons/database-backup";
 import Trash from "lucide-react-native/icons/trash";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, CountComparison, EmptyView, Notice, PrimaryAction } from "../../components";
+import { Button, CountComparison, EmptyView, PrimaryAction } from "../../components";
 import { useDatabase, useOverlays, useWriteOperation } from "../../hooks";
 import {
   countStoredRecords,
-  deleteSnapshots,
-  restoreSnapshot,
+  discardSnapshot,
+  repairStore,
   type SnapshotManifest,
 } from "../../services/storage";
 import { formatDayAndTime } from "../../units";
@@ -23,17 +23,13 @@ export const RestoreOffer = ({ snapshot, onAnswered }: Props): ReactElement => {
   const database = useDatabase();
   const runWrite = useWriteOperation();
   const { showDialog, showToast } = useOverlays();
-  const [status, setStatus] = useState<"offered" | "restoring" | "failed">("offered");
 
-  const acceptOffer = async (): Promise<void> => {
-    setStatus("restoring");
-    try {
-      await restoreSnapshot(database, snapshot);
-      showToast(t("backup.restore.done"));
-      onAnswered();
-    } catch {
-      setStatus("failed");
-    }
+  const acceptOffer = (): void => {
+    repairStore(database);
+    // This screen has already shown what is restored.
+    database.store.setState({ lastRepair: undefined });
+    showToast(t("backup.restore.done"));
+    onAnswered();
   };
 
   const declineOffer = async (): Promise<void> => {
@@ -44,7 +40,7 @@ export const RestoreOffer = ({ snapshot, onAnswered }: Props): ReactElement => {
       confirmLabel: t("backup.restore.declineConfirm"),
       isDestructive: true,
     });
-    if (isConfirmed && runWrite(() => deleteSnapshots(database.services.fileSystem))) onAnswered();
+    if (isConfirmed && runWrite(() => discardSnapshot(database, snapshot))) onAnswered();
   };
 
   return (
@@ -61,21 +57,9 @@ export const RestoreOffer = ({ snapshot, onAnswered }: Props): ReactElement => {
           replacementCounts={snapshot.recordCounts}
         />
       </ScrollView>
-      <View className="gap-2 border-t-2 border-border px-4 py-2.5">
-        {status === "failed" && <Notice tone="danger" message={t("backup.restore.failed")} />}
-        <View className="flex-row gap-2">
-          <Button
-            className="flex-1"
-            label={t("backup.restore.decline")}
-            isDisabled={status === "restoring"}
-            onPress={declineOffer}
-          />
-          <PrimaryAction
-            label={t("backup.restore.accept")}
-            isBusy={status === "restoring"}
-            onPress={acceptOffer}
-          />
-        </View>
+      <View className="flex-row gap-2 border-t-2 border-border px-4 py-2.5">
+        <Button className="flex-1" label={t("backup.restore.decline")} onPress={declineOffer} />
+        <PrimaryAction label={t("backup.restore.accept")} onPress={acceptOffer} />
       </View>
     </View>
   );

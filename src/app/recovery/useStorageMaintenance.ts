@@ -2,25 +2,13 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { useDatabase } from "../../hooks";
-import {
-  attemptCleanup,
-  deleteInactiveGenerations,
-  deleteTemporaryFiles,
-  updateSnapshot,
-} from "../../services/storage";
+import { completeStartUp, updateSnapshot } from "../../services/storage";
 
-/**
- * On mount, deletes what the previous run left unfinished.
- * Updates the snapshot when the app goes to the background, and after an import, which deletes the
- * photos of the previous snapshot.
- */
+/** Completes the start-up, and updates the snapshot in the background and after an import. */
 export const useStorageMaintenance = (): void => {
   const database = useDatabase();
 
-  useEffect(() => {
-    attemptCleanup(() => deleteInactiveGenerations(database));
-    attemptCleanup(() => deleteTemporaryFiles(database.services.fileSystem));
-  }, [database]);
+  useEffect(() => completeStartUp(database), [database]);
 
   useEffect(() => {
     let lastUpdate = Promise.resolve();

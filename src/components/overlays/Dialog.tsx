@@ -18,6 +18,7 @@ export const Dialog = ({
   message,
   confirmLabel,
   cancelLabel,
+  hasCancelButton = true,
   isDestructive = false,
   onAnswer,
 }: Props): ReactElement => {
@@ -37,11 +38,13 @@ export const Dialog = ({
           <Text tone="muted">{bindUnits(message)}</Text>
         </ScrollView>
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            className="min-w-[40%] grow"
-            label={cancelLabel ?? t("common.cancel")}
-            onPress={() => onAnswer(false)}
-          />
+          {hasCancelButton && (
+            <Button
+              className="min-w-[40%] grow"
+              label={cancelLabel ?? t("common.cancel")}
+              onPress={() => onAnswer(false)}
+            />
+          )}
           <Button
             className="min-w-[40%] grow"
             variant={isDestructive ? "destructive" : "primary"}

@@ -3,10 +3,10 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { listRifleLoads } from "../../analytics";
 import { useAppNavigation, useRecords } from "../../hooks";
 import { Button } from "../button/Button";
 import { EmptyView } from "../empty-view/EmptyView";
+import { UnreadableSelectionView } from "./UnreadableSelectionView";
 
 type Props = {
   /** Replaces the solver's reason for adding a rifle. */
@@ -20,6 +20,7 @@ export const NoProfileView = ({ noRifleMessage }: Props): ReactElement => {
   const loads = useRecords("loads");
   const newestRifle = greatest(useRecords("rifles").values(), (rifle) => rifle.createdAt);
 
+  if (loads.size > 0) return <UnreadableSelectionView />;
   if (!newestRifle) {
     return (
       <EmptyView
@@ -34,11 +35,6 @@ export const NoProfileView = ({ noRifleMessage }: Props): ReactElement => {
     );
   }
 
-  // A load exists here only if its save was interrupted before the zero was written.
-  const editorParams = {
-    rifleId: newestRifle.id,
-    loadId: listRifleLoads(loads.values(), newestRifle.id).at(0)?.id,
-  };
   return (
     <>
       <EmptyView
@@ -47,7 +43,7 @@ export const NoProfileView = ({ noRifleMessage }: Props): ReactElement => {
         action={{
           icon: Plus,
           label: t("rifles.addLoad"),
-          onPress: () => navigation.navigate("LoadEditor", editorParams),
+          onPress: () => navigation.navigate("LoadEditor", { rifleId: newestRifle.id }),
         }}
       />
       <Button

@@ -29,6 +29,9 @@ export const backup = {
     age_one: "Yesterday",
     age_other: "{{count}} days ago",
     summary: "Last export: {{date}}",
+    overdue: "Export due",
+    overdueAdvice:
+      "No export holds your changes since {{date}}. If you lose this phone, they are gone.",
     neverSummary: "Last export: never",
     advice:
       "Your records stay on this phone, so an export is your only backup. Save the file somewhere else.",
@@ -36,7 +39,8 @@ export const backup = {
   progress: {
     collecting: "Collecting your records",
     writing: "Writing the backup",
-    sharing: "Choose where to save it",
+    saving: "Choose where to save it",
+    sharing: "Choose where to send it",
     checking: "Checking the backup",
     replacing: "Importing your records",
     percent: "{{percent}}%",
@@ -44,6 +48,10 @@ export const backup = {
   },
   export: {
     action: "Export",
+    share: "Share instead",
+    shareNote:
+      "Boreline can't tell whether a shared file arrived, so sharing doesn't count as an export.",
+    saved: "Backup saved.",
     failed: "Not exported",
     omissionsTitle: "Some data can't be exported",
     omittedRecords_one: "1 record can't be read.",
@@ -73,7 +81,9 @@ export const backup = {
       "This isn't a Boreline backup: it is not JSON text in UTF-8. Choose a file named boreline-backup….json.",
     notUtf8: "This file isn't UTF-8 text. Choose the original backup, or save it again as UTF-8.",
     notBackup: "This JSON file isn't a Boreline backup. Choose a file named boreline-backup….json.",
-    wrongVersion:
+    unknownVersion:
+      "This backup has schema version {{value}}, which no version of Boreline writes. Try another copy.",
+    newerVersion:
       "This backup has schema version {{value}}, and this app reads version {{supportedVersion}}. Update Boreline and try again.",
     truncated: "This file is cut short. Copy or download the backup again.",
     malformed: "This file is damaged: it is not valid JSON. Try another copy of the backup.",
@@ -95,6 +105,7 @@ export const backup = {
     writeFailed:
       "This phone's storage is full or can't be written to. Free some space and try again.",
     readFailed: "A file couldn't be read. Try again.",
+    saveFailed: "The file couldn't be saved there. Choose another folder, or free some space.",
     shareFailed: "The share sheet couldn't be opened. Try again.",
   },
   unreadable: {
@@ -110,6 +121,18 @@ export const backup = {
     deleteMessage:
       "The loads, zeros and tests of a damaged rifle or load are among them. Everything you can see in the app stays. This can't be undone.",
   },
+  repair: {
+    title: "Damaged data restored",
+    message:
+      "These came back from the safety copy of {{date}}. Check them for changes you made since.\n\n{{list}}",
+    confirm: "OK",
+  },
+  newerData: {
+    title: "Update Boreline",
+    message:
+      "Your records were saved by a newer version of Boreline. They are untouched, and open again once you update the app.",
+    warning: "Don't uninstall Boreline: that deletes your records.",
+  },
   restore: {
     title: "Restore your records?",
     message:
@@ -121,8 +144,6 @@ export const backup = {
     declineMessage: "Records and photos that are only in the copy will be gone for good.",
     declineConfirm: "Discard",
     done: "Your records are restored.",
-    failed:
-      "The copy couldn't be restored. Free some space on this phone and try again. If it still fails, the copy is damaged: go on without it and import a backup.",
   },
   deleteAll: {
     action: "Delete all data",
@@ -131,6 +152,7 @@ export const backup = {
       "Every rifle, load, test, session, field entry, venue, photo and PDF is deleted from this phone, and your settings are reset. This can't be undone.\n\n{{lastExportSummary}}",
     confirm: "Delete all",
     done: "All data deleted.",
+    refused: "Nothing was deleted. Free a little space on this phone and try again.",
     failed: "Not everything could be deleted. Try again.",
   },
 } as const;

@@ -139,6 +139,8 @@ export const loadDevelopment = {
       "A node needs three charges in a row, each with an impact that isn't a flyer. There is none for {{charges}}.",
   },
   notes: {
+    unreadable:
+      "What you recorded for {{charges}} can't be read, so no charge is suggested. Enter it again, with any pressure signs.",
     pressure: "Pressure signs at {{charge}}. Nothing at or above it is suggested.",
     invalidVelocity: "A velocity isn't valid and is left out: check {{charges}}.",
     unfired: "Not fired: {{charges}}.",
@@ -170,6 +172,7 @@ export const loadDevelopment = {
     action: "Use this charge",
     nodeHint: "Mid-node. Or tap any charge below.",
     restrictions: {
+      unreadable: "No load can be made while a charge of this test can't be read.",
       pressure: "A charge at or above one with pressure signs can't become a load.",
       noVelocity: "To make a load from this charge, add a velocity in Correct details.",
     },

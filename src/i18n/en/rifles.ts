@@ -88,6 +88,16 @@ export const rifles = {
     message:
       "Enter your rifle, load and zero once. Then get drop and windage for any distance. Everything stays on this phone.",
   },
+  unreadableLoad: {
+    title: "This load can't be read",
+    message: "The load you were using is damaged. Choose another, or import a backup.",
+  },
+  unreadableZero: {
+    title: "The zero can't be read",
+    message:
+      "The last zero of {{load}} is damaged or missing. An older one could put you off target, so enter it again.",
+    action: "Enter the zero",
+  },
   noLoad: {
     title: "Now add a load",
     message: "{{rifle}} needs a load and its zero before the solver can give you a correction.",

@@ -6,7 +6,8 @@ type FailureReason =
   | "notJson"
   | "notUtf8"
   | "notBackup"
-  | "wrongVersion"
+  | "newerVersion"
+  | "unknownVersion"
   | "truncated"
   | "malformed"
   | "fileTooLarge"
@@ -21,6 +22,7 @@ type FailureReason =
   | "insufficientSpace"
   | "writeFailed"
   | "readFailed"
+  | "saveFailed"
   | "shareFailed";
 
 export type BackupFailure = {

@@ -43,10 +43,16 @@ it("reports the schema version, not the records, when the version comes last", (
   const failure = findMutationFailure((backup) => {
     backup.rifles = [{ renamedField: 1 }];
     delete backup.schemaVersion;
-    backup.schemaVersion = 2;
+    backup.schemaVersion = 99;
   });
 
-  expect(failure).toEqual({ reason: "wrongVersion", value: "2" });
+  expect(failure).toEqual({ reason: "newerVersion", value: "99" });
+});
+
+it.each([0, -1, 1.5])("does not call schema version %d newer", (schemaVersion) => {
+  const text = JSON.stringify({ format: "boreline-backup", schemaVersion });
+
+  expect(() => new BackupReader(jest.fn()).readChunk(Buffer.from(text))).toThrow("unknownVersion");
 });
 
 it.each(["[]", "{}", "null", '"text"', '{"schemaVersion":1,"rifles":[{"make":"Tikka"}]}'])(

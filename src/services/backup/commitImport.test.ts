@@ -8,6 +8,7 @@ import {
   readUserData,
   writePickedFile,
 } from "../../../test/factories/backup";
+import { observeWrites } from "../../../test/factories/database";
 import { addProfile } from "../../../test/factories/profile";
 import { Database, getPhotoUri } from "../storage";
 import { commitImport } from "./commitImport";
@@ -18,19 +19,6 @@ const createDestination = () =>
     addProfile(database);
     database.services.fileSystem.writeBase64(getPhotoUri(database, "old.jpg"), "AAAA");
   });
-
-/** Calls `onWrite` after each write of a key or a file, where a killed process would stop. */
-const observeWrites = ({ keyValueStore, fileStore }, onWrite) => {
-  for (const store of [keyValueStore, fileStore]) {
-    for (const method of ["set", "remove"]) {
-      const write = store[method];
-      store[method] = (...parameters) => {
-        write(...parameters);
-        onWrite();
-      };
-    }
-  }
-};
 
 it("leaves the old data or the new data, whole, after every write", async () => {
   const source = createPopulatedDatabase();

@@ -2,10 +2,10 @@ import {
   attemptCleanup,
   COLLECTION_NAMES,
   type Database,
-  deleteInactiveGenerations,
+  deleteObsoleteGenerations,
   getRecordKey,
   getSingletonKey,
-  SCHEMA_VERSION,
+  planGenerationSwitch,
 } from "../storage";
 import { guardWrite } from "./backupError";
 import type { ReportProgress } from "./createProgressReporter";
@@ -15,16 +15,10 @@ const WRITES_PER_STEP = 200;
 
 type StorageEntry = { key: string; value: unknown };
 
-const listStorageEntries = (
-  { generation, content }: StagedImport,
-  isAppLockEnabled: boolean,
-): StorageEntry[] => {
-  const { exportedAt, solverDraft, records } = content;
-  const preferences = { ...content.preferences, isAppLockEnabled, lastExportAt: exportedAt };
+const listStorageEntries = ({ generation, content }: StagedImport): StorageEntry[] => {
+  const { solverDraft, records } = content;
 
   return [
-    { key: getSingletonKey(generation, "schemaVersion"), value: SCHEMA_VERSION },
-    { key: getSingletonKey(generation, "preferences"), value: preferences },
     { key: getSingletonKey(generation, "solverDraft"), value: solverDraft },
     ...COLLECTION_NAMES.flatMap((name) =>
       [...records[name]].map(([id, value]) => ({ key: getRecordKey(generation, name, id), value })),
@@ -41,16 +35,22 @@ export const commitImport = async (
   stagedImport: StagedImport,
   reportProgress: ReportProgress,
 ): Promise<void> => {
-  const { isAppLockEnabled } = database.store.getState().preferences;
-  const entries = listStorageEntries(stagedImport, isAppLockEnabled);
+  const { generation, content } = stagedImport;
+  const preferences = { ...content.preferences, lastExportAt: content.exportedAt };
+  const entries = listStorageEntries(stagedImport);
 
   try {
-    for (const [index, { key, value }] of entries.entries()) {
-      if (index % WRITES_PER_STEP === 0) await reportProgress(index / entries.length);
-      guardWrite(() => database.services.keyValueStore.set(key, JSON.stringify(value)));
+    for (let index = 0; index < entries.length; index += WRITES_PER_STEP) {
+      await reportProgress(index / entries.length);
+      const batch = entries.slice(index, index + WRITES_PER_STEP);
+      const changes = new Map(batch.map(({ key, value }) => [key, JSON.stringify(value)]));
+      guardWrite(() => database.journal.commitChanges(changes));
     }
-    guardWrite(() => database.switchGeneration(stagedImport.generation));
+    guardWrite(() =>
+      database.journal.commitChanges(planGenerationSwitch(database, generation, preferences)),
+    );
+    database.reloadState();
   } finally {
-    attemptCleanup(() => deleteInactiveGenerations(database));
+    attemptCleanup(() => deleteObsoleteGenerations(database));
   }
 };

@@ -2,10 +2,10 @@ import type { SolverDraft, UserPreferences } from "../../validation";
 import {
   COLLECTION_NAMES,
   type CollectionName,
+  countSkippedRecords,
   type Database,
   getPhotoUri,
   listPhotoNames,
-  listSkippedKeys,
   mapCollections,
   type StoredRecord,
 } from "../storage";
@@ -29,13 +29,14 @@ const omitPhotos = (record: StoredRecord, omittedNames: ReadonlySet<string>): St
     ? { ...record, photoNames: record.photoNames.filter((name) => !omittedNames.has(name)) }
     : record;
 
-/** The app lock and the time of the last export belong to the device. */
+/** The app lock and the export status belong to the device. */
 const getExportedPreferences = (database: Database): Partial<UserPreferences> => {
   const { preferences } = database.store.getState();
   return {
     ...preferences,
     isAppLockEnabled: undefined,
     lastExportAt: undefined,
+    unexportedSince: undefined,
     lastZeroId:
       preferences.lastZeroId && database.getRecords("zeros").get(preferences.lastZeroId)?.id,
   };
@@ -71,7 +72,7 @@ export const planExport = async (
       [...database.getRecords(name).values()].map((record) => omitPhotos(record, omittedNames)),
     ),
     photos,
-    omittedRecordCount: listSkippedKeys(database).length,
+    omittedRecordCount: countSkippedRecords(database),
     omittedPhotoCount: omittedNames.size,
   };
 };

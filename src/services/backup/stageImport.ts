@@ -1,11 +1,12 @@
 import {
   attemptCleanup,
   type ContentCounts,
-  createEmptyGeneration,
   type Database,
-  deleteInactiveGenerations,
+  deleteObsoleteGenerations,
+  findUnusedGeneration,
   getPhotoUri,
   mapCollections,
+  markGenerationObsolete,
 } from "../storage";
 import { assertAvailableSpace, BackupError, guardWrite } from "./backupError";
 import { BASE64_LENGTH_PER_BYTE, MAXIMUM_FILE_BYTE_COUNT } from "./backupFormat";
@@ -24,7 +25,7 @@ export const countStagedContent = ({ content }: StagedImport): ContentCounts => 
 });
 
 export const discardStagedImport = (database: Database): void =>
-  attemptCleanup(() => deleteInactiveGenerations(database));
+  attemptCleanup(() => deleteObsoleteGenerations(database));
 
 /** Validates the whole file at `uri` in one pass. The data in use is not changed. */
 export const stageImport = async (
@@ -40,8 +41,11 @@ export const stageImport = async (
     throw new BackupError({ reason: "fileTooLarge", byteCount: MAXIMUM_FILE_BYTE_COUNT });
   }
 
-  const generation = guardWrite(() => createEmptyGeneration(database));
+  discardStagedImport(database);
   assertAvailableSpace(fileSystem, byteCount / BASE64_LENGTH_PER_BYTE);
+  // The mark stays until the switch, so that a clean-up deletes an unfinished import.
+  const generation = findUnusedGeneration(database);
+  guardWrite(() => markGenerationObsolete(database, generation));
   const backupReader = new BackupReader((name, base64) =>
     guardWrite(() => fileSystem.writeBase64(getPhotoUri(database, name, generation), base64)),
   );

@@ -19,7 +19,7 @@ import type { ExportPlan } from "./planExport";
 
 const RECORDS_PER_WRITE = 200;
 
-type BackupFile = { uri: string; exportedAt: string };
+export type BackupFile = { uri: string; exportedAt: string };
 
 /** Each array element has its own line. */
 const getSeparator = (index: number): string => (index === 0 ? "\n" : ",\n");
@@ -73,7 +73,7 @@ export const writeBackup = async (
   reportProgress: ReportProgress,
 ): Promise<BackupFile> => {
   const exportedAt = new Date().toISOString();
-  const fileName = `${BACKUP_FORMAT_NAME}-${format(exportedAt, "yyyy-MM-dd-HHmm")}.json`;
+  const fileName = `${BACKUP_FORMAT_NAME}-${format(exportedAt, "yyyy-MM-dd-HHmmss")}.json`;
   const file = { uri: fileSystem.getCacheUri(EXPORT_DIRECTORY_NAME, fileName), exportedAt };
   const deleteExports = (): void =>
     fileSystem.deleteDirectory(fileSystem.getCacheUri(EXPORT_DIRECTORY_NAME));

@@ -7,6 +7,7 @@ import { createMMKV } from "react-native-mmkv";
 
 import { deviceCamera } from "./deviceCamera";
 import { deviceDocumentPicker } from "./deviceDocumentPicker";
+import { deviceFileSaver } from "./deviceFileSaver";
 import { deviceFileSystem } from "./deviceFileSystem";
 import { deviceBiometrics } from "./deviceBiometrics";
 import { deviceLocation } from "./deviceLocation";
@@ -21,6 +22,7 @@ export const createDeviceServices = (): Services => ({
   camera: deviceCamera,
   createId: randomUUID,
   documentPicker: deviceDocumentPicker,
+  fileSaver: deviceFileSaver,
   fileSystem: deviceFileSystem,
   haptics: { playTick: () => ignoreRejection(selectionAsync()) },
   keepAwake: {

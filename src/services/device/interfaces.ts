@@ -68,6 +68,11 @@ export type DocumentPicker = {
   pickDocument: () => Promise<{ temporaryUri: string; fileName: string } | undefined>;
 };
 
+export type FileSaver = {
+  /** Copies a file into a directory that the user picks. Resolves to `false` on cancel. */
+  saveFile: (uri: string) => Promise<boolean>;
+};
+
 export type Linking = {
   /** Rejects if no installed app handles `url`. */
   openUrl: (url: string) => Promise<void>;
@@ -86,6 +91,7 @@ export type Services = {
   createId: () => string;
   DateTimePicker: DateTimePicker;
   documentPicker: DocumentPicker;
+  fileSaver: FileSaver;
   fileSystem: FileSystem;
   haptics: Haptics;
   keepAwake: KeepAwake;

@@ -1,7 +1,7 @@
-/** Ignores a failure of `deleteUnusedData`. Use it only for deletions that each start-up repeats. */
-export const attemptCleanup = (deleteUnusedData: () => void): void => {
+/** Ignores a failure of `runCleanup`. Use it only for work that a later start-up or write repeats. */
+export const attemptCleanup = (runCleanup: () => void): void => {
   try {
-    deleteUnusedData();
+    runCleanup();
   } catch {
     // The data in use is unaffected.
   }

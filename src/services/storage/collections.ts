@@ -18,6 +18,7 @@ import {
   type Zero,
   zeroSchema,
 } from "../../validation";
+import { getKeySection } from "./storageKeys";
 
 export type RecordTypes = {
   rifles: Rifle;
@@ -41,22 +42,27 @@ type CollectionDefinitions = {
   [Name in CollectionName]: {
     schema: z.ZodType<RecordTypes[Name]>;
     references: (Reference & { field: keyof RecordTypes[Name] })[];
+    /** Whether its records name photo files in `photoNames`. */
+    hasPhotos: "photoNames" extends keyof RecordTypes[Name] ? true : false;
   };
 };
 
 /** A collection is listed after the collections that it references. */
 export const COLLECTIONS: CollectionDefinitions = {
-  rifles: { schema: rifleSchema, references: [] },
+  rifles: { schema: rifleSchema, hasPhotos: false, references: [] },
   loads: {
     schema: loadSchema,
+    hasPhotos: false,
     references: [{ field: "rifleId", target: "rifles", onDelete: "cascade" }],
   },
   zeros: {
     schema: zeroSchema,
+    hasPhotos: false,
     references: [{ field: "loadId", target: "loads", onDelete: "cascade" }],
   },
   loadTests: {
     schema: loadTestSchema,
+    hasPhotos: true,
     references: [
       { field: "loadId", target: "loads", onDelete: "cascade" },
       { field: "sourceLadderId", target: "loadTests", onDelete: "clear" },
@@ -64,11 +70,13 @@ export const COLLECTIONS: CollectionDefinitions = {
   },
   chargeResults: {
     schema: chargeResultSchema,
+    hasPhotos: true,
     references: [{ field: "testId", target: "loadTests", onDelete: "cascade" }],
   },
-  venues: { schema: venueSchema, references: [] },
+  venues: { schema: venueSchema, hasPhotos: false, references: [] },
   shootingSessions: {
     schema: shootingSessionSchema,
+    hasPhotos: true,
     references: [
       { field: "venueId", target: "venues", onDelete: "clear" },
       { field: "rifleId", target: "rifles", onDelete: "clear" },
@@ -77,11 +85,14 @@ export const COLLECTIONS: CollectionDefinitions = {
   },
   fieldEntries: {
     schema: fieldEntrySchema,
+    hasPhotos: false,
     references: [{ field: "rifleId", target: "rifles", onDelete: "clear" }],
   },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+export const isRecordKey = (key: string): boolean => Object.hasOwn(COLLECTIONS, getKeySection(key));
 
 /** An object with the result of `getValue` for each collection. */
 export const mapCollections = <Value>(

@@ -1,8 +1,14 @@
-import { createTestDatabase, failWritesAfter } from "../../../test/factories/database";
-import { addProfile } from "../../../test/factories/profile";
+import {
+  createTestDatabase,
+  failWritesAfter,
+  listStoredRecords,
+} from "../../../test/factories/database";
+import { addVenue } from "../../../test/factories/log";
+import { addProfile, setSolverFields } from "../../../test/factories/profile";
 import { Database } from "./database";
 import { deleteRecord } from "./deleteRecord";
 import { saveRecord } from "./saveRecords";
+import { deleteSkippedRecords } from "./skippedRecords";
 
 const createProfileDatabase = () => {
   const database = createTestDatabase();
@@ -11,7 +17,7 @@ const createProfileDatabase = () => {
 };
 
 it("stores the schema version with the first write", () => {
-  expect(createProfileDatabase().services.keyValueStore.getString("1/schemaVersion")).toBe("1");
+  expect(createProfileDatabase().services.keyValueStore.getString("1/schemaVersion")).toBe("2");
 });
 
 it.each(["{not json", '{"id":"rifle-1"}'])("skips the rifle %s with its dependants", (json) => {
@@ -20,7 +26,7 @@ it.each(["{not json", '{"id":"rifle-1"}'])("skips the rifle %s with its dependan
 
   expect(new Database(services).getCollection("loads")).toEqual({
     records: new Map(),
-    skippedKeys: ["1/loads/load-1"],
+    skippedIds: ["load-1"],
   });
 });
 
@@ -48,7 +54,9 @@ it("deletes the loads and zeros of a rifle", () => {
   deleteRecord(database, "rifles", "rifle-1");
 
   expect(
-    database.services.keyValueStore.getAllKeys().filter((key) => /rifles|loads|zeros/.test(key)),
+    database.services.keyValueStore
+      .getAllKeys()
+      .filter((key) => /^1\/(rifles|loads|zeros)/.test(key)),
   ).toEqual([]);
 });
 
@@ -69,11 +77,37 @@ it("advances the stored revision with a change", () => {
   expect(new Database(database.services).store.getState().revision).toBe(2);
 });
 
-it("keeps a change whose revision cannot be written", () => {
+it("discards the earlier writes of a transaction that throws", () => {
   const database = createProfileDatabase();
-  failWritesAfter(database.services.keyValueStore, 1);
+  const deleteAndThrow = () => {
+    deleteRecord(database, "rifles", "rifle-1");
+    throw new Error("Simulated defect");
+  };
 
+  expect(() => database.runTransaction(deleteAndThrow)).toThrow("Simulated defect");
+
+  expect([...database.getRecords("loads").keys()]).toEqual(["load-1"]);
+  expect(listStoredRecords(database.services, "loads")).toHaveLength(1);
+});
+
+it("stores a solver draft from a full disk with the next successful write", () => {
+  const database = createProfileDatabase();
+  const { restoreWrites } = failWritesAfter(database.services.keyValueStore, 0);
+  setSolverFields(database, { distance: "725" });
+
+  restoreWrites();
   database.updatePreferences({ theme: "night" });
 
-  expect(database.store.getState().preferences.theme).toBe("night");
+  expect(new Database(database.services).store.getState().solverDraft.distance.text).toBe("725");
+});
+
+it("keeps a record that was saved again when the unreadable records are deleted", () => {
+  const { services } = createTestDatabase();
+  services.keyValueStore.set("1/venues/venue-1", "{");
+  const database = new Database(services);
+  addVenue(database);
+
+  deleteSkippedRecords(database);
+
+  expect(listStoredRecords(services, "venues")).toMatchObject([{ id: "venue-1" }]);
 });

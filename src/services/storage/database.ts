@@ -1,85 +1,65 @@
-import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import {
-  type SolverDraft,
-  solverDraftSchema,
-  type UserPreferences,
-  userPreferencesSchema,
-} from "../../validation";
-import type { KeyValueStore, Services } from "../device";
-import { type CollectionName, type RecordMap, type StoredRecord } from "./collections";
+import { type SolverDraft, type UserPreferences, userPreferencesSchema } from "../../validation";
+import type { Services } from "../device";
+import { updateAppLockFile } from "./appLockFile";
+import { attemptCleanup } from "./attemptCleanup";
+import type { CollectionName, RecordMap, StoredRecord } from "./collections";
+import { type ChangeSet, Journal } from "./journal";
+import { SCHEMA_VERSION } from "./migrations/migrations";
+import { planStoreMigration } from "./migrations/planStoreMigration";
 import { type LoadedCollection, readCollection } from "./readCollection";
-import { readPreferences } from "./readPreferences";
-import { readStoredValue } from "./readStoredValue";
 import {
-  GENERATION_KEY,
-  getRecordKey,
-  getSingletonKey,
-  INITIAL_GENERATION,
-  REVISION_KEY,
-  SCHEMA_VERSION,
-} from "./storageKeys";
+  type DatabaseState,
+  findActiveGeneration,
+  readDatabaseState,
+  readSchemaVersion,
+} from "./readDatabaseState";
+import { getRecordKey, getSingletonKey, getTombstoneKey, REVISION_KEY } from "./storageKeys";
 
 export type StorageServices = Pick<Services, "keyValueStore" | "fileSystem" | "createId">;
 
-/** A change without `record` deletes the record. */
-export type RecordChange = { collection: CollectionName; id: string; record?: StoredRecord };
+/** New records by id. `undefined` deletes the record. */
+type RecordChanges = ReadonlyMap<string, StoredRecord | undefined>;
 
-type DatabaseState = {
-  generation: number;
+type Transaction = {
+  /** The revision of the store after the commit. */
   revision: number;
-  preferences: UserPreferences;
-  solverDraft: SolverDraft | undefined;
-  /** The keys at the time of opening. A collection is always read before its first write. */
-  storedKeys: readonly string[];
-  /** A cache that `getCollection` fills on first use, so that start-up does not read the log. */
-  collections: Map<CollectionName, LoadedCollection<CollectionName>>;
+  changes: ChangeSet;
+  /** File operations. They run after the commit, and their failures are ignored. */
+  cleanups: (() => void)[];
 };
 
-const readInitialState = (keyValueStore: KeyValueStore): DatabaseState => {
-  const generation = readStoredValue(keyValueStore, GENERATION_KEY, z.int()) ?? INITIAL_GENERATION;
-  const preferencesKey = getSingletonKey(generation, "preferences");
-  const solverDraftKey = getSingletonKey(generation, "solverDraft");
-
-  return {
-    generation,
-    revision: readStoredValue(keyValueStore, REVISION_KEY, z.int()) ?? 0,
-    preferences: readPreferences(keyValueStore, preferencesKey),
-    solverDraft: readStoredValue(keyValueStore, solverDraftKey, solverDraftSchema),
-    storedKeys: keyValueStore.getAllKeys(),
-    collections: new Map(),
-  };
-};
-
-/**
- * The stored data and its observable copy. A write reaches storage first, and throws on failure.
- */
+/** The stored data and its observable copy. Opening it writes nothing. */
 export class Database {
   readonly services: StorageServices;
+  readonly journal: Journal;
   readonly store: StoreApi<DatabaseState>;
+  /** The schema version of the store before any migration. */
+  readonly openedVersion: number;
   /** The photos stored since start-up. An open form may hold one that no record names yet. */
   readonly newPhotoNames = new Set<string>();
+  private transaction: Transaction | undefined;
 
   constructor(services: StorageServices) {
     this.services = services;
-    this.store = createStore(() => readInitialState(services.keyValueStore));
+    this.journal = new Journal(services.keyValueStore);
+
+    const generation = findActiveGeneration(this.journal);
+    this.openedVersion = readSchemaVersion(this.journal, generation);
+    if (this.openedVersion < SCHEMA_VERSION) {
+      this.journal.stageChanges(planStoreMigration(this.journal, generation, this.openedVersion));
+    }
+    this.store = createStore(() => readDatabaseState(this.journal, services.fileSystem));
   }
 
   getCollection<Name extends CollectionName>(name: Name): LoadedCollection<Name> {
-    const { collections, generation, storedKeys } = this.store.getState();
+    const { collections } = this.store.getState();
     if (!collections.has(name)) {
-      const { keyValueStore } = this.services;
-      const getRecords = this.getRecords.bind(this);
-      const collection = readCollection(name, {
-        keyValueStore,
-        generation,
-        storedKeys,
-        getRecords,
-      });
+      const collection = readCollection(this, name);
       collections.set(name, collection);
       // The first use is often a render, during which subscribers must not be notified.
-      if (collection.skippedKeys.length > 0) queueMicrotask(() => this.store.setState({}));
+      if (collection.skippedIds.length > 0) queueMicrotask(() => this.store.setState({}));
     }
     return collections.get(name) as LoadedCollection<Name>;
   }
@@ -90,73 +70,115 @@ export class Database {
   }
 
   /**
-   * Writes `changes` in order, without validation; `saveRecords` and `deleteRecord` build on it.
-   * If a write fails, the store still receives the changes before it.
+   * Stores all writes of the synchronous `writeData` or, if it or the commit throws, none of them.
+   * Reads inside it see its writes, and a nested call joins the outer transaction.
    */
-  writeChanges(changes: readonly RecordChange[]): void {
-    const changedRecords = new Map<CollectionName, Map<string, StoredRecord>>();
-    try {
-      for (const { collection, id, record } of changes) {
-        const records = changedRecords.get(collection) ?? new Map(this.getRecords(collection));
-        this.writeValue(getRecordKey(this.store.getState().generation, collection, id), record);
-        if (record) records.set(id, record);
-        else records.delete(id);
-        changedRecords.set(collection, records);
-      }
-    } finally {
-      const collections = new Map(this.store.getState().collections);
-      for (const [name, records] of changedRecords) {
-        collections.set(name, { ...this.getCollection(name), records });
-      }
-      if (changedRecords.size > 0) this.publishChange({ collections });
+  runTransaction<Result>(writeData: (transaction: Transaction) => Result): Result {
+    if (this.transaction) return writeData(this.transaction);
+    if (this.openedVersion > SCHEMA_VERSION) {
+      throw new Error(`A store of schema version ${this.openedVersion} is read-only`);
     }
+
+    const previousState = this.store.getState();
+    const transaction: Transaction = {
+      revision: previousState.revision + 1,
+      changes: new Map(),
+      cleanups: [],
+    };
+    let result: Result;
+    this.transaction = transaction;
+    try {
+      result = writeData(transaction);
+      this.commitTransaction(transaction);
+    } catch (error) {
+      this.store.setState(previousState);
+      throw error;
+    } finally {
+      this.transaction = undefined;
+    }
+    transaction.cleanups.forEach(attemptCleanup);
+    return result;
   }
 
-  updatePreferences(changes: Partial<UserPreferences>): void {
-    const state = this.store.getState();
-    const preferences = userPreferencesSchema.parse({ ...state.preferences, ...changes });
-    this.writeValue(getSingletonKey(state.generation, "preferences"), preferences);
-    this.publishChange({ preferences });
+  /** Does not validate; `saveRecords` and `deleteRecord` build on it. */
+  writeRecords(name: CollectionName, recordChanges: RecordChanges): void {
+    if (recordChanges.size === 0) return;
+
+    this.runTransaction(({ changes, revision }) => {
+      const records = new Map<string, StoredRecord>(this.getRecords(name));
+      const skippedIds = this.getCollection(name).skippedIds.filter((id) => !recordChanges.has(id));
+      const previousKeyCount = records.size + this.getCollection(name).skippedIds.length;
+      const { collections, generation, preferences, recordCount } = this.store.getState();
+
+      for (const [id, record] of recordChanges) {
+        const key = getRecordKey(generation, name, id);
+        const tombstoneKey = getTombstoneKey(key);
+        if (record) {
+          if (!records.has(id)) changes.set(tombstoneKey, null);
+          changes.set(key, JSON.stringify({ ...record, revision }));
+          records.set(id, record);
+        } else {
+          changes.set(key, null).set(tombstoneKey, JSON.stringify({ revision }));
+          records.delete(id);
+        }
+      }
+      this.store.setState({
+        collections: new Map(collections).set(name, { records, skippedIds }),
+        recordCount: recordCount + records.size + skippedIds.length - previousKeyCount,
+      });
+      if (!preferences.unexportedSince) {
+        this.updatePreferences({ unexportedSince: new Date().toISOString() });
+      }
+    });
   }
 
-  /** Runs on each step of a drag, so it does not advance the revision. */
+  updatePreferences(newValues: Partial<UserPreferences>): void {
+    this.runTransaction(({ changes, cleanups, revision }) => {
+      const state = this.store.getState();
+      const preferences = userPreferencesSchema.parse({ ...state.preferences, ...newValues });
+      changes.set(
+        getSingletonKey(state.generation, "preferences"),
+        JSON.stringify({ ...preferences, revision }),
+      );
+      if ("isAppLockEnabled" in newValues) {
+        cleanups.push(() =>
+          updateAppLockFile(this.services.fileSystem, preferences.isAppLockEnabled),
+        );
+      }
+      this.store.setState({ preferences });
+    });
+  }
+
+  /** Outside any transaction, and never fails: on a full phone the draft is kept in memory. */
   saveSolverDraft(solverDraft: SolverDraft): void {
-    this.writeValue(getSingletonKey(this.store.getState().generation, "solverDraft"), solverDraft);
+    const key = getSingletonKey(this.store.getState().generation, "solverDraft");
+    this.journal.stageChanges(new Map([[key, JSON.stringify(solverDraft)]]));
+    this.journal.flushChanges();
     this.store.setState({ solverDraft });
   }
 
-  /** Replaces all data with that of `generation`, in one write. */
-  switchGeneration(generation: number): void {
-    const { keyValueStore } = this.services;
-    keyValueStore.set(GENERATION_KEY, String(generation));
-    this.publishChange(readInitialState(keyValueStore));
-  }
-
-  /** Discards the observable copy after direct writes to `keyValueStore`. */
+  /** Discards the observable copy after direct changes to `journal`. */
   reloadState(): void {
-    this.store.setState(readInitialState(this.services.keyValueStore));
+    this.store.setState(readDatabaseState(this.journal, this.services.fileSystem));
   }
 
-  /** The revision is written after the change, so a rollback that loses the change loses it too. */
-  private publishChange(changedState: Partial<DatabaseState>): void {
-    const revision = this.store.getState().revision + 1;
-    try {
-      this.services.keyValueStore.set(REVISION_KEY, String(revision));
-    } catch {
-      // The change itself is stored, and the next change writes the revision again.
-    }
-    this.store.setState({ ...changedState, revision });
-  }
+  private commitTransaction({ changes, revision }: Transaction): void {
+    if (changes.size === 0) return;
 
-  /** An undefined `value` removes the key. */
-  private writeValue(key: string, value: object | undefined): void {
-    const { keyValueStore } = this.services;
-    const versionKey = getSingletonKey(this.store.getState().generation, "schemaVersion");
-    if (keyValueStore.getString(versionKey) === undefined) {
-      keyValueStore.set(versionKey, String(SCHEMA_VERSION));
-    }
-
-    if (value) keyValueStore.set(key, JSON.stringify(value));
-    else keyValueStore.remove(key);
+    const { generation, recordCount } = this.store.getState();
+    changes
+      .set(getSingletonKey(generation, "schemaVersion"), String(SCHEMA_VERSION))
+      .set(getSingletonKey(generation, "recordCount"), String(recordCount))
+      .set(REVISION_KEY, String(revision));
+    this.journal.commitChanges(changes);
+    this.store.setState({ revision });
   }
 }
+
+/** Returns `writeData` as a function that runs in one transaction. */
+export const defineTransaction =
+  <Parameters extends unknown[], Result>(
+    writeData: (database: Database, ...parameters: Parameters) => Result,
+  ) =>
+  (database: Database, ...parameters: Parameters): Result =>
+    database.runTransaction(() => writeData(database, ...parameters));

@@ -8,8 +8,8 @@ import {
   type Reference,
   type StoredRecord,
 } from "./collections";
-import type { Database, RecordChange } from "./database";
-import { deleteUnreferencedPhotos, getReportDirectoryUri } from "./recordFiles";
+import { type Database, defineTransaction } from "./database";
+import { releasePhotos, releaseReports } from "./recordFiles";
 
 /** The ids that one deletion removes from each collection. */
 export type DeletionScope = Record<CollectionName, Set<string>>;
@@ -54,39 +54,46 @@ export const findDeletionScope = (
   return scope;
 };
 
-const listClearedReferences = (database: Database, scope: DeletionScope): RecordChange[] =>
-  COLLECTION_NAMES.flatMap((collection) =>
-    findReferencingRecords(database, collection, scope, "clear").map(({ record, references }) => ({
-      collection,
-      id: record.id,
-      record: {
-        ...record,
-        ...Object.fromEntries(references.map(({ field }) => [field, undefined])),
-      },
-    })),
+/** The records of `collection` without their references to `scope`, by id. */
+const clearReferences = (
+  database: Database,
+  collection: CollectionName,
+  scope: DeletionScope,
+): Map<string, StoredRecord> =>
+  new Map(
+    findReferencingRecords(database, collection, scope, "clear").map(({ record, references }) => [
+      record.id,
+      { ...record, ...Object.fromEntries(references.map(({ field }) => [field, undefined])) },
+    ]),
   );
 
-/**
- * Deletes a record with its dependants and their files. References are cleared first and children
- * are deleted before parents, so an interruption after any write leaves no dangling reference.
- */
-export const deleteRecord = (database: Database, collection: CollectionName, id: string): void => {
-  const scope = findDeletionScope(database, collection, id);
-  const deletions = COLLECTION_NAMES.flatMap((name) =>
-    [...scope[name]].map((deletedId) => ({ collection: name, id: deletedId })),
-  ).reverse();
-  const photoNames = deletions.flatMap((deletion) =>
-    listPhotoNames(database.getRecords(deletion.collection).get(deletion.id)),
-  );
+/** Deletes a record with its dependants and their files, and clears the references to them. */
+export const deleteRecord = defineTransaction(
+  (database, collection: CollectionName, id: string): void => {
+    const scope = findDeletionScope(database, collection, id);
+    // A collection that is first read after a deletion would hide its references to the deleted ids.
+    const clearedRecords = mapCollections((name) => clearReferences(database, name, scope));
+    const photoNames = COLLECTION_NAMES.flatMap((name) =>
+      [...scope[name]].flatMap((deletedId) =>
+        listPhotoNames(database.getRecords(name).get(deletedId)),
+      ),
+    );
 
-  const { lastZeroId } = database.store.getState().preferences;
-  if (lastZeroId !== undefined && scope.zeros.has(lastZeroId)) {
-    database.updatePreferences({ lastZeroId: undefined });
-  }
-  database.writeChanges([...listClearedReferences(database, scope), ...deletions]);
-
-  deleteUnreferencedPhotos(database, photoNames);
-  for (const testId of scope.loadTests) {
-    database.services.fileSystem.deleteDirectory(getReportDirectoryUri(database, testId));
-  }
-};
+    const { lastZeroId } = database.store.getState().preferences;
+    if (lastZeroId !== undefined && scope.zeros.has(lastZeroId)) {
+      database.updatePreferences({ lastZeroId: undefined });
+    }
+    for (const name of COLLECTION_NAMES) {
+      database.writeRecords(name, clearedRecords[name]);
+      database.writeRecords(
+        name,
+        new Map([...scope[name]].map((deletedId) => [deletedId, undefined])),
+      );
+    }
+    releasePhotos(database, photoNames);
+    releaseReports(
+      database,
+      COLLECTION_NAMES.flatMap((name) => [...scope[name]]),
+    );
+  },
+);

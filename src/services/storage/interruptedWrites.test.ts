@@ -1,104 +1,115 @@
-import { array, assert, constantFrom, nat, property, record } from "fast-check";
+import { assert, asyncProperty, nat } from "fast-check";
 
-import { addSampleData } from "../../../dev/sample-data/addSampleData";
-import { createTestDatabase } from "../../../test/factories/database";
-import { addFieldEntry, createSession } from "../../../test/factories/log";
-import { addProfile } from "../../../test/factories/profile";
-import { COLLECTION_NAMES, COLLECTIONS, listPhotoNames } from "./collections";
+import { MATCH_LOAD } from "../../../dev/sample-data/sampleRifles";
+import {
+  createPopulatedDatabase,
+  createServicesFromDump,
+  dumpStorage,
+  readUserData,
+  runAppLifeCycle,
+} from "../../../test/factories/backup";
+import { failWritesAfter, observeWrites } from "../../../test/factories/database";
+import { createSession } from "../../../test/factories/log";
+import { COLLECTION_NAMES } from "./collections";
 import { Database } from "./database";
+import { deleteAllData } from "./deleteAllData";
 import { deleteRecord } from "./deleteRecord";
+import { StorageError } from "./journal";
+import { saveImportedVelocities } from "./operations/chronographOperations";
+import { duplicateLoad, saveLoad } from "./operations/loadOperations";
+import { correctTestDetails, saveCharge } from "./operations/loadTestOperations";
 import { saveShootingSession } from "./operations/logOperations";
 import { duplicateRifle } from "./operations/rifleOperations";
-import { getPhotoUri } from "./recordFiles";
+import { updateSnapshot } from "./snapshot/updateSnapshot";
 
-const createDeletion = (collection) => (database, pickRecord) => {
-  const deletedRecord = pickRecord(collection);
-  if (deletedRecord) deleteRecord(database, collection, deletedRecord.id);
-};
+const listRecords = (database, collection) => [...database.getRecords(collection).values()];
 
-const saveSession = (database, id, load, venue) =>
-  saveShootingSession(database, id, {
-    ...createSession({ rifleId: load?.rifleId, loadId: load?.id }),
-    venue,
-  });
-
-/** `pickRecord(collection)` returns an arbitrary stored record, and `newId` is unused so far. */
+/** Each one that changes several keys. `pickRecord(collection)` returns an arbitrary record. */
 const OPERATIONS = {
-  addProfile: (database, pickRecord, newId) =>
-    addProfile(database, { rifleId: newId, loadId: newId }),
-  duplicateRifle: (database, pickRecord) =>
-    pickRecord("rifles") && duplicateRifle(database, pickRecord("rifles")),
-  addSessionAtNewVenue: (database, pickRecord, newId) =>
-    saveSession(database, newId, pickRecord("loads"), { isNew: true, name: newId }),
-  editSession: (database, pickRecord, newId) =>
-    saveSession(database, pickRecord("shootingSessions")?.id ?? newId, pickRecord("loads"), {
-      id: pickRecord("venues")?.id,
+  "add a load": (database, pickRecord) =>
+    saveLoad(database, { id: "new-load", rifleId: pickRecord("rifles").id }, MATCH_LOAD),
+  "edit a BC and a zero": (database, pickRecord) => {
+    const { id, rifleId } = pickRecord("loads");
+    const zero = { ...MATCH_LOAD.zero, distance: { text: "200", unit: "m" } };
+    saveLoad(database, { id, rifleId }, { ...MATCH_LOAD, bc: "0.300", zero });
+  },
+  "duplicate a load": (database, pickRecord) => duplicateLoad(database, pickRecord("loads"), {}),
+  "duplicate a rifle": (database, pickRecord) => duplicateRifle(database, pickRecord("rifles")),
+  "save a charge": (database) => saveCharge(database, { testId: "recording-ocw", index: 2 }),
+  "correct details": (database) =>
+    correctTestDetails(database, "recorded-ocw", {
+      distance: { text: "200", unit: "m" },
+      weights: Array.from({ length: 20 }, (_, index) => ({ text: String(20 + index), unit: "gr" })),
     }),
-  addFieldEntry: (database, pickRecord, newId) =>
-    addFieldEntry(database, { id: newId, rifleId: pickRecord("rifles")?.id }),
-  ...Object.fromEntries(COLLECTION_NAMES.map((name) => [`delete ${name}`, createDeletion(name)])),
+  "import velocities": (database) =>
+    saveImportedVelocities(database, {
+      updatedCharges: listRecords(database, "chargeResults")
+        .slice(0, 3)
+        .map((charge) => ({
+          ...charge,
+          shots: charge.shots.map((shot) => ({ ...shot, velocity: { text: "777", unit: "m/s" } })),
+        })),
+    }),
+  "move a session to a new venue": (database, pickRecord) =>
+    saveShootingSession(database, pickRecord("shootingSessions").id, {
+      ...createSession(),
+      venue: { isNew: true, name: "New venue" },
+    }),
+  "delete all data": deleteAllData,
+  ...Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      `delete one of ${name}`,
+      (database, pickRecord) => deleteRecord(database, name, pickRecord(name).id),
+    ]),
+  ),
 };
 
-/** Reads the raw values, because `Database` hides a dangling reference when it reads a collection. */
-const listDanglingReferences = (database) => {
-  const { keyValueStore, fileSystem } = database.services;
+let sampleDump;
 
-  return keyValueStore.getAllKeys().flatMap((key) => {
-    const value = JSON.parse(keyValueStore.getString(key));
-    const references =
-      key === "1/preferences"
-        ? [{ field: "lastZeroId", target: "zeros" }]
-        : COLLECTIONS[key.split("/")[1]]?.references;
-    if (!references) return [];
-
-    const missingKeys = references
-      .filter(({ field }) => value[field] !== undefined)
-      .map(({ field, target }) => `1/${target}/${value[field]}`)
-      .filter((targetKey) => keyValueStore.getString(targetKey) === undefined);
-    const missingPhotos = listPhotoNames(value).filter(
-      (photoName) => fileSystem.getByteCount(getPhotoUri(database, photoName)) === undefined,
-    );
-    return [...missingKeys, ...missingPhotos].map((target) => `${key} -> ${target}`);
-  });
-};
-
-/** Storage after a write is exactly what a process that is killed at that point leaves behind. */
-const observeWrites = (keyValueStore, onWrite) => {
-  for (const method of ["set", "remove"]) {
-    const write = keyValueStore[method];
-    keyValueStore[method] = (...parameters) => {
-      write(...parameters);
-      onWrite();
-    };
-  }
-};
-
-const expectCleanReopening = (services) => {
-  const database = new Database(services);
-  expect(listDanglingReferences(database)).toEqual([]);
-  expect(COLLECTION_NAMES.flatMap((name) => database.getCollection(name).skippedKeys)).toEqual([]);
-};
-
-const stepArbitrary = record({
-  operationName: constantFrom(...Object.keys(OPERATIONS)),
-  recordIndex: nat(50),
+beforeAll(async () => {
+  const database = createPopulatedDatabase();
+  database.updatePreferences({ isAppLockEnabled: true });
+  await updateSnapshot(database);
+  sampleDump = dumpStorage(database.services);
 });
 
-it("reopens without a dangling reference after any write of any operation", () => {
-  assert(
-    property(array(stepArbitrary, { minLength: 5, maxLength: 15 }), (steps) => {
-      const database = createTestDatabase();
-      addSampleData(database, "sample");
-      observeWrites(database.services.keyValueStore, () => expectCleanReopening(database.services));
+const runOperation = (name, database, recordIndex) =>
+  OPERATIONS[name](database, (collection) => {
+    const records = listRecords(database, collection);
+    return records[recordIndex % records.length];
+  });
 
-      steps.forEach(({ operationName, recordIndex }, stepIndex) => {
-        const pickRecord = (collection) => {
-          const records = [...database.getRecords(collection).values()];
-          return records[recordIndex % records.length];
-        };
-        OPERATIONS[operationName](database, pickRecord, `step-${stepIndex}`);
-      });
-    }),
-    { numRuns: 20 },
-  );
+const readDataAfterRestart = async (dump) => {
+  const { services, store } = await runAppLifeCycle(createServicesFromDump(dump));
+  return { ...readUserData(services), preferences: store.getState().preferences };
+};
+
+describe.each(Object.keys(OPERATIONS))("%s", (name) => {
+  it("restarts with the old data or the new data after a kill at any write", async () => {
+    const oldData = await readDataAfterRestart(sampleDump);
+
+    await assert(
+      asyncProperty(nat(50), async (recordIndex) => {
+        const services = createServicesFromDump(sampleDump);
+        const dumps = [];
+        observeWrites(services, () => dumps.push(dumpStorage(services)));
+        runOperation(name, new Database(services), recordIndex);
+        const newData = await readDataAfterRestart(dumps.at(-1));
+
+        expect(newData).not.toEqual(oldData);
+        for (const dump of dumps)
+          expect([oldData, newData]).toContainEqual(await readDataAfterRestart(dump));
+      }),
+      { numRuns: 2 },
+    );
+  });
+
+  it("changes nothing when it reports a full disk", () => {
+    const services = createServicesFromDump(sampleDump);
+    failWritesAfter(services.keyValueStore, 0);
+
+    expect(() => runOperation(name, new Database(services), 0)).toThrow(StorageError);
+
+    expect(dumpStorage(services)).toEqual(sampleDump);
+  });
 });

@@ -1,4 +1,3 @@
-import type { KeyValueStore } from "../device";
 import {
   type CollectionName,
   COLLECTIONS,
@@ -6,41 +5,36 @@ import {
   type RecordMap,
   type RecordTypes,
 } from "./collections";
+import type { Database } from "./database";
 import { readStoredValue } from "./readStoredValue";
 import { getCollectionPrefix } from "./storageKeys";
 
 export type LoadedCollection<Name extends CollectionName> = {
   records: RecordMap<Name>;
-  /** Keys that stay in storage unread: invalid records and the records that depend on them. */
-  skippedKeys: readonly string[];
-};
-
-type CollectionSource = {
-  keyValueStore: KeyValueStore;
-  generation: number;
-  storedKeys: readonly string[];
-  getRecords: <Name extends CollectionName>(name: Name) => RecordMap<Name>;
+  /** Records that stay in storage unread: invalid ones and those that depend on them. */
+  skippedIds: readonly string[];
 };
 
 /** Reads the valid records of a collection. No returned record has a dangling reference. */
 export const readCollection = <Name extends CollectionName>(
+  database: Database,
   name: Name,
-  { keyValueStore, generation, storedKeys, getRecords }: CollectionSource,
 ): LoadedCollection<Name> => {
+  const { generation, storedKeys } = database.store.getState();
   const { schema, references } = COLLECTIONS[name];
   const prefix = getCollectionPrefix(generation, name);
-  const keys = storedKeys.filter((key) => key.startsWith(prefix));
   const records = new Map<string, RecordTypes[Name]>();
-  const skippedKeys: string[] = [];
+  const skippedIds: string[] = [];
 
-  for (const key of keys) {
-    const record = readStoredValue(keyValueStore, key, schema);
-    if (record && key === prefix + record.id) records.set(record.id, record);
-    else skippedKeys.push(key);
+  for (const key of storedKeys.filter((storedKey) => storedKey.startsWith(prefix))) {
+    const id = key.slice(prefix.length);
+    const record = readStoredValue(database.journal, key, schema);
+    if (record?.id === id) records.set(id, record);
+    else skippedIds.push(id);
   }
 
   for (const reference of references) {
-    const targets = reference.target === name ? records : getRecords(reference.target);
+    const targets = reference.target === name ? records : database.getRecords(reference.target);
     for (const record of records.values()) {
       const targetId = getReferencedId(record, reference);
       if (targetId === undefined || targets.has(targetId)) continue;
@@ -49,9 +43,9 @@ export const readCollection = <Name extends CollectionName>(
         records.set(record.id, { ...record, [reference.field]: undefined });
       } else {
         records.delete(record.id);
-        skippedKeys.push(prefix + record.id);
+        skippedIds.push(record.id);
       }
     }
   }
-  return { records, skippedKeys };
+  return { records, skippedIds };
 };

@@ -1,14 +1,15 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import type { KeyValueStore } from "../device";
 
-/** Returns `undefined` if `key` is absent, is not JSON or fails `schema`. */
-export const readStoredValue = <Value>(
-  keyValueStore: KeyValueStore,
-  key: string,
+export const storedObjectSchema = z.record(z.string(), z.unknown());
+export type StoredObject = z.infer<typeof storedObjectSchema>;
+
+/** Returns `undefined` if `json` is absent, is not JSON or fails `schema`. */
+export const parseStoredValue = <Value>(
+  json: string | undefined,
   schema: z.ZodType<Value>,
 ): Value | undefined => {
-  const json = keyValueStore.getString(key);
   if (json === undefined) return undefined;
 
   try {
@@ -17,3 +18,9 @@ export const readStoredValue = <Value>(
     return undefined;
   }
 };
+
+export const readStoredValue = <Value>(
+  source: Pick<KeyValueStore, "getString">,
+  key: string,
+  schema: z.ZodType<Value>,
+): Value | undefined => parseStoredValue(source.getString(key), schema);

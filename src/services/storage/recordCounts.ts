@@ -3,7 +3,7 @@ import { rollup, sum } from "d3-array";
 import { COLLECTION_NAMES, type CollectionName, mapCollections } from "./collections";
 import type { Database } from "./database";
 import { listPhotoFileNames } from "./recordFiles";
-import { getCollectionPrefix, getGenerationPrefix } from "./storageKeys";
+import { getGenerationPrefix, getKeySection } from "./storageKeys";
 
 export const CONTENT_NAMES = [...COLLECTION_NAMES, "photos"] as const;
 
@@ -13,13 +13,9 @@ export type ContentCounts = RecordCounts & { photos: number };
 /** Counts keys, so it reads no record and includes unreadable ones. */
 export const countStoredRecords = (database: Database): RecordCounts => {
   const { generation } = database.store.getState();
-  const nameOffset = getGenerationPrefix(generation).length;
-  const countsByPrefix = rollup(
-    database.services.keyValueStore.getAllKeys(),
-    (keys) => keys.length,
-    (key) => key.slice(0, key.indexOf("/", nameOffset) + 1),
-  );
-  return mapCollections((name) => countsByPrefix.get(getCollectionPrefix(generation, name)) ?? 0);
+  const keys = database.journal.listKeys(getGenerationPrefix(generation));
+  const countsBySection = rollup(keys, (sectionKeys) => sectionKeys.length, getKeySection);
+  return mapCollections((name) => countsBySection.get(name) ?? 0);
 };
 
 export const countStoredContent = (database: Database): ContentCounts => ({

@@ -1,11 +1,8 @@
-import { type CollectionName, listPhotoNames } from "./collections";
+import { COLLECTION_NAMES, COLLECTIONS } from "./collections";
 import type { Database } from "./database";
+import { getCollectionPrefix, getUnusedPhotoPrefix } from "./storageKeys";
 
-const COLLECTIONS_WITH_PHOTOS: CollectionName[] = [
-  "loadTests",
-  "chargeResults",
-  "shootingSessions",
-];
+const PHOTO_LIST_PATTERN = /"photoNames":\[[^\]]+/;
 
 /** Each generation has its own directory, so that an import can replace the files with the records. */
 export const getGenerationsUri = (database: Database, ...segments: string[]): string =>
@@ -25,32 +22,77 @@ export const listPhotoFileNames = (database: Database): string[] =>
     getGenerationsUri(database, String(getActiveGeneration(database)), "photos"),
   );
 
-/** Holds one PDF report. If `reportId` is the id of a load test, it is deleted with that test. */
+/** Holds one PDF report. If `reportId` is the id of a record, it is deleted with that record. */
 export const getReportDirectoryUri = (database: Database, reportId: string): string =>
   getGenerationsUri(database, String(getActiveGeneration(database)), "reports", reportId);
+
+/** Deletes the reports of `recordIds` after the current transaction. */
+export const releaseReports = (database: Database, recordIds: readonly string[]): void =>
+  database.runTransaction(({ cleanups }) => {
+    for (const id of recordIds) {
+      cleanups.push(() =>
+        database.services.fileSystem.deleteDirectory(getReportDirectoryUri(database, id)),
+      );
+    }
+  });
+
+const getUnusedPhotoKey = (database: Database, photoName: string): string =>
+  getUnusedPhotoPrefix(getActiveGeneration(database)) + photoName;
 
 /** Moves a temporary image into the documents directory and returns its photo name. */
 export const storePhoto = async (database: Database, temporaryUri: string): Promise<string> => {
   const { createId, fileSystem } = database.services;
   const photoName = `${createId()}.${/\.png$/i.test(temporaryUri) ? "png" : "jpg"}`;
   database.newPhotoNames.add(photoName);
+  database.journal.commitChanges(new Map([[getUnusedPhotoKey(database, photoName), "true"]]));
   await fileSystem.moveFile(temporaryUri, getPhotoUri(database, photoName));
   return photoName;
 };
 
-/** Deletes the file of each of `photoNames` that no record names. */
+/**
+ * Deletes the file of each of `photoNames` that no record names. It searches the stored text, so
+ * that an unreadable record keeps its photos.
+ */
 export const deleteUnreferencedPhotos = (
   database: Database,
   photoNames: readonly string[],
 ): void => {
   if (photoNames.length === 0) return;
 
-  const referencedNames = new Set(
-    COLLECTIONS_WITH_PHOTOS.flatMap((name) =>
-      [...database.getRecords(name).values()].flatMap(listPhotoNames),
-    ),
-  );
-  for (const photoName of photoNames.filter((name) => !referencedNames.has(name))) {
+  const { journal } = database;
+  const photoListText = COLLECTION_NAMES.filter((name) => COLLECTIONS[name].hasPhotos)
+    .flatMap((name) => journal.listKeys(getCollectionPrefix(getActiveGeneration(database), name)))
+    .map((key) => journal.getString(key)?.match(PHOTO_LIST_PATTERN))
+    .join("");
+
+  for (const photoName of photoNames) {
+    if (photoListText.includes(`"${photoName}"`)) continue;
     database.services.fileSystem.deleteFile(getPhotoUri(database, photoName));
   }
+  journal.commitChanges(
+    new Map(photoNames.map((name) => [getUnusedPhotoKey(database, name), null])),
+  );
+};
+
+/** Marks photos as named by a record of the current transaction. */
+export const retainPhotos = (database: Database, photoNames: readonly string[]): void =>
+  database.runTransaction(({ changes }) => {
+    for (const name of photoNames) changes.set(getUnusedPhotoKey(database, name), null);
+  });
+
+/** Deletes photos after the current transaction, except those that a record still names. */
+export const releasePhotos = (database: Database, photoNames: readonly string[]): void =>
+  database.runTransaction(({ changes, cleanups }) => {
+    for (const name of photoNames) changes.set(getUnusedPhotoKey(database, name), "true");
+    cleanups.push(() => deleteUnreferencedPhotos(database, photoNames));
+  });
+
+/** Deletes the photos that an earlier run left in an unsaved form, or released and did not delete. */
+export const deleteAbandonedPhotos = (database: Database): void => {
+  const prefix = getUnusedPhotoPrefix(getActiveGeneration(database));
+  const photoNames = database.journal.listKeys(prefix).map((key) => key.slice(prefix.length));
+  deleteUnreferencedPhotos(
+    database,
+    photoNames.filter((name) => !database.newPhotoNames.has(name)),
+  );
 };

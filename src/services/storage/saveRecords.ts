@@ -7,7 +7,7 @@ import {
   type StoredRecord,
 } from "./collections";
 import type { Database } from "./database";
-import { deleteUnreferencedPhotos } from "./recordFiles";
+import { releasePhotos, retainPhotos } from "./recordFiles";
 
 const assertReferencesExist = (
   database: Database,
@@ -24,7 +24,7 @@ const assertReferencesExist = (
   }
 };
 
-/** Validates all of `records`, adds or replaces them in order, and deletes photos that they dropped. */
+/** Validates all of `records`, adds or replaces them, and deletes photos that they dropped. */
 export const saveRecords = <Name extends CollectionName>(
   database: Database,
   collection: Name,
@@ -40,8 +40,11 @@ export const saveRecords = <Name extends CollectionName>(
     ),
   );
 
-  database.writeChanges(validRecords.map((record) => ({ collection, id: record.id, record })));
-  deleteUnreferencedPhotos(database, droppedPhotoNames);
+  database.runTransaction(() => {
+    database.writeRecords(collection, new Map(validRecords.map((record) => [record.id, record])));
+    retainPhotos(database, validRecords.flatMap(listPhotoNames));
+    releasePhotos(database, droppedPhotoNames);
+  });
 };
 
 export const saveRecord = <Name extends CollectionName>(

@@ -1,18 +1,22 @@
-import { COLLECTION_NAMES } from "./collections";
-import type { Database } from "./database";
+import { sum } from "d3-array";
 
-/** The keys of the unreadable records in the collections read so far. It reads no collection. */
-export const listSkippedKeys = (database: Database): string[] =>
-  [...database.store.getState().collections.values()].flatMap(({ skippedKeys }) => skippedKeys);
+import { COLLECTION_NAMES } from "./collections";
+import { type Database, defineTransaction } from "./database";
+import { listPhotoFileNames, releasePhotos } from "./recordFiles";
+
+/** The unreadable records in the collections read so far. It reads no collection. */
+export const countSkippedRecords = (database: Database): number =>
+  sum(database.store.getState().collections.values(), ({ skippedIds }) => skippedIds.length);
 
 /** Reads every collection, to include the dependants of an unreadable record. */
-export const findAllSkippedKeys = (database: Database): string[] =>
-  COLLECTION_NAMES.flatMap((name) => database.getCollection(name).skippedKeys);
+export const countAllSkippedRecords = (database: Database): number =>
+  sum(COLLECTION_NAMES, (name) => database.getCollection(name).skippedIds.length);
 
-export const deleteSkippedRecords = (database: Database): void => {
-  try {
-    for (const key of findAllSkippedKeys(database)) database.services.keyValueStore.remove(key);
-  } finally {
-    database.reloadState();
+/** Also deletes the photos that no remaining record names. */
+export const deleteSkippedRecords = defineTransaction((database): void => {
+  for (const name of COLLECTION_NAMES) {
+    const { skippedIds } = database.getCollection(name);
+    database.writeRecords(name, new Map(skippedIds.map((id) => [id, undefined])));
   }
-};
+  releasePhotos(database, listPhotoFileNames(database));
+});

@@ -40,4 +40,7 @@ export const chargeResultSchema = z.object({
 
 export type Impact = z.infer<typeof impactSchema>;
 export type Shot = z.infer<typeof shotSchema>;
-export type ChargeResult = z.infer<typeof chargeResultSchema>;
+export type ChargeResult = z.infer<typeof chargeResultSchema> & {
+  /** Never stored. It marks the blank charge that is listed instead of an unreadable one. */
+  isUnreadable?: boolean;
+};

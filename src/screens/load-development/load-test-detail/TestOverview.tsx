@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { isChargeSaved, type LoadTestRecords } from "../../../analytics";
 import { Button, Notice, PrimaryAction, Readout, ReadoutRow, Screen } from "../../../components";
 import { useAppNavigation, useIsCompactLayout, useWriteOperation } from "../../../hooks";
-import { describePressureLimit } from "../../../services/reports";
+import { describePressureLimit, describeUnreadableCharges } from "../../../services/reports";
 import { selectCharge, startRecording } from "../../../services/storage";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
@@ -22,6 +22,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
   const { test, charges } = records;
   const testId = test.id;
   const isPlanned = test.status === "planned";
+  const unreadableNote = describeUnreadableCharges(charges);
   const pressureNote = describePressureLimit(charges);
 
   const openRecording = (index: number): void => {
@@ -46,6 +47,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
       }
     >
       <TestIdentityCard {...records} />
+      {unreadableNote && <Notice tone="danger" message={unreadableNote} />}
       {pressureNote && <Notice tone="danger" message={pressureNote} />}
       <ReadoutLayout>
         <Readout label={t("loadDevelopment.charges")} value={String(test.chargeCount)} />

@@ -13,7 +13,10 @@ export const useLoadTestRecords = (testId: string | undefined): LoadTestRecords 
       (database) => test && selectStoredCharges(test, database.getRecords("chargeResults")),
     ),
   );
+  const unreadableIds = useDatabaseValue(
+    useShallow((database) => database.getCollection("chargeResults").skippedIds),
+  );
 
   if (!test || !load || !rifle || !storedCharges) return undefined;
-  return { test, load, rifle, charges: listCharges(test, storedCharges) };
+  return { test, load, rifle, charges: listCharges(test, storedCharges, unreadableIds) };
 };

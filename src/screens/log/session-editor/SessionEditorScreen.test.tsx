@@ -78,7 +78,7 @@ describe("new venue", () => {
     const { services, saveSession } = await renderNewSession();
     await pressButton("Add a new venue");
     await fillFields({ "New venue": "Moor Range" });
-    const { restoreWrites } = failWritesAfter(services.keyValueStore, 1);
+    const { restoreWrites } = failWritesAfter(services.keyValueStore, 0);
     expect(await saveSession()).toBeUndefined();
 
     restoreWrites();

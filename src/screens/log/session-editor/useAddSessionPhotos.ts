@@ -1,20 +1,20 @@
 import { useEffect, useState } from "react";
 
-import { useWriteOperation } from "../../../hooks";
-import { deleteUnreferencedPhotos } from "../../../services/storage";
+import { useDatabase } from "../../../hooks";
+import { attemptCleanup, deleteUnreferencedPhotos } from "../../../services/storage";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
 /** Returns a function that adds stored photos to `form`. Its caller must last as long as the form. */
 export const useAddSessionPhotos = (
   form: SessionSectionProps["form"],
 ): ((photoNames: string[]) => void) => {
-  const runWrite = useWriteOperation();
+  const database = useDatabase();
   const [addedNames] = useState(() => new Set<string>());
 
   // A photo is stored when it is added. Closing the form deletes those that no save has referenced.
   useEffect(
-    () => () => void runWrite((database) => deleteUnreferencedPhotos(database, [...addedNames])),
-    [addedNames, runWrite],
+    () => () => attemptCleanup(() => deleteUnreferencedPhotos(database, [...addedNames])),
+    [addedNames, database],
   );
 
   return (photoNames) => {

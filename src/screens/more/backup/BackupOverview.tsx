@@ -1,4 +1,5 @@
 import Download from "lucide-react-native/icons/download";
+import Share from "lucide-react-native/icons/share-2";
 import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,9 +11,14 @@ import { LastExportCard } from "./LastExportCard";
 import { SkippedRecordsCard } from "./SkippedRecordsCard";
 import type { TransferFailure } from "./useTransfer";
 
-type Props = { failure: TransferFailure | undefined; onExport: () => void; onImport: () => void };
+type Props = {
+  failure: TransferFailure | undefined;
+  onExport: () => void;
+  onShare: () => void;
+  onImport: () => void;
+};
 
-export const BackupOverview = ({ failure, onExport, onImport }: Props): ReactElement => {
+export const BackupOverview = ({ failure, onExport, onShare, onImport }: Props): ReactElement => {
   const { t } = useTranslation();
 
   return (
@@ -34,8 +40,9 @@ export const BackupOverview = ({ failure, onExport, onImport }: Props): ReactEle
       {failure && <FailureCard {...failure} />}
       <SkippedRecordsCard />
       <LastExportCard />
+      <Button variant="subtle" icon={Share} label={t("backup.export.share")} onPress={onShare} />
+      <Notice message={t("backup.export.shareNote")} />
       <SectionHeader title={t("backup.contents")} />
-
       <ContentGrid />
       <Notice message={t("backup.contentsNote")} />
     </Screen>

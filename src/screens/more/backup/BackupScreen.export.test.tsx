@@ -1,9 +1,13 @@
 import { screen } from "@testing-library/react-native";
+import { addDays } from "date-fns/addDays";
 
 import { advanceFrame, pressButton } from "../../../../test/actions";
 import { addSample, readText } from "../../../../test/factories/backup";
 import { failWritesAfter } from "../../../../test/factories/database";
+import { addProfile } from "../../../../test/factories/profile";
+import { changeAppState } from "../../../../test/flows/appState";
 import { renderBackup } from "../../../../test/flows/backup";
+import { renderApp } from "../../../../test/renderApp";
 import { getPhotoUri } from "../../../services/storage";
 import { listPhotoFileNames } from "../../../services/storage/recordFiles";
 
@@ -33,23 +37,23 @@ it("shows the age of the last export", async () => {
   expect(screen.getByText("1 May 2026, 16:05")).toBeVisible();
 });
 
-it("shares a dated JSON file and records the export", async () => {
+it("saves a dated JSON file and records the export", async () => {
+  const { services, saveFile } = await renderBackup();
   jest.setSystemTime(new Date(2026, 4, 1, 16, 5));
-  const { services, shareFile } = await renderBackup();
 
   await pressButton("Export");
 
-  const uri = "file:///cache/exports/boreline-backup-2026-05-01-1605.json";
-  expect(shareFile).toHaveBeenCalledWith(uri, "application/json");
+  const uri = "file:///cache/exports/boreline-backup-2026-05-01-160500.json";
+  expect(saveFile).toHaveBeenCalledWith(uri);
   expect(JSON.parse(await readText(services.fileSystem, uri))).toMatchObject({
-    schemaVersion: 1,
+    schemaVersion: 2,
     rifles: [{ id: "rifle-1" }],
   });
   expect(screen.getByLabelText("Last export Today")).toBeVisible();
 });
 
 it("deletes the partial file on Cancel", async () => {
-  const { services, shareFile } = await renderBackup(addSample);
+  const { services, saveFile } = await renderBackup(addSample);
   let resolveRead;
   jest
     .spyOn(services.fileSystem, "readBase64")
@@ -61,7 +65,7 @@ it("deletes the partial file on Cancel", async () => {
   resolveRead("AAAA");
   await advanceFrame();
 
-  expect(shareFile).not.toHaveBeenCalled();
+  expect(saveFile).not.toHaveBeenCalled();
   expect(listCacheEntries(services)).toEqual([]);
   expect(screen.getByLabelText("Last export Never")).toBeVisible();
   expect(screen.queryByText("Not exported")).toBeNull();
@@ -88,25 +92,71 @@ it("refuses to start when the photos exceed the free space", async () => {
   expect(screen.getByText(/too full\. Free at least \d+ KB/)).toBeVisible();
 });
 
-it("records no export when the share sheet fails", async () => {
-  const { shareFile } = await renderBackup();
-  shareFile.mockRejectedValue(new Error("Simulated share failure"));
+it("records no export when the file cannot be saved", async () => {
+  const { saveFile } = await renderBackup();
+  saveFile.mockRejectedValue(new Error("Simulated copy failure"));
 
   await pressButton("Export");
 
-  expect(screen.getByText(/share sheet couldn't be opened/)).toBeVisible();
+  expect(screen.getByText(/couldn't be saved there/)).toBeVisible();
   expect(screen.getByLabelText("Last export Never")).toBeVisible();
 });
 
 it.each([
   ["Export the rest", 1],
   ["Cancel", 0],
-])("names what it must leave out, and obeys %s", async (answer, expectedShareCount) => {
-  const { shareFile } = await renderBackup(addDamagedSample);
+])("names what it must leave out, and obeys %s", async (answer, expectedSaveCount) => {
+  const { saveFile } = await renderBackup(addDamagedSample);
 
   await pressButton("Export");
   expect(screen.getByText(/^1 record can't be read\. 1 photo is missing/)).toBeVisible();
   await pressButton(answer);
 
-  expect(shareFile).toHaveBeenCalledTimes(expectedShareCount);
+  expect(saveFile).toHaveBeenCalledTimes(expectedSaveCount);
+});
+
+it("records no export when no directory is picked", async () => {
+  const { saveFile } = await renderBackup();
+  saveFile.mockResolvedValue(false);
+
+  await pressButton("Export");
+
+  expect(screen.getByLabelText("Last export Never")).toBeVisible();
+});
+
+it("records no export for a shared file", async () => {
+  const { shareFile } = await renderBackup();
+
+  await pressButton("Share instead");
+
+  expect(shareFile).toHaveBeenCalledWith(expect.stringMatching(/\.json$/), "application/json");
+  expect(screen.getByLabelText("Last export Never")).toBeVisible();
+});
+
+describe("the badge of the More tab", () => {
+  const returnAfterDays = async (dayCount) => {
+    jest.setSystemTime(addDays(jest.now(), dayCount));
+    await changeAppState("active");
+  };
+
+  it.each([
+    [30, "More"],
+    [31, "More, Export due"],
+  ])("%i days after an unexported change, gives the tab the label %s", async (dayCount, name) => {
+    await renderApp({ addRecords: addProfile });
+
+    await returnAfterDays(dayCount);
+
+    expect(screen.getByRole("tab", { name: /More/ })).toHaveProp("accessibilityLabel", name);
+  });
+
+  it("is absent while an export holds every change", async () => {
+    await renderBackup();
+    await pressButton("Export");
+    await pressButton("Back");
+
+    await returnAfterDays(100);
+
+    expect(screen.getByRole("tab", { name: /More/ })).toHaveProp("accessibilityLabel", "More");
+  });
 });

@@ -52,13 +52,13 @@ it("imports into an empty app and opens the Solver on the imported load", async 
 });
 
 it("exports the old data first and then replaces it", async () => {
-  const { services, shareFile } = await renderBackup();
+  const { services, saveFile } = await renderBackup();
   await pickBackupFile(services, sampleText);
 
   await pressButton("Export them first");
   await pressButton("Replace all");
 
-  const exportedText = await readText(services.fileSystem, shareFile.mock.lastCall[0]);
+  const exportedText = await readText(services.fileSystem, saveFile.mock.lastCall[0]);
   expect(JSON.parse(exportedText).rifles).toMatchObject([{ id: "rifle-1" }]);
   expect(readUserData(services)).toEqual(readUserData(source.services));
 });
@@ -97,8 +97,8 @@ it("stops checking a file on Cancel", async () => {
 
 it.each([
   [
-    /schema version 2, and this app reads version 1/,
-    createMutation((backup) => (backup.schemaVersion = 2)),
+    /schema version 99, and this app reads version 2/,
+    createMutation((backup) => (backup.schemaVersion = 99)),
   ],
   [/is cut short/, (text) => text.slice(0, -10)],
   [/is empty/, () => ""],

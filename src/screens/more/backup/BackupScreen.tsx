@@ -9,7 +9,7 @@ import { useTransfer } from "./useTransfer";
 
 export const BackupScreen = (): ReactElement => {
   const { progress, failure, runTransfer, cancelTransfer } = useTransfer();
-  const exportBackup = useBackupExport(runTransfer);
+  const { saveBackup, shareBackup } = useBackupExport(runTransfer);
   const { pendingImport, chooseFile, confirmImport, cancelImport } = useBackupImport(runTransfer);
 
   if (progress) return <TransferProgressView {...progress} onCancel={cancelTransfer} />;
@@ -18,11 +18,18 @@ export const BackupScreen = (): ReactElement => {
       <ImportReview
         pendingImport={pendingImport}
         failure={failure}
-        onExport={exportBackup}
+        onExport={saveBackup}
         onConfirm={() => confirmImport(pendingImport)}
         onCancel={cancelImport}
       />
     );
   }
-  return <BackupOverview failure={failure} onExport={exportBackup} onImport={chooseFile} />;
+  return (
+    <BackupOverview
+      failure={failure}
+      onExport={saveBackup}
+      onShare={shareBackup}
+      onImport={chooseFile}
+    />
+  );
 };

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Icon, ListRow, SectionHeader } from "../../../components";
 import { useAppNavigation, useDatabase, useOverlays } from "../../../hooks";
-import { deleteAllData } from "../../../services/storage";
+import { deleteAllData, StorageError } from "../../../services/storage";
 import { useLastExportSummary } from "./useLastExportSummary";
 
 /** The last section of Settings. */
@@ -29,8 +29,10 @@ export const DataSection = (): ReactElement => {
     try {
       deleteAllData(database);
       showToast(t("backup.deleteAll.done"));
-    } catch {
-      showErrorToast(t("backup.deleteAll.failed"));
+    } catch (error) {
+      showErrorToast(
+        t(error instanceof StorageError ? "backup.deleteAll.refused" : "backup.deleteAll.failed"),
+      );
     }
   };
 

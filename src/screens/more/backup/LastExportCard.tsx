@@ -6,10 +6,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Icon, Readout, Text } from "../../../components";
-import { usePreference } from "../../../hooks";
-import { formatDayAndTime } from "../../../units";
-
-const MAXIMUM_RECENT_AGE_DAYS = 30;
+import { useIsExportOverdue, usePreference } from "../../../hooks";
+import { formatDay, formatDayAndTime } from "../../../units";
 
 const calculateAgeDays = (timestamp: string): number =>
   Math.max(0, differenceInCalendarDays(new Date(), timestamp));
@@ -17,20 +15,21 @@ const calculateAgeDays = (timestamp: string): number =>
 export const LastExportCard = (): ReactElement => {
   const { t } = useTranslation();
   const lastExportAt = usePreference("lastExportAt");
-  const ageDays = lastExportAt ? calculateAgeDays(lastExportAt) : Infinity;
-  const isRecent = ageDays <= MAXIMUM_RECENT_AGE_DAYS;
-  const tone = isRecent ? "accent" : "wind";
+  const unexportedSince = usePreference("unexportedSince");
+  const isOverdue = useIsExportOverdue();
+  const isUpToDate = lastExportAt !== undefined && !isOverdue;
+  const tone = isUpToDate ? "accent" : "wind";
 
   return (
     <Card tone={tone} className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Icon icon={isRecent ? DatabaseBackup : ShieldAlert} tone={tone} size={44} />
+        <Icon icon={isUpToDate ? DatabaseBackup : ShieldAlert} tone={tone} size={44} />
         <View className="flex-1">
           <Readout
             label={t("backup.lastExport.label")}
             value={
               lastExportAt
-                ? t("backup.lastExport.age", { count: ageDays })
+                ? t("backup.lastExport.age", { count: calculateAgeDays(lastExportAt) })
                 : t("backup.lastExport.never")
             }
             tone={tone}
@@ -40,7 +39,11 @@ export const LastExportCard = (): ReactElement => {
           )}
         </View>
       </View>
-      <Text tone="muted">{t("backup.lastExport.advice")}</Text>
+      <Text tone="muted">
+        {isOverdue && unexportedSince
+          ? t("backup.lastExport.overdueAdvice", { date: formatDay(unexportedSince) })
+          : t("backup.lastExport.advice")}
+      </Text>
     </Card>
   );
 };

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components";
 import { useDatabase, useOverlays, useSkippedRecordCount, useWriteOperation } from "../../../hooks";
-import { deleteSkippedRecords, findAllSkippedKeys } from "../../../services/storage";
+import { countAllSkippedRecords, deleteSkippedRecords } from "../../../services/storage";
 import { WarningCard } from "./WarningCard";
 
 export const SkippedRecordsCard = (): ReactElement | null => {
@@ -18,7 +18,7 @@ export const SkippedRecordsCard = (): ReactElement | null => {
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await showDialog({
       icon: Trash,
-      title: t("backup.unreadable.deleteQuestion", { count: findAllSkippedKeys(database).length }),
+      title: t("backup.unreadable.deleteQuestion", { count: countAllSkippedRecords(database) }),
       message: t("backup.unreadable.deleteMessage"),
       confirmLabel: t("common.delete"),
       isDestructive: true,

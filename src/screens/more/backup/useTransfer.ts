@@ -5,7 +5,7 @@ import { createProgressReporter, type ReportProgress } from "../../../services/b
 import { describeFailure } from "./describeFailure";
 
 type Direction = "export" | "import";
-type Step = "collecting" | "writing" | "sharing" | "checking" | "replacing";
+type Step = "collecting" | "writing" | "saving" | "sharing" | "checking" | "replacing";
 
 export type TransferProgress = { step: Step; percent: number };
 export type TransferFailure = { direction: Direction; message: string };

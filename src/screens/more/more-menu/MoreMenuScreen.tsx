@@ -6,8 +6,8 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Icon, ListRow, Screen, SectionHeader } from "../../../components";
-import { useAppNavigation, usePreference } from "../../../hooks";
+import { Badge, Icon, ListRow, Screen, SectionHeader } from "../../../components";
+import { useAppNavigation, useIsExportOverdue, usePreference } from "../../../hooks";
 import { HELP_TOPICS, listHelpArticleIds } from "../../../i18n";
 import { joinSummary } from "../../../units";
 import { APP_VERSION } from "../appConfig";
@@ -23,6 +23,7 @@ export const MoreMenuScreen = (): ReactElement => {
   const theme = usePreference("theme");
   const isAppLockEnabled = usePreference("isAppLockEnabled");
   const lastExportSummary = useLastExportSummary();
+  const isExportOverdue = useIsExportOverdue();
 
   return (
     <Screen title={t("common.tabs.MoreTab")} helpArticleId="moreMenu">
@@ -42,6 +43,7 @@ export const MoreMenuScreen = (): ReactElement => {
       <ListRow
         title={t("backup.title")}
         detail={lastExportSummary}
+        badge={isExportOverdue && <Badge tone="wind" label={t("backup.lastExport.overdue")} />}
         leading={<Icon icon={DatabaseBackup} size={24} />}
         onPress={() => navigation.navigate("Backup")}
       />

@@ -36,17 +36,21 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
   if (!load) return <DeletedRecordScreen {...headerProps} />;
 
   const openDuplicate = (): boolean =>
-    runWrite((database) => {
-      const loadId = duplicateLoad(database, load, { name: createCopyName(load.name) });
-      navigation.replace("LoadDetail", { loadId });
-      showToast(t("rifles.loadDetail.duplicated"));
-    });
+    runWrite(
+      (database) => duplicateLoad(database, load, { name: createCopyName(load.name) }),
+      (loadId) => {
+        navigation.replace("LoadDetail", { loadId });
+        showToast(t("rifles.loadDetail.duplicated"));
+      },
+    );
 
   const openInSolver = (): boolean =>
-    runWrite((database) => {
-      selectLoad(database, load.id);
-      navigation.navigate("SolverTab", { screen: "SolverHome", pop: true });
-    });
+    runWrite(
+      (database) => selectLoad(database, load.id),
+      () => {
+        navigation.navigate("SolverTab", { screen: "SolverHome", pop: true });
+      },
+    );
 
   return (
     <Screen
@@ -65,7 +69,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
       }
     >
       <LoadSummary load={load}>
-        {zeros.length > 0 && (
+        {zeros.some(({ isLast }) => isLast) && (
           <Button icon={Crosshair} label={t("rifles.loadDetail.use")} onPress={openInSolver} />
         )}
       </LoadSummary>

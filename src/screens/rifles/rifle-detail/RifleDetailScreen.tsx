@@ -34,10 +34,13 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
   if (!rifle) return <DeletedRecordScreen {...headerProps} />;
 
   const openDuplicate = (): boolean =>
-    runWrite((database) => {
-      navigation.replace("RifleDetail", { rifleId: duplicateRifle(database, rifle) });
-      showToast(t("rifles.rifleDetail.duplicated"));
-    });
+    runWrite(
+      (database) => duplicateRifle(database, rifle),
+      (rifleId) => {
+        navigation.replace("RifleDetail", { rifleId });
+        showToast(t("rifles.rifleDetail.duplicated"));
+      },
+    );
 
   return (
     <Screen

@@ -15,6 +15,13 @@ import { hasInvalidVelocity, listGroupImpacts } from "../../../analytics/load-de
 export const formatTestDay = (test: LoadTest): string =>
   formatDay(test.startedAt ?? test.createdAt);
 
+export const describeUnreadableCharges = (charges: readonly ChargeResult[]): string | undefined => {
+  const unreadableCharges = charges.filter(({ isUnreadable }) => isUnreadable);
+  return unreadableCharges.length === 0
+    ? undefined
+    : i18n.t("loadDevelopment.notes.unreadable", { charges: formatChargeList(unreadableCharges) });
+};
+
 /** How far the centre moves across the node or, if there is no node, what is missing. */
 export const describeNode = (charges: readonly ChargeResult[], units: DisplayUnits): string => {
   const node = findNode(charges);
@@ -24,6 +31,9 @@ export const describeNode = (charges: readonly ChargeResult[], units: DisplayUni
       shift: formatQuantity({ text, unit: units.groupSize }),
     });
   }
+
+  const unreadableNote = describeUnreadableCharges(charges);
+  if (unreadableNote) return unreadableNote;
 
   const candidates = listChargesBelowPressureLimit(charges);
   if (candidates.length < NODE_CHARGE_COUNT) return i18n.t("loadDevelopment.node.tooFewCharges");

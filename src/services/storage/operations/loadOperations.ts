@@ -1,6 +1,6 @@
 import { findLastZero, listZeros } from "../../../analytics";
 import { type Load, type LoadValues, type Zero, zeroValuesSchema } from "../../../validation";
-import type { Database } from "../database";
+import { type Database, defineTransaction } from "../database";
 import { saveRecord, saveRecords } from "../saveRecords";
 
 /** Parsing orders the keys, so that equal values serialise to equal text. */
@@ -22,7 +22,7 @@ const saveZero = (database: Database, load: Load, values: LoadValues["zero"]): v
   };
 
   const earlierZeros = listZeros(database.getRecords("zeros").values(), load.id);
-  const lastZero = earlierZeros.at(0);
+  const lastZero = findLastZero(earlierZeros, load.id);
   if (lastZero && serialiseZeroValues(lastZero) === serialiseZeroValues(zero)) return;
 
   const replacedZeros = earlierZeros
@@ -37,30 +37,30 @@ export const selectLoad = (database: Database, loadId: string): void =>
   });
 
 /** Saves a load with its zero and selects it. */
-export const saveLoad = (
-  database: Database,
-  identity: Pick<Load, "id" | "rifleId">,
-  { zero, ...loadValues }: LoadValues,
-): void => {
-  const load = { ...loadValues, ...identity };
-  saveRecord(database, "loads", load);
-  saveZero(database, load, zero);
-  selectLoad(database, load.id);
-};
+export const saveLoad = defineTransaction(
+  (database, identity: Pick<Load, "id" | "rifleId">, { zero, ...loadValues }: LoadValues): void => {
+    const load = { ...loadValues, ...identity };
+    saveRecord(database, "loads", load);
+    saveZero(database, load, zero);
+    selectLoad(database, load.id);
+  },
+);
 
 /** Saves a trued load. A changed BC adds a zero with the distance, height and air of `lastZero`. */
-export const saveTruedLoad = (database: Database, load: Load, lastZero: Zero): void => {
+export const saveTruedLoad = defineTransaction((database, load: Load, lastZero: Zero): void => {
   saveRecord(database, "loads", load);
   saveZero(database, load, lastZero);
   selectLoad(database, load.id);
-};
+});
 
 /** Copies a load with its last zero and returns the id of the copy. */
-export const duplicateLoad = (database: Database, load: Load, changes: Partial<Load>): string => {
-  const copy = { ...load, ...changes, id: database.services.createId() };
-  saveRecord(database, "loads", copy);
+export const duplicateLoad = defineTransaction(
+  (database, load: Load, changes: Partial<Load>): string => {
+    const copy = { ...load, ...changes, id: database.services.createId() };
+    saveRecord(database, "loads", copy);
 
-  const lastZero = findLastZero(database.getRecords("zeros").values(), load.id);
-  if (lastZero) saveZero(database, copy, lastZero);
-  return copy.id;
-};
+    const lastZero = findLastZero(database.getRecords("zeros").values(), load.id);
+    if (lastZero) saveZero(database, copy, lastZero);
+    return copy.id;
+  },
+);

@@ -7,7 +7,7 @@ import {
 } from "../../../analytics";
 import type { MeasurementChanges } from "../../../types";
 import type { ChargeResult, LoadTest, PlanValues, Shot, TestDetails } from "../../../validation";
-import type { Database } from "../database";
+import { type Database, defineTransaction } from "../database";
 import { saveRecord, saveRecords } from "../saveRecords";
 
 // Each operation reads the current records, because its caller may have waited for the camera.
@@ -23,8 +23,10 @@ const getLoadTest = (database: Database, testId: string): LoadTest => {
   return test;
 };
 
-const listCurrentCharges = (database: Database, testId: string): ChargeResult[] =>
-  listCharges(getLoadTest(database, testId), database.getRecords("chargeResults"));
+const listCurrentCharges = (database: Database, testId: string): ChargeResult[] => {
+  const { records, skippedIds } = database.getCollection("chargeResults");
+  return listCharges(getLoadTest(database, testId), records, skippedIds);
+};
 
 const getCurrentCharge = (database: Database, { testId, index }: ChargeKey): ChargeResult =>
   listCurrentCharges(database, testId)[index];
@@ -83,7 +85,7 @@ export const updateShot = (
   });
 
 /** Marks a charge as saved, then selects the next unsaved charge or, if none is left, finishes. */
-export const saveCharge = (database: Database, key: ChargeKey): void => {
+export const saveCharge = defineTransaction((database, key: ChargeKey): void => {
   const { testId } = key;
   updateCharge(database, key, { recordedAt: new Date().toISOString() });
 
@@ -91,21 +93,22 @@ export const saveCharge = (database: Database, key: ChargeKey): void => {
   const index = findCyclicIndex(charges, key.index, (charge) => !isChargeSaved(charge));
   if (index === undefined) finishRecording(database, testId);
   else selectCharge(database, { testId, index });
-};
+});
 
-export const correctTestDetails = (
-  database: Database,
-  testId: string,
-  { weights, ...testChanges }: TestDetails,
-): void => {
-  const charges = listCurrentCharges(database, testId);
-  saveRecords(
-    database,
-    "chargeResults",
-    charges.map((charge) => ({ ...charge, weight: weights[charge.index] })),
-  );
-  updateLoadTest(database, testId, testChanges);
-};
+export const correctTestDetails = defineTransaction(
+  (database, testId: string, { weights, ...testChanges }: TestDetails): void => {
+    // Saving the blank substitute of an unreadable charge would hide that its shots are missing.
+    const charges = listCurrentCharges(database, testId).filter(
+      ({ isUnreadable, index, weight }) => !isUnreadable || weight.text !== weights[index].text,
+    );
+    saveRecords(
+      database,
+      "chargeResults",
+      charges.map((charge) => ({ ...charge, weight: weights[charge.index] })),
+    );
+    updateLoadTest(database, testId, testChanges);
+  },
+);
 
 export const updateTestPhotos = (
   database: Database,
@@ -121,7 +124,7 @@ export const updateTestPhotos = (
   }
 };
 
-/** Rewrites every measured charge in order; `reconcileAlignments` completes an interrupted save. */
+/** Rewrites every measured charge, which also stores the result of `reconcileAlignments`. */
 export const saveChargeMeasurements = (
   database: Database,
   testId: string,

@@ -1,11 +1,11 @@
 import type { Coordinates, SessionValues } from "../../../validation";
 import type { RecordTypes } from "../collections";
-import type { Database } from "../database";
+import { type Database, defineTransaction } from "../database";
 import { saveRecord } from "../saveRecords";
 
 export type LocatedCollectionName = "fieldEntries" | "venues";
 
-/** Reuses a venue of the same name, so that a retried save adds no second one. Returns the id. */
+/** Reuses a venue of the same name. Returns the id. */
 const findOrAddVenue = (database: Database, name: string): string => {
   const existingVenue = [...database.getRecords("venues").values()].find(
     (venue) => venue.name.toLowerCase() === name.toLowerCase(),
@@ -17,14 +17,12 @@ const findOrAddVenue = (database: Database, name: string): string => {
   return id;
 };
 
-export const saveShootingSession = (
-  database: Database,
-  id: string,
-  { venue, ...values }: SessionValues,
-): void => {
-  const venueId = venue.isNew ? findOrAddVenue(database, venue.name) : venue.id;
-  saveRecord(database, "shootingSessions", { ...values, id, venueId });
-};
+export const saveShootingSession = defineTransaction(
+  (database, id: string, { venue, ...values }: SessionValues): void => {
+    const venueId = venue.isNew ? findOrAddVenue(database, venue.name) : venue.id;
+    saveRecord(database, "shootingSessions", { ...values, id, venueId });
+  },
+);
 
 /**
  * Stores a fix that arrived after `savedRecord` was saved. Does nothing if the record has since been

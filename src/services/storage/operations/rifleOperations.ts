@@ -1,6 +1,6 @@
 import { listRifleLoads } from "../../../analytics";
 import { createCopyName, type Reticle, type Rifle, type RifleValues } from "../../../validation";
-import type { Database } from "../database";
+import { type Database, defineTransaction } from "../database";
 import { saveRecord } from "../saveRecords";
 import { duplicateLoad } from "./loadOperations";
 
@@ -14,7 +14,7 @@ export const saveReticle = (database: Database, rifle: Rifle, reticle: Reticle):
   saveRecord(database, "rifles", { ...rifle, reticle });
 
 /** Copies a rifle with its loads and their last zeros, and returns the id of the copy. */
-export const duplicateRifle = (database: Database, rifle: Rifle): string => {
+export const duplicateRifle = defineTransaction((database, rifle: Rifle): string => {
   const id = database.services.createId();
   const createdAt = new Date().toISOString();
   saveRecord(database, "rifles", { ...rifle, id, name: createCopyName(rifle.name), createdAt });
@@ -23,4 +23,4 @@ export const duplicateRifle = (database: Database, rifle: Rifle): string => {
     duplicateLoad(database, load, { rifleId: id });
   }
   return id;
-};
+});

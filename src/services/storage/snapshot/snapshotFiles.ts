@@ -1,26 +1,31 @@
-import { greatest } from "d3-array";
+import { greatest, range } from "d3-array";
 import { z } from "zod";
 
 import { timestampSchema } from "../../../validation";
 import type { FileSystem } from "../../device";
-import { COLLECTION_NAMES } from "../collections";
-
-const MAXIMUM_MANIFEST_BYTE_COUNT = 4096;
+import { mapCollections } from "../collections";
+import { migrateStoredText } from "../migrations/migrateValue";
+import { FIRST_SCHEMA_VERSION } from "../migrations/migrations";
+import { parseStoredValue } from "../readStoredValue";
 
 const manifestSchema = z.object({
   id: z.string(),
   savedAt: timestampSchema,
+  schemaVersion: z.int().min(FIRST_SCHEMA_VERSION).default(FIRST_SCHEMA_VERSION),
   generation: z.int(),
   revision: z.int(),
   partCount: z.int(),
-  recordCounts: z.record(z.enum(COLLECTION_NAMES), z.int()),
+  recordCounts: z
+    .record(z.string(), z.int())
+    .transform((counts) => mapCollections((name) => counts[name] ?? 0)),
+  hasSolverDraft: z.boolean().default(true),
 });
 
 /** Describes a snapshot. It is written last, so a directory without a valid one is incomplete. */
 export type SnapshotManifest = z.infer<typeof manifestSchema>;
 
 /** A part holds storage keys with their values as stored, whether or not those are readable. */
-export const snapshotPartSchema = z.array(z.tuple([z.string(), z.string()]));
+const snapshotPartSchema = z.array(z.tuple([z.string(), z.string()]));
 export type SnapshotPart = z.infer<typeof snapshotPartSchema>;
 
 export const getSnapshotsUri = (fileSystem: FileSystem, ...segments: string[]): string =>
@@ -32,24 +37,47 @@ export const getManifestUri = (fileSystem: FileSystem, snapshotId: string): stri
 export const getPartUri = (fileSystem: FileSystem, snapshotId: string, index: number): string =>
   getSnapshotsUri(fileSystem, snapshotId, `part-${index}.json`);
 
-const readManifest = (fileSystem: FileSystem, snapshotId: string): SnapshotManifest | undefined => {
+/** Synchronous, so that start-up can repair before the first render. `undefined` if it is damaged. */
+const readJsonFile = <Value>(
+  fileSystem: FileSystem,
+  uri: string,
+  schema: z.ZodType<Value>,
+): Value | undefined => {
   try {
-    const reader = fileSystem.openReader(getManifestUri(fileSystem, snapshotId));
-    const bytes = reader.readBytes(MAXIMUM_MANIFEST_BYTE_COUNT);
+    const reader = fileSystem.openReader(uri);
+    const bytes = reader.readBytes(fileSystem.getByteCount(uri) ?? 0);
     reader.close();
-    return manifestSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+    return parseStoredValue(new TextDecoder().decode(bytes), schema);
   } catch {
     return undefined;
   }
 };
 
-/** The complete snapshot with the highest revision. It reads manifests only. */
+const readManifest = (fileSystem: FileSystem, snapshotId: string): SnapshotManifest | undefined =>
+  readJsonFile(fileSystem, getManifestUri(fileSystem, snapshotId), manifestSchema);
+
+/** The values of the undamaged parts by key, in the current schema version. */
+export const readSnapshotValues = (
+  fileSystem: FileSystem,
+  { id, partCount, schemaVersion }: SnapshotManifest,
+): Map<string, string> =>
+  new Map(
+    range(partCount)
+      .flatMap(
+        (index) =>
+          readJsonFile(fileSystem, getPartUri(fileSystem, id, index), snapshotPartSchema) ?? [],
+      )
+      .map(([key, text]) => [key, migrateStoredText(key, text, schemaVersion)]),
+  );
+
+/** The complete snapshot with the highest generation and revision. It reads manifests only. */
 export const findLatestSnapshot = (fileSystem: FileSystem): SnapshotManifest | undefined =>
   greatest(
     fileSystem
       .listEntryNames(getSnapshotsUri(fileSystem))
       .flatMap((snapshotId) => readManifest(fileSystem, snapshotId) ?? []),
-    (manifest) => manifest.revision,
+    (first: SnapshotManifest, second: SnapshotManifest) =>
+      first.generation - second.generation || first.revision - second.revision,
   );
 
 export const deleteSnapshots = (fileSystem: FileSystem, retainedId?: string): void => {

@@ -73,9 +73,10 @@ it("changes no file while the store is behind the snapshot", async () => {
 it("deletes a photo that a form left in an earlier run", async () => {
   const database = createPopulatedDatabase();
   const expectedNames = listPhotoFileNames(database);
-  database.services.fileSystem.writeBase64(getPhotoUri(database, "orphan.jpg"), "AAAA");
+  const { temporaryUris } = await database.services.camera.takePhoto();
+  await storePhoto(database, temporaryUris[0]);
 
-  await updateSnapshot(database);
+  await updateSnapshot(new Database(database.services));
 
   expect(listPhotoFileNames(database)).toEqual(expectedNames);
 });
