@@ -1,6 +1,6 @@
 const matchName = (name) => ({ name, exact: typeof name === "string" });
 
-// Unlike `getByRole`, the label and text locators also match covered screens and preloaded tabs.
+// Unlike `getByRole`, the label and text locators also match covered screens and inactive tabs.
 
 export const getVisibleByLabel = (page, label, options) =>
   page.getByLabel(label, options).filter({ visible: true });

@@ -36,13 +36,18 @@ export const chooseBackupFile = async (page, file) => {
   await chooser.setFiles(file);
 };
 
-/** Sends the sample preview to the background, empties its record store and reloads it. */
-export const simulateDataLoss = async (page) => {
+/** Sends the sample preview to the background. */
+export const writeSnapshot = async (page) => {
   await page.evaluate(() => {
     Object.defineProperty(document, "visibilityState", { value: "hidden" });
     document.dispatchEvent(new Event("visibilitychange"));
   });
   await page.waitForFunction(() => Object.keys(sessionStorage).join().includes("manifest.json"));
+};
+
+/** Empties the record store of the sample preview after a snapshot, and reloads it. */
+export const simulateDataLoss = async (page) => {
+  await writeSnapshot(page);
   await page.evaluate(() => {
     for (const key of Object.keys(sessionStorage)) {
       if (key.startsWith("boreline:records:")) sessionStorage.removeItem(key);

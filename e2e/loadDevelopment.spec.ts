@@ -1,13 +1,14 @@
 import {
   dragBy,
   fillFields,
+  getButton,
   getVisibleByLabel,
   getVisibleByText,
   openTab,
   pressButton,
 } from "./actions";
 import { expect, test } from "./fixtures";
-import { getTarget, swipeTarget, tapTarget } from "./loadDevelopmentActions";
+import { exportReportHtml, getTarget, swipeTarget, tapTarget } from "./loadDevelopmentActions";
 
 const ACCENT_COLOR = "rgb(43, 255, 91)";
 
@@ -76,4 +77,24 @@ test.describe("on a touch screen", () => {
     await expect(page.getByRole("switch", { name: "Called flyer" })).toBeInViewport();
     await expect(getTarget(page)).toHaveAccessibleName("Target with 0 impacts");
   });
+});
+
+test("the distance shot is bold beside Start recording", async ({ page }) => {
+  await page.goto("/?data=sample");
+  await openTab(page, "Load Dev");
+
+  await pressButton(page, /^OCW · Powder C/);
+
+  const footer = getButton(page, "Start recording").locator("..");
+  await expect(footer.getByText("100 m")).toHaveCSS("font-family", "IBMPlexMono_700Bold");
+});
+
+test("the distance shot is bold in the report", async ({ page }) => {
+  await page.goto("/?data=sample");
+  await openTab(page, "Load Dev");
+  await pressButton(page, /^OCW · Powder A/);
+
+  await page.setContent(await exportReportHtml(page));
+
+  await expect(getVisibleByText(page, "100 m", { exact: true })).toHaveCSS("font-weight", "700");
 });

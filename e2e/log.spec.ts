@@ -23,7 +23,7 @@ test("a failed save focuses a blank venue name before the round count", async ({
   await expect(getField(page, "New venue")).toBeFocused();
 });
 
-test("a long list extends as it scrolls, and a filter returns it to the top", async ({ page }) => {
+test("a filter returns a scrolled list to the top", async ({ page }) => {
   await page.clock.setFixedTime(new Date("2027-01-09T12:00"));
   await page.goto("/?data=large");
   await openTab(page, "Log");

@@ -1,5 +1,11 @@
-import { getVisibleByText, pressButton } from "../actions";
-import { chooseBackupFile, exportBackup, openBackup, simulateDataLoss } from "../backupActions";
+import { getVisibleByText, openTab, pressButton } from "../actions";
+import {
+  chooseBackupFile,
+  exportBackup,
+  openBackup,
+  simulateDataLoss,
+  writeSnapshot,
+} from "../backupActions";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("backup transfer", { data: "sample" }, async (page, capture) => {
@@ -57,4 +63,49 @@ defineScreenshots("backup recovery", { data: "sample" }, async (page, capture) =
   await openBackup(page);
   await page.getByRole("alert").waitFor({ state: "hidden" });
   await capture("backup-unreadable");
+});
+
+/** Replaces the stored text of each key that matches `keyPattern`, and reloads. */
+const replaceStoredText = async (page, keyPattern, textPattern, replacement) => {
+  await page.evaluate(
+    (options) => {
+      for (const [key, text] of Object.entries(sessionStorage)) {
+        if (options.keyPattern.test(key))
+          sessionStorage.setItem(key, text.replace(options.textPattern, options.replacement));
+      }
+    },
+    { keyPattern, textPattern, replacement },
+  );
+  await page.reload();
+  await page.getByRole("heading").first().waitFor();
+};
+
+defineScreenshots("backup damage", { data: "sample" }, async (page, capture) => {
+  await replaceStoredText(
+    page,
+    /preferences$/,
+    /"unexportedSince":"\d+/,
+    '"unexportedSince":"2025',
+  );
+  await openTab(page, /^More/);
+  await capture("backup-overdue-menu");
+  await pressButton(page, /^Backup/);
+  await capture("backup-overdue");
+  await writeSnapshot(page);
+  await replaceStoredText(page, /1\/rifles\/match-rifle$/, /.+/, "{");
+  await capture("backup-repaired");
+  await page.addInitScript(() => {
+    for (const key of Object.keys(sessionStorage))
+      if (key.includes("snapshots")) sessionStorage.removeItem(key);
+  });
+  await replaceStoredText(page, /1\/(zeros\/|chargeResults\/recorded-ocw_1)/, /.+/, "{");
+  await capture("backup-unreadable-zero");
+  await openTab(page, "Load Dev");
+  await pressButton(page, /^OCW · Powder A/);
+  await capture("backup-unreadable-charge");
+  await page.evaluate(() =>
+    history.replaceState(null, "", location.search.replace(/&theme=\w+/, "")),
+  );
+  await replaceStoredText(page, /schemaVersion$/, /.+/, "99");
+  await capture("backup-newer-data");
 });

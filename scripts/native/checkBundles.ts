@@ -8,6 +8,12 @@ import { runExpo } from "../runExpo";
 const OUTPUT_DIRECTORY = "build/native";
 const PLATFORMS = ["ios", "android"] as const;
 
+/** NativeWind's compiled styles and Expo's polyfills, which nothing imports by name. */
+const SIDE_EFFECT_MODULE_PATTERNS = [
+  /css-interop\/\.cache\/|global\.css/,
+  /expo\/src\/winter\/runtime\.native/,
+];
+
 type PlatformMetadata = { bundle: string; assets: { ext: string }[] };
 
 const readOutputJson = <Value>(relativePath: string): Value =>
@@ -24,6 +30,9 @@ const checkBundle = (platform: string, { bundle, assets }: PlatformMetadata): vo
     1,
     `${platform}: the device services are missing`,
   );
+  for (const pattern of SIDE_EFFECT_MODULE_PATTERNS) {
+    assert.notDeepEqual(listSources(pattern), [], `${platform}: no module matches ${pattern}`);
+  }
   assert.deepEqual(
     listSources(/^\/?(dev|test|e2e|bench)\//),
     [],

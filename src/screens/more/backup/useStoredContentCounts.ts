@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useDatabase } from "../../../hooks";
 import { type ContentCounts, countStoredContent } from "../../../services/storage";
 
-/** Counting lists every storage key, so it is repeated only after a change to the records. */
+/** Counting lists every storage key, so it is repeated only after a commit. */
 export const useStoredContentCounts = (): ContentCounts => {
   const database = useDatabase();
   const [counts, setCounts] = useState(() => countStoredContent(database));
@@ -11,7 +11,7 @@ export const useStoredContentCounts = (): ContentCounts => {
   useEffect(
     () =>
       database.store.subscribe((state, previousState) => {
-        if (state.collections !== previousState.collections) {
+        if (state.revision !== previousState.revision) {
           setCounts(countStoredContent(database));
         }
       }),
