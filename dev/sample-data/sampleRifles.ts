@@ -117,7 +117,7 @@ export const addSampleRifles = (database: Database, dataSet: DataSet): void => {
 
   selectLoad(database, "match-load");
   database.saveSolverDraft({
-    ...createSolverDraft("metric"),
+    ...createSolverDraft({ unitSystem: "metric" }),
     distance: { text: "600", unit: "m" },
     windSpeed: { text: "4.0", unit: "m/s" },
   });

@@ -7,6 +7,7 @@ import { MATCH_LOAD, MATCH_RIFLE } from "../../dev/sample-data/sampleRifles";
 import { createLoadTestReport, renderDocument } from "../../src/services/reports";
 import { Database, getPhotoUri } from "../../src/services/storage";
 import { DISPLAY_UNITS } from "../../src/units";
+import { getDisplayUnits } from "../../src/units/unitSystem";
 import { createLoadTest } from "../../test/factories/loadTest";
 import { test } from "../fixtures";
 
@@ -45,7 +46,7 @@ for (const [type, unitSystem] of cross(Object.keys(TEST_OPTIONS), Object.keys(DI
     fileSystem.writeBase64(getPhotoUri(database, PHOTO_NAME), TARGET_PHOTO_BASE64);
     const records = { ...createLoadTest(TEST_OPTIONS[type]), rifle: MATCH_RIFLE, load: MATCH_LOAD };
 
-    const report = await createLoadTestReport(database, records, DISPLAY_UNITS[unitSystem]);
+    const report = await createLoadTestReport(database, records, getDisplayUnits({ unitSystem }));
     await page.setContent(renderDocument(report));
     await page.pdf({
       path: `build/screenshots/reports/${type}-${unitSystem}.pdf`,

@@ -1,8 +1,9 @@
 import { NavigationContext } from "@react-navigation/native";
 import { createContext, useCallback, useContext, useSyncExternalStore } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import type { CollectionName, Database, RecordMap, RecordTypes } from "../services/storage";
-import { DISPLAY_UNITS, type DisplayUnits } from "../units";
+import { type DisplayUnits, getDisplayUnits } from "../units/unitSystem";
 import type { UserPreferences } from "../validation";
 import { useRequiredContext } from "./useRequiredContext";
 
@@ -50,4 +51,5 @@ export const useRecord = <Name extends CollectionName>(
 export const usePreference = <Key extends keyof UserPreferences>(key: Key): UserPreferences[Key] =>
   useDatabaseValue(({ store }) => store.getState().preferences[key]);
 
-export const useDisplayUnits = (): DisplayUnits => DISPLAY_UNITS[usePreference("unitSystem")];
+export const useDisplayUnits = (): DisplayUnits =>
+  useDatabaseValue(useShallow(({ store }) => getDisplayUnits(store.getState().preferences)));

@@ -1,6 +1,6 @@
 import memoizeOne from "memoize-one";
 
-import type { UnitSystem } from "../units";
+import type { UnitSettings } from "../units/unitSystem";
 import {
   convertSolverDraft,
   createSolverDraft,
@@ -8,7 +8,7 @@ import {
   parseSolverDraft,
   type SolverDraft,
 } from "../validation";
-import { useDatabase, useDatabaseValue, usePreference } from "./useDatabase";
+import { useDatabase, useDatabaseValue } from "./useDatabase";
 
 type SolverDraftAccess = ParsedSolverDraft & {
   draft: SolverDraft;
@@ -17,14 +17,14 @@ type SolverDraftAccess = ParsedSolverDraft & {
 
 const getDisplayedDraft = (
   storedDraft: SolverDraft | undefined,
-  unitSystem: UnitSystem,
+  unitSettings: UnitSettings,
 ): SolverDraft =>
-  storedDraft ? convertSolverDraft(storedDraft, unitSystem) : createSolverDraft(unitSystem);
+  storedDraft ? convertSolverDraft(storedDraft, unitSettings) : createSolverDraft(unitSettings);
 
 /** Several cards use the draft, and share one parse of each change. */
 const parseStoredDraft = memoizeOne(
-  (storedDraft: SolverDraft | undefined, unitSystem: UnitSystem) => {
-    const draft = getDisplayedDraft(storedDraft, unitSystem);
+  (storedDraft: SolverDraft | undefined, unitSettings: UnitSettings) => {
+    const draft = getDisplayedDraft(storedDraft, unitSettings);
     return { draft, ...parseSolverDraft(draft) };
   },
 );
@@ -32,13 +32,13 @@ const parseStoredDraft = memoizeOne(
 /** The solver's fields, stored on every change, with their parsed values or errors. */
 export const useSolverDraft = (): SolverDraftAccess => {
   const storedDraft = useDatabaseValue(({ store }) => store.getState().solverDraft);
-  const unitSystem = usePreference("unitSystem");
+  const unitSettings = useDatabaseValue(({ store }) => store.getState().preferences);
   const database = useDatabase();
 
   const updateDraft = (changes: Partial<SolverDraft>): void => {
-    const currentDraft = getDisplayedDraft(database.store.getState().solverDraft, unitSystem);
+    const currentDraft = getDisplayedDraft(database.store.getState().solverDraft, unitSettings);
     database.saveSolverDraft({ ...currentDraft, ...changes });
   };
 
-  return { ...parseStoredDraft(storedDraft, unitSystem), updateDraft };
+  return { ...parseStoredDraft(storedDraft, unitSettings), updateDraft };
 };

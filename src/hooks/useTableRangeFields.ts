@@ -1,6 +1,7 @@
 import { useState } from "react";
 
-import type { DistanceUnit, NumberRange } from "../units";
+import type { NumberRange } from "../units";
+import type { DistanceUnit } from "../units/unitSystem";
 import {
   DISTANCE_RULE,
   extendTableRange,

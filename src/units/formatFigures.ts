@@ -4,7 +4,7 @@ import { convertQuantity, type Quantity } from "./quantity";
 import type { DisplayUnits } from "./unitSystem";
 import { convertValue } from "./unitTable";
 
-type SizeUnit = DisplayUnits["groupSize"];
+type SizeUnit = DisplayUnits["length"];
 
 const SIZE_FRACTION_DIGITS: Record<SizeUnit, number> = { mm: 1, in: 2 };
 

@@ -7,5 +7,4 @@ export * from "./formatDateTime";
 export * from "./formatFigures";
 export * from "./parseDecimal";
 export * from "./quantity";
-export * from "./unitSystem";
 export * from "./unitTable";

@@ -1,13 +1,61 @@
 import type { Unit } from "./unitTable";
 
+/** The units that Settings offers for each kind of quantity. */
+export const UNIT_OPTIONS = {
+  distance: ["m", "yd"],
+  length: ["mm", "in"],
+  velocity: ["m/s", "fps"],
+  wind: ["m/s", "mph", "km/h"],
+  energy: ["J", "ft·lbf"],
+  temperature: ["°C", "°F"],
+  pressure: ["hPa", "inHg"],
+  altitude: ["m", "ft"],
+} as const satisfies Record<string, Unit[]>;
+
+type UnitChoices = { [Kind in keyof typeof UNIT_OPTIONS]: (typeof UNIT_OPTIONS)[Kind][number] };
+
 export const UNIT_SYSTEMS = ["metric", "imperial"] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
-/** The units of calculated figures. Typed figures keep the unit that they were typed in. */
-export const DISPLAY_UNITS = {
-  metric: { distance: "m", offset: "cm", groupSize: "mm", velocity: "m/s", energy: "J" },
-  imperial: { distance: "yd", offset: "in", groupSize: "in", velocity: "fps", energy: "ft·lbf" },
-} as const satisfies Record<UnitSystem, Record<string, Unit>>;
+const UNIT_PRESETS: Record<UnitSystem, UnitChoices> = {
+  metric: {
+    distance: "m",
+    length: "mm",
+    velocity: "m/s",
+    wind: "m/s",
+    energy: "J",
+    temperature: "°C",
+    pressure: "hPa",
+    altitude: "m",
+  },
+  imperial: {
+    distance: "yd",
+    length: "in",
+    velocity: "fps",
+    wind: "mph",
+    energy: "ft·lbf",
+    temperature: "°F",
+    pressure: "inHg",
+    altitude: "ft",
+  },
+};
 
-export type DisplayUnits = (typeof DISPLAY_UNITS)[UnitSystem];
+/** A preset, and the kinds for which the user chose another unit. */
+export type UnitSettings = { unitSystem: UnitSystem; unitOverrides?: Partial<UnitChoices> };
+
+/** The units of new fields and of calculated figures. Typed figures keep their own unit. */
+export type DisplayUnits = UnitChoices & {
+  /** A length of the size of a drop or a drift. */
+  offset: "cm" | "in";
+  powderSensitivity: "m/s/°C" | "fps/°F" | "fps/°C";
+};
 export type DistanceUnit = DisplayUnits["distance"];
+
+export const getDisplayUnits = ({ unitSystem, unitOverrides }: UnitSettings): DisplayUnits => {
+  const choices = { ...UNIT_PRESETS[unitSystem], ...unitOverrides };
+  return {
+    ...choices,
+    offset: choices.length === "mm" ? "cm" : "in",
+    powderSensitivity: choices.velocity === "fps" ? `fps/${choices.temperature}` : "m/s/°C",
+  };
+};

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { THEME_NAMES } from "../theme";
-import { UNIT_SYSTEMS } from "../units";
-import { createQuantitySchema, idSchema, timestampSchema } from "./fields";
+import { UNIT_SYSTEMS } from "../units/unitSystem";
+import { createQuantitySchema, idSchema, timestampSchema, unitSettingsSchema } from "./fields";
 import { CLICK_VALUE_RULE, tableRangesSchema } from "./rifles";
 import { FACE_DISCIPLINES, solverToolsPreferencesSchema } from "./solver";
 import { windSpeedRangeSchema } from "./tools";
@@ -11,7 +11,7 @@ export const THEME_PREFERENCES = [...THEME_NAMES, "system"] as const;
 
 /** Every field is optional or has a default, so `{}` parses to the settings of a fresh install. */
 export const userPreferencesSchema = z.object({
-  unitSystem: z.enum(UNIT_SYSTEMS).default("metric"),
+  ...unitSettingsSchema.shape,
   theme: z.enum(THEME_PREFERENCES).default("phosphor"),
   defaultClickValue: createQuantitySchema(CLICK_VALUE_RULE).default({ text: "0.1", unit: "MIL" }),
   /** The load of this zero is the selected load. */

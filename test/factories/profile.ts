@@ -21,7 +21,7 @@ export const addProfile = (
 
 /** Sets solver fields from their texts, in metric units. */
 export const setSolverFields = (database, textsByField) => {
-  const draft = createSolverDraft("metric");
+  const draft = createSolverDraft({ unitSystem: "metric" });
   for (const [field, text] of Object.entries(textsByField))
     draft[field] = { ...draft[field], text };
   database.saveSolverDraft(draft);

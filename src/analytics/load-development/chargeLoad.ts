@@ -1,6 +1,7 @@
 import { mean } from "d3-array";
 
-import { convertValue, type DisplayUnits, formatTrimmedDecimal, type Quantity } from "../../units";
+import { convertValue, formatTrimmedDecimal, type Quantity } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import type { ChargeResult, Load, LoadTest, Zero } from "../../validation";
 import { listChargesBelowPressureLimit } from "./charges";
 import { listVelocitiesMps } from "./shots";

@@ -1,6 +1,6 @@
 import { createChargesAtHeights, createLoadTest } from "../../../test/factories/loadTest";
-import { DISPLAY_UNITS } from "../../units";
 import { describeNode } from "../../services/reports/load-development/describeResult";
+import { getDisplayUnits } from "../../units/unitSystem";
 import { findNode } from "./findNode";
 
 const createLadderCharges = (heightsMm) =>
@@ -49,14 +49,16 @@ it("suggests nothing at or above a charge with pressure signs", () => {
 it("names the charges that lack an impact", () => {
   const charges = createLadderCharges([0, undefined, 5, undefined]);
 
-  expect(describeNode(charges, DISPLAY_UNITS.metric)).toContain("There is none for 41.3, 41.9 gr.");
+  expect(describeNode(charges, getDisplayUnits({ unitSystem: "metric" }))).toContain(
+    "There is none for 41.3, 41.9 gr.",
+  );
 });
 
 it("says that too few charges lie below the pressure signs", () => {
   const charges = createLadderCharges([0, 1, 2, 3]);
   charges[2].hasPressureSigns = true;
 
-  expect(describeNode(charges, DISPLAY_UNITS.metric)).toBe(
+  expect(describeNode(charges, getDisplayUnits({ unitSystem: "metric" }))).toBe(
     "A node needs three charges below the first with pressure signs.",
   );
 });

@@ -1,5 +1,5 @@
 import type { PhotoMeasurement } from "../../types";
-import type { UnitSystem } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import { createFieldQuantity, KNOWN_LENGTH_RULE } from "../../validation";
 import { convertImpactToPoint, rotatePoint } from "./photoGeometry";
 import { SCALE_LAYER } from "./photoMarks";
@@ -24,13 +24,13 @@ const listHoleMarks = ({ alignment, impacts, groupIndex }: IndexedMeasurement): 
 /** Restores the marks of the stored measurements. What the groups share comes from the first. */
 export const createMeasurementDraft = (
   { groups, hasSharedAimPoint }: MeasurementSetup,
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
 ): MeasurementDraft => {
   const measurements = groups.flatMap(({ measurement }, groupIndex) =>
     measurement ? { ...measurement, groupIndex } : [],
   );
   if (measurements.length === 0) {
-    const knownLength = createFieldQuantity(KNOWN_LENGTH_RULE, unitSystem);
+    const knownLength = createFieldQuantity(KNOWN_LENGTH_RULE, units);
     return { quarterTurnCount: 0, knownLength, marks: [] };
   }
 

@@ -1,6 +1,7 @@
 import { minIndex } from "d3-array";
 
-import { convertQuantity, type DistanceUnit, type Quantity } from "../../units";
+import { convertQuantity, type Quantity } from "../../units";
+import type { DistanceUnit } from "../../units/unitSystem";
 import type { FaceDiscipline } from "../../validation";
 
 // Dimensions: ICFRA TR Technical Rules 2024, Annex T/D, and ICFRA F-Class Rules 2023 Rev 2, Annex

@@ -1,7 +1,8 @@
 import { transpose } from "d3-array";
 
 import { integrateFlight, type TrajectoryInput } from "../../ballistics";
-import { convertQuantity, type Correction, type DistanceUnit, type Quantity } from "../../units";
+import { convertQuantity, type Correction, type Quantity } from "../../units";
+import type { DistanceUnit } from "../../units/unitSystem";
 import type { Rifle, WindSpeed } from "../../validation";
 import { calculateCorrections, type SightCorrections } from "../solver";
 

@@ -1,7 +1,8 @@
 import { range, sort } from "d3-array";
 
 import { MAXIMUM_DISTANCE_M } from "../../ballistics";
-import { convertValue, type DistanceUnit, formatTrimmedDecimal, type Quantity } from "../../units";
+import { convertValue, formatTrimmedDecimal, type Quantity } from "../../units";
+import type { DistanceUnit } from "../../units/unitSystem";
 import type { ProjectileType, WindSpeed, WindSpeedRange } from "../../validation";
 
 const COLUMN_COUNT = 5;

@@ -12,7 +12,7 @@ type Props = { impacts: readonly Impact[]; distance: Quantity | undefined };
 
 export const GroupReadouts = ({ impacts, distance }: Props): ReactElement => {
   const { t } = useTranslation();
-  const unit = useDisplayUnits().groupSize;
+  const unit = useDisplayUnits().length;
   const { groupSizeMm } = measureGroup(impacts);
 
   return (

@@ -43,7 +43,7 @@ export const ImpactCanvas = ({
   ...editingProps
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const unit = useDisplayUnits().groupSize;
+  const unit = useDisplayUnits().length;
   const impacts = [...editingProps.markers, ...contextMarkers].map(({ impact }) => impact);
   const canvasViewport = useCanvasViewport({
     testId: "impact",

@@ -1,6 +1,7 @@
 import { range, tickStep } from "d3-array";
 
-import { convertValue, type DisplayUnits, formatTrimmedDecimal } from "../../units";
+import { convertValue, formatTrimmedDecimal } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import type { Projection } from "./viewport";
 
 const POINTS_PER_CELL = 36;
@@ -10,7 +11,7 @@ type GridLine = { index: number; position: number; label: string };
 export type Grid = { stepText: string; verticalLines: GridLine[]; horizontalLines: GridLine[] };
 
 /** The visible lines of a square grid whose step is 1, 2 or 5 times a power of ten in `unit`. */
-export const createGrid = (projection: Projection, unit: DisplayUnits["groupSize"]): Grid => {
+export const createGrid = (projection: Projection, unit: DisplayUnits["length"]): Grid => {
   const { width, height, pointsPerMm, projectImpact, unprojectPoint } = projection;
   const step = tickStep(0, convertValue(POINTS_PER_CELL / pointsPerMm, "mm", unit), 1);
   const stepMm = convertValue(step, unit, "mm");

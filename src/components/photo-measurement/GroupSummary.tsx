@@ -34,7 +34,7 @@ export const GroupSummary = ({
   clickValue,
 }: ComponentProps<typeof AimCorrection>): ReactElement => {
   const { t } = useTranslation();
-  const unit = useDisplayUnits().groupSize;
+  const unit = useDisplayUnits().length;
   const { groupSizeMm } = measureGroup(impacts);
   const centre = findGroupCentre(impacts);
   const clicks = centre && distance && formatAimClicks(centre, distance, clickValue);

@@ -12,7 +12,7 @@ import {
   rotateDraft,
   setMark,
 } from "../../analytics";
-import { usePreference, useServices } from "../../hooks";
+import { useDisplayUnits, useServices } from "../../hooks";
 
 /** The layer that is being edited, and its selected mark. */
 export type MarkSelection = MarkLayer & { index?: number };
@@ -34,8 +34,8 @@ export type MarkEditing = UndoEntry & {
 
 export const useMarkEditing = (setup: MeasurementSetup, initialGroupIndex: number): MarkEditing => {
   const { haptics } = useServices();
-  const unitSystem = usePreference("unitSystem");
-  const [initialDraft] = useState(() => createMeasurementDraft(setup, unitSystem));
+  const units = useDisplayUnits();
+  const [initialDraft] = useState(() => createMeasurementDraft(setup, units));
   const [draft, setDraft] = useState(initialDraft);
   const [undoEntries, setUndoEntries] = useState<UndoEntry[]>([]);
   const [selection, setSelection] = useState<MarkSelection>(() =>

@@ -3,3 +3,4 @@ export * from "./formFields";
 export * from "./numberRule";
 export * from "./parseField";
 export * from "./recordFields";
+export * from "./unitSettings";

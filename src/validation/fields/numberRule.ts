@@ -6,8 +6,8 @@ import {
   parseDecimal,
   type Quantity,
   type Unit,
-  type UnitSystem,
 } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 
 /** The limits of a number. One rule serves its field, its form schema and its record schema. */
 export type NumberRule = NumberRange & {
@@ -20,8 +20,10 @@ export type NumberRule = NumberRange & {
 export type QuantityRule<U extends Unit = Unit> = NumberRule & {
   /** The unit of `minimum`, `maximum` and `fractionDigits`. */
   limitUnit: U;
-  /** The metric default, then the imperial default, then any others. */
+  /** Without `kind`, a new field starts in the first. */
   units: readonly [U, ...U[]];
+  /** The unit setting that a new field follows. `units` holds each unit of that kind. */
+  kind?: keyof DisplayUnits;
 };
 
 const SIGNIFICANT_DIGIT_COUNT = 4;
@@ -54,20 +56,15 @@ export const getRoundedRangeInUnit = (rule: QuantityRule, unit: Unit): NumberRan
   return { minimum: roundLimit(minimum, Math.ceil), maximum: roundLimit(maximum, Math.floor) };
 };
 
-export const getDefaultUnit = <U extends Unit>(
-  rule: QuantityRule<U>,
-  unitSystem: UnitSystem,
-): U => {
-  const [metricUnit, imperialUnit = metricUnit] = rule.units;
-  return unitSystem === "metric" ? metricUnit : imperialUnit;
-};
+export const getDefaultUnit = <U extends Unit>(rule: QuantityRule<U>, units: DisplayUnits): U =>
+  rule.units.find((unit) => rule.kind && unit === units[rule.kind]) ?? rule.units[0];
 
-/** The initial content of a field, in the default unit of `unitSystem`. */
+/** The initial content of a field, in the unit that `units` has for its kind. */
 export const createFieldQuantity = <U extends Unit>(
   rule: QuantityRule<U>,
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
   text: string = "",
-): Quantity<U> => ({ text, unit: getDefaultUnit(rule, unitSystem) });
+): Quantity<U> => ({ text, unit: getDefaultUnit(rule, units) });
 
 /** Converts valid field content to `targetUnit`; other content keeps its text. */
 export const changeQuantityUnit = <U extends Unit>(

@@ -15,6 +15,7 @@ export const KNOWN_LENGTH_RULE: QuantityRule<PhotoAlignment["knownLength"]["unit
   maximum: 2000,
   limitUnit: "mm",
   units: ["mm", "in", "cm"],
+  kind: "length",
 };
 
 const photoPointSchema = z.object({ x: z.number(), y: z.number() });

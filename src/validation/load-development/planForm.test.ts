@@ -1,5 +1,6 @@
 import { assert, integer, property } from "fast-check";
 
+import { getDisplayUnits } from "../../units/unitSystem";
 import { calculateLastChargeWeight, listChargeWeights } from "./chargeWeights";
 import { createBlankPlanForm, planFormSchema } from "./planForm";
 
@@ -13,7 +14,7 @@ const createSeries = (start, step, chargeCount) => ({
 
 const listErrors = (changes) => {
   const form = {
-    ...createBlankPlanForm("load-1", "metric"),
+    ...createBlankPlanForm("load-1", getDisplayUnits({ unitSystem: "metric" })),
     ...createSeries("40.1", "0.3", "5"),
     powder: "Powder A",
     ...changes,

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import { i18n } from "../../i18n";
-import { formatQuantity, type UnitSystem } from "../../units";
+import { formatQuantity } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import {
   createFieldQuantity,
   createIntegerField,
@@ -65,7 +66,7 @@ export type PlanForm = z.input<typeof planFormSchema>;
 export type PlanValues = z.output<typeof planFormSchema>;
 
 /** The app supplies no load data, so every charge field starts blank. */
-export const createBlankPlanForm = (loadId: string, unitSystem: UnitSystem): PlanForm => ({
+export const createBlankPlanForm = (loadId: string, units: DisplayUnits): PlanForm => ({
   type: "ladder",
   loadId,
   powder: "",
@@ -74,7 +75,7 @@ export const createBlankPlanForm = (loadId: string, unitSystem: UnitSystem): Pla
   chargeCount: "",
   shotsPerCharge: DEFAULT_SHOTS_PER_CHARGE.ladder,
   maximumCharge: BLANK_WEIGHT,
-  distance: createFieldQuantity(DISTANCE_RULE, unitSystem, DEFAULT_DISTANCE_TEXT),
+  distance: createFieldQuantity(DISTANCE_RULE, units, DEFAULT_DISTANCE_TEXT),
 });
 
 export const createPlanForm = (test: LoadTest): PlanForm => ({

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { UnitSystem } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import {
   createFieldQuantity,
   createOptionalQuantityField,
@@ -24,12 +24,12 @@ export const fieldEntryFormSchema = z.object({
 /** `entry` is a stored entry, or the values that a new one starts from. */
 export const createFieldEntryForm = (
   entry: Partial<FieldEntry>,
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
 ): z.input<typeof fieldEntryFormSchema> => ({
   outcome: entry.outcome ?? "observation",
   time: entry.time ?? new Date().toISOString(),
   rifleId: entry.rifleId ?? "",
-  distance: entry.distance ?? createFieldQuantity(DISTANCE_RULE, unitSystem),
+  distance: entry.distance ?? createFieldQuantity(DISTANCE_RULE, units),
   coordinates: entry.coordinates ?? BLANK_COORDINATES,
   note: entry.note ?? "",
 });

@@ -18,6 +18,7 @@ export const SESSION_GROUP_SIZE_RULE: QuantityRule<"mm" | "in"> = {
   maximum: 3000,
   limitUnit: "mm",
   units: ["mm", "in"],
+  kind: "length",
 };
 
 export const LATITUDE_RULE: NumberRule = {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { UnitSystem } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import { createFieldQuantity, createOptionalQuantityField } from "../fields";
 import {
   ALTITUDE_RULE,
@@ -25,13 +25,13 @@ export const sessionConditionsFormSchema = z.object({
 
 export const createSessionConditionsForm = (
   conditions: SessionConditions | undefined,
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
 ): z.input<typeof sessionConditionsFormSchema> => ({
-  windSpeed: conditions?.windSpeed ?? createFieldQuantity(WIND_SPEED_RULE, unitSystem),
-  windDirection: conditions?.windDirection ?? createFieldQuantity(DIRECTION_RULE, unitSystem),
-  temperature: conditions?.temperature ?? createFieldQuantity(TEMPERATURE_RULE, unitSystem),
-  humidity: conditions?.humidity ?? createFieldQuantity(HUMIDITY_RULE, unitSystem),
-  pressure: conditions?.pressure ?? createFieldQuantity(PRESSURE_RULE, unitSystem),
-  altitude: conditions?.altitude ?? createFieldQuantity(ALTITUDE_RULE, unitSystem),
-  shotAngle: conditions?.shotAngle ?? createFieldQuantity(SHOT_ANGLE_RULE, unitSystem),
+  windSpeed: conditions?.windSpeed ?? createFieldQuantity(WIND_SPEED_RULE, units),
+  windDirection: conditions?.windDirection ?? createFieldQuantity(DIRECTION_RULE, units),
+  temperature: conditions?.temperature ?? createFieldQuantity(TEMPERATURE_RULE, units),
+  humidity: conditions?.humidity ?? createFieldQuantity(HUMIDITY_RULE, units),
+  pressure: conditions?.pressure ?? createFieldQuantity(PRESSURE_RULE, units),
+  altitude: conditions?.altitude ?? createFieldQuantity(ALTITUDE_RULE, units),
+  shotAngle: conditions?.shotAngle ?? createFieldQuantity(SHOT_ANGLE_RULE, units),
 });

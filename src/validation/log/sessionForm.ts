@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { UnitSystem } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import {
   createFieldQuantity,
   createIntegerField,
@@ -56,7 +56,7 @@ export type SessionValues = z.output<typeof sessionFormSchema>;
 /** `session` is a stored session, or the values that a new one starts from. */
 export const createSessionForm = (
   { distances = [], groups = [], ...session }: Partial<ShootingSession>,
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
 ): SessionForm => ({
   date: session.date ?? new Date().toISOString(),
   venue: { isNew: false, id: session.venueId ?? "", name: "" },
@@ -66,9 +66,9 @@ export const createSessionForm = (
   distances:
     distances.length > 0
       ? distances.map((distance) => ({ distance }))
-      : [{ distance: createFieldQuantity(DISTANCE_RULE, unitSystem) }],
+      : [{ distance: createFieldQuantity(DISTANCE_RULE, units) }],
   groups: groups.map((group) => ({ ...group, shotCount: String(group.shotCount) })),
-  conditions: createSessionConditionsForm(session.conditions, unitSystem),
+  conditions: createSessionConditionsForm(session.conditions, units),
   notes: session.notes ?? "",
   photoNames: session.photoNames ?? [],
 });
@@ -76,7 +76,7 @@ export const createSessionForm = (
 /** A new group repeats the previous group without its size, or starts at the last distance. */
 export const createSessionGroupForm = (
   { groups, distances }: SessionForm,
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
 ): SessionGroupForm => {
   const previousGroup = groups.at(-1);
   if (previousGroup) {
@@ -86,8 +86,8 @@ export const createSessionGroupForm = (
 
   const lastRow = distances.findLast((row) => !isBlank(row.distance.text));
   return {
-    distance: lastRow?.distance ?? createFieldQuantity(DISTANCE_RULE, unitSystem),
+    distance: lastRow?.distance ?? createFieldQuantity(DISTANCE_RULE, units),
     shotCount: DEFAULT_SHOT_COUNT,
-    size: createFieldQuantity(SESSION_GROUP_SIZE_RULE, unitSystem),
+    size: createFieldQuantity(SESSION_GROUP_SIZE_RULE, units),
   };
 };

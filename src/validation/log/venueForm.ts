@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { UnitSystem } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import { createFieldQuantity, createOptionalQuantityField, nameField, notesField } from "../fields";
 import { DISTANCE_RULE } from "../solver";
 import { BLANK_COORDINATES, coordinatesField } from "./coordinatesField";
@@ -16,11 +16,11 @@ export const venueFormSchema = z.object({
 
 export const createVenueForm = (
   venue: Venue | undefined,
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
 ): z.input<typeof venueFormSchema> => ({
   name: venue?.name ?? "",
   type: venue?.type ?? "range",
-  maximumDistance: venue?.maximumDistance ?? createFieldQuantity(DISTANCE_RULE, unitSystem),
+  maximumDistance: venue?.maximumDistance ?? createFieldQuantity(DISTANCE_RULE, units),
   coordinates: venue?.coordinates ?? BLANK_COORDINATES,
   notes: venue?.notes ?? "",
 });

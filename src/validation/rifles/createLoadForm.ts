@@ -1,8 +1,8 @@
-import type { UnitSystem } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import { createFieldQuantity } from "../fields";
 import {
   type AirConditions,
-  createSolverDraft,
+  createInitialAirFields,
   DISTANCE_RULE,
   estimateStationPressure,
   TEMPERATURE_RULE,
@@ -28,11 +28,11 @@ type LoadFormSource = {
   zero?: Zero;
   /** The air for a load without a zero. Defaults to the solver's initial air. */
   currentAir?: AirConditions;
-  unitSystem: UnitSystem;
+  units: DisplayUnits;
 };
 
-const createInitialAir = (unitSystem: UnitSystem): AirConditions => {
-  const { temperature, humidity, altitude, pressure } = createSolverDraft(unitSystem);
+const createInitialAir = (units: DisplayUnits): AirConditions => {
+  const { temperature, humidity, altitude, pressure } = createInitialAirFields(units);
   return { temperature, humidity, pressure: estimateStationPressure(altitude, pressure.unit) };
 };
 
@@ -44,14 +44,9 @@ export const createBcBandForm = (
   threshold: band?.threshold ?? { text: "", unit: velocityUnit },
 });
 
-export const createLoadForm = ({
-  load,
-  zero,
-  currentAir,
-  unitSystem,
-}: LoadFormSource): LoadForm => {
-  const { temperature, pressure, humidity } = zero ?? currentAir ?? createInitialAir(unitSystem);
-  const muzzleVelocity = load?.muzzleVelocity ?? createFieldQuantity(VELOCITY_RULE, unitSystem);
+export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource): LoadForm => {
+  const { temperature, pressure, humidity } = zero ?? currentAir ?? createInitialAir(units);
+  const muzzleVelocity = load?.muzzleVelocity ?? createFieldQuantity(VELOCITY_RULE, units);
 
   return {
     name: load?.name ?? "",
@@ -59,7 +54,7 @@ export const createLoadForm = ({
     // Bullet makers quote weight in grains and length in inches in metric countries too.
     weight: load?.weight ?? { text: "", unit: "gr" },
     bulletLength: load?.bulletLength ?? { text: "", unit: "in" },
-    diameter: load?.diameter ?? createFieldQuantity(PROJECTILE_DIAMETER_RULE, unitSystem),
+    diameter: load?.diameter ?? createFieldQuantity(PROJECTILE_DIAMETER_RULE, units),
     dragModel: load?.dragModel ?? "G7",
     muzzleVelocity,
     bc: load?.bc ?? "",
@@ -67,15 +62,14 @@ export const createLoadForm = ({
     bcBands: load?.bcBands.map((band) => createBcBandForm(muzzleVelocity.unit, band)) ?? [],
     zero: {
       distance:
-        zero?.distance ??
-        createFieldQuantity(DISTANCE_RULE, unitSystem, DEFAULT_ZERO_DISTANCES.bullet),
-      height: zero?.height ?? createFieldQuantity(ZERO_HEIGHT_RULE, unitSystem, "0"),
+        zero?.distance ?? createFieldQuantity(DISTANCE_RULE, units, DEFAULT_ZERO_DISTANCES.bullet),
+      height: zero?.height ?? createFieldQuantity(ZERO_HEIGHT_RULE, units, "0"),
       temperature,
       pressure,
       humidity,
     },
     powderSensitivity:
-      load?.powderSensitivity ?? createFieldQuantity(POWDER_SENSITIVITY_RULE, unitSystem),
-    powderTemperature: load?.powderTemperature ?? createFieldQuantity(TEMPERATURE_RULE, unitSystem),
+      load?.powderSensitivity ?? createFieldQuantity(POWDER_SENSITIVITY_RULE, units),
+    powderTemperature: load?.powderTemperature ?? createFieldQuantity(TEMPERATURE_RULE, units),
   };
 };

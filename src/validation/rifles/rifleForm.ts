@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { TWIST_DIRECTIONS } from "../../ballistics";
-import type { UnitSystem } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import {
   createFieldQuantity,
   createOptionalQuantityField,
@@ -24,10 +24,10 @@ export type RifleValues = z.output<typeof rifleFormSchema>;
 
 export const createRifleForm = (
   rifle: Rifle | undefined,
-  preferences: { unitSystem: UnitSystem; defaultClickValue: Rifle["clickValue"] },
+  preferences: { units: DisplayUnits; defaultClickValue: Rifle["clickValue"] },
 ): RifleForm => ({
   name: rifle?.name ?? "",
-  sightHeight: rifle?.sightHeight ?? createFieldQuantity(SIGHT_HEIGHT_RULE, preferences.unitSystem),
+  sightHeight: rifle?.sightHeight ?? createFieldQuantity(SIGHT_HEIGHT_RULE, preferences.units),
   clickValue: rifle?.clickValue ?? preferences.defaultClickValue,
   // Barrel makers quote twist in inches in metric countries too.
   twist: rifle?.twist ?? { text: "", unit: "in" },

@@ -9,6 +9,7 @@ export const SIGHT_HEIGHT_RULE: QuantityRule<"mm" | "in"> = {
   maximum: 150,
   limitUnit: "mm",
   units: ["mm", "in"],
+  kind: "length",
 };
 
 export const TWIST_RULE: QuantityRule<"mm" | "in"> = {
@@ -41,6 +42,7 @@ export const PROJECTILE_DIAMETER_RULE: QuantityRule<"mm" | "in"> = {
   maximum: 25,
   limitUnit: "mm",
   units: ["mm", "in"],
+  kind: "length",
 };
 
 export const PROJECTILE_LENGTH_RULE: QuantityRule<"mm" | "in"> = {
@@ -65,6 +67,7 @@ export const VELOCITY_RULE: QuantityRule<"m/s" | "fps"> = {
   maximum: 1500,
   limitUnit: "m/s",
   units: ["m/s", "fps"],
+  kind: "velocity",
 };
 
 export const BAND_THRESHOLD_RULE: QuantityRule<"m/s" | "fps"> = { ...VELOCITY_RULE, minimum: 0 };
@@ -75,6 +78,7 @@ export const POWDER_SENSITIVITY_RULE: QuantityRule<"m/s/°C" | "fps/°F" | "fps/
   maximum: 3,
   limitUnit: "m/s/°C",
   units: ["m/s/°C", "fps/°F", "fps/°C"],
+  kind: "powderSensitivity",
 };
 
 export const ZERO_HEIGHT_RULE: QuantityRule<"mm" | "in"> = {
@@ -83,6 +87,7 @@ export const ZERO_HEIGHT_RULE: QuantityRule<"mm" | "in"> = {
   maximum: 500,
   limitUnit: "mm",
   units: ["mm", "in"],
+  kind: "length",
 };
 
 export const MAXIMUM_BAND_COUNT = 8;

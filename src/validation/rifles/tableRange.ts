@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import type { DistanceUnit, Quantity } from "../../units";
+import type { Quantity } from "../../units";
+import type { DistanceUnit } from "../../units/unitSystem";
 import {
   createIntegerSchema,
   getRoundedRangeInUnit,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { UnitSystem } from "../../units";
+import type { DisplayUnits } from "../../units/unitSystem";
 import { createDraftQuantitySchema, createFieldQuantity } from "../fields";
 import { parseOptionalQuantity } from "./parseOptionalQuantity";
 import { MINIMUM_ENERGY_RULE, VITAL_ZONE_RULE } from "./rules";
@@ -14,9 +14,9 @@ export const huntingLimitsSchema = z.object({
 export type HuntingLimits = z.infer<typeof huntingLimitsSchema>;
 
 /** Both fields start blank: no default is safe for every quarry. */
-export const createHuntingLimits = (unitSystem: UnitSystem): HuntingLimits => ({
-  vitalZone: createFieldQuantity(VITAL_ZONE_RULE, unitSystem),
-  minimumEnergy: createFieldQuantity(MINIMUM_ENERGY_RULE, unitSystem),
+export const createHuntingLimits = (units: DisplayUnits): HuntingLimits => ({
+  vitalZone: createFieldQuantity(VITAL_ZONE_RULE, units),
+  minimumEnergy: createFieldQuantity(MINIMUM_ENERGY_RULE, units),
 });
 
 /** A value is absent while its field is blank or invalid. */

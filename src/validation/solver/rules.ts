@@ -1,5 +1,6 @@
 import { MAXIMUM_DISTANCE_M } from "../../ballistics";
-import type { AngularUnit, DistanceUnit } from "../../units";
+import type { AngularUnit } from "../../units";
+import type { DistanceUnit } from "../../units/unitSystem";
 import type { QuantityRule } from "../fields";
 
 export const DISTANCE_RULE: QuantityRule<DistanceUnit> = {
@@ -8,6 +9,7 @@ export const DISTANCE_RULE: QuantityRule<DistanceUnit> = {
   maximum: MAXIMUM_DISTANCE_M,
   limitUnit: "m",
   units: ["m", "yd"],
+  kind: "distance",
 };
 
 export const WIND_SPEED_RULE: QuantityRule<"m/s" | "mph" | "km/h"> = {
@@ -16,6 +18,7 @@ export const WIND_SPEED_RULE: QuantityRule<"m/s" | "mph" | "km/h"> = {
   maximum: 40,
   limitUnit: "m/s",
   units: ["m/s", "mph", "km/h"],
+  kind: "wind",
 };
 
 export const DIRECTION_RULE: QuantityRule<"°"> = {
@@ -32,6 +35,7 @@ export const TEMPERATURE_RULE: QuantityRule<"°C" | "°F"> = {
   maximum: 60,
   limitUnit: "°C",
   units: ["°C", "°F"],
+  kind: "temperature",
 };
 
 export const PRESSURE_RULE: QuantityRule<"hPa" | "inHg"> = {
@@ -40,6 +44,7 @@ export const PRESSURE_RULE: QuantityRule<"hPa" | "inHg"> = {
   maximum: 1100,
   limitUnit: "hPa",
   units: ["hPa", "inHg"],
+  kind: "pressure",
 };
 
 export const HUMIDITY_RULE: QuantityRule<"%"> = {
@@ -56,6 +61,7 @@ export const ALTITUDE_RULE: QuantityRule<"m" | "ft"> = {
   maximum: 6000,
   limitUnit: "m",
   units: ["m", "ft"],
+  kind: "altitude",
 };
 
 export const SHOT_ANGLE_RULE: QuantityRule<"°"> = {
@@ -80,6 +86,7 @@ export const VITAL_ZONE_RULE: QuantityRule<"cm" | "in" | "mm"> = {
   maximum: 60,
   limitUnit: "cm",
   units: ["cm", "in", "mm"],
+  kind: "offset",
 };
 
 export const MINIMUM_ENERGY_RULE: QuantityRule<"J" | "ft·lbf"> = {
@@ -88,4 +95,5 @@ export const MINIMUM_ENERGY_RULE: QuantityRule<"J" | "ft·lbf"> = {
   maximum: 20_000,
   limitUnit: "J",
   units: ["J", "ft·lbf"],
+  kind: "energy",
 };

@@ -1,12 +1,14 @@
 import { z } from "zod";
 
-import { type Quantity, type Unit, UNIT_SYSTEMS, type UnitSystem } from "../../units";
+import type { Quantity, Unit } from "../../units";
+import { type DisplayUnits, getDisplayUnits, type UnitSettings } from "../../units/unitSystem";
 import {
   changeQuantityUnit,
   createDraftQuantitySchema,
   createFieldQuantity,
   getDefaultUnit,
   type QuantityRule,
+  unitSettingsSchema,
 } from "../fields";
 import {
   ALTITUDE_RULE,
@@ -21,8 +23,8 @@ import {
 
 /** The solver's fields as the user left them, valid or not. */
 export const solverDraftSchema = z.object({
-  /** The unit setting at the time of the last edit. */
-  unitSystem: z.enum(UNIT_SYSTEMS),
+  // The unit settings at the time of the last edit.
+  ...unitSettingsSchema.shape,
   distance: createDraftQuantitySchema(DISTANCE_RULE),
   windSpeed: createDraftQuantitySchema(WIND_SPEED_RULE),
   windDirection: createDraftQuantitySchema(DIRECTION_RULE),
@@ -36,30 +38,51 @@ export const solverDraftSchema = z.object({
 
 export type SolverDraft = z.infer<typeof solverDraftSchema>;
 
-export const createSolverDraft = (unitSystem: UnitSystem): SolverDraft => ({
-  unitSystem,
-  distance: createFieldQuantity(DISTANCE_RULE, unitSystem, "100"),
-  windSpeed: createFieldQuantity(WIND_SPEED_RULE, unitSystem, "0"),
-  windDirection: { text: "90", unit: "°" },
-  temperature: unitSystem === "metric" ? { text: "15", unit: "°C" } : { text: "59", unit: "°F" },
-  pressure: createFieldQuantity(PRESSURE_RULE, unitSystem),
+/** The air of a fresh install. */
+export const createInitialAirFields = (
+  units: DisplayUnits,
+): Pick<SolverDraft, "temperature" | "pressure" | "humidity" | "altitude"> => ({
+  temperature: changeQuantityUnit({ text: "15", unit: "°C" }, TEMPERATURE_RULE, units.temperature),
+  pressure: createFieldQuantity(PRESSURE_RULE, units),
   humidity: { text: "50", unit: "%" },
-  altitude: createFieldQuantity(ALTITUDE_RULE, unitSystem, "0"),
-  shotAngle: { text: "0", unit: "°" },
+  altitude: createFieldQuantity(ALTITUDE_RULE, units, "0"),
 });
 
-/** The draft as shown under `unitSystem`. The stored draft changes only with the next edit. */
-export const convertSolverDraft = (draft: SolverDraft, unitSystem: UnitSystem): SolverDraft => {
-  if (draft.unitSystem === unitSystem) return draft;
+export const createSolverDraft = ({ unitSystem, unitOverrides }: UnitSettings): SolverDraft => {
+  const units = getDisplayUnits({ unitSystem, unitOverrides });
+  return {
+    unitSystem,
+    unitOverrides,
+    distance: createFieldQuantity(DISTANCE_RULE, units, "100"),
+    windSpeed: createFieldQuantity(WIND_SPEED_RULE, units, "0"),
+    windDirection: { text: "90", unit: "°" },
+    ...createInitialAirFields(units),
+    shotAngle: { text: "0", unit: "°" },
+  };
+};
+
+/** Converts the fields whose unit setting has changed. The stored draft follows with the next edit. */
+export const convertSolverDraft = (
+  draft: SolverDraft,
+  { unitSystem, unitOverrides }: UnitSettings,
+): SolverDraft => {
+  const previousUnits = getDisplayUnits(draft);
+  const units = getDisplayUnits({ unitSystem, unitOverrides });
 
   const convertField = <U extends Unit>(
     quantity: Quantity<U>,
     rule: QuantityRule<U>,
-  ): Quantity<U> => changeQuantityUnit(quantity, rule, getDefaultUnit(rule, unitSystem));
+  ): Quantity<U> => {
+    const unit = getDefaultUnit(rule, units);
+    return unit === getDefaultUnit(rule, previousUnits)
+      ? quantity
+      : changeQuantityUnit(quantity, rule, unit);
+  };
 
   return {
     ...draft,
     unitSystem,
+    unitOverrides,
     distance: convertField(draft.distance, DISTANCE_RULE),
     windSpeed: convertField(draft.windSpeed, WIND_SPEED_RULE),
     temperature: convertField(draft.temperature, TEMPERATURE_RULE),

@@ -1,5 +1,6 @@
 import type { TruingObservation } from "../../ballistics";
-import { type AngularUnit, convertQuantity, type DistanceUnit, type Quantity } from "../../units";
+import { type AngularUnit, convertQuantity, type Quantity } from "../../units";
+import type { DistanceUnit } from "../../units/unitSystem";
 import { parseQuantityField } from "../fields";
 import { DISTANCE_RULE, OBSERVED_ELEVATION_RULE } from "./rules";
 import { parseOptionalQuantity } from "./parseOptionalQuantity";

@@ -1,9 +1,5 @@
-import {
-  convertQuantity,
-  type DisplayUnits,
-  formatTrimmedDecimal,
-  type Quantity,
-} from "../../../units";
+import { convertQuantity, formatTrimmedDecimal, type Quantity } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import { markSuspectReadings, type SuspectReason } from "./markSuspectReadings";
 
 type VelocityUnit = DisplayUnits["velocity"];

@@ -13,7 +13,7 @@ type Props = { charge: ChargeResult; selectedIndex: number; onSelect: (shotIndex
 export const SelectedShotSection = ({ charge, selectedIndex, onSelect }: Props): ReactElement => {
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
-  const unit = useDisplayUnits().groupSize;
+  const unit = useDisplayUnits().length;
   const { impact, isFlyer } = charge.shots[selectedIndex];
   const title = t("loadDevelopment.recording.selectedShot");
 

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { QuantityField } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
 import { type ChargeKey, updateShot } from "../../../services/storage";
-import { type DisplayUnits, parseDecimal, type Quantity } from "../../../units";
+import { parseDecimal, type Quantity } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import { getRangeInUnit, isBlank, parseQuantityField, VELOCITY_RULE } from "../../../validation";
 
 type Velocity = Quantity<DisplayUnits["velocity"]>;

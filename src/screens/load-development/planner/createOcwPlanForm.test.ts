@@ -1,4 +1,5 @@
 import { createChargesAtHeights, createLoadTest } from "../../../../test/factories/loadTest";
+import { getDisplayUnits } from "../../../units/unitSystem";
 import { chargeSeriesFormSchema, listChargeWeights } from "../../../validation";
 import { createOcwPlanForm } from "./createOcwPlanForm";
 
@@ -8,7 +9,7 @@ const SAVED_EMPTY = { recordedAt: "2027-01-02T12:00:00.000Z" };
 
 const planFromLadder = (options) => {
   const { test, charges } = createLoadTest({ type: "ladder", ...options });
-  return createOcwPlanForm(test, charges, "metric");
+  return createOcwPlanForm(test, charges, getDisplayUnits({ unitSystem: "metric" }));
 };
 
 const listPlannedCharges = (charges) => {

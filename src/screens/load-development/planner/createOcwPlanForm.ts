@@ -1,4 +1,4 @@
-import type { UnitSystem } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import {
   CHARGE_COUNT_RULE,
   type ChargeResult,
@@ -46,11 +46,11 @@ const createSeriesFields = (charges: readonly ChargeResult[]): Partial<PlanForm>
 export const createOcwPlanForm = (
   ladder: LoadTest,
   charges: readonly ChargeResult[],
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
 ): PlanForm => {
   const { powder, maximumCharge } = createPlanForm(ladder);
   return {
-    ...createBlankPlanForm(ladder.loadId, unitSystem),
+    ...createBlankPlanForm(ladder.loadId, units),
     ...createSeriesFields(findNode(charges)?.charges ?? listFiredCharges(charges)),
     type: "ocw",
     shotsPerCharge: DEFAULT_SHOTS_PER_CHARGE.ocw,

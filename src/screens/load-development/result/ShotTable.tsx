@@ -15,7 +15,7 @@ export const ShotTable = ({ shots }: { shots: readonly Shot[] }): ReactElement =
   const columns = [
     { title: t("loadDevelopment.shot") },
     { title: t("solver.velocity"), unit: units.velocity },
-    { title: t("loadDevelopment.impact"), unit: units.groupSize, flex: 1.4 },
+    { title: t("loadDevelopment.impact"), unit: units.length, flex: 1.4 },
   ];
 
   return (
@@ -28,7 +28,7 @@ export const ShotTable = ({ shots }: { shots: readonly Shot[] }): ReactElement =
           cells={[
             joinSummary([String(index + 1), shot.isFlyer && t("loadDevelopment.flyer")]),
             formatVelocityFigure(getShotVelocityMps(shot), units.velocity),
-            formatImpactPosition(shot.impact, units.groupSize),
+            formatImpactPosition(shot.impact, units.length),
           ]}
         />
       ))}

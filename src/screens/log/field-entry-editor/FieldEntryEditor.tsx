@@ -14,7 +14,7 @@ import {
   SectionHeader,
   SegmentedControl,
 } from "../../../components";
-import { useNameOptions, usePreference } from "../../../hooks";
+import { useDisplayUnits, useNameOptions } from "../../../hooks";
 import { formatDayAndTime } from "../../../units";
 import {
   createFieldEntryForm,
@@ -31,9 +31,9 @@ type Props = { entry: Partial<FieldEntry> };
 
 export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
   const { t } = useTranslation();
-  const unitSystem = usePreference("unitSystem");
+  const units = useDisplayUnits();
   const rifleOptions = useNameOptions("rifles", t("log.noRifle"));
-  const [defaultValues] = useState(() => createFieldEntryForm(entry, unitSystem));
+  const [defaultValues] = useState(() => createFieldEntryForm(entry, units));
   const { id } = entry;
   const isNew = id === undefined;
 

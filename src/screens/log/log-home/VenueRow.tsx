@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ListedVenue } from "../../../analytics";
 import { Icon, ListRow, Text } from "../../../components";
-import { useAppNavigation, usePreference } from "../../../hooks";
+import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
 import { formatCoordinates } from "../formatCoordinates";
 import { formatTravelDistance } from "./formatTravelDistance";
@@ -15,10 +15,10 @@ const TYPE_ICONS = { range: Target, field: Trees };
 export const VenueRow = ({ venue, distanceM }: ListedVenue): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unitSystem = usePreference("unitSystem");
+  const units = useDisplayUnits();
   const { name, type, maximumDistance, coordinates } = venue;
 
-  const travelDistance = distanceM !== undefined && formatTravelDistance(distanceM, unitSystem);
+  const travelDistance = distanceM !== undefined && formatTravelDistance(distanceM, units);
   const subtitle = joinSummary([
     t(`log.venueTypes.${type}`),
     maximumDistance && t("log.venues.upTo", { distance: formatQuantity(maximumDistance) }),

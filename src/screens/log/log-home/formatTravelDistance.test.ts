@@ -1,3 +1,4 @@
+import { getDisplayUnits } from "../../../units/unitSystem";
 import { formatTravelDistance } from "./formatTravelDistance";
 
 it.each([
@@ -5,5 +6,5 @@ it.each([
   [16_093, "imperial", "10.0 mi"],
   [343_600, "metric", "344 km"],
 ])("formats %d m in %s units as %s", (distanceM, unitSystem, expected) => {
-  expect(formatTravelDistance(distanceM, unitSystem)).toBe(expected);
+  expect(formatTravelDistance(distanceM, getDisplayUnits({ unitSystem }))).toBe(expected);
 });

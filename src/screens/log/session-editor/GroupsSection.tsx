@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { applySessionMeasurement } from "../../../analytics";
 import { Button, SectionHeader } from "../../../components";
-import { usePreference } from "../../../hooks";
+import { useDisplayUnits } from "../../../hooks";
 import { createSessionGroupForm, MAXIMUM_SESSION_GROUP_COUNT } from "../../../validation";
 import { GroupRow } from "./GroupRow";
 import type { SessionSectionProps } from "./sessionSectionProps";
@@ -14,7 +14,7 @@ import { useReturnedMeasurements } from "./useReturnedMeasurements";
 
 export const GroupsSection = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
-  const unitSystem = usePreference("unitSystem");
+  const units = useDisplayUnits();
   const { fields, append, remove, update } = useFieldArray({
     control: form.control,
     name: "groups",
@@ -25,7 +25,7 @@ export const GroupsSection = ({ form }: SessionSectionProps): ReactElement => {
   );
 
   const addGroup = (): void =>
-    append(createSessionGroupForm(form.getValues(), unitSystem), {
+    append(createSessionGroupForm(form.getValues(), units), {
       focusName: `groups.${fields.length}.size`,
     });
 

@@ -13,8 +13,8 @@ import {
 } from "../../../components";
 import {
   useAppNavigation,
+  useDisplayUnits,
   useEditorForm,
-  usePreference,
   useRecord,
   useRecordId,
   useSelectedProfile,
@@ -40,8 +40,8 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sessionId = useRecordId(session.id);
-  const unitSystem = usePreference("unitSystem");
-  const [defaultValues] = useState(() => createSessionForm(session, unitSystem));
+  const units = useDisplayUnits();
+  const [defaultValues] = useState(() => createSessionForm(session, units));
 
   const { form, submitForm } = useEditorForm({
     schema: sessionFormSchema,

@@ -10,7 +10,7 @@ import {
   Screen,
   SegmentedControl,
 } from "../../../components";
-import { usePreference, useRecord } from "../../../hooks";
+import { useDisplayUnits, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { createVenueForm, DISTANCE_RULE, VENUE_TYPES, venueFormSchema } from "../../../validation";
 import { useLocatedRecordEditor } from "../useLocatedRecordEditor";
@@ -22,7 +22,7 @@ export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactE
     collection: "venues",
     storedId: venue?.id,
     schema: venueFormSchema,
-    defaultValues: createVenueForm(venue, usePreference("unitSystem")),
+    defaultValues: createVenueForm(venue, useDisplayUnits()),
   });
   const { control } = form;
 

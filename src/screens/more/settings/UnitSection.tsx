@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SectionHeader, SegmentedControl } from "../../../components";
-import { DISPLAY_UNITS, joinSummary, UNIT_SYSTEMS } from "../../../units";
+import { joinSummary } from "../../../units";
+import { getDisplayUnits, UNIT_SYSTEMS } from "../../../units/unitSystem";
 import { usePreferenceState } from "./usePreferenceState";
 
 export const UnitSection = (): ReactElement => {
   const { t } = useTranslation();
   const [unitSystem, setUnitSystem] = usePreferenceState("unitSystem");
-  const { distance, offset, velocity, energy } = DISPLAY_UNITS[unitSystem];
+  const { distance, offset, velocity, energy } = getDisplayUnits({ unitSystem });
 
   return (
     <>

@@ -5,8 +5,8 @@ import { findLastZero, type TestedCharge } from "../../../analytics";
 import { DeletedRecordScreen, FormTextField, PrimaryAction, Screen } from "../../../components";
 import {
   useAppNavigation,
+  useDisplayUnits,
   useEditorForm,
-  usePreference,
   useRecord,
   useRecordId,
   useRecords,
@@ -31,14 +31,14 @@ const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
   const navigation = useAppNavigation();
   const loadId = useRecordId(load?.id);
   const zero = findLastZero(useRecords("zeros").values(), loadId);
-  const unitSystem = usePreference("unitSystem");
+  const units = useDisplayUnits();
   const currentAir = useSolverDraft().input;
 
   const { form, submitForm } = useEditorForm({
     schema: createLoadFormSchema(rifle),
     defaultValues: testedCharge
-      ? createChargeLoadForm(testedCharge, currentAir, unitSystem)
-      : createLoadForm({ load, zero, currentAir, unitSystem }),
+      ? createChargeLoadForm(testedCharge, currentAir, units)
+      : createLoadForm({ load, zero, currentAir, units }),
     saveValues: (database, values) => saveLoad(database, { id: loadId, rifleId: rifle.id }, values),
     onSaved: testedCharge ? () => navigation.replace("LoadDetail", { loadId }) : navigation.goBack,
   });

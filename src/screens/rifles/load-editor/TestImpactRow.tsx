@@ -16,7 +16,7 @@ export const TestImpactRow = ({
   testedCharge: { charge, test },
 }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const unit = useDisplayUnits().groupSize;
+  const unit = useDisplayUnits().length;
   const centre = findGroupCentre(listGroupImpacts(charge.shots));
   if (!centre) return null;
 

@@ -1,5 +1,6 @@
 import { MATCH_LOAD } from "../../../../dev/sample-data/sampleRifles";
 import { createLoadTest } from "../../../../test/factories/loadTest";
+import { getDisplayUnits } from "../../../units/unitSystem";
 import { createChargeLoadForm } from "./createChargeLoadForm";
 
 const FIRED = { shots: [{ velocity: 800 }, { velocity: 803 }, { velocity: 9999 }] };
@@ -9,7 +10,7 @@ const createForm = ({ unitSystem = "metric", ...testOptions } = {}) => {
   return createChargeLoadForm(
     { charge: charges[0], test, load: MATCH_LOAD },
     undefined,
-    unitSystem,
+    getDisplayUnits({ unitSystem }),
   );
 };
 

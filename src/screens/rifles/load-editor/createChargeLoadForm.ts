@@ -1,6 +1,7 @@
 import { measureMuzzleVelocity, type TestedCharge } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import { DISPLAY_UNITS, formatQuantity, type UnitSystem } from "../../../units";
+import { formatQuantity } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import {
   type AirConditions,
   createLoadForm,
@@ -16,7 +17,7 @@ import {
 export const createChargeLoadForm = (
   { charge, test, load, zero }: TestedCharge,
   currentAir: AirConditions | undefined,
-  unitSystem: UnitSystem,
+  units: DisplayUnits,
 ): LoadForm => {
   const name = i18n.t("loadDevelopment.useCharge.loadName", {
     charge: formatQuantity(charge.weight),
@@ -27,12 +28,12 @@ export const createChargeLoadForm = (
     load: {
       ...load,
       name: truncateName(name),
-      muzzleVelocity: measureMuzzleVelocity(charge, DISPLAY_UNITS[unitSystem].velocity),
+      muzzleVelocity: measureMuzzleVelocity(charge, units.velocity),
       powderSensitivity: undefined,
       powderTemperature: undefined,
     },
     currentAir,
-    unitSystem,
+    units,
   });
   const distance = zero?.distance ?? form.zero.distance;
   return { ...form, zero: { ...form.zero, distance, height: { ...form.zero.height, text: "" } } };

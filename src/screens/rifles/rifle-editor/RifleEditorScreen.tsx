@@ -14,6 +14,7 @@ import {
 } from "../../../components";
 import {
   useAppNavigation,
+  useDisplayUnits,
   useEditorForm,
   usePreference,
   useRecord,
@@ -34,12 +35,12 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
   const navigation = useAppNavigation();
   const rifle = useRecord("rifles", route.params?.rifleId);
   const rifleId = useRecordId(rifle?.id);
-  const unitSystem = usePreference("unitSystem");
+  const units = useDisplayUnits();
   const defaultClickValue = usePreference("defaultClickValue");
 
   const { form, submitForm } = useEditorForm({
     schema: rifleFormSchema,
-    defaultValues: createRifleForm(rifle, { unitSystem, defaultClickValue }),
+    defaultValues: createRifleForm(rifle, { units, defaultClickValue }),
     saveValues: (database, values) => saveRifle(database, rifleId, values),
     onSaved: () => (rifle ? navigation.goBack() : navigation.replace("LoadEditor", { rifleId })),
   });

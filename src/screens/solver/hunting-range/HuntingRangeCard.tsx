@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { HuntingRange } from "../../../analytics";
 import { Card, Notice, Readout, ReadoutRow } from "../../../components";
-import { type DistanceUnit, NO_VALUE } from "../../../units";
+import { NO_VALUE } from "../../../units";
+import type { DistanceUnit } from "../../../units/unitSystem";
 import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
 
 type WarningName = "neverInZone" | "endsAboveZone" | "lowMuzzleEnergy" | "energyEndsFirst";

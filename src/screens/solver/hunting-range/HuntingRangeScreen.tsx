@@ -13,7 +13,12 @@ import {
   Screen,
   SolverSetupGate,
 } from "../../../components";
-import { type SolverSetup, usePreference, useSolverToolsUpdate } from "../../../hooks";
+import {
+  type SolverSetup,
+  useDisplayUnits,
+  usePreference,
+  useSolverToolsUpdate,
+} from "../../../hooks";
 import {
   createHuntingLimits,
   type HuntingLimits,
@@ -30,7 +35,7 @@ const HuntingRangeView = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const { profile, input, trajectoryInput, boreAngleRad } = setup;
   const { projectile } = profile.load;
   const distanceUnit = input.distance.unit;
-  const unitSystem = usePreference("unitSystem");
+  const units = useDisplayUnits();
   const { huntingLimits } = usePreference("solverTools");
   const updatePreferences = useSolverToolsUpdate();
   const rows = useMemo(
@@ -38,7 +43,7 @@ const HuntingRangeView = ({ setup }: { setup: SolverSetup }): ReactElement => {
     [trajectoryInput, boreAngleRad],
   );
 
-  const limits = huntingLimits[projectile] ?? createHuntingLimits(unitSystem);
+  const limits = huntingLimits[projectile] ?? createHuntingLimits(units);
   const { errors, ...thresholds } = parseHuntingLimits(limits);
   const range = findHuntingRange(rows, thresholds);
 

@@ -4,13 +4,8 @@ import { View } from "react-native";
 
 import type { OptimalZero } from "../../../ballistics";
 import { KeyValueRow, SectionHeader } from "../../../components";
-import {
-  convertQuantity,
-  convertValue,
-  type DistanceUnit,
-  formatDecimal,
-  formatQuantity,
-} from "../../../units";
+import { convertQuantity, convertValue, formatDecimal, formatQuantity } from "../../../units";
+import type { DistanceUnit } from "../../../units/unitSystem";
 import type { Zero } from "../../../validation";
 import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
 

@@ -9,7 +9,7 @@ import {
   type TrajectoryRow,
 } from "../../../ballistics";
 import { KeyValueRow, SectionHeader } from "../../../components";
-import { type SolverSetup, useDisplayUnits, usePreference } from "../../../hooks";
+import { type SolverSetup, useDisplayUnits } from "../../../hooks";
 import {
   convertValue,
   formatDecimal,
@@ -18,7 +18,6 @@ import {
   formatQuantity,
   type Unit,
 } from "../../../units";
-import { ALTITUDE_RULE, getDefaultUnit } from "../../../validation";
 
 const formatWholeUnits = (value: number, sourceUnit: Unit, unit: Unit): string =>
   formatQuantity({ text: formatDecimal(convertValue(value, sourceUnit, unit), 0), unit });
@@ -28,7 +27,7 @@ type Props = { setup: SolverSetup; row: TrajectoryRow };
 export const FlightSection = ({ setup, row }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
-  const altitudeUnit = getDefaultUnit(ALTITUDE_RULE, usePreference("unitSystem"));
+  const altitudeUnit = useDisplayUnits().altitude;
   const { input, trajectoryInput, boreAngleRad } = setup;
   const apex = findApex(trajectoryInput, boreAngleRad, row.distanceM);
 

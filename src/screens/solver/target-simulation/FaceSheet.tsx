@@ -40,7 +40,7 @@ export const FaceSheet = ({
 }: FaceProps & { onClose: () => void }): ReactElement => {
   const { t } = useTranslation();
   const { updateDraft } = useSolverDraft();
-  const sizeUnit = useDisplayUnits().groupSize;
+  const sizeUnit = useDisplayUnits().length;
 
   const applyFaceDistance = (): void => {
     updateDraft({ distance: face.distance });

@@ -1,8 +1,8 @@
 import { createLoadTest } from "../../../../test/factories/loadTest";
-import { DISPLAY_UNITS } from "../../../units";
+import { getDisplayUnits } from "../../../units/unitSystem";
 import { formatChargeFigures } from "./chargeFigures";
 
-const formatShots = (shots, units = DISPLAY_UNITS.metric) => {
+const formatShots = (shots, units = getDisplayUnits({ unitSystem: "metric" })) => {
   const { test, charges } = createLoadTest({ charges: [{ shots }] });
   return formatChargeFigures(charges[0], test.distance, units);
 };
@@ -53,15 +53,16 @@ it.each([
     charges: [{ shots: Array(5).fill(shot) }],
   });
 
-  expect(formatChargeFigures(charges[0], test.distance, DISPLAY_UNITS.metric).velocities).toBe(
-    expected,
-  );
+  expect(
+    formatChargeFigures(charges[0], test.distance, getDisplayUnits({ unitSystem: "metric" }))
+      .velocities,
+  ).toBe(expected);
 });
 
 it("converts to imperial units", () => {
   const shots = [{ velocity: 304.8, impact: [0, 0] }, { impact: [0, -25.4] }];
 
-  expect(formatShots(shots, DISPLAY_UNITS.imperial)).toMatchObject({
+  expect(formatShots(shots, getDisplayUnits({ unitSystem: "imperial" }))).toMatchObject({
     average: "1000",
     groupSize: "1.00",
     centre: "0.00 D0.50",

@@ -2,12 +2,12 @@ import { range } from "d3-array";
 
 import { i18n } from "../../../i18n";
 import {
-  type DisplayUnits,
   formatTargetAngle,
   formatTargetLength,
   formatVelocityFigure,
   type Quantity,
 } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import type { ChargeResult } from "../../../validation";
 import { findGroupCentre, measureGroup } from "../../../analytics/load-development/measureGroup";
 import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
@@ -20,20 +20,20 @@ import { formatImpactPosition } from "./formatImpactPosition";
 
 const VELOCITIES_PER_LINE = 3;
 
-const getFigureUnits = ({ velocity, groupSize }: DisplayUnits) => ({
+const getFigureUnits = ({ velocity, length }: DisplayUnits) => ({
   weight: "gr",
   number: "",
   velocities: velocity,
   average: velocity,
   standardDeviation: velocity,
   extremeSpread: velocity,
-  groupSize,
+  groupSize: length,
   groupMoa: "MOA",
   groupMil: "MIL",
-  verticalSpread: groupSize,
-  meanRadius: groupSize,
-  centre: groupSize,
-  height: groupSize,
+  verticalSpread: length,
+  meanRadius: length,
+  centre: length,
+  height: length,
 });
 
 export type ChargeFigureName = keyof ReturnType<typeof getFigureUnits>;
@@ -69,12 +69,12 @@ export const formatChargeFigures = (
     average: formatVelocityFigure(velocity.meanMps, units.velocity),
     standardDeviation: formatVelocityFigure(velocity.standardDeviationMps, units.velocity, 1),
     extremeSpread: formatVelocityFigure(velocity.extremeSpreadMps, units.velocity),
-    groupSize: formatTargetLength(group.groupSizeMm, units.groupSize),
+    groupSize: formatTargetLength(group.groupSizeMm, units.length),
     groupMoa: formatTargetAngle(group.groupSizeMm, distance, "MOA"),
     groupMil: formatTargetAngle(group.groupSizeMm, distance, "MIL"),
-    verticalSpread: formatTargetLength(group.verticalSpreadMm, units.groupSize),
-    meanRadius: formatTargetLength(group.meanRadiusMm, units.groupSize),
-    centre: formatImpactPosition(findGroupCentre(impacts), units.groupSize),
-    height: formatTargetLength(group.centreYMm, units.groupSize),
+    verticalSpread: formatTargetLength(group.verticalSpreadMm, units.length),
+    meanRadius: formatTargetLength(group.meanRadiusMm, units.length),
+    centre: formatImpactPosition(findGroupCentre(impacts), units.length),
+    height: formatTargetLength(group.centreYMm, units.length),
   };
 };

@@ -1,10 +1,6 @@
 import { i18n } from "../../../i18n";
-import {
-  type DisplayUnits,
-  formatTargetLength,
-  formatVelocityFigure,
-  NO_VALUE,
-} from "../../../units";
+import { formatTargetLength, formatVelocityFigure, NO_VALUE } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import type { ChargeResult } from "../../../validation";
 import {
   estimateMeanRadius,
@@ -41,8 +37,8 @@ export const createIntervalTable = (
       getChargeFigureHeading("weight", units),
       getChargeFigureHeading("standardDeviation", units),
       { title: intervalTitle, unit: units.velocity },
-      { title: i18n.t("statistics.meanRadius"), unit: units.groupSize },
-      { title: intervalTitle, unit: units.groupSize },
+      { title: i18n.t("statistics.meanRadius"), unit: units.length },
+      { title: intervalTitle, unit: units.length },
     ],
     rows: charges.flatMap((charge) => {
       const deviation = estimateStandardDeviation(listVelocitiesMps(charge.shots));
@@ -54,7 +50,7 @@ export const createIntervalTable = (
         ...formatEstimate(deviation, (valueMps) =>
           formatVelocityFigure(valueMps, units.velocity, 1),
         ),
-        ...formatEstimate(meanRadius, (valueMm) => formatTargetLength(valueMm, units.groupSize)),
+        ...formatEstimate(meanRadius, (valueMm) => formatTargetLength(valueMm, units.length)),
       ];
       return { chargeId: charge.id, cells, isInNode: nodeCharges.includes(charge) };
     }),

@@ -3,7 +3,7 @@ import { range } from "d3-array";
 import { MATCH_LOAD, MATCH_RIFLE } from "../../../../dev/sample-data/sampleRifles";
 import { createTestDatabase } from "../../../../test/factories/database";
 import { createChargesAtHeights, createLoadTest } from "../../../../test/factories/loadTest";
-import { DISPLAY_UNITS } from "../../../units";
+import { getDisplayUnits } from "../../../units/unitSystem";
 import { getPhotoUri } from "../../storage";
 import { createLoadTestReport } from "./createLoadTestReport";
 
@@ -13,7 +13,11 @@ const createReportHtml = async (options, storedPhotoNames = []) => {
     database.services.fileSystem.writeBase64(getPhotoUri(database, photoName), "AAAA");
   }
   const records = { ...createLoadTest(options), rifle: MATCH_RIFLE, load: MATCH_LOAD };
-  const { body } = await createLoadTestReport(database, records, DISPLAY_UNITS.metric);
+  const { body } = await createLoadTestReport(
+    database,
+    records,
+    getDisplayUnits({ unitSystem: "metric" }),
+  );
   return body.markup;
 };
 

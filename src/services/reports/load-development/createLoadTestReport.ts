@@ -1,6 +1,7 @@
 import type { LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import { type DisplayUnits, joinSummary } from "../../../units";
+import { joinSummary } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import type { Database } from "../../storage";
 import { html } from "../html";
 import { A4_PAGE_LAYOUT, type ReportDocument } from "../renderDocument";

@@ -1,5 +1,6 @@
 import { i18n } from "../../../i18n";
-import { type DisplayUnits, formatDay, formatQuantity, formatTargetLength } from "../../../units";
+import { formatDay, formatQuantity, formatTargetLength } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import type { ChargeResult, LoadTest } from "../../../validation";
 import { assessCentreMovement } from "../../../analytics/statistics";
 import {
@@ -26,9 +27,9 @@ export const describeUnreadableCharges = (charges: readonly ChargeResult[]): str
 export const describeNode = (charges: readonly ChargeResult[], units: DisplayUnits): string => {
   const node = findNode(charges);
   if (node) {
-    const text = formatTargetLength(node.centreShiftMm, units.groupSize);
+    const text = formatTargetLength(node.centreShiftMm, units.length);
     return i18n.t("loadDevelopment.node.shift", {
-      shift: formatQuantity({ text, unit: units.groupSize }),
+      shift: formatQuantity({ text, unit: units.length }),
     });
   }
 

@@ -2,14 +2,14 @@ import { i18n } from "../../../i18n";
 import {
   convertValue,
   type CorrectionAxis,
-  type DisplayUnits,
   formatDecimal,
   getCorrectionDirection,
   NO_VALUE,
 } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import type { Impact } from "../../../validation";
 
-type SizeUnit = DisplayUnits["groupSize"];
+type SizeUnit = DisplayUnits["length"];
 
 const OFFSET_FRACTION_DIGITS: Record<SizeUnit, number> = { mm: 0, in: 2 };
 

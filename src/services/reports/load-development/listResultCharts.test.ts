@@ -1,8 +1,8 @@
 import { createChargesAtHeights, createLoadTest } from "../../../../test/factories/loadTest";
-import { DISPLAY_UNITS } from "../../../units";
+import { getDisplayUnits } from "../../../units/unitSystem";
 import { listResultCharts } from "./listResultCharts";
 
-const listCharts = (charges, units = DISPLAY_UNITS.metric) =>
+const listCharts = (charges, units = getDisplayUnits({ unitSystem: "metric" })) =>
   listResultCharts(createLoadTest({ charges }).charges, units);
 
 it.each([
@@ -18,7 +18,10 @@ it.each([
 });
 
 it("plots the charges that have a value, in the display unit", () => {
-  const [chart] = listCharts(createChargesAtHeights([0, undefined, 50.8]), DISPLAY_UNITS.imperial);
+  const [chart] = listCharts(
+    createChargesAtHeights([0, undefined, 50.8]),
+    getDisplayUnits({ unitSystem: "imperial" }),
+  );
 
   expect(chart.series[0].points).toEqual([
     { x: 41, y: 0 },
@@ -29,7 +32,7 @@ it("plots the charges that have a value, in the display unit", () => {
 it("ends the charge axis at the last charge with a shot", () => {
   const { charges } = createLoadTest({ charges: [{}, { shots: [{ velocity: 800 }] }, {}, {}] });
 
-  const [chart] = listResultCharts(charges, DISPLAY_UNITS.metric);
+  const [chart] = listResultCharts(charges, getDisplayUnits({ unitSystem: "metric" }));
 
   expect(chart.axes.xTickValues).toEqual([41, 41.3]);
 });

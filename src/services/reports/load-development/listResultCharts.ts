@@ -1,5 +1,6 @@
 import { i18n } from "../../../i18n";
-import { convertValue, type DisplayUnits, type Unit } from "../../../units";
+import { convertValue, type Unit } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import { type ChargeResult, getWeightGr } from "../../../validation";
 import { hasEnteredShot } from "../../../analytics/load-development/charges";
 import { findNode } from "../../../analytics/load-development/findNode";
@@ -48,7 +49,7 @@ export const listResultCharts = (
   const nodeBand = findNodeBand(charges);
 
   return CHART_DEFINITIONS.map(({ name, sourceUnit, figures }): ResultChart => {
-    const unit = sourceUnit === "mm" ? units.groupSize : units.velocity;
+    const unit = sourceUnit === "mm" ? units.length : units.velocity;
     return {
       title: i18n.t(`loadDevelopment.charts.titles.${name}`),
       unit,

@@ -1,6 +1,7 @@
 import { findNode, type LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import { type DisplayUnits, joinSummary } from "../../../units";
+import { joinSummary } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import { html, type HtmlFragment } from "../html";
 import { formatChargeFigures, getChargeFigureHeading } from "./chargeFigures";
 import { listChargeTableNotes } from "./describeResult";

@@ -1,5 +1,5 @@
 import { i18n } from "../../../i18n";
-import type { DisplayUnits } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import type { ChargeResult } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
 import { createIntervalTable } from "./createIntervalTable";

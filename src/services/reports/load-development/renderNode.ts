@@ -1,6 +1,7 @@
 import { findNode } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import { type DisplayUnits, formatQuantity } from "../../../units";
+import { formatQuantity } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import type { ChargeResult } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
 import { describeNode, describeNodeEvidence, describePressureLimit } from "./describeResult";

@@ -2,12 +2,8 @@ import { range } from "d3-array";
 
 import { getShotVelocityMps, type LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import {
-  type DisplayUnits,
-  formatQuantity,
-  formatVelocityFigure,
-  joinSummary,
-} from "../../../units";
+import { formatQuantity, formatVelocityFigure, joinSummary } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
 import type { Shot } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
 import { formatImpactPosition } from "./formatImpactPosition";
@@ -18,7 +14,7 @@ const renderShotCell = (shot: Shot, units: DisplayUnits): HtmlFragment => {
     formatVelocityFigure(getShotVelocityMps(shot), units.velocity),
     shot.isFlyer && i18n.t("loadDevelopment.flyer"),
   ]);
-  const position = shot.impact && formatImpactPosition(shot.impact, units.groupSize);
+  const position = shot.impact && formatImpactPosition(shot.impact, units.length);
   return html`<td>${velocityText}<small>${position}</small></td>`;
 };
 
@@ -28,7 +24,7 @@ export const renderShotTable = (
 ): HtmlFragment => {
   const legend = i18n.t("loadDevelopment.report.shotsLegend", {
     velocity: units.velocity,
-    size: units.groupSize,
+    size: units.length,
   });
   const headings = range(test.shotsPerCharge).map(
     (index) => html`<th>${i18n.t("loadDevelopment.shotNumber", { number: index + 1 })}</th>`,

@@ -2,13 +2,13 @@ import * as fc from "fast-check";
 
 import { MATCH_LOAD, MATCH_RIFLE, PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
 import { findBoreAngleRad, findFlightLimits } from "../../../ballistics";
-import { DISPLAY_UNITS } from "../../../units";
+import { getDisplayUnits } from "../../../units/unitSystem";
 import { createSolverDraft, createTrajectoryInput, parseSolverDraft } from "../../../validation";
 import { createRangeCard } from "./createRangeCard";
 
 const createCard = (tableRange, { load = MATCH_LOAD, unitSystem = "metric", corrections } = {}) => {
   const profile = { rifle: MATCH_RIFLE, load, zero: load.zero };
-  const { input } = parseSolverDraft(createSolverDraft(unitSystem));
+  const { input } = parseSolverDraft(createSolverDraft({ unitSystem }));
   const trajectoryInput = { ...createTrajectoryInput(profile, input), ...corrections };
   const boreAngleRad = findBoreAngleRad(trajectoryInput);
 
@@ -18,7 +18,7 @@ const createCard = (tableRange, { load = MATCH_LOAD, unitSystem = "metric", corr
     {
       ...tableRange,
       correctionUnit: "MIL",
-      units: DISPLAY_UNITS[unitSystem],
+      units: getDisplayUnits({ unitSystem }),
     },
   );
 };

@@ -4,13 +4,12 @@ import { i18n } from "../../../i18n";
 import {
   convertValue,
   type CorrectionUnit,
-  type DisplayUnits,
-  type DistanceUnit,
   formatCorrection,
   formatDistance,
   formatQuantity,
   joinSummary,
 } from "../../../units";
+import type { DisplayUnits, DistanceUnit } from "../../../units/unitSystem";
 import type { SolverInput, TableRange } from "../../../validation";
 import { describeIncludedCorrections } from "./describeCorrections";
 import { describeLoad } from "./describeLoad";

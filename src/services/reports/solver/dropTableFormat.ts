@@ -3,13 +3,12 @@ import { i18n } from "../../../i18n";
 import {
   convertValue,
   type CorrectionUnit,
-  type DisplayUnits,
-  type DistanceUnit,
   formatDecimal,
   formatDirectedCorrection,
   formatEnergy,
   formatTrimmedDecimal,
 } from "../../../units";
+import type { DisplayUnits, DistanceUnit } from "../../../units/unitSystem";
 import type { Rifle } from "../../../validation";
 import { calculateCorrections } from "../../../analytics/solver/calculateCorrections";
 
