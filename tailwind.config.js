@@ -21,9 +21,10 @@ module.exports = {
     // On phones, NativeWind's preset extends `mono`, which only another extension overrides.
     extend: { fontFamily: FONT_FAMILIES },
     fontSize: {
-      readout: ["72px", "72px"],
+      readout: ["50px", "60px"],
       title: ["34px", "38px"],
-      value: ["32px", "34px"],
+      subtitle: ["32px", "34px"],
+      value: ["22px", "30px"],
       heading: ["22px", "24px"],
       label: ["18px", "20px"],
       field: ["17px", "24px"],

@@ -67,6 +67,9 @@ defineScreenshots("backup recovery", { data: "sample" }, async (page, capture) =
 
 /** Replaces the stored text of each key that matches `keyPattern`, and reloads. */
 const replaceStoredText = async (page, keyPattern, textPattern, replacement) => {
+  const appUrl = page.url();
+  // Leaving the app updates its snapshot, which would repair the damage.
+  await page.goto("/metadata.json");
   await page.evaluate(
     (options) => {
       for (const [key, text] of Object.entries(sessionStorage)) {
@@ -76,7 +79,7 @@ const replaceStoredText = async (page, keyPattern, textPattern, replacement) => 
     },
     { keyPattern, textPattern, replacement },
   );
-  await page.reload();
+  await page.goto(appUrl);
   await page.getByRole("heading").first().waitFor();
 };
 

@@ -4,6 +4,7 @@ export * from "./button/Button";
 export * from "./button/IconButton";
 export * from "./button/PrimaryAction";
 export * from "./card/Card";
+export * from "./collapsible-section/CollapsibleSection";
 export * from "./count-comparison/CountComparison";
 export * from "./delete-record-button/DeleteRecordButton";
 export * from "./delete-record-button/describeDeletion";

@@ -137,7 +137,7 @@ describe("unreadable records", () => {
 
     await renderApp({ services: database.services });
 
-    expect(screen.getByText(/came back from the safety copy.*Rifles: 1/s)).toBeVisible();
+    expect(screen.getByText(/^Rifles: 1.*came back from the safety copy/s)).toBeVisible();
     await pressButton("OK");
     expect(screen.getByRole("button", { name: /^Selected load/ })).toBeVisible();
   });

@@ -8,9 +8,13 @@ const BORDER_CLASSES = {
   danger: "border-danger",
 } as const;
 
+const VARIANT_CLASSES = { box: "border-2 bg-surface p-3", hairline: "border-b py-2" } as const;
+
 type Props = {
   children: ReactNode;
   tone?: keyof typeof BORDER_CLASSES;
+  /** `hairline` is for the rows of a secondary list, in a parent without a gap. */
+  variant?: "box" | "hairline";
   /** Makes the whole card a button. */
   onPress?: () => void;
   accessibilityLabel?: string;
@@ -22,12 +26,13 @@ type Props = {
 export const Card = ({
   children,
   tone = "border",
+  variant = "box",
   onPress,
   accessibilityLabel,
   isSelected,
   className = "",
 }: Props): ReactElement => {
-  const cardClass = `border-2 bg-surface p-3 ${BORDER_CLASSES[tone]} ${className}`;
+  const cardClass = `${VARIANT_CLASSES[variant]} ${BORDER_CLASSES[tone]} ${className}`;
   if (!onPress) return <View className={cardClass}>{children}</View>;
 
   return (

@@ -15,6 +15,7 @@ type Props = {
   /** A muted line. */
   detail?: string;
   onPress: () => void;
+  variant?: "box" | "hairline";
   leading?: ReactNode;
   /** Beside the title, or under it if both do not fit. */
   badge?: ReactNode;
@@ -30,6 +31,7 @@ export const ListRow = ({
   subtitle,
   detail,
   onPress,
+  variant,
   leading,
   badge,
   trailingIcon = ChevronRight,
@@ -38,6 +40,7 @@ export const ListRow = ({
   children,
 }: Props): ReactElement => (
   <Card
+    variant={variant}
     onPress={onPress}
     accessibilityLabel={accessibilityLabel ?? [title, subtitle, detail].filter(Boolean).join(", ")}
     isSelected={isSelected}

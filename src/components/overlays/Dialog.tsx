@@ -31,7 +31,7 @@ export const Dialog = ({
         className={`mx-5 my-auto max-h-[80%] gap-3 border-2 bg-surface p-5 ${isDestructive ? "border-danger" : "border-accent"}`}
       >
         {icon && <Icon icon={icon} tone={tone} size={32} />}
-        <Text role="heading" variant="value" tone={tone}>
+        <Text role="heading" variant="subtitle" tone={tone}>
           {title}
         </Text>
         <ScrollView className="grow-0">

@@ -35,7 +35,7 @@ const SheetPanel = ({ title, onClose, children }: Props): ReactElement => {
           <View className="flex-row items-center gap-3 px-4 py-3">
             <Text
               role="heading"
-              variant="value"
+              variant="subtitle"
               tone="accent"
               maxFontSizeMultiplier={1}
               className="flex-1 uppercase"

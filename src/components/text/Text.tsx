@@ -4,9 +4,10 @@ import { Text as NativeText, type TextProps } from "react-native";
 import { type ColorToken, MAXIMUM_FONT_SCALE } from "../../theme";
 
 const VARIANT_CLASSES = {
-  readout: "font-display text-readout",
+  readout: "font-mono-bold text-readout",
   title: "font-display text-title",
-  value: "font-display text-value",
+  subtitle: "font-display text-subtitle",
+  value: "font-mono-bold text-value",
   heading: "font-display text-heading uppercase",
   label: "font-display text-label uppercase",
   strong: "font-mono-bold text-table",

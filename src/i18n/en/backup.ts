@@ -124,7 +124,7 @@ export const backup = {
   repair: {
     title: "Damaged data restored",
     message:
-      "These came back from the safety copy of {{date}}. Check them for changes you made since.\n\n{{list}}",
+      "{{list}}\n\nThese came back from the safety copy of {{date}}. Check them for changes you made since.",
     confirm: "OK",
   },
   newerData: {

@@ -7,7 +7,7 @@ export const backupArticles = {
     sections: [
       {
         heading: "Export",
-        body: "Export writes one file with all your records, photos and settings, then opens the share sheet. Save it off this phone: on a computer, a memory stick or a drive you trust. Boreline can't tell whether you saved it, so check that it arrived.\n\nThe file isn't encrypted. Anyone who has it can read your notes and locations. PDF reports aren't in it; make them again from each test.",
+        body: "Export writes one file with all your records, photos and settings, and saves it in a folder that you choose. Choose one off this phone, such as a drive you trust or a memory stick, or copy the file there afterwards. Share instead sends it to another app; Boreline can't tell whether it arrived, so that doesn't count as an export. The More tab shows a badge when changes older than 30 days are in no export.\n\nThe file isn't encrypted. Anyone who has it can read your notes and locations. PDF reports aren't in it; make them again from each test.",
       },
       {
         heading: "Import",
@@ -19,11 +19,11 @@ export const backupArticles = {
       },
       {
         heading: "The safety copy",
-        body: "When you leave the app after a change, Boreline copies your records to a second spot on this phone. If it ever opens with data missing, it offers to restore that copy. The copy is lost with the phone, so it doesn't replace an export.",
+        body: "When you leave the app after a change, Boreline copies your records to a second spot on this phone. A damaged record comes back from that copy by itself, and Boreline tells you. If it ever opens with much of your data missing, it offers to restore it. The copy is lost with the phone, so it doesn't replace an export.",
       },
       {
         heading: "Records that can't be read",
-        body: "A damaged record is hidden, with everything that belongs to it, and Boreline tells you. It stays on the phone but is left out of exports. Import an earlier backup to get it back, or delete it on the Backup screen.",
+        body: "A damaged record that the safety copy doesn't have is hidden, with everything that belongs to it, and Boreline tells you. It stays on the phone but is left out of exports. Import an earlier backup to get it back, or delete it on the Backup screen.",
       },
       {
         heading: "Deleting everything",

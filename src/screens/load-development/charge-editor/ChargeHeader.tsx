@@ -9,7 +9,7 @@ import { ChargeProgressBar } from "../shared/ChargeProgressBar";
 import { DistanceShot } from "../shared/DistanceShot";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 
-const WEIGHT_STYLE: TextStyle = { fontSize: 48, lineHeight: 48 };
+const WEIGHT_STYLE: TextStyle = { fontSize: 34, lineHeight: 48 };
 
 export const ChargeHeader = ({ test, charges, charge }: ChargeEditorProps): ReactElement => {
   const { t } = useTranslation();

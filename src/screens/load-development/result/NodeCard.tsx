@@ -14,7 +14,7 @@ import {
 import { formatQuantity } from "../../../units";
 
 /** The longest range, "100.25–100.75", fits the narrowest screen at this size. */
-const RANGE_STYLE: TextStyle = { fontSize: 48, lineHeight: 50 };
+const RANGE_STYLE: TextStyle = { fontSize: 32, lineHeight: 44 };
 
 export const NodeCard = ({ test, charges }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();

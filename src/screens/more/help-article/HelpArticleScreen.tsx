@@ -25,7 +25,7 @@ export const HelpArticleScreen = ({ route }: ScreenProps<"HelpArticle">): ReactE
   return (
     <Screen title={t("common.help")} helpArticleId={null}>
       <Card tone="accent" className="gap-1">
-        <Text role="heading" variant="value" tone="accent">
+        <Text role="heading" variant="subtitle" tone="accent">
           {title}
         </Text>
         <HighlightedText tone="muted" text={summary} terms={matchedTerms} />

@@ -19,7 +19,7 @@ import {
 } from "../../../units";
 
 const ARROWS = { up: ArrowUp, down: ArrowDown, left: ArrowLeft, right: ArrowRight };
-const MAXIMUM_FONT_SIZE = 72;
+const MAXIMUM_FONT_SIZE = 50;
 const ARROW_SIZE = 30;
 const UNIT_WIDTH = 30;
 
@@ -52,7 +52,7 @@ export const CorrectionReadout = ({ axis, correction, characterCount }: Props): 
   );
 
   const characterWidth = (width - ARROW_SIZE - UNIT_WIDTH) / characterCount;
-  const fontSize = Math.min(MAXIMUM_FONT_SIZE, characterWidth / CHARACTER_WIDTH_RATIOS.display);
+  const fontSize = Math.min(MAXIMUM_FONT_SIZE, characterWidth / CHARACTER_WIDTH_RATIOS.mono);
 
   return (
     <View

@@ -37,7 +37,7 @@ export const DistanceCard = ({ projectile }: Props): ReactElement => {
         </Text>
         <ThemedTextInput
           aria-label={label}
-          className="h-12 flex-1 p-0 text-right font-display text-[44px] text-accent"
+          className="h-12 flex-1 p-0 text-right font-mono-bold text-[30px] text-accent"
           keyboardType="decimal-pad"
           selectTextOnFocus
           allowFontScaling={false}

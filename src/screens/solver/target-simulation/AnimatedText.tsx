@@ -11,7 +11,7 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 const styles = StyleSheet.create({
   input: { width: "100%", padding: 0, includeFontPadding: false },
-  value: { fontFamily: FONT_FAMILIES.display, fontSize: 32 },
+  value: { fontFamily: FONT_FAMILIES["mono-bold"], fontSize: 22 },
   caption: { fontFamily: FONT_FAMILIES.mono, fontSize: 12 },
 });
 
