@@ -6,7 +6,7 @@ import { createMemoryKeyValueStore } from "../../dev/fakes/memoryKeyValueStore";
 import { MATCH_LOAD, MATCH_RIFLE } from "../../dev/sample-data/sampleRifles";
 import { createLoadTestReport, renderDocument } from "../../src/services/reports";
 import { Database, getPhotoUri } from "../../src/services/storage";
-import { DISPLAY_UNITS } from "../../src/units";
+import { getDisplayUnits, UNIT_SYSTEMS } from "../../src/units";
 import { getDisplayUnits } from "../../src/units/unitSystem";
 import { createLoadTest } from "../../test/factories/loadTest";
 import { test } from "../fixtures";
@@ -39,7 +39,10 @@ const TEST_OPTIONS = {
   },
 };
 
-for (const [type, unitSystem] of cross(Object.keys(TEST_OPTIONS), Object.keys(DISPLAY_UNITS))) {
+for (const [type, unitSystem] of cross(
+  Object.keys(TEST_OPTIONS),
+  Object.keys(getDisplayUnits, UNIT_SYSTEMS),
+)) {
   test(`load test report ${type} ${unitSystem}`, async ({ page }) => {
     const fileSystem = createFakeFileSystem();
     const database = new Database({ fileSystem, keyValueStore: createMemoryKeyValueStore() });
