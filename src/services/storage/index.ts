@@ -14,6 +14,7 @@ export * from "./operations/loadOperations";
 export * from "./operations/loadTestOperations";
 export * from "./operations/logOperations";
 export * from "./operations/rifleOperations";
+export * from "./operations/truingOperations";
 export * from "./recordCounts";
 export * from "./recordFiles";
 export * from "./saveRecords";

@@ -14,6 +14,8 @@ import {
   PROJECTILE_WEIGHT_RULE,
   VELOCITY_RULE,
 } from "./rules";
+import { tableSettingsSchema } from "./tableSettings";
+import { bcTruingSchema, removeOutdatedTruing, velocityTruingSchema } from "./truing";
 
 export type ProjectileType = (typeof PROJECTILE_TYPES)[number];
 
@@ -43,6 +45,11 @@ export const loadSchema = z
     powderSensitivity: createQuantitySchema(POWDER_SENSITIVITY_RULE).optional(),
     /** The temperature at which `muzzleVelocity` was measured. */
     powderTemperature: createQuantitySchema(TEMPERATURE_RULE).optional(),
+    /** Present while `muzzleVelocity` is a trued value. */
+    velocityTruing: velocityTruingSchema.optional(),
+    /** Present while the BC in use is a trued value. */
+    bcTruing: bcTruingSchema.optional(),
+    tableSettings: tableSettingsSchema.optional(),
   })
   .refine((load) => !load.powderSensitivity || load.powderTemperature, {
     path: ["powderTemperature"],
@@ -51,7 +58,8 @@ export const loadSchema = z
   .refine((load) => listActiveBcBands(load).length > 0, {
     path: ["bc"],
     error: "expected a BC that applies to the projectile type",
-  });
+  })
+  .overwrite((load) => removeOutdatedTruing(load, listActiveBcBands(load)));
 
 export type Load = z.infer<typeof loadSchema>;
 

@@ -16,6 +16,12 @@ export const reticleSchema = z.object({
   focalPlane: z.enum(FOCAL_PLANES),
   /** Where the marks of a second focal plane reticle subtend their nominal angle. */
   calibratedMagnification: createDecimalSchema(MAGNIFICATION_RULE).optional(),
+  /** The power that the scope is set to. Absent until the user changes it. */
+  magnification: z
+    .number()
+    .min(MAGNIFICATION_RULE.minimum)
+    .max(MAGNIFICATION_RULE.maximum)
+    .optional(),
 });
 
 export type Reticle = z.infer<typeof reticleSchema>;

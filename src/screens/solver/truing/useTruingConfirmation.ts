@@ -11,7 +11,7 @@ import { formatTruingValue } from "./formatTruingValue";
 type ConfirmTruing = (truedLoad: Load, parameter: TruingParameter) => Promise<void>;
 
 export const useTruingConfirmation = (
-  { load, zero }: Profile,
+  { load }: Profile,
   hasUnsavedChanges: boolean,
 ): ConfirmTruing => {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export const useTruingConfirmation = (
       message: t("solver.truing.applyMessage", values),
       confirmLabel: t("solver.truing.confirm"),
     });
-    if (!isConfirmed || !runWrite((database) => saveTruedLoad(database, truedLoad, zero))) return;
+    if (!isConfirmed || !runWrite((database) => saveTruedLoad(database, truedLoad))) return;
 
     showToast(t("solver.truing.applied", values));
     releaseGuard();

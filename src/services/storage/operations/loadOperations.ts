@@ -7,7 +7,7 @@ import { saveRecord, saveRecords } from "../saveRecords";
 const serialiseZeroValues = (zero: Zero): string => JSON.stringify(zeroValuesSchema.parse(zero));
 
 /** Makes `values` the last zero of `load`. Values equal to the last zero's add no record. */
-const saveZero = (database: Database, load: Load, values: LoadValues["zero"]): void => {
+export const saveZero = (database: Database, load: Load, values: LoadValues["zero"]): void => {
   const { bc, pelletBc, bcBands, bulletLength } = load;
   const zero: Zero = {
     ...values,
@@ -39,19 +39,14 @@ export const selectLoad = (database: Database, loadId: string): void =>
 /** Saves a load with its zero and selects it. */
 export const saveLoad = defineTransaction(
   (database, identity: Pick<Load, "id" | "rifleId">, { zero, ...loadValues }: LoadValues): void => {
-    const load = { ...loadValues, ...identity };
+    const { velocityTruing, bcTruing, tableSettings } =
+      database.getRecords("loads").get(identity.id) ?? {};
+    const load = { velocityTruing, bcTruing, tableSettings, ...loadValues, ...identity };
     saveRecord(database, "loads", load);
     saveZero(database, load, zero);
     selectLoad(database, load.id);
   },
 );
-
-/** Saves a trued load. A changed BC adds a zero with the distance, height and air of `lastZero`. */
-export const saveTruedLoad = defineTransaction((database, load: Load, lastZero: Zero): void => {
-  saveRecord(database, "loads", load);
-  saveZero(database, load, lastZero);
-  selectLoad(database, load.id);
-});
 
 /** Copies a load with its last zero and returns the id of the copy. */
 export const duplicateLoad = defineTransaction(
