@@ -2,14 +2,9 @@ import type { ReactElement } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import {
-  type Coordinates,
-  LATITUDE_RULE,
-  LONGITUDE_RULE,
-  splitCoordinatePair,
-} from "../../validation";
+import { type Coordinates, splitCoordinatePair } from "../../validation";
 import { FieldRow } from "../fields/FieldRow";
-import { NumberField } from "../fields/NumberField";
+import { TextField } from "../fields/TextField";
 
 export type CoordinatesForm = { coordinates: Coordinates };
 
@@ -35,10 +30,13 @@ const CoordinateField = ({ axis, onEdit }: Props & { axis: keyof Coordinates }):
   };
 
   return (
-    <NumberField
+    <TextField
       {...field}
       label={t(`log.coordinates.${axis}`)}
-      rule={axis === "latitude" ? LATITUDE_RULE : LONGITUDE_RULE}
+      // A number pad has no hemisphere letters. Android shows its text keyboard for this type.
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      selectTextOnFocus
       error={fieldState.error?.message}
       onChange={changeText}
     />

@@ -151,8 +151,8 @@ export const log = {
     latitude: "Latitude",
     longitude: "Longitude",
     none: "No coordinates",
-    hint: "Paste a pair such as 51.3105, -0.6572 into either field. South and west are minus.",
-    notDecimal: "Enter decimal degrees, such as 51.3105, without minutes and seconds.",
+    hint: "Paste a position from a map or GPS into either field. South and west are minus.",
+    unreadableMinutes: `Write both the same way, with N or S and E or W, such as 51°18'38"N 0°39'26"W.`,
     missing: {
       latitude: "Enter the latitude too, or clear the longitude.",
       longitude: "Enter the longitude too, or clear the latitude.",

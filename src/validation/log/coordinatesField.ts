@@ -4,45 +4,26 @@ import { i18n } from "../../i18n";
 import { type FieldResult, isBlank, parseDecimalField } from "../fields";
 import type { Coordinates } from "./coordinates";
 import { LATITUDE_RULE, LONGITUDE_RULE } from "./rules";
+import { hasArcMinutes, splitCoordinatePair } from "./splitCoordinatePair";
 
 export const BLANK_COORDINATES: Coordinates = { latitude: "", longitude: "" };
 
-/** Each pattern captures an unsigned number and the hemisphere letter after it. */
 const AXES = {
-  latitude: { rule: LATITUDE_RULE, hemispherePattern: /^([\d.,]+)\s*([NS])$/i },
-  longitude: { rule: LONGITUDE_RULE, hemispherePattern: /^([\d.,]+)\s*([EW])$/i },
-};
-
-const createPairPattern = (digits: string, separator: string): RegExp => {
-  const coordinate = String.raw`([-−–+]?${digits}°?(?:\s*[NSEW])?)`;
-  return new RegExp(String.raw`^\(?${coordinate}${separator}${coordinate}\)?$`, "i");
-};
-
-/** None matches "51,3105", which is one number, or "51 18.63", which is degrees and minutes. */
-const PAIR_PATTERNS = [
-  createPairPattern(String.raw`\d*\.\d+`, String.raw`[\s,;]+`),
-  createPairPattern(String.raw`\d+,\d+`, String.raw`\s+`),
-  createPairPattern(String.raw`\d+(?:[.,]\d+)?`, String.raw`(?:\s*;\s*|,\s+)`),
-];
-
-/** Splits "51.3105, -0.6572" into the texts of the two fields. Other text gives `undefined`. */
-export const splitCoordinatePair = (text: string): Coordinates | undefined => {
-  const match = PAIR_PATTERNS.map((pattern) => pattern.exec(text.trim())).find(Boolean);
-  return match ? { latitude: match[1], longitude: match[2] } : undefined;
+  latitude: { rule: LATITUDE_RULE, hemispherePattern: /^[NS]|[NS]$/i },
+  longitude: { rule: LONGITUDE_RULE, hemispherePattern: /^[EW]|[EW]$/i },
 };
 
 const parseCoordinate = (text: string, axis: keyof Coordinates): FieldResult<string> => {
   if (isBlank(text)) return { error: i18n.t(`log.coordinates.missing.${axis}`) };
-  if (/°\s*\d/.test(text)) return { error: i18n.t("log.coordinates.notDecimal") };
+  if (hasArcMinutes(text)) return { error: i18n.t("log.coordinates.unreadableMinutes") };
 
   const { rule, hemispherePattern } = AXES[axis];
-  const signedText = text
-    .replace("°", "")
-    .trim()
-    .replace(hemispherePattern, (_match, digits: string, hemisphere: string) =>
-      /[SW]/i.test(hemisphere) ? `-${digits}` : digits,
-    );
-  return parseDecimalField(signedText, rule);
+  const coordinate = text.replace("°", "").trim();
+  const hemisphere = hemispherePattern.exec(coordinate)?.[0];
+  if (!hemisphere) return parseDecimalField(coordinate, rule);
+
+  const sign = /[SW]/i.test(hemisphere) ? "-" : "+";
+  return parseDecimalField(sign + coordinate.replace(hemispherePattern, "").trim(), rule);
 };
 
 /** Both coordinates or neither. A pair that was typed into one field counts as both. */
@@ -51,7 +32,8 @@ export const coordinatesField = z
   .transform((fieldTexts, context): Coordinates | undefined => {
     const filledTexts = Object.values(fieldTexts).filter((text) => !isBlank(text));
     if (filledTexts.length === 0) return undefined;
-    const texts = (filledTexts.length === 1 && splitCoordinatePair(filledTexts[0])) || fieldTexts;
+    const isPair = filledTexts.length === 1 || filledTexts.every(hasArcMinutes);
+    const texts = (isPair && splitCoordinatePair(filledTexts.join(" "))) || fieldTexts;
 
     const parseAxis = (axis: keyof Coordinates): string => {
       const { value, error } = parseCoordinate(texts[axis], axis);

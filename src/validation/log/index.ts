@@ -5,5 +5,6 @@ export * from "./fieldEntryForm";
 export * from "./rules";
 export * from "./sessionForm";
 export * from "./shootingSession";
+export { splitCoordinatePair } from "./splitCoordinatePair";
 export * from "./venue";
 export * from "./venueForm";

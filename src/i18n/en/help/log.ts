@@ -139,7 +139,13 @@ export const logArticles = {
       },
       {
         heading: "Coordinates",
-        body: "Press Use my location while you are there, or paste a pair in decimal degrees from a map app into either field, such as 51.3105, -0.6572 or 51.3105° N, 0.6572° W. Enter both or neither. Boreline shows no map and sends them nowhere.",
+        body: "Press Use my location while you are there, or paste a position from a map app or a GPS into either field. Minutes and seconds need their N, S, E or W. Boreline shows no map and sends them nowhere.",
+        rows: [
+          { label: "Degrees", value: "51.3105, -0.6572" },
+          { label: "Minutes", value: "N 51° 18.630 W 000° 39.432" },
+          { label: "Seconds", value: `51°18'37.8"N 0°39'25.9"W` },
+          { label: "Map link", value: "geo:51.3105,-0.6572" },
+        ],
       },
     ],
   },
