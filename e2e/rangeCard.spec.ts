@@ -23,7 +23,7 @@ const openLongestCard = async (page) => {
   await pressButton(page, "Wind speed unit: mph");
   await fillFields(page, { "Wind speed": "25" });
   await pressButton(page, "Done");
-  await pressButton(page, /^Air/);
+  await pressButton(page, /^Angle:/);
   await fillFields(page, { "Shot angle": "-12.5" });
   await pressButton(page, "Done");
   await pressButton(page, /^Corrections/);

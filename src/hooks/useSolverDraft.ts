@@ -2,12 +2,17 @@ import memoizeOne from "memoize-one";
 
 import type { UnitSettings } from "../units/unitSystem";
 import {
+  clearSupersededPressure,
   convertSolverDraft,
   createSolverDraft,
+  editSolverDraft,
+  isShotAngleExpired,
   type ParsedSolverDraft,
   parseSolverDraft,
+  resetShotAngle,
   type SolverDraft,
 } from "../validation";
+import { useClockValue } from "./useClockValue";
 import { useDatabase, useDatabaseValue } from "./useDatabase";
 
 type SolverDraftAccess = ParsedSolverDraft & {
@@ -15,7 +20,7 @@ type SolverDraftAccess = ParsedSolverDraft & {
   updateDraft: (changes: Partial<SolverDraft>) => void;
 };
 
-const getDisplayedDraft = (
+const getDraftInUnits = (
   storedDraft: SolverDraft | undefined,
   unitSettings: UnitSettings,
 ): SolverDraft =>
@@ -23,8 +28,9 @@ const getDisplayedDraft = (
 
 /** Several cards use the draft, and share one parse of each change. */
 const parseStoredDraft = memoizeOne(
-  (storedDraft: SolverDraft | undefined, unitSettings: UnitSettings) => {
-    const draft = getDisplayedDraft(storedDraft, unitSettings);
+  (storedDraft: SolverDraft | undefined, unitSettings: UnitSettings, isAngleExpired: boolean) => {
+    const currentDraft = clearSupersededPressure(getDraftInUnits(storedDraft, unitSettings));
+    const draft = isAngleExpired ? resetShotAngle(currentDraft) : currentDraft;
     return { draft, ...parseSolverDraft(draft) };
   },
 );
@@ -34,11 +40,14 @@ export const useSolverDraft = (): SolverDraftAccess => {
   const storedDraft = useDatabaseValue(({ store }) => store.getState().solverDraft);
   const unitSettings = useDatabaseValue(({ store }) => store.getState().preferences);
   const database = useDatabase();
+  const isAngleExpired = useClockValue(
+    (currentTimeMs) => storedDraft !== undefined && isShotAngleExpired(storedDraft, currentTimeMs),
+  );
 
   const updateDraft = (changes: Partial<SolverDraft>): void => {
-    const currentDraft = getDisplayedDraft(database.store.getState().solverDraft, unitSettings);
-    database.saveSolverDraft({ ...currentDraft, ...changes });
+    const currentDraft = getDraftInUnits(database.store.getState().solverDraft, unitSettings);
+    database.saveSolverDraft(editSolverDraft(currentDraft, changes, Date.now()));
   };
 
-  return { ...parseStoredDraft(storedDraft, unitSettings), updateDraft };
+  return { ...parseStoredDraft(storedDraft, unitSettings, isAngleExpired), updateDraft };
 };

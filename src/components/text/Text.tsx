@@ -15,6 +15,7 @@ const VARIANT_CLASSES = {
   table: "font-mono text-table",
   body: "font-mono text-body",
   caption: "font-mono text-caption",
+  strongCaption: "font-mono-bold text-caption",
 } as const;
 
 export type Tone = Exclude<ColorToken, "surface" | "border">;

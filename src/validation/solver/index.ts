@@ -1,4 +1,6 @@
+export * from "./conditionAge";
 export * from "./correctionSettings";
+export * from "./editSolverDraft";
 export * from "./faceDiscipline";
 export * from "./huntingLimits";
 export * from "./parseSolverDraft";

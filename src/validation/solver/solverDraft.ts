@@ -34,9 +34,27 @@ export const solverDraftSchema = z.object({
   humidity: createDraftQuantitySchema(HUMIDITY_RULE),
   altitude: createDraftQuantitySchema(ALTITUDE_RULE),
   shotAngle: createDraftQuantitySchema(SHOT_ANGLE_RULE),
+  /** The altitude at which `pressure` was typed. Set when the altitude is next edited. */
+  pressureAltitudeM: z.number().optional(),
+  /** The last converted or measured pressure, which must not be converted from sea level. */
+  knownStationPressure: createDraftQuantitySchema(PRESSURE_RULE).optional(),
+  // The last edit of any field, of the air and of the wind. Schema version 1 has none.
+  editedAt: z.iso.datetime().optional(),
+  airEditedAt: z.iso.datetime().optional(),
+  windEditedAt: z.iso.datetime().optional(),
 });
 
 export type SolverDraft = z.infer<typeof solverDraftSchema>;
+
+/** The fields of each condition that has an age. */
+export const CONDITION_FIELDS = {
+  air: ["temperature", "pressure", "humidity", "altitude"],
+  wind: ["windSpeed", "windDirection"],
+} as const;
+
+export type ConditionName = keyof typeof CONDITION_FIELDS;
+
+export const LEVEL_SHOT_ANGLE: SolverDraft["shotAngle"] = { text: "0", unit: "°" };
 
 /** The air of a fresh install. */
 export const createInitialAirFields = (
@@ -50,6 +68,7 @@ export const createInitialAirFields = (
 
 export const createSolverDraft = ({ unitSystem, unitOverrides }: UnitSettings): SolverDraft => {
   const units = getDisplayUnits({ unitSystem, unitOverrides });
+  const editedAt = new Date().toISOString();
   return {
     unitSystem,
     unitOverrides,
@@ -57,7 +76,10 @@ export const createSolverDraft = ({ unitSystem, unitOverrides }: UnitSettings): 
     windSpeed: createFieldQuantity(WIND_SPEED_RULE, units, "0"),
     windDirection: { text: "90", unit: "°" },
     ...createInitialAirFields(units),
-    shotAngle: { text: "0", unit: "°" },
+    shotAngle: LEVEL_SHOT_ANGLE,
+    editedAt,
+    airEditedAt: editedAt,
+    windEditedAt: editedAt,
   };
 };
 

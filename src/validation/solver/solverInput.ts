@@ -25,7 +25,7 @@ export const solverInputSchema = airConditionsSchema.extend({
   distance: createQuantitySchema(DISTANCE_RULE),
   windSpeed: createQuantitySchema(WIND_SPEED_RULE),
   windDirection: createQuantitySchema(DIRECTION_RULE),
-  altitude: createQuantitySchema(ALTITUDE_RULE),
+  altitude: createQuantitySchema(ALTITUDE_RULE).optional(),
   shotAngle: createQuantitySchema(SHOT_ANGLE_RULE),
 });
 

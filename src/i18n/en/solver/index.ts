@@ -61,20 +61,40 @@ export const solver = {
     hint: "Drag to where the wind comes from. The target is at 12 o'clock.",
   },
   air: {
-    title: "Air · Shot angle",
+    title: "Air",
     temperature: "Temperature",
     humidity: "Humidity",
     altitude: "Altitude",
     shotAngle: "Shot angle",
-    shotAngleHint: "Minus is downhill.",
     pressure: "Station pressure",
-    estimatedPressure: "est. {{pressure}}",
     estimatedHint: "Using {{pressure}}, estimated from the altitude. Type a reading to replace it.",
     typedHint: "The pressure where you stand. Altitude is not applied on top of it.",
-    pressureTooHigh:
-      "{{pressure}} is too high for {{altitude}}. If it came from a weather report, convert it from sea level.",
+    optionalAltitude: "optional",
+    pressureConflicts: {
+      tooHigh:
+        "{{pressure}} is too high for {{altitude}}. If it came from a weather report, convert it from sea level.",
+      tooLow:
+        "{{pressure}} is too low for {{altitude}}. If you measured it here, correct the altitude or keep it without one.",
+    },
     convertPressure: "Convert from sea level",
     useEstimate: "Estimate from altitude",
+    keepPressure: "Keep {{pressure}}",
+  },
+  angle: {
+    title: "Angle",
+    dial: "Shot angle dial",
+    decrease: "Decrease shot angle",
+    increase: "Increase shot angle",
+    reset: "Set level",
+    hint: "Minus is downhill. It returns to level after six hours without solver input.",
+    directions: { level: "level", uphill: "uphill", downhill: "downhill" },
+  },
+  age: {
+    hours: "{{name}} is {{count}} hours old",
+    days_one: "{{name}} is {{count}} day old",
+    days_other: "{{name}} is {{count}} days old",
+    unknown: "{{name}} may be old",
+    confirm: "Still right",
   },
   table: {
     button: "Table",
@@ -116,7 +136,9 @@ export const solver = {
   conditions: {
     wind: "wind {{speed}} from {{direction}}",
     noWind: "no wind",
-    shotAngle: "shot angle {{angle}}",
+    shotAngle: "{{angle}} {{direction}}",
+    highZero: "zero {{height}} high at {{distance}}",
+    lowZero: "zero {{height}} low at {{distance}}",
   },
   shotDetails,
   corrections,

@@ -29,7 +29,7 @@ it("shows the highest point with the elevation dialled", async () => {
 });
 
 it("shows the density altitude of the standard air at 2000 m", async () => {
-  await renderShotDetails({ fields: { temperature: "2", pressure: "794.95" } });
+  await renderShotDetails({ fields: { temperature: "2", pressure: "794.95", altitude: "" } });
 
   expect(screen.getByLabelText("Density altitude: 2000 m")).toBeVisible();
 });

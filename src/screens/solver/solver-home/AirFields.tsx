@@ -3,12 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { FieldRow, QuantityField } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
-import {
-  ALTITUDE_RULE,
-  HUMIDITY_RULE,
-  SHOT_ANGLE_RULE,
-  TEMPERATURE_RULE,
-} from "../../../validation";
+import { ALTITUDE_RULE, HUMIDITY_RULE, isBlank, TEMPERATURE_RULE } from "../../../validation";
 import { PressureField } from "./PressureField";
 
 export const AirFields = (): ReactElement => {
@@ -26,30 +21,21 @@ export const AirFields = (): ReactElement => {
           onChange={(temperature) => updateDraft({ temperature })}
         />
         <QuantityField
-          label={t("solver.air.shotAngle")}
-          hint={t("solver.air.shotAngleHint")}
-          rule={SHOT_ANGLE_RULE}
-          value={draft.shotAngle}
-          error={errors.shotAngle}
-          onChange={(shotAngle) => updateDraft({ shotAngle })}
-        />
-      </FieldRow>
-      <FieldRow>
-        <QuantityField
           label={t("solver.air.humidity")}
           rule={HUMIDITY_RULE}
           value={draft.humidity}
           error={errors.humidity}
           onChange={(humidity) => updateDraft({ humidity })}
         />
-        <QuantityField
-          label={t("solver.air.altitude")}
-          rule={ALTITUDE_RULE}
-          value={draft.altitude}
-          error={errors.altitude}
-          onChange={(altitude) => updateDraft({ altitude })}
-        />
       </FieldRow>
+      <QuantityField
+        label={t("solver.air.altitude")}
+        placeholder={isBlank(draft.pressure.text) ? undefined : t("solver.air.optionalAltitude")}
+        rule={ALTITUDE_RULE}
+        value={draft.altitude}
+        error={errors.altitude}
+        onChange={(altitude) => updateDraft({ altitude })}
+      />
       <PressureField />
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, QuantityField } from "../../../components";
@@ -7,6 +7,7 @@ import { formatQuantity } from "../../../units";
 import {
   convertSeaLevelPressure,
   findEstimatedPressure,
+  findPressureConflict,
   isBlank,
   PRESSURE_RULE,
 } from "../../../validation";
@@ -14,7 +15,6 @@ import {
 export const PressureField = (): ReactElement => {
   const { t } = useTranslation();
   const { draft, errors, updateDraft } = useSolverDraft();
-  const [lastConvertedText, setLastConvertedText] = useState<string>();
   const estimatedPressure = findEstimatedPressure(draft);
   const convertedPressure = convertSeaLevelPressure(draft);
 
@@ -33,14 +33,13 @@ export const PressureField = (): ReactElement => {
         error={errors.pressure}
         onChange={(pressure) => updateDraft({ pressure })}
       />
-      {convertedPressure && draft.pressure.text !== lastConvertedText && (
+      {convertedPressure && (
         <Button
           variant="subtle"
           label={t("solver.air.convertPressure")}
-          onPress={() => {
-            setLastConvertedText(convertedPressure.text);
-            updateDraft({ pressure: convertedPressure });
-          }}
+          onPress={() =>
+            updateDraft({ pressure: convertedPressure, knownStationPressure: convertedPressure })
+          }
         />
       )}
       {!isBlank(draft.pressure.text) && (
@@ -48,6 +47,13 @@ export const PressureField = (): ReactElement => {
           variant="subtle"
           label={t("solver.air.useEstimate")}
           onPress={() => updateDraft({ pressure: { ...draft.pressure, text: "" } })}
+        />
+      )}
+      {findPressureConflict(draft) && (
+        <Button
+          variant="subtle"
+          label={t("solver.air.keepPressure", { pressure: formatQuantity(draft.pressure) })}
+          onPress={() => updateDraft({ altitude: { ...draft.altitude, text: "" } })}
         />
       )}
     </>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { calculateCorrections } from "../../../analytics";
 import { Card, CorrectionNotices, Readout, ReadoutRow } from "../../../components";
+import { SolutionChips } from "../../../components/solver/SolutionChips";
 import {
   type SolverSetup,
   useDisplayUnits,
@@ -45,6 +46,7 @@ export const SolutionCard = ({ setup }: Props): ReactElement => {
         />
         <CorrectionReadout axis="windage" correction={windage} characterCount={characterCount} />
       </View>
+      <SolutionChips setup={setup} />
       <View className="h-px bg-border" />
       <ReadoutRow>
         <Readout
