@@ -55,6 +55,8 @@ const ITERATOR_HELPER_SELECTOR =
   "MemberExpression[object.callee.property.name=/^(values|keys|entries)$/][object.arguments.length=0][property.name!='next']";
 const STYLE_ARRAY_SELECTOR =
   "JSXOpeningElement[name.name=/^(Text|View|Pressable|ThemedTextInput)$/] > [name.name='style'] > * > ArrayExpression";
+const WINDOW_WIDTH_SELECTOR =
+  "MemberExpression[object.callee.name='useWindowDimensions'][property.name='width']";
 const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket"];
 
 const JEST_FILES = ["**/*.test.{ts,tsx}"];
@@ -112,6 +114,7 @@ module.exports = defineConfig([
           selector: STYLE_ARRAY_SELECTOR,
           message: "Pass one object. NativeWind mutates a style array that the compiler caches.",
         },
+        { selector: WINDOW_WIDTH_SELECTOR, message: "Use useContentWidth()." },
       ],
     },
   },
@@ -129,7 +132,7 @@ module.exports = defineConfig([
         })),
         {
           name: "react-native",
-          importNames: ["Alert", "Image", "Linking", "Modal", "TouchableOpacity"],
+          importNames: ["Alert", "Image", "Linking", "Modal", "Pressable", "TouchableOpacity"],
           message: "Use the equivalent from src/components or useServices().",
         },
       ],

@@ -29,8 +29,13 @@ export const fillFields = async (page, textsByLabel) => {
 export const selectOption = (page, name, label) =>
   page.getByRole("combobox", matchName(name)).selectOption({ label });
 
+/** `click` waits by itself while the overlay covers its target. `page.mouse` does not. */
+export const waitForDoubleTapGuard = (page) =>
+  page.waitForFunction(() => !document.querySelector("[data-testid=double-tap-overlay]"));
+
 /** Drags from the centre of `locator` by the given number of points. */
 export const dragBy = async (page, locator, deltaX, deltaY) => {
+  await waitForDoubleTapGuard(page);
   await locator.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { pressButton } from "./actions";
+import { pressButton, waitForDoubleTapGuard } from "./actions";
 
 export const getTarget = (page) => page.getByRole("img", { name: /^Target with/ });
 
@@ -9,6 +9,7 @@ export const tapTarget = async (page, deltaX, deltaY) => {
   const target = getTarget(page);
   await target.evaluate((element) => element.scrollIntoView({ block: "nearest" }));
   const { x, y, width, height } = await target.boundingBox();
+  await waitForDoubleTapGuard(page);
   await page.mouse.click(x + width / 2 + deltaX, y + height / 2 + deltaY);
 };
 

@@ -1,10 +1,11 @@
-import { openTab, pressButton } from "./actions";
+import { openTab, pressButton, waitForDoubleTapGuard } from "./actions";
 
 export const getPhotoCanvas = (page) => page.getByRole("img", { name: "Target photo" });
 
 /** Clicks at the given number of points from the top left corner of the photo canvas. */
 export const tapPhoto = async (page, { x, y }) => {
   const box = await getPhotoCanvas(page).boundingBox();
+  await waitForDoubleTapGuard(page);
   await page.mouse.click(box.x + x, box.y + y);
 };
 

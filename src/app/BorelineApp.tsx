@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { OverlayHost } from "../components";
+import { DoubleTapOverlay, OverlayHost } from "../components";
 import { createOverlays, DatabaseContext, OverlaysContext, ServicesContext } from "../hooks";
 import { i18n } from "../i18n";
 import type { Services } from "../services/device";
@@ -15,6 +15,7 @@ import { openDatabase } from "../services/storage";
 import { addLockSuspension } from "./app-lock/addLockSuspension";
 import { AppLockGate } from "./app-lock/AppLockGate";
 import { createAppLock } from "./app-lock/createAppLock";
+import { ContentColumn } from "./ContentColumn";
 import { CrashView } from "./CrashView";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { RecoveryGate } from "./recovery/RecoveryGate";
@@ -43,15 +44,18 @@ export const BorelineApp = ({ services }: Props): ReactElement | null => {
               <SafeAreaProvider>
                 <KeyboardProvider>
                   <ThemeProvider>
-                    <AppLockGate appLock={appLock}>
-                      <ErrorBoundary FallbackComponent={CrashView}>
-                        <OverlayHost>
-                          <RecoveryGate>
-                            <AppNavigator />
-                          </RecoveryGate>
-                        </OverlayHost>
-                      </ErrorBoundary>
-                    </AppLockGate>
+                    <ContentColumn>
+                      <AppLockGate appLock={appLock}>
+                        <ErrorBoundary FallbackComponent={CrashView}>
+                          <OverlayHost>
+                            <RecoveryGate>
+                              <AppNavigator />
+                            </RecoveryGate>
+                          </OverlayHost>
+                        </ErrorBoundary>
+                      </AppLockGate>
+                    </ContentColumn>
+                    <DoubleTapOverlay />
                   </ThemeProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>

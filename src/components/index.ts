@@ -48,6 +48,8 @@ export * from "./photo-measurement/MeasurementEditor";
 export * from "./photo-measurement/MeasurePhotoButton";
 export * from "./photos/Photo";
 export * from "./photos/PhotoStrip";
+export * from "./pressable/DoubleTapOverlay";
+export * from "./pressable/Pressable";
 export * from "./readout/Readout";
 export * from "./recycling-list/RecyclingList";
 export * from "./ruler-dial/RulerDial";

@@ -1,5 +1,6 @@
 export * from "./useAppNavigation";
 export * from "./useAppTheme";
+export * from "./useContentWidth";
 export * from "./useCorrectionUnit";
 export * from "./useDatabase";
 export * from "./useDiscardGuard";

@@ -1,5 +1,7 @@
 import { useState } from "react";
-import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
+import type { LayoutChangeEvent } from "react-native";
+
+import { useContentWidth } from "./useContentWidth";
 
 const SCREEN_PADDING = 16;
 
@@ -10,7 +12,7 @@ type MeasuredWidth = { width: number; onLayout: (event: LayoutChangeEvent) => vo
  * `estimatedInset`.
  */
 export const useMeasuredWidth = (estimatedInset = 0): MeasuredWidth => {
-  const contentWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
+  const contentWidth = useContentWidth() - 2 * SCREEN_PADDING;
   const [measuredWidth, setMeasuredWidth] = useState<number>();
 
   return {

@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Icon, Text } from "../../components";
+import { Icon, Pressable, Text } from "../../components";
 
 type Props = {
   icon: LucideIcon;

@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { ActivityIndicator, Pressable } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { useAppTheme } from "../../hooks";
 import { Icon } from "../icon/Icon";
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
 const VARIANTS = {
@@ -22,6 +23,8 @@ type Props = {
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
   isDisabled?: boolean;
+  /** Accepts rapid taps, for a step button. */
+  isRepeatable?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   accessibilityLabel?: string;
@@ -34,6 +37,7 @@ export const Button = ({
   variant = "secondary",
   icon,
   isDisabled = false,
+  isRepeatable,
   isBusy = false,
   accessibilityLabel = label,
   className = "",
@@ -47,7 +51,8 @@ export const Button = ({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={`min-h-12 flex-row items-center justify-center gap-1.5 border-2 px-1.5 py-1.5 ${containerClass} ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
       {isBusy && <ActivityIndicator color={colors[tone]} />}

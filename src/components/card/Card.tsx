@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+
+import { Pressable } from "../pressable/Pressable";
 
 const BORDER_CLASSES = {
   border: "border-border",
@@ -40,7 +42,7 @@ export const Card = ({
       role="button"
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`${cardClass} active:bg-accent/20`}
     >
       {children}

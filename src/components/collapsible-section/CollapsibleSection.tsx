@@ -1,10 +1,11 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { bindSummaryParts } from "../../units";
 import { Icon } from "../icon/Icon";
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
 type Props = {

@@ -2,11 +2,12 @@ import { endOfToday } from "date-fns/endOfToday";
 import { format } from "date-fns/format";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, Pressable } from "react-native";
+import { Keyboard, Platform } from "react-native";
 
 import { useAppTheme, useServices } from "../../hooks";
 import { formatDay } from "../../units";
 import { Sheet } from "../overlays/Sheet";
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 import { FieldFrame } from "./FieldFrame";
 import { FieldRow } from "./FieldRow";

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
 
 import type { Quantity, Unit } from "../../units";
 import { changeQuantityUnit, type QuantityRule } from "../../validation";
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
 type Props<U extends Unit> = {

@@ -14,7 +14,7 @@ it("stays on the chosen row before the new value reaches the sheet", () => {
       <WheelPicker label="Drag model" options={OPTIONS} value="G1" onChange={jest.fn()} />
     </ThemeScope>,
   );
-  fireEvent.press(screen.getByRole("combobox"));
+  fireEvent.press(screen.getByRole("combobox"), { nativeEvent: {} });
 
   fireEvent(screen.getByTestId("picker-Drag model"), "valueChange", "G7", 1);
 

@@ -1,11 +1,11 @@
 import { Picker } from "@react-native-picker/picker";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
 
 import { useAppTheme } from "../../hooks";
 import { FONT_FAMILIES } from "../../theme";
 import { Sheet } from "../overlays/Sheet";
+import { Pressable } from "../pressable/Pressable";
 import { findSelectedLabel, type PickerProps } from "./pickerProps";
 
 /**

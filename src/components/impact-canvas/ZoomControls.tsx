@@ -27,6 +27,7 @@ export const ZoomControls = ({ spanMm, fitLabel, onZoom, onFit }: Props): ReactE
         hasBorder={false}
         accessibilityLabel={t("loadDevelopment.canvas.zoomIn")}
         isDisabled={spanMm <= MINIMUM_SPAN_MM}
+        isRepeatable
         onPress={() => onZoom(ZOOM_FACTOR)}
       />
       <IconButton
@@ -34,6 +35,7 @@ export const ZoomControls = ({ spanMm, fitLabel, onZoom, onFit }: Props): ReactE
         hasBorder={false}
         accessibilityLabel={t("loadDevelopment.canvas.zoomOut")}
         isDisabled={spanMm >= MAXIMUM_SPAN_MM}
+        isRepeatable
         onPress={() => onZoom(1 / ZOOM_FACTOR)}
       />
       <IconButton icon={Scan} hasBorder={false} accessibilityLabel={fitLabel} onPress={onFit} />

@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
-import { AccessibilityInfo, BackHandler, Keyboard, Pressable, View } from "react-native";
+import { AccessibilityInfo, BackHandler, Keyboard, View } from "react-native";
+
+import { Pressable } from "../pressable/Pressable";
 
 type Props = { title: string; onDismiss: () => void; children: ReactNode };
 

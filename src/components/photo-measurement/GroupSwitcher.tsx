@@ -29,6 +29,7 @@ export const GroupSwitcher = ({ setup, editing, groupKind }: Props): ReactElemen
         icon={ChevronLeft}
         accessibilityLabel={t(`photoMeasurement.${groupKind}.previous`)}
         isDisabled={total === 1}
+        isRepeatable
         onPress={() => moveSelection(-1)}
       />
       <View accessible aria-live="polite" className="flex-1 items-center">
@@ -41,6 +42,7 @@ export const GroupSwitcher = ({ setup, editing, groupKind }: Props): ReactElemen
         icon={ChevronRight}
         accessibilityLabel={t(`photoMeasurement.${groupKind}.next`)}
         isDisabled={total === 1}
+        isRepeatable
         onPress={() => moveSelection(1)}
       />
     </View>

@@ -1,7 +1,7 @@
 import Ruler from "lucide-react-native/icons/ruler";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { joinSummary } from "../../units";
 import { Badge } from "../badge/Badge";
@@ -10,6 +10,7 @@ import { Notice } from "../notice/Notice";
 import { Sheet } from "../overlays/Sheet";
 import { AddPhotoButtons } from "../photos/AddPhotoButtons";
 import { Photo } from "../photos/Photo";
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
 type PhotoOption = { photoName: string; caption?: string; isMeasured: boolean };

@@ -24,6 +24,7 @@ export const MeasurementFooter = ({ setup, editing, onSubmit }: Props): ReactEle
         icon={Undo}
         accessibilityLabel={t("loadDevelopment.recording.undo")}
         isDisabled={!editing.canUndo}
+        isRepeatable
         onPress={editing.undoChange}
       />
       <IconButton

@@ -131,6 +131,7 @@ export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactEleme
           className="absolute bottom-0 left-0 bg-background"
           icon={RotateCw}
           accessibilityLabel={t("photoMeasurement.canvas.rotate")}
+          isRepeatable
           onPress={editing.rotatePhoto}
         />
       </View>

@@ -23,8 +23,8 @@ it("opens the camera once on a double tap", async () => {
   const takePhoto = jest.spyOn(services.camera, "takePhoto");
   const button = screen.getByRole("button", { name: "Take photo" });
 
-  fireEvent.press(button);
-  fireEvent.press(button);
+  fireEvent.press(button, { nativeEvent: {} });
+  fireEvent.press(button, { nativeEvent: {} });
   await advanceFrame();
 
   expect(takePhoto).toHaveBeenCalledTimes(1);

@@ -1,10 +1,11 @@
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { useAppNavigation, useOverlays } from "../../hooks";
 import { IconButton } from "../button/IconButton";
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 import { AddPhotoButtons } from "./AddPhotoButtons";
 import { Photo } from "./Photo";

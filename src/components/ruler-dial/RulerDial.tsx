@@ -112,7 +112,7 @@ export const RulerDial = ({
 
   return (
     <View className="flex-row gap-1.5">
-      <IconButton {...decrementButton} onPress={() => stepValue(-1)} />
+      <IconButton {...decrementButton} isRepeatable onPress={() => stepValue(-1)} />
       <AdjustableView
         accessibilityLabel={accessibilityLabel}
         valueText={valueText}
@@ -140,7 +140,7 @@ export const RulerDial = ({
           </View>
         </GestureDetector>
       </AdjustableView>
-      <IconButton {...incrementButton} onPress={() => stepValue(1)} />
+      <IconButton {...incrementButton} isRepeatable onPress={() => stepValue(1)} />
     </View>
   );
 };

@@ -2,11 +2,12 @@ import { useNavigationState, useRoute } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { useAppNavigation } from "../../hooks";
 import type { HelpArticleId } from "../../i18n";
 import { IconButton } from "../button/IconButton";
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
 export type ScreenHeaderProps = {

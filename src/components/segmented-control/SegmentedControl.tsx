@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { useIsCompactLayout } from "../../hooks";
 import { NARROW_COLUMN_FONT_SCALE } from "../../theme";
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
 export type Option<Value extends string> = { value: Value; label: string };

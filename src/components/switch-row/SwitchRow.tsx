@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
 type Props = { label: string; detail?: string; value: boolean; onChange: (value: boolean) => void };

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, type TextStyle, View } from "react-native";
+import { type TextStyle, View } from "react-native";
 
 import { useIsCompactLayout } from "../../hooks";
+import { Pressable } from "../pressable/Pressable";
 import { Text, type Tone } from "../text/Text";
 
 export type TableColumn = {

@@ -43,6 +43,7 @@ export const WindClockDial = ({ directionDeg, onChange }: Props): ReactElement =
       <IconButton
         icon={RotateCcw}
         accessibilityLabel={t("solver.wind.anticlockwise")}
+        isRepeatable
         onPress={() => selectDirection(directionDeg - STEP_DEG)}
       />
       <AdjustableView
@@ -59,6 +60,7 @@ export const WindClockDial = ({ directionDeg, onChange }: Props): ReactElement =
       <IconButton
         icon={RotateCw}
         accessibilityLabel={t("solver.wind.clockwise")}
+        isRepeatable
         onPress={() => selectDirection(directionDeg + STEP_DEG)}
       />
     </View>

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Notice, SectionHeader } from "../../../components";
-import { useDisplayUnits, useLimitedFontScale } from "../../../hooks";
+import { useContentWidth, useDisplayUnits, useLimitedFontScale } from "../../../hooks";
 import { describeInvalidVelocities } from "../../../services/reports";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { VelocityField } from "./VelocityField";
@@ -23,7 +23,7 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
   const { t } = useTranslation();
   const displayUnit = useDisplayUnits().velocity;
   const fontScale = useLimitedFontScale();
-  const rowWidth = useWindowDimensions().width - 2 * ROW_INSET;
+  const rowWidth = useContentWidth() - 2 * ROW_INSET;
   const velocities = charges.flatMap(({ shots }) =>
     shots.flatMap(({ velocity }) => velocity ?? []),
   );

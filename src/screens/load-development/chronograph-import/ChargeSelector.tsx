@@ -1,10 +1,10 @@
 import { mean } from "d3-array";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { listVelocitiesMps } from "../../../analytics";
-import { SectionHeader, Text } from "../../../components";
+import { Pressable, SectionHeader, Text } from "../../../components";
 import { useIsCompactLayout } from "../../../hooks";
 import { formatQuantity, formatVelocityFigure } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Text } from "../../../components";
+import { Pressable, Text } from "../../../components";
 import { formatTrimmedDecimal, joinSummary, NO_VALUE } from "../../../units";
 
 /** More than one line holds, so a longer series ends in an ellipsis. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { SectionHeader, SwitchRow, Text } from "../../../components";
+import { Pressable, SectionHeader, SwitchRow, Text } from "../../../components";
 import { THEME_PREFERENCES } from "../../../validation";
 import { ThemePreview } from "./ThemePreview";
 import { usePreferenceState } from "./usePreferenceState";

@@ -1,9 +1,9 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Icon, Text } from "../../../components";
+import { Icon, Pressable, Text } from "../../../components";
 
 type Props = { question: string; answer: string };
 

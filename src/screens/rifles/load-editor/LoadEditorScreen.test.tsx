@@ -143,8 +143,8 @@ it("writes the load once on a double tap", async () => {
   const set = jest.spyOn(services.keyValueStore, "set");
   const saveButton = screen.getByRole("button", { name: "Save load" });
 
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
+  fireEvent.press(saveButton, { nativeEvent: {} });
+  fireEvent.press(saveButton, { nativeEvent: {} });
   await act(() => jest.runOnlyPendingTimersAsync());
 
   expect(set.mock.calls.filter(([key]) => key.includes("/loads/"))).toHaveLength(1);

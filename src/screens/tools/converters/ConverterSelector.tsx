@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Icon, Text } from "../../../components";
+import { Icon, Pressable, Text } from "../../../components";
 import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import type { ConverterId } from "../../../types";
 import { CONVERTER_IDS } from "../../../validation";
