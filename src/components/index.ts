@@ -21,6 +21,7 @@ export * from "./fields/SelectField";
 export * from "./fields/TextField";
 export * from "./fields/ThemedTextInput";
 export * from "./fields/UnitButton";
+export * from "./fields/useQuantityInput";
 export * from "./icon/Icon";
 export * from "./impact-canvas/AimCorrection";
 export * from "./impact-canvas/GroupReadouts";

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 
@@ -24,6 +24,22 @@ type Editor<Form extends FieldValues, Values> = {
   releaseGuard: () => void;
 };
 
+/**
+ * After a failed save, validates the whole form on each change. react-hook-form updates only the
+ * error of the changed field, which would leave an error that another field has resolved.
+ */
+const useCrossFieldValidation = <Form extends FieldValues, Values>({
+  formState: { isSubmitted },
+  trigger,
+  watch,
+}: UseFormReturn<Form, unknown, Values>): void => {
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    const subscription = watch(() => void trigger());
+    return () => subscription.unsubscribe();
+  }, [isSubmitted, trigger, watch]);
+};
+
 export const useEditorForm = <Form extends FieldValues, Values>({
   schema,
   defaultValues,
@@ -34,6 +50,7 @@ export const useEditorForm = <Form extends FieldValues, Values>({
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
   const runWrite = useWriteOperation();
   const isSaved = useRef(false);
+  useCrossFieldValidation(form);
 
   const saveAndLeave = (values: Values): void => {
     if (isSaved.current || !runWrite((database) => saveValues(database, values))) return;

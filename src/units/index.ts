@@ -1,5 +1,6 @@
 export * from "./angularSize";
 export * from "./clockDirection";
+export * from "./convertReversibly";
 export * from "./correction";
 export * from "./format";
 export * from "./formatByteCount";
@@ -7,4 +8,5 @@ export * from "./formatDateTime";
 export * from "./formatFigures";
 export * from "./parseDecimal";
 export * from "./quantity";
+export * from "./splitUnitSuffix";
 export * from "./unitTable";

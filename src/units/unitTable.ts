@@ -59,6 +59,12 @@ export type Unit = keyof typeof UNIT_TABLE;
 
 export const isUnit = (text: string): text is Unit => Object.hasOwn(UNIT_TABLE, text);
 
+/** The units of the same dimension as `unit`, including itself. */
+export const listCompatibleUnits = (unit: Unit): Unit[] =>
+  Object.keys(UNIT_TABLE)
+    .filter(isUnit)
+    .filter((candidate) => UNIT_TABLE[candidate].dimension === UNIT_TABLE[unit].dimension);
+
 export const convertValue = (value: number, sourceUnit: Unit, targetUnit: Unit): number => {
   if (sourceUnit === targetUnit) return value;
 

@@ -1,11 +1,11 @@
-import { convertValue, parseDecimal } from "../../units";
-import { getRangeInUnit, type Impact, isBlank, type Shot, VELOCITY_RULE } from "../../validation";
+import { convertValue } from "../../units";
+import { type Impact, isBlank, parseQuantity, type Shot, VELOCITY_RULE } from "../../validation";
 
 /** `undefined` if the velocity is absent or invalid. */
 export const getShotVelocityMps = ({ velocity }: Shot): number | undefined => {
   if (!velocity) return undefined;
-  const result = parseDecimal(velocity.text, getRangeInUnit(VELOCITY_RULE, velocity.unit));
-  return result.status === "parsed" ? convertValue(result.value, velocity.unit, "m/s") : undefined;
+  const { status, value, unit } = parseQuantity(velocity, VELOCITY_RULE);
+  return status === "parsed" ? convertValue(value, unit, "m/s") : undefined;
 };
 
 export const hasInvalidVelocity = (shot: Shot): boolean =>

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ANGULAR_UNITS, type AngularUnit } from "../../units";
-import { CLICK_VALUE_RULE } from "../../validation";
+import { ANGULAR_UNITS, type AngularUnit, splitUnitSuffix } from "../../units";
+import { CLICK_VALUE_RULE, parseQuantity } from "../../validation";
 import { FieldRow } from "./FieldRow";
 import { NumberField } from "./NumberField";
 import type { QuantityFieldProps } from "./QuantityField";
@@ -16,7 +16,8 @@ type Props = Omit<QuantityFieldProps<AngularUnit>, "rule" | "label">;
 /** A change of unit describes another scope, so it swaps the standard click instead of converting. */
 export const ClickValueField = ({ value, onChange, ...fieldProps }: Props): ReactElement => {
   const { t } = useTranslation();
-  const isStandardClick = value.text === STANDARD_CLICK_TEXTS[value.unit];
+  const { numberText } = splitUnitSuffix(value.text, value.unit);
+  const isStandardClick = numberText === STANDARD_CLICK_TEXTS[value.unit];
 
   return (
     <FieldRow>
@@ -25,7 +26,7 @@ export const ClickValueField = ({ value, onChange, ...fieldProps }: Props): Reac
         options={UNIT_OPTIONS}
         value={value.unit}
         onChange={(unit) =>
-          onChange({ text: isStandardClick ? STANDARD_CLICK_TEXTS[unit] : value.text, unit })
+          onChange({ text: isStandardClick ? STANDARD_CLICK_TEXTS[unit] : numberText, unit })
         }
       />
       <NumberField
@@ -34,7 +35,9 @@ export const ClickValueField = ({ value, onChange, ...fieldProps }: Props): Reac
         rule={CLICK_VALUE_RULE}
         unit={value.unit}
         value={value.text}
-        onChange={(text) => onChange({ text, unit: value.unit })}
+        onChange={(text) =>
+          onChange({ text, unit: parseQuantity({ ...value, text }, CLICK_VALUE_RULE).unit })
+        }
       />
     </FieldRow>
   );

@@ -6,6 +6,7 @@ import { NumberField } from "./NumberField";
 import type { TextFieldProps } from "./TextField";
 import { UnitButton } from "./UnitButton";
 import { UnitLabel } from "./UnitLabel";
+import { useQuantityInput } from "./useQuantityInput";
 
 export type QuantityFieldProps<U extends Unit> = Omit<TextFieldProps, "value" | "onChange"> & {
   rule: QuantityRule<U>;
@@ -17,24 +18,32 @@ export const QuantityField = <U extends Unit>({
   rule,
   value,
   onChange,
+  onBlur,
   ...fieldProps
-}: QuantityFieldProps<U>): ReactElement => (
-  <NumberField
-    {...fieldProps}
-    rule={rule}
-    value={value.text}
-    onChange={(text) => onChange({ text, unit: value.unit })}
-    accessory={
-      rule.units.length > 1 ? (
-        <UnitButton
-          fieldLabel={fieldProps.accessibilityLabel ?? fieldProps.label}
-          rule={rule}
-          value={value}
-          onChange={onChange}
-        />
-      ) : (
-        <UnitLabel unit={value.unit} />
-      )
-    }
-  />
-);
+}: QuantityFieldProps<U>): ReactElement => {
+  const { changeText, completeEdit, selectNextUnit } = useQuantityInput(rule, value, onChange);
+
+  return (
+    <NumberField
+      {...fieldProps}
+      rule={rule}
+      value={value.text}
+      onChange={changeText}
+      onBlur={() => {
+        completeEdit();
+        onBlur?.();
+      }}
+      accessory={
+        rule.units.length > 1 ? (
+          <UnitButton
+            fieldLabel={fieldProps.accessibilityLabel ?? fieldProps.label}
+            unit={value.unit}
+            onPress={selectNextUnit}
+          />
+        ) : (
+          <UnitLabel unit={value.unit} />
+        )
+      }
+    />
+  );
+};

@@ -13,19 +13,14 @@ type Props = { onEdit: () => void };
 const CoordinateField = ({ axis, onEdit }: Props & { axis: keyof Coordinates }): ReactElement => {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<CoordinatesForm>();
-  const { field, fieldState } = useController({
-    control,
-    name: `coordinates.${axis}`,
-    // Each field is valid only together with the other.
-    rules: { deps: ["coordinates.latitude", "coordinates.longitude"] },
-  });
+  const { field, fieldState } = useController({ control, name: `coordinates.${axis}` });
 
   const changeText = (text: string): void => {
     onEdit();
     // A pair that is still being typed stays in its field, and the form schema splits it.
     const isKeystroke = text.slice(0, -1) === field.value || text === field.value.slice(0, -1);
     const pair = isKeystroke ? undefined : splitCoordinatePair(text);
-    if (pair) setValue("coordinates", pair, { shouldDirty: true, shouldValidate: true });
+    if (pair) setValue("coordinates", pair, { shouldDirty: true });
     else field.onChange(text);
   };
 

@@ -22,6 +22,7 @@ type Props = {
   accessibilityLabel: string;
   /** `value` as a screen reader announces it. */
   valueText: string;
+  /** May be outside the limits. The dial then rests on the nearest, and a step selects it. */
   value: number;
   onChange: (value: number) => void;
   /**
@@ -53,7 +54,7 @@ const roundToLabelIndex = (tickIndex: number, round: (value: number) => number):
 export const RulerDial = ({
   accessibilityLabel,
   valueText,
-  value,
+  value: unclampedValue,
   onChange,
   sharedValue,
   minimum,
@@ -65,6 +66,7 @@ export const RulerDial = ({
   tone = "accent",
   gestureTestId,
 }: Props): ReactElement => {
+  const value = clamp(unclampedValue, minimum, maximum);
   const { haptics } = useServices();
   const { width, onLayout } = useMeasuredWidth(SCALE_INSET);
   const labelTickRadius = (width / 2 - LABEL_MARGIN) / TICK_SPACING;
@@ -86,7 +88,8 @@ export const RulerDial = ({
   /** Moves to the next multiple of `step`, so a typed 603 steps to 605 or 600. */
   const stepValue = (direction: StepDirection): void => {
     const tickIndex = direction > 0 ? Math.floor(value / step) : Math.ceil(value / step);
-    const newValue = clamp((tickIndex + direction) * step, minimum, maximum);
+    const steppedValue = clamp((tickIndex + direction) * step, minimum, maximum);
+    const newValue = value === unclampedValue ? steppedValue : value;
     dialValue.set(newValue);
     reportChange(newValue);
   };

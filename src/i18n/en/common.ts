@@ -32,6 +32,7 @@ export const common = {
   validation: {
     range: "Enter {{subject}} from {{minimum}} to {{maximum}}.",
     ambiguous: "Is that {{first}} or {{second}}? Enter it without the comma.",
+    malformed: "That can't be read as {{subject}}. Enter just the number.",
     integer: "Enter a whole number.",
     nameRequired: "Enter a name.",
     tooLong: "Use at most {{maximum}} characters.",

@@ -3,7 +3,6 @@ import {
   convertValue,
   formatTrimmedDecimal,
   type NumberRange,
-  parseDecimal,
   type Quantity,
   type Unit,
 } from "../../units";
@@ -24,7 +23,26 @@ export type QuantityRule<U extends Unit = Unit> = NumberRule & {
   units: readonly [U, ...U[]];
   /** The unit setting that a new field follows. `units` holds each unit of that kind. */
   kind?: keyof DisplayUnits;
+  /** Accepted besides a decimal: the ratio "1:10" is 10, and the fraction "1/4" is 0.25. */
+  notation?: "ratio" | "fraction";
 };
+
+type ThousandsPolicy = "always" | "if-in-range";
+
+/**
+ * When "1,000" and "1.000" both mean a thousand. The ranges of a velocity and of a pressure admit
+ * one reading only, so an instrument's 823.456 m/s or 29.921 inHg stays a decimal.
+ */
+const THOUSANDS_POLICIES: Partial<Record<keyof DisplayUnits, ThousandsPolicy>> = {
+  distance: "always",
+  altitude: "always",
+  energy: "always",
+  velocity: "if-in-range",
+  pressure: "if-in-range",
+};
+
+export const getThousandsPolicy = ({ kind }: QuantityRule): ThousandsPolicy | undefined =>
+  kind && THOUSANDS_POLICIES[kind];
 
 const SIGNIFICANT_DIGIT_COUNT = 4;
 
@@ -40,11 +58,6 @@ export const createRoundedQuantity = <U extends Unit>(value: number, unit: U): Q
   unit,
 });
 
-const roundLimit = (limit: number, round: (value: number) => number): number => {
-  const scale = 10 ** countFractionDigits(limit);
-  return round(Number((limit * scale).toFixed(6))) / scale;
-};
-
 export const getRangeInUnit = (rule: QuantityRule, unit: Unit): NumberRange => ({
   minimum: convertValue(rule.minimum, rule.limitUnit, unit),
   maximum: convertValue(rule.maximum, rule.limitUnit, unit),
@@ -53,6 +66,11 @@ export const getRangeInUnit = (rule: QuantityRule, unit: Unit): NumberRange => (
 /** The limits in `unit`, rounded inwards so that both are valid values. */
 export const getRoundedRangeInUnit = (rule: QuantityRule, unit: Unit): NumberRange => {
   const { minimum, maximum } = getRangeInUnit(rule, unit);
+  const roundLimit = (limit: number, round: (value: number) => number): number => {
+    // Three decimal places would be read as thousands.
+    const scale = 10 ** Math.min(countFractionDigits(limit), getThousandsPolicy(rule) ? 2 : 4);
+    return round(Number((limit * scale).toFixed(6))) / scale;
+  };
   return { minimum: roundLimit(minimum, Math.ceil), maximum: roundLimit(maximum, Math.floor) };
 };
 
@@ -65,20 +83,3 @@ export const createFieldQuantity = <U extends Unit>(
   units: DisplayUnits,
   text: string = "",
 ): Quantity<U> => ({ text, unit: getDefaultUnit(rule, units) });
-
-/** Converts valid field content to `targetUnit`; other content keeps its text. */
-export const changeQuantityUnit = <U extends Unit>(
-  quantity: Quantity<U>,
-  rule: QuantityRule<U>,
-  targetUnit: U,
-): Quantity<U> => {
-  if (quantity.unit === targetUnit) return quantity;
-
-  const result = parseDecimal(quantity.text, getRangeInUnit(rule, quantity.unit));
-  if (result.status !== "parsed") return { text: quantity.text, unit: targetUnit };
-
-  // Clamping keeps a value at a limit from being rounded out of range.
-  const { minimum, maximum } = getRoundedRangeInUnit(rule, targetUnit);
-  const value = convertValue(result.value, quantity.unit, targetUnit);
-  return createRoundedQuantity(Math.min(Math.max(value, minimum), maximum), targetUnit);
-};

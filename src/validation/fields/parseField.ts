@@ -5,14 +5,11 @@ import {
   formatQuantity,
   parseDecimal,
   type Quantity,
+  removeThousandsSeparator,
   type Unit,
 } from "../../units";
-import {
-  getRangeInUnit,
-  getRoundedRangeInUnit,
-  type NumberRule,
-  type QuantityRule,
-} from "./numberRule";
+import { getRoundedRangeInUnit, type NumberRule, type QuantityRule } from "./numberRule";
+import { parseQuantity } from "./parseQuantity";
 
 /** Either the value to store, or the message to show under the field. */
 export type FieldResult<Value> =
@@ -41,32 +38,35 @@ const describeQuantityRange = (rule: QuantityRule, unit: Unit): string => {
   );
 };
 
-const describeAmbiguity = (result: DecimalParseResult): string | undefined =>
-  result.status === "ambiguous"
-    ? i18n.t("common.validation.ambiguous", {
-        first: result.readings[0],
-        second: result.readings[1],
-      })
-    : undefined;
+/** `undefined` where the message is the range: for blank text and for a number outside it. */
+const describeSyntaxError = (result: DecimalParseResult, rule: NumberRule): string | undefined => {
+  if (result.status === "malformed") {
+    return i18n.t("common.validation.malformed", { subject: i18n.t(rule.subjectKey) });
+  }
+  if (result.status !== "ambiguous") return undefined;
+  const [first, second] = result.readings;
+  return i18n.t("common.validation.ambiguous", { first, second });
+};
 
 export const parseDecimalField = (text: string, rule: NumberRule): FieldResult<string> => {
   const result = parseDecimal(text, rule);
   if (result.status === "parsed") return { value: result.text };
-  return { error: describeAmbiguity(result) ?? describeNumberRange(rule) };
+  return { error: describeSyntaxError(result, rule) ?? describeNumberRange(rule) };
 };
 
 export const parseIntegerField = (text: string, rule: NumberRule): FieldResult<number> => {
-  const { value, error } = parseDecimalField(text, rule);
+  const { value, error } = parseDecimalField(removeThousandsSeparator(text), rule);
   if (error !== undefined) return { error };
   if (!Number.isInteger(Number(value))) return { error: i18n.t("common.validation.integer") };
   return { value: Number(value) };
 };
 
 export const parseQuantityField = <U extends Unit>(
-  { text, unit }: Quantity<U>,
+  quantity: Quantity<U>,
   rule: QuantityRule<U>,
 ): FieldResult<Quantity<U>> => {
-  const result = parseDecimal(text, getRangeInUnit(rule, unit));
+  const result = parseQuantity(quantity, rule);
+  const { unit } = result;
   if (result.status === "parsed") return { value: { text: result.text, unit } };
-  return { error: describeAmbiguity(result) ?? describeQuantityRange(rule, unit) };
+  return { error: describeSyntaxError(result, rule) ?? describeQuantityRange(rule, unit) };
 };

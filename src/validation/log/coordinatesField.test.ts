@@ -74,8 +74,8 @@ it("accepts two blank fields as no coordinates", () => {
 it.each([
   ["90.1", "0", "Enter a latitude from -90 to 90."],
   ["0", "-180.1", "Enter a longitude from -180 to 180."],
-  ["0.6572 W", "51.3105", "Enter a latitude from -90 to 90."],
-  ["-33.9 S", "151.2", "Enter a latitude from -90 to 90."],
+  ["0.6572 W", "51.3105", "That can't be read as a latitude. Enter just the number."],
+  ["-33.9 S", "151.2", "That can't be read as a latitude. Enter just the number."],
   ["", "-0.6572", "Enter the latitude too, or clear the longitude."],
 ])("refuses %j with %j", (latitude, longitude, expected) => {
   expect(parseTexts(latitude, longitude).error.issues).toMatchObject([{ message: expected }]);

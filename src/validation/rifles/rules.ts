@@ -18,6 +18,7 @@ export const TWIST_RULE: QuantityRule<"mm" | "in"> = {
   maximum: 80,
   limitUnit: "in",
   units: ["mm", "in"],
+  notation: "ratio",
 };
 
 export const CLICK_VALUE_RULE: QuantityRule<AngularUnit> = {
@@ -26,6 +27,7 @@ export const CLICK_VALUE_RULE: QuantityRule<AngularUnit> = {
   maximum: 1,
   limitUnit: "MIL",
   units: ["MIL", "MOA"],
+  notation: "fraction",
 };
 
 export const PROJECTILE_WEIGHT_RULE: QuantityRule<"g" | "gr"> = {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { Quantity } from "../../units";
+import { convertQuantity, type Quantity } from "../../units";
 import type { DistanceUnit } from "../../units/unitSystem";
 import {
   createIntegerSchema,
@@ -56,5 +56,8 @@ export const parseTableRange = (
   if (step.error !== undefined || maximum.error !== undefined) {
     return { errors: { step: step.error, maximum: maximum.error } };
   }
-  return { tableRange: { step: step.value, maximum: Number(maximum.value.text) }, errors: {} };
+  return {
+    tableRange: { step: step.value, maximum: convertQuantity(maximum.value, unit) },
+    errors: {},
+  };
 };

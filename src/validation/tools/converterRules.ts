@@ -17,6 +17,9 @@ export type ConverterUnit = (typeof CONVERTER_UNITS)[ConverterId][number];
 
 export const CONVERTER_IDS = Object.keys(CONVERTER_UNITS) as ConverterId[];
 
+/** The converters that read "1.000" as a thousand, as other fields of their kind do. */
+const THOUSANDS_CONVERTER_IDS = ["distance", "velocity", "energy"] as const;
+
 const ABSOLUTE_ZERO_C = -273.15;
 const MAXIMUM_METRIC_VALUE = 100_000;
 
@@ -29,6 +32,7 @@ export const getConverterRule = (converterId: ConverterId): QuantityRule<Convert
   maximum: MAXIMUM_METRIC_VALUE,
   limitUnit: CONVERTER_UNITS[converterId][0],
   units: CONVERTER_UNITS[converterId],
+  kind: THOUSANDS_CONVERTER_IDS.find((id) => id === converterId),
 });
 
 /** An incomplete number has neither a value nor an error. */

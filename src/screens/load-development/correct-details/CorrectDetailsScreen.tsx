@@ -17,7 +17,6 @@ import { DISTANCE_RULE, testDetailsFormSchema } from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import { LoadTestGate } from "../shared/LoadTestGate";
-import { useCrossFieldValidation } from "../shared/useCrossFieldValidation";
 import { ChargeCorrectionRow } from "./ChargeCorrectionRow";
 
 const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
@@ -34,7 +33,6 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
     onSaved: navigation.goBack,
   });
   const { control } = form;
-  useCrossFieldValidation(form);
 
   return (
     <Screen

@@ -15,7 +15,6 @@ import { useAppNavigation, useEditorForm, useRecordId } from "../../../hooks";
 import { saveTestPlan } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import { DISTANCE_RULE, type PlanForm, planFormSchema } from "../../../validation";
-import { useCrossFieldValidation } from "../shared/useCrossFieldValidation";
 import { ChargeFields } from "./ChargeFields";
 import { ChargePreview } from "./ChargePreview";
 import { LoadField } from "./LoadField";
@@ -46,7 +45,6 @@ export const PlanEditor = ({
       existingTestId ? navigation.goBack() : navigation.replace("LoadTestDetail", { testId }),
   });
   const { control } = form;
-  useCrossFieldValidation(form);
 
   return (
     <Screen

@@ -22,7 +22,6 @@ export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement =
     for (const { name } of CONDITION_FIELDS) {
       setValue(`conditions.${name}`, draft[name], { shouldDirty: true });
     }
-    form.clearErrors("conditions");
     setIsExpanded(true);
   };
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -19,7 +19,7 @@ const DRAG_MODEL_OPTIONS = DRAG_MODELS.map((model) => ({ value: model, label: mo
 
 export const DragSection = ({ form }: LoadSectionProps): ReactElement => {
   const { t } = useTranslation();
-  const { control, getFieldState, trigger } = form;
+  const { control } = form;
   const [projectile, pelletBc, bcBands, dragModel] = useWatch({
     control,
     name: ["projectile", "pelletBc", "bcBands", "dragModel"],
@@ -29,11 +29,6 @@ export const DragSection = ({ form }: LoadSectionProps): ReactElement => {
   // Once the field has held a value it stays, so that it does not vanish while being retyped.
   const [hasHadPelletBc, setHasHadPelletBc] = useState(false);
   if (pelletBc !== "" && !hasHadPelletBc) setHasHadPelletBc(true);
-
-  // The form validates only the edited field again, but a pellet BC or a band replaces the BC.
-  useEffect(() => {
-    if (getFieldState("bc").invalid) void trigger("bc");
-  }, [bcSource, getFieldState, trigger]);
 
   return (
     <>

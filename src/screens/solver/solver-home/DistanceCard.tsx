@@ -4,13 +4,21 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, Notice, RulerDial, Text, ThemedTextInput, UnitButton } from "../../../components";
+import {
+  Card,
+  Notice,
+  RulerDial,
+  Text,
+  ThemedTextInput,
+  UnitButton,
+  useQuantityInput,
+} from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { formatQuantity } from "../../../units";
 import {
   DISTANCE_RULE,
   getRangeInUnit,
-  parseQuantityField,
+  parseQuantity,
   type ProjectileType,
 } from "../../../validation";
 
@@ -25,9 +33,11 @@ export const DistanceCard = ({ projectile }: Props): ReactElement => {
   const label = t("solver.distance.label");
   const range = getRangeInUnit(DISTANCE_RULE, unit);
   const minimum = Math.ceil(range.minimum);
-
-  const setDistanceText = (newText: string): void =>
-    updateDraft({ distance: { text: newText, unit } });
+  const { changeText, completeEdit, selectNextUnit } = useQuantityInput(
+    DISTANCE_RULE,
+    draft.distance,
+    (distance) => updateDraft({ distance }),
+  );
 
   return (
     <Card tone={errors.distance ? "danger" : "border"} className="gap-1 pt-0">
@@ -42,21 +52,17 @@ export const DistanceCard = ({ projectile }: Props): ReactElement => {
           selectTextOnFocus
           allowFontScaling={false}
           value={text}
-          onChangeText={setDistanceText}
+          onChangeText={changeText}
+          onBlur={completeEdit}
         />
-        <UnitButton
-          fieldLabel={label}
-          rule={DISTANCE_RULE}
-          value={draft.distance}
-          onChange={(distance) => updateDraft({ distance })}
-        />
+        <UnitButton fieldLabel={label} unit={unit} onPress={selectNextUnit} />
       </View>
       {errors.distance && <Notice tone="danger" message={errors.distance} />}
       <RulerDial
         accessibilityLabel={t("solver.distance.dial")}
         valueText={formatQuantity(draft.distance)}
-        value={Number(parseQuantityField(draft.distance, DISTANCE_RULE).value?.text ?? minimum)}
-        onChange={(value) => setDistanceText(String(value))}
+        value={parseQuantity(draft.distance, DISTANCE_RULE).value ?? minimum}
+        onChange={(value) => updateDraft({ distance: { text: String(value), unit } })}
         minimum={minimum}
         maximum={Math.floor(range.maximum)}
         step={DIAL_STEPS[projectile]}

@@ -7,7 +7,7 @@ import { RulerDial } from "../../../components";
 import { formatQuantity } from "../../../units";
 import {
   getRangeInUnit,
-  parseQuantityField,
+  parseQuantity,
   type SolverDraft,
   WIND_SPEED_RULE,
 } from "../../../validation";
@@ -22,7 +22,7 @@ export const WindSpeedDial = ({ value, onChange }: Props): ReactElement => {
     <RulerDial
       accessibilityLabel={t("solver.wind.dial")}
       valueText={formatQuantity(value)}
-      value={Number(parseQuantityField(value, WIND_SPEED_RULE).value?.text ?? 0)}
+      value={parseQuantity(value, WIND_SPEED_RULE).value ?? 0}
       onChange={(speed) => onChange({ text: String(speed), unit: value.unit })}
       minimum={0}
       maximum={Math.floor(getRangeInUnit(WIND_SPEED_RULE, value.unit).maximum)}

@@ -5,7 +5,12 @@ import { View } from "react-native";
 import { Card, Notice, NumberField } from "../../../components";
 import type { ConverterId } from "../../../types";
 import type { Quantity } from "../../../units";
-import { type ConverterUnit, getConverterRule, parseConverterField } from "../../../validation";
+import {
+  type ConverterUnit,
+  getConverterRule,
+  parseConverterField,
+  parseQuantity,
+} from "../../../validation";
 import { formatConversion } from "./formatConversion";
 
 type Props = {
@@ -22,7 +27,11 @@ export const ConverterFields = ({ converterId, source, onChange }: Props): React
 
   const getFieldText = (unit: ConverterUnit): string => {
     if (unit === source.unit) return source.text;
-    return value ? formatConversion(value, unit) : "";
+    if (!value) return "";
+
+    // A trailing zero keeps 3.048 m from meaning 3048 m once it is edited or copied.
+    const text = formatConversion(value, unit);
+    return parseQuantity({ text, unit }, rule).value === Number(text) ? text : `${text}0`;
   };
 
   return (

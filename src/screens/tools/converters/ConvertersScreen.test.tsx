@@ -29,13 +29,21 @@ it("keeps a decimal comma as typed", async () => {
   expect(getField("Millimetres")).toHaveDisplayValue("12.7");
 });
 
-it("asks about an ambiguous comma instead of converting", async () => {
+it.each(["2,500", "2.500"])("reads %s fps as thousands", async (text) => {
   await renderConverter("Velocity");
 
-  await fillFields({ "Feet per second": "2,810" });
+  await fillFields({ "Feet per second": text });
+
+  expect(getField("Metres per second")).toHaveDisplayValue("762");
+});
+
+it("asks about an ambiguous comma instead of converting", async () => {
+  await renderConverter("Length");
+
+  await fillFields({ Inches: "2,810" });
 
   expect(screen.getByText("Is that 2810 or 2.810? Enter it without the comma.")).toBeVisible();
-  expect(getField("Metres per second")).toHaveDisplayValue("");
+  expect(getField("Millimetres")).toHaveDisplayValue("");
 });
 
 it("keeps a value while another converter is shown", async () => {
