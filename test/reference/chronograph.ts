@@ -23,7 +23,12 @@ for (const { file, unit, series } of readReferenceJson("chronograph/expected.jso
 
   describe(file, () => {
     it("as exported", async () => {
-      assert.deepEqual(await parseChronographFile(bytes), { series: expectedSeries });
+      const result = await parseChronographFile(bytes);
+
+      assert.deepEqual(
+        result.series.map(({ name, unit, velocities }) => ({ name, unit, velocities })),
+        expectedSeries,
+      );
     });
 
     if (!file.endsWith(".csv")) return;
@@ -36,3 +41,14 @@ for (const { file, unit, series } of readReferenceJson("chronograph/expected.jso
     }
   });
 }
+
+it("reads the start of each sheet of a ShotView workbook", async () => {
+  const { series } = await parseChronographFile(
+    readReferenceBytes("chronograph/garmin-shotview-ios-german-two-sheets-mps.xlsx"),
+  );
+
+  assert.deepEqual(
+    series.map(({ startTime }) => startTime),
+    ["2025-02-08 10:26:00", "2025-02-08 10:16:00"],
+  );
+});

@@ -31,7 +31,7 @@ export const chronograph = {
   series: {
     title: "Series",
     selection: "{{selected}} of {{total}} chosen",
-    hint: "Tap this test's series in the order you fired them. With one series per charge, start with the lightest.",
+    hint: "Tap this test's series in the order you fired them. A series with a charge in its name goes to that charge.",
     numbered: "Series {{number}}",
     count: "{{total}} series",
     confirm: "Preview",
@@ -40,7 +40,10 @@ export const chronograph = {
   modes: {
     sequential: { name: "In order", hint: "All the shots of one charge, then the next charge." },
     "round-robin": { name: "Round-robin", hint: "One shot of each charge, then round again." },
-    "per-series": { name: "By series", hint: "Each series goes to its own charge." },
+    "per-series": {
+      name: "By series",
+      hint: "Each series goes to the charge in its name, or else to the next one.",
+    },
   },
   charges: { title: "Charges", legend: "gr · average {{unit}}", skipped: "skip" },
   notices: {
@@ -65,6 +68,7 @@ export const chronograph = {
     missed: "Missed shot",
     target: "{{charge}} · shot {{number}}",
     dropped: "Dropped",
+    markedMissed: "Marked missed",
     surplus: "Left over",
     insert: "Insert a missed shot before {{name}}",
     drop: "Drop {{name}}",
@@ -98,20 +102,7 @@ export const chronograph = {
   imported_other: "{{count}} velocities imported.",
   sheetError: "Sheet “{{sheetName}}”. {{message}}",
   errors: {
-    fileTooLarge: "This file is over the {{limitMb}} MB limit. Export fewer sessions at a time.",
-    workbookTooLarge:
-      "The sheets in this workbook unpack to more than {{limitMb}} MB. Export fewer sessions at a time.",
-    tooManyRows: "This file has more than {{limit}} rows. Export fewer sessions at a time.",
-    tooManyCells:
-      "The sheets in this workbook span more than {{limit}} cells. Delete any stray cells far from the shots.",
-    emptyFile: "This file is empty. Export the session again.",
-    notUtf8:
-      "This file isn't UTF-8 text or an XLSX workbook. Choose the original export, or save it as “CSV UTF-8”.",
-    legacyWorkbook:
-      "This is an old-style (.xls) or password-protected workbook. Export the session as CSV, or save it as XLSX without a password.",
     fitFile: "This is a Garmin FIT file. Export the session from ShotView as CSV instead.",
-    damagedWorkbook:
-      "This file is a damaged workbook or another kind of ZIP archive. Unzip it, or export the session again.",
     labRadarTrack:
       "This is LabRadar's track of a single shot. Choose the series report, such as “SR0001 Report.csv”.",
     unknownFormat:
@@ -124,6 +115,8 @@ export const chronograph = {
       "Row {{rowNumber}}: “{{text}}” can be read in two ways. Write each velocity like 2810 or 856.5.",
     missingShotNumber:
       "Row {{rowNumber}} has a velocity but no shot number. Number it or remove it.",
+    unreadableRow:
+      "Row {{rowNumber}}: “{{text}}” is among the shots, but isn't written like them. Correct or remove it.",
     shotOutsideTable:
       "Row {{rowNumber}} looks like a shot, but it is below the dashes that end the series. Move it or remove it.",
     unsupportedUnit:

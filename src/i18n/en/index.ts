@@ -20,6 +20,7 @@ import { photoMeasurement } from "./photoMeasurement";
 import { rifles } from "./rifles";
 import { solver } from "./solver";
 import { statistics } from "./statistics";
+import { tables } from "./tables";
 import { tools } from "./tools";
 
 /** The Guidance screen lists topics and articles in this order. */
@@ -47,6 +48,7 @@ export const englishResources = {
     tools,
     backup,
     chronograph,
+    tables,
     statistics,
     photoMeasurement,
     more,

@@ -1,10 +1,11 @@
-import { assert, asyncProperty, nat } from "fast-check";
+import { assert, asyncProperty, integer } from "fast-check";
 import { zipSync } from "fflate";
 
 import { encodeLines, GARMIN_HEADER } from "../../../test/factories/chronographFile";
 import { CSV_VARIANTS } from "../../../test/factories/csvVariants";
 import { createWorkbook } from "../../../test/factories/workbook";
-import { ChronographFileError, MAXIMUM_CHRONOGRAPH_FILE_BYTES, parseChronographFile } from ".";
+import { MAXIMUM_TABLE_FILE_BYTES, TableFileError } from "../tables";
+import { parseChronographFile } from ".";
 
 const WORKBOOK = createWorkbook({ Sheet1: [[2701], [2705]] });
 
@@ -31,7 +32,7 @@ describe("parseChronographFile", () => {
     ["an XLS workbook", Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), "old-style (.xls)"],
     ["a FIT file", encodeLines(["\0\0\0\0\0\0\0\0.FIT"]), "Garmin FIT file"],
     ["another ZIP archive", zipSync({ "log.csv": encodeLines(["2701"]) }), "ZIP archive"],
-    ["a file over 10 MB", new Uint8Array(MAXIMUM_CHRONOGRAPH_FILE_BYTES + 1), "the 10 MB limit"],
+    ["a file over 10 MB", new Uint8Array(MAXIMUM_TABLE_FILE_BYTES + 1), "the 10 MB limit"],
     ["text over 1 MB", new Uint8Array(2 ** 20 + 1), "the 1 MB limit"],
     ["20,001 rows", encodeLines(Array(20_001).fill("2701")), "more than 20000 rows"],
     ["sheets over 4 MB", zipSync({ "sheet1.xml": new Uint8Array(2 ** 22 + 1) }), "more than 4 MB"],
@@ -59,11 +60,11 @@ describe("parseChronographFile", () => {
     );
   });
 
-  it("refuses a workbook truncated at any length", async () => {
+  it("refuses a workbook truncated anywhere after its signature", async () => {
     await assert(
-      asyncProperty(nat(WORKBOOK.length - 1), async (length) => {
+      asyncProperty(integer({ min: 4, max: WORKBOOK.length - 1 }), async (length) => {
         await expect(parseChronographFile(WORKBOOK.slice(0, length))).rejects.toBeInstanceOf(
-          ChronographFileError,
+          TableFileError,
         );
       }),
     );

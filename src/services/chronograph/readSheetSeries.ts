@@ -1,19 +1,30 @@
 import { i18n } from "../../i18n";
+import type { Row, Sheet } from "../tables";
 import { ChronographFileError } from "./ChronographFileError";
 import { findDeviceFormat } from "./formats/findDeviceFormat";
 import { readPlainList } from "./formats/plainList";
-import type { ChronographSeries, Sheet } from "./types";
+import type { ChronographSeries } from "./types";
 
 /** Garmin's and Athlon's deviation column, and LabRadar's muzzle energy. */
 const DEVICE_COLUMN_PATTERN = /^([Δ∆].*|dev\/avg )\([fm]ps\)$|^ke0$/i;
 
-/** An edited session must not be skipped as if it were a sheet of notes. */
+/** MagnetoSpeed's columns, with any cells between them. */
+const LOG_COLUMNS_PATTERN = /(^|,)shot,(.*,)?speed(,|$)/i;
+
+const isEditedHeader = ({ cells }: Row): boolean =>
+  (cells.some((cell) => DEVICE_COLUMN_PATTERN.test(cell)) ||
+    LOG_COLUMNS_PATTERN.test(cells.join(","))) &&
+  !findDeviceFormat(cells);
+
+/** An edited series must not be skipped as if it were notes. */
 const assertNoEditedHeader = ({ rows }: Sheet): void => {
-  const header = rows.find(({ cells }) => cells.some((cell) => DEVICE_COLUMN_PATTERN.test(cell)));
+  const header = rows.find(isEditedHeader);
   if (header) throw new ChronographFileError("editedColumns", { rowNumber: header.rowNumber });
 };
 
 const listSeries = (sheet: Sheet): ChronographSeries[] => {
+  assertNoEditedHeader(sheet);
+
   const { name: sheetName, delimiter, rows } = sheet;
   const headers = rows.flatMap(({ cells }, rowIndex) => {
     const format = findDeviceFormat(cells);
@@ -21,7 +32,6 @@ const listSeries = (sheet: Sheet): ChronographSeries[] => {
   });
 
   if (headers.length === 0) {
-    assertNoEditedHeader(sheet);
     const series = readPlainList(sheet);
     return series ? [series] : [];
   }

@@ -1,3 +1,5 @@
+import type { Row } from "../tables";
+
 export type VelocityUnit = "fps" | "m/s";
 
 export type ChronographSeries = {
@@ -7,19 +9,11 @@ export type ChronographSeries = {
   unit: VelocityUnit | null;
   /** In firing order. `null` is a shot without a reading. */
   velocities: (number | null)[];
+  /** Local "2025-02-08 10:16:56", or "10:16:56" if the file states no day. Sorts as text. */
+  startTime?: string;
 };
 
 export type ChronographFile = { series: ChronographSeries[] };
-
-export type Row = {
-  /** One-based, as a spreadsheet shows it. */
-  rowNumber: number;
-  cells: string[];
-  untrimmedCells: string[];
-};
-
-/** A worksheet or a CSV file, without its blank rows. */
-export type Sheet = { name: string | null; delimiter?: string; rows: Row[] };
 
 export type ShotTable = {
   sheetName: string | null;

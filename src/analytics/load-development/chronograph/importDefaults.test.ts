@@ -33,8 +33,8 @@ it.each([
   expect(getMapping([15], options).chargeIndexes).toEqual(expected);
 });
 
-it("gives the series of a single charge to the open charge", () => {
-  expect(getMapping([3], { currentChargeIndex: 3 }).chargeIndexes).toEqual([3]);
+it.each([3, 4, 5])("gives a series of %i readings to the open three-shot charge", (count) => {
+  expect(getMapping([count], { currentChargeIndex: 3 }).chargeIndexes).toEqual([3]);
 });
 
 it.each(["recording", "recorded"])("continues after the velocities of a %s test", (status) => {
@@ -45,4 +45,15 @@ it("starts at the first charge if every charge has a series", () => {
   const { chargeIndexes } = getMapping([3, 3, 3, 3, 3], { charges: [WITH_VELOCITY] });
 
   expect(chargeIndexes).toEqual([0, 1, 2, 3, 4]);
+});
+
+it("selects the charges that the series name", () => {
+  const { test, charges } = createLoadTest({ chargeCount: 5 });
+  const series = ["42,20", "41.3gr"].map((name) => ({ name, velocities: Array(7).fill(800) }));
+
+  expect(createDefaultMapping(test, charges, series)).toEqual({
+    mode: "per-series",
+    chargeIndexes: [1, 4],
+    namedChargeIndexes: [4, 1],
+  });
 });

@@ -1,6 +1,8 @@
 import type { ChargeResult, LoadTest } from "../../../validation";
-import { findPressureLimit, isChargeSaved, isChargeUnfired, listVelocitiesMps } from "..";
+import { findPressureLimit, isChargeSaved, isChargeUnfired } from "../charges";
+import { listVelocitiesMps } from "../shots";
 import { calculateMedian } from "./calculateMedian";
+import { findNamedChargeIndexes } from "./matchSeries";
 import type { ImportMapping } from "./planImport";
 import type { VelocitySeries } from "./readings";
 
@@ -35,6 +37,19 @@ const selectNextCharges = (
   return charges.slice(startIndex, startIndex + chargeCount);
 };
 
+/** A charge's series can include sighters, but not as many readings as a second charge has. */
+const hasSeriesPerCharge = (
+  { shotsPerCharge }: LoadTest,
+  chargeCount: number,
+  series: readonly VelocitySeries[],
+): boolean => {
+  const readingCount = calculateMedian(series.map(({ velocities }) => velocities.length));
+  if (readingCount <= shotsPerCharge || series.length === chargeCount) return true;
+
+  const hasSeriesPerRound = series.length > 1 && readingCount === chargeCount;
+  return readingCount < 2 * shotsPerCharge && !hasSeriesPerRound;
+};
+
 /** The mapping that the preview starts with. */
 export const createDefaultMapping = (
   test: LoadTest,
@@ -42,20 +57,25 @@ export const createDefaultMapping = (
   series: readonly VelocitySeries[],
 ): ImportMapping => {
   const candidateCharges = listCandidateCharges(test, charges);
-  const medianShotCount = calculateMedian(series.map(({ velocities }) => velocities.length));
-  const hasSeriesPerCharge =
-    medianShotCount <= test.shotsPerCharge || series.length === candidateCharges.length;
+  const namedChargeIndexes = findNamedChargeIndexes(series, charges);
+  const namedCharges = charges.filter(({ index }) => namedChargeIndexes.includes(index));
 
-  if (!hasSeriesPerCharge) {
+  if (namedCharges.length < 2 && !hasSeriesPerCharge(test, candidateCharges.length, series)) {
     return {
       mode: test.type === "ocw" && test.shotsPerCharge > 1 ? "round-robin" : "sequential",
       chargeIndexes: candidateCharges.map(({ index }) => index),
+      namedChargeIndexes,
     };
   }
+
+  const otherCharges = selectNextCharges(
+    test,
+    candidateCharges.filter((charge) => !namedCharges.includes(charge)),
+    namedChargeIndexes.filter((index) => index === undefined).length,
+  );
   return {
     mode: series.length > 1 ? "per-series" : "sequential",
-    chargeIndexes: selectNextCharges(test, candidateCharges, series.length).map(
-      ({ index }) => index,
-    ),
+    chargeIndexes: [...namedCharges, ...otherCharges].map(({ index }) => index),
+    namedChargeIndexes,
   };
 };

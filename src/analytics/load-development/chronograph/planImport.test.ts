@@ -1,6 +1,11 @@
 import { createLoadTest } from "../../../../test/factories/loadTest";
 import { planImport } from "./planImport";
-import { createReadings, insertMissedShot, toggleReading } from "./readings";
+import {
+  createReadings,
+  excludeSuspectReadings,
+  insertMissedShot,
+  toggleReading,
+} from "./readings";
 
 const createMetricReadings = (...series) =>
   createReadings(series.map((velocities) => ({ unit: "m/s", velocities })));
@@ -9,6 +14,7 @@ const createPlan = (readings, { mode = "sequential", chargeIndexes = [0, 1, 2], 
   planImport(readings, createLoadTest({ shotsPerCharge: 2, charges }).charges, {
     mode,
     chargeIndexes,
+    namedChargeIndexes: [undefined, undefined, undefined],
   });
 
 const listTexts = ({ updatedCharges }) =>
@@ -45,6 +51,16 @@ it("removes an inserted missed shot instead of dropping it", () => {
   const editedReadings = insertMissedShot(readings, readings[1]);
 
   expect(toggleReading(editedReadings, editedReadings[1])).toEqual(readings);
+});
+
+it("shifts no later reading when one that was marked missed is restored", () => {
+  const readings = excludeSuspectReadings(createMetricReadings([800, 410, 805, 806]), "missed");
+
+  expect(listTexts(createPlan(readings))).toEqual(["800 -", "805 806"]);
+  expect(listTexts(createPlan(toggleReading(readings, readings[1])))).toEqual([
+    "800 410",
+    "805 806",
+  ]);
 });
 
 describe("with stored velocities", () => {

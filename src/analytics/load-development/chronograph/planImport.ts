@@ -1,14 +1,20 @@
 import { sum } from "d3-array";
 
 import { type ChargeResult, isBlank, type Shot } from "../../../validation";
-import { getShotVelocityMps } from "..";
+import { getShotVelocityMps } from "../shots";
 import { assignReadings, type FiringOrder } from "./assignReadings";
+import { assignSeries } from "./matchSeries";
 import type { ChronographReading } from "./readings";
 
 /** "per-series" gives each series to one charge, so a short or long series shifts no other. */
 export type MappingMode = FiringOrder | "per-series";
 
-export type ImportMapping = { mode: MappingMode; chargeIndexes: readonly number[] };
+export type ImportMapping = {
+  mode: MappingMode;
+  chargeIndexes: readonly number[];
+  /** One entry per series: the index of the charge that its name states. */
+  namedChargeIndexes: readonly (number | undefined)[];
+};
 
 export type ReadingTarget = {
   weight: ChargeResult["weight"];
@@ -30,16 +36,32 @@ export type ImportPlan = {
   missingCount: number;
 };
 
+/** The readings that take a shot. One that is marked missed has no velocity. */
+const listShotReadings = (readings: readonly ChronographReading[]): ChronographReading[] =>
+  readings
+    .filter(({ status }) => status !== "dropped")
+    .map((reading) =>
+      reading.status === "missed"
+        ? { ...reading, velocity: undefined, suspectReason: undefined }
+        : reading,
+    );
+
 const groupReadingsByCharge = (
   readings: readonly ChronographReading[],
   charges: readonly ChargeResult[],
-  mode: MappingMode,
+  { mode, namedChargeIndexes }: ImportMapping,
 ): ChronographReading[][] => {
   const shotCounts = charges.map(({ shots }) => shots.length);
   if (mode !== "per-series") return assignReadings(readings, shotCounts, mode).readingsByCharge;
 
-  return shotCounts.map((shotCount, index) =>
-    readings.filter(({ seriesIndex }) => seriesIndex === index).slice(0, shotCount),
+  const assignedIndexes = assignSeries(
+    namedChargeIndexes,
+    charges.map(({ index }) => index),
+  );
+  return charges.map(({ index, shots }) =>
+    readings
+      .filter(({ seriesIndex }) => assignedIndexes[seriesIndex] === index)
+      .slice(0, shots.length),
   );
 };
 
@@ -64,11 +86,11 @@ const applyReadings = (
 export const planImport = (
   readings: readonly ChronographReading[],
   charges: readonly ChargeResult[],
-  { mode, chargeIndexes }: ImportMapping,
+  mapping: ImportMapping,
 ): ImportPlan => {
-  const selectedCharges = charges.filter(({ index }) => chargeIndexes.includes(index));
-  const includedReadings = readings.filter(({ isDropped }) => !isDropped);
-  const readingsByCharge = groupReadingsByCharge(includedReadings, selectedCharges, mode);
+  const selectedCharges = charges.filter(({ index }) => mapping.chargeIndexes.includes(index));
+  const shotReadings = listShotReadings(readings);
+  const readingsByCharge = groupReadingsByCharge(shotReadings, selectedCharges, mapping);
   const assignedReadings = readingsByCharge.flat();
   const targetEntries = selectedCharges.flatMap(({ weight, shots }, index) =>
     readingsByCharge[index].map(({ id, velocity }, shotIndex): [number, ReadingTarget] => [
@@ -85,7 +107,7 @@ export const planImport = (
     velocityCount: assignedReadings.filter(({ velocity }) => velocity).length,
     suspectCount: assignedReadings.filter(({ suspectReason }) => suspectReason).length,
     replacedCount: targetEntries.filter(([, target]) => target.replacedVelocity).length,
-    surplusCount: includedReadings.length - assignedReadings.length,
+    surplusCount: shotReadings.length - assignedReadings.length,
     missingCount: sum(selectedCharges, ({ shots }) => shots.length) - assignedReadings.length,
   };
 };

@@ -7,7 +7,11 @@ type VelocityUnit = DisplayUnits["velocity"];
 /** No chronograph resolves more, and a spreadsheet cell can hold floating-point error. */
 const MAXIMUM_FRACTION_DIGITS = 2;
 
-export type VelocitySeries = { unit: VelocityUnit; velocities: readonly (number | null)[] };
+export type VelocitySeries = {
+  name?: string;
+  unit: VelocityUnit;
+  velocities: readonly (number | null)[];
+};
 
 export type ChronographReading = {
   id: number;
@@ -17,7 +21,8 @@ export type ChronographReading = {
   /** Absent for a missed shot. */
   velocity?: Quantity<VelocityUnit>;
   suspectReason?: SuspectReason;
-  isDropped: boolean;
+  /** A "dropped" reading takes no shot. A "missed" one takes its shot and gives it no velocity. */
+  status: "included" | "dropped" | "missed";
 };
 
 /** Concatenates `series` and marks the suspect readings. */
@@ -40,7 +45,7 @@ export const createReadings = (series: readonly VelocitySeries[]): ChronographRe
     ...shot,
     id,
     suspectReason: suspectReasons[id] ?? undefined,
-    isDropped: false,
+    status: "included",
   }));
 };
 
@@ -50,7 +55,11 @@ export const insertMissedShot = (
   nextReading: ChronographReading,
 ): ChronographReading[] => {
   const id = readings.reduce((maximumId, reading) => Math.max(maximumId, reading.id), 0) + 1;
-  const missedShot = { id, seriesIndex: nextReading.seriesIndex, isDropped: false };
+  const missedShot: ChronographReading = {
+    id,
+    seriesIndex: nextReading.seriesIndex,
+    status: "included",
+  };
   return readings.flatMap((reading) =>
     reading.id === nextReading.id ? [missedShot, reading] : reading,
   );
@@ -64,23 +73,21 @@ export const toggleReading = (
   shotNumber === undefined
     ? readings.filter((reading) => reading.id !== id)
     : readings.map((reading) =>
-        reading.id === id ? { ...reading, isDropped: !reading.isDropped } : reading,
+        reading.id === id
+          ? { ...reading, status: reading.status === "included" ? "dropped" : "included" }
+          : reading,
       );
 
-/** Later readings move up, as is right for a reading from another rifle. */
-export const dropSuspectReadings = (
+/**
+ * "dropped" moves later readings up, as is right for a reading from another rifle. "missed" leaves
+ * them on their shots, as is right for a shot that the chronograph misread.
+ */
+export const excludeSuspectReadings = (
   readings: readonly ChronographReading[],
+  status: "dropped" | "missed",
 ): ChronographReading[] =>
-  readings.map((reading) => (reading.suspectReason ? { ...reading, isDropped: true } : reading));
-
-/** Later readings keep their shots, as is right for a shot that the chronograph misread. */
-export const replaceSuspectReadingsWithMissedShots = (
-  readings: readonly ChronographReading[],
-): ChronographReading[] =>
-  dropSuspectReadings(
-    readings
-      .filter(({ suspectReason, isDropped }) => suspectReason && !isDropped)
-      .reduce(insertMissedShot, readings),
+  readings.map((reading) =>
+    reading.suspectReason && reading.status === "included" ? { ...reading, status } : reading,
   );
 
 /** A state setter that takes only the function form. */

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { getField, pressButton, pressSegment } from "../../../../test/actions";
 import { writePickedFile } from "../../../../test/factories/backup";
+import { GARMIN_HEADER } from "../../../../test/factories/chronographFile";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
 import { createLogLines } from "../../../../test/factories/magnetoSpeedLog";
 import { renderRecording } from "../../../../test/flows/loadDevelopment";
@@ -132,6 +133,22 @@ describe("the mapping", () => {
     await pressButton("Import 3 velocities");
 
     expect(listStoredVelocities(services)).toEqual(["2630 -", "2650 2651", "- -"]);
+  });
+
+  it.each([
+    ["the charge in its name", ["41.0 gr", "41.6 gr"], ["2650 -", "- -", "2630 -"]],
+    ["the time it was shot", ["Later", "Earlier"], ["2630 -", "2650 -", "- -"]],
+  ])("matches each of all series by %s", async (_title, names, expected) => {
+    const { services } = await renderPickedFile([
+      ...[names[0], GARMIN_HEADER, "1,2650,0,,10:26:39", "-,,"],
+      ...[names[1], GARMIN_HEADER, "1,2630,0,,10:16:56", "-,,"],
+    ]);
+
+    await pressButton("All");
+    await pressButton("Preview");
+    await pressButton("Import 2 velocities");
+
+    expect(listStoredVelocities(services)).toEqual(expected);
   });
 
   it("marks a suspect reading and keeps it", async () => {

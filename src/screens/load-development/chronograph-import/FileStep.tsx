@@ -14,6 +14,7 @@ import {
 } from "../../../components";
 import { useServices } from "../../../hooks";
 import { ChronographFileError } from "../../../services/chronograph";
+import { TableFileError } from "../../../services/tables";
 import { pickChronographFile, type PickedFile } from "./pickChronographFile";
 
 const FORMAT_KEYS = ["garmin", "labRadar", "magnetoSpeed", "athlon", "plainList"] as const;
@@ -25,8 +26,8 @@ export const FileStep = ({ onPicked }: { onPicked: (file: PickedFile) => void })
   const [errorMessage, setErrorMessage] = useState<string>();
 
   const showError = (error: unknown): void => {
-    const message =
-      error instanceof ChronographFileError ? error.message : t("chronograph.file.unreadable");
+    const isRefusal = error instanceof TableFileError || error instanceof ChronographFileError;
+    const message = isRefusal ? error.message : t("chronograph.file.unreadable");
     setErrorMessage(message);
     // iOS has no live regions.
     AccessibilityInfo.announceForAccessibility(message);

@@ -51,7 +51,7 @@ export const PreviewStep = ({
   const [readings, setReadings] = useState(() => createReadings(series));
   const [mapping, setMapping] = useState(() => createDefaultMapping(test, charges, series));
   const plan = planImport(readings, charges, mapping);
-  const isEdited = readings.some(({ isDropped, shotNumber }) => isDropped || !shotNumber);
+  const isEdited = readings.some(({ status, shotNumber }) => status !== "included" || !shotNumber);
   const { confirmImport, editSource } = usePreviewActions(plan, isEdited, callbacks);
   const hasSeveralSeries = series.length > 1;
 

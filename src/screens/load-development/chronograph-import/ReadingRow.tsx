@@ -34,7 +34,9 @@ export const ReadingRow = ({
   onUpdate,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { shotNumber, velocity, suspectReason, isDropped } = reading;
+  const { shotNumber, velocity, suspectReason, status } = reading;
+  const isExcluded = status !== "included";
+  const hasVelocity = velocity !== undefined && !isExcluded;
   const name = joinSummary([
     shotNumber
       ? t("chronograph.readings.name", { number: shotNumber })
@@ -42,16 +44,20 @@ export const ReadingRow = ({
     seriesName,
   ]);
   const value = velocity ? formatQuantity(velocity) : t("chronograph.readings.missed");
-  const destination = target
+  const position = target
     ? t("chronograph.readings.target", {
         charge: formatQuantity(target.weight),
         number: target.shotIndex + 1,
       })
-    : t(isDropped ? "chronograph.readings.dropped" : "chronograph.readings.surplus");
-  const warning = suspectReason && !isDropped && t(`chronograph.suspectReasons.${suspectReason}`);
+    : t(status === "dropped" ? "chronograph.readings.dropped" : "chronograph.readings.surplus");
+  const destination = joinSummary([
+    status === "missed" && t("chronograph.readings.markedMissed"),
+    position,
+  ]);
+  const warning = suspectReason && !isExcluded && t(`chronograph.suspectReasons.${suspectReason}`);
   const replacement =
     target?.replacedVelocity &&
-    t(`chronograph.readings.${velocity ? "replaces" : "clears"}`, {
+    t(`chronograph.readings.${hasVelocity ? "replaces" : "clears"}`, {
       velocity: formatQuantity(target.replacedVelocity),
     });
   const description = [value, destination, warning, replacement].filter(Boolean).join(", ");
@@ -59,7 +65,7 @@ export const ReadingRow = ({
   return (
     <View className="border-b border-border/50 py-1.5">
       {seriesName !== undefined && isFirstInSeries && (
-        <Text variant="label" tone="muted" className="pt-2" numberOfLines={1}>
+        <Text variant="strong" tone="muted" className="pt-2" numberOfLines={1}>
           {seriesName}
         </Text>
       )}
@@ -73,8 +79,8 @@ export const ReadingRow = ({
         <View accessible aria-label={`${name}: ${description}`} className="flex-1">
           <Text
             variant="strong"
-            tone={target && velocity ? "text" : "muted"}
-            className={isDropped ? "line-through" : ""}
+            tone={target && hasVelocity ? "text" : "muted"}
+            className={isExcluded ? "line-through" : ""}
           >
             {value}
           </Text>
@@ -99,9 +105,11 @@ export const ReadingRow = ({
           onPress={() => onUpdate((readings) => insertMissedShot(readings, reading))}
         />
         <IconButton
-          icon={isDropped ? Undo2 : X}
+          icon={isExcluded ? Undo2 : X}
           hasBorder={false}
-          accessibilityLabel={t(`chronograph.readings.${isDropped ? "restore" : "drop"}`, { name })}
+          accessibilityLabel={t(`chronograph.readings.${isExcluded ? "restore" : "drop"}`, {
+            name,
+          })}
           onPress={() => onUpdate((readings) => toggleReading(readings, reading))}
         />
       </View>

@@ -2,11 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  dropSuspectReadings,
-  type ReadingsUpdater,
-  replaceSuspectReadingsWithMissedShots,
-} from "../../../analytics";
+import { excludeSuspectReadings, type ReadingsUpdater } from "../../../analytics";
 import { Button, Notice } from "../../../components";
 
 type Props = { count: number; onUpdate: ReadingsUpdater };
@@ -22,13 +18,13 @@ export const SuspectReadingsNotice = ({ count, onUpdate }: Props): ReactElement 
           className="shrink grow"
           variant="subtle"
           label={t("chronograph.suspects.drop", { count })}
-          onPress={() => onUpdate(dropSuspectReadings)}
+          onPress={() => onUpdate((readings) => excludeSuspectReadings(readings, "dropped"))}
         />
         <Button
           className="shrink grow"
           variant="subtle"
           label={t("chronograph.suspects.markMissed")}
-          onPress={() => onUpdate(replaceSuspectReadingsWithMissedShots)}
+          onPress={() => onUpdate((readings) => excludeSuspectReadings(readings, "missed"))}
         />
       </View>
     </View>

@@ -1,3 +1,5 @@
+import { sort } from "d3-array";
+
 import type { VelocitySeries } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import type { PickedFile } from "./pickChronographFile";
@@ -17,8 +19,12 @@ export type NamedSeries = VelocitySeries & { name: string };
 export const needsSeriesStep = ({ series }: PickedFile): boolean =>
   series.length > 1 || series[0].unit === null;
 
+/** ShotView lists the newest series first. The order of the file stays if a time is unknown. */
+const sortByStartTime = ({ series }: PickedFile): PickedFile["series"] =>
+  series.every(({ startTime }) => startTime) ? sort(series, ({ startTime }) => startTime) : series;
+
 export const createImportSource = (file: PickedFile): ImportSource => ({
-  file,
+  file: { ...file, series: sortByStartTime(file) },
   seriesIndexes: file.series.length === 1 ? [0] : [],
   isConfirmed: !needsSeriesStep(file),
 });

@@ -1,10 +1,7 @@
-import {
-  assertChronographFileSize,
-  type ChronographFile,
-  parseChronographFile,
-} from "../../../services/chronograph";
+import { type ChronographFile, parseChronographFile } from "../../../services/chronograph";
 import type { Services } from "../../../services/device";
 import { attemptCleanup } from "../../../services/storage";
+import { assertTableFileSize } from "../../../services/tables";
 
 export type PickedFile = ChronographFile & { fileName: string };
 
@@ -18,7 +15,7 @@ export const pickChronographFile = async ({
 
   const { temporaryUri, fileName } = document;
   try {
-    assertChronographFileSize(fileSystem.getByteCount(temporaryUri) ?? 0);
+    assertTableFileSize(fileSystem.getByteCount(temporaryUri) ?? 0);
     return { ...(await parseChronographFile(await fileSystem.readBytes(temporaryUri))), fileName };
   } finally {
     attemptCleanup(() => fileSystem.deleteFile(temporaryUri));

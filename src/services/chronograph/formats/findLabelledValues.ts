@@ -1,4 +1,4 @@
-import type { Row } from "../types";
+import type { Row } from "../../tables";
 
 /** The remaining cells of the last row whose first cell matches `labelPattern`. */
 export const findLabelledValues = (rows: Row[], labelPattern: RegExp): string[] =>

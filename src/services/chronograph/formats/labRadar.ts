@@ -1,5 +1,6 @@
 import { ChronographFileError } from "../ChronographFileError";
 import { readShots } from "../readShots";
+import { parseDayAndTime } from "../startTime";
 import type { DeviceFormat } from "../types";
 import { findLabelledValues } from "./findLabelledValues";
 
@@ -12,7 +13,7 @@ export const labRadarReportFormat: DeviceFormat = {
   isHeader: (cells) => /^shot/i.test(cells[0]) && findMuzzleVelocityIndex(cells) !== -1,
 
   readSeries: (table) => {
-    const { preamble, header, sheetName } = table;
+    const { preamble, header, body, sheetName } = table;
     const columns = { shotNumber: 0, velocity: findMuzzleVelocityIndex(header.cells) };
     const unitLabels = [
       ...findLabelledValues(preamble, /^units velocity$/i),
@@ -20,6 +21,7 @@ export const labRadarReportFormat: DeviceFormat = {
     ];
     return {
       name: findLabelledValues(preamble, /^series (no|number)$/i)[0] || sheetName,
+      startTime: parseDayAndTime(body.at(0)?.cells.join(" ") ?? ""),
       ...readShots(table, columns, unitLabels),
     };
   },

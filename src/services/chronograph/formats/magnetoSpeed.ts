@@ -7,7 +7,7 @@ import { findLabelledValues } from "./findLabelledValues";
  * The XFR app omits the Series column and names the series in a Notes row.
  */
 export const magnetoSpeedFormat: DeviceFormat = {
-  isHeader: (cells) => /^(series,)?shot,speed(,units?)?,*$/i.test(cells.join(",")),
+  isHeader: (cells) => /^(series,)?shot,speed(,|$)/i.test(cells.join(",")),
 
   readSeries: (table) => {
     const { preamble, header, body, sheetName } = table;

@@ -39,6 +39,7 @@ describe("plain list", () => {
     [["about 2701", "2705", "2710"], "Row 1: “about 2701” isn't a velocity"],
     [["#REF!", "2705", "2710"], "Row 1: “#REF!” isn't a velocity"],
     [["1,823", "2,825"], "Row 1: “1,823” can be read in two ways"],
+    [["1,2800", ",2810", ",2820"], "Row 1: “1,2800” can be read in two ways"],
     [["823,825", "821,824"], "Row 1: “823,825” can be read in two ways"],
   ])("names the row that prevents reading %j", async (lines, message) => {
     await expect(parseLines(...lines)).rejects.toThrow(message);

@@ -1,7 +1,8 @@
 import { isInRange } from "../../../units";
+import type { Row, Sheet } from "../../tables";
 import { ChronographFileError } from "../ChronographFileError";
 import { parseMagnitude, parseVelocity } from "../parseVelocity";
-import type { ChronographSeries, Row, Sheet } from "../types";
+import type { ChronographSeries } from "../types";
 import { isVelocityLabel, resolveVelocityUnit } from "../velocityUnit";
 
 type Entry = { rowNumber: number; text: string };
@@ -22,8 +23,8 @@ const SHOT_PATTERNS = [VELOCITY_PREFIX_PATTERN, QUALIFIED_VELOCITY_PATTERN, SING
 
 /** Captures the velocity of "1,856" or "1. 856". */
 const NUMBERED_ENTRY_PATTERN = /^\d{1,3}(?:[.):]\s|[,;\s])\s*(0|[1-9],?\d.*)$/;
-/** "856,858" is one velocity or two. */
-const ADJACENT_VELOCITIES_PATTERN = /^\d{2,},\d{3}/;
+/** "856,858" is one velocity or two, and "1,2800" is a numbered shot in an unnumbered list. */
+const ADJACENT_NUMBERS_PATTERN = /^(\d{2,},\d{3}|\d,\d{4})/;
 
 /** A spreadsheet pads each row with delimiters up to the width of the widest one. */
 const createEntry = ({ rowNumber, cells }: Row): Entry => {
@@ -73,7 +74,7 @@ const hasTwoColumns = (header: Entry | undefined, entries: Entry[]): boolean =>
   entries.every(({ text }) => text.includes(","));
 
 const parseEntry = (entry: Entry): number | null => {
-  if (ADJACENT_VELOCITIES_PATTERN.test(entry.text)) {
+  if (ADJACENT_NUMBERS_PATTERN.test(entry.text)) {
     throw new ChronographFileError("ambiguousVelocity", entry);
   }
   return parseVelocity(entry.text, entry.rowNumber);
