@@ -1,4 +1,5 @@
 import { convertValue, MM_PER_M } from "../units";
+import { createZeroInput } from "./createZeroInput";
 import { integrateFlight } from "./integrateFlight";
 import type { TrajectoryInput } from "./types";
 
@@ -10,8 +11,8 @@ const MAXIMUM_BRACKET_RAD = convertValue(15, "°", "rad");
  * at `zeroHeightMm` at `zeroDistanceM`. Returns `undefined` if the zero is unreachable.
  */
 export const findBoreAngleRad = (input: TrajectoryInput): number | undefined => {
-  const { sightHeightMm, zeroDistanceM, zeroHeightMm, zeroAtmosphere } = input;
-  const zeroInput = { ...input, atmosphere: zeroAtmosphere, shotAngleDeg: 0, windSpeedMps: 0 };
+  const { sightHeightMm, zeroDistanceM, zeroHeightMm } = input;
+  const zeroInput = createZeroInput(input);
   const zeroDistanceMm = zeroDistanceM * MM_PER_M;
 
   /** Positive for a high shot. A shot that falls short counts as infinitely low. */

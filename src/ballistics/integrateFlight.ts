@@ -2,6 +2,7 @@ import { convertValue, MM_PER_M, STANDARD_GRAVITY_MPS2 } from "../units";
 import { createAirProfile } from "./atmosphere";
 import { calculateMuzzleVelocityMps } from "./calculateMuzzleVelocityMps";
 import { calculateCoriolisRates } from "./calculateCoriolisRates";
+import { createZeroInput } from "./createZeroInput";
 import {
   DRAG_CONSTANT,
   findSpeedBand,
@@ -21,6 +22,18 @@ const MINIMUM_FORWARD_SPEED_MPS = 15;
 
 /** Air properties are held while the height stays within this margin: 0.005% in density. */
 const AIR_LAYER_MARGIN_M = 0.5;
+
+/** The angle of the spin drift at the zero distance, which zeroing has put into the sight. */
+const calculateAbsorbedDriftMil = (input: TrajectoryInput, boreAngleRad: number): number => {
+  const zeroInput = createZeroInput(input);
+  const row = integrateFlight({ ...zeroInput, includesSpinDrift: false }, boreAngleRad, [
+    input.zeroDistanceM,
+  ]).at(0);
+  if (!row) return 0;
+
+  const { driftFactorMm } = calculateSpinFactors(zeroInput);
+  return calculateSpinDriftMm(driftFactorMm, row.timeOfFlightS) / row.distanceM;
+};
 
 /**
  * Integrates one point-mass flight with the midpoint method and returns a row for each of
@@ -52,6 +65,7 @@ export const integrateFlight = (
   const windXMps = -headwindMps * cosShotAngle;
   const windYMps = headwindMps * sinShotAngle;
   const { driftFactorMm, jumpMil } = calculateSpinFactors(input);
+  const absorbedDriftMil = driftFactorMm === 0 ? 0 : calculateAbsorbedDriftMil(input, boreAngleRad);
   const { horizontalMilPerS, verticalMilPerS } = calculateCoriolisRates(input.coriolis);
 
   let stepCount = 0;
@@ -137,6 +151,7 @@ export const integrateFlight = (
     const windDriftMm = calculateWindDriftMm(crosswindMps, lagTimeS);
     const spinDriftMm =
       driftFactorMm === 0 ? 0 : calculateSpinDriftMm(driftFactorMm, timeOfFlightS);
+    const netSpinDriftMm = spinDriftMm - absorbedDriftMil * distanceM;
     const crosswindJumpMm = jumpMil * distanceM;
     const coriolisHorizontalMm = horizontalMilPerS * timeIntegralMetreSeconds;
     const coriolisVerticalMm = verticalMilPerS * timeIntegralMetreSeconds;
@@ -145,11 +160,12 @@ export const integrateFlight = (
       pathMm,
       windDriftMm,
       spinDriftMm,
+      netSpinDriftMm,
       crosswindJumpMm,
       coriolisHorizontalMm,
       coriolisVerticalMm,
       totalPathMm: pathMm + crosswindJumpMm + coriolisVerticalMm,
-      totalDriftMm: windDriftMm + spinDriftMm + coriolisHorizontalMm,
+      totalDriftMm: windDriftMm + netSpinDriftMm + coriolisHorizontalMm,
       velocityMps,
       mach: rowAirspeedMps * machIndexPerMps * MACH_PITCH,
       energyJ: (massKg * velocityMps * velocityMps) / 2,

@@ -51,7 +51,20 @@ it.each([
 ])("drifts a %s-hand twist by %d mm", (twistDirection, expectedMm) => {
   const row = solveRow({ includesSpinDrift: true, spin: { ...SPIN, twistDirection } });
 
-  expect(row.totalDriftMm).toBeCloseTo(expectedMm, 0);
+  expect(row.spinDriftMm).toBeCloseTo(expectedMm, 0);
+});
+
+describe("spin drift that the zero absorbed", () => {
+  it.each([100, 300, 900])("leaves no windage at a zero distance of %d m", (zeroDistanceM) => {
+    const row = solveRow({ includesSpinDrift: true, zeroDistanceM }, zeroDistanceM);
+
+    expect(row.totalDriftMm).toBeCloseTo(0, 6);
+  });
+
+  // At 100 m, 1.25 × (1.896 + 1.2) × 0.1316^1.83 = 0.0946 in, which is 24.0 mm at 1000 m.
+  it("is subtracted as an angle from the 368.4 mm at 1000 m", () => {
+    expect(solveRow({ includesSpinDrift: true }).totalDriftMm).toBeCloseTo(344.4, 0);
+  });
 });
 
 describe("crosswind jump", () => {

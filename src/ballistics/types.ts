@@ -60,12 +60,14 @@ export type TrajectoryRow = {
   windDriftMm: number;
   // The optional corrections, positive up and to the right. Each is 0 unless the input includes it.
   spinDriftMm: number;
+  /** `spinDriftMm` less the angle that the zero absorbed, so 0 at the zero distance. */
+  netSpinDriftMm: number;
   crosswindJumpMm: number;
   coriolisHorizontalMm: number;
   coriolisVerticalMm: number;
   /** `pathMm` plus the vertical corrections. */
   totalPathMm: number;
-  /** `windDriftMm` plus the horizontal corrections. */
+  /** `windDriftMm` plus `netSpinDriftMm` and `coriolisHorizontalMm`. */
   totalDriftMm: number;
   /** Relative to the ground. */
   velocityMps: number;

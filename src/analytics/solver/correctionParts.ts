@@ -22,7 +22,7 @@ const PART_FIELDS: { name: PartName; axis: CorrectionAxis; field: keyof Trajecto
   { name: "crosswindJump", axis: "elevation", field: "crosswindJumpMm" },
   { name: "coriolis", axis: "elevation", field: "coriolisVerticalMm" },
   { name: "wind", axis: "windage", field: "windDriftMm" },
-  { name: "spinDrift", axis: "windage", field: "spinDriftMm" },
+  { name: "spinDrift", axis: "windage", field: "netSpinDriftMm" },
   { name: "coriolis", axis: "windage", field: "coriolisHorizontalMm" },
 ];
 

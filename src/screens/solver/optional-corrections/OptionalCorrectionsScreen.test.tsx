@@ -14,7 +14,7 @@ it("starts with every correction off", async () => {
   expect(screen.getAllByRole("switch", { checked: false })).toHaveLength(3);
 });
 
-// Litz's formula gives 96.7 mm to the right.
+// Litz's formula gives 96.7 mm to the right, of which the 100 m zero absorbed 14.9 mm.
 describe("spin drift", () => {
   const renderWithSpinDrift = async (options) => {
     const view = await renderCorrections({ ...STILL_AIR, ...options });
@@ -28,13 +28,13 @@ describe("spin drift", () => {
 
     await restartApp(services);
 
-    expect(screen.getByLabelText(/^Windage · LEFT: 0\.2 MIL.* 9\.7 cm$/)).toBeVisible();
+    expect(screen.getByLabelText(/^Windage · LEFT: 0\.1 MIL.* 8\.2 cm$/)).toBeVisible();
     expect(screen.getByText("Includes spin drift.")).toBeVisible();
   });
 
   it.each([
-    ["Table", /^Range 600 m, Drop U 4\.7 MIL, Windage L 0\.2 MIL/],
-    ["Chart", "Drift 9.7 cm right"],
+    ["Table", /^Range 600 m, Drop U 4\.7 MIL, Windage L 0\.1 MIL/],
+    ["Chart", "Drift 8.2 cm right"],
   ])("is in the %s", async (buttonName, expectedLabel) => {
     await renderWithSpinDrift();
 

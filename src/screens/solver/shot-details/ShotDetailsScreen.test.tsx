@@ -7,11 +7,12 @@ import { renderSolverTool } from "../../../../test/flows/solver";
 const renderShotDetails = (options) => renderSolverTool("Shot details", options);
 
 // With a stability factor of 2.46, Litz's formulas give 96.7 mm of drift and 0.42 MOA of jump.
+// The zero absorbed 2.5 mm of drift at 100 m, which is 14.9 mm at 600 m.
 it.each([
   "Elevation at 600 m U 4.67 MIL",
   "Drop: U 4.67",
   "Wind: R 1.33",
-  "Spin drift: L 0.16, not included",
+  "Spin drift: L 0.14, not included",
   "Crosswind jump: D 0.12, not included",
   "Mach at the target: 1.52",
   "Stability factor 2.46",
@@ -60,7 +61,7 @@ it("reverses the spin drift once a left-hand twist is entered", async () => {
   await selectOption("Twist direction", "Left-hand");
   await pressButton("Save rifle");
 
-  expect(screen.getByLabelText("Spin drift: R 0.16, not included")).toBeVisible();
+  expect(screen.getByLabelText("Spin drift: R 0.14, not included")).toBeVisible();
 });
 
 it("gives a pellet no stability factor", async () => {
