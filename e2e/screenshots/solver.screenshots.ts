@@ -1,4 +1,13 @@
-import { fillFields, getVisibleByLabel, openTab, pressButton, pressSegment } from "../actions";
+import { addDays } from "date-fns/addDays";
+
+import {
+  fillFields,
+  getVisibleByLabel,
+  openTab,
+  pressButton,
+  pressButtons,
+  pressSegment,
+} from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("solver inputs", { data: "sample" }, async (page, capture) => {
@@ -14,6 +23,22 @@ defineScreenshots("solver inputs", { data: "sample" }, async (page, capture) => 
   await capture("solver-home-invalid");
   await pressButton(page, "Table");
   await capture("solver-table-no-solution");
+});
+
+defineScreenshots("solver conditions", { data: "sample" }, async (page, capture) => {
+  await pressButton(page, "All");
+  await capture("solver-all-tools");
+  await pressButton(page, "Done");
+  await page.clock.setFixedTime(addDays(await page.evaluate(() => Date.now()), 3));
+  await pressButton(page, /^Angle:/);
+  await fillFields(page, { "Shot angle": "25" });
+  await capture("solver-angle");
+  await pressButton(page, "Done");
+  await capture("solver-home-chips");
+  await pressButton(page, /^Air/);
+  await capture("solver-air-old");
+  await fillFields(page, { "Station pressure": "747" });
+  await capture("solver-air-too-low");
 });
 
 defineScreenshots("solver views", { data: "sample" }, async (page, capture) => {
@@ -34,7 +59,7 @@ defineScreenshots("solver views", { data: "sample" }, async (page, capture) => {
   await pressButton(page, /^Selected load/);
   await pressButton(page, /^Field target/);
   await capture("solver-home-out-of-reach");
-  await pressButton(page, /^Reticle/);
+  await pressButtons(page, "All", /^Reticle/);
   await capture("solver-reticle-out-of-reach");
   await pressButton(page, "Open the Solver");
   await pressButton(page, "Help");

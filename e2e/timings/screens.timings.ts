@@ -43,21 +43,26 @@ defineTimings("Solver", async (page, { timeOpening, timePresses, timeTyping }) =
 });
 
 defineTimings("Long range", async (page, { timeOpening, timePresses, timeTyping }) => {
-  await timeOpening("shot details", getButton(page, /^Shot details/));
+  const timeToolOpening = async (name, toolName) => {
+    await pressButton(page, "All");
+    await timeOpening(name, getButton(page, toolName), () => pressButtons(page, "Back", "All"));
+  };
+
+  await timeToolOpening("shot details", /^Shot details/);
   await pressButton(page, "Back");
-  await timeOpening("corrections", getButton(page, /^Corrections/));
+  await timeToolOpening("corrections", /^Corrections/);
   await timePresses("spin drift", page.getByRole("switch", { name: "Spin drift" }));
   await pressButton(page, "Back");
-  await timeOpening("truing", getButton(page, /^Truing/));
+  await timeToolOpening("truing", /^Truing/);
   await timeTyping("truing", "Elevation that hit", ["4.8", "4.9", "4.5"]);
   await pressButtons(page, "Back", "Discard");
-  await timeOpening("reticle", getButton(page, /^Reticle/));
+  await timeToolOpening("reticle", /^Reticle/);
   await pressButton(page, "Back");
-  await timeOpening("hunting range", getButton(page, /^Hunting range/));
+  await timeToolOpening("hunting range", /^Hunting range/);
   await fillFields(page, { "Vital diameter": "1" });
   await timeTyping("vital zone", "Vital diameter", ["15", "20", "12"]);
   await pressButton(page, "Back");
-  await timeOpening("range card", getButton(page, /^Range card/));
+  await timeToolOpening("range card", /^Range card/);
 });
 
 defineTimings("Load Dev", async (page, { timeOpening, timePresses, timeTyping }) => {

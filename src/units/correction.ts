@@ -37,6 +37,18 @@ export const formatCorrection = (
   return { magnitudeText, sign: correction.offsetMm > 0 ? 1 : -1 };
 };
 
+/** The decimal places that show one click: 1 for 0.1 MIL, and 2 for 0.05 MIL, 1/4 or 1/8 MOA. */
+export const countClickFractionDigits = ({ text }: Correction["clickValue"]): number => {
+  const roundedText = String(Number(Number(text).toPrecision(2)));
+  return roundedText.split(".").at(1)?.length ?? 1;
+};
+
+/** `correction` in the scope's unit, with enough decimal places for its click value. */
+export const formatScopeAngle = (correction: Correction): FormattedCorrection => {
+  const { clickValue } = correction;
+  return formatCorrection(correction, clickValue.unit, countClickFractionDigits(clickValue));
+};
+
 export type CorrectionAxis = "elevation" | "windage";
 type CorrectionDirection = "up" | "down" | "left" | "right";
 

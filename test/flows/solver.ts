@@ -38,6 +38,7 @@ export const selectUnitSystem = async (name, returnTabName = "Solver") => {
 /** Opens the tool named `title` from Solver home. `options` are those of `renderSolver`. */
 export const renderSolverTool = async (title, options) => {
   const view = await renderSolver(options);
+  await pressButton("All");
   await pressButton(new RegExp(`^${title},`));
   return view;
 };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { calculateCorrections, type SightCorrections } from "../../analytics";
 import { type SolverSetup, useSolverSetup, useTargetRow } from "../../hooks";
-import { formatDirectedCorrection, NO_VALUE } from "../../units";
+import { countClickFractionDigits, formatDirectedCorrection, NO_VALUE } from "../../units";
 import type { Profile } from "../../validation";
 import { Card } from "../card/Card";
 import { Readout, ReadoutRow } from "../readout/Readout";
@@ -23,7 +23,12 @@ const CorrectionPair = ({ corrections }: { corrections?: SightCorrections }): Re
               tone={axis === "elevation" ? "accent" : "wind"}
               value={
                 correction
-                  ? formatDirectedCorrection(correction, axis, correction.clickValue.unit)
+                  ? formatDirectedCorrection(
+                      correction,
+                      axis,
+                      correction.clickValue.unit,
+                      countClickFractionDigits(correction.clickValue),
+                    )
                   : NO_VALUE
               }
               unit={correction?.clickValue.unit}

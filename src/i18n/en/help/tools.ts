@@ -3,11 +3,15 @@ import type { HelpArticle } from "../../helpArticle";
 export const toolsArticles = {
   tools: {
     title: "The Tools tab",
-    summary: "Study the wind, practise a wind call and convert units.",
+    summary: "Study the wind, open the solver's tools and convert units.",
     sections: [
       {
         heading: "Wind Effect and the target",
         body: "Both use the selected load and the air set in the solver. Tap the load at the top to choose another. The shaded strip shows the drift at the solver's distance in five winds, and the arrow shows which way they blow.",
+      },
+      {
+        heading: "The solver's tools",
+        body: "These are the tools under All on the Solver tab. They use the same load, distance and conditions.",
       },
       {
         heading: "Converters",

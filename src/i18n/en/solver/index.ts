@@ -67,6 +67,7 @@ export const solver = {
     altitude: "Altitude",
     shotAngle: "Shot angle",
     pressure: "Station pressure",
+    estimatedPressure: "≈{{pressure}}",
     estimatedHint: "Using {{pressure}}, estimated from the altitude. Type a reading to replace it.",
     typedHint: "The pressure where you stand. Altitude is not applied on top of it.",
     optionalAltitude: "optional",
@@ -125,7 +126,11 @@ export const solver = {
     hint: "Drag to read any range.",
     hintWithBand: "Drag to read any range. Shaded: below Mach 1.2.",
   },
-  toolsTitle: "Long range and hunting",
+  tools: {
+    button: "All",
+    title: "All tools",
+    groups: { shooting: "Take the shot", analysis: "Judge the shot", calibration: "Fine-tune" },
+  },
   parts: {
     drop: "Drop",
     wind: "Wind",

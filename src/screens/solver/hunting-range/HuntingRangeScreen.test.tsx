@@ -68,6 +68,7 @@ it("keeps the limits for the next visit", async () => {
   await fillFields({ "Vital diameter": "15" });
 
   await pressButton("Back");
+  await pressButton("All");
   await pressButton(/^Hunting range/);
 
   expect(getField("Vital diameter")).toHaveDisplayValue("15");

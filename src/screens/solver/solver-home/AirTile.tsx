@@ -11,14 +11,17 @@ type Props = { onPress: () => void };
 export const AirTile = ({ onPress }: Props): ReactElement => {
   const { t } = useTranslation();
   const { draft, errors } = useSolverDraft();
-  const pressure = findEstimatedPressure(draft) ?? draft.pressure;
+  const estimatedPressure = findEstimatedPressure(draft);
+  const pressure = estimatedPressure
+    ? t("solver.air.estimatedPressure", { pressure: formatQuantity(estimatedPressure) })
+    : formatQuantity(draft.pressure);
 
   return (
     <ConditionTile
       title={t("solver.air.title")}
       value={errors.temperature ? NO_VALUE : draft.temperature.text}
       unit={draft.temperature.unit}
-      detail={errors.pressure || errors.altitude ? NO_VALUE : formatQuantity(pressure)}
+      detail={errors.pressure || errors.altitude ? NO_VALUE : pressure}
       hasError={CONDITION_FIELDS.air.some((field) => errors[field])}
       onPress={onPress}
     />

@@ -14,6 +14,7 @@ import {
   type Correction,
   type CorrectionAxis,
   formatCorrection,
+  formatScopeAngle,
   getCorrectionDirection,
   joinSummary,
 } from "../../../units";
@@ -38,7 +39,7 @@ export const CorrectionReadout = ({ axis, correction, characterCount }: Props): 
   const scopeUnit = correction.clickValue.unit;
   const otherUnits = [scopeUnit === "MIL" ? "MOA" : "MIL", useDisplayUnits().offset] as const;
 
-  const angle = formatCorrection(correction, scopeUnit);
+  const angle = formatScopeAngle(correction);
   const clicks = formatCorrection(correction, "clicks");
   const sign = angle.sign || clicks.sign;
   const direction = sign === 0 ? undefined : getCorrectionDirection(axis, sign);

@@ -14,15 +14,15 @@ import {
 import {
   convertValue,
   type Correction,
-  formatCorrection,
   formatDecimal,
   formatEnergy,
+  formatScopeAngle,
 } from "../../../units";
 import { CorrectionReadout } from "./CorrectionReadout";
 import { OutOfReachCard } from "./OutOfReachCard";
 
 const countAngleCharacters = (correction: Correction): number =>
-  formatCorrection(correction, correction.clickValue.unit).magnitudeText.length;
+  formatScopeAngle(correction).magnitudeText.length;
 
 type Props = { setup: SolverSetup };
 

@@ -36,7 +36,13 @@ describe("solution", () => {
   it("leads with MOA for an MOA scope", async () => {
     await renderSolver({ rifle: { clickValue: { text: "0.25", unit: "MOA" } } });
 
-    expect(screen.getByLabelText(/^Windage · RIGHT: 4\.6 MOA, 18 clicks, 1\.3 MIL/)).toBeVisible();
+    expect(screen.getByLabelText(/^Windage · RIGHT: 4\.56 MOA, 18 clicks, 1\.3 MIL/)).toBeVisible();
+  });
+
+  it("has two decimals for 0.05 MIL clicks", async () => {
+    await renderSolver({ rifle: { clickValue: { text: "0.05", unit: "MIL" } } });
+
+    expect(screen.getByLabelText(/^Drop · dial UP: 4\.67 MIL, 93 clicks/)).toBeVisible();
   });
 
   it("says DOWN where the shot lands high", async () => {
@@ -132,7 +138,7 @@ describe("pressure", () => {
   it("follows the altitude until one is typed", async () => {
     await renderSolver({ fields: { altitude: "1500" } });
 
-    expect(screen.getByRole("button", { name: "Air: 15 °C, 845.6 hPa" })).toBeVisible();
+    expect(screen.getByRole("button", { name: "Air: 15 °C, ≈845.6 hPa" })).toBeVisible();
   });
 
   it("gives the same drop for a typed 845.6 hPa without an altitude and at 1500 m", async () => {

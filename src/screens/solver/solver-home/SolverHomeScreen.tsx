@@ -7,9 +7,8 @@ import type { Profile } from "../../../validation";
 import { ConditionTiles } from "./ConditionTiles";
 import { DistanceCard } from "./DistanceCard";
 import { SolutionArea } from "./SolutionArea";
-import { SolverToolList } from "./SolverToolList";
+import { ToolBar } from "./ToolBar";
 import { TrajectoryPreview } from "./TrajectoryPreview";
-import { ViewButtons } from "./ViewButtons";
 
 const SolverCards = ({ profile }: { profile: Profile }): ReactElement => {
   const { setup, errors } = useSolverSetup(profile);
@@ -21,9 +20,8 @@ const SolverCards = ({ profile }: { profile: Profile }): ReactElement => {
       <SolutionArea setup={setup} errors={errors} />
       <DistanceCard projectile={profile.load.projectile} />
       <ConditionTiles profile={profile} />
-      <ViewButtons />
+      <ToolBar />
       {setup && <TrajectoryPreview setup={setup} />}
-      <SolverToolList />
     </>
   );
 };

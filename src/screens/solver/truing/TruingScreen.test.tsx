@@ -111,6 +111,7 @@ it("takes the elevation in MOA after a rifle with an MOA scope is selected", asy
       addProfile(database);
     },
   });
+  await pressButton("All");
   await pressButton(/^Truing/);
   await fillFields({ "Distance shot": "800" });
 

@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { calculateWindGrid, listWindGridSpeeds } from "../../../analytics";
 import { Text } from "../../../components";
 import { useAppTheme, useSolverSetup } from "../../../hooks";
-import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import { formatClockDirection, formatQuantity } from "../../../units";
 import { DEFAULT_WIND_SPEED_RANGES, type Profile } from "../../../validation";
 import { createShadeColor } from "../wind-effect/createShadeColor";
@@ -43,7 +42,7 @@ export const DriftPreview = ({ profile }: Props): ReactElement | null => {
             className="grow items-center py-1"
             style={{ backgroundColor: createShadeColor(colors.wind, intensity) }}
           >
-            <Text variant="heading" maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}>
+            <Text variant="strong" maxFontSizeMultiplier={1}>
               {text}
             </Text>
             <Text variant="caption" maxFontSizeMultiplier={1}>

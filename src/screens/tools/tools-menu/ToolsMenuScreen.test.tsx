@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { openTab } from "../../../../test/actions";
+import { openTab, pressButton } from "../../../../test/actions";
 import { renderSolver } from "../../../../test/flows/solver";
 
 it("previews the drift at the solver's distance", async () => {
@@ -17,4 +17,13 @@ it("omits the preview while a solver input is invalid", async () => {
   await openTab("Tools");
 
   expect(screen.queryByText(/of drift at/)).toBeNull();
+});
+
+it("opens a solver tool", async () => {
+  await renderSolver();
+  await openTab("Tools");
+
+  await pressButton(/^Shot details,/);
+
+  expect(screen.getByLabelText("Stability factor 2.46")).toBeVisible();
 });

@@ -9,6 +9,7 @@ import {
   TargetFaceDrawing,
   WindClock,
 } from "../../../components";
+import { SolverToolList } from "../../../components/solver/SolverToolList";
 import { useAppNavigation, useSelectedProfile, useSolverDraft } from "../../../hooks";
 import { parseDirectionDeg } from "../../../validation";
 import { ConverterTiles } from "./ConverterTiles";
@@ -46,8 +47,8 @@ export const ToolsMenuScreen = (): ReactElement => {
         }
         onPress={() => navigation.navigate("TargetSimulation")}
       />
+      <SolverToolList onSelect={(routeName) => navigation.navigate(routeName)} />
       <SectionHeader title={t("tools.converters.title")} />
-
       <ConverterTiles />
     </Screen>
   );
