@@ -9,7 +9,7 @@ import { useOverlays } from "./useOverlays";
  * While `hasUnsavedChanges`, asks before the screen is left by button or gesture.
  * Call the returned `releaseGuard` after saving or deleting, before navigating away.
  */
-export const useDiscardGuard = (hasUnsavedChanges: boolean): (() => void) => {
+export const useDiscardGuard = (hasUnsavedChanges: boolean, message?: string): (() => void) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showDialog } = useOverlays();
@@ -20,7 +20,7 @@ export const useDiscardGuard = (hasUnsavedChanges: boolean): (() => void) => {
       isReleased.current ||
       (await showDialog({
         title: t("common.discard.title"),
-        message: t("common.discard.message"),
+        message: message ?? t("common.discard.message"),
         confirmLabel: t("common.discard.confirm"),
         cancelLabel: t("common.discard.cancel"),
         isDestructive: true,

@@ -14,6 +14,8 @@ type EditorOptions<Form extends FieldValues, Values> = {
   saveValues: (database: Database, values: Values) => void;
   /** Leaves the editor. */
   onSaved: () => void;
+  /** Replaces the default message of the question that precedes leaving with unsaved changes. */
+  discardMessage?: string;
 };
 
 type Editor<Form extends FieldValues, Values> = {
@@ -45,9 +47,10 @@ export const useEditorForm = <Form extends FieldValues, Values>({
   defaultValues,
   saveValues,
   onSaved,
+  discardMessage,
 }: EditorOptions<Form, Values>): Editor<Form, Values> => {
   const form = useForm<Form, unknown, Values>({ resolver: zodResolver(schema), defaultValues });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const releaseGuard = useDiscardGuard(form.formState.isDirty, discardMessage);
   const runWrite = useWriteOperation();
   const isSaved = useRef(false);
   useCrossFieldValidation(form);
