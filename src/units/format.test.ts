@@ -1,5 +1,5 @@
 import { formatClockDirection } from "./clockDirection";
-import { bindUnits, formatDecimal, formatEnergy } from "./format";
+import { bindUnits, formatDecimal, formatEnergy, joinSummary } from "./format";
 
 it("drops the sign of a negative value that rounds to zero", () => {
   expect(formatDecimal(-0.04, 1)).toBe("0.0");
@@ -21,4 +21,8 @@ it.each([
 
 it("binds a number to its unit, and not to another word", () => {
   expect(bindUnits("3 shots at 42.2 gr.")).toBe("3 shots at 42.2\u00a0gr.");
+});
+
+it("encloses a right-to-left part of a summary in left-to-right marks", () => {
+  expect(joinSummary(["אבקה", "42.8 gr"])).toBe("\u200eאבקה\u200e · 42.8 gr");
 });

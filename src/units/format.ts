@@ -21,9 +21,16 @@ const formatAdaptiveDecimal = (value: number): string =>
 export const formatQuantity = ({ text, unit }: Quantity): string =>
   unit === "°" || unit === "%" ? `${text}${unit}` : `${text} ${unit}`;
 
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const LEFT_TO_RIGHT_MARK = "\u200e";
+
+/** Keeps right-to-left `text` from reordering the figures beside it. Other text is unchanged. */
+export const isolateDirection = (text: string): string =>
+  RIGHT_TO_LEFT_PATTERN.test(text) ? LEFT_TO_RIGHT_MARK + text + LEFT_TO_RIGHT_MARK : text;
+
 /** Joins the non-empty parts of a summary line. */
 export const joinSummary = (parts: readonly (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(" · ");
+  parts.flatMap((part) => (part ? isolateDirection(part) : [])).join(" · ");
 
 /** A longer part could be wider than a row of the smallest phone. */
 const MAXIMUM_BOUND_PART_LENGTH = 16;
