@@ -26,6 +26,7 @@ const SWIPE_STEP_COUNT = 20;
 
 /** Moves each of `touches` at once. `startX` is in points from the centre of the impact canvas. */
 export const swipeTarget = async (page, touches) => {
+  await waitForDoubleTapGuard(page);
   const { x, y, width, height } = await getTarget(page).boundingBox();
   const cdpSession = await page.context().newCDPSession(page);
 

@@ -1,4 +1,4 @@
-import { dragBy, pressButton } from "./actions";
+import { dragBy, pressButton, waitForDoubleTapGuard } from "./actions";
 import { expect, test } from "./fixtures";
 
 const FRAME_SIZE_MM = 1800;
@@ -11,6 +11,7 @@ const getLeftEdge = async (page, testId) => (await page.getByTestId(testId).boun
 const openTarget = async (page) => {
   await page.goto("/?data=sample");
   await pressButton(page, "Target");
+  await waitForDoubleTapGuard(page);
   return (await getFace(page).boundingBox()).height / FRAME_SIZE_MM;
 };
 

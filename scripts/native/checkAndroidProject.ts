@@ -85,6 +85,11 @@ export const checkAndroidProject = async (sourceDirectory: string): Promise<void
     /import android\.os\.Build\b.*setRecentsScreenshotEnabled\(false\)/s,
     "android: MainActivity does not disable the Recents screenshot",
   );
+  assert.match(
+    readFileSync(path.join(mainDirectory, "res/values/styles.xml"), "utf8"),
+    /"android:enforceNavigationBarContrast"[^>]*>false</,
+    "android: the system draws its own background behind the navigation bar",
+  );
 
   console.log(
     `android: ${EXPECTED_RELEASE_PERMISSIONS.length} release permissions, no INTERNET, no backup`,

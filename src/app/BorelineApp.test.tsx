@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { openTab, pressButton } from "../../test/actions";
 import { renderSolver } from "../../test/flows/solver";
@@ -32,4 +33,10 @@ it("offers a way back after a screen throws", async () => {
   await pressButton("Back to the Solver");
 
   expect(screen.getByLabelText("Target distance")).toBeVisible();
+});
+
+it("does not preload the keyboard", async () => {
+  await renderSolver();
+
+  expect(screen.UNSAFE_getByType(KeyboardProvider).props.preload).toBe(false);
 });

@@ -42,7 +42,8 @@ export const BorelineApp = ({ services }: Props): ReactElement | null => {
           <OverlaysContext value={overlays}>
             <GestureHandlerRootView>
               <SafeAreaProvider>
-                <KeyboardProvider>
+                {/* Preloading can flash the iOS keyboard at launch. */}
+                <KeyboardProvider preload={false}>
                   <ThemeProvider>
                     <ContentColumn>
                       <AppLockGate appLock={appLock}>

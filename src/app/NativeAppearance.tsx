@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme as nativeColorScheme } from "nativewind";
@@ -7,7 +8,7 @@ import { useAppTheme } from "../hooks";
 
 type Props = { isFollowingSystem: boolean };
 
-/** Applies the theme to what the platform draws: the status bar, native dialogs and root view. */
+/** Applies the theme to what the platform draws: the system bars, native dialogs and root view. */
 export const NativeAppearance = ({ isFollowingSystem }: Props): ReactElement => {
   const { colors, colorScheme } = useAppTheme();
 
@@ -20,5 +21,11 @@ export const NativeAppearance = ({ isFollowingSystem }: Props): ReactElement => 
     setBackgroundColorAsync(colors.background).catch(() => undefined);
   }, [colors.background]);
 
-  return <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />;
+  const iconStyle = colorScheme === "dark" ? "light" : "dark";
+  return (
+    <>
+      <StatusBar style={iconStyle} />
+      <NavigationBar style={iconStyle} />
+    </>
+  );
 };

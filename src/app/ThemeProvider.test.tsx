@@ -1,4 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
+import { NavigationBar } from "expo-navigation-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme } from "nativewind";
 import { StatusBar, useColorScheme } from "react-native";
@@ -28,6 +29,17 @@ it.each([
     override: setColorScheme.mock.lastCall[0],
     barStyle: screen.UNSAFE_getByType(StatusBar).props.barStyle,
   }).toEqual(expected);
+});
+
+it.each([
+  ["Night", "light"],
+  ["Daylight", "dark"],
+])("gives Android's navigation bar, under %s, %s buttons", async (label, expectedStyle) => {
+  await renderMoreScreen(/^Settings/);
+
+  await pressSegment(label);
+
+  expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe(expectedStyle);
 });
 
 it("recolours the icons of a screen that was covered during the change", async () => {

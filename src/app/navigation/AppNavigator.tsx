@@ -12,10 +12,13 @@ import { TABS } from "./tabs";
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator();
 
-/** `Screen` draws the header. A screen without the focus skips the renders of a solver drag. */
-const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+/**
+ * No `freezeOnBlur`: a tab that gains and loses the focus within one timer tick would freeze while
+ * active, and stay on screen. `useDatabaseValue` already skips the renders of a hidden tab.
+ */
+const TAB_OPTIONS = { headerShown: false };
 /** From iOS 26, a swipe anywhere goes back by default, which competes with the dials and targets. */
-const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
+const STACK_OPTIONS = { headerShown: false, freezeOnBlur: true, fullScreenGestureEnabled: false };
 
 const TabStack = ({ initialRouteName }: { initialRouteName: RouteName }): ReactElement => (
   <Stack.Navigator initialRouteName={initialRouteName} screenOptions={STACK_OPTIONS}>
@@ -38,7 +41,7 @@ export const AppNavigator = (): ReactElement => {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
         {TABS.map(({ name, initialRouteName }) => (
           <Tab.Screen key={name} name={name}>
             {() => <TabStack initialRouteName={initialRouteName} />}

@@ -119,7 +119,7 @@ export const backup = {
     deleteQuestion_one: "Delete 1 unreadable record?",
     deleteQuestion_other: "Delete {{count}} unreadable records?",
     deleteMessage:
-      "The loads, zeros and tests of a damaged rifle or load are among them. Everything you can see in the app stays. This can't be undone.",
+      "This can't be undone. The loads, zeros and tests of a damaged rifle or load are among them. Everything you can see in the app stays.",
   },
   repair: {
     title: "Damaged data restored",
@@ -149,7 +149,7 @@ export const backup = {
     action: "Delete all data",
     question: "Delete all data?",
     message:
-      "Every rifle, load, test, session, field entry, venue, photo and PDF is deleted from this phone, and your settings are reset. This can't be undone.\n\n{{lastExportSummary}}",
+      "This can't be undone. Every rifle, load, test, session, field entry, venue, photo and PDF is deleted from this phone, and your settings are reset.\n\n{{lastExportSummary}}",
     confirm: "Delete all",
     done: "All data deleted.",
     refused: "Nothing was deleted. Free a little space on this phone and try again.",

@@ -201,7 +201,10 @@ export const loadDevelopment = {
     maximum: "Manual maximum",
     shotsLegend: "Velocity ({{velocity}}) and impact from the aim point ({{size}})",
     nodeLegend: "the node is shaded",
-    photoLimit: "the first {{limit}} of {{total}}",
+    omittedPhotos_one:
+      "Photo {{list}} was left out to keep this report small. It is still in Boreline.",
+    omittedPhotos_other:
+      "Photos {{list}} were left out to keep this report small. They are still in Boreline.",
     missingPhoto: "This photo is no longer on the phone.",
     disclaimer: "A record of one test in one rifle, made with Boreline. It is not load data.",
   },

@@ -1,28 +1,45 @@
 import {
-  getCurrentPositionAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
+  watchPositionAsync,
 } from "expo-location";
 
 import { deviceLocation } from "./deviceLocation";
 
 jest.mock("expo-location", () => ({
   Accuracy: { High: 4 },
-  getCurrentPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
 }));
+
+const POSITION = { coords: { latitude: 51.3105, longitude: -0.6572, accuracy: 12 } };
+
+/** `emitEvents(onPosition, onError)` runs before the returned subscription is delivered. */
+const mockWatch = (emitEvents) => {
+  const subscription = { remove: jest.fn() };
+  watchPositionAsync.mockReset().mockImplementation(async (_options, onPosition, onError) => {
+    await Promise.resolve();
+    emitEvents(onPosition, onError);
+    return subscription;
+  });
+  return subscription;
+};
+
+const requestFix = async () => {
+  const request = deviceLocation.getCurrentFix();
+  await jest.advanceTimersByTimeAsync(45_000);
+  return request;
+};
 
 beforeEach(() => {
   hasServicesEnabledAsync.mockResolvedValue(true);
   requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-  getCurrentPositionAsync
-    .mockReset()
-    .mockResolvedValue({ coords: { latitude: 51.3105, longitude: -0.6572, accuracy: 12 } });
+  mockWatch((onPosition) => onPosition(POSITION));
 });
 
 it("returns a fix with its accuracy", async () => {
-  expect(await deviceLocation.getCurrentFix()).toEqual({
+  expect(await requestFix()).toEqual({
     status: "located",
     latitudeDeg: 51.3105,
     longitudeDeg: -0.6572,
@@ -31,9 +48,9 @@ it("returns a fix with its accuracy", async () => {
 });
 
 it("requests a fix that needs no network", async () => {
-  await deviceLocation.getCurrentFix();
+  await requestFix();
 
-  expect(getCurrentPositionAsync).toHaveBeenCalledWith({
+  expect(watchPositionAsync.mock.lastCall[0]).toEqual({
     accuracy: 4,
     mayShowUserSettingsDialog: false,
   });
@@ -42,28 +59,31 @@ it("requests a fix that needs no network", async () => {
 it("requests no fix without the permission", async () => {
   requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 
-  expect(await deviceLocation.getCurrentFix()).toEqual({ status: "denied" });
-  expect(getCurrentPositionAsync).not.toHaveBeenCalled();
+  expect(await requestFix()).toEqual({ status: "denied" });
+  expect(watchPositionAsync).not.toHaveBeenCalled();
 });
 
 it("reports disabled services instead of the denial that they cause", async () => {
   hasServicesEnabledAsync.mockResolvedValue(false);
   requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 
-  expect(await deviceLocation.getCurrentFix()).toEqual({ status: "services-off" });
+  expect(await requestFix()).toEqual({ status: "services-off" });
 });
 
-it("times out after 45 s", async () => {
-  getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
+it.each([
+  ["an immediate fix", "located", (onPosition) => onPosition(POSITION)],
+  ["a cold fix at 44 s", "located", (onPosition) => setTimeout(onPosition, 44_000, POSITION)],
+  ["45 s without a fix", "timeout", () => undefined],
+  ["an error event", "unavailable", (_onPosition, onError) => onError("Location is unavailable")],
+])("stops watching after %s, with the status %s", async (_title, expectedStatus, emitEvents) => {
+  const subscription = mockWatch(emitEvents);
 
-  const request = deviceLocation.getCurrentFix();
-  await jest.advanceTimersByTimeAsync(45_000);
-
-  expect(await request).toEqual({ status: "timeout" });
+  expect((await requestFix()).status).toBe(expectedStatus);
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
 });
 
 it("converts a rejection to a result", async () => {
-  getCurrentPositionAsync.mockRejectedValue(new Error("Current location is unavailable"));
+  watchPositionAsync.mockRejectedValue(new Error("Google Play services are missing"));
 
-  expect(await deviceLocation.getCurrentFix()).toEqual({ status: "unavailable" });
+  expect(await requestFix()).toEqual({ status: "unavailable" });
 });

@@ -1,8 +1,9 @@
 import {
   Accuracy,
-  getCurrentPositionAsync,
   hasServicesEnabledAsync,
+  type LocationObject,
   requestForegroundPermissionsAsync,
+  watchPositionAsync,
 } from "expo-location";
 
 import type { LocationProvider, LocationResult } from "./location";
@@ -10,27 +11,32 @@ import type { LocationProvider, LocationResult } from "./location";
 /** A GPS cold start without network assistance takes 30 s or more. */
 const FIX_TIMEOUT_MS = 45_000;
 
-const requestFix = async (): Promise<LocationResult> => {
-  // The settings dialog asks for network location, which an offline phone cannot use.
-  const { coords } = await getCurrentPositionAsync({
-    accuracy: Accuracy.High,
-    mayShowUserSettingsDialog: false,
-  });
-  return {
-    status: "located",
-    latitudeDeg: coords.latitude,
-    longitudeDeg: coords.longitude,
-    accuracyM: coords.accuracy ?? undefined,
-  };
-};
+/** The settings dialog asks for network location, which an offline phone cannot use. */
+const WATCH_OPTIONS = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
 
-/** expo-location has no timeout option. */
-const requestFixWithTimeout = (): Promise<LocationResult> =>
-  new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve({ status: "timeout" }), FIX_TIMEOUT_MS);
-    void requestFix()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
+const convertPosition = ({ coords }: LocationObject): LocationResult => ({
+  status: "located",
+  latitudeDeg: coords.latitude,
+  longitudeDeg: coords.longitude,
+  accuracyM: coords.accuracy ?? undefined,
+});
+
+/** `getCurrentPositionAsync` gives up after about 30 s on Android, and on any error on iOS. */
+const watchUntilFix = (): Promise<LocationResult> =>
+  new Promise((resolve) => {
+    const finishWatch = (result: LocationResult): void => {
+      clearTimeout(timer);
+      void pendingSubscription.then((subscription) => subscription?.remove());
+      resolve(result);
+    };
+    const reportError = (): void => finishWatch({ status: "unavailable" });
+
+    const timer = setTimeout(() => finishWatch({ status: "timeout" }), FIX_TIMEOUT_MS);
+    const pendingSubscription = watchPositionAsync(
+      WATCH_OPTIONS,
+      (position) => finishWatch(convertPosition(position)),
+      reportError,
+    ).catch(reportError);
   });
 
 export const deviceLocation: LocationProvider = {
@@ -39,7 +45,7 @@ export const deviceLocation: LocationProvider = {
       // iOS reports a denial while location services are off, so they are checked first.
       if (!(await hasServicesEnabledAsync())) return { status: "services-off" };
       if (!(await requestForegroundPermissionsAsync()).granted) return { status: "denied" };
-      return await requestFixWithTimeout();
+      return await watchUntilFix();
     } catch {
       return { status: "unavailable" };
     }

@@ -145,7 +145,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Export PDF",
-        body: "The report has the distance shot, the node, the charge table, the charts, every shot and up to 40 photos. It leaves this phone only if you share it.",
+        body: "The report has the distance shot, the node, the charge table, the charts, every shot and as many photos as fit, up to 40. It names any that it leaves out. It leaves this phone only if you share it.",
       },
     ],
   },

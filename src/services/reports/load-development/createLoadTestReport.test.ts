@@ -61,5 +61,5 @@ it("says so when photos exceed the limit", async () => {
   const html = await createReportHtml({ photoNames }, photoNames);
 
   expect(html.match(/<img/g)).toHaveLength(40);
-  expect(html).toContain("the first 40 of 41");
+  expect(html).toContain("Photo 41 (Whole target) was left out");
 });

@@ -7,7 +7,41 @@ import type { CaptionedPhoto } from "./listTestPhotos";
 
 /** The iOS print view cannot load local files, so every photo is held in memory as base64. */
 const MAXIMUM_PHOTO_COUNT = 40;
+/** Android encodes the HTML as base64 again, and its WebView drops a URL above 20 MiB. */
+const MAXIMUM_TOTAL_BYTE_COUNT = 10e6;
 const PHOTOS_PER_ROW = 2;
+
+/** Takes each photo, in order, that still fits both limits. */
+const selectPhotos = (database: Database, photos: readonly CaptionedPhoto[]): CaptionedPhoto[] => {
+  const { fileSystem } = database.services;
+  const selectedPhotos: CaptionedPhoto[] = [];
+  let totalByteCount = 0;
+
+  for (const photo of photos) {
+    const byteCount = fileSystem.getByteCount(getPhotoUri(database, photo.photoName)) ?? 0;
+    if (totalByteCount + byteCount > MAXIMUM_TOTAL_BYTE_COUNT) continue;
+    totalByteCount += byteCount;
+    selectedPhotos.push(photo);
+  }
+  return selectedPhotos.slice(0, MAXIMUM_PHOTO_COUNT);
+};
+
+/** Numbers the photos as the photo viewer does. */
+const renderOmissionNote = (
+  photos: readonly CaptionedPhoto[],
+  selectedPhotos: readonly CaptionedPhoto[],
+): HtmlFragment[] => {
+  const labels = photos.flatMap((photo, index) =>
+    selectedPhotos.includes(photo) ? [] : `${index + 1} (${photo.caption})`,
+  );
+  if (labels.length === 0) return [];
+
+  const note = i18n.t("loadDevelopment.report.omittedPhotos", {
+    count: labels.length,
+    list: labels.join(", "),
+  });
+  return [html`<section><p>${note}</p></section>`];
+};
 
 const renderPhoto = async (
   database: Database,
@@ -32,18 +66,15 @@ export const renderPhotos = async (
   database: Database,
   photos: readonly CaptionedPhoto[],
 ): Promise<HtmlFragment[]> => {
-  const figures = await Promise.all(
-    photos.slice(0, MAXIMUM_PHOTO_COUNT).map((photo) => renderPhoto(database, photo)),
-  );
-  const limitNote =
-    photos.length > figures.length &&
-    i18n.t("loadDevelopment.report.photoLimit", { limit: figures.length, total: photos.length });
-  const heading = html`<h2>${i18n.t("common.photos.title")} <small>${limitNote}</small></h2>`;
-
-  return range(0, figures.length, PHOTOS_PER_ROW).map(
+  const selectedPhotos = selectPhotos(database, photos);
+  const figures = await Promise.all(selectedPhotos.map((photo) => renderPhoto(database, photo)));
+  const heading = html`<h2>${i18n.t("common.photos.title")}</h2>`;
+  const rows = range(0, figures.length, PHOTOS_PER_ROW).map(
     (index) =>
       html`<section>
         ${index === 0 && heading}${figures.slice(index, index + PHOTOS_PER_ROW)}
       </section>`,
   );
+
+  return [...rows, ...renderOmissionNote(photos, selectedPhotos)];
 };
