@@ -39,7 +39,7 @@ export const createWorkbook = (gridsBySheetName: Record<string, Cell[][]>): Uint
     ["xl/_rels/workbook.xml.rels", `<Relationships>${relationshipsXml.join("")}</Relationships>`],
     ...sheets.map(({ grid, id }) => [
       `xl/worksheets/sheet${id}.xml`,
-      `<worksheet><sheetData>${grid.map(createRowXml).join("")}</sheetData></worksheet>`,
+      `<worksheet xmlns:r="${RELATIONSHIPS_URI}"><sheetData>${grid.map(createRowXml).join("")}</sheetData></worksheet>`,
     ]),
   ];
   return zipSync(Object.fromEntries(entries.map(([path, xml]) => [path, strToU8(xml)])));

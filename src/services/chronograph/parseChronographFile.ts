@@ -1,13 +1,12 @@
 import { hasSignature, readTableFile, type TableFormat } from "../tables";
 import { ChronographFileError } from "./ChronographFileError";
-import { findDeviceFormat } from "./formats/findDeviceFormat";
-import { readSheetSeries } from "./readSheetSeries";
+import { isDeviceHeader, readSheetSeries } from "./readSheetSeries";
 import type { ChronographFile } from "./types";
 
 const FIT_SIGNATURE = { offset: 8, text: ".FIT" };
 
 const TABLE_FORMAT: TableFormat = {
-  isHeader: (cells) => findDeviceFormat(cells) !== undefined,
+  isHeader: isDeviceHeader,
   // In a plain list, a comma can belong to the number.
   defaultDelimiter: ";",
   maximumTextMb: 1,

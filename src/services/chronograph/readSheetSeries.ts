@@ -1,5 +1,5 @@
 import { i18n } from "../../i18n";
-import type { Row, Sheet } from "../tables";
+import type { Sheet } from "../tables";
 import { ChronographFileError } from "./ChronographFileError";
 import { findDeviceFormat } from "./formats/findDeviceFormat";
 import { readPlainList } from "./formats/plainList";
@@ -11,14 +11,15 @@ const DEVICE_COLUMN_PATTERN = /^([Δ∆].*|dev\/avg )\([fm]ps\)$|^ke0$/i;
 /** MagnetoSpeed's columns, with any cells between them. */
 const LOG_COLUMNS_PATTERN = /(^|,)shot,(.*,)?speed(,|$)/i;
 
-const isEditedHeader = ({ cells }: Row): boolean =>
-  (cells.some((cell) => DEVICE_COLUMN_PATTERN.test(cell)) ||
-    LOG_COLUMNS_PATTERN.test(cells.join(","))) &&
-  !findDeviceFormat(cells);
+/** Whether `cells` head a device's table, even one whose columns have been edited. */
+export const isDeviceHeader = (cells: string[]): boolean =>
+  findDeviceFormat(cells) !== undefined ||
+  cells.some((cell) => DEVICE_COLUMN_PATTERN.test(cell)) ||
+  LOG_COLUMNS_PATTERN.test(cells.join(","));
 
 /** An edited series must not be skipped as if it were notes. */
 const assertNoEditedHeader = ({ rows }: Sheet): void => {
-  const header = rows.find(isEditedHeader);
+  const header = rows.find(({ cells }) => isDeviceHeader(cells) && !findDeviceFormat(cells));
   if (header) throw new ChronographFileError("editedColumns", { rowNumber: header.rowNumber });
 };
 

@@ -7,7 +7,7 @@ import { TableFileError } from "./TableFileError";
 type SheetSpan = { rowCount: number; cellCount: number };
 
 /** Captures the column letters (none for a row), the row number and a self-closing tag's slash. */
-const ADDRESS_PATTERN = /[\s:]r\s*=\s*["']([A-Z]*)([^"'<>]*)["'][^<>/]*(\/?)/g;
+const ADDRESS_PATTERN = /\s(?:(?!xmlns)\w+:)?r\s*=\s*["']([A-Z]*)([^"'<>]*)["'][^<>/]*(\/?)/g;
 
 const parseColumnNumber = (letters: string): number =>
   [...letters].reduce((total, letter) => total * 26 + letter.charCodeAt(0) - 64, 0);
