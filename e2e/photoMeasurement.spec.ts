@@ -1,3 +1,4 @@
+import { listSheetCorners, projectSheetPoint } from "../test/factories/pinholeCamera";
 import {
   dragBy,
   fillFields,
@@ -38,6 +39,7 @@ test.beforeEach(({ page }) => page.goto("/?data=sample"));
 
 const openGeneratedTarget = async (page, sheet) => {
   await openCapturedPhoto(page, await drawTarget(page, sheet));
+  await pressSegment(page, "2 points");
   await fillFields(page, { "Length A to B": "100" });
   await expect(() => findDot(page, AIM_DOT)).toPass();
 };
@@ -86,6 +88,38 @@ for (const [orientation, sheet] of Object.entries(SHEETS)) {
     await pressButton(page, "Zoom in");
     await pressButton(page, "Zoom in");
     await dragBy(page, getPhotoCanvas(page), -40, 50);
+    await markGroup(page);
+
+    await expectGeneratedGroup(page);
+  });
+}
+
+const CORNER_COLORS = [
+  [255, 0, 0],
+  [0, 0, 255],
+  [0, 255, 255],
+  [255, 0, 128],
+];
+
+for (const tilt of [{ pitchDeg: 25 }, { yawDeg: 25, rollDeg: 5 }]) {
+  test(`a 25.0 mm group measures within 0.5 mm on A4 at ${JSON.stringify(tilt)}`, async ({
+    page,
+  }) => {
+    const corners = listSheetCorners(210, 297).map(([xMm, yMm], index) => ({
+      xMm,
+      yMm,
+      color: CORNER_COLORS[index],
+    }));
+    const dots = [...corners, AIM_DOT, ...HOLE_DOTS].map(({ xMm, yMm, color }) => {
+      const { x, y } = projectSheetPoint([xMm, yMm], { ...tilt, focalLength: 400 });
+      return { xMm: x, yMm: y, color };
+    });
+    await openCapturedPhoto(page, await drawTarget(page, { widthMm: 270, heightMm: 360, dots }));
+    await expect(() => findDot(page, AIM_DOT)).toPass();
+
+    await markDots(page, corners);
+    await pressButton(page, "Zoom in");
+    await pressButton(page, "Zoom in");
     await markGroup(page);
 
     await expectGeneratedGroup(page);

@@ -1,8 +1,10 @@
 import { fillFields, openTab, pressButton, pressSegment } from "../actions";
+import { drawSlantedTarget, projectSlantedPoint, SLANTED_SHEET } from "../slantedTarget";
 import { getPhotoCanvas, openCapturedPhoto, tapPhoto } from "../photoMeasurementActions";
 import { defineScreenshots } from "./defineScreenshots";
 
 const TARGET_SIZE_MM = 200;
+const CORNER_STEP_INSET = 52;
 const HOLES_MM = [
   [-7, 25],
   [12, 17],
@@ -10,9 +12,9 @@ const HOLES_MM = [
 ];
 
 /** Each point is in mm from the centre of the preview camera's photo, which is not zoomed. */
-const tapTargetPoints = async (page, points) => {
+const tapTargetPoints = async (page, points, insetX = 0) => {
   const { width, height } = await getPhotoCanvas(page).boundingBox();
-  const pointsPerMm = Math.min(width, height) / TARGET_SIZE_MM;
+  const pointsPerMm = Math.min(width - 2 * insetX, height) / TARGET_SIZE_MM;
   for (const [xMm, yMm] of points) {
     await tapPhoto(page, { x: width / 2 + xMm * pointsPerMm, y: height / 2 - yMm * pointsPerMm });
   }
@@ -33,6 +35,7 @@ defineScreenshots("photo measurement new", { data: "sample" }, async (page, capt
   await pressButton(page, "Measure on photo");
   await capture("measure-1-no-photo");
   await pressButton(page, "Take photo");
+  await pressSegment(page, "2 points");
   await capture("measure-1-scale");
   await pressButton(page, "Next");
   await capture("measure-1-scale-invalid");
@@ -73,6 +76,7 @@ defineScreenshots("photo measurement Ladder", { data: "sample" }, async (page, c
   await pressButton(page, "Correct details");
   await pressButton(page, "Measure on photo");
   await pressButton(page, /^Use photo 1/);
+  await pressSegment(page, "2 points");
   await fillFields(page, { "Length A to B": "500" });
   await markScale(page);
   await pressButton(page, "Next");
@@ -96,4 +100,29 @@ defineScreenshots("photo measurement session", { data: "sample" }, async (page, 
 defineScreenshots("photo measurement lost file", { data: "sample" }, async (page, capture) => {
   await openCapturedPhoto(page, "");
   await capture("measure-4-lost-file");
+});
+
+defineScreenshots("photo measurement slanted", { data: "sample" }, async (page, capture) => {
+  const { corners, holes } = SLANTED_SHEET;
+  await openCapturedPhoto(page, await drawSlantedTarget(page));
+  await capture("measure-5-corners");
+  await tapTargetPoints(page, corners.map(projectSlantedPoint), CORNER_STEP_INSET);
+  await capture("measure-5-corners-marked");
+  await pressSegment(page, "Other");
+  await pressButton(page, "Next");
+  await capture("measure-5-custom-invalid");
+  await pressSegment(page, "A4");
+  await pressButton(page, "Next");
+  await tapTargetPoints(page, [[0, 0]]);
+  await pressButton(page, "Next");
+  await tapTargetPoints(page, holes.map(projectSlantedPoint));
+  await pressButton(page, "Next charge");
+  await tapTargetPoints(page, [[30, -30]]);
+  await pressButton(page, "Next");
+  await pressButton(page, "Save");
+  await capture("measure-5-missing-holes");
+  await pressButton(page, "Save anyway");
+  await page.getByRole("img", { name: /^Target with/ }).scrollIntoViewIfNeeded();
+  await pressButton(page, "Zoom out");
+  await capture("measure-5-saved");
 });

@@ -4,17 +4,34 @@
  */
 export type PhotoPoint = { x: number; y: number };
 
+export type PaperLength = { text: string; unit: "mm" | "in" | "cm" };
+
+/** Assumes a photo that was taken square-on. */
+type TwoPointScale = {
+  scalePoints: [PhotoPoint, PhotoPoint];
+  /** The separation of `scalePoints` on the paper. */
+  knownLength: PaperLength;
+};
+
+/** Corrects the perspective. Both the corners and the sides are in any order. */
+export type SheetScale = { sheetCorners: PhotoPoint[]; sheetSides: [PaperLength, PaperLength] };
+
+export type PhotoScale = TwoPointScale | SheetScale;
+
 /** What converts between a point of a photo and an impact. */
-export type PhotoAlignment = {
+export type PhotoAlignment = PhotoScale & {
   /** A weak reference: the photo may have been removed, or left out of a backup. */
   photoName: string;
   /** The clockwise rotation that makes the photo upright. */
   quarterTurnCount: number;
-  scalePoints: [PhotoPoint, PhotoPoint];
-  /** The separation of `scalePoints` on the paper. */
-  knownLength: { text: string; unit: "mm" | "in" | "cm" };
   aimPoint: PhotoPoint;
 };
+
+/** `impact` is in mm from the aim point. */
+export type LabelledHole = { impact: { x: number; y: number }; label: string; isFlyer: boolean };
+
+/** The marks of one charge or group on its photo. `name` labels the aim point. */
+export type MarkedGroup = { alignment: PhotoAlignment; holes: LabelledHole[]; name?: string };
 
 /** One group on a photo. `impacts` are in mm from the aim point, by shot index. */
 export type PhotoMeasurement = {

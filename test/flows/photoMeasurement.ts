@@ -2,7 +2,7 @@ import { act } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { advanceFrame, fillFields, pressButton } from "../actions";
+import { advanceFrame, fillFields, pressButton, pressSegment } from "../actions";
 
 /** Without a layout, the canvas shows the whole of a 200 mm photo in 400 points. */
 export const PHOTO_POINTS_PER_MM = 2;
@@ -31,6 +31,7 @@ export const openFirstPhoto = async (buttonName = /^Measure on photo/) => {
 };
 
 export const markScale = async (lengthText = "100") => {
+  await pressSegment("2 points");
   await tapPhoto([-50, -50], [50, -50]);
   await fillFields({ "Length A to B": lengthText });
   await pressButton("Next");

@@ -29,3 +29,20 @@ export const applyChargeMeasurement = (
   photoAlignment: alignment,
   shots: charge.shots.map((shot, index) => ({ ...shot, impact: impacts[index] })),
 });
+
+/** The charge at which measuring on a photo starts. `openChargeIndex` is the one being edited. */
+export const findInitialChargeIndex = (
+  test: LoadTest,
+  charges: readonly ChargeResult[],
+  photoName: string,
+  openChargeIndex: number | undefined,
+): number => {
+  const owner = charges.find(({ photoNames }) => photoNames.includes(photoName));
+  if (owner) return owner.index;
+
+  const unmarkedCharge = charges.find(({ shots }) => shots.every(({ impact }) => !impact));
+  if (test.type === "ladder" && unmarkedCharge) return unmarkedCharge.index;
+
+  const measuredCharge = charges.find((charge) => getChargeMeasurement(charge, photoName));
+  return openChargeIndex ?? measuredCharge?.index ?? 0;
+};

@@ -3,9 +3,11 @@ import {
   KNOWN_LENGTH_RULE,
   parseQuantityField,
   scalePointsSchema,
+  sheetCornersSchema,
 } from "../../validation";
+import { listScalePoints, TYPED_LENGTH_NAMES } from "./draftScale";
 import { measureDraftGroup } from "./measureDraft";
-import { listLayerMarks, SCALE_LAYER } from "./photoMarks";
+import { countScalePoints, listLayerMarks } from "./photoMarks";
 import type { MeasurementDraft, MeasurementSetup, MeasurementStep } from "./types";
 
 /** `step` and `groupIndex` say where it is corrected. Without `groupIndex`, any group will do. */
@@ -13,6 +15,8 @@ export type DraftError = {
   reason:
     | "missingScalePoint"
     | "shortScale"
+    | "missingCorner"
+    | "invalidCorners"
     | "invalidLength"
     | "missingAimPoint"
     | "tooFewHoles"
@@ -22,17 +26,22 @@ export type DraftError = {
   groupIndex?: number;
 };
 
-export const findScaleError = (
-  setup: MeasurementSetup,
-  { marks, knownLength }: MeasurementDraft,
-): DraftError | undefined => {
-  const points = listLayerMarks(setup, marks, SCALE_LAYER).map(({ point }) => point);
-  if (points.length < 2) return { reason: "missingScalePoint", step: "scale" };
-  if (!scalePointsSchema.safeParse(points).success) return { reason: "shortScale", step: "scale" };
-  if (parseQuantityField(knownLength, KNOWN_LENGTH_RULE).error) {
-    return { reason: "invalidLength", step: "scale" };
-  }
-  return undefined;
+const SCALE_POINT_RULES = {
+  twoPoints: { schema: scalePointsSchema, missing: "missingScalePoint", invalid: "shortScale" },
+  sheet: { schema: sheetCornersSchema, missing: "missingCorner", invalid: "invalidCorners" },
+} as const;
+
+export const findScaleError = (draft: MeasurementDraft): DraftError | undefined => {
+  const { scaleMethod, typedLengths } = draft;
+  const points = listScalePoints(draft);
+  const rule = SCALE_POINT_RULES[scaleMethod === "twoPoints" ? "twoPoints" : "sheet"];
+  if (points.length < countScalePoints(scaleMethod)) return { reason: rule.missing, step: "scale" };
+  if (!rule.schema.safeParse(points).success) return { reason: rule.invalid, step: "scale" };
+
+  const hasInvalidLength = TYPED_LENGTH_NAMES[scaleMethod].some(
+    (name) => parseQuantityField(typedLengths[name], KNOWN_LENGTH_RULE).error,
+  );
+  return hasInvalidLength ? { reason: "invalidLength", step: "scale" } : undefined;
 };
 
 const findGroupError = (
@@ -64,7 +73,7 @@ export const findDraftError = (
     setup.groups.every(({ measurement }) => !measurement);
 
   return (
-    findScaleError(setup, draft) ??
+    findScaleError(draft) ??
     (isEmpty
       ? { reason: "noHoles", step: "holes" }
       : setup.groups.map((_group, index) => findGroupError(setup, draft, index)).find(Boolean))

@@ -1,4 +1,5 @@
 export * from "./chargeMeasurements";
+export * from "./draftScale";
 export * from "./findDraftError";
 export * from "./measureDraft";
 export * from "./measurementDraft";

@@ -1,5 +1,6 @@
 import type { MeasurementChanges, PhotoMeasurement } from "../../types";
-import { KNOWN_LENGTH_RULE, parseQuantityField, photoAlignmentSchema } from "../../validation";
+import { photoAlignmentSchema } from "../../validation";
+import { parseDraftScale } from "./draftScale";
 import { convertPointToImpact } from "./photoGeometry";
 import { listLayerMarks } from "./photoMarks";
 import type {
@@ -22,8 +23,7 @@ export const measureDraftGroup = (
   const { data: alignment } = photoAlignmentSchema.safeParse({
     photoName: setup.photoName,
     quarterTurnCount: draft.quarterTurnCount,
-    scalePoints: listMarks("scale").map(({ point }) => point),
-    knownLength: parseQuantityField(draft.knownLength, KNOWN_LENGTH_RULE).value,
+    ...parseDraftScale(draft),
     aimPoint: listMarks("aim").at(0)?.point,
   });
   if (!alignment) return undefined;
@@ -55,4 +55,15 @@ export const listMeasurementChanges = (
   setup.groups.map((group, groupIndex) => {
     const measurement = measureDraftGroup(setup, draft, groupIndex);
     return measurement && isChange(group, measurement) ? measurement : undefined;
+  });
+
+/** The groups that belong on the photo, or have an aim point on it, and would be left without a hole. */
+export const listGroupsWithoutHole = (
+  setup: MeasurementSetup,
+  { marks }: MeasurementDraft,
+): MeasurableGroup[] =>
+  setup.groups.filter(({ isExpected, hasOtherEntry }, groupIndex) => {
+    const hasMark = (step: MeasurementStep): boolean =>
+      listLayerMarks(setup, marks, { step, groupIndex }).length > 0;
+    return (isExpected || hasMark("aim")) && !hasMark("holes") && !hasOtherEntry;
   });

@@ -1,8 +1,7 @@
 import type { PhotoMeasurement } from "../../types";
 import type { DisplayUnits } from "../../units/unitSystem";
-import { createFieldQuantity, KNOWN_LENGTH_RULE } from "../../validation";
+import { createDraftScale } from "./draftScale";
 import { convertImpactToPoint, rotatePoint } from "./photoGeometry";
-import { SCALE_LAYER } from "./photoMarks";
 import type { MeasurementDraft, MeasurementSetup, PhotoMark } from "./types";
 
 type IndexedMeasurement = PhotoMeasurement & { groupIndex: number };
@@ -29,18 +28,14 @@ export const createMeasurementDraft = (
   const measurements = groups.flatMap(({ measurement }, groupIndex) =>
     measurement ? { ...measurement, groupIndex } : [],
   );
-  if (measurements.length === 0) {
-    const knownLength = createFieldQuantity(KNOWN_LENGTH_RULE, units);
-    return { quarterTurnCount: 0, knownLength, marks: [] };
-  }
-
-  const { quarterTurnCount, knownLength, scalePoints } = measurements[0].alignment;
+  const alignment = measurements.at(0)?.alignment;
+  const scale = createDraftScale(alignment, units);
   const marks = [
-    ...scalePoints.map((point, index) => ({ ...SCALE_LAYER, index, point })),
-    ...(hasSharedAimPoint ? [measurements[0]] : measurements).map(createAimMark),
+    ...scale.marks,
+    ...(hasSharedAimPoint ? measurements.slice(0, 1) : measurements).map(createAimMark),
     ...measurements.flatMap(listHoleMarks),
   ];
-  return { quarterTurnCount, knownLength, marks };
+  return { ...scale, quarterTurnCount: alignment?.quarterTurnCount ?? 0, marks };
 };
 
 /** Rotates the photo and its marks by a quarter turn clockwise. */

@@ -1,25 +1,40 @@
-import type { PhotoAlignment, PhotoPoint } from "../../types";
+import type { PhotoAlignment, PhotoPoint, PhotoScale } from "../../types";
 import { convertQuantity } from "../../units";
 import { type Impact, PHOTO_SIZE_UNITS } from "../../validation";
 import { measureSeparationMm } from "../load-development/measureGroup";
+import { applyHomography, type Homography, invertHomography } from "./homography";
+import { calculateSheetMmPerUnit, createSheetHomography } from "./sheetGeometry";
 
 /** A hole is restored from its impact, so the rounding must survive any correction of the scale. */
 const MEASURED_FRACTION_DIGITS = 5;
 
-export const calculateMmPerUnit = ({ scalePoints, knownLength }: PhotoAlignment): number =>
-  convertQuantity(knownLength, "mm") / measureSeparationMm(...scalePoints);
+/** On a slanted photo this is an average, which serves for drawing and not for measuring. */
+export const calculateMmPerUnit = (scale: PhotoScale): number =>
+  "sheetCorners" in scale
+    ? calculateSheetMmPerUnit(scale)
+    : convertQuantity(scale.knownLength, "mm") / measureSeparationMm(...scale.scalePoints);
+
+/** Maps millimetres on the paper to photo units. */
+const createPaperHomography = (scale: PhotoScale): Homography => {
+  if ("sheetCorners" in scale) return createSheetHomography(scale);
+
+  const unitsPerMm = 1 / calculateMmPerUnit(scale);
+  return [unitsPerMm, 0, 0, 0, unitsPerMm, 0, 0, 0, 1];
+};
 
 export const convertPointToImpact = (point: PhotoPoint, alignment: PhotoAlignment): Impact => {
-  const convertOffset = (axis: "x" | "y"): number => {
-    const offsetMm = (point[axis] - alignment.aimPoint[axis]) * calculateMmPerUnit(alignment);
-    return Number(offsetMm.toFixed(MEASURED_FRACTION_DIGITS));
-  };
-  return { x: convertOffset("x"), y: convertOffset("y") };
+  const photoToPaper = invertHomography(createPaperHomography(alignment));
+  const hole = applyHomography(photoToPaper, point);
+  const aim = applyHomography(photoToPaper, alignment.aimPoint);
+  const measureOffset = (axis: "x" | "y"): number =>
+    Number((hole[axis] - aim[axis]).toFixed(MEASURED_FRACTION_DIGITS));
+  return { x: measureOffset("x"), y: measureOffset("y") };
 };
 
 export const convertImpactToPoint = ({ x, y }: Impact, alignment: PhotoAlignment): PhotoPoint => {
-  const mmPerUnit = calculateMmPerUnit(alignment);
-  return { x: alignment.aimPoint.x + x / mmPerUnit, y: alignment.aimPoint.y + y / mmPerUnit };
+  const paperToPhoto = createPaperHomography(alignment);
+  const aim = applyHomography(invertHomography(paperToPhoto), alignment.aimPoint);
+  return applyHomography(paperToPhoto, { x: aim.x + x, y: aim.y + y });
 };
 
 /** A quarter turn clockwise about the centre of the photo. */

@@ -1,8 +1,17 @@
 import { range, sort } from "d3-array";
 
-import type { MarkKey, MarkLayer, MeasurementSetup, PhotoMark } from "./types";
+import { SHEET_CORNER_COUNT } from "../../validation";
+import type {
+  MarkKey,
+  MarkLayer,
+  MeasurementDraft,
+  MeasurementSetup,
+  PhotoMark,
+  ScaleMethod,
+} from "./types";
 
-export const SCALE_LAYER: MarkLayer = { step: "scale", groupIndex: 0 };
+export const countScalePoints = (scaleMethod: ScaleMethod): number =>
+  scaleMethod === "twoPoints" ? 2 : SHEET_CORNER_COUNT;
 
 /** The scale belongs to every group, and so does a shared aim point. */
 const isInLayer = (setup: MeasurementSetup, key: MarkKey, layer: MarkLayer): boolean => {
@@ -40,19 +49,21 @@ export const setMark = (
  */
 export const findNextMarkKey = (
   setup: MeasurementSetup,
-  marks: readonly PhotoMark[],
+  draft: MeasurementDraft,
   { step, groupIndex }: MarkLayer,
 ): MarkKey | undefined => {
   if (step === "aim") return { step, groupIndex, index: 0 };
 
-  const layerMarks = listLayerMarks(setup, marks, { step, groupIndex });
-  const index = range(step === "scale" ? 2 : setup.groups[groupIndex].shots.length).find(
-    (candidateIndex) => layerMarks.every((mark) => mark.index !== candidateIndex),
+  const layerMarks = listLayerMarks(setup, draft.marks, { step, groupIndex });
+  const markCount =
+    step === "scale" ? countScalePoints(draft.scaleMethod) : setup.groups[groupIndex].shots.length;
+  const index = range(markCount).find((candidateIndex) =>
+    layerMarks.every((mark) => mark.index !== candidateIndex),
   );
   if (index !== undefined) return { step, groupIndex, index };
 
   return step === "holes" && setup.hasSharedAimPoint && groupIndex + 1 < setup.groups.length
-    ? findNextMarkKey(setup, marks, { step, groupIndex: groupIndex + 1 })
+    ? findNextMarkKey(setup, draft, { step, groupIndex: groupIndex + 1 })
     : undefined;
 };
 

@@ -1,4 +1,4 @@
-import type { PhotoAlignment, PhotoMeasurement, PhotoPoint } from "../../types";
+import type { PaperLength, PhotoAlignment, PhotoMeasurement, PhotoPoint } from "../../types";
 import type { Quantity } from "../../units";
 
 /** A charge of a load test, or a group of a session. */
@@ -11,6 +11,8 @@ export type MeasurableGroup = {
   measurement: PhotoMeasurement | undefined;
   /** Whether the group has figures that were entered by hand or measured on another photo. */
   hasOtherEntry: boolean;
+  /** Whether the photo was taken of this group, alone or with others. */
+  isExpected?: boolean;
 };
 
 /** A photo with the groups that may be on it. */
@@ -29,7 +31,15 @@ export type MarkLayer = { step: MeasurementStep; groupIndex: number };
 export type MarkKey = MarkLayer & { index: number };
 export type PhotoMark = MarkKey & { point: PhotoPoint };
 
-/** A measurement while it is edited. `knownLength` is the raw content of its field. */
-export type MeasurementDraft = Pick<PhotoAlignment, "quarterTurnCount" | "knownLength"> & {
+/** Every method but `twoPoints` takes the four corners of the sheet. */
+export type ScaleMethod = "a4" | "letter" | "customSheet" | "twoPoints";
+
+/** The raw content of the fields of the scale. */
+export type TypedLengths = Record<"knownLength" | "sheetWidth" | "sheetHeight", PaperLength>;
+
+/** A measurement while it is edited. */
+export type MeasurementDraft = Pick<PhotoAlignment, "quarterTurnCount"> & {
+  scaleMethod: ScaleMethod;
+  typedLengths: TypedLengths;
   marks: readonly PhotoMark[];
 };

@@ -3,7 +3,7 @@ import { G, Path, Text as SvgText } from "react-native-svg";
 
 import { useAppTheme } from "../../hooks";
 import { FONT_FAMILIES } from "../../theme";
-import type { Grid } from "./createGrid";
+import type { Grid, GridLine } from "./createGrid";
 import type { Projection } from "./viewport";
 
 /** Labels keep these distances, in points, from the grid caption, the zoom buttons and each other. */
@@ -12,45 +12,54 @@ const AIM_MARK_PATH = "m-9 0l9 -9l9 9l-9 9z";
 
 type Props = { grid: Grid; projection: Projection; isOverPhoto: boolean };
 
+/** Every second line has a label, where it meets the edge that `positionKey` names. */
 const listLabelledLines = (
-  lines: Grid["verticalLines"],
-  endPosition: number,
-): Grid["verticalLines"] =>
-  lines.filter(
-    ({ index, position }) =>
-      index % 2 === 0 && position > LABEL_INSETS.start && position < endPosition,
-  );
+  lines: readonly GridLine[],
+  positionKey: "startPosition" | "endPosition",
+  maximumPosition: number,
+): (GridLine & { position: number })[] =>
+  lines
+    .map((line) => ({ ...line, position: line[positionKey] }))
+    .filter(
+      ({ index, position }) =>
+        index % 2 === 0 && position > LABEL_INSETS.start && position < maximumPosition,
+    );
 
 export const CanvasGrid = ({ grid, projection, isOverPhoto }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const { width, height, projectImpact } = projection;
   const aimPoint = projectImpact({ x: 0, y: 0 });
-  const gridPath = [
-    ...grid.verticalLines.map(({ position }) => `M${position} 0V${height}`),
-    ...grid.horizontalLines.map(({ position }) => `M0 ${position}H${width}`),
-  ].join("");
+  const formatPath = (isIncluded: (line: GridLine) => boolean): string =>
+    [
+      ...grid.verticalLines
+        .filter(isIncluded)
+        .map((line) => `M${line.startPosition} 0L${line.endPosition} ${height}`),
+      ...grid.horizontalLines
+        .filter(isIncluded)
+        .map((line) => `M0 ${line.startPosition}L${width} ${line.endPosition}`),
+    ].join("");
   const lineColor = isOverPhoto ? colors.muted : colors.border;
   const labelColor = isOverPhoto ? colors.text : colors.muted;
-  const labelProps = { fill: labelColor, fontFamily: FONT_FAMILIES.mono, fontSize: 11 };
+  const labelProps = { fill: labelColor, fontFamily: FONT_FAMILIES.mono, fontSize: 12 };
 
   return (
     <G>
-      <Path d={gridPath} stroke={lineColor} strokeOpacity={0.6} />
-      <Path d={`M${aimPoint.x} 0V${height}M0 ${aimPoint.y}H${width}`} stroke={labelColor} />
+      <Path d={formatPath(({ index }) => index !== 0)} stroke={lineColor} strokeOpacity={0.6} />
+      <Path d={formatPath(({ index }) => index === 0)} stroke={labelColor} />
       <Path
         d={`M${aimPoint.x} ${aimPoint.y}${AIM_MARK_PATH}`}
         stroke={colors.text}
         strokeWidth={2}
         fill="none"
       />
-      {listLabelledLines(grid.verticalLines, width - LABEL_INSETS.right).map(
+      {listLabelledLines(grid.verticalLines, "endPosition", width - LABEL_INSETS.right).map(
         ({ index, position, label }) => (
           <SvgText {...labelProps} key={index} x={position + 3} y={height - 7}>
             {label}
           </SvgText>
         ),
       )}
-      {listLabelledLines(grid.horizontalLines, height - LABEL_INSETS.bottom).map(
+      {listLabelledLines(grid.horizontalLines, "startPosition", height - LABEL_INSETS.bottom).map(
         ({ index, position, label }) => (
           <SvgText {...labelProps} key={index} x={6} y={position - 3}>
             {label}

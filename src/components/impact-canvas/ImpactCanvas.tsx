@@ -1,18 +1,22 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { calculateMmPerUnit, convertPointToImpact, listGroupImpacts } from "../../analytics";
+import { createHoleMark, listGroupMarks } from "../../charts/marks";
 import { useDisplayUnits } from "../../hooks";
 import { formatImpactPosition } from "../../services/reports";
 import type { PhotoAlignment } from "../../types";
-import { Text } from "../text/Text";
 import { CanvasGrid } from "./CanvasGrid";
 import { createGrid } from "./createGrid";
-import { GroupOverlay } from "./GroupOverlay";
+import { GridCaption } from "./GridCaption";
+import { MarkDrawing } from "./MarkDrawing";
 import { MarkerCanvas, type MarkerEditingProps } from "./MarkerCanvas";
-import { MarkerLayer } from "./MarkerLayer";
-import type { ImpactMarker } from "./markers";
-import { PHOTO_CENTRE, PhotoLayer } from "./PhotoLayer";
+import { type ImpactMarker, MARKER_RADIUS } from "./markers";
+import { PhotoLayer } from "./PhotoLayer";
+import {
+  applyPhotoPerspective,
+  calculateApparentImpact,
+  calculatePhotoTransform,
+} from "./photoPerspective";
 import { useCanvasViewport } from "./useCanvasViewport";
 
 const DEFAULT_HEIGHT = 280;
@@ -44,7 +48,9 @@ export const ImpactCanvas = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const unit = useDisplayUnits().length;
-  const impacts = [...editingProps.markers, ...contextMarkers].map(({ impact }) => impact);
+  const impacts = [...editingProps.markers, ...contextMarkers].map(({ impact }) =>
+    calculateApparentImpact(impact, photoAlignment),
+  );
   const canvasViewport = useCanvasViewport({
     testId: "impact",
     isInScrollView: true,
@@ -53,27 +59,21 @@ export const ImpactCanvas = ({
     initialSpanMm,
     contentKey,
   });
-  const { projection } = canvasViewport;
+  const projection = applyPhotoPerspective(canvasViewport.projection, photoAlignment);
+  const { projectImpact } = projection;
   const grid = createGrid(projection, unit);
 
   return (
     <MarkerCanvas
       {...editingProps}
-      canvasViewport={canvasViewport}
+      canvasViewport={{ ...canvasViewport, projection }}
       accessibilityLabel={t("loadDevelopment.canvas.summary", { count: impacts.length })}
       fitLabel={t("loadDevelopment.canvas.fit")}
-      caption={
-        <Text variant="caption" tone="muted" className="bg-surface px-1">
-          {t("loadDevelopment.canvas.grid", { step: grid.stepText, unit })}
-        </Text>
-      }
+      caption={<GridCaption grid={grid} />}
       background={
         photoAlignment && (
           <PhotoLayer
-            photoName={photoAlignment.photoName}
-            quarterTurnCount={photoAlignment.quarterTurnCount}
-            centre={projection.projectImpact(convertPointToImpact(PHOTO_CENTRE, photoAlignment))}
-            pointsPerUnit={projection.pointsPerMm * calculateMmPerUnit(photoAlignment)}
+            {...calculatePhotoTransform(projection, photoAlignment)}
             opacity={PHOTO_OPACITY}
           />
         )
@@ -86,20 +86,22 @@ export const ImpactCanvas = ({
         })
       }
     >
-      {(markers, selectedId) => (
+      {(markers) => (
         <>
           <CanvasGrid
             grid={grid}
             projection={projection}
             isOverPhoto={photoAlignment !== undefined}
           />
-          <MarkerLayer markers={contextMarkers} projection={projection} tone="muted" />
-          <GroupOverlay impacts={listGroupImpacts(markers)} projection={projection} />
-          <MarkerLayer
-            markers={markers}
-            projection={projection}
-            tone="accent"
-            selectedId={selectedId}
+          <MarkDrawing
+            marks={[
+              ...contextMarkers.map((marker) =>
+                createHoleMark(marker, projectImpact, MARKER_RADIUS, "muted"),
+              ),
+              ...listGroupMarks(markers, projectImpact, MARKER_RADIUS),
+            ]}
+            size={projection}
+            tagLayout={photoAlignment ? "beside" : "inside"}
           />
         </>
       )}

@@ -5,9 +5,11 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
 
+import type { CanvasPoint } from "../../charts/marks";
 import type { Impact } from "../../validation";
 import { MarkerHandle } from "./MarkerHandle";
 import {
+  type DrawnMarker,
   findNearestMarker,
   type ImpactMarker,
   MARKER_RADIUS,
@@ -15,16 +17,18 @@ import {
   type MarkerMove,
 } from "./markers";
 import type { CanvasViewport } from "./useCanvasViewport";
-import { type CanvasPoint, normaliseImpact } from "./viewport";
+import { normaliseImpact } from "./viewport";
 import { ZoomControls } from "./ZoomControls";
 
 const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
+const DOUBLE_TAP_ZOOM_FACTOR = 3;
 
 export type MarkerEditingProps = {
   markers: readonly ImpactMarker[];
   selectedId?: number;
-  /** Receives a tap outside the markers. Omit it while no marker can be added. */
+  /** Receives every tap, also one on a marker. Omit it while no marker can be added. */
   onAdd?: (impact: Impact) => void;
+  /** Receives a long press on a marker and, without `onAdd`, a tap on it. */
   onSelect?: (id: number) => void;
   /** Receives each position of a drag, then `undefined`, for figures that follow the finger. */
   onDragChange?: (drag: MarkerMove | undefined) => void;
@@ -39,9 +43,10 @@ type Props = MarkerEditingProps & {
   /** In the top left corner. */
   caption: ReactNode;
   background: ReactNode;
-  describeMarker: (marker: ImpactMarker) => string;
+  /** The accessibility label of a draggable marker. */
+  describeMarker?: (marker: ImpactMarker) => string;
   /** The SVG content. A dragged marker is at the finger and counts as selected. */
-  children: (drawnMarkers: ImpactMarker[], selectedId: number | undefined) => ReactNode;
+  children: (drawnMarkers: DrawnMarker[]) => ReactNode;
 };
 
 /** The gestures and controls of a zoomable surface with markers. */
@@ -65,33 +70,40 @@ export const MarkerCanvas = ({
   const { viewport, projection, viewportGesture, isMultiTouch, zoomBy, fitContent, onLayout } =
     canvasViewport;
   const { width, height } = projection;
-  const drawnMarkers = markers.map((marker) =>
-    marker.id === drag?.id ? { ...marker, ...drag } : marker,
-  );
+  const drawnMarkers = markers.map((marker) => ({
+    ...marker,
+    impact: marker.id === drag?.id ? drag.impact : marker.impact,
+    isSelected: marker.id === (drag?.id ?? selectedId),
+  }));
 
   const updateDrag = (newDrag: MarkerMove | undefined): void => {
     setDrag(newDrag);
     onDragChange?.(newDrag);
   };
 
-  // While markers can be added, only the drawn circle selects, so that holes can touch.
-  const handleTap = (point: CanvasPoint): void => {
-    const radius = onAdd ? MARKER_RADIUS : MARKER_TOUCH_RADIUS;
-    const marker = findNearestMarker(markers, projection, point, radius);
+  const selectMarkerAt = (point: CanvasPoint): void => {
+    const marker = findNearestMarker(markers, projection, point, MARKER_TOUCH_RADIUS);
     if (marker) onSelect?.(marker.id);
-    else onAdd?.(normaliseImpact(projection.unprojectPoint(point)));
   };
+  const addMarkerAt =
+    onAdd && ((point: CanvasPoint) => onAdd(normaliseImpact(projection.unprojectPoint(point))));
+  const handleTap = addMarkerAt ?? selectMarkerAt;
 
   const tapGesture = Gesture.Tap()
     .withTestId(`${canvasViewport.testId}-tap`)
     .runOnJS(true)
     .maxDistance(MARKER_RADIUS)
     .onEnd((event, isCompleted) => isCompleted && handleTap(event));
+  const doubleTapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(MARKER_TOUCH_RADIUS)
+    .onEnd((event, isCompleted) => isCompleted && zoomBy(DOUBLE_TAP_ZOOM_FACTOR, event));
 
   return (
     <View className="overflow-hidden bg-surface" onLayout={onLayout}>
       <GestureDetector
-        gesture={Gesture.Race(viewportGesture, tapGesture)}
+        gesture={Gesture.Race(viewportGesture, onAdd || onSelect ? tapGesture : doubleTapGesture)}
         touchAction={canvasViewport.isInScrollView ? "pan-y" : "none"}
       >
         <View collapsable={false} style={{ height }}>
@@ -105,7 +117,7 @@ export const MarkerCanvas = ({
             onAccessibilityAction={() => onAdd?.(normaliseImpact(viewport.centre))}
           >
             <Svg width={width} height={height}>
-              {children(drawnMarkers, drag?.id ?? selectedId)}
+              {children(drawnMarkers)}
             </Svg>
           </View>
           {onMove &&
@@ -113,11 +125,13 @@ export const MarkerCanvas = ({
               <MarkerHandle
                 key={marker.label}
                 testId={`${canvasViewport.testId}-drag-${marker.label}`}
-                accessibilityLabel={describeMarker(marker)}
+                accessibilityLabel={describeMarker?.(marker) ?? marker.label}
                 marker={marker}
                 candidates={sort(markers, ({ id }) => id !== selectedId)}
                 projection={projection}
                 isEnabled={!isMultiTouch}
+                onTap={addMarkerAt}
+                onLongPress={selectMarkerAt}
                 onDragChange={updateDrag}
                 onMove={onMove}
               />

@@ -7,16 +7,21 @@ import {
   type PanGestureHandlerEventPayload,
 } from "react-native-gesture-handler";
 
+import type { CanvasPoint } from "../../charts/marks";
 import {
   findNearestMarker,
   type ImpactMarker,
   MARKER_TOUCH_RADIUS,
   type MarkerMove,
 } from "./markers";
-import { type CanvasPoint, normaliseImpact, type Projection } from "./viewport";
+import { useStopwatch } from "./useStopwatch";
+import { normaliseImpact, type Projection } from "./viewport";
 
 /** Below the distance at which a scroll view takes a touch: 8 points on Android, 10 on iOS. */
 const DRAG_ACTIVATION_DISTANCE = 4;
+
+/** A drag within both limits is a tap of a finger that slipped. */
+const TAP_LIMITS = { distance: 8, durationMs: 200 };
 
 /** The translation of each screen-reader action, in points. */
 const ACTION_TRANSLATIONS = [
@@ -34,6 +39,9 @@ type Props = {
   candidates: readonly ImpactMarker[];
   projection: Projection;
   isEnabled: boolean;
+  /** Receives a tap that the drag gesture took from the canvas. */
+  onTap?: (point: CanvasPoint) => void;
+  onLongPress: (point: CanvasPoint) => void;
   onDragChange: (drag: MarkerMove | undefined) => void;
   onMove: (move: MarkerMove) => void;
 };
@@ -46,28 +54,45 @@ export const MarkerHandle = ({
   candidates,
   projection,
   isEnabled,
+  onTap,
+  onLongPress,
   onDragChange,
   onMove,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const { startTiming, getElapsedMs } = useStopwatch();
   const centre = projection.projectImpact(marker.impact);
   const left = centre.x - MARKER_TOUCH_RADIUS;
   const top = centre.y - MARKER_TOUCH_RADIUS;
 
-  const translateMarker = ({ id, impact }: ImpactMarker, translation: CanvasPoint): MarkerMove => ({
-    id,
-    impact: normaliseImpact({
-      x: impact.x + translation.x / projection.pointsPerMm,
-      y: impact.y - translation.y / projection.pointsPerMm,
-    }),
+  const translateMarker = ({ id, impact }: ImpactMarker, translation: CanvasPoint): MarkerMove => {
+    const { x, y } = projection.projectImpact(impact);
+    const point = { x: x + translation.x, y: y + translation.y };
+    return { id, impact: normaliseImpact(projection.unprojectPoint(point)) };
+  };
+
+  const getStartPoint = (event: PanGestureHandlerEventPayload): CanvasPoint => ({
+    x: left + event.x - event.translationX,
+    y: top + event.y - event.translationY,
   });
 
   const calculateMove = (event: PanGestureHandlerEventPayload): MarkerMove => {
-    const translation = { x: event.translationX, y: event.translationY };
-    const startPoint = { x: left + event.x - translation.x, y: top + event.y - translation.y };
-    const draggedMarker = findNearestMarker(candidates, projection, startPoint) ?? marker;
-    return translateMarker(draggedMarker, translation);
+    const draggedMarker = findNearestMarker(candidates, projection, getStartPoint(event)) ?? marker;
+    return translateMarker(draggedMarker, { x: event.translationX, y: event.translationY });
   };
+
+  const finishDrag = (event: PanGestureHandlerEventPayload): void => {
+    const isTap =
+      Math.hypot(event.translationX, event.translationY) <= TAP_LIMITS.distance &&
+      getElapsedMs() <= TAP_LIMITS.durationMs;
+    if (onTap && isTap) onTap(getStartPoint(event));
+    else onMove(calculateMove(event));
+  };
+
+  const longPressGesture = Gesture.LongPress()
+    .withTestId(`${testId}-long-press`)
+    .runOnJS(true)
+    .onStart(({ x, y }) => onLongPress({ x: left + x, y: top + y }));
 
   const dragGesture = Gesture.Pan()
     .withTestId(testId)
@@ -75,12 +100,13 @@ export const MarkerHandle = ({
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(DRAG_ACTIVATION_DISTANCE)
+    .onBegin(startTiming)
     .onUpdate((event) => onDragChange(calculateMove(event)))
-    .onEnd((event, isCompleted) => isCompleted && onMove(calculateMove(event)))
+    .onEnd((event, isCompleted) => isCompleted && finishDrag(event))
     .onFinalize(() => onDragChange(undefined));
 
   return (
-    <GestureDetector gesture={dragGesture}>
+    <GestureDetector gesture={Gesture.Simultaneous(dragGesture, longPressGesture)}>
       <View
         accessible
         aria-label={accessibilityLabel}

@@ -2,20 +2,20 @@ import type { ImageProps } from "expo-image";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { CanvasPoint } from "../../charts/marks";
 import type { PhotoAlignment, PhotoPoint } from "../../types";
 import { PHOTO_SIZE_UNITS } from "../../validation";
 import { Photo } from "../photos/Photo";
-import type { CanvasPoint } from "./viewport";
 
 export const PHOTO_CENTRE: PhotoPoint = { x: 0, y: 0 };
 
-type Props = Pick<PhotoAlignment, "photoName" | "quarterTurnCount"> &
-  Pick<ImageProps, "onLoad" | "onError"> & {
-    /** The position of `PHOTO_CENTRE` on the canvas. */
-    centre: CanvasPoint;
-    pointsPerUnit: number;
-    opacity?: number;
-  };
+export type PhotoTransform = Pick<PhotoAlignment, "photoName" | "quarterTurnCount"> & {
+  /** The position of `PHOTO_CENTRE` on the canvas. */
+  centre: CanvasPoint;
+  pointsPerUnit: number;
+};
+
+type Props = PhotoTransform & Pick<ImageProps, "onLoad" | "onError"> & { opacity?: number };
 
 /**
  * The photo is contained in a square of one point per photo unit. Only the transform of that square

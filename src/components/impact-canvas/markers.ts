@@ -1,20 +1,19 @@
 import { least } from "d3-array";
 
-import { measureSeparationMm } from "../../analytics";
-import type { Impact } from "../../validation";
-import type { CanvasPoint, Projection } from "./viewport";
+import type { CanvasPoint } from "../../charts/marks";
+import type { LabelledHole } from "../../types";
+import type { Projection } from "./viewport";
 
 /** In points. */
 export const MARKER_RADIUS = 12;
 export const MARKER_TOUCH_RADIUS = 24;
 
-export type ImpactMarker = {
+export type ImpactMarker = LabelledHole & {
   /** Unique among the markers of one prop of the canvas. */
   id: number;
-  impact: Impact;
-  label: string;
-  isFlyer: boolean;
 };
+
+export type DrawnMarker = ImpactMarker & { isSelected: boolean };
 
 export type MarkerMove = Pick<ImpactMarker, "id" | "impact">;
 
@@ -25,9 +24,10 @@ export const findNearestMarker = (
   point: CanvasPoint,
   radius: number = Infinity,
 ): ImpactMarker | undefined => {
-  const touchedImpact = projection.unprojectPoint(point);
-  const measureDistance = ({ impact }: ImpactMarker): number =>
-    measureSeparationMm(impact, touchedImpact) * projection.pointsPerMm;
+  const measureDistance = ({ impact }: ImpactMarker): number => {
+    const { x, y } = projection.projectImpact(impact);
+    return Math.hypot(x - point.x, y - point.y);
+  };
 
   return least(
     markers.filter((marker) => measureDistance(marker) <= radius),

@@ -2,11 +2,10 @@ import { useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 
+import type { CanvasPoint, CanvasSize } from "../../charts/marks";
 import { useMeasuredWidth } from "../../hooks";
 import type { Impact } from "../../validation";
 import {
-  type CanvasPoint,
-  type CanvasSize,
   createProjection,
   fitRectangle,
   fitViewport,
@@ -31,7 +30,9 @@ type Options = {
   initialSpanMm?: number;
   /** A rectangle around the origin, which is fitted instead of `impacts`. */
   contentSize?: CanvasSize;
-  contentKey: string | number | undefined;
+  /** The space to the left and right of a fitted `contentSize`, in points. */
+  contentInsetX?: number;
+  contentKey?: string | number;
 };
 
 export type CanvasViewport = Pick<Options, "testId" | "isInScrollView"> & {
@@ -52,6 +53,7 @@ export const useCanvasViewport = ({
   impacts,
   initialSpanMm = MINIMUM_SPAN_MM,
   contentSize,
+  contentInsetX,
   contentKey,
 }: Options): CanvasViewport => {
   const { width, onLayout } = useMeasuredWidth();
@@ -59,7 +61,9 @@ export const useCanvasViewport = ({
   const [initialViewport] = useState(() =>
     expandViewportToImpacts(fitViewport([], initialSpanMm), size, impacts),
   );
-  const defaultViewport = contentSize ? fitRectangle(contentSize, size) : initialViewport;
+  const defaultViewport = contentSize
+    ? fitRectangle(contentSize, size, contentInsetX)
+    : initialViewport;
   const [changedViewport, setViewport] = useState<Viewport>();
   const [isMultiTouch, setIsMultiTouch] = useState(false);
   const viewport = changedViewport ?? defaultViewport;

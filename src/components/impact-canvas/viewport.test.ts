@@ -62,5 +62,7 @@ it.each([
   const grid = createGrid(createProjection(VIEWPORT, SIZE), unit);
 
   expect(grid.stepText).toBe(stepText);
-  expect(grid.verticalLines.find(({ index }) => index === 1).position).toBeCloseTo(200 + spacing);
+  expect(grid.verticalLines.find(({ index }) => index === 1).startPosition).toBeCloseTo(
+    200 + spacing,
+  );
 });

@@ -1,5 +1,6 @@
 import { extent } from "d3-array";
 
+import type { CanvasPoint, CanvasSize } from "../../charts/marks";
 import { type Impact, MAXIMUM_IMPACT_OFFSET_MM } from "../../validation";
 
 // `PhotoCanvas` uses these functions with photo units in the role of millimetres.
@@ -10,10 +11,6 @@ export const MAXIMUM_SPAN_MM = 4000;
 /** The ratio of a fitted span to the extent of the impacts. `x` also clears the zoom buttons. */
 const FIT_FACTORS = { x: 1.7, y: 1.25 };
 const IMPACT_FRACTION_DIGITS = 2;
-
-/** In points from the top left corner of the canvas, with `y` down. */
-export type CanvasPoint = { x: number; y: number };
-export type CanvasSize = { width: number; height: number };
 
 /** The visible part of the target. `spanMm` lies across the shorter side of the canvas. */
 export type Viewport = { centre: Impact; spanMm: number };
@@ -107,9 +104,17 @@ export const expandViewportToImpacts = (
     : fitViewport(impacts, viewport.spanMm);
 };
 
-/** The closest viewport that shows all of a rectangle of `contentSize` around the origin. */
-export const fitRectangle = (contentSize: CanvasSize, { width, height }: CanvasSize): Viewport => ({
+/**
+ * The closest viewport that shows all of a rectangle of `contentSize` around the origin, with at
+ * least `insetX` points to its left and right.
+ */
+export const fitRectangle = (
+  contentSize: CanvasSize,
+  { width, height }: CanvasSize,
+  insetX: number = 0,
+): Viewport => ({
   centre: { x: 0, y: 0 },
   spanMm:
-    Math.min(width, height) * Math.max(contentSize.width / width, contentSize.height / height),
+    Math.min(width, height) *
+    Math.max(contentSize.width / (width - 2 * insetX), contentSize.height / height),
 });

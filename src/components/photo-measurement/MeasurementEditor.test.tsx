@@ -1,11 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 
-import { performGesture, pressButton, pressSegment } from "../../../test/actions";
+import { fillFields, performGesture, pressButton, pressSegment } from "../../../test/actions";
 import { renderRecording } from "../../../test/flows/loadDevelopment";
 import {
   markGroup,
   markScale,
+  openFirstPhoto,
   openNewPhoto,
   PHOTO_POINTS_PER_MM,
   tapPhoto,
@@ -90,10 +91,10 @@ it("keeps the holes where they are when the aim point is tapped again", async ()
   expect(screen.getByLabelText("Centre 0 U30 mm")).toBeVisible();
 });
 
-it("removes the selected hole and offers its number again", async () => {
+it("removes a hole that a long press selected, and offers its number again", async () => {
   await renderMarkedGroup();
 
-  await tapPhoto([13, 20]);
+  await performGesture("mark-drag-1-long-press", [{ x: 24, y: 24 }]);
   await pressButton("Remove the selected mark");
 
   expect(screen.getByText("Tap hole 1")).toBeVisible();
@@ -119,6 +120,7 @@ it("asks before leaving with unsaved marks", async () => {
 
 it("names what an empty scale lacks", async () => {
   await renderEditor();
+  await pressSegment("2 points");
 
   await pressButton("Next");
 
@@ -128,6 +130,7 @@ it("names what an empty scale lacks", async () => {
 
 it("refuses scale points that are under 1% of the photo apart", async () => {
   await renderEditor();
+  await pressSegment("2 points");
   for (let count = 0; count < 3; count += 1) await pressButton("Zoom in");
   await tapPhoto([0, 0], [10, 0]);
 
@@ -168,4 +171,45 @@ it("refuses a scale that puts a hole over 5 m from its aim point", async () => {
   await pressButton("Save");
 
   expect(screen.getByText(/Check the length and its unit\.$/)).toBeVisible();
+});
+
+/** An A4 sheet at half its size, with the corners out of order. */
+const markSheet = () => tapPhoto([-52.5, 74.25], [52.5, -74.25], [52.5, 74.25], [-52.5, -74.25]);
+
+it("starts with the corners of an A4 sheet, and restores them", async () => {
+  await renderEditor();
+  await markSheet();
+  await pressButton("Next");
+  await markGroup([0, 0], [0, 0], [7.5, 10]);
+  await pressButton("Save");
+
+  await openFirstPhoto();
+  await pressSegment("Scale");
+
+  expect(screen.getByRole("radio", { name: "A4" })).toBeChecked();
+  expect(screen.getByLabelText("Group 25.0 mm")).toBeVisible();
+});
+
+it("keeps the corners when the size of the sheet is typed", async () => {
+  await renderEditor();
+  await markSheet();
+
+  await pressSegment("Other");
+  await fillFields({ "Sheet width": "420", "Sheet height": "594" });
+  await pressButton("Next");
+  await markGroup([0, 0], [0, 0], [7.5, 10]);
+
+  expect(screen.getByLabelText("Group 50.0 mm")).toBeVisible();
+});
+
+it.each([
+  ["three corners", [], /^Mark all four corners/],
+  ["a corner inside the other three", [[20, -20]], /^These marks don't outline a sheet/],
+])("refuses %s", async (_title, lastCorners, expected) => {
+  await renderEditor();
+  await tapPhoto([-50, -50], [50, -50], [50, 50], ...lastCorners);
+
+  await pressButton("Next");
+
+  expect(screen.getByText(expected)).toBeVisible();
 });

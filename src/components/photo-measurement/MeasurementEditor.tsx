@@ -7,9 +7,9 @@ import type { Rifle } from "../../validation";
 import { Screen } from "../screen/Screen";
 import { SegmentedControl } from "../segmented-control/SegmentedControl";
 import { GroupSwitcher } from "./GroupSwitcher";
-import { KnownLengthField } from "./KnownLengthField";
 import { MeasurementFooter } from "./MeasurementFooter";
 import { MeasurementView } from "./MeasurementView";
+import { ScaleFields } from "./ScaleFields";
 import { useMarkEditing } from "./useMarkEditing";
 import { type MeasurementCallbacks, useMeasurementSubmit } from "./useMeasurementSubmit";
 
@@ -34,7 +34,7 @@ export const MeasurementEditor = ({
   const { t } = useTranslation();
   const editing = useMarkEditing(setup, initialGroupIndex);
   const { error, submitStep } = useMeasurementSubmit(setup, editing, callbacks);
-  const { draft, selection } = editing;
+  const { selection } = editing;
 
   return (
     <Screen
@@ -51,11 +51,7 @@ export const MeasurementEditor = ({
           onChange={(step) => editing.setSelection({ step, groupIndex: selection.groupIndex })}
         />
         {selection.step === "scale" ? (
-          <KnownLengthField
-            value={draft.knownLength}
-            isValidated={error !== undefined}
-            onChange={editing.changeKnownLength}
-          />
+          <ScaleFields editing={editing} isValidated={error !== undefined} />
         ) : (
           <GroupSwitcher setup={setup} editing={editing} groupKind={groupKind} />
         )}

@@ -36,13 +36,16 @@ const PanelContent = ({ setup, draft, layer, clickValue, error }: Props): ReactE
     shots.map(({ isFlyer }, index) => ({ isFlyer, impact: measurement?.impacts[index] })),
   );
 
-  // `KnownLengthField` shows the error of the length.
+  // `ScaleFields` shows the error of a length.
   if (error && error.reason !== "invalidLength") {
     return (
       <Notice tone="danger" message={t(`photoMeasurement.errors.${error.reason}`, { name })} />
     );
   }
-  if (impacts.length === 0) return <Notice message={t(`photoMeasurement.advice.${layer.step}`)} />;
+  if (impacts.length === 0) {
+    const topic = layer.step === "scale" ? draft.scaleMethod : layer.step;
+    return <Notice message={t(`photoMeasurement.advice.${topic}`)} />;
+  }
   if (isCompact) {
     return <GroupSummary impacts={impacts} distance={distance} clickValue={clickValue} />;
   }

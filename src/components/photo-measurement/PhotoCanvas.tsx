@@ -12,17 +12,21 @@ import {
 } from "../../analytics";
 import type { PhotoPoint } from "../../types";
 import { IconButton } from "../button/IconButton";
+import { MarkDrawing } from "../impact-canvas/MarkDrawing";
 import { MarkerCanvas } from "../impact-canvas/MarkerCanvas";
 import type { MarkerMove } from "../impact-canvas/markers";
 import { PHOTO_CENTRE, PhotoLayer } from "../impact-canvas/PhotoLayer";
 import { useCanvasViewport } from "../impact-canvas/useCanvasViewport";
 import { Text } from "../text/Text";
-import { ActiveMarks, InactiveMarks } from "./MarkDrawing";
+import { listEditorMarks } from "./listEditorMarks";
 import { getMarkLabel, isFlyerMark } from "./markLabels";
 import type { MarkEditing } from "./useMarkEditing";
 
 /** In points, until the first layout. */
 const INITIAL_HEIGHT = 400;
+
+/** In points. Keeps the corners of the sheet clear of the buttons on the canvas. */
+const BUTTON_CLEARANCE = 52;
 
 type Props = {
   setup: MeasurementSetup;
@@ -39,18 +43,20 @@ export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactEleme
   const { draft, selection, changeMark } = editing;
   const { step, groupIndex } = selection;
   const layerMarks = listLayerMarks(setup, draft.marks, selection);
-  const nextKey = findNextMarkKey(setup, draft.marks, selection);
+  const nextKey = findNextMarkKey(setup, draft, selection);
+  const markKind = step === "scale" && draft.scaleMethod !== "twoPoints" ? "corner" : step;
   const canvasViewport = useCanvasViewport({
     testId: "mark",
     isInScrollView: false,
     height,
     impacts: layerMarks.map(({ point }) => point),
     contentSize: calculatePhotoSize(aspectRatio, draft.quarterTurnCount),
+    contentInsetX: markKind === "corner" ? BUTTON_CLEARANCE : 0,
     contentKey: groupIndex,
   });
   const { projection } = canvasViewport;
   const instruction = nextKey
-    ? t(`photoMeasurement.canvas.tap.${step}`, { label: getMarkLabel(setup, nextKey) })
+    ? t(`photoMeasurement.canvas.tap.${markKind}`, { label: getMarkLabel(setup, nextKey) })
     : t("photoMeasurement.canvas.drag");
 
   const createMark = ({ id, impact }: MarkerMove): PhotoMark => ({
@@ -105,26 +111,18 @@ export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactEleme
               onError={() => setIsPhotoMissing(true)}
             />
           }
-          describeMarker={({ label }) => t(`photoMeasurement.canvas.marks.${step}`, { label })}
+          describeMarker={({ label }) => t(`photoMeasurement.canvas.marks.${markKind}`, { label })}
           onAdd={addMark}
           onSelect={(index) => editing.setSelection({ step, groupIndex, index })}
           onDragChange={(move) => onDragChange(move && createMark(move))}
           onMove={(move) => changeMark(createMark(move))}
         >
-          {(markers, selectedId) => (
-            <>
-              <InactiveMarks
-                setup={setup}
-                marks={draft.marks.filter((mark) => !layerMarks.includes(mark))}
-                projection={projection}
-              />
-              <ActiveMarks
-                step={step}
-                markers={markers}
-                selectedId={selectedId}
-                projection={projection}
-              />
-            </>
+          {(markers) => (
+            <MarkDrawing
+              marks={listEditorMarks(setup, draft, selection, markers, projection)}
+              size={projection}
+              tagLayout={step === "holes" && nextKey ? "margin" : "beside"}
+            />
           )}
         </MarkerCanvas>
         <IconButton

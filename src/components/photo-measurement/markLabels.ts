@@ -1,14 +1,16 @@
 import type { MarkKey, MeasurementSetup } from "../../analytics";
 import { i18n } from "../../i18n";
 
-/** "A" or "B" for a scale point, "Aim" for an aim point, and the label of its shot for a hole. */
+const SCALE_POINT_LABELS = ["A", "B", "C", "D"];
+
+/** A letter for a scale point, "Aim" for an aim point, and the label of its shot for a hole. */
 export const getMarkLabel = (
   setup: MeasurementSetup,
   { step, groupIndex, index }: MarkKey,
 ): string => {
   if (step === "holes") return setup.groups[groupIndex].shots[index].label;
   if (step === "aim") return i18n.t("photoMeasurement.steps.aim");
-  return i18n.t(`photoMeasurement.canvas.${index === 0 ? "scaleStart" : "scaleEnd"}`);
+  return SCALE_POINT_LABELS[index];
 };
 
 export const isFlyerMark = (

@@ -10,9 +10,13 @@ import {
   type PhotoMark,
   removeMark,
   rotateDraft,
+  type ScaleMethod,
   setMark,
+  setScaleMethod,
+  type TypedLengths,
 } from "../../analytics";
 import { useDisplayUnits, useServices } from "../../hooks";
+import type { PaperLength } from "../../types";
 
 /** The layer that is being edited, and its selected mark. */
 export type MarkSelection = MarkLayer & { index?: number };
@@ -27,8 +31,9 @@ export type MarkEditing = UndoEntry & {
   changeMark: (mark: PhotoMark) => void;
   deleteMark: (key: MarkKey) => void;
   rotatePhoto: () => void;
-  changeKnownLength: (knownLength: MeasurementDraft["knownLength"]) => void;
-  /** Reverts the last change to a mark or the rotation. The known length is unaffected. */
+  changeScaleMethod: (scaleMethod: ScaleMethod) => void;
+  changeLength: (name: keyof TypedLengths, length: PaperLength) => void;
+  /** Reverts the last change to a mark, the rotation or the scale method. Typed lengths stay. */
   undoChange: () => void;
 };
 
@@ -54,7 +59,7 @@ export const useMarkEditing = (setup: MeasurementSetup, initialGroupIndex: numbe
   return {
     draft,
     selection,
-    hasChanges: lastEntry !== undefined || draft.knownLength !== initialDraft.knownLength,
+    hasChanges: lastEntry !== undefined || draft.typedLengths !== initialDraft.typedLengths,
     canUndo: lastEntry !== undefined,
     setSelection,
     changeMark: (mark) => {
@@ -63,11 +68,13 @@ export const useMarkEditing = (setup: MeasurementSetup, initialGroupIndex: numbe
     },
     deleteMark: (key) => commitDraft({ ...draft, marks: removeMark(setup, draft.marks, key) }),
     rotatePhoto: () => commitDraft(rotateDraft(draft)),
-    changeKnownLength: (knownLength) => setDraft({ ...draft, knownLength }),
+    changeScaleMethod: (scaleMethod) => commitDraft(setScaleMethod(draft, scaleMethod)),
+    changeLength: (name, length) =>
+      setDraft({ ...draft, typedLengths: { ...draft.typedLengths, [name]: length } }),
     undoChange: () => {
       if (!lastEntry) return;
       setUndoEntries(undoEntries.slice(0, -1));
-      setDraft({ ...lastEntry.draft, knownLength: draft.knownLength });
+      setDraft({ ...lastEntry.draft, typedLengths: draft.typedLengths });
       setSelection(lastEntry.selection);
     },
   };

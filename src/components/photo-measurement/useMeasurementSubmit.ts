@@ -1,4 +1,5 @@
 import Replace from "lucide-react-native/icons/replace";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -8,6 +9,7 @@ import {
   findDraftError,
   findGroupLayer,
   findScaleError,
+  listGroupsWithoutHole,
   listMeasurementChanges,
   type MeasurementDraft,
   type MeasurementSetup,
@@ -49,11 +51,23 @@ export const useMeasurementSubmit = (
   };
 
   const openNextStep = (): void => {
-    const scaleError = findScaleError(setup, draft);
+    const scaleError = findScaleError(draft);
     const nextLayer = findGroupLayer(setup, draft.marks, groupIndex);
     if (scaleError) showError(scaleError);
     else if (nextLayer.step === step) showError({ reason: "missingAimPoint", step });
     else setSelection(nextLayer);
+  };
+
+  const confirmMissingHoles = async (): Promise<boolean> => {
+    const names = listGroupsWithoutHole(setup, draft).map(({ name }) => name);
+    if (names.length === 0) return true;
+
+    return showDialog({
+      icon: TriangleAlert,
+      title: t("photoMeasurement.missingHoles.question"),
+      message: t("photoMeasurement.missingHoles.message", { names: names.join(", ") }),
+      confirmLabel: t("loadDevelopment.recording.saveAnyway"),
+    });
   };
 
   const confirmReplacement = async (changes: MeasurementChanges): Promise<boolean> => {
@@ -75,7 +89,7 @@ export const useMeasurementSubmit = (
     if (error) return showError(error);
 
     const changes = listMeasurementChanges(setup, draft);
-    if (!(await confirmReplacement(changes))) return;
+    if (!(await confirmMissingHoles()) || !(await confirmReplacement(changes))) return;
     if (isSaved.current || saveChanges?.(changes) === false) return;
     isSaved.current = true;
     releaseGuard();

@@ -11,19 +11,19 @@ export const photoMeasurementArticles = {
       },
       {
         heading: "Taking the photo",
-        body: "Flatten the target and hold the phone level and square-on to it. Boreline doesn't correct a slanted view, so step back and zoom in rather than lean. If the photo lies on its side, turn it with the button in its corner until the top of the target is up.",
+        body: "Flatten the target and get all four corners of the sheet into the photo. A slanted view is corrected from them. If the photo lies on its side, turn it with the button in its corner until the top of the target is up.",
       },
       {
         heading: "Scale",
-        body: "Tap two points a known length apart, such as grid lines or the ends of a ruler, and enter that length. A long length is more accurate than a short one. Check the grid of a home-printed target with a ruler: printers often shrink it.",
+        body: "Choose A4, Letter or Other, and tap the four corners of the sheet in any order. For Other, enter the width and height; a printed frame works too. If the corners are not in view, choose 2 points, tap two points a known length apart, such as grid lines or the ends of a ruler, and enter that length. Two points can't correct a slant, so that photo must be square-on. Check the grid of a home-printed target with a ruler: printers often shrink it.",
       },
       {
         heading: "Aim point and holes",
-        body: "Tap the aim point, then the centre of each hole. Pinch or use plus and minus to zoom, drag the photo to move it, and drag a mark to adjust it. For two shots in one hole, mark the second nearby and drag it over. To skip a shot that missed, mark it anywhere and remove it at the end.",
+        body: "Tap the aim point, then the centre of each hole. Pinch or use plus and minus to zoom, drag the photo to move it, and drag a mark to adjust it. While a shot is unmarked, every tap adds a hole, so tap twice for two shots in one hole. To remove a mark, hold your finger on it, then tap the bin. To skip a shot that missed, mark it anywhere and remove it at the end.",
       },
       {
         heading: "Several groups on one photo",
-        body: "The arrows above the photo change the charge or group. All of them share the scale, and each has its own aim point. A Ladder has one aim point, and each tap marks its next charge; use the arrows to skip one.",
+        body: "The arrows above the photo change the charge or group. All of them share the scale, and each has its own aim point. A Ladder has one aim point, and each tap marks its next charge; use the arrows to skip one. Save names any charge of the photo that still has no hole.",
       },
       {
         heading: "The clicks",

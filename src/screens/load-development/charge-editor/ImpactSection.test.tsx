@@ -55,13 +55,30 @@ it("moves an impact by a screen-reader action", async () => {
   expect(screen.getByLabelText("Impact 2: R12 U17 mm")).toBeVisible();
 });
 
-it("removes a tapped impact without renumbering the others", async () => {
+it("adds an impact that touches another while a shot is unmarked", async () => {
   await renderTwoImpacts();
+
+  await tapTarget(1, 1);
+
+  expect(screen.getByLabelText("Impact 3: R1 U1 mm")).toBeVisible();
+});
+
+it("takes a quick drag of 5 points on an impact as a tap while a shot is unmarked", async () => {
+  await renderTwoImpacts();
+
+  await performGesture("impact-drag-1", [{ x: 37, y: 24, translationX: 5, translationY: 0 }]);
+
+  expect(screen.getByLabelText("Impact 3: R2 0 mm")).toBeVisible();
+});
+
+it("removes a tapped impact of a full charge without renumbering the others", async () => {
+  await renderTwoImpacts();
+  await tapTarget(-20, 0);
 
   await tapTarget(1, 1);
   await pressButton("Remove 1");
 
-  expect(screen.getByLabelText("Target with 1 impact")).toBeVisible();
+  expect(screen.getByLabelText("Target with 2 impacts")).toBeVisible();
   expect(screen.getByLabelText("Impact 2: R12 U16 mm")).toBeVisible();
 });
 

@@ -62,24 +62,57 @@ it("measures each charge on one photo from its own aim point", async () => {
 });
 
 it.each([
-  ["that charge if it has no impact", [], "Charge 1 of 3"],
-  ["the open charge if it has impacts", [{ impact: [0, 0] }], "Charge 2 of 3"],
-])("opens the photo of another charge at %s", async (_title, shots, expected) => {
+  ["has no impact", []],
+  ["has impacts", [{ impact: [0, 0] }]],
+])("opens the photo of a charge that %s at that charge", async (_title, shots) => {
   await renderRecording({ charges: [{ shots, photoNames: ["a.jpg"] }] });
   await pressButton("Next charge");
 
   await openFirstPhoto();
   await pressSegment("Aim");
 
-  expect(screen.getByText(expected)).toBeVisible();
+  expect(screen.getByText("Charge 1 of 3")).toBeVisible();
+});
+
+it("opens the photo of a Ladder at its first unmarked charge", async () => {
+  const charges = [{ shots: [{ impact: [0, 0] }] }];
+  await renderRecording({ type: "ladder", currentChargeIndex: 2, charges });
+
+  await openNewPhoto();
+  await pressSegment("Aim");
+
+  expect(screen.getByText("Charge 2 of 3")).toBeVisible();
+});
+
+const renderMarkedLadder = async (...holes) => {
+  const view = await renderRecording({ type: "ladder" });
+  await openNewPhoto();
+  await markScale();
+  await markGroup([0, 0], ...holes);
+  await pressButton("Save");
+  return view;
+};
+
+it("gives touching holes of a Ladder to consecutive charges", async () => {
+  const { services } = await renderMarkedLadder([0, 10], [0, 15], [0, 15]);
+
+  expect(listStoredImpacts(services)).toEqual(["0,10", "0,15", "0,15"]);
+});
+
+it.each([
+  ["Save anyway", "0,10"],
+  ["Cancel", ""],
+])("names the charges without a hole, and takes %s as the answer", async (answer, expected) => {
+  const { services } = await renderMarkedLadder([0, 10]);
+  expect(screen.getByText("No hole is marked for 41.3 gr, 41.6 gr.")).toBeVisible();
+
+  await pressButton(answer);
+
+  expect(listStoredImpacts(services)).toEqual([expected, "", ""]);
 });
 
 it("marks the charges of a Ladder in turn and moves them with their one aim point", async () => {
-  const { services } = await renderRecording({ type: "ladder" });
-  await openNewPhoto();
-  await markScale();
-  await markGroup([0, 0], [0, -20], [5, 10], [0, 40]);
-  await pressButton("Save");
+  const { services } = await renderMarkedLadder([0, -20], [5, 10], [0, 40]);
 
   await openFirstPhoto();
   await pressSegment("Aim");

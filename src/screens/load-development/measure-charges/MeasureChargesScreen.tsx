@@ -28,6 +28,7 @@ const createSetup = ({ test, charges }: LoadTestRecords, photoName: string): Mea
       })),
       measurement,
       hasOtherEntry: !measurement && charge.shots.some(({ impact }) => impact),
+      isExpected: [...test.photoNames, ...charge.photoNames].includes(photoName),
     };
   }),
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { findInitialChargeIndex } from "../../../analytics";
 import { MeasurePhotoButton, SectionHeader } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { listTestPhotos } from "../../../services/reports";
@@ -33,11 +34,7 @@ export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): R
   };
 
   const openPhoto = (photoName: string): void => {
-    const ownerCharge = charges.find(({ photoNames }) => photoNames.includes(photoName));
-    // Recording is already at the next charge when the prompt stores the photo of a saved one.
-    const initialChargeIndex = ownerCharge?.shots.every(({ impact }) => !impact)
-      ? ownerCharge.index
-      : (chargeIndex ?? (ownerCharge ?? findMeasuredCharge(photoName))?.index ?? 0);
+    const initialChargeIndex = findInitialChargeIndex(test, charges, photoName, chargeIndex);
     navigation.navigate("MeasureCharges", { testId, photoName, initialChargeIndex });
   };
 
