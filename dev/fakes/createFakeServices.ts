@@ -2,9 +2,11 @@ import type { FileSystem, KeyValueStore, Services } from "../../src/services/dev
 import { createFakeCamera } from "./fakeCamera";
 import { createFakeFileSystem } from "./fakeFileSystem";
 import { createFakeBiometrics } from "./fakeBiometrics";
+import { createFakeLocale } from "./fakeLocale";
 import { createFakeLocation } from "./fakeLocation";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { createFakePrinter } from "./fakePrinter";
+import { createFakeSensors } from "./fakeSensors";
 import { createMemoryKeyValueStore } from "./memoryKeyValueStore";
 
 type FakeServiceOptions = {
@@ -19,6 +21,7 @@ export const createFakeServices = ({
   fileSystem = createFakeFileSystem(),
   failures = {},
 }: FakeServiceOptions = {}): Services => ({
+  ...createFakeSensors(failures),
   camera: createFakeCamera(fileSystem, failures.camera),
   createId: () => crypto.randomUUID(),
   documentPicker: { pickDocument: async () => undefined },
@@ -34,6 +37,7 @@ export const createFakeServices = ({
     openSystemSettings: async () => undefined,
   },
   biometrics: createFakeBiometrics(failures.biometrics),
+  locale: createFakeLocale(failures.region),
   location: createFakeLocation(failures.location),
   DateTimePicker: FakeDateTimePicker,
   printer: createFakePrinter(fileSystem, failures.print),

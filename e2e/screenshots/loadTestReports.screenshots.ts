@@ -2,12 +2,12 @@ import { cross, range } from "d3-array";
 
 import { TARGET_PHOTO_BASE64 } from "../../dev/fakes/targetPhoto";
 import { createFakeFileSystem } from "../../dev/fakes/fakeFileSystem";
+import { createFakeLocale } from "../../dev/fakes/fakeLocale";
 import { createMemoryKeyValueStore } from "../../dev/fakes/memoryKeyValueStore";
 import { MATCH_LOAD, MATCH_RIFLE } from "../../dev/sample-data/sampleRifles";
 import { createLoadTestReport, renderDocument } from "../../src/services/reports";
 import { Database, getPhotoUri } from "../../src/services/storage";
 import { getDisplayUnits, UNIT_SYSTEMS } from "../../src/units";
-import { getDisplayUnits } from "../../src/units/unitSystem";
 import { createLoadTest } from "../../test/factories/loadTest";
 import { test } from "../fixtures";
 
@@ -45,7 +45,11 @@ for (const [type, unitSystem] of cross(
 )) {
   test(`load test report ${type} ${unitSystem}`, async ({ page }) => {
     const fileSystem = createFakeFileSystem();
-    const database = new Database({ fileSystem, keyValueStore: createMemoryKeyValueStore() });
+    const database = new Database({
+      fileSystem,
+      keyValueStore: createMemoryKeyValueStore(),
+      locale: createFakeLocale(),
+    });
     fileSystem.writeBase64(getPhotoUri(database, PHOTO_NAME), TARGET_PHOTO_BASE64);
     const records = { ...createLoadTest(TEST_OPTIONS[type]), rifle: MATCH_RIFLE, load: MATCH_LOAD };
 

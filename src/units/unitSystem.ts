@@ -12,7 +12,10 @@ export const UNIT_OPTIONS = {
   altitude: ["m", "ft"],
 } as const satisfies Record<string, Unit[]>;
 
-type UnitChoices = { [Kind in keyof typeof UNIT_OPTIONS]: (typeof UNIT_OPTIONS)[Kind][number] };
+export type UnitKind = keyof typeof UNIT_OPTIONS;
+const UNIT_KINDS = Object.keys(UNIT_OPTIONS) as UnitKind[];
+
+type UnitChoices = { [Kind in UnitKind]: (typeof UNIT_OPTIONS)[Kind][number] };
 
 export const UNIT_SYSTEMS = ["metric", "imperial"] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
@@ -59,3 +62,13 @@ export const getDisplayUnits = ({ unitSystem, unitOverrides }: UnitSettings): Di
     powderSensitivity: choices.velocity === "fps" ? `fps/${choices.temperature}` : "m/s/°C",
   };
 };
+
+/** The preset that has exactly `units`. */
+export const findUnitSystem = (units: DisplayUnits): UnitSystem | undefined =>
+  UNIT_SYSTEMS.find((system) =>
+    UNIT_KINDS.every((kind) => UNIT_PRESETS[system][kind] === units[kind]),
+  );
+
+/** Each distinct unit once: "m · mm · m/s · J · °C · hPa". */
+export const summarizeUnits = (units: DisplayUnits): string =>
+  [...new Set(UNIT_KINDS.map((kind) => units[kind]))].join(" · ");

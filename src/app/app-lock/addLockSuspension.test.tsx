@@ -3,9 +3,11 @@ import { addLockSuspension } from "./addLockSuspension";
 import { createAppLock } from "./createAppLock";
 
 it.each([
+  ["barometer", "requestPermission", []],
   ["biometrics", "authenticateOwner", ["Unlock"]],
   ["camera", "takePhoto", []],
   ["camera", "pickPhotos", []],
+  ["compass", "requestPermission", []],
   ["documentPicker", "pickDocument", []],
   ["location", "getCurrentFix", []],
   ["sharing", "shareFile", ["file:///report.pdf", "application/pdf"]],

@@ -9,6 +9,11 @@ const DIALOG_TIMEOUT_MS = 2 * 60_000;
 /** Returns `services` with the lock suspended during each call that shows system UI. */
 export const addLockSuspension = (services: Services, { runSuspended }: AppLock): Services => ({
   ...services,
+  barometer: {
+    ...services.barometer,
+    requestPermission: () =>
+      runSuspended(DIALOG_TIMEOUT_MS, () => services.barometer.requestPermission()),
+  },
   biometrics: {
     authenticateOwner: (promptMessage) =>
       runSuspended(DIALOG_TIMEOUT_MS, () => services.biometrics.authenticateOwner(promptMessage)),
@@ -16,6 +21,11 @@ export const addLockSuspension = (services: Services, { runSuspended }: AppLock)
   camera: {
     takePhoto: () => runSuspended(PICKER_TIMEOUT_MS, () => services.camera.takePhoto()),
     pickPhotos: () => runSuspended(PICKER_TIMEOUT_MS, () => services.camera.pickPhotos()),
+  },
+  compass: {
+    ...services.compass,
+    requestPermission: () =>
+      runSuspended(DIALOG_TIMEOUT_MS, () => services.compass.requestPermission()),
   },
   documentPicker: {
     pickDocument: () =>

@@ -1,6 +1,6 @@
-import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect, useState } from "react";
+import { useState } from "react";
 
+import { useScreenBlurListener } from "../../hooks/useScreenBlurListener";
 import { type Quantity, splitUnitSuffix, type Unit } from "../../units";
 import { changeQuantityUnit, parseQuantity, type QuantityRule } from "../../validation";
 
@@ -21,10 +21,7 @@ export const useQuantityInput = <U extends Unit>(
 ): QuantityInput => {
   const [typedValue, setTypedValue] = useState<Quantity<U>>();
   const [conversion, setConversion] = useState<{ source: Quantity<U>; result: Quantity<U> }>();
-
-  // A field in a sheet has no navigation context, and unmounts instead.
-  const navigation = useContext(NavigationContext);
-  useEffect(() => navigation?.addListener("blur", () => setTypedValue(undefined)), [navigation]);
+  useScreenBlurListener(() => setTypedValue(undefined));
 
   const isCurrentValue = (quantity: Quantity<U> | undefined): boolean =>
     quantity?.text === value.text && quantity.unit === value.unit;

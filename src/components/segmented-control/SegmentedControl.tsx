@@ -8,28 +8,40 @@ import { Text } from "../text/Text";
 
 export type Option<Value extends string> = { value: Value; label: string };
 
+/** `strong` keeps the case of a label, which a unit symbol needs. */
+type LabelVariant = "heading" | "strong";
+
 type SegmentProps = {
   label: string;
+  accessibilityLabel: string;
+  labelVariant: LabelVariant;
   isSelected: boolean;
   hasDivider: boolean;
   onSelect: () => void;
 };
 
-const Segment = ({ label, isSelected, hasDivider, onSelect }: SegmentProps): ReactElement => {
+const Segment = ({
+  label,
+  accessibilityLabel,
+  labelVariant,
+  isSelected,
+  hasDivider,
+  onSelect,
+}: SegmentProps): ReactElement => {
   // In a compact layout, equal widths would wrap the longest label.
   const widthClass = useIsCompactLayout() ? "shrink grow px-1" : "flex-1";
 
   return (
     <Pressable
       role="radio"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       hitSlop={2}
       onPress={() => !isSelected && onSelect()}
       className={`min-h-11 min-w-11 items-center justify-center ${widthClass} ${hasDivider ? "border-l-2 border-border" : ""} ${isSelected ? "bg-accent active:bg-accent/70" : "active:bg-accent/20"}`}
     >
       <Text
-        variant="heading"
+        variant={labelVariant}
         tone={isSelected ? "background" : "muted"}
         maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}
         className="text-center"
@@ -42,14 +54,16 @@ const Segment = ({ label, isSelected, hasDivider, onSelect }: SegmentProps): Rea
 
 type Props<Value extends string> = {
   accessibilityLabel: string;
-  options: readonly Option<Value>[];
-  value: Value;
+  options: readonly (Option<Value> & { accessibilityLabel?: string })[];
+  labelVariant?: LabelVariant;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 };
 
 export const SegmentedControl = <Value extends string>({
   accessibilityLabel,
   options,
+  labelVariant = "heading",
   value,
   onChange,
 }: Props<Value>): ReactElement => {
@@ -65,6 +79,8 @@ export const SegmentedControl = <Value extends string>({
         <Segment
           key={option.value}
           label={option.label}
+          accessibilityLabel={option.accessibilityLabel ?? option.label}
+          labelVariant={labelVariant}
           isSelected={option.value === value}
           hasDivider={index > 0 && !hasSelection}
           onSelect={() => onChange(option.value)}

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useAppNavigation, useRecords } from "../../hooks";
 import { Button } from "../button/Button";
 import { EmptyView } from "../empty-view/EmptyView";
+import { FirstRunUnits } from "../unit-settings/FirstRunUnits";
 import { UnreadableSelectionView } from "./UnreadableSelectionView";
 
 type Props = {
@@ -23,15 +24,18 @@ export const NoProfileView = ({ noRifleMessage }: Props): ReactElement => {
   if (loads.size > 0) return <UnreadableSelectionView />;
   if (!newestRifle) {
     return (
-      <EmptyView
-        title={t("rifles.noRifle.title")}
-        message={noRifleMessage ?? t("rifles.noRifle.message")}
-        action={{
-          icon: Plus,
-          label: t("rifles.addRifle"),
-          onPress: () => navigation.navigate("RifleEditor"),
-        }}
-      />
+      <>
+        <EmptyView
+          title={t("rifles.noRifle.title")}
+          message={noRifleMessage ?? t("rifles.noRifle.message")}
+          action={{
+            icon: Plus,
+            label: t("rifles.addRifle"),
+            onPress: () => navigation.navigate("RifleEditor"),
+          }}
+        />
+        <FirstRunUnits />
+      </>
     );
   }
 

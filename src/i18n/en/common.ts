@@ -1,3 +1,6 @@
+import { sensors } from "./sensors";
+import { units } from "./units";
+
 export const common = {
   appName: "Boreline",
   tabs: {
@@ -37,6 +40,8 @@ export const common = {
     nameRequired: "Enter a name.",
     tooLong: "Use at most {{maximum}} characters.",
   },
+  sensors,
+  units,
   discard: {
     title: "Discard your changes?",
     message: "What you entered here has not been saved.",

@@ -10,8 +10,6 @@ export const more = {
   },
   settings: {
     title: "Settings",
-    units: "Units",
-    unitSystems: { metric: "Metric", imperial: "Imperial" },
     clicks: "Scope clicks",
     clicksDetail: "for new rifles",
     theme: "Theme",

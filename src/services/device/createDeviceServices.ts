@@ -5,11 +5,15 @@ import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 import { createMMKV } from "react-native-mmkv";
 
+import { deviceBarometer } from "./deviceBarometer";
 import { deviceCamera } from "./deviceCamera";
+import { deviceCompass } from "./deviceCompass";
 import { deviceDocumentPicker } from "./deviceDocumentPicker";
 import { deviceFileSaver } from "./deviceFileSaver";
 import { deviceFileSystem } from "./deviceFileSystem";
 import { deviceBiometrics } from "./deviceBiometrics";
+import { deviceInclinometer } from "./deviceInclinometer";
+import { deviceLocale } from "./deviceLocale";
 import { deviceLocation } from "./deviceLocation";
 import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
 import { devicePrinter } from "./devicePrinter";
@@ -19,7 +23,9 @@ import type { Services } from "./interfaces";
 const ignoreRejection = (promise: Promise<void>): void => void promise.catch(() => undefined);
 
 export const createDeviceServices = (): Services => ({
+  barometer: deviceBarometer,
   camera: deviceCamera,
+  compass: deviceCompass,
   createId: randomUUID,
   documentPicker: deviceDocumentPicker,
   fileSaver: deviceFileSaver,
@@ -36,6 +42,8 @@ export const createDeviceServices = (): Services => ({
     openSystemSettings: () => Linking.openSettings(),
   },
   biometrics: deviceBiometrics,
+  inclinometer: deviceInclinometer,
+  locale: deviceLocale,
   location: deviceLocation,
   DateTimePicker: DeviceDateTimePicker,
   printer: devicePrinter,

@@ -1,6 +1,8 @@
+import type { RegionalUnits } from "../../units/regionalUnits";
 import type { Biometrics } from "./biometrics";
 import type { DateTimePicker } from "./dateTimePicker";
 import type { LocationProvider } from "./location";
+import type { Sensors } from "./sensor";
 
 /** Synchronous, without transactions. `set` throws if the value cannot be written. */
 export type KeyValueStore = {
@@ -79,13 +81,15 @@ export type Linking = {
   openSystemSettings: () => Promise<void>;
 };
 
+export type Locale = { getRegionalUnits: () => RegionalUnits };
+
 export type Haptics = { playTick: () => void };
 
 /** The display stays on while any `tag` is active. */
 export type KeepAwake = { activate: (tag: string) => void; deactivate: (tag: string) => void };
 
 /** Every native capability of the app. An entry point builds it for `BorelineApp`. */
-export type Services = {
+export type Services = Sensors & {
   biometrics: Biometrics;
   camera: Camera;
   createId: () => string;
@@ -97,6 +101,7 @@ export type Services = {
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   linking: Linking;
+  locale: Locale;
   location: LocationProvider;
   printer: Printer;
   sharing: Sharing;

@@ -17,7 +17,10 @@ import {
 } from "./readDatabaseState";
 import { getRecordKey, getSingletonKey, getTombstoneKey, REVISION_KEY } from "./storageKeys";
 
-export type StorageServices = Pick<Services, "keyValueStore" | "fileSystem" | "createId">;
+export type StorageServices = Pick<
+  Services,
+  "keyValueStore" | "fileSystem" | "createId" | "locale"
+>;
 
 /** New records by id. `undefined` deletes the record. */
 type RecordChanges = ReadonlyMap<string, StoredRecord | undefined>;
@@ -50,7 +53,7 @@ export class Database {
     if (this.openedVersion < SCHEMA_VERSION) {
       this.journal.stageChanges(planStoreMigration(this.journal, generation, this.openedVersion));
     }
-    this.store = createStore(() => readDatabaseState(this.journal, services.fileSystem));
+    this.store = createStore(() => readDatabaseState(this.journal, services));
   }
 
   getCollection<Name extends CollectionName>(name: Name): LoadedCollection<Name> {
@@ -159,7 +162,7 @@ export class Database {
 
   /** Discards the observable copy after direct changes to `journal`. */
   reloadState(): void {
-    this.store.setState(readDatabaseState(this.journal, this.services.fileSystem));
+    this.store.setState(readDatabaseState(this.journal, this.services));
   }
 
   private commitTransaction({ changes, revision }: Transaction): void {

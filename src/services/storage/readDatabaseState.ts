@@ -1,8 +1,9 @@
 import { mode } from "d3-array";
 import { z } from "zod";
 
+import { getInitialUnitSettings } from "../../units/regionalUnits";
 import { type SolverDraft, solverDraftSchema, type UserPreferences } from "../../validation";
-import type { FileSystem } from "../device";
+import type { FileSystem, Services } from "../device";
 import { hasAppLockFile } from "./appLockFile";
 import { type CollectionName, isRecordKey } from "./collections";
 import type { Journal } from "./journal";
@@ -69,7 +70,10 @@ const wasAppLockEnabled = (fileSystem: FileSystem): boolean => {
     .isAppLockEnabled;
 };
 
-export const readDatabaseState = (journal: Journal, fileSystem: FileSystem): DatabaseState => {
+export const readDatabaseState = (
+  journal: Journal,
+  { fileSystem, locale }: Pick<Services, "fileSystem" | "locale">,
+): DatabaseState => {
   const generation = findActiveGeneration(journal);
   const storedKeys = journal.listKeys(getGenerationPrefix(generation)).filter(isRecordKey);
   const recordCountKey = getSingletonKey(generation, "recordCount");
@@ -77,12 +81,15 @@ export const readDatabaseState = (journal: Journal, fileSystem: FileSystem): Dat
   const preferencesText =
     journal.getString(getSingletonKey(generation, "preferences")) ??
     JSON.stringify({ isAppLockEnabled: wasAppLockEnabled(fileSystem) });
+  // Version 1 could store records without preferences, and then used metric units.
+  const initialUnitSettings =
+    storedKeys.length === 0 ? getInitialUnitSettings(locale.getRegionalUnits()) : undefined;
 
   return {
     generation,
     revision: readStoredValue(journal, REVISION_KEY, counterSchema) ?? 0,
     recordCount: readStoredValue(journal, recordCountKey, counterSchema) ?? storedKeys.length,
-    preferences: parsePreferences(preferencesText),
+    preferences: parsePreferences(preferencesText, initialUnitSettings),
     solverDraft: readStoredValue(journal, solverDraftKey, solverDraftSchema),
     storedKeys,
     collections: new Map(),

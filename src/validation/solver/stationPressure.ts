@@ -14,7 +14,7 @@ const MAXIMUM_ALTITUDE_CHANGE_M = 300;
 /** Covers the rounding of a change of unit: 0.01 inHg is 0.34 hPa. */
 const PRESSURE_TOLERANCE_HPA = 0.4;
 
-const createPressure = (pressureHpa: number, unit: Pressure["unit"]): Pressure => ({
+export const createPressure = (pressureHpa: number, unit: Pressure["unit"]): Pressure => ({
   text: formatTrimmedDecimal(convertValue(pressureHpa, "hPa", unit), unit === "hPa" ? 1 : 2),
   unit,
 });

@@ -15,7 +15,7 @@ export const faqArticle: HelpArticle = {
     },
     {
       heading: "Can I mix yards with MIL, or metres with fps?",
-      body: "Yes. Settings chooses metric or imperial for calculated figures, and you can tap any underlined unit to change that field alone. MIL or MOA follows each rifle's scope.",
+      body: "Yes. Settings has a unit for each quantity, and you can tap any underlined unit to change that field alone. Digits you have just typed stay as they are; any other value is converted. MIL or MOA follows each rifle's scope.",
     },
     {
       heading: "Does it work for air rifles and rimfire?",

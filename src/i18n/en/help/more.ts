@@ -31,7 +31,7 @@ export const moreArticles = {
     sections: [
       {
         heading: "Units",
-        body: "Metric or imperial applies to calculated figures, the solver's inputs and new forms. What you saved keeps the unit you typed it in.",
+        body: "Metric and Imperial set every unit at once. Under them you can change each on its own, such as yards with °C. The units apply to calculated figures, PDFs, the solver's inputs and new forms. What you saved keeps the unit you typed it in.",
       },
       {
         heading: "Scope clicks",

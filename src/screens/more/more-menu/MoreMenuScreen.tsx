@@ -7,9 +7,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, Icon, ListRow, Screen, SectionHeader } from "../../../components";
-import { useAppNavigation, useIsExportOverdue, usePreference } from "../../../hooks";
+import {
+  useAppNavigation,
+  useDisplayUnits,
+  useIsExportOverdue,
+  usePreference,
+} from "../../../hooks";
 import { HELP_TOPICS, listHelpArticleIds } from "../../../i18n";
 import { joinSummary } from "../../../units";
+import { findUnitSystem } from "../../../units/unitSystem";
 import { APP_VERSION } from "../appConfig";
 import { useLastExportSummary } from "../backup/useLastExportSummary";
 import { PrivacyCard } from "./PrivacyCard";
@@ -19,7 +25,7 @@ const ARTICLE_COUNT = HELP_TOPICS.flatMap(listHelpArticleIds).length;
 export const MoreMenuScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unitSystem = usePreference("unitSystem");
+  const unitSystem = findUnitSystem(useDisplayUnits()) ?? "mixed";
   const theme = usePreference("theme");
   const isAppLockEnabled = usePreference("isAppLockEnabled");
   const lastExportSummary = useLastExportSummary();
@@ -33,7 +39,7 @@ export const MoreMenuScreen = (): ReactElement => {
       <ListRow
         title={t("more.settings.title")}
         detail={joinSummary([
-          t(`more.settings.unitSystems.${unitSystem}`),
+          t(`common.units.systems.${unitSystem}`),
           t(`more.settings.themes.${theme}`),
           isAppLockEnabled && t("more.appLock.enabledSummary"),
         ])}

@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FieldRow, Notice, NumberField } from "../../../components";
+import { CompassButton } from "../../../components/sensors/CompassButton";
+import { LatitudeButton } from "../../../components/sensors/LatitudeButton";
 import {
   type CorrectionSettings,
   DIRECTION_RULE,
@@ -41,6 +43,8 @@ export const CoriolisFields = ({ settings, onChange }: Props): ReactElement => {
           onChange={(azimuthText) => onChange({ azimuthText })}
         />
       </FieldRow>
+      <LatitudeButton onRead={(latitudeText) => onChange({ latitudeText })} />
+      <CompassButton onRead={(azimuthText) => onChange({ azimuthText })} />
       {settings.coriolis && !isComplete && (
         <Notice tone="wind" message={t("solver.corrections.coriolisIncomplete")} />
       )}

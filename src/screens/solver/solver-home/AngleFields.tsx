@@ -5,17 +5,26 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, QuantityField, RulerDial } from "../../../components";
+import { AngleMeter } from "../../../components/sensors/AngleMeter";
 import { useSolverDraft } from "../../../hooks";
 import { formatQuantity } from "../../../units";
-import { LEVEL_SHOT_ANGLE, parseShotAngleDeg, SHOT_ANGLE_RULE } from "../../../validation";
+import {
+  LEVEL_SHOT_ANGLE,
+  parseQuantity,
+  parseShotAngleDeg,
+  SHOT_ANGLE_RULE,
+} from "../../../validation";
 
 export const AngleFields = (): ReactElement => {
   const { t } = useTranslation();
   const { draft, errors, updateDraft } = useSolverDraft();
   const angleDeg = parseShotAngleDeg(draft.shotAngle);
+  const setAngleDeg = (value: number): void =>
+    updateDraft({ shotAngle: { text: String(value), unit: "°" } });
 
   return (
     <>
+      <AngleMeter onRead={setAngleDeg} />
       <QuantityField
         label={t("solver.air.shotAngle")}
         hint={t("solver.angle.hint")}
@@ -27,8 +36,8 @@ export const AngleFields = (): ReactElement => {
       <RulerDial
         accessibilityLabel={t("solver.angle.dial")}
         valueText={formatQuantity(draft.shotAngle)}
-        value={angleDeg ?? 0}
-        onChange={(value) => updateDraft({ shotAngle: { text: String(value), unit: "°" } })}
+        value={parseQuantity(draft.shotAngle, SHOT_ANGLE_RULE).value ?? 0}
+        onChange={setAngleDeg}
         minimum={SHOT_ANGLE_RULE.minimum}
         maximum={SHOT_ANGLE_RULE.maximum}
         step={1}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, QuantityField } from "../../../components";
+import { BarometerButton } from "../../../components/sensors/BarometerButton";
 import { useSolverDraft } from "../../../hooks";
 import { formatQuantity } from "../../../units";
 import {
@@ -10,6 +11,7 @@ import {
   findPressureConflict,
   isBlank,
   PRESSURE_RULE,
+  type SolverDraft,
 } from "../../../validation";
 
 export const PressureField = (): ReactElement => {
@@ -17,6 +19,16 @@ export const PressureField = (): ReactElement => {
   const { draft, errors, updateDraft } = useSolverDraft();
   const estimatedPressure = findEstimatedPressure(draft);
   const convertedPressure = convertSeaLevelPressure(draft);
+
+  /** An altitude that contradicts the barometer is left over from another site. */
+  const saveMeasuredPressure = (pressure: SolverDraft["pressure"]): void => {
+    const { altitude } = draft;
+    updateDraft({
+      pressure,
+      knownStationPressure: pressure,
+      ...(findPressureConflict({ pressure, altitude }) && { altitude: { ...altitude, text: "" } }),
+    });
+  };
 
   return (
     <>
@@ -33,6 +45,7 @@ export const PressureField = (): ReactElement => {
         error={errors.pressure}
         onChange={(pressure) => updateDraft({ pressure })}
       />
+      <BarometerButton unit={draft.pressure.unit} onRead={saveMeasuredPressure} />
       {convertedPressure && (
         <Button
           variant="subtle"
