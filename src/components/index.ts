@@ -41,6 +41,7 @@ export * from "./log/MonthList";
 export * from "./log/NotesSection";
 export * from "./log/SessionHistory";
 export * from "./log/SessionRow";
+export * from "./log/SessionTotals";
 export * from "./message-card/MessageCard";
 export * from "./notice/Notice";
 export * from "./overlays/OverlayHost";

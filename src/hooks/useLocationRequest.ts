@@ -26,9 +26,15 @@ export type LocationRequest = {
   /** Resolves to `undefined` if the request fails, is cancelled or is replaced by a newer one. */
   requestCoordinates: () => Promise<Coordinates | undefined>;
   cancelRequest: () => void;
-  /** Redirects a pending request to a record that was just saved, so that saving does not wait. */
+  /**
+   * Redirects a pending request to a record that was just saved, so that saving does not wait.
+   * A toast reports a request that left the record without its fix, before or after the save.
+   */
   attachPendingFix: (collection: LocatedCollectionName, id: string) => Promise<void>;
 };
+
+const isFailure = (status: LocationStatus): status is LocationFailure =>
+  !["idle", "pending", "located", "approximate"].includes(status);
 
 const convertResult = (result: LocationResult): RequestOutcome => {
   if (result.status !== "located") return result;
@@ -50,6 +56,11 @@ export const useLocationRequest = (): LocationRequest => {
   const [status, setStatus] = useState<LocationStatus>("idle");
   const pendingRequest = useRef<Promise<RequestOutcome>>(undefined);
 
+  const reportFailure = (failure: LocationFailure): void =>
+    showErrorToast(
+      t("log.location.savedWithout", { reason: t(`log.location.failures.${failure}`) }),
+    );
+
   return {
     status,
     requestCoordinates: async () => {
@@ -70,6 +81,7 @@ export const useLocationRequest = (): LocationRequest => {
     attachPendingFix: async (collection, id) => {
       const request = pendingRequest.current;
       const savedRecord = database.getRecords(collection).get(id);
+      if (isFailure(status) && !savedRecord?.coordinates) reportFailure(status);
       if (!request || !savedRecord) return;
       pendingRequest.current = undefined;
 
@@ -77,8 +89,7 @@ export const useLocationRequest = (): LocationRequest => {
       if (outcome.coordinates) {
         runWrite(() => attachCoordinates(database, collection, savedRecord, outcome.coordinates));
       } else {
-        const reason = t(`log.location.failures.${outcome.status}`);
-        showErrorToast(t("log.location.savedWithout", { reason }));
+        reportFailure(outcome.status);
       }
     },
   };

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { THEME_NAMES } from "../theme";
 import { UNIT_SYSTEMS } from "../units/unitSystem";
 import { createQuantitySchema, idSchema, timestampSchema, unitSettingsSchema } from "./fields";
+import { VENUE_SORT_ORDERS } from "./log";
 import { CLICK_VALUE_RULE, tableRangesSchema } from "./rifles";
 import { FACE_DISCIPLINES, solverToolsPreferencesSchema } from "./solver";
 import { windSpeedRangeSchema } from "./tools";
@@ -19,6 +20,9 @@ export const userPreferencesSchema = z.object({
   hasScanlines: z.boolean().default(false),
   isAppLockEnabled: z.boolean().default(false),
   isFieldLocationEnabled: z.boolean().default(false),
+  venueSortOrder: z.enum(VENUE_SORT_ORDERS).default("name"),
+  /** The month in which a season of the field log starts. January is 1. */
+  seasonStartMonth: z.int().min(1).max(12).default(4),
   lastExportAt: timestampSchema.optional(),
   /** The time of the oldest change to a record that no saved export holds. */
   unexportedSince: timestampSchema.optional(),

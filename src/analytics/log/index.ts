@@ -1,6 +1,7 @@
+export * from "./applyPickedDate";
 export * from "./filterSessions";
 export * from "./listMonthItems";
-export type { LogRecord } from "./logRecord";
+export { convertToLocalDateTime, getLocalDateTime, type LogRecord } from "./logRecord";
 export * from "./sessionGroups";
 export * from "./sortNewestFirst";
 export * from "./sortVenues";

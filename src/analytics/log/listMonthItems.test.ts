@@ -21,3 +21,17 @@ it("splits months at local midnight and keeps years apart", () => {
     "2023-02-10T12:00",
   ]);
 });
+
+it("lists each record under the month in which it happened locally", () => {
+  const sessions = [
+    createSession({ id: "Alaska", date: "2026-10-01T01:30:00.000Z", utcOffsetMinutes: -480 }),
+    createSession({ id: "London", date: "2026-10-01T00:30:00.000Z", utcOffsetMinutes: 60 }),
+  ];
+
+  expect(listMonthItems(sessions).map(({ id }) => id)).toEqual([
+    "2026-10-01T00:00",
+    "London",
+    "2026-09-01T00:00",
+    "Alaska",
+  ]);
+});

@@ -1,8 +1,8 @@
-import { startOfMonth } from "date-fns/startOfMonth";
+import { descending, groups } from "d3-array";
 
-import { getLogTimestamp, type LogRecord, newestFirstBisector } from "./logRecord";
+import { getLocalMonth, type LogRecord } from "./logRecord";
 
-/** `id` is the timestamp at which the month starts in the device's time zone. */
+/** `id` is the local date and time at which the month starts. */
 type LogMonth<Entry> = { id: string; records: Entry[] };
 export type MonthItem<Entry> = LogMonth<Entry> | Entry;
 
@@ -13,16 +13,10 @@ export const isLogMonth = <Entry extends LogRecord>(
 /** `records`, which are sorted newest first, with a header item before each month. */
 export const listMonthItems = <Entry extends LogRecord>(
   records: readonly Entry[],
-): MonthItem<Entry>[] => {
-  const items: MonthItem<Entry>[] = [];
-  let startIndex = 0;
-
-  while (startIndex < records.length) {
-    const monthStart = startOfMonth(getLogTimestamp(records[startIndex])).toISOString();
-    const endIndex = newestFirstBisector.right(records, monthStart, startIndex + 1);
-    const monthRecords = records.slice(startIndex, endIndex);
-    items.push({ id: monthStart, records: monthRecords }, ...monthRecords);
-    startIndex = endIndex;
-  }
-  return items;
-};
+): MonthItem<Entry>[] =>
+  groups(records, getLocalMonth)
+    .sort(([firstMonth], [secondMonth]) => descending(firstMonth, secondMonth))
+    .flatMap(([month, monthRecords]) => [
+      { id: `${month}-01T00:00`, records: monthRecords },
+      ...monthRecords,
+    ]);

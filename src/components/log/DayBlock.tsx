@@ -4,16 +4,16 @@ import { View } from "react-native";
 
 import { Text } from "../text/Text";
 
-type Props = { timestamp: string };
+type Props = { localDateTime: string };
 
 /** The day of the month over the weekday, for a row under a month header. */
-export const DayBlock = ({ timestamp }: Props): ReactElement => (
+export const DayBlock = ({ localDateTime }: Props): ReactElement => (
   <View className="min-w-10 items-center">
     <Text variant="value" tone="accent">
-      {format(timestamp, "dd")}
+      {format(localDateTime, "dd")}
     </Text>
     <Text variant="label" tone="muted">
-      {format(timestamp, "EEE")}
+      {format(localDateTime, "EEE")}
     </Text>
   </View>
 );

@@ -15,6 +15,9 @@ type Props<Entry> = {
   renderRecord: (record: Entry) => ReactElement;
   /** The list returns to its first row when this changes. */
   resetKey?: string;
+  /** The list scrolls to this record once, as soon as it is among `records`. */
+  revealedId?: string;
+  header?: ReactElement;
 };
 
 const getItemKey = (item: MonthItem<LogRecord>): string => item.id;
@@ -25,12 +28,24 @@ export const MonthList = <Entry extends LogRecord>({
   describeMonth,
   renderRecord,
   resetKey,
+  revealedId,
+  header,
 }: Props<Entry>): ReactElement => {
   const listRef = useRef<FlashListRef<MonthItem<Entry>>>(null);
+  const lastRevealedId = useRef<string>(undefined);
+  const items = listMonthItems(records);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
+
+  useEffect(() => {
+    if (revealedId === lastRevealedId.current) return;
+    const index = items.findIndex(({ id }) => id === revealedId);
+    if (index === -1) return;
+    lastRevealedId.current = revealedId;
+    void listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
+  }, [items, revealedId]);
 
   const renderItem = ({ item }: { item: MonthItem<Entry> }): ReactElement => (
     <View className="pb-3">
@@ -43,10 +58,11 @@ export const MonthList = <Entry extends LogRecord>({
   );
 
   return (
-    <View className="-mt-2 flex-1">
+    <View className={header ? "flex-1" : "-mt-2 flex-1"}>
       <RecyclingList
         ref={listRef}
-        data={listMonthItems(records)}
+        data={items}
+        ListHeaderComponent={header}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}

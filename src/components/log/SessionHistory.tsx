@@ -2,16 +2,13 @@ import List from "lucide-react-native/icons/list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findBestSessionGroup, getSessionGroupAngle, sumRounds } from "../../analytics";
 import { useAppNavigation, useSessions } from "../../hooks";
 import type { SessionFilter } from "../../types";
-import { formatDay, formatQuantity, NO_VALUE } from "../../units";
 import { Button } from "../button/Button";
-import { Card } from "../card/Card";
-import { Readout, ReadoutRow } from "../readout/Readout";
 import { SectionHeader } from "../section-header/SectionHeader";
 import { Text } from "../text/Text";
 import { SessionRow } from "./SessionRow";
+import { SessionTotals } from "./SessionTotals";
 
 const LATEST_SESSION_COUNT = 3;
 
@@ -22,8 +19,6 @@ export const SessionHistory = ({ filter, emptyMessage }: Props): ReactElement =>
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sessions = useSessions(filter);
-  const best = findBestSessionGroup(sessions);
-  const bestAngle = best && getSessionGroupAngle(best.group, "MOA");
 
   return (
     <>
@@ -31,34 +26,7 @@ export const SessionHistory = ({ filter, emptyMessage }: Props): ReactElement =>
       {sessions.length === 0 ? (
         <Text tone="muted">{emptyMessage}</Text>
       ) : (
-        <Card className="gap-1">
-          <ReadoutRow>
-            <Readout
-              label={t("log.fields.rounds")}
-              value={t("log.number", { value: sumRounds(sessions) })}
-            />
-            <Readout
-              label={t("log.sections.sessions")}
-              value={t("log.number", { value: sessions.length })}
-            />
-            <Readout
-              label={t("log.fields.bestGroup")}
-              tone="accent"
-              value={bestAngle?.text ?? NO_VALUE}
-              unit={bestAngle?.unit}
-            />
-          </ReadoutRow>
-          {best && (
-            <Text variant="caption" tone="muted">
-              {t("log.history.bestGroup", {
-                size: formatQuantity(best.group.size),
-                shotCount: best.group.shotCount,
-                distance: formatQuantity(best.group.distance),
-                day: formatDay(best.session.date),
-              })}
-            </Text>
-          )}
-        </Card>
+        <SessionTotals sessions={sessions} />
       )}
       {sessions.slice(0, LATEST_SESSION_COUNT).map((session) => (
         <SessionRow key={session.id} session={session} historyFilter={filter} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findBestSessionGroup, getSessionGroupAngle } from "../../analytics";
+import { findBestSessionGroup, getLocalDateTime, getSessionGroupAngle } from "../../analytics";
 import { useAppNavigation, useRecord } from "../../hooks";
 import type { SessionFilter } from "../../types";
 import { formatDay, formatQuantity, joinSummary } from "../../units";
@@ -27,7 +27,8 @@ export const SessionRow = ({ session, historyFilter }: Props): ReactElement => {
   const bestGroup = findBestSessionGroup([session])?.group;
   const photoCount = session.photoNames.length;
 
-  const day = formatDay(session.date);
+  const localDateTime = getLocalDateTime(session);
+  const day = formatDay(localDateTime);
   const [title = t("log.sessionDetail.title"), secondName] = [
     historyFilter?.venueId ? undefined : venue?.name,
     historyFilter?.rifleId ? undefined : rifle?.name,
@@ -47,10 +48,10 @@ export const SessionRow = ({ session, historyFilter }: Props): ReactElement => {
       title={title}
       subtitle={subtitle}
       detail={detail}
-      leading={!historyFilter && <DayBlock timestamp={session.date} />}
+      leading={!historyFilter && <DayBlock localDateTime={localDateTime} />}
       badge={
         historyFilter && (
-          <Text variant="label" tone="accent">
+          <Text variant="caption" tone="accent">
             {day}
           </Text>
         )

@@ -50,6 +50,10 @@ export const log = {
     observation_one: "{{count}} observation",
     observation_other: "{{count}} observations",
   },
+  time: {
+    previousDay: "That time is still to come today, so the date is now yesterday.",
+    otherZone: "This is the local time where it happened.",
+  },
   sessions: {
     add: "Log a session",
     edit: "Edit session",
@@ -95,6 +99,14 @@ export const log = {
       sizeLabel: "Size, centre to centre",
     },
     copyConditions: "Copy from the solver",
+    replaceConditions: {
+      title: "Replace these conditions?",
+      message: "The wind, air and shot angle in the Solver take the place of those entered here.",
+      confirm: "Replace",
+      cancel: "Keep mine",
+    },
+    openWindClock: "Set the wind on the clock",
+    windDirectionHint: "Degrees, or a clock time such as 1:30.",
     enterConditions: "Enter by hand",
     photosAndNotes: "Photos and notes",
     save: "Save session",
@@ -165,6 +177,7 @@ export const log = {
     attachDetail: "To this and later entries. It stays on this phone.",
     approximate:
       "This position is only approximate. Allow precise location in Settings for a closer one.",
+    backdated: "This entry is from earlier, so where you are now is not attached.",
     savedWithout: "Saved without your location. {{reason}}",
     failures: {
       denied: "Location access is off.",

@@ -14,9 +14,9 @@ export type LogRoutes = {
   LogHome: undefined;
   SessionList: SessionFilter;
   SessionDetail: { sessionId: string };
-  /** Without `sessionId`, the editor adds a session, at `venueId` if that is given. */
+  /** Without `sessionId`, the editor adds a session that starts from the filter. */
   SessionEditor:
-    { sessionId?: string; venueId?: string; measurementChanges?: MeasurementChanges } | undefined;
+    (SessionFilter & { sessionId?: string; measurementChanges?: MeasurementChanges }) | undefined;
   /** With `outcome`, the editor adds an entry. */
   FieldEntryEditor:
     | { entryId: string; outcome?: undefined }

@@ -6,5 +6,7 @@ export * from "./rules";
 export * from "./sessionForm";
 export * from "./shootingSession";
 export { splitCoordinatePair } from "./splitCoordinatePair";
+export { getDeviceUtcOffsetMinutes } from "./utcOffset";
 export * from "./venue";
 export * from "./venueForm";
+export * from "./windDirectionField";

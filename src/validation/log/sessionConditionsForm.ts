@@ -12,10 +12,11 @@ import {
   WIND_SPEED_RULE,
 } from "../solver";
 import type { SessionConditions } from "./shootingSession";
+import { windDirectionField } from "./windDirectionField";
 
 export const sessionConditionsFormSchema = z.object({
   windSpeed: createOptionalQuantityField(WIND_SPEED_RULE),
-  windDirection: createOptionalQuantityField(DIRECTION_RULE),
+  windDirection: windDirectionField,
   temperature: createOptionalQuantityField(TEMPERATURE_RULE),
   humidity: createOptionalQuantityField(HUMIDITY_RULE),
   pressure: createOptionalQuantityField(PRESSURE_RULE),

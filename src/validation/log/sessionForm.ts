@@ -16,6 +16,7 @@ import { optionalIdField } from "./optionalIdField";
 import { ROUND_COUNT_RULE, SESSION_GROUP_SHOT_COUNT_RULE, SESSION_GROUP_SIZE_RULE } from "./rules";
 import { createSessionConditionsForm, sessionConditionsFormSchema } from "./sessionConditionsForm";
 import { groupPhotoMeasurementSchema, type ShootingSession } from "./shootingSession";
+import { getDeviceUtcOffsetMinutes, utcOffsetMinutesSchema } from "./utcOffset";
 
 const DEFAULT_SHOT_COUNT = "5";
 
@@ -27,6 +28,7 @@ export const groupMeasurementFormSchema = z.object({
 
 export const sessionFormSchema = z.object({
   date: timestampSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
   /** A stored venue by `id`, or the `name` of a venue that is added with the session. */
   venue: z.discriminatedUnion("isNew", [
     z.object({ isNew: z.literal(false), id: optionalIdField, name: z.string() }),
@@ -59,6 +61,7 @@ export const createSessionForm = (
   units: DisplayUnits,
 ): SessionForm => ({
   date: session.date ?? new Date().toISOString(),
+  utcOffsetMinutes: session.date ? session.utcOffsetMinutes : getDeviceUtcOffsetMinutes(new Date()),
   venue: { isNew: false, id: session.venueId ?? "", name: "" },
   rifleId: session.rifleId ?? "",
   loadId: session.loadId ?? "",

@@ -17,6 +17,7 @@ import {
   SESSION_GROUP_SHOT_COUNT_RULE,
   SESSION_GROUP_SIZE_RULE,
 } from "./rules";
+import { utcOffsetMinutesSchema } from "./utcOffset";
 
 const sessionConditionsSchema = solverInputSchema.omit({ distance: true }).partial();
 
@@ -41,6 +42,7 @@ export type SessionGroup = z.infer<typeof sessionGroupSchema>;
 export const shootingSessionSchema = z.object({
   id: idSchema,
   date: timestampSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
   venueId: idSchema.optional(),
   rifleId: idSchema.optional(),
   loadId: idSchema.optional(),

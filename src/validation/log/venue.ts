@@ -5,6 +5,7 @@ import { DISTANCE_RULE } from "../solver";
 import { coordinatesSchema } from "./coordinates";
 
 export const VENUE_TYPES = ["range", "field"] as const;
+export const VENUE_SORT_ORDERS = ["name", "distance"] as const;
 
 export const venueSchema = z.object({
   id: idSchema,

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 import { Controller, FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { convertToLocalDateTime } from "../../../analytics";
 import {
-  DateTimeField,
   DeleteRecordButton,
   FormQuantityField,
   FormSelectField,
@@ -23,6 +23,7 @@ import {
   type FieldEntry,
   fieldEntryFormSchema,
 } from "../../../validation";
+import { LogTimeField } from "../LogTimeField";
 import { useLocatedRecordEditor } from "../useLocatedRecordEditor";
 import { LocationSwitch } from "./LocationSwitch";
 
@@ -80,12 +81,8 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
       />
       <FormTextField control={control} name="note" label={t("log.fields.note")} multiline />
       <SectionHeader title={t("log.fieldEntryEditor.when")} />
-      <Controller
-        control={control}
-        name="time"
-        render={({ field }) => <DateTimeField value={field.value} onChange={field.onChange} />}
-      />
       <FormProvider {...form}>
+        <LogTimeField name="time" />
         {isNew ? (
           <LocationSwitch locationRequest={locationRequest} />
         ) : (
@@ -102,7 +99,11 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
           label={t("log.fieldEntryEditor.delete")}
           question={t("log.fieldEntryEditor.deleteQuestion")}
           describeScope={() =>
-            t("log.fieldEntryEditor.deleteMessage", { time: formatDayAndTime(defaultValues.time) })
+            t("log.fieldEntryEditor.deleteMessage", {
+              time: formatDayAndTime(
+                convertToLocalDateTime(defaultValues.time, defaultValues.utcOffsetMinutes),
+              ),
+            })
           }
           onDeleted={releaseGuard}
         />

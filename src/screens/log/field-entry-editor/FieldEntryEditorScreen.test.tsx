@@ -7,6 +7,7 @@ import {
   pressSegment,
   selectOption,
 } from "../../../../test/actions";
+import { listStoredRecords } from "../../../../test/factories/database";
 import { addFieldEntry } from "../../../../test/factories/log";
 import { setSolverFields } from "../../../../test/factories/profile";
 import { listButtonLabels, pickDateTime, renderLog } from "../../../../test/flows/log";
@@ -17,7 +18,6 @@ const listRows = () => listButtonLabels(/2024/);
 it.each([
   ["Record a hit", "Hit"],
   ["Record a miss", "Miss"],
-  ["Record an observation", "Observation"],
 ])("saves the time, rifle and solver distance in two taps: %s", async (buttonName, outcome) => {
   jest.setSystemTime(new Date("2024-10-05T18:20"));
   await renderFieldLog();
@@ -26,6 +26,42 @@ it.each([
   await pressButton("Save entry");
 
   expect(listRows()).toEqual([`${outcome} · 600 m · 5 Oct 2024 · 18:20 · Match rifle .308`]);
+});
+
+it("gives an observation no rifle or distance", async () => {
+  jest.setSystemTime(new Date("2024-10-05T18:20"));
+  await renderFieldLog();
+
+  await pressButton("Record an observation");
+  await pressButton("Save entry");
+
+  expect(listRows()).toEqual(["Observation · 5 Oct 2024 · 18:20"]);
+});
+
+it("stores 23:50, entered at 00:10, as last night with the device's UTC offset", async () => {
+  jest.setSystemTime(new Date("2024-10-05T00:10"));
+  const { services } = await renderFieldLog();
+  await pressButton("Record a hit");
+
+  await pickDateTime("Time", "23:50");
+  await pressButton("Save entry");
+
+  const expectedDate = new Date("2024-10-04T23:50");
+  expect(listStoredRecords(services, "fieldEntries")).toMatchObject([
+    { time: expectedDate.toISOString(), utcOffsetMinutes: 0 - expectedDate.getTimezoneOffset() },
+  ]);
+});
+
+it("keeps the local time of an entry from Alaska through an edit", async () => {
+  await renderFieldLog((database) =>
+    addFieldEntry(database, { time: "2024-10-01T01:30:00.000Z", utcOffsetMinutes: -480 }),
+  );
+
+  await pressButton(/^Hit ·/);
+  expect(screen.getByRole("button", { name: "Time: 17:30" })).toBeVisible();
+  await pressButton("Save entry");
+
+  expect(listRows()).toEqual(["Hit · 30 Sep 2024 · 17:30"]);
 });
 
 it("leaves the distance blank while the solver's is invalid", async () => {

@@ -25,6 +25,7 @@ export const FieldEntryEditorScreen = ({
     );
   }
   // Without a profile the solver is not in use, and its distance is only a default.
-  const newEntry = { outcome, rifleId: profile?.rifle.id, distance: profile && solverDistance };
+  const shot = { rifleId: profile?.rifle.id, distance: profile && solverDistance };
+  const newEntry = outcome === "observation" ? { outcome } : { outcome, ...shot };
   return <FieldEntryEditor entry={entry ?? newEntry} />;
 };

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { FAKE_FIX } from "../../../../dev/fakes/fakeLocation";
 import { fillFields, getField, pressButton, pressSwitch } from "../../../../test/actions";
 import { listStoredRecords } from "../../../../test/factories/database";
-import { deferLocation, renderLog } from "../../../../test/flows/log";
+import { deferLocation, pickDateTime, renderLog } from "../../../../test/flows/log";
 
 const FIX_COORDINATES = { latitude: "51.23620", longitude: "-0.57040" };
 
@@ -61,6 +61,42 @@ it.each([
   await pressButton("Save entry");
 
   expect(listStoredCoordinates(services)).toEqual([undefined]);
+  expect(screen.getByText(`Saved without your location. ${reason}`)).toBeVisible();
+});
+
+describe("a back-dated entry", () => {
+  it("drops the fix that it had", async () => {
+    const { services } = await renderWithLocationEnabled();
+    await pressButton("Record a hit");
+
+    await pickDateTime("Date", "2024-02-29");
+    await pressButton("Save entry");
+
+    expect(listStoredCoordinates(services)).toEqual([undefined]);
+  });
+
+  it("does not get a fix that arrives after the save", async () => {
+    const { services } = await renderWithLocationEnabled();
+    const resolveLocation = deferLocation(services);
+    await pressButton("Record a hit");
+    await pickDateTime("Date", "2024-02-29");
+    await pressButton("Save entry");
+
+    await resolveLocation(FAKE_FIX);
+
+    expect(listStoredCoordinates(services)).toEqual([undefined]);
+  });
+
+  it("keeps typed coordinates", async () => {
+    const { services } = await renderWithLocationEnabled();
+    await pressButton("Record a hit");
+    await fillFields({ Latitude: "57.1, -3.6" });
+
+    await pickDateTime("Date", "2024-02-29");
+    await pressButton("Save entry");
+
+    expect(listStoredCoordinates(services)).toEqual([{ latitude: "57.1", longitude: "-3.6" }]);
+  });
 });
 
 describe("an entry saved before its fix", () => {

@@ -1,38 +1,61 @@
-import { type ReactElement, useEffect, useEffectEvent } from "react";
-import { useFormContext } from "react-hook-form";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
   CoordinateFields,
   type CoordinatesForm,
   LocationNotice,
+  Notice,
   SectionHeader,
   SwitchRow,
 } from "../../../components";
 import { type LocationRequest, usePreference, useWriteOperation } from "../../../hooks";
+import { BLANK_COORDINATES, isBlank } from "../../../validation";
 
 type Props = { locationRequest: LocationRequest };
+
+/** An entry that is dated further back did not happen at the current position. */
+const MAXIMUM_ENTRY_AGE_MINUTES = 15;
 
 /** While the switch is on, each new entry requests a fix as its editor opens. */
 export const LocationSwitch = ({ locationRequest }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { resetField, setValue } = useFormContext<CoordinatesForm>();
+  const { control, getValues, setValue } = useFormContext<CoordinatesForm & { time: string }>();
   const { status, requestCoordinates, cancelRequest } = locationRequest;
   const isEnabled = usePreference("isFieldLocationEnabled");
   const runWrite = useWriteOperation();
+  const [openingTimeMs] = useState(Date.now);
+  const time = useWatch({ control, name: "time" });
+  const isBackdated = differenceInMinutes(openingTimeMs, time) > MAXIMUM_ENTRY_AGE_MINUTES;
+  const hasUneditedFix = useRef(false);
 
-  const fillCoordinates = useEffectEvent(async () => {
+  const attachFix = useEffectEvent(async () => {
+    if (!Object.values(getValues("coordinates")).every(isBlank)) return;
     const coordinates = await requestCoordinates();
-    if (coordinates) setValue("coordinates", coordinates);
+    if (!coordinates) return;
+    hasUneditedFix.current = true;
+    setValue("coordinates", coordinates);
+  });
+
+  const detachFix = useEffectEvent(() => {
+    cancelRequest();
+    if (hasUneditedFix.current) setValue("coordinates", BLANK_COORDINATES);
   });
 
   useEffect(() => {
-    if (isEnabled) void fillCoordinates();
-  }, [isEnabled]);
+    if (isEnabled && !isBackdated) void attachFix();
+    else detachFix();
+  }, [isEnabled, isBackdated]);
+
+  const keepTypedCoordinates = (): void => {
+    cancelRequest();
+    hasUneditedFix.current = false;
+  };
 
   const changePreference = (isFieldLocationEnabled: boolean): void => {
-    cancelRequest();
-    resetField("coordinates");
+    setValue("coordinates", BLANK_COORDINATES);
     runWrite((database) => database.updatePreferences({ isFieldLocationEnabled }));
   };
 
@@ -46,7 +69,8 @@ export const LocationSwitch = ({ locationRequest }: Props): ReactElement => {
         onChange={changePreference}
       />
       <LocationNotice status={status} purpose="form" />
-      {isEnabled && <CoordinateFields onEdit={cancelRequest} />}
+      {isEnabled && isBackdated && <Notice message={t("log.location.backdated")} />}
+      {isEnabled && <CoordinateFields onEdit={keepTypedCoordinates} />}
     </>
   );
 };

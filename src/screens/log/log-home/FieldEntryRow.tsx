@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { getLocalDateTime } from "../../../analytics";
 import { DayBlock, Icon, ListRow, Text } from "../../../components";
 import { useAppNavigation, useRecord } from "../../../hooks";
 import { formatDay, formatQuantity, joinSummary } from "../../../units";
@@ -24,7 +25,8 @@ export const FieldEntryRow = ({ entry }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rifle = useRecord("rifles", entry.rifleId);
-  const { time, outcome, distance, coordinates, note } = entry;
+  const { outcome, distance, coordinates, note } = entry;
+  const time = getLocalDateTime(entry);
 
   const { icon, tone } = OUTCOME_STYLES[outcome];
   const title = t(`log.outcomes.${outcome}`);
@@ -37,7 +39,7 @@ export const FieldEntryRow = ({ entry }: Props): ReactElement => {
       title={title}
       subtitle={subtitle}
       detail={detail}
-      leading={<DayBlock timestamp={time} />}
+      leading={<DayBlock localDateTime={time} />}
       badge={
         <View className="flex-row items-center gap-1.5">
           <Text variant="caption" tone={tone}>

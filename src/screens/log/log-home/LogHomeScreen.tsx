@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { PrimaryAction, Screen, SegmentedControl } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import type { SessionFilter } from "../../../types";
+import { AddSessionButton } from "../session-list/AddSessionButton";
 import { SessionList } from "../session-list/SessionList";
 import { FieldEntryList } from "./FieldEntryList";
 import { OutcomeButtons } from "./OutcomeButtons";
@@ -17,25 +18,24 @@ export const LogHomeScreen = (): ReactElement => {
   const navigation = useAppNavigation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("sessions");
   const [filter, setFilter] = useState<SessionFilter>({});
+  const footers = {
+    sessions: <AddSessionButton filter={filter} />,
+    fieldLog: <OutcomeButtons />,
+    venues: (
+      <PrimaryAction
+        icon={Plus}
+        label={t("log.venues.add")}
+        onPress={() => navigation.navigate("VenueEditor")}
+      />
+    ),
+  };
 
   return (
     <Screen
       title={t("log.title")}
       helpArticleId={section}
       isScrollable={false}
-      footer={
-        section === "fieldLog" ? (
-          <OutcomeButtons />
-        ) : (
-          <PrimaryAction
-            icon={Plus}
-            label={t(`log.${section}.add`)}
-            onPress={() =>
-              navigation.navigate(section === "sessions" ? "SessionEditor" : "VenueEditor")
-            }
-          />
-        )
-      }
+      footer={footers[section]}
     >
       <SegmentedControl
         accessibilityLabel={t("log.title")}

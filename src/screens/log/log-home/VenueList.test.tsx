@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { FAKE_FIX } from "../../../../dev/fakes/fakeLocation";
-import { fillFields, pressButton, pressSegment } from "../../../../test/actions";
+import { fillFields, openTab, pressButton, pressSegment } from "../../../../test/actions";
 import { addVenue } from "../../../../test/factories/log";
 import { deferLocation, listButtonLabels, renderLog } from "../../../../test/flows/log";
+import { restartApp } from "../../../../test/renderApp";
 
 const ALPHABETICAL_ROWS = ["Abbey · Range", "Moor · Range", "Quarry · Range"];
 
@@ -38,6 +39,17 @@ it("sorts by distance, with venues without coordinates last", async () => {
     "Moor · 111 km · Range",
     "Abbey · Range",
   ]);
+});
+
+it("remembers the sort order after a restart", async () => {
+  const { services } = await renderVenues();
+  await pressSegment("Distance");
+
+  await restartApp(services);
+  await openTab("Log");
+  await pressSegment("Venues");
+
+  expect(listRows()[0]).toBe("Quarry · 11.1 km · Range");
 });
 
 it("falls back to names and says why when the location is denied", async () => {

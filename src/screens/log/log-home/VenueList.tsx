@@ -1,5 +1,5 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,11 +11,9 @@ import {
   SegmentedControl,
   Text,
 } from "../../../components";
-import { useLocationRequest, useRecords } from "../../../hooks";
-import type { Coordinates } from "../../../validation";
+import { useLocationRequest, usePreference, useRecords, useWriteOperation } from "../../../hooks";
+import { type Coordinates, VENUE_SORT_ORDERS } from "../../../validation";
 import { VenueRow } from "./VenueRow";
-
-const SORT_ORDERS = ["name", "distance"] as const;
 
 const renderVenue = ({ item }: { item: ListedVenue }): ReactElement => (
   <View className="pb-3">
@@ -27,17 +25,23 @@ export const VenueList = (): ReactElement => {
   const { t } = useTranslation();
   const venues = useRecords("venues");
   const { status, requestCoordinates, cancelRequest } = useLocationRequest();
+  const runWrite = useWriteOperation();
+  const needsOrigin = usePreference("venueSortOrder") === "distance" && venues.size > 0;
   const [origin, setOrigin] = useState<Coordinates>();
   const listedVenues = sortVenues(venues.values(), origin);
 
-  const changeSortOrder = async (sortOrder: (typeof SORT_ORDERS)[number]): Promise<void> => {
-    if (sortOrder === "name") {
-      cancelRequest();
-      setOrigin(undefined);
-      return;
-    }
-    const coordinates = await requestCoordinates();
-    if (coordinates) setOrigin(coordinates);
+  const requestOrigin = (): void => void requestCoordinates().then(setOrigin);
+
+  const restoreSortOrder = useEffectEvent(() => needsOrigin && requestOrigin());
+  useEffect(() => {
+    restoreSortOrder();
+  }, []);
+
+  const changeSortOrder = (venueSortOrder: (typeof VENUE_SORT_ORDERS)[number]): void => {
+    runWrite((database) => database.updatePreferences({ venueSortOrder }));
+    cancelRequest();
+    setOrigin(undefined);
+    if (venueSortOrder === "distance") requestOrigin();
   };
 
   if (venues.size === 0) {
@@ -59,7 +63,7 @@ export const VenueList = (): ReactElement => {
         <View className="flex-1">
           <SegmentedControl
             accessibilityLabel={t("log.venues.sortBy")}
-            options={SORT_ORDERS.map((value) => ({
+            options={VENUE_SORT_ORDERS.map((value) => ({
               value,
               label: t(`log.venues.sortOrders.${value}`),
             }))}

@@ -82,3 +82,12 @@ it("deletes the session after the confirmation", async () => {
     expect.stringContaining("10 Feb 2024"),
   ]);
 });
+
+it("heads a session without a venue or rifle with its date", async () => {
+  await renderLog({ addRecords: addSession });
+
+  await pressButton(/16 Mar 2024/);
+
+  expect(screen.getByText("16 Mar 2024")).toBeVisible();
+  expect(screen.queryByText("No venue")).toBeNull();
+});

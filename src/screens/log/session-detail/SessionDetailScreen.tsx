@@ -2,6 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getLocalDateTime } from "../../../analytics";
 import {
   DeletedRecordScreen,
   DeleteRecordButton,
@@ -29,7 +30,8 @@ export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): Re
   } as const;
   if (!session) return <DeletedRecordScreen {...headerProps} />;
 
-  const { id, date, groups, photoNames } = session;
+  const { id, groups, photoNames } = session;
+  const day = formatDay(getLocalDateTime(session));
   return (
     <Screen
       {...headerProps}
@@ -57,7 +59,7 @@ export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): Re
         label={t("log.sessionDetail.delete")}
         question={t("log.sessionDetail.deleteQuestion")}
         describeScope={() =>
-          describeDeletion(t("log.sessionDetail.deleteSubject", { day: formatDay(date) }), {
+          describeDeletion(t("log.sessionDetail.deleteSubject", { day }), {
             groups: groups.length,
             photos: photoNames.length,
           })

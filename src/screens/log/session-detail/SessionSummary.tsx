@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { findBestSessionGroup, getSessionGroupAngle } from "../../../analytics";
+import { findBestSessionGroup, getLocalDateTime, getSessionGroupAngle } from "../../../analytics";
 import {
   Card,
   describeDistances,
@@ -13,7 +13,7 @@ import {
   Text,
 } from "../../../components";
 import { useRecord } from "../../../hooks";
-import { NO_VALUE } from "../../../units";
+import { formatDay, NO_VALUE } from "../../../units";
 import type { ShootingSession } from "../../../validation";
 
 type Props = { session: ShootingSession };
@@ -23,6 +23,7 @@ export const SessionSummary = ({ session }: Props): ReactElement => {
   const venue = useRecord("venues", session.venueId);
   const rifle = useRecord("rifles", session.rifleId);
   const load = useRecord("loads", session.loadId);
+  const localDateTime = getLocalDateTime(session);
   const bestGroup = findBestSessionGroup([session])?.group;
   const bestAngle = bestGroup && getSessionGroupAngle(bestGroup, "MOA");
 
@@ -31,10 +32,10 @@ export const SessionSummary = ({ session }: Props): ReactElement => {
       <Card tone="accent" className="gap-3">
         <View>
           <Text variant="value" tone="accent">
-            {venue?.name ?? t("log.noVenue")}
+            {venue?.name ?? rifle?.name ?? formatDay(localDateTime)}
           </Text>
           <Text variant="caption" tone="muted">
-            {format(session.date, "EEEE d MMMM yyyy, HH:mm")}
+            {format(localDateTime, "EEEE d MMMM yyyy, HH:mm")}
           </Text>
         </View>
         <ReadoutRow>

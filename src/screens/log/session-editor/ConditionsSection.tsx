@@ -4,21 +4,40 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, FieldRow, FormQuantityField, SectionHeader } from "../../../components";
-import { useSolverDraft } from "../../../hooks";
+import { useOverlays, useSolverDraft } from "../../../hooks";
 import { isBlank } from "../../../validation";
 import { CONDITION_FIELDS } from "../conditionFields";
 import type { SessionSectionProps } from "./sessionSectionProps";
+import { WindDirectionField } from "./WindDirectionField";
+
+const QUANTITY_FIELDS = CONDITION_FIELDS.filter(({ name }) => name !== "windDirection");
 
 export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const { draft } = useSolverDraft();
+  const { showDialog } = useOverlays();
   const [isExpanded, setIsExpanded] = useState(() =>
     Object.values(getValues("conditions")).some(({ text }) => !isBlank(text)),
   );
 
   /** Copies what was typed, so an estimated pressure is not logged as a measured one. */
-  const copySolverConditions = (): void => {
+  const copySolverConditions = async (): Promise<void> => {
+    const replacesText = CONDITION_FIELDS.some(({ name }) => {
+      const { text, unit } = getValues(`conditions.${name}`);
+      return !isBlank(text) && (text !== draft[name].text || unit !== draft[name].unit);
+    });
+    const isConfirmed =
+      !replacesText ||
+      (await showDialog({
+        icon: Copy,
+        title: t("log.sessionEditor.replaceConditions.title"),
+        message: t("log.sessionEditor.replaceConditions.message"),
+        confirmLabel: t("log.sessionEditor.replaceConditions.confirm"),
+        cancelLabel: t("log.sessionEditor.replaceConditions.cancel"),
+      }));
+    if (!isConfirmed) return;
+
     for (const { name } of CONDITION_FIELDS) {
       setValue(`conditions.${name}`, draft[name], { shouldDirty: true });
     }
@@ -35,17 +54,20 @@ export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement =
         onPress={copySolverConditions}
       />
       {isExpanded ? (
-        <FieldRow>
-          {CONDITION_FIELDS.map(({ name, labelKey, rule }) => (
-            <FormQuantityField
-              key={name}
-              control={control}
-              name={`conditions.${name}`}
-              label={t(labelKey)}
-              rule={rule}
-            />
-          ))}
-        </FieldRow>
+        <>
+          <WindDirectionField form={form} />
+          <FieldRow>
+            {QUANTITY_FIELDS.map(({ name, labelKey, rule }) => (
+              <FormQuantityField
+                key={name}
+                control={control}
+                name={`conditions.${name}`}
+                label={t(labelKey)}
+                rule={rule}
+              />
+            ))}
+          </FieldRow>
+        </>
       ) : (
         <Button
           variant="subtle"

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -9,19 +9,22 @@ import type { SessionSectionProps } from "./sessionSectionProps";
 
 export const RifleFields = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
-  const { control, setValue } = form;
+  const { control, getValues, setValue } = form;
   const loads = useRecords("loads");
   const rifleOptions = useNameOptions("rifles", t("log.noRifle"));
   const { value: rifleId, onChange: setRifleId } = useController({
     control,
     name: "rifleId",
   }).field;
+  const [loadIdsByRifleId, setLoadIdsByRifleId] = useState<ReadonlyMap<string, string>>(new Map());
 
-  /** Selects the load too if the rifle has only one. */
+  /** Selects the load too: the one that this form had for the rifle, or its only one. */
   const changeRifle = (newRifleId: string): void => {
     if (newRifleId === rifleId) return;
     const rifleLoads = listRifleLoads(loads.values(), newRifleId);
-    setValue("loadId", rifleLoads.length === 1 ? rifleLoads[0].id : "");
+    const onlyLoadId = rifleLoads.length === 1 ? rifleLoads[0].id : "";
+    setLoadIdsByRifleId(new Map(loadIdsByRifleId).set(rifleId, getValues("loadId")));
+    setValue("loadId", loadIdsByRifleId.get(newRifleId) ?? onlyLoadId);
     setRifleId(newRifleId);
   };
 

@@ -1,8 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, getField, pressButton, selectOption } from "../../../../test/actions";
+import {
+  fillFields,
+  getField,
+  performGesture,
+  pressButton,
+  selectOption,
+} from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
 import { createLocalTimestamp, createSessionGroup } from "../../../../test/factories/log";
+import { addProfile } from "../../../../test/factories/profile";
 import { addThreeSessions, pickDateTime, renderLog } from "../../../../test/flows/log";
 
 const renderNewSession = async () => {
@@ -71,6 +78,47 @@ it("copies the solver's conditions without its estimated pressure", async () => 
     altitude: { text: "0", unit: "m" },
     shotAngle: { text: "0", unit: "°" },
   });
+});
+
+it("keeps the load when the rifle is changed and changed back", async () => {
+  const { services } = await renderLog({
+    addRecords: (database) =>
+      addProfile(database, { loadId: "load-3", load: { name: "Second load" } }),
+  });
+  await pressButton("Log a session");
+  await fillFields({ "Rounds fired": "30" });
+
+  await selectOption("Rifle", "Stalking rifle");
+  await selectOption("Rifle", "Match rifle .308");
+  await pressButton("Save session");
+
+  expect(listStoredRecords(services, "shootingSessions")).toMatchObject([{ loadId: "load-3" }]);
+});
+
+it.each([
+  ["Keep mine", "-5"],
+  ["Replace", "15"],
+])("asks before the solver's conditions replace typed ones: %s", async (answer, expected) => {
+  await renderNewSession();
+  await pressButton("Enter by hand");
+  await fillFields({ Temperature: "-5" });
+
+  await pressButton("Copy from the solver");
+  await pressButton(answer);
+
+  expect(getField("Temperature")).toHaveDisplayValue(expected);
+});
+
+it("takes the wind direction from the clock", async () => {
+  const { saveSession } = await renderNewSession();
+  await pressButton("Enter by hand");
+
+  await pressButton("Set the wind on the clock");
+  await performGesture("wind-clock", [{ x: 0, y: 84 }]);
+  await pressButton("Done");
+
+  expect(screen.getByText("9 o'clock")).toBeVisible();
+  expect((await saveSession()).conditions).toEqual({ windDirection: { text: "270", unit: "°" } });
 });
 
 describe("new venue", () => {

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { FormSelectField, TextField } from "../../../components";
 import { useNameOptions } from "../../../hooks";
-import { FieldWithAction } from "./FieldWithAction";
+import { FieldWithAction } from "../FieldWithAction";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
 /** Selects a stored venue, or takes the name of one that is added with the session. */

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, pressSegment, selectOption } from "../../../../test/actions";
+import { fillFields, pressButton, pressSegment, selectOption } from "../../../../test/actions";
 import { addThreeSessions, listButtonLabels, renderLog } from "../../../../test/flows/log";
 
 const renderSessions = () => renderLog({ addRecords: addThreeSessions });
@@ -36,6 +36,45 @@ it("combines the rifle and venue filters", async () => {
   await selectOption("Filter by venue", "Quarry Club");
 
   expect(listRows()).toEqual([expect.stringContaining("2 Mar 2024")]);
+});
+
+it("totals the sessions of a filtered list", async () => {
+  await renderSessions();
+
+  await selectOption("Filter by venue", "Quarry Club");
+
+  expect(screen.getByLabelText("Rounds 33")).toBeVisible();
+  expect(screen.getByLabelText("Sessions 2")).toBeVisible();
+});
+
+describe("a session logged from a filtered list", () => {
+  const startFilteredSession = async () => {
+    await renderSessions();
+    await selectOption("Filter by rifle", "Stalking rifle");
+    await selectOption("Filter by venue", "Quarry Club");
+    await pressButton("Log a session");
+    await fillFields({ "Rounds fired": "7" });
+  };
+
+  it("starts from the filter", async () => {
+    await startFilteredSession();
+
+    await pressButton("Save session");
+
+    expect(listRows()).toHaveLength(2);
+    expect(listRows()).toContainEqual(
+      expect.stringMatching(/^Quarry Club.*Stalking rifle · 7 rounds/),
+    );
+  });
+
+  it("clears a filter that would hide it", async () => {
+    await startFilteredSession();
+    await selectOption("Venue", "Heath Range");
+
+    await pressButton("Save session");
+
+    expect(listRows()).toContainEqual(expect.stringMatching(/^Heath Range.*7 rounds/));
+  });
 });
 
 it("offers to clear filters that match no session", async () => {

@@ -4,11 +4,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { sumRounds } from "../../../analytics";
-import { EmptyList, FieldRow, MonthList, SessionRow } from "../../../components";
+import { EmptyList, FieldRow, MonthList, SessionRow, SessionTotals } from "../../../components";
 import { useRecord, useRecords, useSessions } from "../../../hooks";
 import { i18n } from "../../../i18n";
 import type { SessionFilter } from "../../../types";
 import type { ShootingSession } from "../../../validation";
+import { useAddedRecordId } from "../useAddedRecordId";
 import { SessionFilterField, type SetSessionFilter } from "./SessionFilterField";
 
 const renderSession = (session: ShootingSession): ReactElement => <SessionRow session={session} />;
@@ -25,6 +26,9 @@ export const SessionList = ({ filter, setFilter }: Props): ReactElement => {
   const venueId = useRecord("venues", filter.venueId)?.id;
   const sessions = useSessions({ rifleId, venueId });
   const isLogEmpty = useRecords("shootingSessions").size === 0;
+  const addedId = useAddedRecordId("shootingSessions", (session) => {
+    if (!sessions.includes(session)) setFilter({});
+  });
 
   if (isLogEmpty) {
     return (
@@ -59,6 +63,8 @@ export const SessionList = ({ filter, setFilter }: Props): ReactElement => {
           describeMonth={describeMonth}
           renderRecord={renderSession}
           resetKey={`${rifleId}/${venueId}`}
+          revealedId={addedId}
+          header={rifleId || venueId ? <SessionTotals sessions={sessions} /> : undefined}
         />
       )}
     </>

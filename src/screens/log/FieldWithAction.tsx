@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { IconButton, Text } from "../../../components";
+import { IconButton, Text } from "../../components";
 
 /** It gives the button the offset of the field's label at any text size. */
 const BLANK_LABEL = "\u00a0";
