@@ -1,4 +1,4 @@
-import { fillFields, pressButton, pressSegment } from "./actions";
+import { fillFields, pressButton, pressSegment, selectOption } from "./actions";
 import { addRifle } from "./solverActions";
 
 /** From the empty Solver, adds a rifle with the load "175 gr". */
@@ -11,6 +11,7 @@ export const addRifleWithLoad = async (page, unitSystem, name = "My .308") => {
     "Muzzle velocity": isMetric ? "800" : "2600",
     "Ballistic coefficient": ".243",
   });
+  await selectOption(page, "Drag model", "G7");
   await pressButton(page, "Save load");
 };
 

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { fillFields, pressButton, pressSegment } from "./actions";
+import { fillFields, pressButton, pressSegment, selectOption } from "./actions";
 import { expect, test } from "./fixtures";
 
 const LONGEST_NAME = "CUSTOM LONG-RANGE COMPETITION MAGNUM WITH A HEAVY BARREL 338";
@@ -17,6 +17,7 @@ const openLongestCard = async (page) => {
     "Muzzle velocity": "980",
     "Ballistic coefficient": ".120",
   });
+  await selectOption(page, "Drag model", "G7");
   await pressButton(page, "Save load");
   await pressButton(page, /^Wind:/);
   await pressButton(page, "Wind speed unit: m/s");

@@ -57,6 +57,7 @@ test("saving scrolls to the first invalid field", async ({ page }) => {
   await page.goto("/?data=sample");
   await pressButton(page, /^Selected load/);
   await pressButton(page, "Edit load");
+  await pressButton(page, /^Air when zeroed/);
   await fillFields(page, { Name: "", "Station pressure": "1000" });
 
   await pressButton(page, "Save load");

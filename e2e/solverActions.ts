@@ -1,4 +1,4 @@
-import { fillFields, pressButton } from "./actions";
+import { fillFields, pressButton, selectOption } from "./actions";
 
 /** From an empty state, saves a rifle with the default clicks, which opens the load editor. */
 export const addRifle = async (page, name, sightHeight) => {
@@ -27,6 +27,7 @@ export const solveReferenceCase = async (page) => {
     "Ballistic coefficient": "0.250",
     "Zero distance": "100",
   });
+  await selectOption(page, "Drag model", "G7");
   await pressButton(page, "Save load");
   await fillFields(page, { "Target distance": "500" });
   await fillSheet(page, /^Wind:/, { "Wind speed": "4" });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, pressButton } from "../actions";
+import { fillFields, pressButton, selectOption } from "../actions";
 import { renderApp } from "../renderApp";
 
 it("shows a drop of 0.0 MOA at the zero distance", async () => {
@@ -15,6 +15,7 @@ it("shows a drop of 0.0 MOA at the zero distance", async () => {
     "Ballistic coefficient": "0.250",
     "Zero distance": "100",
   });
+  await selectOption("Drag model", "G7");
   await pressButton("Save load");
 
   await fillFields({ "Target distance": "100" });

@@ -1,4 +1,4 @@
-import { fillFields, getField, pressButton, pressSegment } from "../actions";
+import { fillFields, getField, pressButton } from "../actions";
 import { openLoadEditor, renderSolver } from "../flows/solver";
 import { restartApp } from "../renderApp";
 
@@ -15,7 +15,6 @@ it("shows the five values of the last zero as entered after a force-quit", async
   await openLoadEditor();
   await pressButton("Zero height unit: mm");
   await pressButton("Add a multi-BC band");
-  await pressSegment("Pellet");
   await fillFields(ENTERED_TEXTS);
   await pressButton("Save load");
 

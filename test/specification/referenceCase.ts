@@ -1,4 +1,4 @@
-import { fillFields, pressButton } from "../actions";
+import { fillFields, pressButton, selectOption } from "../actions";
 import { renderApp } from "../renderApp";
 
 const RELATIVE_TOLERANCE = 0.01;
@@ -45,6 +45,7 @@ export const fillReferenceLoad = async (unitSystem) => {
     "Ballistic coefficient": "0.250",
     "Zero distance": zero,
   });
+  await selectOption("Drag model", "G7");
   return view;
 };
 

@@ -41,6 +41,8 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
     // py-ballisticcalc gives 2389.2 mm of drop and 636.1 m/s at 600 m.
     it("solves in other air than that of the zero", async () => {
       await installWithRifle(unitSystem, selectValue("50", "1.969"));
+      await selectOption("Drag model", "G7");
+      await pressButton(/^Air when zeroed/);
       await fillFields({
         Weight: "140",
         Name: "140 gr",
@@ -70,6 +72,8 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
       const air = { Humidity: "78", "Station pressure": selectValue("1000", "29.53") };
       await installWithRifle(unitSystem, selectValue("38.1", "1.5"));
       await selectOption("Drag model", "G1");
+      await pressButton(/^Size, multi-BC, powder/);
+      await pressButton(/^Air when zeroed/);
       for (let bandIndex = 0; bandIndex < 3; bandIndex += 1) {
         await pressButton("Add a multi-BC band");
       }
@@ -157,6 +161,7 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
 
     it("each load value outside its range has a message", async () => {
       await fillReferenceLoad(unitSystem);
+      await pressButton(/^Size, multi-BC, powder/);
       await fillFields({
         Length: "3.001",
         "Muzzle velocity": selectValue("49", "164"),

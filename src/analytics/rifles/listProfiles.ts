@@ -5,7 +5,7 @@ import { listRifleLoads } from "./listRifleLoads";
 import { findLastZero } from "./listZeros";
 import { sortByName } from "./sortByName";
 
-type ProfileRecords = {
+export type ProfileRecords = {
   rifles: ReadonlyMap<string, Rifle>;
   loads: ReadonlyMap<string, Load>;
   zeros: ReadonlyMap<string, Zero>;

@@ -32,7 +32,13 @@ export const MissingSpinCard = ({ profile: { rifle, load } }: Props): ReactEleme
           variant="subtle"
           icon={Pencil}
           label={t("rifles.editLoad")}
-          onPress={() => navigation.navigate("LoadEditor", { rifleId: rifle.id, loadId: load.id })}
+          onPress={() =>
+            navigation.navigate("LoadEditor", {
+              rifleId: rifle.id,
+              loadId: load.id,
+              expandsDetails: true,
+            })
+          }
         />
       )}
     </Card>

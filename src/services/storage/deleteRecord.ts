@@ -9,6 +9,7 @@ import {
   type StoredRecord,
 } from "./collections";
 import { type Database, defineTransaction } from "./database";
+import { getSelectedZero, selectReplacementLoad } from "./loadSelection";
 import { releasePhotos, releaseReports } from "./recordFiles";
 
 /** The ids that one deletion removes from each collection. */
@@ -79,16 +80,18 @@ export const deleteRecord = defineTransaction(
       ),
     );
 
-    const { lastZeroId } = database.store.getState().preferences;
-    if (lastZeroId !== undefined && scope.zeros.has(lastZeroId)) {
-      database.updatePreferences({ lastZeroId: undefined });
-    }
+    const selectedZero = getSelectedZero(database);
+    const selectedLoad = selectedZero && database.getRecords("loads").get(selectedZero.loadId);
+
     for (const name of COLLECTION_NAMES) {
       database.writeRecords(name, clearedRecords[name]);
       database.writeRecords(
         name,
         new Map([...scope[name]].map((deletedId) => [deletedId, undefined])),
       );
+    }
+    if (selectedLoad && scope.loads.has(selectedLoad.id)) {
+      selectReplacementLoad(database, selectedLoad.rifleId);
     }
     releasePhotos(database, photoNames);
     releaseReports(

@@ -6,6 +6,7 @@ export * from "./deleteRecord";
 export * from "./exportStatus";
 export * from "./generations";
 export { StorageError } from "./journal";
+export * from "./loadSelection";
 export * from "./migrations/migrateValue";
 export * from "./migrations/migrations";
 export * from "./openDatabase";

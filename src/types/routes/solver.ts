@@ -7,7 +7,13 @@ export type SolverRoutes = {
   RifleEditor: { rifleId: string } | undefined;
   LoadDetail: { loadId: string };
   /** Without `loadId`, the editor adds a load: a blank one, or that of `sourceChargeId`. */
-  LoadEditor: { rifleId: string; loadId?: string; sourceChargeId?: string };
+  LoadEditor: {
+    rifleId: string;
+    loadId?: string;
+    sourceChargeId?: string;
+    /** Opens the group with the size, multi-BC and powder fields. */
+    expandsDetails?: boolean;
+  };
   TargetSimulation: undefined;
   ShotDetails: undefined;
   OptionalCorrections: undefined;

@@ -55,10 +55,12 @@ export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource
     weight: load?.weight ?? { text: "", unit: "gr" },
     bulletLength: load?.bulletLength ?? { text: "", unit: "in" },
     diameter: load?.diameter ?? createFieldQuantity(PROJECTILE_DIAMETER_RULE, units),
-    dragModel: load?.dragModel ?? "G7",
+    dragModel: load?.dragModel ?? "",
     muzzleVelocity,
+    advertisedVelocity: load?.advertisedVelocity,
     bc: load?.bc ?? "",
-    pelletBc: load?.pelletBc ?? "",
+    // Version 1 let a pellet use the BC field.
+    pelletBc: load?.pelletBc ?? (load?.projectile === "pellet" ? load.bc : undefined) ?? "",
     bcBands: load?.bcBands.map((band) => createBcBandForm(muzzleVelocity.unit, band)) ?? [],
     zero: {
       distance:
@@ -71,5 +73,6 @@ export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource
     powderSensitivity:
       load?.powderSensitivity ?? createFieldQuantity(POWDER_SENSITIVITY_RULE, units),
     powderTemperature: load?.powderTemperature ?? createFieldQuantity(TEMPERATURE_RULE, units),
+    confirmations: load?.confirmations,
   };
 };

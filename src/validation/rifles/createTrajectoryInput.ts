@@ -26,7 +26,7 @@ export const createAtmosphere = ({
   humidityPercent: convertQuantity(humidity, "%"),
 });
 
-export const getBandThresholdMps = ({ threshold }: BcBand): number =>
+export const getBandThresholdMps = ({ threshold }: Pick<BcBand, "threshold">): number =>
   threshold ? convertQuantity(threshold, "m/s") : 0;
 
 /** A level shot without wind in the air of the zero. */

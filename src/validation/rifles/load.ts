@@ -3,6 +3,8 @@ import { z } from "zod";
 import { DRAG_MODELS } from "../../ballistics";
 import { createDecimalSchema, createQuantitySchema, idSchema, nameSchema } from "../fields";
 import { TEMPERATURE_RULE } from "../solver";
+import { advertisedVelocitySchema } from "./advertisedVelocity";
+import { confirmationsSchema } from "./plausibility";
 import {
   BAND_THRESHOLD_RULE,
   BC_RULE,
@@ -41,6 +43,7 @@ export const loadSchema = z
     pelletBc: createDecimalSchema(BC_RULE).optional(),
     bcBands: z.array(bcBandSchema).max(MAXIMUM_BAND_COUNT),
     muzzleVelocity: createQuantitySchema(VELOCITY_RULE),
+    advertisedVelocity: advertisedVelocitySchema.optional(),
     /** Change of `muzzleVelocity` per degree above `powderTemperature`. */
     powderSensitivity: createQuantitySchema(POWDER_SENSITIVITY_RULE).optional(),
     /** The temperature at which `muzzleVelocity` was measured. */
@@ -50,6 +53,7 @@ export const loadSchema = z
     /** Present while the BC in use is a trued value. */
     bcTruing: bcTruingSchema.optional(),
     tableSettings: tableSettingsSchema.optional(),
+    confirmations: confirmationsSchema,
   })
   .refine((load) => !load.powderSensitivity || load.powderTemperature, {
     path: ["powderTemperature"],
@@ -62,6 +66,8 @@ export const loadSchema = z
   .overwrite((load) => removeOutdatedTruing(load, listActiveBcBands(load)));
 
 export type Load = z.infer<typeof loadSchema>;
+
+export const BC_FIELD_NAMES = { bullet: "bc", pellet: "pelletBc" } as const;
 
 type BcFields = { projectile: ProjectileType; bc?: string; pelletBc?: string; bcBands: BcBand[] };
 

@@ -10,20 +10,23 @@ import {
   createQuantityField,
   nameField,
   parseDecimalField,
+  parseQuantityField,
 } from "../fields";
 import { DISTANCE_RULE, HUMIDITY_RULE, PRESSURE_RULE, TEMPERATURE_RULE } from "../solver";
+import { advertisedVelocitySchema } from "./advertisedVelocity";
 import { createZeroTrajectoryInput, getBandThresholdMps } from "./createTrajectoryInput";
-import { listActiveBcBands } from "./load";
+import { listLoadQuestions } from "./listQuestions";
+import { confirmationsSchema, createQuestionRefinement, type FieldQuestion } from "./plausibility";
 import type { Rifle } from "./rifle";
 import {
   BAND_THRESHOLD_RULE,
   BC_RULE,
+  MUZZLE_VELOCITY_RULE,
   POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
   PROJECTILE_LENGTH_RULE,
   PROJECTILE_TYPES,
   PROJECTILE_WEIGHT_RULE,
-  VELOCITY_RULE,
   ZERO_HEIGHT_RULE,
 } from "./rules";
 
@@ -42,6 +45,18 @@ const bcBandsField = z
     });
   });
 
+/** "" until the user chooses. */
+const dragModelField = z
+  .enum([...DRAG_MODELS, ""])
+  .pipe(z.enum(DRAG_MODELS, i18n.t("rifles.loadEditor.dragModelRequired")));
+
+const MISSING_BC_OPTIONS = {
+  error: parseDecimalField("", BC_RULE).error,
+  abort: true,
+  // Runs even if other fields are invalid, so that one save reports every missing value.
+  when: () => true,
+};
+
 const loadFieldsSchema = z
   .object({
     name: nameField,
@@ -49,8 +64,9 @@ const loadFieldsSchema = z
     weight: createQuantityField(PROJECTILE_WEIGHT_RULE),
     diameter: createOptionalQuantityField(PROJECTILE_DIAMETER_RULE),
     bulletLength: createOptionalQuantityField(PROJECTILE_LENGTH_RULE),
-    dragModel: z.enum(DRAG_MODELS),
-    muzzleVelocity: createQuantityField(VELOCITY_RULE),
+    dragModel: dragModelField,
+    muzzleVelocity: createQuantityField(MUZZLE_VELOCITY_RULE),
+    advertisedVelocity: advertisedVelocitySchema.optional(),
     bc: createOptionalDecimalField(BC_RULE),
     pelletBc: createOptionalDecimalField(BC_RULE),
     bcBands: bcBandsField,
@@ -63,24 +79,36 @@ const loadFieldsSchema = z
     }),
     powderSensitivity: createOptionalQuantityField(POWDER_SENSITIVITY_RULE),
     powderTemperature: createOptionalQuantityField(TEMPERATURE_RULE),
+    confirmations: confirmationsSchema,
   })
   .refine((values) => !values.powderSensitivity || values.powderTemperature, {
     path: ["powderTemperature"],
     error: i18n.t("rifles.loadEditor.powderTemperatureRequired"),
   })
-  .refine((values) => listActiveBcBands(values).length > 0, {
+  .refine(({ projectile, bc, bcBands }) => projectile !== "bullet" || bc || bcBands.length > 0, {
+    ...MISSING_BC_OPTIONS,
     path: ["bc"],
-    error: parseDecimalField("", BC_RULE).error,
-    abort: true,
-    // Runs even if other fields are invalid, so that one save reports every missing value.
-    when: () => true,
+  })
+  .refine(({ projectile, pelletBc }) => projectile !== "pellet" || pelletBc, {
+    ...MISSING_BC_OPTIONS,
+    path: ["pelletBc"],
   });
 
 export type LoadForm = z.input<typeof loadFieldsSchema>;
 export type LoadValues = z.output<typeof loadFieldsSchema>;
 
-export const createLoadFormSchema = (rifle: Rifle): z.ZodType<LoadValues, LoadForm> =>
-  loadFieldsSchema.superRefine(({ zero, ...load }, context) => {
+/** The editor hides these fields for a pellet, so they must neither apply nor block saving. */
+const clearPelletPowderFields = (form: LoadForm): LoadForm =>
+  form.projectile === "bullet"
+    ? form
+    : {
+        ...form,
+        powderSensitivity: { ...form.powderSensitivity, text: "" },
+        powderTemperature: { ...form.powderTemperature, text: "" },
+      };
+
+export const createLoadFormSchema = (rifle: Rifle): z.ZodType<LoadValues, LoadForm> => {
+  const checkZeroIsReachable = ({ zero, ...load }: LoadValues, context: z.RefinementCtx): void => {
     if (findBoreAngleRad(createZeroTrajectoryInput({ rifle, load, zero })) !== undefined) return;
     context.addIssue({
       code: "custom",
@@ -89,4 +117,30 @@ export const createLoadFormSchema = (rifle: Rifle): z.ZodType<LoadValues, LoadFo
         distance: formatQuantity(zero.distance),
       }),
     });
+  };
+
+  return z
+    .transform(clearPelletPowderFields)
+    .pipe(
+      loadFieldsSchema
+        .superRefine(checkZeroIsReachable)
+        .superRefine(createQuestionRefinement(listLoadQuestions)),
+    );
+};
+
+/** The open questions about the valid fields of a form that may be incomplete. */
+export const listLoadFormQuestions = (form: LoadForm): FieldQuestion[] =>
+  listLoadQuestions({
+    projectile: form.projectile,
+    dragModel: form.dragModel || undefined,
+    confirmations: form.confirmations,
+    weight: parseQuantityField(form.weight, PROJECTILE_WEIGHT_RULE).value,
+    diameter: parseQuantityField(form.diameter, PROJECTILE_DIAMETER_RULE).value,
+    muzzleVelocity: parseQuantityField(form.muzzleVelocity, MUZZLE_VELOCITY_RULE).value,
+    bc: parseDecimalField(form.bc, BC_RULE).value,
+    pelletBc: parseDecimalField(form.pelletBc, BC_RULE).value,
+    bcBands: form.bcBands.flatMap((band) => {
+      const bc = parseDecimalField(band.bc, BC_RULE).value;
+      return bc ? [{ bc }] : [];
+    }),
   });

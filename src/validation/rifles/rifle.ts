@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { TWIST_DIRECTIONS } from "../../ballistics";
 import { createQuantitySchema, idSchema, nameSchema, timestampSchema } from "../fields";
+import { confirmationsSchema } from "./plausibility";
 import { reticleSchema } from "./reticle";
 import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TWIST_RULE } from "./rules";
 
@@ -14,6 +15,7 @@ export const rifleSchema = z.object({
   twistDirection: z.enum(TWIST_DIRECTIONS).default("right"),
   clickValue: createQuantitySchema(CLICK_VALUE_RULE),
   reticle: reticleSchema.optional(),
+  confirmations: confirmationsSchema,
   createdAt: timestampSchema,
 });
 

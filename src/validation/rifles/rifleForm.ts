@@ -8,16 +8,21 @@ import {
   createQuantityField,
   nameField,
 } from "../fields";
+import { listRifleQuestions } from "./listQuestions";
+import { confirmationsSchema, createQuestionRefinement } from "./plausibility";
 import type { Rifle } from "./rifle";
 import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TWIST_RULE } from "./rules";
 
-export const rifleFormSchema = z.object({
-  name: nameField,
-  sightHeight: createQuantityField(SIGHT_HEIGHT_RULE),
-  clickValue: createQuantityField(CLICK_VALUE_RULE),
-  twist: createOptionalQuantityField(TWIST_RULE),
-  twistDirection: z.enum(TWIST_DIRECTIONS),
-});
+export const rifleFormSchema = z
+  .object({
+    name: nameField,
+    sightHeight: createQuantityField(SIGHT_HEIGHT_RULE),
+    clickValue: createQuantityField(CLICK_VALUE_RULE),
+    twist: createOptionalQuantityField(TWIST_RULE),
+    twistDirection: z.enum(TWIST_DIRECTIONS),
+    confirmations: confirmationsSchema,
+  })
+  .superRefine(createQuestionRefinement(listRifleQuestions));
 
 type RifleForm = z.input<typeof rifleFormSchema>;
 export type RifleValues = z.output<typeof rifleFormSchema>;
@@ -32,4 +37,5 @@ export const createRifleForm = (
   // Barrel makers quote twist in inches in metric countries too.
   twist: rifle?.twist ?? { text: "", unit: "in" },
   twistDirection: rifle?.twistDirection ?? "right",
+  confirmations: rifle?.confirmations,
 });

@@ -1,15 +1,24 @@
-import type { AngularUnit } from "../../units";
+import type { AngularUnit, Quantity } from "../../units";
 import type { NumberRule, QuantityRule } from "../fields";
+import type { PlausibilityRule } from "./plausibility";
+import {
+  type DragCheckInput,
+  findDragModelQuestion,
+  findSightHeightQuestion,
+  findVelocityQuestion,
+  type VelocityCheckInput,
+} from "./plausibilityChecks";
 
 export const PROJECTILE_TYPES = ["bullet", "pellet"] as const;
 
-export const SIGHT_HEIGHT_RULE: QuantityRule<"mm" | "in"> = {
+export const SIGHT_HEIGHT_RULE: QuantityRule<"mm" | "in"> & PlausibilityRule<Quantity> = {
   subjectKey: "rifles.subjects.sightHeight",
   minimum: 0,
   maximum: 150,
   limitUnit: "mm",
   units: ["mm", "in"],
   kind: "length",
+  findQuestion: findSightHeightQuestion,
 };
 
 export const TWIST_RULE: QuantityRule<"mm" | "in"> = {
@@ -56,11 +65,12 @@ export const PROJECTILE_LENGTH_RULE: QuantityRule<"mm" | "in"> = {
   units: ["mm", "in"],
 };
 
-export const BC_RULE: NumberRule = {
+export const BC_RULE: NumberRule & PlausibilityRule<DragCheckInput> = {
   subjectKey: "rifles.subjects.bc",
   minimum: 0.01,
   maximum: 1.2,
   fractionDigits: 3,
+  findQuestion: findDragModelQuestion,
 };
 
 export const VELOCITY_RULE: QuantityRule<"m/s" | "fps"> = {
@@ -71,6 +81,9 @@ export const VELOCITY_RULE: QuantityRule<"m/s" | "fps"> = {
   units: ["m/s", "fps"],
   kind: "velocity",
 };
+
+export const MUZZLE_VELOCITY_RULE: QuantityRule<"m/s" | "fps"> &
+  PlausibilityRule<VelocityCheckInput> = { ...VELOCITY_RULE, findQuestion: findVelocityQuestion };
 
 export const BAND_THRESHOLD_RULE: QuantityRule<"m/s" | "fps"> = { ...VELOCITY_RULE, minimum: 0 };
 

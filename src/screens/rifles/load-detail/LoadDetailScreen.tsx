@@ -22,6 +22,7 @@ import {
 import { duplicateLoad, selectLoad } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { createCopyName } from "../../../validation";
+import { useSelectionChangeToast } from "../useSelectionChangeToast";
 import { LoadSummary } from "./LoadSummary";
 import { ZeroHistory } from "./ZeroHistory";
 
@@ -30,6 +31,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
   const navigation = useAppNavigation();
   const runWrite = useWriteOperation();
   const { showToast } = useOverlays();
+  const showSelectionChange = useSelectionChangeToast();
   const load = useRecord("loads", route.params.loadId);
   const zeros = listZeros(useRecords("zeros").values(), route.params.loadId);
   const headerProps = { title: t("rifles.loadDetail.title"), helpArticleId: "loadDetail" } as const;
@@ -79,6 +81,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
         id={load.id}
         label={t("rifles.loadDetail.delete")}
         question={t("rifles.loadDetail.deleteQuestion")}
+        onDeleted={showSelectionChange}
         describeScope={(scope) =>
           t("rifles.loadDetail.deleteMessage", {
             deletion: describeDeletion(load.name, {

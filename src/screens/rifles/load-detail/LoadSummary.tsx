@@ -13,8 +13,10 @@ import {
   Text,
 } from "../../../components";
 import { useRecord } from "../../../hooks";
-import { formatQuantity } from "../../../units";
+import { formatQuantity, joinSummary } from "../../../units";
 import { getBandThresholdMps, type Load, selectBcSource } from "../../../validation";
+import { AdvertisedVelocityNotice } from "../AdvertisedVelocityNotice";
+import { describeBandSpans } from "../describeBandSpans";
 
 type Props = {
   load: Load;
@@ -25,6 +27,7 @@ type Props = {
 export const LoadSummary = ({ load, children }: Props): ReactElement => {
   const { t } = useTranslation();
   const rifle = useRecord("rifles", load.rifleId);
+  const bands = sort(load.bcBands, (band) => -getBandThresholdMps(band));
 
   return (
     <>
@@ -50,6 +53,10 @@ export const LoadSummary = ({ load, children }: Props): ReactElement => {
           />
           <Readout label={t("rifles.fields.dragModel")} value={load.dragModel} />
         </ReadoutRow>
+        <AdvertisedVelocityNotice
+          muzzleVelocity={load.muzzleVelocity}
+          advertisedVelocity={load.advertisedVelocity}
+        />
         {children}
       </Card>
       <View>
@@ -64,19 +71,13 @@ export const LoadSummary = ({ load, children }: Props): ReactElement => {
         />
         {load.bc && <KeyValueRow label={t("rifles.fields.bc")} value={load.bc} />}
         {load.pelletBc && <KeyValueRow label={t("rifles.fields.pelletBc")} value={load.pelletBc} />}
-        {sort(load.bcBands, (band) => -getBandThresholdMps(band)).map(
-          ({ threshold, bc }, index) => (
-            <KeyValueRow
-              key={index}
-              label={
-                threshold
-                  ? t("rifles.loadDetail.band", { threshold: formatQuantity(threshold) })
-                  : t("rifles.loadDetail.lowestBand")
-              }
-              value={bc}
-            />
-          ),
-        )}
+        {describeBandSpans(bands).map((span, index) => (
+          <KeyValueRow
+            key={index}
+            label={t("rifles.loadDetail.band")}
+            value={joinSummary([span, bands[index].bc])}
+          />
+        ))}
       </View>
       <Notice
         message={t(`rifles.bcInUse.${selectBcSource(load)}`, { dragModel: load.dragModel })}

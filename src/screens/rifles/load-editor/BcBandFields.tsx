@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { useFieldArray } from "react-hook-form";
+import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,27 +11,38 @@ import {
   FormNumberField,
   FormQuantityField,
   IconButton,
+  SectionHeader,
+  Text,
 } from "../../../components";
 import {
   BAND_THRESHOLD_RULE,
   BC_RULE,
   createBcBandForm,
   MAXIMUM_BAND_COUNT,
+  parseQuantityField,
 } from "../../../validation";
+import { describeBandSpans } from "../describeBandSpans";
 import type { LoadSectionProps } from "./loadSectionProps";
 
-type Props = LoadSectionProps & { canAddBand: boolean };
-
-export const BcBandFields = ({ form, canAddBand }: Props): ReactElement => {
+export const BcBandFields = ({ form }: LoadSectionProps): ReactElement => {
   const { t } = useTranslation();
   const { control, getValues } = form;
   const { fields, append, remove } = useFieldArray({ control, name: "bcBands" });
+  const spans = describeBandSpans(
+    useWatch({ control, name: "bcBands" }).map(({ threshold }) => ({
+      threshold: parseQuantityField(threshold, BAND_THRESHOLD_RULE).value,
+    })),
+  );
 
   return (
     <>
+      <SectionHeader
+        title={t("rifles.loadEditor.otherBcs")}
+        detail={t("rifles.loadEditor.bandsDetail")}
+      />
       {fields.map((field, index) => (
         <View key={field.id} className="flex-row gap-2">
-          <View className="flex-1">
+          <View className="flex-1 gap-1">
             <FieldRow>
               <FormNumberField
                 control={control}
@@ -47,6 +58,9 @@ export const BcBandFields = ({ form, canAddBand }: Props): ReactElement => {
                 rule={BAND_THRESHOLD_RULE}
               />
             </FieldRow>
+            <Text variant="caption" tone="muted">
+              {spans[index]}
+            </Text>
           </View>
           <IconButton
             className="mt-6"
@@ -57,7 +71,7 @@ export const BcBandFields = ({ form, canAddBand }: Props): ReactElement => {
           />
         </View>
       ))}
-      {canAddBand && fields.length < MAXIMUM_BAND_COUNT && (
+      {fields.length < MAXIMUM_BAND_COUNT && (
         <Button
           variant="subtle"
           icon={Plus}

@@ -1,13 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
-import {
-  fillFields,
-  getField,
-  pressButton,
-  pressSegment,
-  selectOption,
-} from "../../../../test/actions";
+import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
 import { openLoadEditor, openRifleDetail, renderSolver } from "../../../../test/flows/solver";
 
@@ -24,14 +18,6 @@ it("shows 175 gr as 175 after switching the unit and back", async () => {
   expect(getField("Weight")).toHaveDisplayValue("11.34");
   await pressButton("Weight unit: g");
   expect(getField("Weight")).toHaveDisplayValue("175");
-});
-
-it("selects G1 for a pellet", async () => {
-  await renderLoadEditor();
-
-  await pressSegment("Pellet");
-
-  expect(screen.getByText("In use: the ballistic coefficient, as G1.")).toBeVisible();
 });
 
 it("starts a new pellet load with a 25 m zero", async () => {
@@ -52,30 +38,13 @@ it("keeps a saved zero distance on choosing a pellet", async () => {
   expect(getField("Zero distance")).toHaveDisplayValue("100");
 });
 
-it("restores the drag model on returning to a bullet", async () => {
-  await renderLoadEditor();
-
-  await pressSegment("Pellet");
-  await pressSegment("Bullet");
-
-  expect(screen.getByText("In use: the ballistic coefficient, as G7.")).toBeVisible();
-});
-
-it("keeps a pellet BC visible for a bullet", async () => {
+it("keeps a pellet BC for a bullet", async () => {
   await renderLoadEditor({ load: PELLET_LOAD });
 
   await pressSegment("Bullet");
+  await pressButton(/^Size, multi-BC, powder/);
 
   expect(getField("Pellet BC")).toHaveDisplayValue("0.021");
-});
-
-it("saves the selected drag model", async () => {
-  const { services } = await renderLoadEditor();
-
-  await selectOption("Drag model", "G1");
-  await pressButton("Save load");
-
-  expect(listStoredRecords(services, "loads")).toMatchObject([{ dragModel: "G1" }]);
 });
 
 it.each([
@@ -108,6 +77,26 @@ it("starts a band in the unit of the muzzle velocity", async () => {
   await pressButton("Add a multi-BC band");
 
   expect(getField("Band 1 from unit: fps")).toBeVisible();
+});
+
+it("shows the span of each band, with the slowest from 0", async () => {
+  await renderLoadEditor({ load: { bcBands: [{ bc: ".240" }, { bc: ".250" }] } });
+
+  await fillFields({ "Band 1 from": "500", "Band 2 from": "700" });
+
+  expect(screen.getByText("0 to 700 m/s")).toBeVisible();
+  expect(screen.getByText("700 m/s and faster")).toBeVisible();
+});
+
+it("expands a collapsed group that has an error", async () => {
+  await renderLoadEditor();
+  await pressButton("Air when zeroed, 15 °C · 1013.25 hPa");
+  await fillFields({ Humidity: "" });
+  await pressButton("Air when zeroed");
+
+  await pressButton("Save load");
+
+  expect(screen.getByText(/^Enter a humidity/)).toBeVisible();
 });
 
 it("blocks two bands with the same threshold", async () => {
@@ -195,6 +184,19 @@ describe("stability", () => {
 });
 
 describe("powder temperature", () => {
+  it("is hidden for a pellet, and neither blocks saving nor applies", async () => {
+    const { services } = await renderLoadEditor();
+    await fillFields({ "Change per degree": "0.6", "Muzzle velocity": "240" });
+
+    await pressSegment("Pellet");
+    expect(screen.queryByLabelText("Change per degree")).toBeNull();
+    await fillFields({ "Pellet BC": ".021" });
+    await pressButton("Save load");
+
+    const [load] = listStoredRecords(services, "loads");
+    expect([load.projectile, load.powderSensitivity]).toEqual(["pellet", undefined]);
+  });
+
   it("needs the temperature of the measured velocity", async () => {
     await renderLoadEditor();
 

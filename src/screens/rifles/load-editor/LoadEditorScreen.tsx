@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { findLastZero, type TestedCharge } from "../../../analytics";
 import { DeletedRecordScreen, FormTextField, PrimaryAction, Screen } from "../../../components";
@@ -13,20 +15,32 @@ import {
   useSolverDraft,
 } from "../../../hooks";
 import { saveLoad } from "../../../services/storage";
-import type { ScreenProps } from "../../../types";
-import { createLoadForm, createLoadFormSchema, type Load, type Rifle } from "../../../validation";
+import type { ScreenProps, SolverRoutes } from "../../../types";
+import {
+  createLoadForm,
+  createLoadFormSchema,
+  listLoadFormQuestions,
+  type Load,
+  type Rifle,
+} from "../../../validation";
+import { InlineQuestion, QuestionFooter } from "../FormQuestions";
 import { createChargeLoadForm } from "./createChargeLoadForm";
-import { DragSection } from "./DragSection";
-import { PowderSection } from "./PowderSection";
+import { DetailsSection } from "./DetailsSection";
 import { ProjectileSection } from "./ProjectileSection";
-import { StabilitySection } from "./StabilitySection";
 import { TestedChargeCard } from "./TestedChargeCard";
+import { useProjectileSwitch } from "./useProjectileSwitch";
 import { useTestedCharge } from "./useTestedCharge";
+import { ZeroAirSection } from "./ZeroAirSection";
 import { ZeroSection } from "./ZeroSection";
 
-type Props = { rifle: Rifle; load?: Load; testedCharge?: TestedCharge };
+type Props = {
+  rifle: Rifle;
+  load?: Load;
+  testedCharge?: TestedCharge;
+  params: SolverRoutes["LoadEditor"];
+};
 
-const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
+const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const loadId = useRecordId(load?.id);
@@ -42,28 +56,38 @@ const LoadEditor = ({ rifle, load, testedCharge }: Props): ReactElement => {
     saveValues: (database, values) => saveLoad(database, { id: loadId, rifleId: rifle.id }, values),
     onSaved: testedCharge ? () => navigation.replace("LoadDetail", { loadId }) : navigation.goBack,
   });
+  const questions = useWatch({ control: form.control, compute: listLoadFormQuestions });
+  const selectProjectileType = useProjectileSwitch(form, !zero && !testedCharge);
 
   return (
-    <Screen
-      title={t(load ? "rifles.editLoad" : "rifles.addLoad")}
-      helpArticleId="loadEditor"
-      footer={<PrimaryAction label={t("rifles.loadEditor.save")} onPress={submitForm} />}
-    >
-      {testedCharge && <TestedChargeCard {...testedCharge} />}
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t("common.name")}
-        placeholder={t("rifles.loadEditor.namePlaceholder")}
-        hint={t("rifles.loadEditor.nameHint", { rifle: rifle.name })}
-      />
-      {testedCharge && <ZeroSection form={form} testedCharge={testedCharge} />}
-      <ProjectileSection form={form} hasDefaultZero={!zero && !testedCharge} />
-      <DragSection form={form} />
-      <StabilitySection form={form} rifle={rifle} />
-      {!testedCharge && <ZeroSection form={form} />}
-      <PowderSection form={form} />
-    </Screen>
+    <FormProvider {...form}>
+      <Screen
+        title={t(load ? "rifles.editLoad" : "rifles.addLoad")}
+        helpArticleId="loadEditor"
+        footer={
+          <QuestionFooter questions={questions}>
+            <PrimaryAction label={t("rifles.loadEditor.save")} onPress={submitForm} />
+          </QuestionFooter>
+        }
+      >
+        {testedCharge && <TestedChargeCard {...testedCharge} />}
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t("common.name")}
+          placeholder={t("rifles.loadEditor.namePlaceholder")}
+          hint={t("rifles.loadEditor.nameHint", { rifle: rifle.name })}
+        />
+        {testedCharge && <ZeroSection form={form} testedCharge={testedCharge} />}
+        <ProjectileSection form={form} onTypeChange={selectProjectileType} />
+        <InlineQuestion questions={questions} />
+        {!testedCharge && <ZeroSection form={form} />}
+        <View>
+          <DetailsSection form={form} rifle={rifle} isRequested={params.expandsDetails ?? false} />
+          <ZeroAirSection form={form} />
+        </View>
+      </Screen>
+    </FormProvider>
   );
 };
 
@@ -75,5 +99,5 @@ export const LoadEditorScreen = ({ route }: ScreenProps<"LoadEditor">): ReactEle
 
   if (!rifle)
     return <DeletedRecordScreen title={t("rifles.editLoad")} helpArticleId="loadEditor" />;
-  return <LoadEditor rifle={rifle} load={load} testedCharge={testedCharge} />;
+  return <LoadEditor rifle={rifle} load={load} testedCharge={testedCharge} params={route.params} />;
 };

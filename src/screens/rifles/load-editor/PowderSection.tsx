@@ -10,7 +10,7 @@ export const PowderSection = ({ form: { control } }: LoadSectionProps): ReactEle
 
   return (
     <>
-      <SectionHeader title={t("rifles.powder")} detail={t("common.optional")} />
+      <SectionHeader title={t("rifles.powder")} />
       <FieldRow>
         <FormQuantityField
           control={control}

@@ -1,43 +1,27 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FieldRow, FormQuantityField, SectionHeader, SegmentedControl } from "../../../components";
 import {
-  FieldRow,
-  FormQuantityField,
-  SectionHeader,
-  SegmentedControl,
-  Text,
-} from "../../../components";
-import {
-  DEFAULT_ZERO_DISTANCES,
-  PROJECTILE_DIAMETER_RULE,
-  PROJECTILE_LENGTH_RULE,
+  MUZZLE_VELOCITY_RULE,
   PROJECTILE_TYPES,
   PROJECTILE_WEIGHT_RULE,
   type ProjectileType,
 } from "../../../validation";
+import { AdvertisedVelocityNotice } from "../AdvertisedVelocityNotice";
+import { DragFields } from "./DragFields";
 import type { LoadSectionProps } from "./loadSectionProps";
 
-type Props = LoadSectionProps & { hasDefaultZero: boolean };
+type Props = LoadSectionProps & { onTypeChange: (type: ProjectileType) => void };
 
-export const ProjectileSection = ({ form, hasDefaultZero }: Props): ReactElement => {
+export const ProjectileSection = ({ form, onTypeChange }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = form;
-  const projectile = useWatch({ control, name: "projectile" });
-  const [bulletDragModel, setBulletDragModel] = useState(getValues("dragModel"));
-
-  /** A pellet selects G1. Returning to a bullet restores the drag model that its BC belongs to. */
-  const selectProjectile = (type: ProjectileType): void => {
-    if (type === "pellet") setBulletDragModel(getValues("dragModel"));
-    setValue("projectile", type, { shouldDirty: true });
-    setValue("dragModel", type === "pellet" ? "G1" : bulletDragModel, { shouldDirty: true });
-
-    const { text, unit } = getValues("zero.distance");
-    if (hasDefaultZero && text === DEFAULT_ZERO_DISTANCES[projectile]) {
-      setValue("zero.distance", { text: DEFAULT_ZERO_DISTANCES[type], unit });
-    }
-  };
+  const { control } = form;
+  const [projectile, muzzleVelocity, advertisedVelocity] = useWatch({
+    control,
+    name: ["projectile", "muzzleVelocity", "advertisedVelocity"],
+  });
 
   return (
     <>
@@ -49,7 +33,7 @@ export const ProjectileSection = ({ form, hasDefaultZero }: Props): ReactElement
           label: t(`rifles.projectileTypes.${type}`),
         }))}
         value={projectile}
-        onChange={selectProjectile}
+        onChange={onTypeChange}
       />
       <FieldRow>
         <FormQuantityField
@@ -60,20 +44,16 @@ export const ProjectileSection = ({ form, hasDefaultZero }: Props): ReactElement
         />
         <FormQuantityField
           control={control}
-          name="diameter"
-          label={t("rifles.fields.diameter")}
-          rule={PROJECTILE_DIAMETER_RULE}
-        />
-        <FormQuantityField
-          control={control}
-          name="bulletLength"
-          label={t("rifles.fields.length")}
-          rule={PROJECTILE_LENGTH_RULE}
+          name="muzzleVelocity"
+          label={t("rifles.fields.muzzleVelocity")}
+          rule={MUZZLE_VELOCITY_RULE}
         />
       </FieldRow>
-      <Text variant="caption" tone="muted">
-        {t("rifles.loadEditor.dimensionsHint")}
-      </Text>
+      <AdvertisedVelocityNotice
+        muzzleVelocity={muzzleVelocity}
+        advertisedVelocity={advertisedVelocity}
+      />
+      <DragFields form={form} />
     </>
   );
 };

@@ -104,6 +104,21 @@ describe("load", () => {
     ).toBeVisible();
   });
 
+  it("names the load that replaces it in the solver", async () => {
+    await renderRifleDetail();
+    await pressButton(/^175 gr match/);
+    await pressButton("Duplicate");
+    await pressButton("Back");
+    await pressButton(/^175 gr match,/);
+
+    await pressButton("Delete load");
+    await pressButton("Delete");
+
+    expect(
+      screen.getByText("The Solver now uses 175 gr match copy in Match rifle .308."),
+    ).toBeVisible();
+  });
+
   it("is deleted after the confirmation", async () => {
     const { services } = await renderRifleDetail();
     await pressButton(/^175 gr match/);

@@ -19,6 +19,7 @@ import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { NO_VALUE } from "../../../units";
+import { useSelectionChangeToast } from "../useSelectionChangeToast";
 import { RifleLoadList } from "./RifleLoadList";
 
 export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactElement => {
@@ -26,6 +27,7 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
   const navigation = useAppNavigation();
   const runWrite = useWriteOperation();
   const { showToast } = useOverlays();
+  const showSelectionChange = useSelectionChangeToast();
   const rifle = useRecord("rifles", route.params.rifleId);
   const headerProps = {
     title: t("rifles.rifleDetail.title"),
@@ -88,6 +90,7 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         id={rifle.id}
         label={t("rifles.rifleDetail.delete")}
         question={t("rifles.rifleDetail.deleteQuestion")}
+        onDeleted={showSelectionChange}
         describeScope={({ loads, zeros, loadTests }) =>
           t("rifles.rifleDetail.deleteMessage", {
             deletion: describeDeletion(rifle.name, {

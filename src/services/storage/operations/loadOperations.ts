@@ -1,6 +1,7 @@
 import { findLastZero, listZeros } from "../../../analytics";
 import { type Load, type LoadValues, type Zero, zeroValuesSchema } from "../../../validation";
 import { type Database, defineTransaction } from "../database";
+import { getSelectedZero, selectLoad } from "../loadSelection";
 import { saveRecord, saveRecords } from "../saveRecords";
 
 /** Parsing orders the keys, so that equal values serialise to equal text. */
@@ -28,23 +29,29 @@ export const saveZero = (database: Database, load: Load, values: LoadValues["zer
   const replacedZeros = earlierZeros
     .filter((earlierZero) => earlierZero.isLast)
     .map((earlierZero) => ({ ...earlierZero, isLast: false }));
+  const selectedZero = getSelectedZero(database);
   saveRecords(database, "zeros", [zero, ...replacedZeros]);
+
+  // The same load stays selected, also where only having the newest zero had selected it.
+  if (!selectedZero) return;
+  database.updatePreferences({
+    lastZeroId: selectedZero.loadId === load.id ? zero.id : selectedZero.id,
+  });
 };
 
-export const selectLoad = (database: Database, loadId: string): void =>
-  database.updatePreferences({
-    lastZeroId: findLastZero(database.getRecords("zeros").values(), loadId)?.id,
-  });
-
-/** Saves a load with its zero and selects it. */
+/** Saves a load with its zero. It selects a new load, and one whose zero replaces the unreadable selected zero. */
 export const saveLoad = defineTransaction(
   (database, identity: Pick<Load, "id" | "rifleId">, { zero, ...loadValues }: LoadValues): void => {
-    const { velocityTruing, bcTruing, tableSettings } =
-      database.getRecords("loads").get(identity.id) ?? {};
+    const storedLoad = database.getRecords("loads").get(identity.id);
+    const isZeroRepair =
+      !getSelectedZero(database) &&
+      !findLastZero(database.getRecords("zeros").values(), identity.id);
+
+    const { velocityTruing, bcTruing, tableSettings } = storedLoad ?? {};
     const load = { velocityTruing, bcTruing, tableSettings, ...loadValues, ...identity };
     saveRecord(database, "loads", load);
     saveZero(database, load, zero);
-    selectLoad(database, load.id);
+    if (!storedLoad || isZeroRepair) selectLoad(database, load.id);
   },
 );
 
