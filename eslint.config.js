@@ -12,6 +12,7 @@ const LAYERS = [
   ["src/components"],
   ["src/hooks"],
   ["src/services/backup", "src/services/reports", "src/services/chronograph"],
+  ["src/services/tables"],
   ["src/services/storage"],
   ["src/services/device"],
   ["src/charts"],
