@@ -11,7 +11,14 @@ export type Option<Value extends string> = { value: Value; label: string };
 /** `strong` keeps the case of a label, which a unit symbol needs. */
 type LabelVariant = "heading" | "strong";
 
+/** `tinted` is for a control that could be taken for the screen's filled button. */
+const SELECTION_STYLES = {
+  filled: { tone: "background", containerClass: "bg-accent active:bg-accent/70" },
+  tinted: { tone: "accent", containerClass: "border-2 border-accent bg-accent/15" },
+} as const;
+
 type SegmentProps = {
+  variant: keyof typeof SELECTION_STYLES;
   label: string;
   accessibilityLabel: string;
   labelVariant: LabelVariant;
@@ -21,6 +28,7 @@ type SegmentProps = {
 };
 
 const Segment = ({
+  variant,
   label,
   accessibilityLabel,
   labelVariant,
@@ -30,6 +38,7 @@ const Segment = ({
 }: SegmentProps): ReactElement => {
   // In a compact layout, equal widths would wrap the longest label.
   const widthClass = useIsCompactLayout() ? "shrink grow px-1" : "flex-1";
+  const { tone, containerClass } = SELECTION_STYLES[variant];
 
   return (
     <Pressable
@@ -38,11 +47,11 @@ const Segment = ({
       aria-checked={isSelected}
       hitSlop={2}
       onPress={() => !isSelected && onSelect()}
-      className={`min-h-11 min-w-11 items-center justify-center ${widthClass} ${hasDivider ? "border-l-2 border-border" : ""} ${isSelected ? "bg-accent active:bg-accent/70" : "active:bg-accent/20"}`}
+      className={`min-h-11 min-w-11 items-center justify-center ${widthClass} ${hasDivider ? "border-l-2 border-border" : ""} ${isSelected ? containerClass : "active:bg-accent/20"}`}
     >
       <Text
         variant={labelVariant}
-        tone={isSelected ? "background" : "muted"}
+        tone={isSelected ? tone : "muted"}
         maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}
         className="text-center"
       >
@@ -58,6 +67,7 @@ type Props<Value extends string> = {
   labelVariant?: LabelVariant;
   value: Value | undefined;
   onChange: (value: Value) => void;
+  variant?: SegmentProps["variant"];
 };
 
 export const SegmentedControl = <Value extends string>({
@@ -66,6 +76,7 @@ export const SegmentedControl = <Value extends string>({
   labelVariant = "heading",
   value,
   onChange,
+  variant = "filled",
 }: Props<Value>): ReactElement => {
   const hasSelection = options.some((option) => option.value === value);
 
@@ -78,6 +89,7 @@ export const SegmentedControl = <Value extends string>({
       {options.map((option, index) => (
         <Segment
           key={option.value}
+          variant={variant}
           label={option.label}
           accessibilityLabel={option.accessibilityLabel ?? option.label}
           labelVariant={labelVariant}

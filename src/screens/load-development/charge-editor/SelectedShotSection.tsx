@@ -29,6 +29,7 @@ export const SelectedShotSection = ({ charge, selectedIndex, onSelect }: Props):
       />
       {charge.shots.length > 1 && (
         <SegmentedControl
+          variant="tinted"
           accessibilityLabel={title}
           options={charge.shots.map((_shot, index) => ({
             value: String(index),
