@@ -2,6 +2,7 @@ import {
   fillFields,
   getField,
   getVisibleByText,
+  openTab,
   pressButton,
   pressButtons,
   pressSegment,
@@ -27,6 +28,7 @@ defineScreenshots("solver tools corrections", SAMPLE, async (page, capture) => {
   await fillFields(page, { Latitude: "95" });
   await capture("solver-tools-corrections-invalid");
   await fillFields(page, { Latitude: "51.3", "Direction of fire": "290" });
+  await scrollToText(page, "Powder temperature");
   await capture("solver-tools-corrections");
   await pressButton(page, "Back");
   await scrollToText(page, "Match rifle");
@@ -62,8 +64,15 @@ defineScreenshots("solver tools truing", SAMPLE, async (page, capture) => {
   await capture("solver-tools-truing");
   await pressButton(page, "Apply to load");
   await capture("solver-tools-truing-confirm");
-  await pressButton(page, "Cancel");
+  await pressButton(page, "Apply");
+  await pressButtons(page, "All", /^Truing/);
+  await fillFields(page, { "Distance shot": "800", "Elevation that hit": "8.0" });
+  await scrollToText(page, "Use measured velocity");
+  await capture("solver-tools-truing-unchanged");
+  await pressButton(page, "Back");
   await selectLoad(page, /^Stalking/);
+  await pressButtons(page, "All", /^Truing/);
+  await fillFields(page, { "Distance shot": "800", "Elevation that hit": "28" });
   await pressSegment(page, "BC");
   await capture("solver-tools-truing-bands");
 });
@@ -103,6 +112,24 @@ defineScreenshots("solver tools range card", SAMPLE, async (page, capture) => {
   await pressSegment(page, "cm");
   await fillFields(page, { Step: "10", "Out to": "2000" });
   await capture("solver-tools-card-widened");
-  await fillFields(page, { "Out to": "5" });
-  await capture("solver-tools-card-empty");
+});
+
+defineScreenshots("solver tools with spin drift", SAMPLE, async (page, capture) => {
+  await pressButtons(page, "All", /^Corrections/);
+  await page.getByRole("switch", { name: "Spin drift" }).click();
+  await page.getByRole("switch", { name: "Crosswind jump" }).click();
+  await pressButton(page, "Back");
+  await pressButtons(page, "All", /^Range card/);
+  await capture("solver-tools-card-sides");
+  await fillFields(page, { Step: "10" });
+  await pressButton(page, "Back");
+  await pressButton(page, "Table");
+  await capture("solver-tools-table-at-target");
+  await fillFields(page, { Step: "100", "Out to": "250" });
+  await capture("solver-tools-table-short");
+  await openTab(page, "Tools");
+  await pressButton(page, /^Wind Effect/);
+  await fillFields(page, { "Speed from": "0", "Up to": "20" });
+  await scrollToText(page, "500");
+  await capture("solver-tools-wind-sides");
 });

@@ -7,6 +7,7 @@ export * from "./findFlightLimits";
 export * from "./findTruingScale";
 export * from "./integrateFlight";
 export * from "./listDistances";
+export * from "./listSeasonalAtmospheres";
 export * from "./pointBlankRange";
 export * from "./sampleFlight";
 export * from "./solveTrajectory";

@@ -39,30 +39,38 @@ export const findPointBlankRange = (
 };
 
 export type OptimalZero = {
-  /** Relative to the bore angle of the given path. */
+  /** Relative to the bore angle of the given paths. */
   elevationChangeMil: number;
-  /** Where the rotated path descends through the line of sight. */
+  /** Where the rotated `zeroPath` descends through the line of sight. */
   zeroDistanceM: number;
+  /** The interval that every given path shares. */
   range: PointBlankRange;
-  path: PathPoint[];
 };
 
-/** Keeps the apex inside the zone, although it can lie between two samples. */
-const APEX_MARGIN_MM = 0.1;
+/** The rest of the radius is a margin for the error of zeroing and of the muzzle velocity. */
+const APEX_RADIUS_FRACTION = 0.9;
 
-/** The zero with the longest point-blank range: its apex touches the top of the zone. */
+/**
+ * The zero with the longest point-blank range whose apex stays inside the zone on every path.
+ * `zeroPath` is in the air of the zero; `otherPaths` have the same bore angle in other air.
+ */
 export const findOptimalZero = (
-  currentPath: readonly PathPoint[],
+  zeroPath: readonly PathPoint[],
+  otherPaths: readonly (readonly PathPoint[])[],
   radiusMm: number,
 ): OptimalZero | undefined => {
-  const apexMm = radiusMm - APEX_MARGIN_MM;
+  const paths = [zeroPath, ...otherPaths];
+  const apexMm = radiusMm * APEX_RADIUS_FRACTION;
   const elevationChangeMil =
-    min(currentPath, (point) => (apexMm - point.totalPathMm) / point.distanceM) ?? 0;
-  const path = rotatePath(currentPath, elevationChangeMil);
+    min(paths.flat(), (point) => (apexMm - point.totalPathMm) / point.distanceM) ?? 0;
 
-  const zeroDistanceM = findDescentDistanceM(path, 0);
-  const range = findPointBlankRange(path, radiusMm);
-  return range && zeroDistanceM !== undefined
-    ? { elevationChangeMil, zeroDistanceM, range, path }
-    : undefined;
+  const zeroDistanceM = findDescentDistanceM(rotatePath(zeroPath, elevationChangeMil), 0);
+  const ranges = paths.flatMap(
+    (path) => findPointBlankRange(rotatePath(path, elevationChangeMil), radiusMm) ?? [],
+  );
+  if (zeroDistanceM === undefined || ranges.length < paths.length) return undefined;
+
+  const nearM = Math.max(...ranges.map((range) => range.nearM));
+  const farM = Math.min(...ranges.map((range) => range.farM));
+  return { elevationChangeMil, zeroDistanceM, range: { nearM, farM, endsAboveZone: false } };
 };

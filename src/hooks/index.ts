@@ -24,5 +24,6 @@ export * from "./useSolverDraft";
 export * from "./useSolverSetup";
 export * from "./useSolverToolsPreferences";
 export * from "./useTableRangeFields";
+export * from "./useTableSettings";
 export * from "./useTargetRow";
 export * from "./useWriteOperation";

@@ -1,17 +1,17 @@
 import { useState } from "react";
 
-import type { NumberRange } from "../units";
+import { convertQuantity, type NumberRange } from "../units";
 import type { DistanceUnit } from "../units/unitSystem";
 import {
   DISTANCE_RULE,
-  extendTableRange,
-  parseTableRange,
-  TABLE_STEP_RULES,
+  type FieldResult,
+  getTableStepRule,
+  parseIntegerField,
+  parseQuantityField,
   type TableRange,
 } from "../validation";
-import { usePreference } from "./useDatabase";
 import type { SolverSetup } from "./useSolverSetup";
-import { useWriteOperation } from "./useWriteOperation";
+import { useTableSettings } from "./useTableSettings";
 
 /** Props for a `NumberField`. */
 type RangeField = {
@@ -23,43 +23,38 @@ type RangeField = {
 };
 
 type TableRangeFields = {
+  /** Absent while a field is invalid. */
   tableRange?: TableRange;
   stepField: RangeField;
   maximumField: RangeField;
 };
 
-/** The step and maximum distance of a table. A valid pair is stored for the projectile type. */
-export const useTableRangeFields = ({ profile, input }: SolverSetup): TableRangeFields => {
-  const { projectile } = profile.load;
-  const { unit } = input.distance;
-  const tableRanges = usePreference("tableRanges");
-  const runWrite = useWriteOperation();
-  const [texts, setTexts] = useState(() => {
-    const { step, maximum } = extendTableRange(tableRanges[projectile], input.distance);
-    return { step: String(step), maximum: String(maximum) };
-  });
+/** The step and maximum distance of a table. Each valid value is stored with the load. */
+export const useTableRangeFields = (setup: SolverSetup): TableRangeFields => {
+  const { unit } = setup.input.distance;
+  const stepRule = getTableStepRule(setup.profile.load);
+  const { tableRange, updateSettings } = useTableSettings(setup);
+  const [editedTexts, setEditedTexts] = useState<Partial<Record<keyof TableRange, string>>>({});
 
-  const updateTexts = (newTexts: typeof texts): void => {
-    setTexts(newTexts);
-    const newRange = parseTableRange(newTexts, projectile, unit).tableRange;
-    if (!newRange) return;
-    runWrite((database) =>
-      database.updatePreferences({ tableRanges: { ...tableRanges, [projectile]: newRange } }),
-    );
+  const parseField = (name: keyof TableRange, text: string): FieldResult<number> => {
+    if (name === "step") return parseIntegerField(text, stepRule);
+
+    const { value, error } = parseQuantityField({ text, unit }, DISTANCE_RULE);
+    return error === undefined ? { value: convertQuantity(value, unit) } : { error };
   };
 
-  const { tableRange, errors } = parseTableRange(texts, projectile, unit);
-  const createField = (name: keyof TableRange, rule: NumberRange): RangeField => ({
-    rule,
-    unit,
-    value: texts[name],
-    error: errors[name],
-    onChange: (text) => updateTexts({ ...texts, [name]: text }),
-  });
-
-  return {
-    tableRange,
-    stepField: createField("step", TABLE_STEP_RULES[projectile]),
-    maximumField: createField("maximum", DISTANCE_RULE),
+  const createField = (name: keyof TableRange, rule: NumberRange): RangeField => {
+    const text = editedTexts[name] ?? String(tableRange[name]);
+    const updateText = (newText: string): void => {
+      setEditedTexts({ ...editedTexts, [name]: newText });
+      const { value } = parseField(name, newText);
+      if (value !== undefined) updateSettings({ [name]: value });
+    };
+    return { rule, unit, value: text, error: parseField(name, text).error, onChange: updateText };
   };
+
+  const stepField = createField("step", stepRule);
+  const maximumField = createField("maximum", DISTANCE_RULE);
+  const isValid = stepField.error === undefined && maximumField.error === undefined;
+  return { tableRange: isValid ? tableRange : undefined, stepField, maximumField };
 };

@@ -7,7 +7,7 @@ import type { Reticle } from "../../validation";
 /** Half of the drawn field of view at 1×: the central part of a typical scope's field. */
 const APPARENT_RADIUS_MIL = 120;
 
-export type ReticleScale = {
+type ReticleScale = {
   /** The true angle of a mark over its nominal angle. */
   subtensionRatio: number;
   /** The true angle of one reticle unit. */
@@ -15,6 +15,19 @@ export type ReticleScale = {
   /** Reticle units from the centre to the edge of the view. */
   visibleRadius: number;
 };
+
+/**
+ * A second focal plane scope starts at the power where its marks are true. `defaultMagnification`
+ * serves the others, whose hold does not depend on it.
+ */
+export const selectMagnification = (
+  { magnification, focalPlane, calibratedMagnification }: Reticle,
+  defaultMagnification: number,
+): number =>
+  magnification ??
+  (focalPlane === "second" && calibratedMagnification
+    ? Number(calibratedMagnification)
+    : defaultMagnification);
 
 /** `undefined` for a second focal plane reticle without a calibrated magnification. */
 export const calculateReticleScale = (

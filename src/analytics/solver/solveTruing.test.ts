@@ -10,7 +10,10 @@ const createInput = (load) =>
 const solveAgainst = (values, trueValues, parameter, distanceM) => {
   const load = { ...values, id: "load-1", rifleId: "rifle-1" };
   const elevationMil = solveElevationMil(createInput({ ...load, ...trueValues }), distanceM);
-  return solveTruing(load, createInput(load), parameter, { distanceM, elevationMil });
+  return solveTruing({ rifle: MATCH_RIFLE, load }, createInput(load), parameter, {
+    distanceM,
+    elevationMil,
+  });
 };
 
 it("keeps the unit of the muzzle velocity", () => {

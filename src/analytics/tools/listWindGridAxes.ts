@@ -1,15 +1,12 @@
 import { range, sort } from "d3-array";
 
-import { MAXIMUM_DISTANCE_M } from "../../ballistics";
-import { convertValue, formatTrimmedDecimal, type Quantity } from "../../units";
+import { formatTrimmedDecimal, type Quantity } from "../../units";
 import type { DistanceUnit } from "../../units/unitSystem";
 import type { ProjectileType, WindSpeed, WindSpeedRange } from "../../validation";
+import { listTableDistances, selectDefaultTableRange } from "../solver";
 
 const COLUMN_COUNT = 5;
-const STEP_COUNT = 10;
-const PELLET_STEP = 10;
-const SHORTER_BULLET_STEPS = [25, 50, 100, 150];
-const LONGEST_BULLET_STEP = MAXIMUM_DISTANCE_M / STEP_COUNT;
+const MAXIMUM_STEP_COUNT = 15;
 
 /** Evenly spaced, ascending and distinct. Each is rounded, so a column is solved as labelled. */
 export const listWindGridSpeeds = ({ start, end, unit }: WindSpeedRange): WindSpeed[] => {
@@ -20,23 +17,16 @@ export const listWindGridSpeeds = ({ start, end, unit }: WindSpeedRange): WindSp
   return sort(new Set(texts), (text) => Number(text)).map((text) => ({ text, unit }));
 };
 
-/** The shortest step whose grid covers the flight above Mach 1.2. */
-const selectBulletStep = (unit: DistanceUnit, transonicDistanceM: number = Infinity): number =>
-  SHORTER_BULLET_STEPS.find(
-    (step) => convertValue(step * STEP_COUNT, unit, "m") >= transonicDistanceM,
-  ) ?? LONGEST_BULLET_STEP;
-
-/** Ten round distances in the unit of `target`, and `target` itself if it is within them. */
+/** Round distances over the load's default table range, and the target distance, in its unit. */
 export const listWindGridDistances = (
   projectile: ProjectileType,
   transonicDistanceM: number | undefined,
-  target: Quantity<DistanceUnit>,
+  { text, unit }: Quantity<DistanceUnit>,
 ): Quantity<DistanceUnit>[] => {
-  const { unit } = target;
-  const step = projectile === "pellet" ? PELLET_STEP : selectBulletStep(unit, transonicDistanceM);
-  const roundDistances = range(1, STEP_COUNT + 1).map((index) => index * step);
+  const { step, maximum } = selectDefaultTableRange(projectile, unit, transonicDistanceM);
+  const rowStep = maximum / step > MAXIMUM_STEP_COUNT ? 2 * step : step;
 
-  return sort(new Set([...roundDistances, Number(target.text)]))
-    .filter((distance) => distance <= step * STEP_COUNT)
+  return listTableDistances({ step: rowStep, maximum }, [Number(text)])
+    .slice(1)
     .map((distance) => ({ text: String(distance), unit }));
 };

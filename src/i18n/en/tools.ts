@@ -51,7 +51,7 @@ export const tools = {
   wind: {
     title: "Wind Effect",
     summary: "How far the wind moves the shot, by range and speed.",
-    preview: "{{unit}} of drift at {{distance}}, wind from {{direction}}",
+    preview: "{{unit}} to hold at {{distance}}, wind from {{direction}}",
     bounds: { start: "Speed from", end: "Up to" },
     from: "From {{direction}}",
     driftDirections: {
@@ -62,8 +62,12 @@ export const tools = {
     crosswindShare: "{{percent}}% crosswind",
     noDrift: "A pure head or tail wind gives no drift. Tap a cell to see its effect on height.",
     hint: "Tap a cell to see that impact.",
-    directedHint:
-      "L and R show where the shot lands, with the solver's other corrections included. Tap a cell to see that impact.",
+    legends: {
+      left: "Dial or hold RIGHT by:",
+      right: "Dial or hold LEFT by:",
+      directed: "Dial or hold L or R, with your corrections included:",
+    },
+    cellUnits: { left: "{{unit}} left, hold right", right: "{{unit}} right, hold left" },
     outOfReach: "This load can't reach {{distance}} in all of these winds.",
     impact: "Impact",
     aim: "Aim",

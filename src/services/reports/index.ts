@@ -16,3 +16,4 @@ export * from "./solver/describeCorrections";
 export * from "./solver/describeLoad";
 export * from "./solver/describeSolverInput";
 export * from "./solver/dropTableFormat";
+export * from "./solver/formatVelocityInUse";

@@ -10,6 +10,7 @@ import {
 } from "../../../test/factories/backup";
 import { failWritesAfter, observeWrites } from "../../../test/factories/database";
 import { createSession } from "../../../test/factories/log";
+import { setTruedBcs } from "../../analytics";
 import { COLLECTION_NAMES } from "./collections";
 import { Database } from "./database";
 import { deleteAllData } from "./deleteAllData";
@@ -20,6 +21,7 @@ import { duplicateLoad, saveLoad } from "./operations/loadOperations";
 import { correctTestDetails, saveCharge } from "./operations/loadTestOperations";
 import { saveShootingSession } from "./operations/logOperations";
 import { duplicateRifle } from "./operations/rifleOperations";
+import { saveTruedLoad } from "./operations/truingOperations";
 import { updateSnapshot } from "./snapshot/updateSnapshot";
 
 const listRecords = (database, collection) => [...database.getRecords(collection).values()];
@@ -33,6 +35,8 @@ const OPERATIONS = {
     const zero = { ...MATCH_LOAD.zero, distance: { text: "200", unit: "m" } };
     saveLoad(database, { id, rifleId }, { ...MATCH_LOAD, bc: "0.300", zero });
   },
+  "true a BC": (database) =>
+    saveTruedLoad(database, setTruedBcs(database.getRecords("loads").get("match-load"), ["0.240"])),
   "duplicate a load": (database, pickRecord) => duplicateLoad(database, pickRecord("loads"), {}),
   "duplicate a rifle": (database, pickRecord) => duplicateRifle(database, pickRecord("rifles")),
   "save a charge": (database) => saveCharge(database, { testId: "recording-ocw", index: 2 }),

@@ -1,63 +1,40 @@
 import { z } from "zod";
 
-import { convertQuantity, type Quantity } from "../../units";
-import type { DistanceUnit } from "../../units/unitSystem";
-import {
-  createIntegerSchema,
-  getRoundedRangeInUnit,
-  type NumberRule,
-  parseIntegerField,
-  parseQuantityField,
-} from "../fields";
-import { DISTANCE_RULE } from "../solver";
-import type { ProjectileType } from "./load";
-
-export const TABLE_STEP_RULES: Record<ProjectileType, NumberRule> = {
-  bullet: { subjectKey: "solver.subjects.step", minimum: 10, maximum: 100 },
-  pellet: { subjectKey: "solver.subjects.step", minimum: 1, maximum: 100 },
-};
+import { convertQuantity } from "../../units";
+import type { NumberRule } from "../fields";
+import type { Load, ProjectileType } from "./load";
 
 /** Both numbers are in the unit of the solver's distance. */
-export type TableRange = { step: number; maximum: number };
+const tableRangeSchema = z.object({ step: z.int().positive(), maximum: z.number().positive() });
 
-const createTableRangeSchema = (stepRule: NumberRule): z.ZodType<TableRange, TableRange> =>
-  z.object({ step: createIntegerSchema(stepRule), maximum: z.number().positive() });
+export type TableRange = z.infer<typeof tableRangeSchema>;
 
+const VERSION_1_DEFAULTS: Record<ProjectileType, TableRange> = {
+  bullet: { step: 100, maximum: 1000 },
+  pellet: { step: 5, maximum: 100 },
+};
+
+/** Schema version 1 stored one range for each projectile type. Nothing writes these now. */
 export const tableRangesSchema = z.object({
-  bullet: createTableRangeSchema(TABLE_STEP_RULES.bullet).default({ step: 100, maximum: 1000 }),
-  pellet: createTableRangeSchema(TABLE_STEP_RULES.pellet).default({ step: 5, maximum: 100 }),
+  bullet: tableRangeSchema.default(VERSION_1_DEFAULTS.bullet),
+  pellet: tableRangeSchema.default(VERSION_1_DEFAULTS.pellet),
 });
 
-/** Extends `range` to the first step at or past the target, within the solver's distance limit. */
-export const extendTableRange = (
-  { step, maximum }: TableRange,
-  target: Quantity<DistanceUnit>,
-): TableRange => ({
-  step,
-  maximum: Math.min(
-    Math.max(maximum, Math.ceil(Number(target.text) / step) * step),
-    getRoundedRangeInUnit(DISTANCE_RULE, target.unit).maximum,
-  ),
-});
-
-type ParsedTableRange = {
-  tableRange?: TableRange;
-  errors: Partial<Record<keyof TableRange, string>>;
-};
-
-export const parseTableRange = (
-  texts: Record<keyof TableRange, string>,
+/** The range that the user chose for `projectile` in schema version 1, if any. */
+export const findVersion1TableRange = (
+  tableRanges: z.infer<typeof tableRangesSchema>,
   projectile: ProjectileType,
-  unit: DistanceUnit,
-): ParsedTableRange => {
-  const step = parseIntegerField(texts.step, TABLE_STEP_RULES[projectile]);
-  const maximum = parseQuantityField({ text: texts.maximum, unit }, DISTANCE_RULE);
-
-  if (step.error !== undefined || maximum.error !== undefined) {
-    return { errors: { step: step.error, maximum: maximum.error } };
-  }
-  return {
-    tableRange: { step: step.value, maximum: convertQuantity(maximum.value, unit) },
-    errors: {},
-  };
+): TableRange | undefined => {
+  const range = tableRanges[projectile];
+  const { step, maximum } = VERSION_1_DEFAULTS[projectile];
+  return range.step === step && range.maximum === maximum ? undefined : range;
 };
+
+/** Below it are pellets, .22 rimfire and subsonic loads, whose drop changes within a few metres. */
+const FINE_STEP_VELOCITY_MPS = 600;
+
+export const getTableStepRule = ({ muzzleVelocity }: Load): NumberRule => ({
+  subjectKey: "solver.subjects.step",
+  minimum: convertQuantity(muzzleVelocity, "m/s") < FINE_STEP_VELOCITY_MPS ? 1 : 10,
+  maximum: 100,
+});

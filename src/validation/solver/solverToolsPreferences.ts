@@ -7,6 +7,7 @@ import { huntingLimitsSchema } from "./huntingLimits";
 
 export const solverToolsPreferencesSchema = z.object({
   corrections: correctionSettingsSchema.prefault({}),
+  /** The initial power of a first focal plane scope. In schema version 1, that of every scope. */
   magnification: z
     .number()
     .min(MAGNIFICATION_RULE.minimum)

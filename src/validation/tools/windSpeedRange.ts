@@ -13,6 +13,8 @@ export const windSpeedRangeSchema = z.object({
   start: z.string(),
   end: z.string(),
   unit: z.enum(WIND_SPEED_RULE.units),
+  /** The wind unit setting when the range was stored. Absent means that of the unit system. */
+  settingUnit: z.enum(WIND_SPEED_RULE.units).optional(),
 });
 
 export type WindSpeedRange = z.infer<typeof windSpeedRangeSchema>;

@@ -41,7 +41,7 @@ export const solverArticles = {
       },
       {
         heading: "Step and length",
-        body: "The step is 10 to 100 for a bullet and 1 to 100 for a pellet, in the unit of the solver's distance. Out to sets the last row, up to 2000 m or as far as the load flies. Both are remembered, separately for bullets and pellets.",
+        body: "The step is 10 to 100 in the unit of the solver's distance, and goes down to 1 for pellets, .22 rimfire and other slow loads. Out to sets the last row, up to 2000 m or as far as the load flies. Each load starts with a range that suits it, and remembers your step, range and unit. The chart and the range card use them too.",
       },
       {
         heading: "Transonic",
@@ -63,7 +63,7 @@ export const solverArticles = {
       },
       {
         heading: "The cursor",
-        body: "Tap or drag across either chart to read the path and drift at any range. The shaded part is slower than Mach 1.2.",
+        body: "Tap or drag across either chart to read the path and drift at any range. The shaded part is slower than Mach 1.2. The charts end where the drop table does.",
       },
     ],
   },

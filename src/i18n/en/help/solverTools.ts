@@ -36,6 +36,10 @@ export const solverToolsArticles = {
         body: "Shots go right in the northern hemisphere and left in the southern. They go high when you fire east and low when you fire west. The nearest degree of latitude is plenty. Change the direction of fire when you change targets.",
       },
       {
+        heading: "Powder temperature",
+        body: "Warm powder gives a higher muzzle velocity. This one belongs to the load: tap its row, and enter the change per degree and the temperature at which you measured the velocity.",
+      },
+      {
         heading: "Where they apply",
         body: "A switch applies to every load and every screen. If a load lacks an input, that correction is left out and the solver says so.",
       },
@@ -59,7 +63,11 @@ export const solverToolsArticles = {
       },
       {
         heading: "Applying",
-        body: "Nothing changes until you press Apply to load and confirm. The zero keeps its distance and height.",
+        body: "Nothing changes until you press Apply to load and confirm. The zero keeps its distance and height. A hit within half a click of the solver's figure needs no change.",
+      },
+      {
+        heading: "Going back",
+        body: "The load keeps the value you measured beside the trued one, here and on its own page, and one tap brings it back. If you enter a new velocity or BC in the load, that becomes the measured value.",
       },
     ],
   },
@@ -69,11 +77,11 @@ export const solverToolsArticles = {
     sections: [
       {
         heading: "Reading it",
-        body: "The ring is the hold for the solver's distance and wind. The bold figure beside a mark is the range at which the shot lands on that mark. The drawing is a plain hash reticle, so go by the numbers, not by the look of yours.",
+        body: "The ring is the hold for the solver's distance and wind. The range dial changes that distance. The bold figure beside a mark is the range at which the shot lands on that mark. The drawing is a plain hash reticle, so go by the numbers, not by the look of yours.",
       },
       {
         heading: "First or second focal plane",
-        body: "Tap the card at the top to describe this rifle's reticle. If it grows as you zoom in, it is in the first focal plane (FFP) and its marks are always true. If it stays the same size, it is in the second (SFP) and true at one magnification. At half that power each mark covers twice as much, and the hold shown allows for it.",
+        body: "Tap Your reticle to describe this rifle's reticle. If it grows as you zoom in, it is in the first focal plane (FFP) and its marks are always true. If it stays the same size, it is in the second (SFP) and true at one magnification. At half that power each mark covers twice as much, and the hold shown allows for it. Each rifle remembers its own power, which starts where the marks are true.",
       },
       {
         heading: "Check the power ring",
@@ -91,11 +99,11 @@ export const solverToolsArticles = {
       },
       {
         heading: "Point-blank range",
-        body: "Between these two distances the shot stays inside the zone when you aim at its centre. If your zero is so long that the shot rises above the zone, the range ends there.",
+        body: "Between these two distances the shot stays inside the zone when you aim at its centre. If your zero is so long that the shot rises above the zone, the range ends there. The limit at the top is for your own zero: that range or your minimum energy, whichever ends first.",
       },
       {
         heading: "The longest zero",
-        body: "This zero lets the shot just touch the top of the zone, which gives the maximum point-blank range (MPBR). Zero at the distance shown, or set the group at the height shown at your usual distance. Then enter the new zero in the load.",
+        body: "This zero takes the shot close to the top of the zone, for the maximum point-blank range (MPBR). It leaves a margin, so its range holds in air 20 °C (36 °F) warmer or colder than the solver's, and in high or low pressure. Zero at the distance shown, or set the group at the height shown at your usual distance. Then enter the new zero in the load.",
       },
       {
         heading: "Leave a margin",
@@ -109,11 +117,11 @@ export const solverToolsArticles = {
     sections: [
       {
         heading: "What is on it",
-        body: "The load, the solver's conditions and the drop table, with any corrections you have switched on. Set the solver to the air you expect before you export. Some call this a DOPE card.",
+        body: "The load, its zero, the solver's air and the drop table. Drop is for no wind, so the card serves in any. Notes under the table say what each column holds. Set the solver to the air you expect before you export. Some call this a DOPE card.",
       },
       {
         heading: "Wind columns",
-        body: "Windage is for the wind set in the solver. The three wind columns are the drift alone in a full-value wind, from 3 or 9 o'clock. Hold into the wind, and use half for a wind from 1, 5, 7 or 11 o'clock.",
+        body: "The wind columns are for a full-value wind, from 3 or 9 o'clock. Hold into the wind, and use the column for half the speed if it blows from 1, 5, 7 or 11 o'clock. With spin drift or Coriolis on, the two sides differ, so each has its own columns with L or R to dial. With crosswind jump on, a note gives the elevation to add for each side.",
       },
       {
         heading: "Size",

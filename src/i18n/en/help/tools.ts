@@ -51,11 +51,11 @@ export const toolsArticles = {
     sections: [
       {
         heading: "Setting the wind",
-        body: "Enter the lightest and strongest wind you expect. Tap the underlined unit for m/s, mph or km/h. The speeds are remembered. Tap the clock to set where the wind comes from, with the target at 12 o'clock. None of this changes the solver.",
+        body: "Enter the lightest and strongest wind you expect. Tap the underlined unit for m/s, mph or km/h. They start in the wind unit from Settings, and are remembered. Tap the clock to set where the wind comes from, with the target at 12 o'clock. None of this changes the solver.",
       },
       {
         heading: "Reading the grid",
-        body: "Each cell is how far the impact moves, and stronger shading means more drift. Dial or hold the same amount the opposite way. The figures match the solver's windage, so they include any extra corrections you have turned on there.",
+        body: "Each cell is what to dial or hold into the wind, and stronger shading means more. L and R always name that correction, never where the shot lands. The figures match the solver's windage, so they include any extra corrections you have turned on there.",
       },
       {
         heading: "One impact",

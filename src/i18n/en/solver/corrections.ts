@@ -1,6 +1,6 @@
 export const corrections = {
   title: "Corrections",
-  summary: "Spin drift, crosswind jump, Coriolis",
+  summary: "Spin drift, jump, Coriolis, powder temperature",
   inSentence: { spinDrift: "spin drift", crosswindJump: "crosswind jump", coriolis: "Coriolis" },
   included: "Includes {{corrections}}.",
   omitted: "Switched on but left out: {{corrections}}. See Corrections.",
@@ -9,6 +9,12 @@ export const corrections = {
   spin: "Bullet spin",
   earth: "Earth's rotation",
   twist: "{{direction}}, 1:{{twist}}",
+  powder: {
+    section: "Muzzle velocity",
+    title: "Powder temperature",
+    enabled: "On for this load: {{velocity}} at {{temperature}}.",
+    disabled: "Off for this load. Enter its change per degree and the velocity follows the air.",
+  },
   descriptions: {
     spinDrift: "A slow drift the way the barrel twists.",
     crosswindJump: "A crosswind throws the shot high or low.",

@@ -104,6 +104,7 @@ export const solver = {
     maximum: "Out to",
     velocity: "Vel.",
     invalidRange: { title: "No table yet", message: "Correct the field above and it comes back." },
+    targetPastRange: "The target at {{distance}} is past the end of the drop table.",
     markers: {
       transonic: "Transonic from {{distance}}",
       subsonic: "Subsonic from {{distance}}",

@@ -1,7 +1,22 @@
 export const rangeCard = {
   title: "Range card",
   summary: "A pocket PDF of the drop table",
-  windNote: "Wind columns: full-value drift in {{unit}}. Hold into the wind.",
+  windSides: {
+    either: "Wind from either side, {{unit}}",
+    left: "From left, {{unit}}",
+    calm: "Calm",
+    right: "From right, {{unit}}",
+  },
+  previewTitles: { left: "Wind from the left", right: "Wind from the right" },
+  notes: {
+    drop: "Drop: what to dial in no wind.",
+    dropWithCoriolis: "Drop: what to dial in no wind, with Coriolis.",
+    drift: "Wind columns: full-value drift in {{unit}}. Hold into the wind.",
+    windage: "Wind columns: {{unit}} to dial L or R in a full-value wind, with {{corrections}}.",
+    jump: "Jump is not in Drop: per {{speed}}, add {{fromLeft}} {{unit}} from the left, {{fromRight}} from the right.",
+    coriolis: "Coriolis: latitude {{latitudeDeg}}°, firing towards {{azimuthDeg}}°.",
+    velocity: "Velocity in use: {{velocity}} at {{temperature}}.",
+  },
   pageSizes: {
     A6: "One A6 page, with windage, velocity and energy too.",
     A5: "One A5 page that folds in two, with windage, velocity and energy too.",
@@ -13,6 +28,6 @@ export const rangeCard = {
   export: "Export PDF",
   empty: {
     title: "No rows",
-    message: "The first step is past the end of the table. Use a smaller step or a longer table.",
+    message: "This load doesn't reach the first step. Use a smaller one.",
   },
 } as const;

@@ -9,6 +9,7 @@ export const reticle = {
   outsideView: "The hold is outside the view. Lower the magnification, or dial instead.",
   magnification: "Magnification",
   power: "{{magnification}}×",
+  atPower: "Power",
   powerUnit: "× power",
   zoomOut: "Lower the magnification",
   zoomIn: "Raise the magnification",
@@ -22,6 +23,6 @@ export const reticle = {
   noCalibration: {
     title: "Where are the marks true?",
     message:
-      "A second focal plane reticle is true at one magnification. Tap the card above and enter it to see the hold.",
+      "A second focal plane reticle is true at one magnification. Tap Your reticle above and enter it to see the hold.",
   },
 } as const;

@@ -4,7 +4,6 @@ export const truing = {
   distance: "Distance shot",
   elevation: "Elevation that hit",
   elevationHint: "Solver: {{elevation}} {{unit}}",
-  conditions: "Shot in the solver's conditions: {{conditions}}.",
   parameter: "Solve for",
   parameters: { velocity: "Velocity", bc: "BC" },
   inSentence: { velocity: "muzzle velocity", bc: "BC" },
@@ -12,16 +11,24 @@ export const truing = {
   after: "After",
   change: "Change",
   clickWorth: "One click here is worth {{percent}} of {{parameter}}.",
-  unchanged: "The solver already agrees with that hit.",
+  unchanged: {
+    title: "Nothing to change",
+    message: "The solver already agrees with that hit.",
+  },
   apply: "Apply to load",
   applyQuestion: "Change this load?",
   applyMessage:
     "The {{parameter}} of {{load}} changes from {{before}} to {{after}}. Its zero stays where it is.",
   confirm: "Apply",
   applied: "Load trued. The solver now uses {{after}}.",
+  measured: { velocity: "Measured velocity", bc: "BC as entered" },
+  trued: "Trued, in use",
+  revert: { velocity: "Use measured velocity", bc: "Use BC as entered" },
+  reverted: "Truing removed. This load uses {{value}} again.",
   empty: {
     title: "Enter what hit",
-    message: "Shoot a group at long range, then enter the total elevation that centred it.",
+    message:
+      "Shoot a group at long range, set the solver to the conditions you shot in, then enter the total elevation that centred it.",
   },
   unreachable: {
     title: "Too far",

@@ -1,8 +1,10 @@
-import type { ReactElement } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RecyclingList, type TableColumn, TableHeader, TableRow, Text } from "../../../components";
+import { TargetPastRangeNotice } from "../../../components/solver/TargetPastRangeNotice";
 import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
 import { formatDropTableRow, listDropTableHeadings } from "../../../services/reports";
 import { type CorrectionUnit, formatDistance } from "../../../units";
@@ -24,8 +26,14 @@ export const DropTableList = ({ setup, tableRange, correctionUnit }: Props): Rea
   const { t } = useTranslation();
   const units = useDisplayUnits();
   const limits = useFlightLimits(setup);
-  const { step, maximum } = tableRange;
-  const items = listDropTableItems(setup, { step, maximum }, limits);
+  const items = listDropTableItems(setup, tableRange, limits);
+  const listRef = useRef<FlashListRef<DropTableItem>>(null);
+
+  const scrollToTarget = (): void => {
+    const index = items.findIndex((item) => item.type === "row" && item.isTarget);
+    if (index !== -1)
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  };
 
   const distanceUnit = setup.input.distance.unit;
   const format = { rifle: setup.profile.rifle, distanceUnit, correctionUnit, units };
@@ -55,7 +63,17 @@ export const DropTableList = ({ setup, tableRange, correctionUnit }: Props): Rea
     <View className="flex-1">
       <TableHeader columns={columns} />
 
-      <RecyclingList data={items} renderItem={renderItem} getItemType={(item) => item.type} />
+      <RecyclingList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        getItemType={(item) => item.type}
+        onLoad={scrollToTarget}
+        ListFooterComponentStyle={{ paddingVertical: 8 }}
+        ListFooterComponent={
+          <TargetPastRangeNotice target={setup.input.distance} maximum={tableRange.maximum} />
+        }
+      />
     </View>
   );
 };

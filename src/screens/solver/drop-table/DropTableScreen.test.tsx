@@ -1,8 +1,24 @@
 import { screen } from "@testing-library/react-native";
 
 import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
-import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
+import {
+  fillFields,
+  getField,
+  performGesture,
+  pressButton,
+  pressSegment,
+} from "../../../../test/actions";
+import { addProfile } from "../../../../test/factories/profile";
 import { renderSolver } from "../../../../test/flows/solver";
+import { renderApp } from "../../../../test/renderApp";
+
+const RIMFIRE_LOAD = {
+  weight: { text: "40", unit: "gr" },
+  diameter: { text: ".223", unit: "in" },
+  dragModel: "G1",
+  bc: ".140",
+  muzzleVelocity: { text: "1070", unit: "fps" },
+};
 
 const renderDropTable = async (options) => {
   await renderSolver(options);
@@ -43,7 +59,7 @@ it("marks the transonic range", async () => {
   expect(screen.getByText(/^Transonic from 8[34]\d m$/)).toBeVisible();
 });
 
-it("refuses a step below 10 for a bullet", async () => {
+it("refuses a step below 10 for a centrefire bullet", async () => {
   await renderDropTable();
 
   await fillFields({ Step: "5" });
@@ -59,14 +75,65 @@ it("takes a step of 1 for a pellet", async () => {
   expect(screen.getByLabelText(/^Range 3 m/)).toBeVisible();
 });
 
-it("keeps the step for the next visit", async () => {
+it("opens a .22 LR to 200 m and takes a step of 5", async () => {
+  await renderDropTable({ load: RIMFIRE_LOAD, fields: { distance: "50" } });
+
+  await fillFields({ Step: "5" });
+
+  expect(getField("Out to")).toHaveDisplayValue("200");
+  expect(screen.getByLabelText(/^Range 45 m/)).toBeVisible();
+});
+
+it("ends on a typed distance between two steps, short of the target", async () => {
   await renderDropTable();
-  await fillFields({ Step: "25" });
 
-  await pressButton("Back");
-  await pressButton("Table");
+  await fillFields({ "Out to": "450" });
 
-  expect(getField("Step")).toHaveDisplayValue("25");
+  expect(screen.getAllByLabelText(/^Range \d/).at(-1)).toHaveAccessibleName(/^Range 450 m/);
+  expect(screen.getByText(/^The target at 600\sm is past/)).toBeVisible();
+});
+
+describe("a changed step, range and unit", () => {
+  const changeSettings = async () => {
+    await renderApp({
+      addRecords: (database) => {
+        addProfile(database, { rifleId: "rifle-2", loadId: "load-2", rifle: { name: "Stalker" } });
+        addProfile(database);
+      },
+    });
+    await pressButton("Table");
+    await fillFields({ Step: "25", "Out to": "75" });
+    await pressSegment("MOA");
+    await pressButton("Back");
+  };
+
+  it("are kept for the next visit", async () => {
+    await changeSettings();
+
+    await pressButton("Table");
+
+    expect(screen.getByLabelText(/^Range 25 m, Drop U [\d.]+ MOA/)).toBeVisible();
+    expect(getField("Out to")).toHaveDisplayValue("75");
+  });
+
+  it("do not apply to another load", async () => {
+    await changeSettings();
+    await pressButton(/^Selected load/);
+    await pressButton(/^Stalker/);
+
+    await pressButton("Table");
+
+    expect(screen.getByLabelText(/^Range 1000 m, Drop U [\d.]+ MIL/)).toBeVisible();
+  });
+
+  it("set the span of the chart", async () => {
+    await changeSettings();
+    await pressButton("Chart");
+
+    await performGesture("path-chart", [{ x: 1000 }]);
+
+    expect(screen.getByLabelText("Range 75 m")).toBeVisible();
+  });
 });
 
 it("shows the solver's error instead of a table", async () => {

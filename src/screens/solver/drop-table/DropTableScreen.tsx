@@ -9,22 +9,27 @@ import {
   SolverSetupGate,
   TableRangeFields,
 } from "../../../components";
+import { SolutionContext } from "../../../components/solver/SolutionContext";
 import {
   type SolverSetup,
-  useCorrectionUnit,
   useKeepScreenAwake,
   useTableRangeFields,
+  useTableSettings,
 } from "../../../hooks";
 import { DropTableList } from "./DropTableList";
 
 const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
-  const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
+  const { correctionUnit, updateSettings } = useTableSettings(setup);
   const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
   useKeepScreenAwake();
 
   return (
     <>
-      <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
+      <SolutionContext setup={setup} />
+      <CorrectionUnitControl
+        value={correctionUnit}
+        onChange={(unit) => updateSettings({ correctionUnit: unit })}
+      />
       <TableRangeFields step={stepField} maximum={maximumField} />
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
       {tableRange ? (

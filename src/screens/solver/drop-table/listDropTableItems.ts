@@ -1,9 +1,5 @@
-import {
-  type FlightLimits,
-  integrateFlight,
-  listDistances,
-  type TrajectoryRow,
-} from "../../../ballistics";
+import { listTableDistances } from "../../../analytics";
+import { type FlightLimits, integrateFlight, type TrajectoryRow } from "../../../ballistics";
 import type { SolverSetup } from "../../../hooks";
 import { convertValue } from "../../../units";
 import type { TableRange } from "../../../validation";
@@ -12,16 +8,14 @@ export type DropTableItem =
   | { type: "row"; distanceM: number; row: TrajectoryRow; isTarget: boolean }
   | { type: "transonic" | "subsonic" | "reach"; distanceM: number };
 
-/** The rows at each step and at the target, with a marker at each flight limit between them. */
+/** The rows at each step, the target and the maximum, with a marker at each flight limit. */
 export const listDropTableItems = (
   { trajectoryInput, boreAngleRad, input }: SolverSetup,
-  { step, maximum }: TableRange,
+  tableRange: TableRange,
   { transonicDistanceM = 0, subsonicDistanceM = 0, reachM }: FlightLimits,
 ): DropTableItem[] => {
   const targetDistance = Number(input.distance.text);
-  const distances = [...new Set([...listDistances(maximum, step), targetDistance])]
-    .filter((distance) => distance <= maximum)
-    .sort((first, second) => first - second);
+  const distances = listTableDistances(tableRange, [Math.min(targetDistance, tableRange.maximum)]);
   const distancesM = distances.map((distance) => convertValue(distance, input.distance.unit, "m"));
   const rows = integrateFlight(trajectoryInput, boreAngleRad, distancesM);
 

@@ -1,26 +1,25 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import type { HuntingRange } from "../../../analytics";
-import { Card, Notice, Readout, ReadoutRow } from "../../../components";
+import { findHuntingLimit, type HuntingRange } from "../../../analytics";
+import { Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
 import { NO_VALUE } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
 
-type WarningName = "neverInZone" | "endsAboveZone" | "lowMuzzleEnergy" | "energyEndsFirst";
+type WarningName = "neverInZone" | "noMargin" | "lowMuzzleEnergy";
 
 const listWarnings = ({
   vitalRadiusMm,
   pointBlankRange,
-  optimalZero,
+  leavesZoneInSeason,
   energyLimitM,
 }: HuntingRange): WarningName[] => {
   const warnings: WarningName[] = [];
   if (vitalRadiusMm !== undefined && !pointBlankRange) warnings.push("neverInZone");
-  if (pointBlankRange?.endsAboveZone) warnings.push("endsAboveZone");
+  if (leavesZoneInSeason && !pointBlankRange?.endsAboveZone) warnings.push("noMargin");
   if (energyLimitM === 0) warnings.push("lowMuzzleEnergy");
-  if (energyLimitM && optimalZero && energyLimitM < optimalZero.range.farM)
-    warnings.push("energyEndsFirst");
   return warnings;
 };
 
@@ -29,6 +28,7 @@ type Props = { range: HuntingRange; distanceUnit: DistanceUnit };
 export const HuntingRangeCard = ({ range, distanceUnit }: Props): ReactElement => {
   const { t } = useTranslation();
   const { pointBlankRange, minimumEnergyJ, energyLimitM, reachM } = range;
+  const limit = findHuntingLimit(range);
   const energyLimitText =
     energyLimitM === undefined
       ? t("solver.huntingRange.beyond", { distance: formatRangeLimit(reachM, distanceUnit) })
@@ -36,10 +36,22 @@ export const HuntingRangeCard = ({ range, distanceUnit }: Props): ReactElement =
 
   return (
     <Card tone="accent" className="gap-2">
+      {limit && (
+        <View className="border-b border-border/50 pb-2">
+          <Readout
+            label={t("solver.huntingRange.limit")}
+            tone="accent"
+            value={formatRangeLimit(limit.distanceM, distanceUnit)}
+            unit={distanceUnit}
+          />
+          <Text variant="caption" tone={limit.cause === "rise" ? "wind" : "text"}>
+            {t(`solver.huntingRange.causes.${limit.cause}`)}
+          </Text>
+        </View>
+      )}
       <ReadoutRow>
         <Readout
           label={t("solver.huntingRange.pointBlank")}
-          tone="accent"
           value={pointBlankRange ? formatRangeInterval(pointBlankRange, distanceUnit) : NO_VALUE}
           unit={pointBlankRange && distanceUnit}
         />

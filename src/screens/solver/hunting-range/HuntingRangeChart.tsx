@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { G, Line, Rect } from "react-native-svg";
 
 import type { HuntingRange } from "../../../analytics";
-import type { PathPoint } from "../../../ballistics";
+import { type PathPoint, rotatePath } from "../../../ballistics";
 import type { ChartGeometry, ChartPoint } from "../../../charts";
 import { type ChartSeries, LineChart, SectionHeader } from "../../../components";
 import { useAppTheme, useDisplayUnits } from "../../../hooks";
@@ -33,7 +33,8 @@ export const HuntingRangeChart = ({ path, range, distanceUnit }: Props): ReactEl
     { points: clipPath(path, floorMm).map(convertPoint), tone: "accent" },
   ];
   if (optimalZero) {
-    const points = clipPath(optimalZero.path, floorMm).map(convertPoint);
+    const optimalPath = rotatePath(path, optimalZero.elevationChangeMil);
+    const points = clipPath(optimalPath, floorMm).map(convertPoint);
     series.push({ points, tone: "wind", isDashed: true });
   }
   const limit = convertPoint({ distanceM: energyLimitM ?? 0, totalPathMm: vitalRadiusMm ?? 0 });

@@ -2,8 +2,7 @@ import PawPrint from "lucide-react-native/icons/paw-print";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findHuntingRange } from "../../../analytics";
-import { sampleFlight } from "../../../ballistics";
+import { findHuntingRange, sampleHuntingFlights } from "../../../analytics";
 import {
   FieldRow,
   MessageCard,
@@ -38,14 +37,14 @@ const HuntingRangeView = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const units = useDisplayUnits();
   const { huntingLimits } = usePreference("solverTools");
   const updatePreferences = useSolverToolsUpdate();
-  const rows = useMemo(
-    () => sampleFlight({ ...trajectoryInput, shotAngleDeg: 0, windSpeedMps: 0 }, boreAngleRad),
+  const flights = useMemo(
+    () => sampleHuntingFlights(trajectoryInput, boreAngleRad),
     [trajectoryInput, boreAngleRad],
   );
 
   const limits = huntingLimits[projectile] ?? createHuntingLimits(units);
   const { errors, ...thresholds } = parseHuntingLimits(limits);
-  const range = findHuntingRange(rows, thresholds);
+  const range = findHuntingRange(flights, thresholds);
 
   const updateLimits = (changes: Partial<HuntingLimits>): void =>
     updatePreferences({
@@ -80,7 +79,7 @@ const HuntingRangeView = ({ setup }: { setup: SolverSetup }): ReactElement => {
       ) : (
         <>
           <HuntingRangeCard range={range} distanceUnit={distanceUnit} />
-          <HuntingRangeChart path={rows} range={range} distanceUnit={distanceUnit} />
+          <HuntingRangeChart path={flights.current} range={range} distanceUnit={distanceUnit} />
           {range.optimalZero && (
             <OptimalZeroSection
               optimalZero={range.optimalZero}

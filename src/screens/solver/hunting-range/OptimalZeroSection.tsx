@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { OptimalZero } from "../../../ballistics";
-import { KeyValueRow, SectionHeader } from "../../../components";
+import { KeyValueRow, SectionHeader, Text } from "../../../components";
 import { convertQuantity, convertValue, formatDecimal, formatQuantity } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import type { Zero } from "../../../validation";
 import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
 
-/** Rounds down: any higher zero lifts the apex out of the vital zone. */
+/** Rounds down: a higher zero lifts the apex towards the edge of the vital zone. */
 const formatZeroHeight = (heightMm: number, unit: Zero["height"]["unit"]): string => {
   const fractionDigits = unit === "in" ? 2 : 0;
   const scale = 10 ** fractionDigits;
@@ -41,6 +41,9 @@ export const OptimalZeroSection = ({ optimalZero, zero, distanceUnit }: Props): 
         tone="wind"
         value={`${formatRangeInterval(range, distanceUnit)} ${distanceUnit}`}
       />
+      <Text variant="caption" tone="muted" className="pt-2">
+        {t("solver.huntingRange.optimalNote")}
+      </Text>
     </View>
   );
 };

@@ -14,6 +14,16 @@ it("starts with every correction off", async () => {
   expect(screen.getAllByRole("switch", { checked: false })).toHaveLength(3);
 });
 
+it("leads to the load's powder temperature, and then shows the velocity in use", async () => {
+  await renderCorrections();
+
+  await pressButton(/^Powder temperature, Off/);
+  await fillFields({ "Change per degree": "1", "Measured at": "25" });
+  await pressButton("Save load");
+
+  expect(screen.getByText("On for this load: 840 m/s at 15 °C.")).toBeVisible();
+});
+
 // Litz's formula gives 96.7 mm to the right, of which the 100 m zero absorbed 14.9 mm.
 describe("spin drift", () => {
   const renderWithSpinDrift = async (options) => {

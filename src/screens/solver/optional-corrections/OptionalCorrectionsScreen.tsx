@@ -14,6 +14,7 @@ import { type SolverSetup, useCorrectionSettings, useSolverToolsUpdate } from ".
 import { formatQuantity } from "../../../units";
 import type { CorrectionSettings, OptionalCorrection } from "../../../validation";
 import { CoriolisFields } from "./CoriolisFields";
+import { PowderTemperatureRow } from "./PowderTemperatureRow";
 
 const CorrectionSwitches = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const { t } = useTranslation();
@@ -57,6 +58,13 @@ const CorrectionSwitches = ({ setup }: { setup: SolverSetup }): ReactElement => 
       <SectionHeader title={t("solver.corrections.earth")} />
       {renderSwitch("coriolis")}
       <CoriolisFields settings={settings} onChange={updateSettings} />
+
+      {setup.profile.load.projectile === "bullet" && (
+        <>
+          <SectionHeader title={t("solver.corrections.powder.section")} />
+          <PowderTemperatureRow setup={setup} />
+        </>
+      )}
     </>
   );
 };

@@ -4,21 +4,58 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
-  Badge,
-  Card,
   MessageCard,
   Notice,
+  SectionHeader,
   type TableColumn,
   TableHeader,
   TableRow,
   Text,
 } from "../../../components";
 import type { RangeCard } from "../../../services/reports";
-import { bindSummaryParts } from "../../../units";
 
 const PREVIEW_ROW_COUNT = 10;
 
 type Props = { card: RangeCard };
+
+const WindGroupTable = ({
+  card,
+  groupIndex,
+}: Props & { groupIndex: number }): ReactElement | null => {
+  const { t } = useTranslation();
+  const { side, columns: windColumns } = card.windGroups[groupIndex];
+  if (side === "calm") return null;
+
+  const [rangeHeading, dropHeading] = card.flightHeadings;
+  const columns: TableColumn[] = [
+    rangeHeading,
+    { ...dropHeading, flex: 1.4, tone: "accent" },
+    ...windColumns.map(({ speed }): TableColumn => ({
+      title: t("solver.wind.title"),
+      unit: `${speed} ${card.windUnit}`,
+      flex: 1.3,
+      tone: "wind",
+    })),
+  ];
+
+  return (
+    <View>
+      {side !== "either" && (
+        <SectionHeader title={t(`solver.rangeCard.previewTitles.${side}`)} tone="wind" />
+      )}
+      <TableHeader columns={columns} />
+      {card.rows
+        .slice(0, PREVIEW_ROW_COUNT)
+        .map(({ flightCells: [rangeCell, dropCell], windCells }, index) => (
+          <TableRow
+            key={index}
+            columns={columns}
+            cells={[rangeCell, dropCell, ...windCells[groupIndex]]}
+          />
+        ))}
+    </View>
+  );
+};
 
 /** The first rows, with the range, drop and wind columns. A phone is too narrow for the others. */
 export const RangeCardPreview = ({ card }: Props): ReactElement => {
@@ -34,37 +71,14 @@ export const RangeCardPreview = ({ card }: Props): ReactElement => {
     );
   }
 
-  const [rangeHeading, dropHeading] = card.dropTableHeadings;
-  const columns: TableColumn[] = [
-    rangeHeading,
-    { ...dropHeading, flex: 1.3, tone: "accent" },
-    ...card.windHeadings.map((heading): TableColumn => ({ ...heading, flex: 1.3, tone: "wind" })),
-  ];
   const hiddenRowCount = card.rows.length - PREVIEW_ROW_COUNT;
 
   return (
     <>
-      <Card tone="accent" className="py-2">
-        <View className="flex-row items-start justify-between gap-2">
-          <Text variant="strong" className="shrink">
-            {card.title}
-          </Text>
-          <Badge tone="accent" label={card.pageSize} />
-        </View>
-        <Text variant="caption">{bindSummaryParts(card.loadSummary)}</Text>
-        <Text variant="caption" tone="muted">
-          {bindSummaryParts(card.conditionsSummary)}
-        </Text>
-      </Card>
       <Notice message={t(`solver.rangeCard.pageSizes.${card.pageSize}`)} />
-      <View>
-        <TableHeader columns={columns} />
-        {card.rows
-          .slice(0, PREVIEW_ROW_COUNT)
-          .map(({ dropTableCells: [rangeCell, dropCell], windCells }, index) => (
-            <TableRow key={index} columns={columns} cells={[rangeCell, dropCell, ...windCells]} />
-          ))}
-      </View>
+      {card.windGroups.map(({ side }, index) => (
+        <WindGroupTable key={side} card={card} groupIndex={index} />
+      ))}
       {hiddenRowCount > 0 && (
         <Text variant="caption">{t("solver.rangeCard.moreRows", { count: hiddenRowCount })}</Text>
       )}

@@ -12,19 +12,21 @@ import {
   SolverSetupGate,
   TableRangeFields,
 } from "../../../components";
+import { SolutionContext } from "../../../components/solver/SolutionContext";
 import {
   type SolverSetup,
-  useCorrectionUnit,
   useDatabase,
   useDisplayUnits,
   useFlightLimits,
   usePdfExport,
   useTableRangeFields,
+  useTableSettings,
 } from "../../../hooks";
 import {
   createRangeCard,
   createRangeCardReport,
   MAXIMUM_RANGE_CARD_ROW_COUNT,
+  removeWind,
 } from "../../../services/reports";
 import { getReportDirectoryUri } from "../../../services/storage";
 import { RangeCardPreview } from "./RangeCardPreview";
@@ -40,7 +42,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
   const limits = useFlightLimits(setup);
   const directoryUri = getReportDirectoryUri(useDatabase(), REPORT_DIRECTORY_NAME);
   const { isExporting, exportPdf } = usePdfExport();
-  const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
+  const { correctionUnit, updateSettings } = useTableSettings(setup);
   const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
   const card =
     tableRange && createRangeCard(setup, limits, { ...tableRange, correctionUnit, units });
@@ -60,7 +62,11 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
         />
       }
     >
-      <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
+      <SolutionContext setup={removeWind(setup)} />
+      <CorrectionUnitControl
+        value={correctionUnit}
+        onChange={(unit) => updateSettings({ correctionUnit: unit })}
+      />
       <TableRangeFields step={stepField} maximum={maximumField} />
       {!card && <InvalidRangeCard />}
       {card && card.step !== tableRange.step && (

@@ -2,37 +2,27 @@ import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Card, RulerDial, Text } from "../../../components";
-import { useSolverToolsUpdate } from "../../../hooks";
+import { RulerDial } from "../../../components";
 import { MAGNIFICATION_RULE } from "../../../validation";
+import { DialCard } from "./DialCard";
 
-const MAGNIFICATION_STEP = 1;
+const MAGNIFICATION_STEP = 0.5;
 
-type Props = { magnification: number };
+type Props = { magnification: number; onChange: (magnification: number) => void };
 
-export const MagnificationCard = ({ magnification }: Props): ReactElement => {
+export const MagnificationCard = ({ magnification, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
-  const updatePreferences = useSolverToolsUpdate();
   const label = t("solver.reticle.magnification");
   const valueText = t("solver.reticle.power", { magnification });
 
   return (
-    <Card className="gap-1 pt-1">
-      <View className="flex-row items-center justify-between" aria-hidden>
-        <Text variant="label" tone="muted">
-          {label}
-        </Text>
-        <Text variant="value" tone="accent">
-          {valueText}
-        </Text>
-      </View>
+    <DialCard label={label} valueText={valueText}>
       <RulerDial
         accessibilityLabel={label}
         valueText={valueText}
         value={magnification}
-        onChange={(value) => updatePreferences({ magnification: value })}
+        onChange={onChange}
         minimum={MAGNIFICATION_RULE.minimum}
         maximum={MAGNIFICATION_RULE.maximum}
         step={MAGNIFICATION_STEP}
@@ -40,6 +30,6 @@ export const MagnificationCard = ({ magnification }: Props): ReactElement => {
         incrementButton={{ icon: ZoomIn, accessibilityLabel: t("solver.reticle.zoomIn") }}
         gestureTestId="magnification-dial"
       />
-    </Card>
+    </DialCard>
   );
 };

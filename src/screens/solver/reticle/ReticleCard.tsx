@@ -24,7 +24,8 @@ export const ReticleCard = ({ rifle, reticle }: Props): ReactElement => {
   return (
     <>
       <ListRow
-        title={rifle.name}
+        variant="hairline"
+        title={title}
         detail={detail}
         accessibilityLabel={`${title}: ${rifle.name}, ${detail}`}
         trailingIcon={ChevronDown}

@@ -16,14 +16,16 @@ import {
 
 type Props = { rifle: Rifle; reticle: Reticle };
 
-/** Each change is stored with the rifle. */
+/** Each change is stored with the rifle, and resets the magnification to its initial value. */
 export const ReticleFields = ({ rifle, reticle }: Props): ReactElement => {
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
   const [calibrationText, setCalibrationText] = useState(reticle.calibratedMagnification ?? "");
 
   const updateReticle = (changes: Partial<Reticle>): boolean =>
-    runWrite((database) => saveReticle(database, rifle, { ...reticle, ...changes }));
+    runWrite((database) =>
+      saveReticle(database, rifle, { ...reticle, ...changes, magnification: undefined }),
+    );
 
   const updateCalibration = (text: string): void => {
     setCalibrationText(text);

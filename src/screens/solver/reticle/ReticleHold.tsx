@@ -2,7 +2,11 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { calculateCorrections, findHoldoverDistanceM, type ReticleScale } from "../../../analytics";
+import {
+  calculateCorrections,
+  calculateReticleScale,
+  findHoldoverDistanceM,
+} from "../../../analytics";
 import { sampleFlight, type TrajectoryRow } from "../../../ballistics";
 import { Card, MessageCard, Notice, Readout, ReadoutRow, Text } from "../../../components";
 import type { SolverSetup } from "../../../hooks";
@@ -22,18 +26,15 @@ type Props = {
   setup: SolverSetup;
   row: TrajectoryRow;
   reticle: Reticle;
-  scale: ReticleScale | undefined;
+  magnification: number;
 };
 
-export const ReticleHold = ({
-  setup,
-  row,
-  reticle: { unit, focalPlane },
-  scale,
-}: Props): ReactElement => {
+export const ReticleHold = ({ setup, row, reticle, magnification }: Props): ReactElement => {
   const { t } = useTranslation();
   const { profile, input, trajectoryInput, boreAngleRad } = setup;
   const path = sampleFlight(trajectoryInput, boreAngleRad);
+  const { unit, focalPlane } = reticle;
+  const scale = calculateReticleScale(reticle, magnification);
   if (!scale) {
     return (
       <MessageCard
@@ -72,7 +73,7 @@ export const ReticleHold = ({
 
   return (
     <>
-      <Card className="py-2">
+      <Card tone="accent" className="py-2">
         <ReadoutRow>
           <Readout
             label={t("solver.reticle.hold", { distance: formatQuantity(input.distance) })}
@@ -85,6 +86,10 @@ export const ReticleHold = ({
             tone="wind"
             value={holdTexts.windage}
             unit={holdUnit}
+          />
+          <Readout
+            label={t("solver.reticle.atPower")}
+            value={t("solver.reticle.power", { magnification })}
           />
         </ReadoutRow>
         {focalPlane === "second" && (

@@ -25,13 +25,52 @@ it("starts in MOA for an MOA scope", async () => {
   expect(screen.getByLabelText("Windage R 4.6 MOA")).toBeVisible();
 });
 
-it("halves the second focal plane hold at half the calibrated magnification", async () => {
-  await renderReticle();
+describe("a second focal plane scope that is true at 10×", () => {
+  const renderScope = () =>
+    renderReticle({
+      rifle: { reticle: { unit: "MIL", focalPlane: "second", calibratedMagnification: "10" } },
+    });
 
-  await selectSecondFocalPlane("30");
+  it("starts at 10× with the solver's correction", async () => {
+    await renderScope();
+
+    expect(screen.getByLabelText("Power 10×")).toBeVisible();
+    expect(screen.getByLabelText("Reticle with a hold of U 4.7 and R 1.3")).toBeVisible();
+  });
+
+  it("has half the hold at 5×", async () => {
+    await renderScope();
+
+    await performGesture("magnification-dial", [{ translationX: 0 }, { translationX: 90 }]);
+
+    expect(screen.getByLabelText("Reticle with a hold of U 2.3 and R 0.7")).toBeVisible();
+  });
+
+  it("stores a half step with the rifle", async () => {
+    const { services } = await renderScope();
+
+    await pressButton("Lower the magnification");
+
+    expect(listStoredRecords(services, "rifles")[0].reticle.magnification).toBe(9.5);
+  });
+});
+
+it("moves to a newly entered calibrated magnification", async () => {
+  await renderReticle();
+  await pressButton("Raise the magnification");
+
+  await selectSecondFocalPlane("12");
   await pressButton("Done");
 
-  expect(screen.getByLabelText("Reticle with a hold of U 2.3 and R 0.7")).toBeVisible();
+  expect(screen.getByLabelText("Power 12×")).toBeVisible();
+});
+
+it("follows its distance dial", async () => {
+  await renderReticle({ fields: { distance: "595" } });
+
+  await pressButton("Increase distance");
+
+  expect(screen.getByLabelText("Hold at 600 m U 4.7 MIL")).toBeVisible();
 });
 
 it("asks for the calibrated magnification of a second focal plane scope", async () => {
@@ -55,7 +94,7 @@ it("warns of a hold outside the view until the magnification is lowered", async 
   await renderReticle({ fields: { distance: "1000" } });
   expect(screen.getByText(/^The hold is outside the view/)).toBeVisible();
 
-  await performGesture("magnification-dial", [{ translationX: 0 }, { translationX: 63 }]);
+  await performGesture("magnification-dial", [{ translationX: 0 }, { translationX: 126 }]);
 
   expect(screen.queryByText(/^The hold is outside the view/)).toBeNull();
 });

@@ -1,28 +1,49 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { calculateReticleScale } from "../../../analytics";
+import { selectMagnification } from "../../../analytics";
 import { CorrectionNotices, OutOfReachView, Screen, SolverSetupGate } from "../../../components";
-import { type SolverSetup, useKeepScreenAwake, usePreference, useTargetRow } from "../../../hooks";
-import { createDefaultReticle, type Reticle } from "../../../validation";
+import { DistanceDial } from "../../../components/solver/DistanceDial";
+import { SolutionContext } from "../../../components/solver/SolutionContext";
+import {
+  type SolverSetup,
+  useKeepScreenAwake,
+  usePreference,
+  useTargetRow,
+  useWriteOperation,
+} from "../../../hooks";
+import { saveReticle } from "../../../services/storage";
+import { formatQuantity } from "../../../units";
+import { createDefaultReticle } from "../../../validation";
+import { DialCard } from "./DialCard";
 import { MagnificationCard } from "./MagnificationCard";
 import { ReticleCard } from "./ReticleCard";
 import { ReticleHold } from "./ReticleHold";
 
-const ScopeView = ({ setup, reticle }: { setup: SolverSetup; reticle: Reticle }): ReactElement => {
-  const { magnification } = usePreference("solverTools");
+const ScopeView = ({ setup }: { setup: SolverSetup }): ReactElement => {
+  const { t } = useTranslation();
+  const runWrite = useWriteOperation();
   const row = useTargetRow(setup);
-  if (!row) return <OutOfReachView setup={setup} />;
+  const { rifle, load } = setup.profile;
+  const reticle = rifle.reticle ?? createDefaultReticle(rifle.clickValue.unit);
+  const magnification = selectMagnification(reticle, usePreference("solverTools").magnification);
+
+  const saveMagnification = (value: number): boolean =>
+    runWrite((database) => saveReticle(database, rifle, { ...reticle, magnification: value }));
 
   return (
     <>
-      <ReticleHold
-        setup={setup}
-        row={row}
-        reticle={reticle}
-        scale={calculateReticleScale(reticle, magnification)}
-      />
-      <MagnificationCard magnification={magnification} />
+      <SolutionContext setup={setup} />
+      <ReticleCard rifle={rifle} reticle={reticle} />
+      <DialCard label={t("solver.range")} valueText={formatQuantity(setup.input.distance)}>
+        <DistanceDial projectile={load.projectile} />
+      </DialCard>
+      {row ? (
+        <ReticleHold setup={setup} row={row} reticle={reticle} magnification={magnification} />
+      ) : (
+        <OutOfReachView setup={setup} />
+      )}
+      <MagnificationCard magnification={magnification} onChange={saveMagnification} />
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>
   );
@@ -34,16 +55,11 @@ export const ReticleScreen = (): ReactElement => {
 
   return (
     <SolverSetupGate title={t("solver.reticle.title")} helpArticleId="reticle">
-      {(setup, headerProps) => {
-        const { rifle } = setup.profile;
-        const reticle = rifle.reticle ?? createDefaultReticle(rifle.clickValue.unit);
-        return (
-          <Screen {...headerProps}>
-            <ReticleCard rifle={rifle} reticle={reticle} />
-            <ScopeView setup={setup} reticle={reticle} />
-          </Screen>
-        );
-      }}
+      {(setup, headerProps) => (
+        <Screen {...headerProps}>
+          <ScopeView setup={setup} />
+        </Screen>
+      )}
     </SolverSetupGate>
   );
 };

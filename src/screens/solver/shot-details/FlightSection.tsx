@@ -2,14 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  calculateDensityAltitudeM,
-  calculateMuzzleVelocityMps,
-  findApex,
-  type TrajectoryRow,
-} from "../../../ballistics";
+import { calculateDensityAltitudeM, findApex, type TrajectoryRow } from "../../../ballistics";
 import { KeyValueRow, SectionHeader } from "../../../components";
 import { type SolverSetup, useDisplayUnits } from "../../../hooks";
+import { formatVelocityInUse } from "../../../services/reports";
 import {
   convertValue,
   formatDecimal,
@@ -27,7 +23,6 @@ type Props = { setup: SolverSetup; row: TrajectoryRow };
 export const FlightSection = ({ setup, row }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
-  const altitudeUnit = useDisplayUnits().altitude;
   const { input, trajectoryInput, boreAngleRad } = setup;
   const apex = findApex(trajectoryInput, boreAngleRad, row.distanceM);
 
@@ -50,7 +45,7 @@ export const FlightSection = ({ setup, row }: Props): ReactElement => {
         value={formatWholeUnits(
           calculateDensityAltitudeM(trajectoryInput.atmosphere),
           "m",
-          altitudeUnit,
+          units.altitude,
         )}
       />
       {trajectoryInput.powder && (
@@ -58,11 +53,7 @@ export const FlightSection = ({ setup, row }: Props): ReactElement => {
           label={t("solver.shotDetails.velocityAt", {
             temperature: formatQuantity(input.temperature),
           })}
-          value={formatWholeUnits(
-            calculateMuzzleVelocityMps(trajectoryInput),
-            "m/s",
-            units.velocity,
-          )}
+          value={formatVelocityInUse(trajectoryInput, units.velocity)}
         />
       )}
     </View>

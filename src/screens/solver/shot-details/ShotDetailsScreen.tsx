@@ -14,6 +14,7 @@ import {
   SolverSetupGate,
   StabilityGauge,
 } from "../../../components";
+import { SolutionContext } from "../../../components/solver/SolutionContext";
 import {
   type SolverSetup,
   useAppNavigation,
@@ -97,6 +98,7 @@ export const ShotDetailsScreen = (): ReactElement => {
     <SolverSetupGate title={t("solver.shotDetails.title")} helpArticleId="shotDetails">
       {(setup, headerProps) => (
         <Screen {...headerProps}>
+          <SolutionContext setup={setup} />
           <ShotDetails setup={setup} />
         </Screen>
       )}

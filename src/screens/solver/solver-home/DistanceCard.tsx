@@ -1,5 +1,3 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,22 +5,14 @@ import { View } from "react-native";
 import {
   Card,
   Notice,
-  RulerDial,
   Text,
   ThemedTextInput,
   UnitButton,
   useQuantityInput,
 } from "../../../components";
+import { DistanceDial } from "../../../components/solver/DistanceDial";
 import { useSolverDraft } from "../../../hooks";
-import { formatQuantity } from "../../../units";
-import {
-  DISTANCE_RULE,
-  getRangeInUnit,
-  parseQuantity,
-  type ProjectileType,
-} from "../../../validation";
-
-const DIAL_STEPS: Record<ProjectileType, number> = { bullet: 5, pellet: 1 };
+import { DISTANCE_RULE, type ProjectileType } from "../../../validation";
 
 type Props = { projectile: ProjectileType };
 
@@ -31,8 +21,6 @@ export const DistanceCard = ({ projectile }: Props): ReactElement => {
   const { draft, errors, updateDraft } = useSolverDraft();
   const { text, unit } = draft.distance;
   const label = t("solver.distance.label");
-  const range = getRangeInUnit(DISTANCE_RULE, unit);
-  const minimum = Math.ceil(range.minimum);
   const { changeText, completeEdit, selectNextUnit } = useQuantityInput(
     DISTANCE_RULE,
     draft.distance,
@@ -58,18 +46,7 @@ export const DistanceCard = ({ projectile }: Props): ReactElement => {
         <UnitButton fieldLabel={label} unit={unit} onPress={selectNextUnit} />
       </View>
       {errors.distance && <Notice tone="danger" message={errors.distance} />}
-      <RulerDial
-        accessibilityLabel={t("solver.distance.dial")}
-        valueText={formatQuantity(draft.distance)}
-        value={parseQuantity(draft.distance, DISTANCE_RULE).value ?? minimum}
-        onChange={(value) => updateDraft({ distance: { text: String(value), unit } })}
-        minimum={minimum}
-        maximum={Math.floor(range.maximum)}
-        step={DIAL_STEPS[projectile]}
-        decrementButton={{ icon: Minus, accessibilityLabel: t("solver.distance.decrease") }}
-        incrementButton={{ icon: Plus, accessibilityLabel: t("solver.distance.increase") }}
-        gestureTestId="distance-dial"
-      />
+      <DistanceDial projectile={projectile} />
     </Card>
   );
 };

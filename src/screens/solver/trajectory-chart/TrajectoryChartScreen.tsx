@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen, SolverSetupGate } from "../../../components";
+import { SolutionContext } from "../../../components/solver/SolutionContext";
 import { formatQuantity } from "../../../units";
 import { TrajectoryCharts } from "./TrajectoryCharts";
 
@@ -12,6 +13,7 @@ export const TrajectoryChartScreen = (): ReactElement => {
     <SolverSetupGate title={t("solver.chart.title")} helpArticleId="trajectoryChart">
       {(setup, headerProps) => (
         <Screen {...headerProps}>
+          <SolutionContext setup={setup} />
           <TrajectoryCharts key={formatQuantity(setup.input.distance)} setup={setup} />
         </Screen>
       )}

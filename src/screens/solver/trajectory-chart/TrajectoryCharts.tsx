@@ -12,7 +12,13 @@ import {
   SectionHeader,
   Text,
 } from "../../../components";
-import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
+import { TargetPastRangeNotice } from "../../../components/solver/TargetPastRangeNotice";
+import {
+  type SolverSetup,
+  useDisplayUnits,
+  useFlightLimits,
+  useTableSettings,
+} from "../../../hooks";
 import { convertValue, formatOffset, formatTrimmedDecimal } from "../../../units";
 import { listChartRows } from "./listChartRows";
 
@@ -25,7 +31,8 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
   const { transonicDistanceM } = useFlightLimits(setup);
   const [cursorDistance, setCursorDistance] = useState(Number(setup.input.distance.text));
 
-  const rows = listChartRows(setup);
+  const { maximum } = useTableSettings(setup).tableRange;
+  const rows = listChartRows(setup, maximum);
   const [pathSeries, driftSeries] = useMemo(() => {
     const createSeries = (
       field: "totalPathMm" | "totalDriftMm",
@@ -68,6 +75,7 @@ export const TrajectoryCharts = ({ setup }: Props): ReactElement => {
 
   return (
     <>
+      <TargetPastRangeNotice target={setup.input.distance} maximum={maximum} />
       <Card className="flex-row py-2">
         <ReadoutColumn
           label={t("solver.range")}

@@ -13,11 +13,11 @@ import {
   TableHeader,
   TableRow,
 } from "../../../components";
+import { formatTruingValue } from "../../../components/solver/formatTruingValue";
 import type { SolverSetup } from "../../../hooks";
 import { convertQuantity, convertValue, formatDecimal, formatTrimmedDecimal } from "../../../units";
 import { createTrajectoryInput, type TruingDraft } from "../../../validation";
 import { formatElevation } from "./formatElevation";
-import { formatTruingValue } from "./formatTruingValue";
 
 /** The rows of the table, as fractions of the observed distance. */
 const DISTANCE_FRACTIONS = [0.5, 0.75, 1, 1.25];
@@ -69,16 +69,12 @@ export const TruingComparison = ({
           <Readout label={t("solver.truing.change")} value={formatPercent(result.scale - 1)} />
         </ReadoutRow>
         <Notice
-          message={
-            beforeText === afterText
-              ? t("solver.truing.unchanged")
-              : t("solver.truing.clickWorth", {
-                  percent: formatPercent(
-                    result.scalePerMil * convertQuantity(profile.rifle.clickValue, "MIL"),
-                  ),
-                  parameter: t(`solver.truing.inSentence.${parameter}`),
-                })
-          }
+          message={t("solver.truing.clickWorth", {
+            percent: formatPercent(
+              result.scalePerMil * convertQuantity(profile.rifle.clickValue, "MIL"),
+            ),
+            parameter: t(`solver.truing.inSentence.${parameter}`),
+          })}
         />
       </Card>
       <View>

@@ -12,7 +12,7 @@ import { formatQuantity, type Quantity } from "../../../units";
 const LIKELY_CAUSES = ["zero", "distance", "turret", "dragModel", "conditions"] as const;
 
 type Props = {
-  status: Exclude<TruingResult["status"], "solved">;
+  status: Exclude<TruingResult["status"], "solved" | "unchanged">;
   parameter: TruingParameter;
   distance: Quantity;
 };

@@ -103,7 +103,30 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeVisible();
 });
 
-it("takes the elevation in MOA after a rifle with an MOA scope is selected", async () => {
+it("goes back to the measured velocity with one press", async () => {
+  const { services } = await renderBergerShot({ velocityText: "823" });
+  await pressButton("Apply to load");
+  await pressButton("Apply");
+  await pressButton("All");
+  await pressButton(/^Truing/);
+  expect(screen.getByLabelText("Measured velocity 823 m/s")).toBeVisible();
+
+  await pressButton("Use measured velocity");
+
+  expect(listStoredRecords(services, "loads")[0].muzzleVelocity.text).toBe("823");
+});
+
+// py-ballisticcalc gives 4.67 MIL at 600 m, for which 4.7 is the nearest click.
+it("offers no change for a hit with the solver's own setting", async () => {
+  await renderTruing();
+
+  await fillFields({ "Elevation that hit": "4.7" });
+
+  expect(screen.getByText("The solver already agrees with that hit.")).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Apply to load" })).toBeNull();
+});
+
+it("starts blank, in its scope's unit, for another load", async () => {
   const rifle = { name: "Stalker", clickValue: { text: "0.25", unit: "MOA" } };
   await renderApp({
     addRecords: (database) => {
@@ -113,10 +136,15 @@ it("takes the elevation in MOA after a rifle with an MOA scope is selected", asy
   });
   await pressButton("All");
   await pressButton(/^Truing/);
-  await fillFields({ "Distance shot": "800" });
+  await fillFields({ "Distance shot": "800", "Elevation that hit": "8" });
 
+  await pressButton("Back");
+  await pressButton("Discard");
   await pressButton(/^Selected load/);
   await pressButton(/^Stalker/);
+  await pressButton("All");
+  await pressButton(/^Truing/);
 
+  expect(getField("Elevation that hit")).toHaveDisplayValue("");
   expect(getField("Elevation that hit unit: MOA")).toBeVisible();
 });

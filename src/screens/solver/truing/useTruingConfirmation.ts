@@ -2,10 +2,10 @@ import Focus from "lucide-react-native/icons/focus";
 import { useTranslation } from "react-i18next";
 
 import type { TruingParameter } from "../../../ballistics";
+import { formatTruingValue } from "../../../components/solver/formatTruingValue";
 import { useAppNavigation, useDiscardGuard, useOverlays, useWriteOperation } from "../../../hooks";
 import { saveTruedLoad } from "../../../services/storage";
 import type { Load, Profile } from "../../../validation";
-import { formatTruingValue } from "./formatTruingValue";
 
 /** Asks, then saves `truedLoad` and leaves the screen. */
 type ConfirmTruing = (truedLoad: Load, parameter: TruingParameter) => Promise<void>;

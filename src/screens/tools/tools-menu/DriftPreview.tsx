@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { calculateWindGrid, listWindGridSpeeds } from "../../../analytics";
 import { Text } from "../../../components";
-import { useAppTheme, useSolverSetup } from "../../../hooks";
+import { useAppTheme, useDisplayUnits, useSolverSetup } from "../../../hooks";
 import { formatClockDirection, formatQuantity } from "../../../units";
 import { DEFAULT_WIND_SPEED_RANGES, type Profile } from "../../../validation";
 import { createShadeColor } from "../wind-effect/createShadeColor";
@@ -16,6 +16,7 @@ type Props = { profile: Profile };
 export const DriftPreview = ({ profile }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const windUnit = useDisplayUnits().wind;
   const { setup } = useSolverSetup(profile);
   if (!setup) return null;
 
@@ -27,7 +28,7 @@ export const DriftPreview = ({ profile }: Props): ReactElement | null => {
     boreAngleRad,
     rifle: profile.rifle,
     distances: [input.distance],
-    windSpeeds: listWindGridSpeeds(DEFAULT_WIND_SPEED_RANGES[input.windSpeed.unit]),
+    windSpeeds: listWindGridSpeeds(DEFAULT_WIND_SPEED_RANGES[windUnit]),
     windDirectionDeg,
   });
   const cells = formatWindGrid(rows, windDirectionDeg, unit).rows.at(0);

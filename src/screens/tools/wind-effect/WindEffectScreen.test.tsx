@@ -9,6 +9,7 @@ import {
   pressButton,
   pressSegment,
 } from "../../../../test/actions";
+import { addProfile } from "../../../../test/factories/profile";
 import { renderSolver, selectUnitSystem } from "../../../../test/flows/solver";
 import { renderApp, restartApp } from "../../../../test/renderApp";
 
@@ -32,13 +33,13 @@ const enterDirection = async (text) => {
 it("marks the cell of the solver's distance and wind", async () => {
   await renderWindEffect();
 
-  expect(screen.getByLabelText("600 m, 4 m/s: 1.3 MIL left")).toBeSelected();
+  expect(screen.getByLabelText("600 m, 4 m/s: 1.3 MIL left, hold right")).toBeSelected();
 });
 
 it.each([
-  ["MOA", "600 m, 4 m/s: 4.6 MOA left"],
-  ["cm", "1000 m, 4 m/s: 272 cm left"],
-  ["clicks", "600 m, 4 m/s: 13 clicks left"],
+  ["MOA", "600 m, 4 m/s: 4.6 MOA left, hold right"],
+  ["cm", "1000 m, 4 m/s: 272 cm left, hold right"],
+  ["clicks", "600 m, 4 m/s: 13 clicks left, hold right"],
 ])("shows the drift in %s", async (unit, expectedLabel) => {
   await renderWindEffect();
 
@@ -93,7 +94,7 @@ it("takes the speeds in mph", async () => {
   await pressButton("Up to unit: m/s");
 
   // 10 mph is 4.4704 m/s, and drift is proportional to the crosswind.
-  expect(screen.getByLabelText("600 m, 10 mph: 1.5 MIL left")).toBeVisible();
+  expect(screen.getByLabelText("600 m, 10 mph: 1.5 MIL left, hold right")).toBeVisible();
 });
 
 it("keeps the speed range across a restart", async () => {
@@ -114,6 +115,22 @@ it("has round speeds in mph after a switch to imperial", async () => {
   await selectUnitSystem("Imperial", "Tools");
 
   expect(screen.getByLabelText(/^100 yd, 25 mph/)).toBeVisible();
+});
+
+it("follows a wind unit that differs from the unit system's", async () => {
+  await renderApp({
+    addRecords: (database) => {
+      addProfile(database);
+      database.updatePreferences({
+        unitOverrides: { wind: "km/h" },
+        windSpeedRanges: { metric: { start: "1", end: "5", unit: "m/s" } },
+      });
+    },
+  });
+
+  await openWindEffect();
+
+  expect(screen.getByLabelText(/^100 m, 40 km\/h/)).toBeVisible();
 });
 
 it("shows the error of a speed instead of a stale grid", async () => {

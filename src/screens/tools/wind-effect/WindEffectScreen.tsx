@@ -26,10 +26,10 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const [correctionUnit, setCorrectionUnit] = useCorrectionUnit(setup.profile.rifle);
   useKeepScreenAwake();
 
-  // The direction and the speed unit follow the solver until they are edited here.
+  // The direction follows the solver until it is edited here.
   const [editedDirectionDeg, setDirectionDeg] = useState<number>();
   const directionDeg = editedDirectionDeg ?? setup.trajectoryInput.windDirectionDeg;
-  const [fields, saveFields] = useWindSpeedRange(setup.input.windSpeed.unit);
+  const [fields, saveFields] = useWindSpeedRange();
   const { range, errors } = parseWindSpeedRange(fields);
 
   // During a drag the clock renders first, and the grid skips directions that are already outdated.

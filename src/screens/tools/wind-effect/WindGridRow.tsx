@@ -9,12 +9,15 @@ import type { FormattedCell } from "./formatWindGrid";
 
 /** With its padding and border, a cell is 48 points tall. */
 const LINE_HEIGHT = 28;
+const STACKED_LINE_HEIGHT = 20;
 
 type Props = {
   cells: readonly FormattedCell[];
   cellWidth: number;
   /** Includes the system's font scale. */
   fontSize: number;
+  /** Puts the side of a correction above its figure, in a cell too narrow for both. */
+  isStacked: boolean;
   /** -1 if the selected cell is in another row. */
   selectedIndex: number;
   onCellPress: (cell: WindGridCell) => void;
@@ -25,6 +28,7 @@ export const WindGridRow = ({
   cells,
   cellWidth,
   fontSize,
+  isStacked,
   selectedIndex,
   onCellPress,
 }: Props): ReactElement => {
@@ -51,15 +55,15 @@ export const WindGridRow = ({
           suppressHighlighting
           allowFontScaling={false}
           variant={index === selectedIndex ? "strong" : "table"}
-          className={`border-2 py-2 pr-1.5 text-right active:opacity-50 ${index === selectedIndex ? "border-wind" : "border-transparent"}`}
+          className={`border-2 py-2 pr-1 text-right active:opacity-50 ${index === selectedIndex ? "border-wind" : "border-transparent"}`}
           style={{
             width: cellWidth,
             fontSize,
-            lineHeight: LINE_HEIGHT,
+            lineHeight: isStacked && text.includes(" ") ? STACKED_LINE_HEIGHT : LINE_HEIGHT,
             backgroundColor: createShadeColor(colors.wind, intensity),
           }}
         >
-          {text}
+          {isStacked ? text.replace(" ", "\n") : text}
         </Text>
       ))}
     </View>

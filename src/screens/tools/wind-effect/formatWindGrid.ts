@@ -21,7 +21,7 @@ export type FormattedCell = {
 
 type FormattedWindGrid = {
   rows: FormattedCell[][];
-  /** Whether spin drift or Coriolis outweighs the wind in any cell. Each text then names a side. */
+  /** Whether spin drift or Coriolis outweighs the wind anywhere. Each text then has the side to hold. */
   hasDirectedTexts: boolean;
 };
 
@@ -43,9 +43,9 @@ export const formatWindGrid = (
   const maximumMagnitude = max(cells, (cell) => calculateMagnitude(cell, unit));
   const unitLabel = i18n.t(`solver.correctionUnits.${unit}`);
   const unitLabelsBySign = {
-    [-1]: i18n.t("solver.chart.unitLeft", { unit: unitLabel }),
+    [-1]: i18n.t("tools.wind.cellUnits.left", { unit: unitLabel }),
     0: unitLabel,
-    1: i18n.t("solver.chart.unitRight", { unit: unitLabel }),
+    1: i18n.t("tools.wind.cellUnits.right", { unit: unitLabel }),
   };
 
   const formatCell = (cell: WindGridCell): FormattedCell => {
@@ -54,7 +54,7 @@ export const formatWindGrid = (
     return {
       cell,
       text: hasDirectedTexts
-        ? formatDirectedCorrection(cell.drift, "windage", unit)
+        ? formatDirectedCorrection(cell.windage, "windage", unit)
         : magnitudeText,
       accessibilityLabel: `${position}: ${magnitudeText} ${unitLabelsBySign[sign]}`,
       intensity: maximumMagnitude ? calculateMagnitude(cell, unit) / maximumMagnitude : 0,

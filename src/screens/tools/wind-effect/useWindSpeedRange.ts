@@ -1,23 +1,23 @@
-import { usePreference, useWriteOperation } from "../../../hooks";
-import {
-  DEFAULT_WIND_SPEED_RANGES,
-  type WindSpeed,
-  type WindSpeedRange,
-} from "../../../validation";
+import { useDisplayUnits, usePreference, useWriteOperation } from "../../../hooks";
+import { getDisplayUnits } from "../../../units/unitSystem";
+import { DEFAULT_WIND_SPEED_RANGES, type WindSpeedRange } from "../../../validation";
 
-/** The stored speed fields of the current unit system, or the default range in `defaultUnit`. */
-export const useWindSpeedRange = (
-  defaultUnit: WindSpeed["unit"],
-): [WindSpeedRange, (fields: WindSpeedRange) => void] => {
+/** The speed fields that were stored under the current wind unit setting, or its default range. */
+export const useWindSpeedRange = (): [WindSpeedRange, (fields: WindSpeedRange) => void] => {
   const unitSystem = usePreference("unitSystem");
+  const settingUnit = useDisplayUnits().wind;
   const runWrite = useWriteOperation();
   const storedFields = usePreference("windSpeedRanges")[unitSystem];
+  const storedSettingUnit = storedFields?.settingUnit ?? getDisplayUnits({ unitSystem }).wind;
+  const currentFields = storedSettingUnit === settingUnit ? storedFields : undefined;
 
   const saveFields = (fields: WindSpeedRange): boolean =>
     runWrite((database) => {
       const { windSpeedRanges } = database.store.getState().preferences;
-      database.updatePreferences({ windSpeedRanges: { ...windSpeedRanges, [unitSystem]: fields } });
+      database.updatePreferences({
+        windSpeedRanges: { ...windSpeedRanges, [unitSystem]: { ...fields, settingUnit } },
+      });
     });
 
-  return [storedFields ?? DEFAULT_WIND_SPEED_RANGES[defaultUnit], saveFields];
+  return [currentFields ?? DEFAULT_WIND_SPEED_RANGES[settingUnit], saveFields];
 };

@@ -1,32 +1,37 @@
-import type { SolverSetup } from "../../../analytics";
-import { type FlightLimits, integrateFlight, listDistances } from "../../../ballistics";
+import { listTableDistances, type SolverSetup } from "../../../analytics";
+import { type FlightLimits, integrateFlight } from "../../../ballistics";
 import { i18n } from "../../../i18n";
 import {
   convertValue,
   type CorrectionUnit,
-  formatCorrection,
   formatDistance,
   formatQuantity,
   joinSummary,
 } from "../../../units";
 import type { DisplayUnits, DistanceUnit } from "../../../units/unitSystem";
-import type { SolverInput, TableRange } from "../../../validation";
-import { describeIncludedCorrections } from "./describeCorrections";
+import type { TableRange } from "../../../validation";
 import { describeLoad } from "./describeLoad";
 import { describeSolverInput } from "./describeSolverInput";
 import { type ColumnHeading, formatDropTableRow, listDropTableHeadings } from "./dropTableFormat";
+import { listRangeCardNotes } from "./listRangeCardNotes";
+import {
+  formatWindCells,
+  listWindColumnGroups,
+  scaleCrosswind,
+  UNIT_CROSSWIND,
+  type WindColumnGroup,
+} from "./rangeCardWind";
 
 /** A panel is one A6 face of the folded page. */
 export const RANGE_CARD_PANEL_ROW_COUNT = 25;
 export const MAXIMUM_RANGE_CARD_ROW_COUNT = 4 * RANGE_CARD_PANEL_ROW_COUNT;
 
-const WIND_COLUMN_SPEEDS: Record<SolverInput["windSpeed"]["unit"], number[]> = {
-  "m/s": [2, 4, 6],
-  mph: [5, 10, 15],
-  "km/h": [10, 20, 30],
+export type RangeCardRow = {
+  /** Range, drop, velocity and energy, without wind. */
+  flightCells: string[];
+  /** One array for each of the card's `windGroups`. */
+  windCells: string[][];
 };
-
-export type RangeCardRow = { dropTableCells: string[]; windCells: string[] };
 
 export type RangeCard = {
   title: string;
@@ -36,8 +41,9 @@ export type RangeCard = {
   pageSize: "A6" | "A5" | "A4";
   /** The smallest multiple of the table's step whose rows fit the page. */
   step: number;
-  dropTableHeadings: ColumnHeading[];
-  windHeadings: ColumnHeading[];
+  flightHeadings: ColumnHeading[];
+  windGroups: WindColumnGroup[];
+  windUnit: DisplayUnits["wind"];
   rows: RangeCardRow[];
 };
 
@@ -68,39 +74,44 @@ const describeLimits = (
   ]);
 };
 
-/** The texts of the card, for its preview and its PDF. */
+/** The conditions that a card is solved for. */
+export const removeWind = (setup: SolverSetup): SolverSetup => ({
+  ...setup,
+  input: { ...setup.input, windSpeed: { ...setup.input.windSpeed, text: "0" } },
+  trajectoryInput: { ...setup.trajectoryInput, windSpeedMps: 0 },
+});
+
+/** The wind columns replace the drop table's windage, which holds for one wind only. */
+const omitWindage = <Cell>([range, drop, , ...otherCells]: Cell[]): Cell[] => [
+  range,
+  drop,
+  ...otherCells,
+];
+
+/** The texts of the card, for its preview and its PDF. The solver's wind has no part in them. */
 export const createRangeCard = (
-  { profile, input, trajectoryInput, boreAngleRad }: SolverSetup,
+  setup: SolverSetup,
   limits: FlightLimits,
   { step: tableStep, maximum, correctionUnit, units }: RangeCardOptions,
 ): RangeCard => {
+  const { profile, input, trajectoryInput, boreAngleRad } = removeWind(setup);
   const { rifle, load, zero } = profile;
   const distanceUnit = input.distance.unit;
-  const windUnit = input.windSpeed.unit;
   const format = { rifle, distanceUnit, correctionUnit, units };
 
   const lastDistance = Math.min(maximum, convertValue(limits.reachM, "m", distanceUnit));
-  const tableRowCount = Math.max(1, Math.floor(lastDistance / tableStep));
+  const tableRowCount = Math.max(1, Math.ceil(lastDistance / tableStep));
   const step = tableStep * Math.ceil(tableRowCount / MAXIMUM_RANGE_CARD_ROW_COUNT);
-  const distancesM = listDistances(lastDistance, step)
-    .slice(1)
+  const distancesM = listTableDistances({ step, maximum })
+    .slice(1, 1 + MAXIMUM_RANGE_CARD_ROW_COUNT)
     .map((distance) => convertValue(distance, distanceUnit, "m"));
 
-  // Lag drift is proportional to the crosswind, so one flight at 1 m/s fills every wind column.
-  const unitWindInput = { ...trajectoryInput, windSpeedMps: 1, windDirectionDeg: 90 };
-  const unitWindRows = integrateFlight(unitWindInput, boreAngleRad, distancesM);
-  const rows = integrateFlight(
-    trajectoryInput,
+  const flightRows = integrateFlight(
+    { ...trajectoryInput, ...UNIT_CROSSWIND },
     boreAngleRad,
-    distancesM.slice(0, unitWindRows.length),
-  ).map((row, index) => ({
-    dropTableCells: formatDropTableRow(row, format),
-    windCells: WIND_COLUMN_SPEEDS[windUnit].map((speed) => {
-      const offsetMm = unitWindRows[index].windDriftMm * convertValue(speed, windUnit, "m/s");
-      const correction = { offsetMm, distanceM: row.distanceM, clickValue: rifle.clickValue };
-      return formatCorrection(correction, correctionUnit).magnitudeText;
-    }),
-  }));
+    distancesM,
+  );
+  const windGroups = listWindColumnGroups(trajectoryInput, units.wind);
 
   return {
     title: rifle.name,
@@ -111,19 +122,17 @@ export const createRangeCard = (
     ]),
     conditionsSummary: describeSolverInput(input),
     notes: [
-      i18n.t("solver.rangeCard.windNote", {
-        unit: i18n.t(`solver.correctionUnits.${correctionUnit}`),
-      }),
+      ...listRangeCardNotes(setup, flightRows.at(0), format),
       describeLimits(limits, convertValue(maximum, distanceUnit, "m"), distanceUnit),
-      describeIncludedCorrections(trajectoryInput) ?? "",
     ].filter(Boolean),
-    pageSize: selectPageSize(rows.length),
+    pageSize: selectPageSize(flightRows.length),
     step,
-    dropTableHeadings: listDropTableHeadings(format),
-    windHeadings: WIND_COLUMN_SPEEDS[windUnit].map((speed) => ({
-      title: i18n.t("solver.wind.title"),
-      unit: `${speed} ${windUnit}`,
+    flightHeadings: omitWindage(listDropTableHeadings(format)),
+    windGroups,
+    windUnit: units.wind,
+    rows: flightRows.map((row) => ({
+      flightCells: omitWindage(formatDropTableRow(scaleCrosswind(row, 0), format)),
+      windCells: windGroups.map((group) => formatWindCells(row, group, format)),
     })),
-    rows,
   };
 };

@@ -6,7 +6,6 @@ import type { PageLayout } from "../../device";
 import { html, type HtmlFragment } from "../html";
 import { A4_PAGE_LAYOUT, type ReportDocument } from "../renderDocument";
 import { RANGE_CARD_PANEL_ROW_COUNT, type RangeCard, type RangeCardRow } from "./createRangeCard";
-import type { ColumnHeading } from "./dropTableFormat";
 
 const MARGIN_PT = 14;
 
@@ -17,33 +16,47 @@ const PAGE_LAYOUTS: Record<RangeCard["pageSize"], PageLayout> = {
 };
 
 /** The rest of a panel's 392 points holds the headings, the notes and names of maximum length. */
-const TABLE_BODY_HEIGHT_PT = 250;
+const TABLE_BODY_HEIGHT_PT = 225;
 const MAXIMUM_ROW_HEIGHT_PT = 25;
 
-const createStyleSheet = (panelCount: number, rowHeightPt: number): string => `
+const createStyleSheet = (panelCount: number, rowHeightPt: number, isDense: boolean): string => `
   body { font-size: 7pt; line-height: 1.2; }
   main { display: flex; flex-wrap: wrap; justify-content: space-between; padding: 0 1pt; }
   section { width: ${panelCount === 1 ? "100%" : `calc(50% - ${MARGIN_PT}pt)`}; }
   section:first-child { min-height: ${panelCount > 2 ? PAGE_LAYOUTS.A6.heightPt : 0}pt; }
   h1 { font-size: 10pt; line-height: 1.1; }
   table { margin: 3pt 0; border: 1pt solid #000; text-align: right; white-space: nowrap; }
-  th, td { padding: 0 2pt; }
+  th, td { padding: 0 1.5pt 0 0.5pt; }
   thead { color: #fff; background: #000; }
-  th { padding-block: 1pt; }
-  th span { display: block; font-weight: normal; }
-  td { font-size: 8pt; line-height: ${rowHeightPt}pt; }
-  td:nth-child(-n + 2) { font-weight: bold; font-size: ${Math.min(11, rowHeightPt - 1)}pt; }
-  td:nth-child(4), td:nth-child(6) { border-left: 0.5pt solid #000; }
+  th[colspan] { text-align: center; border-left: 0.5pt solid #fff; }
+  tr + tr th { font-weight: normal; }
+  td { font-size: ${isDense ? 7 : 8}pt; line-height: ${rowHeightPt}pt; }
+  td:nth-child(-n + 2) { font-weight: bold; font-size: ${Math.min(isDense ? 9 : 11, rowHeightPt - 1)}pt; }
+  td:nth-child(3), .group-start { border-left: 0.5pt solid #000; }
   tbody tr:nth-child(even) { background: #e8e8e8; }
 `;
 
-const renderHeading = ({ title, unit }: ColumnHeading): HtmlFragment =>
-  html`<th>${title}<span>${unit}</span></th>`;
-
-const renderRow = ({ dropTableCells, windCells }: RangeCardRow): HtmlFragment =>
+const renderRow = ({ flightCells, windCells }: RangeCardRow): HtmlFragment =>
   html`<tr>
-    ${[...dropTableCells, ...windCells].map((cell) => html`<td>${cell}</td>`)}
+    ${flightCells.map((cell) => html`<td>${cell}</td>`)}
+    ${windCells.flatMap((cells) =>
+      cells.map(
+        (cell, index) => html`<td class="${index === 0 ? "group-start" : ""}">${cell}</td>`,
+      ),
+    )}
   </tr>`;
+
+const renderTableHead = ({ flightHeadings, windGroups }: RangeCard): HtmlFragment =>
+  html`<thead>
+    <tr>
+      ${flightHeadings.map(({ title }) => html`<th>${title}</th>`)}
+      ${windGroups.map(({ title, columns }) => html`<th colspan="${String(columns.length)}">${title}</th>`)}
+    </tr>
+    <tr>
+      ${flightHeadings.map(({ unit }) => html`<th>${unit}</th>`)}
+      ${windGroups.flatMap(({ columns }) => columns.map(({ speed }) => html`<th>${String(speed)}</th>`))}
+    </tr>
+  </thead>`;
 
 const renderPanel = (card: RangeCard, rows: RangeCardRow[], createdAt: Date): HtmlFragment =>
   html`<section>
@@ -51,16 +64,12 @@ const renderPanel = (card: RangeCard, rows: RangeCardRow[], createdAt: Date): Ht
     <p><b>${card.loadSummary}</b></p>
     <p>${card.conditionsSummary}</p>
     <table>
-      <thead>
-        <tr>
-          ${[...card.dropTableHeadings, ...card.windHeadings].map(renderHeading)}
-        </tr>
-      </thead>
+      ${renderTableHead(card)}
       <tbody>
         ${rows.map(renderRow)}
       </tbody>
     </table>
-    ${card.notes.map((note) => html`<p>${note}</p>`)}
+    <p>${card.notes.join(" ")}</p>
     <p>${joinSummary([i18n.t("common.appName"), formatDay(createdAt)])}</p>
   </section>`;
 
@@ -76,7 +85,7 @@ export const createRangeCardReport = (card: RangeCard, createdAt: Date): ReportD
   return {
     title: joinSummary([i18n.t("solver.rangeCard.title"), card.title]),
     pageLayout: PAGE_LAYOUTS[card.pageSize],
-    styleSheet: createStyleSheet(panelCount, rowHeightPt),
+    styleSheet: createStyleSheet(panelCount, rowHeightPt, card.windGroups.length > 1),
     body: html`<main>${panels}</main>`,
   };
 };

@@ -1,6 +1,6 @@
-import type { TruingParameter } from "../../../ballistics";
-import { formatQuantity } from "../../../units";
-import { listActiveBcBands, type Load } from "../../../validation";
+import type { TruingParameter } from "../../ballistics";
+import { formatQuantity } from "../../units";
+import { listActiveBcBands, type Load } from "../../validation";
 
 /** The muzzle velocity with its unit, or the BC of each band in use, joined by `separator`. */
 export const formatTruingValue = (
