@@ -12,6 +12,7 @@ import {
   PrimaryAction,
   Screen,
 } from "../../../components";
+import { TruedValues } from "../../../components/solver/TruedValues";
 import {
   useAppNavigation,
   useOverlays,
@@ -74,6 +75,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
         {zeros.some(({ isLast }) => isLast) && (
           <Button icon={Crosshair} label={t("rifles.loadDetail.use")} onPress={openInSolver} />
         )}
+        <TruedValues load={load} />
       </LoadSummary>
       <ZeroHistory zeros={zeros} />
       <DeleteRecordButton

@@ -23,7 +23,7 @@ export const PowderTemperatureRow = ({ setup }: Props): ReactElement => {
         velocity: formatVelocityInUse(trajectoryInput, units.velocity),
         temperature: formatQuantity(input.temperature),
       })}
-      onPress={() => navigation.navigate("LoadEditor", { rifleId, loadId })}
+      onPress={() => navigation.navigate("LoadEditor", { rifleId, loadId, expandsDetails: true })}
     />
   );
 };
