@@ -17,6 +17,7 @@ export * from "./useOverlays";
 export * from "./usePdfExport";
 export * from "./usePhotoCapture";
 export * from "./useRecordId";
+export * from "./useRecoverableEditorForm";
 export * from "./useSelectedProfile";
 export * from "./useServices";
 export * from "./useSkippedRecordCount";

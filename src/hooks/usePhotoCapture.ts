@@ -2,7 +2,7 @@ import CameraOff from "lucide-react-native/icons/camera-off";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { storePhoto } from "../services/storage";
+import { storePhotos } from "../services/storage";
 import { useDatabase } from "./useDatabase";
 import { useOverlays } from "./useOverlays";
 import { useServices } from "./useServices";
@@ -31,14 +31,19 @@ export const usePhotoCapture = (): CapturePhotos => {
     if (isConfirmed) await linking.openSystemSettings();
   };
 
+  const storeCapturedPhotos = async (temporaryUris: string[]): Promise<string[]> => {
+    const photoNames = await storePhotos(database, temporaryUris);
+    const failureCount = temporaryUris.length - photoNames.length;
+    if (failureCount > 0) showErrorToast(t("common.photos.notAdded", { count: failureCount }));
+    return photoNames;
+  };
+
   return async (source) => {
     if (isCapturing.current) return [];
     isCapturing.current = true;
     try {
       const result = await (source === "camera" ? camera.takePhoto() : camera.pickPhotos());
-      if (result.status === "captured") {
-        return await Promise.all(result.temporaryUris.map((uri) => storePhoto(database, uri)));
-      }
+      if (result.status === "captured") return await storeCapturedPhotos(result.temporaryUris);
       if (result.status === "denied") await offerSystemSettings();
       if (result.status === "unavailable") showErrorToast(t("common.photos.cameraUnavailable"));
       if (result.status === "failed") showErrorToast(t("common.photos.failed"));

@@ -8,6 +8,7 @@ import type { RouteName, TabRoutes } from "../../types";
 import { ALL_SCREENS } from "./allScreens";
 import { TabBar } from "./TabBar";
 import { TABS } from "./tabs";
+import { useInitialNavigationState } from "./useInitialNavigationState";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator();
@@ -28,7 +29,8 @@ const TabStack = ({ initialRouteName }: { initialRouteName: RouteName }): ReactE
   </Stack.Navigator>
 );
 
-export const AppNavigator = (): ReactElement => {
+export const AppNavigator = (): ReactElement | null => {
+  const { isReady, initialState } = useInitialNavigationState();
   const { colors, colorScheme } = useAppTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -39,8 +41,13 @@ export const AppNavigator = (): ReactElement => {
     [colors, colorScheme],
   );
 
+  if (!isReady) return null;
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
         {TABS.map(({ name, initialRouteName }) => (
           <Tab.Screen key={name} name={name}>

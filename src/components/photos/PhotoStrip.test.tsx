@@ -18,6 +18,18 @@ it.each(["Take photo", "From library"])("keeps the result of %s in the documents
   );
 });
 
+it("adds the other photos when the picker names files that it never wrote", async () => {
+  const { services } = await renderRecording();
+  const temporaryUris = ["a", "b", "c"].map((name) => `file:///tmp/${name}.jpg`);
+  services.fileSystem.writeBase64(temporaryUris[1], "AAAA");
+  services.camera.pickPhotos = async () => ({ status: "captured", temporaryUris });
+
+  await pressButton("From library");
+
+  expect(listStoredRecords(services, "chargeResults")[0].photoNames).toHaveLength(1);
+  expect(screen.getByText(/^2 photos couldn't be added/)).toBeVisible();
+});
+
 it("opens the camera once on a double tap", async () => {
   const { services } = await renderRecording();
   const takePhoto = jest.spyOn(services.camera, "takePhoto");

@@ -77,5 +77,9 @@ export const common = {
       "Allow the camera in Settings to photograph targets. You can carry on without it.",
     cameraUnavailable: "This phone has no camera to use. Add a photo from your library instead.",
     failed: "The photo couldn't be added. Try again.",
+    notAdded_one:
+      "1 photo couldn't be added. Check that it is downloaded and this phone has space.",
+    notAdded_other:
+      "{{count}} photos couldn't be added. Check that they are downloaded and this phone has space.",
   },
 } as const;

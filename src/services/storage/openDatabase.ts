@@ -3,6 +3,7 @@ import { Database, type StorageServices } from "./database";
 import { estimateUnexportedSince } from "./exportStatus";
 import { deleteObsoleteGenerations } from "./generations";
 import { FIRST_SCHEMA_VERSION, SCHEMA_VERSION } from "./migrations/migrations";
+import { hasFormDraft } from "./recordFiles";
 import { findRestorableSnapshot, hasDamageSigns, repairStore } from "./snapshot/repairStore";
 import { findLatestSnapshot } from "./snapshot/snapshotFiles";
 import { deleteTemporaryFiles } from "./temporaryFiles";
@@ -28,5 +29,8 @@ export const completeStartUp = (database: Database): void => {
   }
   database.journal.flushChanges();
   attemptCleanup(() => deleteObsoleteGenerations(database));
-  attemptCleanup(() => deleteTemporaryFiles(database.services.fileSystem));
+  // `recoverFormDraft` first takes the camera's photo from these files, and then deletes them.
+  if (!hasFormDraft(database)) {
+    attemptCleanup(() => deleteTemporaryFiles(database.services.fileSystem));
+  }
 };

@@ -26,6 +26,13 @@ export const listPhotoFileNames = (database: Database): string[] =>
 export const getReportDirectoryUri = (database: Database, reportId: string): string =>
   getGenerationsUri(database, String(getActiveGeneration(database)), "reports", reportId);
 
+/** In the directory of the generation, so that an import and Delete all data remove it. */
+export const getFormDraftUri = (database: Database): string =>
+  getGenerationsUri(database, String(getActiveGeneration(database)), "form-draft.json");
+
+export const hasFormDraft = (database: Database): boolean =>
+  database.services.fileSystem.getByteCount(getFormDraftUri(database)) !== undefined;
+
 /** Deletes the reports of `recordIds` after the current transaction. */
 export const releaseReports = (database: Database, recordIds: readonly string[]): void =>
   database.runTransaction(({ cleanups }) => {
@@ -50,14 +57,26 @@ export const storePhoto = async (database: Database, temporaryUri: string): Prom
 };
 
 /**
+ * Returns the names of the images that could be stored. For an iCloud photo that it cannot download,
+ * the iOS picker returns the URI of a file that it never wrote.
+ */
+export const storePhotos = async (
+  database: Database,
+  temporaryUris: readonly string[],
+): Promise<string[]> => {
+  const results = await Promise.allSettled(temporaryUris.map((uri) => storePhoto(database, uri)));
+  return results.flatMap((result) => (result.status === "fulfilled" ? result.value : []));
+};
+
+/**
  * Deletes the file of each of `photoNames` that no record names. It searches the stored text, so
- * that an unreadable record keeps its photos.
+ * that an unreadable record keeps its photos. While a form draft may name them, it deletes none.
  */
 export const deleteUnreferencedPhotos = (
   database: Database,
   photoNames: readonly string[],
 ): void => {
-  if (photoNames.length === 0) return;
+  if (photoNames.length === 0 || hasFormDraft(database)) return;
 
   const { journal } = database;
   const photoListText = COLLECTION_NAMES.filter((name) => COLLECTIONS[name].hasPhotos)

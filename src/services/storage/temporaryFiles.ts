@@ -8,10 +8,16 @@ const DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, "DocumentPicker", "Print"];
 /** Android keeps such a file if it kills the app while the camera is open. */
 const IMAGE_PICKER_PREFIX = "rn_image_picker_lib_temp_";
 
+export const listImagePickerUris = (fileSystem: FileSystem): string[] =>
+  fileSystem
+    .listEntryNames(fileSystem.getCacheUri())
+    .filter((name) => name.startsWith(IMAGE_PICKER_PREFIX))
+    .map((name) => fileSystem.getCacheUri(name));
+
 /** Deletes the user data in the cache directory, which also holds files of the system. */
 export const deleteTemporaryFiles = (fileSystem: FileSystem): void => {
   for (const name of fileSystem.listEntryNames(fileSystem.getCacheUri())) {
     if (DIRECTORY_NAMES.includes(name)) fileSystem.deleteDirectory(fileSystem.getCacheUri(name));
-    if (name.startsWith(IMAGE_PICKER_PREFIX)) fileSystem.deleteFile(fileSystem.getCacheUri(name));
   }
+  for (const uri of listImagePickerUris(fileSystem)) fileSystem.deleteFile(uri);
 };
