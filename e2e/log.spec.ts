@@ -1,5 +1,6 @@
 import { getField, getVisibleByText, openTab, pressButton, selectOption } from "./actions";
 import { expect, test } from "./fixtures";
+import { startSession } from "./logActions";
 
 const openNewVenueField = async (page) => {
   await page.goto("/");
@@ -36,4 +37,18 @@ test("a filter returns a scrolled list to the top", async ({ page }) => {
   await selectOption(page, "Filter by rifle", "Match rifle .308");
 
   await expect(getVisibleByText(page, "2 photos")).toBeInViewport();
+});
+
+test("a back-dated session is in view after saving", async ({ page }) => {
+  await page.clock.setFixedTime(new Date("2027-01-09T12:00"));
+  await page.goto("/?data=large");
+  await openTab(page, "Log");
+  await startSession(page, "Moor Range", 77);
+  await pressButton(page, /^Date:/);
+  await getField(page, "Pick a date").fill("2026-06-15");
+  await pressButton(page, "Done");
+
+  await pressButton(page, "Save session");
+
+  await expect(page.getByRole("button", { name: /^Moor Range/ })).toBeInViewport();
 });

@@ -4,7 +4,8 @@ import { daysInYear, millisecondsInDay } from "date-fns/constants";
 import { type Database, getPhotoUri, saveRecords } from "../../src/services/storage";
 import { TARGET_PHOTO_BASE64 } from "../fakes/targetPhoto";
 import type { DataSet } from "./dataSet";
-import { SAMPLE_FIELD_ENTRIES, SAMPLE_SESSIONS, SAMPLE_VENUES } from "./sampleLogRecords";
+import { SAMPLE_FIELD_ENTRIES } from "./sampleFieldEntries";
+import { SAMPLE_SESSIONS, SAMPLE_VENUES } from "./sampleLogRecords";
 
 type LogSize = { venueCount: number; sessionCount: number; fieldEntryCount: number };
 

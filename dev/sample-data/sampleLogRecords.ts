@@ -2,13 +2,13 @@ import { set } from "date-fns/set";
 import { subDays } from "date-fns/subDays";
 
 import type { Quantity } from "../../src/units";
-import type { FieldEntry, SessionGroup, ShootingSession, Venue } from "../../src/validation";
+import type { SessionGroup, ShootingSession, Venue } from "../../src/validation";
 import { MEASURED_SESSION_GROUP, SESSION_PHOTO_NAME } from "./sampleMeasurements";
 
-const createTimestamp = (ageDays: number, hours: number, minutes: number): string =>
+export const createTimestamp = (ageDays: number, hours: number, minutes: number): string =>
   set(subDays(new Date(), ageDays), { hours, minutes, seconds: 0, milliseconds: 0 }).toISOString();
 
-const createDistance = (distanceM: number): Quantity<"m"> => ({
+export const createDistance = (distanceM: number): Quantity<"m"> => ({
   text: String(distanceM),
   unit: "m",
 });
@@ -93,40 +93,5 @@ export const SAMPLE_SESSIONS: ShootingSession[] = [
     roundCount: 12,
     distances: [createDistance(100)],
     groups: [createGroup(100, 3, 27.3)],
-  },
-];
-
-export const SAMPLE_FIELD_ENTRIES: FieldEntry[] = [
-  {
-    id: "roe-entry",
-    time: createTimestamp(1, 16, 5),
-    outcome: "hit",
-    rifleId: "stalking-rifle",
-    distance: createDistance(140),
-    coordinates: { latitude: "51.18342", longitude: "-0.70418" },
-    note: "Roe doe, broadside, off sticks.",
-  },
-  {
-    id: "fallow-entry",
-    time: createTimestamp(1, 15, 20),
-    outcome: "observation",
-    distance: createDistance(320),
-    note: "Five fallow on the far edge, no safe backstop.",
-  },
-  {
-    id: "squirrel-miss-entry",
-    time: createTimestamp(20, 8, 40),
-    outcome: "miss",
-    rifleId: "air-rifle",
-    distance: createDistance(32),
-    note: "Gust from the left.",
-  },
-  {
-    id: "squirrel-hit-entry",
-    time: createTimestamp(20, 8, 10),
-    outcome: "hit",
-    rifleId: "air-rifle",
-    distance: createDistance(24),
-    note: "",
   },
 ];

@@ -50,6 +50,7 @@ defineScreenshots("log sessions", { data: "sample" }, async (page, capture) => {
   await openTab(page, "Log");
   await capture("log-sessions");
   await selectOption(page, "Filter by rifle", "Stalking rifle .243");
+  await capture("log-sessions-filtered");
   await selectOption(page, "Filter by venue", "Heath Range");
   await capture("log-sessions-no-match");
   await pressButton(page, "Clear filters");
@@ -69,13 +70,17 @@ defineScreenshots("log sessions", { data: "sample" }, async (page, capture) => {
   await capture("log-session-editor-groups");
   await pressButton(page, "Take photo");
   await capture("log-session-editor-conditions");
+  await pressButton(page, "Set the wind on the clock");
+  await capture("log-session-editor-wind-clock");
+  await pressButton(page, "Done");
+  await pressButton(page, "Copy from the solver");
+  await capture("log-session-editor-replace-conditions");
 });
 
 defineScreenshots("log field entries and venues", { data: "sample" }, async (page, capture) => {
   await openTab(page, "Log");
   await pressSegment(page, "Field log");
-  await capture("log-field");
-  await pressButton(page, /^Hit · 140 m/);
+  await pressButton(page, /^Roe · female · 16 kg/);
   await capture("log-field-editor");
   await pressButton(page, "Back");
   await pressButton(page, "Record a hit");

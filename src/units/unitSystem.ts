@@ -44,22 +44,33 @@ const UNIT_PRESETS: Record<UnitSystem, UnitChoices> = {
 };
 
 /** A preset, and the kinds for which the user chose another unit. */
-export type UnitSettings = { unitSystem: UnitSystem; unitOverrides?: Partial<UnitChoices> };
+export type UnitSettings = {
+  unitSystem: UnitSystem;
+  unitOverrides?: Partial<UnitChoices>;
+  carcassWeightUnit?: "kg" | "lb";
+};
 
 /** The units of new fields and of calculated figures. Typed figures keep their own unit. */
 export type DisplayUnits = UnitChoices & {
   /** A length of the size of a drop or a drift. */
   offset: "cm" | "in";
   powderSensitivity: "m/s/°C" | "fps/°F" | "fps/°C";
+  carcassWeight: "kg" | "lb";
 };
 export type DistanceUnit = DisplayUnits["distance"];
 
-export const getDisplayUnits = ({ unitSystem, unitOverrides }: UnitSettings): DisplayUnits => {
+export const getDisplayUnits = ({
+  unitSystem,
+  unitOverrides,
+  carcassWeightUnit,
+}: UnitSettings): DisplayUnits => {
   const choices = { ...UNIT_PRESETS[unitSystem], ...unitOverrides };
   return {
     ...choices,
     offset: choices.length === "mm" ? "cm" : "in",
     powderSensitivity: choices.velocity === "fps" ? `fps/${choices.temperature}` : "m/s/°C",
+    // British stalkers use yards and fps, but weigh in kilograms.
+    carcassWeight: carcassWeightUnit ?? (choices.temperature === "°F" ? "lb" : "kg"),
   };
 };
 

@@ -31,6 +31,7 @@ const UNIT_TABLE = {
   in: { dimension: "length", factor: M_PER_INCH },
   g: { dimension: "mass", factor: 1 },
   kg: { dimension: "mass", factor: 1000 },
+  lb: { dimension: "mass", factor: KG_PER_POUND * 1000 },
   gr: { dimension: "mass", factor: 0.06479891 },
   "m/s": { dimension: "speed", factor: 1 },
   "km/h": { dimension: "speed", factor: 1 / 3.6 },

@@ -1,8 +1,12 @@
 export * from "./applyPickedDate";
+export * from "./calculateCullTotals";
+export * from "./filterFieldEntries";
 export * from "./filterSessions";
 export * from "./listMonthItems";
 export { convertToLocalDateTime, getLocalDateTime, type LogRecord } from "./logRecord";
+export * from "./seasons";
 export * from "./sessionGroups";
 export * from "./sortNewestFirst";
 export * from "./sortVenues";
+export * from "./species";
 export * from "./sumRounds";

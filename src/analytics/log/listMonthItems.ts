@@ -1,6 +1,7 @@
-import { descending, groups } from "d3-array";
+import { groups } from "d3-array";
+import { format } from "date-fns/format";
 
-import { getLocalMonth, type LogRecord } from "./logRecord";
+import { getLocalDateTime, getLocalMonthIndex, type LogRecord } from "./logRecord";
 
 /** `id` is the local date and time at which the month starts. */
 type LogMonth<Entry> = { id: string; records: Entry[] };
@@ -14,9 +15,12 @@ export const isLogMonth = <Entry extends LogRecord>(
 export const listMonthItems = <Entry extends LogRecord>(
   records: readonly Entry[],
 ): MonthItem<Entry>[] =>
-  groups(records, getLocalMonth)
-    .sort(([firstMonth], [secondMonth]) => descending(firstMonth, secondMonth))
-    .flatMap(([month, monthRecords]) => [
-      { id: `${month}-01T00:00`, records: monthRecords },
+  groups(records, getLocalMonthIndex)
+    .sort(([firstIndex], [secondIndex]) => secondIndex - firstIndex)
+    .flatMap(([, monthRecords]) => [
+      {
+        id: format(getLocalDateTime(monthRecords[0]), "yyyy-MM-'01T00:00'"),
+        records: monthRecords,
+      },
       ...monthRecords,
     ]);

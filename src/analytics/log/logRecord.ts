@@ -7,17 +7,20 @@ export type LogRecord = ShootingSession | FieldEntry;
 export const getLogTimestamp = (record: LogRecord): string =>
   "time" in record ? record.time : record.date;
 
+/** The UTC fields of the result are the local date and time. */
+const addUtcOffset = (timestamp: string, utcOffsetMinutes: number | undefined): Date =>
+  addMinutes(timestamp, utcOffsetMinutes ?? getDeviceUtcOffsetMinutes(timestamp));
+
 /** "2026-09-30T17:30". It names no zone, so date-fns formats it unchanged on any device. */
-export const convertToLocalDateTime = (
-  timestamp: string,
-  utcOffsetMinutes: number = getDeviceUtcOffsetMinutes(timestamp),
-): string =>
-  addMinutes(timestamp, utcOffsetMinutes).toISOString().slice(0, "yyyy-MM-ddTHH:mm".length);
+export const convertToLocalDateTime = (timestamp: string, utcOffsetMinutes?: number): string =>
+  addUtcOffset(timestamp, utcOffsetMinutes).toISOString().slice(0, "yyyy-MM-ddTHH:mm".length);
 
 /** The date and time where `record` happened. Everything that shows or groups by date uses it. */
 export const getLocalDateTime = (record: LogRecord): string =>
   convertToLocalDateTime(getLogTimestamp(record), record.utcOffsetMinutes);
 
-/** "2026-09". */
-export const getLocalMonth = (record: LogRecord): string =>
-  getLocalDateTime(record).slice(0, "yyyy-MM".length);
+/** The number of months from January of year 0 to the month in which `record` happened. */
+export const getLocalMonthIndex = (record: LogRecord): number => {
+  const date = addUtcOffset(getLogTimestamp(record), record.utcOffsetMinutes);
+  return date.getUTCFullYear() * 12 + date.getUTCMonth();
+};

@@ -11,6 +11,10 @@ import { WheelPicker } from "./WheelPicker";
 
 export type SelectFieldProps<Value extends string> = FieldFrameProps & PickerProps<Value>;
 
+/** Lies invisibly over its parent, and opens the platform's picker on a press. */
+export const SelectOverlay = <Value extends string>(props: PickerProps<Value>): ReactElement =>
+  Platform.OS === "ios" ? <WheelPicker {...props} /> : <DialogPicker {...props} />;
+
 /** With a hidden label the field is compact: its value takes one line of body text. */
 export const SelectField = <Value extends string>(props: SelectFieldProps<Value>): ReactElement => {
   const { label, isLabelHidden, hint, error } = props;
@@ -27,7 +31,7 @@ export const SelectField = <Value extends string>(props: SelectFieldProps<Value>
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={18} />
       </View>
-      {Platform.OS === "ios" ? <WheelPicker {...props} /> : <DialogPicker {...props} />}
+      <SelectOverlay {...props} />
     </FieldFrame>
   );
 };

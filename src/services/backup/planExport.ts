@@ -26,7 +26,7 @@ export type ExportPlan = {
 
 const omitPhotos = (record: StoredRecord, omittedNames: ReadonlySet<string>): StoredRecord =>
   "photoNames" in record
-    ? { ...record, photoNames: record.photoNames.filter((name) => !omittedNames.has(name)) }
+    ? { ...record, photoNames: listPhotoNames(record).filter((name) => !omittedNames.has(name)) }
     : record;
 
 /** The app lock and the export status belong to the device. */

@@ -85,8 +85,11 @@ export const COLLECTIONS: CollectionDefinitions = {
   },
   fieldEntries: {
     schema: fieldEntrySchema,
-    hasPhotos: false,
-    references: [{ field: "rifleId", target: "rifles", onDelete: "clear" }],
+    hasPhotos: true,
+    references: [
+      { field: "venueId", target: "venues", onDelete: "clear" },
+      { field: "rifleId", target: "rifles", onDelete: "clear" },
+    ],
   },
 };
 
@@ -107,4 +110,4 @@ export const getReferencedId = (record: StoredRecord, { field }: Reference): str
   Reflect.get(record, field);
 
 export const listPhotoNames = (record: StoredRecord | undefined): readonly string[] =>
-  record && "photoNames" in record ? record.photoNames : [];
+  record && "photoNames" in record ? (record.photoNames ?? []) : [];

@@ -20,7 +20,12 @@ export type LogRoutes = {
   /** With `outcome`, the editor adds an entry. */
   FieldEntryEditor:
     | { entryId: string; outcome?: undefined }
-    | { entryId?: undefined; outcome: "hit" | "miss" | "observation" };
+    | {
+        entryId?: undefined;
+        outcome: "hit" | "miss" | "observation";
+        species?: string;
+        venueId?: string;
+      };
   VenueDetail: { venueId: string };
   VenueEditor: { venueId: string } | undefined;
   /** Returns its result in the `measurementChanges` parameter of `SessionEditor`. */

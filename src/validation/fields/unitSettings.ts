@@ -16,4 +16,5 @@ export const unitSettingsSchema = z.object({
       altitude: z.enum(UNIT_OPTIONS.altitude).exactOptional(),
     })
     .optional(),
+  carcassWeightUnit: z.enum(["kg", "lb"]).optional(),
 });

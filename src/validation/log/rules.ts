@@ -21,6 +21,15 @@ export const SESSION_GROUP_SIZE_RULE: QuantityRule<"mm" | "in"> = {
   kind: "length",
 };
 
+export const CARCASS_WEIGHT_RULE: QuantityRule<"kg" | "lb"> = {
+  subjectKey: "log.subjects.carcassWeight",
+  minimum: 0.01,
+  maximum: 2000,
+  limitUnit: "kg",
+  units: ["kg", "lb"],
+  kind: "carcassWeight",
+};
+
 export const LATITUDE_RULE: NumberRule = {
   subjectKey: "log.subjects.latitude",
   minimum: -90,

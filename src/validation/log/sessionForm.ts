@@ -7,7 +7,6 @@ import {
   createOptionalQuantityField,
   createQuantityField,
   isBlank,
-  nameField,
   notesField,
   timestampSchema,
 } from "../fields";
@@ -17,6 +16,7 @@ import { ROUND_COUNT_RULE, SESSION_GROUP_SHOT_COUNT_RULE, SESSION_GROUP_SIZE_RUL
 import { createSessionConditionsForm, sessionConditionsFormSchema } from "./sessionConditionsForm";
 import { groupPhotoMeasurementSchema, type ShootingSession } from "./shootingSession";
 import { getDeviceUtcOffsetMinutes, utcOffsetMinutesSchema } from "./utcOffset";
+import { venueField } from "./venueField";
 
 const DEFAULT_SHOT_COUNT = "5";
 
@@ -29,11 +29,7 @@ export const groupMeasurementFormSchema = z.object({
 export const sessionFormSchema = z.object({
   date: timestampSchema,
   utcOffsetMinutes: utcOffsetMinutesSchema,
-  /** A stored venue by `id`, or the `name` of a venue that is added with the session. */
-  venue: z.discriminatedUnion("isNew", [
-    z.object({ isNew: z.literal(false), id: optionalIdField, name: z.string() }),
-    z.object({ isNew: z.literal(true), id: optionalIdField, name: nameField }),
-  ]),
+  venue: venueField,
   rifleId: optionalIdField,
   loadId: optionalIdField,
   roundCount: createIntegerField(ROUND_COUNT_RULE),

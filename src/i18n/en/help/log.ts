@@ -7,7 +7,7 @@ export const logArticles = {
     sections: [
       {
         heading: "Finding a session",
-        body: "Choose a rifle, a venue or both above the list. The monthly totals then count only the sessions shown.",
+        body: "Choose a rifle, a venue or both above the list. The list then leads with their rounds and best group, and a session that you log starts with that rifle and venue.",
       },
       {
         heading: "Reading a row",
@@ -21,7 +21,7 @@ export const logArticles = {
     sections: [
       {
         heading: "Filters",
-        body: "Change either filter to widen or narrow the list. The monthly totals count only the sessions shown.",
+        body: "Change either filter to widen or narrow the list. The totals count only the sessions shown.",
       },
       {
         heading: "Round counts",
@@ -61,7 +61,7 @@ export const logArticles = {
       },
       {
         heading: "Conditions",
-        body: "Copy from the solver takes the wind, air and shot angle set there. A pressure that the solver only estimated is left blank. Change or clear any of them.",
+        body: "Copy from the solver takes the wind, air and shot angle set there, and asks before it replaces any that you entered. A pressure that the solver only estimated is left blank.\n\nType the wind direction in degrees or as a clock time, such as 3:00, or press the clock beside it. The target is at 12.",
       },
       {
         heading: "Photos",
@@ -75,11 +75,29 @@ export const logArticles = {
     sections: [
       {
         heading: "Two taps",
-        body: "Tap Hit, Miss or Observation under the list, then Save entry. The time is now, and the rifle and distance are those in the Solver. Tap an entry later to change anything, add a note or delete it.",
+        body: "Tap Hit, Miss or Observation under the list, then Save entry. The time is now, and a shot has the rifle and distance set in the Solver. Tap an entry later to add the weight and tag, change anything or delete it.",
       },
       {
-        heading: "Monthly totals",
-        body: "The heading of each month counts its hits, misses and observations.",
+        heading: "Season totals",
+        body: "Each hit counts as one animal taken. Hits are out of all your shots, and half of those shots were nearer than the median range. Tap the season to choose another. Seasons start in April, or in the month that you choose in Settings.",
+      },
+      {
+        heading: "Filter and report",
+        body: "Filter narrows the list and its totals to a species, a venue or an outcome. A new entry starts with that species and venue. Report makes a PDF of what is listed, without coordinates unless you ask.",
+      },
+    ],
+  },
+  seasonReport: {
+    title: "Printing a cull record",
+    summary: "A season as a PDF, for a landowner, a deer group or a cull return.",
+    sections: [
+      {
+        heading: "Making the report",
+        body: "In the field log, choose the season and press Report, then Export PDF. For one landowner, first filter by their venue. The report has the animals taken by species and sex, their carcass weights, and each entry with its tag, rifle and note.",
+      },
+      {
+        heading: "What stays private",
+        body: "Photos are never printed. Coordinates are left out unless you switch on Include coordinates, which is off again for the next report. Notes are printed as you wrote them.",
       },
     ],
   },
@@ -89,11 +107,19 @@ export const logArticles = {
     sections: [
       {
         heading: "What is filled in",
-        body: "A new entry has the time now, and the rifle and distance set in the Solver. For an observation without a shot, you can clear the distance and choose No rifle.",
+        body: "A new entry has the time now. A hit or a miss also has the rifle and distance set in the Solver. Everything else is optional.",
+      },
+      {
+        heading: "The animal",
+        body: "Type the species in your own words. Next time it is a button under the field. Open Animal for the sex, age class, carcass weight and tag. Tap a choice again to clear it.",
+      },
+      {
+        heading: "When it happened",
+        body: "An entry keeps its local time wherever you travel. A time that is still to come today, such as 23:50 entered just after midnight, means yesterday.",
       },
       {
         heading: "Location",
-        body: "Nothing is attached until you switch on Attach my location. It then stays on for new entries until you switch it off.\n\nSaving never waits. If the position arrives after you save, it is added to the entry, so keep Boreline open for a moment. If location is off, or no position is found within 45 seconds, the entry is kept without coordinates.",
+        body: "Nothing is attached until you switch on Attach my location. It then stays on for new entries until you switch it off.\n\nSaving never waits. If the position arrives after you save, it is added to the entry, so keep Boreline open for a moment. If location is off, or no position is found within 45 seconds, the entry is kept without coordinates and a message says so. An entry dated more than 15 minutes ago does not get the place where you are now.",
       },
     ],
   },

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { Controller, FormProvider } from "react-hook-form";
+import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { convertToLocalDateTime } from "../../../analytics";
@@ -12,20 +12,30 @@ import {
   PrimaryAction,
   Screen,
   SectionHeader,
-  SegmentedControl,
 } from "../../../components";
-import { useDisplayUnits, useNameOptions } from "../../../hooks";
+import {
+  useAppNavigation,
+  useDisplayUnits,
+  useEditorForm,
+  useLocationRequest,
+  useNameOptions,
+  useRecordId,
+} from "../../../hooks";
+import { saveFieldEntry } from "../../../services/storage";
 import { formatDayAndTime } from "../../../units";
 import {
   createFieldEntryForm,
   DISTANCE_RULE,
-  FIELD_OUTCOMES,
   type FieldEntry,
   fieldEntryFormSchema,
 } from "../../../validation";
 import { LogTimeField } from "../LogTimeField";
-import { useLocatedRecordEditor } from "../useLocatedRecordEditor";
+import { VenueField } from "../VenueField";
+import { AnimalSection } from "./AnimalSection";
+import { EntryPhotos } from "./EntryPhotos";
 import { LocationSwitch } from "./LocationSwitch";
+import { OutcomeField } from "./OutcomeField";
+import { SpeciesField } from "./SpeciesField";
 
 /** An `entry` without an id holds the values that a new one starts from. */
 type Props = { entry: Partial<FieldEntry> };
@@ -35,14 +45,19 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
   const units = useDisplayUnits();
   const rifleOptions = useNameOptions("rifles", t("log.noRifle"));
   const [defaultValues] = useState(() => createFieldEntryForm(entry, units));
-  const { id } = entry;
-  const isNew = id === undefined;
+  const navigation = useAppNavigation();
+  const locationRequest = useLocationRequest();
+  const id = useRecordId(entry.id);
+  const isNew = entry.id === undefined;
 
-  const { form, submitForm, releaseGuard, locationRequest } = useLocatedRecordEditor({
-    collection: "fieldEntries",
-    storedId: id,
+  const { form, submitForm, releaseGuard } = useEditorForm({
     schema: fieldEntryFormSchema,
     defaultValues,
+    saveValues: (database, values) => saveFieldEntry(database, id, values),
+    onSaved: () => {
+      void locationRequest.attachPendingFix("fieldEntries", id);
+      navigation.goBack();
+    },
   });
   const { control } = form;
 
@@ -52,36 +67,26 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
       helpArticleId="fieldEntryEditor"
       footer={<PrimaryAction label={t("log.fieldEntryEditor.save")} onPress={submitForm} />}
     >
-      <Controller
-        control={control}
-        name="outcome"
-        render={({ field }) => (
-          <SegmentedControl
-            accessibilityLabel={t("log.fields.outcome")}
-            options={FIELD_OUTCOMES.map((value) => ({
-              value,
-              label: t(`log.fieldEntryEditor.outcomes.${value}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <FormQuantityField
-        control={control}
-        name="distance"
-        label={t("log.fields.distance")}
-        rule={DISTANCE_RULE}
-      />
-      <FormSelectField
-        control={control}
-        name="rifleId"
-        label={t("log.fields.rifle")}
-        options={rifleOptions}
-      />
-      <FormTextField control={control} name="note" label={t("log.fields.note")} multiline />
-      <SectionHeader title={t("log.fieldEntryEditor.when")} />
       <FormProvider {...form}>
+        <OutcomeField isNew={isNew} />
+        <FormQuantityField
+          control={control}
+          name="distance"
+          label={t("log.fields.distance")}
+          rule={DISTANCE_RULE}
+        />
+        <SpeciesField />
+        <AnimalSection />
+        <VenueField />
+        <FormSelectField
+          control={control}
+          name="rifleId"
+          label={t("log.fields.rifle")}
+          options={rifleOptions}
+        />
+        <FormTextField control={control} name="note" label={t("log.fields.note")} multiline />
+        <EntryPhotos />
+        <SectionHeader title={t("log.fieldEntryEditor.when")} />
         <LogTimeField name="time" />
         {isNew ? (
           <LocationSwitch locationRequest={locationRequest} />

@@ -38,6 +38,45 @@ it("gives an observation no rifle or distance", async () => {
   expect(listRows()).toEqual(["Observation · 5 Oct 2024 · 18:20"]);
 });
 
+it("drops the solver's rifle and distance when a new hit becomes an observation", async () => {
+  jest.setSystemTime(new Date("2024-10-05T18:20"));
+  await renderFieldLog();
+  await pressButton("Record a hit");
+
+  await pressSegment("Observed");
+  await pressButton("Save entry");
+
+  expect(listRows()).toEqual(["Observation · 5 Oct 2024 · 18:20"]);
+});
+
+it("stores an animal with an earlier species, a new venue and a photo", async () => {
+  const { services } = await renderFieldLog((database) =>
+    addFieldEntry(database, { species: "Roe" }),
+  );
+  await pressButton("Record a hit");
+
+  await pressSegment("Roe");
+  await pressButton(/^Animal/);
+  await pressSegment("female");
+  await pressSegment("adult");
+  await pressButton("Add a new venue");
+  await fillFields({ "Carcass weight": "16,5", Tag: " 0412 ", "New venue": "North Wood" });
+  await pressButton("Take photo");
+  await pressButton("Save entry");
+
+  const [venue] = listStoredRecords(services, "venues");
+  expect(venue).toMatchObject({ name: "North Wood", type: "field" });
+  expect(listStoredRecords(services, "fieldEntries").at(1)).toMatchObject({
+    species: "Roe",
+    sex: "female",
+    ageClass: "adult",
+    carcassWeight: { text: "16.5", unit: "kg" },
+    tag: "0412",
+    venueId: venue.id,
+    photoNames: [expect.any(String)],
+  });
+});
+
 it("stores 23:50, entered at 00:10, as last night with the device's UTC offset", async () => {
   jest.setSystemTime(new Date("2024-10-05T00:10"));
   const { services } = await renderFieldLog();

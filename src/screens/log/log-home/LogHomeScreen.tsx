@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 import { PrimaryAction, Screen, SegmentedControl } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import type { SessionFilter } from "../../../types";
+import { FieldEntryList } from "../field-log/FieldEntryList";
+import { OutcomeButtons } from "../field-log/OutcomeButtons";
+import type { FieldLogQuery } from "../field-log/useFieldLog";
 import { AddSessionButton } from "../session-list/AddSessionButton";
 import { SessionList } from "../session-list/SessionList";
-import { FieldEntryList } from "./FieldEntryList";
-import { OutcomeButtons } from "./OutcomeButtons";
 import { VenueList } from "./VenueList";
 
 const SECTIONS = ["sessions", "fieldLog", "venues"] as const;
@@ -18,9 +19,10 @@ export const LogHomeScreen = (): ReactElement => {
   const navigation = useAppNavigation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("sessions");
   const [filter, setFilter] = useState<SessionFilter>({});
+  const [query, setQuery] = useState<FieldLogQuery>({});
   const footers = {
     sessions: <AddSessionButton filter={filter} />,
-    fieldLog: <OutcomeButtons />,
+    fieldLog: <OutcomeButtons filter={query} />,
     venues: (
       <PrimaryAction
         icon={Plus}
@@ -44,7 +46,7 @@ export const LogHomeScreen = (): ReactElement => {
         onChange={setSection}
       />
       {section === "sessions" && <SessionList filter={filter} setFilter={setFilter} />}
-      {section === "fieldLog" && <FieldEntryList />}
+      {section === "fieldLog" && <FieldEntryList query={query} setQuery={setQuery} />}
       {section === "venues" && <VenueList />}
     </Screen>
   );

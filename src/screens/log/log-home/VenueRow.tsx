@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import type { ListedVenue } from "../../../analytics";
 import { Icon, ListRow, Text } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
+import { formatCoordinates } from "../../../services/reports/log";
 import { formatQuantity, joinSummary } from "../../../units";
-import { formatCoordinates } from "../formatCoordinates";
 import { formatTravelDistance } from "./formatTravelDistance";
 
 const TYPE_ICONS = { range: Target, field: Trees };

@@ -26,13 +26,13 @@ import {
   type ShootingSession,
 } from "../../../validation";
 import { LogTimeField } from "../LogTimeField";
+import { VenueField } from "../VenueField";
 import { ConditionsSection } from "./ConditionsSection";
 import { DistancesSection } from "./DistancesSection";
 import { GroupsSection } from "./GroupsSection";
 import { RifleFields } from "./RifleFields";
 import { SessionPhotos } from "./SessionPhotos";
 import { useNewSession } from "./useNewSession";
-import { VenueField } from "./VenueField";
 
 /** A `session` without an id holds the values that a new one starts from. */
 const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): ReactElement => {
@@ -58,8 +58,8 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
     >
       <FormProvider {...form}>
         <LogTimeField name="date" />
+        <VenueField />
       </FormProvider>
-      <VenueField form={form} />
 
       <SectionHeader title={t("log.sessionEditor.rifleAndRounds")} />
       <RifleFields form={form} />

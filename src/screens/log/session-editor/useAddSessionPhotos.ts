@@ -2,12 +2,14 @@ import { useEffect, useState } from "react";
 
 import { useDatabase } from "../../../hooks";
 import { attemptCleanup, deleteUnreferencedPhotos } from "../../../services/storage";
-import type { SessionSectionProps } from "./sessionSectionProps";
+
+type PhotoForm = {
+  getValues: (name: "photoNames") => string[];
+  setValue: (name: "photoNames", photoNames: string[], options: { shouldDirty: boolean }) => void;
+};
 
 /** Returns a function that adds stored photos to `form`. Its caller must last as long as the form. */
-export const useAddSessionPhotos = (
-  form: SessionSectionProps["form"],
-): ((photoNames: string[]) => void) => {
+export const useAddSessionPhotos = (form: PhotoForm): ((photoNames: string[]) => void) => {
   const database = useDatabase();
   const [addedNames] = useState(() => new Set<string>());
 

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Icon, Readout, ReadoutRow, Text } from "../../../components";
+import { formatCoordinates } from "../../../services/reports/log";
 import { NO_VALUE } from "../../../units";
 import type { Venue } from "../../../validation";
-import { formatCoordinates } from "../formatCoordinates";
 
 type Props = { venue: Venue };
 

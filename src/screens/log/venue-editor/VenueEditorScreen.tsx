@@ -10,19 +10,32 @@ import {
   Screen,
   SegmentedControl,
 } from "../../../components";
-import { useDisplayUnits, useRecord } from "../../../hooks";
+import {
+  useAppNavigation,
+  useDisplayUnits,
+  useEditorForm,
+  useLocationRequest,
+  useRecord,
+  useRecordId,
+} from "../../../hooks";
+import { saveRecord } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { createVenueForm, DISTANCE_RULE, VENUE_TYPES, venueFormSchema } from "../../../validation";
-import { useLocatedRecordEditor } from "../useLocatedRecordEditor";
 
 export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactElement => {
   const { t } = useTranslation();
   const venue = useRecord("venues", route.params?.venueId);
-  const { form, submitForm, locationRequest } = useLocatedRecordEditor({
-    collection: "venues",
-    storedId: venue?.id,
+  const navigation = useAppNavigation();
+  const id = useRecordId(venue?.id);
+  const locationRequest = useLocationRequest();
+  const { form, submitForm } = useEditorForm({
     schema: venueFormSchema,
     defaultValues: createVenueForm(venue, useDisplayUnits()),
+    saveValues: (database, values) => saveRecord(database, "venues", { ...values, id }),
+    onSaved: () => {
+      void locationRequest.attachPendingFix("venues", id);
+      navigation.goBack();
+    },
   });
   const { control } = form;
 

@@ -5,6 +5,7 @@ import { Screen } from "../../../components";
 import { DataSection } from "../backup/DataSection";
 import { AppLockSection } from "./AppLockSection";
 import { ClickDefaultSection } from "./ClickDefaultSection";
+import { FieldLogSection } from "./FieldLogSection";
 import { ThemeSection } from "./ThemeSection";
 import { UnitSection } from "./UnitSection";
 
@@ -15,6 +16,7 @@ export const SettingsScreen = (): ReactElement => {
     <Screen title={t("more.settings.title")} helpArticleId="settings">
       <UnitSection />
       <ClickDefaultSection />
+      <FieldLogSection />
       <ThemeSection />
       <AppLockSection />
       <DataSection />

@@ -1,26 +1,39 @@
-import type { Coordinates, SessionValues } from "../../../validation";
+import type { Coordinates, FieldEntryValues, SessionValues, Venue } from "../../../validation";
 import type { RecordTypes } from "../collections";
 import { type Database, defineTransaction } from "../database";
 import { saveRecord } from "../saveRecords";
 
 export type LocatedCollectionName = "fieldEntries" | "venues";
 
-/** Reuses a venue of the same name. Returns the id. */
-const findOrAddVenue = (database: Database, name: string): string => {
+/** Adds a new venue with `type`, unless one of the same name exists. */
+const resolveVenueId = (
+  database: Database,
+  { isNew, id, name }: SessionValues["venue"],
+  type: Venue["type"],
+): string | undefined => {
+  if (!isNew) return id;
+
   const existingVenue = [...database.getRecords("venues").values()].find(
     (venue) => venue.name.toLowerCase() === name.toLowerCase(),
   );
   if (existingVenue) return existingVenue.id;
 
-  const id = database.services.createId();
-  saveRecord(database, "venues", { id, name, type: "range", notes: "" });
-  return id;
+  const newId = database.services.createId();
+  saveRecord(database, "venues", { id: newId, name, type, notes: "" });
+  return newId;
 };
 
 export const saveShootingSession = defineTransaction(
   (database, id: string, { venue, ...values }: SessionValues): void => {
-    const venueId = venue.isNew ? findOrAddVenue(database, venue.name) : venue.id;
+    const venueId = resolveVenueId(database, venue, "range");
     saveRecord(database, "shootingSessions", { ...values, id, venueId });
+  },
+);
+
+export const saveFieldEntry = defineTransaction(
+  (database, id: string, { venue, ...values }: FieldEntryValues): void => {
+    const venueId = resolveVenueId(database, venue, "field");
+    saveRecord(database, "fieldEntries", { ...values, id, venueId });
   },
 );
 

@@ -1,18 +1,18 @@
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useEffect } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormSelectField, TextField } from "../../../components";
-import { useNameOptions } from "../../../hooks";
-import { FieldWithAction } from "../FieldWithAction";
-import type { SessionSectionProps } from "./sessionSectionProps";
+import { FormSelectField, TextField } from "../../components";
+import { useNameOptions } from "../../hooks";
+import type { SessionForm } from "../../validation";
+import { FieldWithAction } from "./FieldWithAction";
 
-/** Selects a stored venue, or takes the name of one that is added with the session. */
-export const VenueField = ({ form }: SessionSectionProps): ReactElement => {
+/** The `venue` of the enclosing `FormProvider`: a stored venue, or the name of a new one. */
+export const VenueField = (): ReactElement => {
   const { t } = useTranslation();
-  const { control, setFocus } = form;
+  const { control, setFocus } = useFormContext<Pick<SessionForm, "venue">>();
   const venueOptions = useNameOptions("venues", t("log.noVenue"));
   const { value: isNew, onChange: setIsNew } = useController({
     control,

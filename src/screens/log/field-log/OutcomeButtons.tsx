@@ -1,12 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { FieldEntryFilter } from "../../../analytics";
 import { Button } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { FIELD_OUTCOMES } from "../../../validation";
 
+/** The new entry starts with the species and the venue of `filter`. */
+type Props = { filter: FieldEntryFilter };
+
 /** The first of the two taps that record a field entry. */
-export const OutcomeButtons = (): ReactElement => {
+export const OutcomeButtons = ({ filter: { species, venueId } }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -18,7 +22,7 @@ export const OutcomeButtons = (): ReactElement => {
           className="grow"
           label={t(`log.outcomes.${outcome}`)}
           accessibilityLabel={t(`log.fieldLog.add.${outcome}`)}
-          onPress={() => navigation.navigate("FieldEntryEditor", { outcome })}
+          onPress={() => navigation.navigate("FieldEntryEditor", { outcome, species, venueId })}
         />
       ))}
     </>

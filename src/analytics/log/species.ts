@@ -1,0 +1,13 @@
+import { groups } from "d3-array";
+
+import type { FieldEntry } from "../../validation";
+
+/** "Red deer" and "red  Deer" are one species. No species gives "". */
+export const getSpeciesKey = (species: string = ""): string =>
+  species.trim().replace(/\s+/g, " ").toLowerCase();
+
+/** Each species once, in the order and the spelling of its first entry. */
+export const listSpecies = (entries: readonly FieldEntry[]): string[] =>
+  groups(new Set(entries.flatMap((entry) => entry.species ?? [])), (species) =>
+    getSpeciesKey(species),
+  ).map(([, [species]]) => species);

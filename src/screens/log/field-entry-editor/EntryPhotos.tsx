@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { useController, useFormContext } from "react-hook-form";
+
+import { PhotoStrip } from "../../../components";
+import type { FieldEntryForm } from "../../../validation";
+import { useAddSessionPhotos } from "../session-editor/useAddSessionPhotos";
+
+export const EntryPhotos = (): ReactElement => {
+  const form = useFormContext<FieldEntryForm>();
+  const { value: photoNames, onChange } = useController({
+    control: form.control,
+    name: "photoNames",
+  }).field;
+  const addPhotos = useAddSessionPhotos(form);
+
+  return (
+    <PhotoStrip
+      photoNames={photoNames}
+      onAdd={addPhotos}
+      onRemove={(removedName) =>
+        onChange(form.getValues("photoNames").filter((name) => name !== removedName))
+      }
+    />
+  );
+};

@@ -1,0 +1,4 @@
+export * from "./createSeasonReport";
+export * from "./describeCull";
+export * from "./describeOutcomes";
+export * from "./formatCoordinates";
