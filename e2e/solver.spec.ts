@@ -35,10 +35,20 @@ test("the smallest phone shows the correction without scrolling", async ({ page 
 test("the smallest phone shows six table rows at 130% text size", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto("/?data=sample&fontScale=1.3");
+  await fillFields(page, { "Target distance": "100" });
 
   await pressButton(page, "Table");
 
   await expect(getVisibleByLabel(page, /^Range 500 m/)).toBeInViewport({ ratio: 1 });
+});
+
+test("the table opens at the target's row", async ({ page }) => {
+  await page.goto("/?data=sample");
+  await fillFields(page, { "Target distance": "1900" });
+
+  await pressButton(page, "Table");
+
+  await expect(getVisibleByLabel(page, /^Range 1900 m/)).toBeInViewport();
 });
 
 test("clearing the distance does not move its field at 130% text size", async ({ page }) => {

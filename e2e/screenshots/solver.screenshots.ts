@@ -1,13 +1,6 @@
 import { addDays } from "date-fns/addDays";
 
-import {
-  fillFields,
-  getVisibleByLabel,
-  openTab,
-  pressButton,
-  pressButtons,
-  pressSegment,
-} from "../actions";
+import { fillFields, openTab, pressButton, pressButtons, pressSegment } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("solver inputs", { data: "sample" }, async (page, capture) => {
@@ -80,8 +73,6 @@ defineScreenshots(
       await pressButton(page, "Back");
     }
     await pressButton(page, "Table");
-    await getVisibleByLabel(page, /^Range 0 yd/).hover();
-    await page.mouse.wheel(0, 2000);
     await capture("imperial-table-longest");
     await openTab(page, "Tools");
     await capture("imperial-tools-menu");

@@ -1,6 +1,7 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { revertTruing } from "../../analytics";
 import { TRUING_PARAMETERS, type TruingParameter } from "../../ballistics";
@@ -8,13 +9,12 @@ import { useOverlays, useWriteOperation } from "../../hooks";
 import { saveTruedLoad } from "../../services/storage";
 import type { Load } from "../../validation";
 import { Button } from "../button/Button";
-import { Card } from "../card/Card";
 import { Readout, ReadoutRow } from "../readout/Readout";
 import { formatTruingValue } from "./formatTruingValue";
 
 type Props = { load: Load };
 
-const TruedValueCard = ({
+const TruedValueRow = ({
   load,
   parameter,
 }: Props & { parameter: TruingParameter }): ReactElement | null => {
@@ -34,7 +34,7 @@ const TruedValueCard = ({
     );
 
   return (
-    <Card className="gap-2">
+    <View className="gap-2 border-t border-border/50 pt-2">
       <ReadoutRow>
         <Readout
           label={t(`solver.truing.measured.${parameter}`)}
@@ -52,7 +52,7 @@ const TruedValueCard = ({
         label={t(`solver.truing.revert.${parameter}`)}
         onPress={restoreMeasuredValue}
       />
-    </Card>
+    </View>
   );
 };
 
@@ -60,7 +60,7 @@ const TruedValueCard = ({
 export const TruedValues = ({ load }: Props): ReactElement => (
   <>
     {TRUING_PARAMETERS.map((parameter) => (
-      <TruedValueCard key={parameter} load={load} parameter={parameter} />
+      <TruedValueRow key={parameter} load={load} parameter={parameter} />
     ))}
   </>
 );

@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -20,9 +20,19 @@ const COLUMN_STYLES: Partial<TableColumn>[] = [
   { flex: 5.4 },
 ];
 
-type Props = { setup: SolverSetup; tableRange: TableRange; correctionUnit: CorrectionUnit };
+type Props = {
+  setup: SolverSetup;
+  tableRange: TableRange;
+  correctionUnit: CorrectionUnit;
+  footer: ReactNode;
+};
 
-export const DropTableList = ({ setup, tableRange, correctionUnit }: Props): ReactElement => {
+export const DropTableList = ({
+  setup,
+  tableRange,
+  correctionUnit,
+  footer,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
   const limits = useFlightLimits(setup);
@@ -69,9 +79,11 @@ export const DropTableList = ({ setup, tableRange, correctionUnit }: Props): Rea
         renderItem={renderItem}
         getItemType={(item) => item.type}
         onLoad={scrollToTarget}
-        ListFooterComponentStyle={{ paddingVertical: 8 }}
         ListFooterComponent={
-          <TargetPastRangeNotice target={setup.input.distance} maximum={tableRange.maximum} />
+          <View className="gap-3 py-3">
+            <TargetPastRangeNotice target={setup.input.distance} maximum={tableRange.maximum} />
+            {footer}
+          </View>
         }
       />
     </View>

@@ -9,9 +9,11 @@ import {
   SolverSetupGate,
   TableRangeFields,
 } from "../../../components";
+import { SolutionChips } from "../../../components/solver/SolutionChips";
 import { SolutionContext } from "../../../components/solver/SolutionContext";
 import {
   type SolverSetup,
+  useIsCompactLayout,
   useKeepScreenAwake,
   useTableRangeFields,
   useTableSettings,
@@ -23,17 +25,30 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
   useKeepScreenAwake();
 
-  return (
+  // A small phone needs the height for rows, so there the context follows the last row.
+  const isCompact = useIsCompactLayout();
+  const context = (
     <>
       <SolutionContext setup={setup} />
+      <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
+    </>
+  );
+
+  return (
+    <>
+      {isCompact ? <SolutionChips setup={setup} /> : context}
       <CorrectionUnitControl
         value={correctionUnit}
         onChange={(unit) => updateSettings({ correctionUnit: unit })}
       />
       <TableRangeFields step={stepField} maximum={maximumField} />
-      <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
       {tableRange ? (
-        <DropTableList setup={setup} tableRange={tableRange} correctionUnit={correctionUnit} />
+        <DropTableList
+          setup={setup}
+          tableRange={tableRange}
+          correctionUnit={correctionUnit}
+          footer={isCompact && context}
+        />
       ) : (
         <InvalidRangeCard />
       )}
