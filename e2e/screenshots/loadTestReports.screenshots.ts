@@ -7,7 +7,7 @@ import { createMemoryKeyValueStore } from "../../dev/fakes/memoryKeyValueStore";
 import { MATCH_LOAD, MATCH_RIFLE } from "../../dev/sample-data/sampleRifles";
 import { createLoadTestReport, renderDocument } from "../../src/services/reports";
 import { Database, getPhotoUri } from "../../src/services/storage";
-import { getDisplayUnits, UNIT_SYSTEMS } from "../../src/units";
+import { getDisplayUnits, UNIT_SYSTEMS } from "../../src/units/unitSystem";
 import { createLoadTest } from "../../test/factories/loadTest";
 import { test } from "../fixtures";
 

@@ -49,8 +49,13 @@ const listPermissions = async (sourceDirectory: string, buildType: string): Prom
 
 const checkPermissions = async (sourceDirectory: string): Promise<void> => {
   assert.deepEqual(await listPermissions(sourceDirectory, "release"), EXPECTED_RELEASE_PERMISSIONS);
+  const debugPermissions = await listPermissions(sourceDirectory, "debug");
   assert.ok(
-    (await listPermissions(sourceDirectory, "debug")).includes("android.permission.INTERNET"),
+    !debugPermissions.includes("android.permission.ACTIVITY_RECOGNITION"),
+    "android: ACTIVITY_RECOGNITION, which expo-sensors declares, is not blocked",
+  );
+  assert.ok(
+    debugPermissions.includes("android.permission.INTERNET"),
     "android: the debug build lacks INTERNET, which Metro needs",
   );
 };
