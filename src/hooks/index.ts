@@ -18,6 +18,7 @@ export * from "./usePdfExport";
 export * from "./usePhotoCapture";
 export * from "./useRecordId";
 export * from "./useRecoverableEditorForm";
+export * from "./useScreenBlurListener";
 export * from "./useSelectedProfile";
 export * from "./useServices";
 export * from "./useSkippedRecordCount";

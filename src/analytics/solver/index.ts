@@ -6,6 +6,7 @@ export * from "./loadTruing";
 export * from "./reticle";
 export * from "./scoreImpact";
 export * from "./shotModel";
+export * from "./smoothAngle";
 export type * from "./solverSetup";
 export * from "./solveTruing";
 export * from "./tableDistances";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useScreenBlurListener } from "../../hooks/useScreenBlurListener";
+import { useScreenBlurListener } from "../../hooks";
 import { type Quantity, splitUnitSuffix, type Unit } from "../../units";
 import { changeQuantityUnit, parseQuantity, type QuantityRule } from "../../validation";
 

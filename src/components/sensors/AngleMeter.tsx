@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
-import { ANGLE_SAMPLE_COUNT, smoothAngle } from "../../analytics/solver/smoothAngle";
+import { ANGLE_SAMPLE_COUNT, smoothAngle } from "../../analytics/solver";
 import { useServices } from "../../hooks";
 import { Button } from "../button/Button";
 import { LiveAngleCard } from "./LiveAngleCard";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { SmoothedAngle } from "../../analytics/solver/smoothAngle";
+import type { SmoothedAngle } from "../../analytics/solver";
 import { describeSlope } from "../../services/reports";
 import { NO_VALUE } from "../../units";
 import { Card } from "../card/Card";

@@ -2,8 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
-import { useServices } from "../../hooks";
-import { useScreenBlurListener } from "../../hooks/useScreenBlurListener";
+import { useScreenBlurListener, useServices } from "../../hooks";
 import type { Sensors } from "../../services/device";
 
 /** The longest wait for the first reading, and between two readings. */

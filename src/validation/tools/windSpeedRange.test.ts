@@ -23,3 +23,12 @@ it("keeps the default range round when its unit changes", () => {
 it("reads a decimal comma", () => {
   expect(parseWindSpeedRange({ start: "2,5", end: "10", unit: "m/s" }).range.start).toBe("2.5");
 });
+
+it("keeps a speed that is pasted into the default range with another unit", () => {
+  expect(
+    updateWindSpeedRange({ start: "2", end: "10", unit: "m/s" }, "end", {
+      text: "30 km/h",
+      unit: "km/h",
+    }),
+  ).toEqual({ start: "7.2", end: "30 km/h", unit: "km/h" });
+});

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { splitUnitSuffix } from "../../units";
 import { changeQuantityUnit, parseQuantityField } from "../fields";
 import { type SolverInput, WIND_SPEED_RULE } from "../solver";
 
@@ -34,7 +35,9 @@ export const updateWindSpeedRange = (
   if (unit === range.unit) return { ...range, [bound]: text };
 
   const { start, end } = DEFAULT_WIND_SPEED_RANGES[range.unit];
-  if (range.start === start && range.end === end) return DEFAULT_WIND_SPEED_RANGES[unit];
+  const isUnitTyped = splitUnitSuffix(text, range.unit).unit === unit;
+  if (range.start === start && range.end === end && !isUnitTyped)
+    return DEFAULT_WIND_SPEED_RANGES[unit];
 
   const convertBound = (name: RangeBound): string =>
     changeQuantityUnit({ text: range[name], unit: range.unit }, WIND_SPEED_RULE, unit).text;

@@ -19,7 +19,7 @@ export const solverArticles = {
       },
       {
         heading: "Air and shot angle",
-        body: "Tap the Air card. Until you type a pressure it is estimated from the altitude and marked est. A pressure you type is taken as the pressure where you stand. A weather report gives sea-level pressure: enter your altitude, type the reported figure and press Convert from sea level.\n\nThe shot angle is positive uphill and negative downhill.",
+        body: "Tap the Air card. Until you type a pressure it is estimated from the altitude and marked est. A pressure you type is taken as the pressure where you stand. Read the barometer measures it, on a phone that has one. A weather report gives sea-level pressure: enter your altitude, type the reported figure and press Convert from sea level.\n\nThe shot angle is positive uphill and negative downhill. To measure it, tap the Angle card and Measure the angle, lay the phone's long edge along the barrel or sight along it, and tap when it says Steady.",
       },
       {
         heading: "Long range and hunting",

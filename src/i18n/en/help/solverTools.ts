@@ -33,7 +33,7 @@ export const solverToolsArticles = {
       },
       {
         heading: "Coriolis",
-        body: "Shots go right in the northern hemisphere and left in the southern. They go high when you fire east and low when you fire west. The nearest degree of latitude is plenty. Change the direction of fire when you change targets.",
+        body: "Shots go right in the northern hemisphere and left in the southern. They go high when you fire east and low when you fire west. The nearest degree of latitude is plenty. Change the direction of fire when you change targets. Use my latitude and Read the compass fill them in. For the compass, hold the phone flat and away from steel, with its top towards the target.",
       },
       {
         heading: "Powder temperature",

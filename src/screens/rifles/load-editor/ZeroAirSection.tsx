@@ -3,6 +3,7 @@ import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button, CollapsibleSection, FieldRow, FormQuantityField } from "../../../components";
+import { BarometerButton } from "../../../components/sensors/BarometerButton";
 import { useSolverDraft } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
 import {
@@ -19,7 +20,10 @@ export const ZeroAirSection = ({ form: { control, setValue } }: LoadSectionProps
   const { t } = useTranslation();
   const solverAir = useSolverDraft().input;
   const { errors } = useFormState({ control });
-  const summaryValues = useWatch({ control, name: ["zero.temperature", "zero.pressure"] });
+  const [temperature, pressure] = useWatch({
+    control,
+    name: ["zero.temperature", "zero.pressure"],
+  });
 
   const copyAir = (air: AirConditions): void => {
     for (const name of FIELD_NAMES) {
@@ -30,7 +34,7 @@ export const ZeroAirSection = ({ form: { control, setValue } }: LoadSectionProps
   return (
     <CollapsibleSection
       title={t("rifles.fields.zeroAir")}
-      summary={joinSummary(summaryValues.map(formatQuantity))}
+      summary={joinSummary([temperature, pressure].map(formatQuantity))}
       hasError={FIELD_NAMES.some((name) => errors.zero?.[name])}
     >
       <FieldRow>
@@ -52,6 +56,10 @@ export const ZeroAirSection = ({ form: { control, setValue } }: LoadSectionProps
         name="zero.pressure"
         label={t("solver.air.pressure")}
         rule={PRESSURE_RULE}
+      />
+      <BarometerButton
+        unit={pressure.unit}
+        onRead={(reading) => setValue("zero.pressure", reading, { shouldDirty: true })}
       />
       {solverAir && (
         <Button
