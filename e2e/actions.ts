@@ -12,6 +12,10 @@ export const getButton = (page, name) => page.getByRole("button", matchName(name
 
 export const pressButton = (page, name) => getButton(page, name).click();
 
+export const pressButtons = async (page, ...names) => {
+  for (const name of names) await pressButton(page, name);
+};
+
 export const getSegment = (page, name) => page.getByRole("radio", matchName(name));
 
 export const pressSegment = (page, name) => getSegment(page, name).click();

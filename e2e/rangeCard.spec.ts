@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { fillFields, pressButton, pressSegment, selectOption } from "./actions";
+import { fillFields, pressButton, pressButtons, pressSegment, selectOption } from "./actions";
 import { expect, test } from "./fixtures";
 
 const LONGEST_NAME = "CUSTOM LONG-RANGE COMPETITION MAGNUM WITH A HEAVY BARREL 338";
@@ -27,11 +27,11 @@ const openLongestCard = async (page) => {
   await pressButton(page, /^Angle:/);
   await fillFields(page, { "Shot angle": "-12.5" });
   await pressButton(page, "Done");
-  await pressButton(page, /^Corrections/);
+  await pressButtons(page, "All", /^Corrections/);
   await page.getByRole("switch", { name: "Coriolis" }).click();
   await fillFields(page, { Latitude: "51", "Direction of fire": "90" });
   await pressButton(page, "Back");
-  await pressButton(page, /^Range card/);
+  await pressButtons(page, "All", /^Range card/);
   await pressSegment(page, "clicks");
 };
 

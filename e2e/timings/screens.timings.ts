@@ -7,14 +7,11 @@ import {
   getTab,
   openTab,
   pressButton,
+  pressButtons,
   pressSegment,
 } from "../actions";
 import { chooseChronographFile, createPlainListFile } from "../chronographActions";
 import { defineTimings } from "./defineTimings";
-
-const pressButtons = async (page, ...names) => {
-  for (const name of names) await pressButton(page, name);
-};
 
 defineTimings("Solver", async (page, { timeOpening, timePresses, timeTyping }) => {
   const closeSheet = () => pressButton(page, "Done");

@@ -20,7 +20,7 @@ export const ConditionTiles = ({ profile }: Props): ReactElement => {
   const [openSheet, setOpenSheet] = useState<"wind" | "air" | "angle">();
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <WindTile onPress={() => setOpenSheet("wind")} />
       <AirTile onPress={() => setOpenSheet("air")} />
       <AngleTile onPress={() => setOpenSheet("angle")} />
