@@ -13,9 +13,12 @@ export const BackupScreen = (): ReactElement => {
   const { pendingImport, chooseFile, confirmImport, cancelImport } = useBackupImport(runTransfer);
 
   if (progress) return <TransferProgressView {...progress} onCancel={cancelTransfer} />;
+
+  // A failure is at the top of its view. The key remounts the view, which resets its scroll offset.
   if (pendingImport) {
     return (
       <ImportReview
+        key={failure?.message}
         pendingImport={pendingImport}
         failure={failure}
         onExport={saveBackup}
@@ -26,6 +29,7 @@ export const BackupScreen = (): ReactElement => {
   }
   return (
     <BackupOverview
+      key={failure?.message}
       failure={failure}
       onExport={saveBackup}
       onShare={shareBackup}

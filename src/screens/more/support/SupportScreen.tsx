@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Screen, SectionHeader, Text } from "../../../components";
 import { getHelpArticle } from "../../../i18n";
+import { FEEDBACK_RECIPIENT } from "../appConfig";
 import { FaqItem } from "./FaqItem";
 import { FeedbackButton } from "./FeedbackButton";
 
@@ -21,6 +22,11 @@ export const SupportScreen = (): ReactElement => {
       </View>
       <SectionHeader title={t("more.support.feedback")} />
       <Text tone="muted">{t("more.support.feedbackMessage")}</Text>
+      {FEEDBACK_RECIPIENT !== "" && (
+        <Text variant="strong" tone="accent" selectable>
+          {FEEDBACK_RECIPIENT}
+        </Text>
+      )}
     </Screen>
   );
 };
