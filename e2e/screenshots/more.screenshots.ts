@@ -39,6 +39,13 @@ defineScreenshots("more guidance", {}, async (page, capture) => {
   }
 });
 
+defineScreenshots("more article links", {}, async (page, capture) => {
+  await openTab(page, "Load Dev");
+  await pressButton(page, "Help");
+  await getVisibleByText(page, "The OCW method").scrollIntoViewIfNeeded();
+  await capture("more-article-links");
+});
+
 defineScreenshots("more support", { mail: "missing" }, async (page, capture) => {
   await openTab(page, "More");
   await pressButton(page, /^Privacy/);

@@ -12,3 +12,9 @@ it("gives every article a unique title", () => {
 
   expect(titles.filter((title, index) => titles.indexOf(title) !== index)).toEqual([]);
 });
+
+it("links only to articles that exist", () => {
+  const linkedIds = articleIds.flatMap((articleId) => getHelpArticle(articleId).linkedIds ?? []);
+
+  expect(articleIds).toEqual(expect.arrayContaining(linkedIds));
+});

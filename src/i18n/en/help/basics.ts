@@ -4,14 +4,15 @@ export const basicsArticles = {
   gettingStarted: {
     title: "Getting started",
     summary: "From an empty app to a correction you can dial.",
+    linkedIds: ["rifleEditor", "loadEditor", "solver"],
     sections: [
       {
         heading: "1. Add your rifle",
-        body: "Choose metric or imperial under More, Settings. Then press Add rifle on the Solver tab and enter the sight height and the scope's click value.",
+        body: "On the Solver tab, check the units. Then press Add rifle and enter the sight height and the scope's click value.",
       },
       {
         heading: "2. Add a load and its zero",
-        body: "Enter the bullet or pellet weight, the muzzle velocity, the BC with its drag model, and the distance you zeroed at.",
+        body: "Press Find your bullet, or type its weight and its BC with the drag model. Then check the muzzle velocity and the distance you zeroed at.",
       },
       {
         heading: "3. Read the correction",
@@ -23,9 +24,37 @@ export const basicsArticles = {
       },
     ],
   },
+  glossary: {
+    title: "Shooting terms",
+    summary: "The words on Boreline's screens, in plain English.",
+    definedTerms: ["elevation", "windage", "SD"],
+    sections: [
+      {
+        heading: "Drop and elevation",
+        body: "Drop is how far the shot falls below your aim. Elevation is the up or down correction for it, set on the scope's top turret.",
+      },
+      {
+        heading: "Drift and windage",
+        body: "Drift is how far the shot moves sideways. Windage is the left or right correction for it, set on the side turret.",
+      },
+      {
+        heading: "Click, dial and hold",
+        body: "A click is one step of a turret, usually 0.1 MIL or 1/4 MOA. To dial is to turn the turret by the correction. To hold is to aim off by the same amount instead.",
+      },
+      {
+        heading: "Load, charge and grain",
+        body: "A load is one kind of ammunition in one rifle, whether bought or made. The charge is its weight of powder. Bullets and powder are weighed in grains, written gr: 15.43 grains are one gram.",
+      },
+      {
+        heading: "SD and ES",
+        body: "Both say how much the velocity varies from shot to shot. SD, the standard deviation, is the typical difference from the average. ES, the extreme spread, is the fastest less the slowest.",
+      },
+    ],
+  },
   zeroingGuide: {
     title: "Zeroing a rifle",
     summary: "Every correction is counted from the zero, so get it right first.",
+    definedTerms: ["zero"],
     sections: [
       {
         heading: "Choose a distance",
@@ -52,11 +81,16 @@ export const basicsArticles = {
   },
   dragModelGuide: {
     title: "G1 and G7",
-    summary: "A ballistic coefficient only means something with its drag model.",
+    summary: "A BC, or ballistic coefficient, says how well a bullet keeps its speed.",
+    definedTerms: ["BC", "ballistic coefficient", "drag model"],
     sections: [
       {
         heading: "What a BC is",
         body: "The ballistic coefficient compares your bullet with a standard projectile. The higher it is, the better the bullet keeps its speed, and the less it drops and drifts.",
+      },
+      {
+        heading: "Where to find it",
+        body: "Look on the box or on the maker's website, or press Find your bullet in the load editor. A BC only means something with its drag model. One quoted without a model is nearly always G1.",
       },
       {
         heading: "Which to choose",
@@ -75,6 +109,7 @@ export const basicsArticles = {
   angularUnitGuide: {
     title: "MOA and MIL",
     summary: "Two measures of angle. Use the one on your turrets.",
+    definedTerms: ["MOA", "MIL"],
     sections: [
       {
         heading: "MIL",
@@ -103,6 +138,7 @@ export const basicsArticles = {
   stationPressureGuide: {
     title: "Station pressure",
     summary: "The solver needs the pressure where you stand, not the one in the forecast.",
+    definedTerms: ["station pressure"],
     sections: [
       {
         heading: "Two kinds of pressure",
@@ -121,6 +157,10 @@ export const basicsArticles = {
       {
         heading: "What to enter",
         body: "With a weather meter, type its station pressure. With a forecast, enter your altitude, type the reported figure and press Convert from sea level. With neither, enter the altitude and leave the pressure blank for an estimate.",
+      },
+      {
+        heading: "When you move",
+        body: "A typed pressure gives way to the estimate once you change the altitude by more than 300 m (about 1000 ft). A pressure too high or too low for the altitude is questioned. With a pressure typed, you can leave the altitude blank.",
       },
     ],
   },

@@ -4,6 +4,7 @@ import type { HelpArticle } from "../../helpArticle";
 export const faqArticle: HelpArticle = {
   title: "Common questions",
   summary: "The FAQ: short answers to what shooters ask most.",
+  linkedIds: ["truing", "backup"],
   sections: [
     {
       heading: "Why don't my hits match the solver?",

@@ -67,11 +67,11 @@ export const moreArticles = {
     sections: [
       {
         heading: "Searching",
-        body: "Type a word or two. The search reads the whole of every article, best match first. The start of a word is enough, and a small typing slip is forgiven.",
+        body: "Type a word or two, or ask a question. The search reads the whole of every article, best match first. The start of a word is enough, and a small typing slip is forgiven.",
       },
       {
         heading: "Help on any screen",
-        body: "The ? at the top of a screen opens the article for that screen. What you were typing is still there when you come back.",
+        body: "The ? at the top of a screen opens the article for that screen, with links to the articles that explain its terms. What you were typing is still there when you come back.",
       },
     ],
   },

@@ -4,6 +4,7 @@ export const reloadingArticles = {
   reloadingSafety: {
     title: "Reloading safety",
     summary: "Boreline holds no load data and cannot tell whether a charge is safe.",
+    definedTerms: ["pressure sign", "pressure signs"],
     sections: [
       {
         heading: "Use published data",
@@ -30,6 +31,8 @@ export const reloadingArticles = {
   ladderGuide: {
     title: "The Ladder method",
     summary: "One shot for each charge, looking for charges that land at the same height.",
+    definedTerms: ["Ladder", "node"],
+    linkedIds: ["reloadingSafety"],
     sections: [
       {
         heading: "Load",
@@ -52,6 +55,8 @@ export const reloadingArticles = {
   ocwGuide: {
     title: "The OCW method",
     summary: "Optimal charge weight: a charge whose point of impact tolerates small changes.",
+    definedTerms: ["OCW"],
+    linkedIds: ["reloadingSafety"],
     sections: [
       {
         heading: "Load",

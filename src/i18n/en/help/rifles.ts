@@ -61,7 +61,7 @@ export const rifleArticles = {
     sections: [
       {
         heading: "BC and drag model",
-        body: "Take the ballistic coefficient from the maker, with the drag model it belongs to. A G1 figure is roughly twice the G7 figure for the same bullet, so mixing them up gives a large error.",
+        body: "The BC, or ballistic coefficient, says how well a bullet keeps its speed: the higher it is, the less the shot drops and drifts. Take it from the box or the maker, with the drag model it belongs to. A G1 figure is roughly twice the G7 figure for the same bullet, so mixing them up gives a large error.",
       },
       {
         heading: "Which BC is used",

@@ -2,6 +2,7 @@ import { assert, property, string } from "fast-check";
 
 import { getHelpArticle, HELP_TOPICS, listHelpArticleIds } from "../../../i18n";
 import { createArticleSearch } from "./createArticleSearch";
+import { SEARCH_QUESTIONS } from "./searchQuestions";
 import { SEARCH_SYNONYMS } from "./searchSynonyms";
 
 const searchArticles = createArticleSearch();
@@ -24,6 +25,32 @@ it.each([
 ])("ranks the best article first for the query %j", (query, expectedId) => {
   expect(listMatchingIds(query)[0]).toBe(expectedId);
 });
+
+it.each([
+  ["which pressure should I enter", "stationPressureGuide"],
+  ["what does OCW stand for", "ocwGuide"],
+  ["explain OCW", "ocwGuide"],
+  ["where do I find my BC", "dragModelGuide"],
+  ["What is BC", "dragModelGuide"],
+  ["how do I back up", "backup"],
+  ["backing up", "backup"],
+  ["how do I zero my rifle", "zeroingGuide"],
+  ["what does windage mean?", "glossary"],
+  ["what are pressure signs", "reloadingSafety"],
+  ["why are my shots going high", "faq"],
+  ["does it work without internet", "faq"],
+  ["how do I print a dope card", "rangeCard"],
+  ["what the heck is a node", "ladderGuide"],
+])("answers the question %j first", (query, expectedId) => {
+  expect(listMatchingIds(query)[0]).toBe(expectedId);
+});
+
+it.each(Object.entries(SEARCH_QUESTIONS))(
+  "ranks %s first for its own questions",
+  (articleId, questions) => {
+    expect(questions.filter((question) => listMatchingIds(question)[0] !== articleId)).toEqual([]);
+  },
+);
 
 it("finds every article by its title", () => {
   const missingIds = HELP_TOPICS.flatMap(listHelpArticleIds).filter(

@@ -1,52 +1,86 @@
 import MiniSearch from "minisearch";
+import { stem } from "porter2";
 
 import { getHelpArticle, HELP_TOPICS, type HelpArticleId, listHelpArticleIds } from "../../../i18n";
 import { getArticleText } from "./articleText";
+import { createVocabulary } from "./createVocabulary";
+import { SEARCH_QUESTIONS } from "./searchQuestions";
 import { SEARCH_SYNONYMS } from "./searchSynonyms";
 import { listTerms } from "./searchTerms";
+import { removeStopWords } from "./stopWords";
 
-/** `matchedTerms` are the article's own words, so a query for "zer" yields "zero" and "zeroing". */
+/** `matchedTerms` are the articles' own words, so a query for "zer" yields "zero" and "zeroing". */
 export type ArticleMatch = { articleId: HelpArticleId; matchedTerms: string[] };
 
-/** In a shorter term, one edit gives an unrelated word. A longer term is not a word. */
-const FUZZY_TERM_LENGTH = { minimum: 5, maximum: 30 };
+const FIELD_WEIGHTS = { definedTerms: 3, questions: 3, title: 2, headings: 1, text: 1 };
 
-/** The words of a question that say nothing about its subject. */
-const STOP_WORDS = new Set(
-  listTerms(
-    "a an and are can do does for how i in is it my of on or s the to vs what when where which why",
-  ),
-);
+/** For an article that defines the query's one term, or lists the query among its questions. */
+const DIRECT_ANSWER_WEIGHT = 3;
 
-const removeStopWords = (terms: string[]): string[] => {
-  const subjectTerms = terms.filter((term) => !STOP_WORDS.has(term));
-  return subjectTerms.length > 0 ? subjectTerms : terms;
+/** An article that scores less than this share of the best score is left out. */
+const MINIMUM_SCORE_RATIO = 0.02;
+
+type SearchDocument = Record<keyof typeof FIELD_WEIGHTS, string>;
+
+const createDocument = (articleId: HelpArticleId): SearchDocument => {
+  const article = getHelpArticle(articleId);
+  const { title, sections, definedTerms = [] } = article;
+  return {
+    definedTerms: definedTerms.join("\n"),
+    questions: (SEARCH_QUESTIONS[articleId] ?? []).join("\n"),
+    title,
+    headings: sections.map(({ heading }) => heading).join("\n"),
+    text: getArticleText(article),
+  };
 };
 
-const isFuzzyTerm = ({ length }: string): boolean =>
-  length >= FUZZY_TERM_LENGTH.minimum && length <= FUZZY_TERM_LENGTH.maximum;
+/** Equal for two wordings of one question: "How do I back up?" and "backing up". */
+const createSubjectKey = (text: string): string =>
+  removeStopWords(listTerms(text))
+    .map((term) => stem(term))
+    .sort()
+    .join(" ");
 
-/** Indexes every article. The search returns those that match all words of `query`, best first. */
+/** Indexes every article. The search takes words or a question, and returns the best match first. */
 export const createArticleSearch = (): ((query: string) => ArticleMatch[]) => {
+  const articleIds = HELP_TOPICS.flatMap(listHelpArticleIds);
+  const documents = articleIds.map(createDocument);
+  const vocabulary = createVocabulary(documents.flatMap(Object.values).join("\n"));
   const searchIndex = new MiniSearch({
-    fields: ["title", "text"],
+    fields: Object.keys(FIELD_WEIGHTS),
     tokenize: listTerms,
-    searchOptions: { boost: { title: 3 }, combineWith: "AND", prefix: true },
+    processTerm: (term) => stem(term),
+    // The vocabulary has already stemmed the terms of a query.
+    searchOptions: { boost: FIELD_WEIGHTS, processTerm: (term) => term },
   });
-  for (const id of HELP_TOPICS.flatMap(listHelpArticleIds)) {
-    const article = getHelpArticle(id);
-    searchIndex.add({ id, title: article.title, text: getArticleText(article) });
-  }
+  searchIndex.addAll(documents.map((document, index) => ({ id: articleIds[index], ...document })));
+
+  const answerIdsBySubject = new Map(
+    documents.flatMap(({ definedTerms, questions }, index) =>
+      `${definedTerms}\n${questions}`
+        .split("\n")
+        .map((text) => [createSubjectKey(text), articleIds[index]]),
+    ),
+  );
+
+  const listStems = (term: string): string[] =>
+    [term, SEARCH_SYNONYMS.get(term) ?? term].flatMap((word) => vocabulary.findStem(word) ?? []);
 
   return (query) => {
-    const terms = listTerms(query).map((term) => SEARCH_SYNONYMS.get(term) ?? term);
-    const subjectQuery = removeStopWords([...new Set(terms)]).join(" ");
-    const exactResults = searchIndex.search(subjectQuery);
-    // Fuzzy matching is second, or "charge" would also find every "change".
-    const results =
-      exactResults.length > 0
-        ? exactResults
-        : searchIndex.search(subjectQuery, { fuzzy: isFuzzyTerm });
-    return results.map(({ id, terms }) => ({ articleId: id, matchedTerms: terms }));
+    const terms = [...new Set(listTerms(query))];
+    const stemLists = removeStopWords(terms).map(listStems);
+    const unknownTermCount = stemLists.filter((stems) => stems.length === 0).length;
+    if (unknownTermCount >= terms.length / 2) return [];
+
+    const answerId = answerIdsBySubject.get(createSubjectKey(query));
+    const results = searchIndex.search([...new Set(stemLists.flat())].join(" "), {
+      boostDocument: (articleId) => (articleId === answerId ? DIRECT_ANSWER_WEIGHT : 1),
+    });
+    return results
+      .filter(({ score }) => score >= results[0].score * MINIMUM_SCORE_RATIO)
+      .map((result) => ({
+        articleId: result.id,
+        matchedTerms: result.terms.flatMap(vocabulary.listWords),
+      }));
   };
 };

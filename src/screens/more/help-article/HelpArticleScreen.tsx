@@ -6,6 +6,7 @@ import { Card, KeyValueRow, Screen, SectionHeader, Text } from "../../../compone
 import { getHelpArticle, type HelpArticleId } from "../../../i18n";
 import type { ScreenProps } from "../../../types";
 import { HighlightedText } from "../guidance/HighlightedText";
+import { ArticleLinks } from "./ArticleLinks";
 import { DragModelFigure } from "./figures/DragModelFigure";
 import { LadderFigure } from "./figures/LadderFigure";
 import { OcwFigure } from "./figures/OcwFigure";
@@ -44,6 +45,7 @@ export const HelpArticleScreen = ({ route }: ScreenProps<"HelpArticle">): ReactE
           )}
         </Fragment>
       ))}
+      <ArticleLinks articleId={articleId} />
     </Screen>
   );
 };
