@@ -1,5 +1,6 @@
 export * from "./useAppNavigation";
 export * from "./useAppTheme";
+export * from "./useClockValue";
 export * from "./useContentWidth";
 export * from "./useCorrectionUnit";
 export * from "./useDatabase";

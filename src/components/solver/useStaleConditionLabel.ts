@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useSolverDraft } from "../../hooks";
-import { useClockValue } from "../../hooks/useClockValue";
+import { useClockValue, useSolverDraft } from "../../hooks";
 import { calculateAgeHours, type ConditionName, isStale } from "../../validation";
 
 const HOURS_PER_DAY = 24;

@@ -15,15 +15,23 @@ export const solverArticles = {
       },
       {
         heading: "Wind",
-        body: "Tap the Wind card. The direction is where the wind comes from, with the target at 12 o'clock. A wind from 3 o'clock (90°) pushes the shot left, so the correction is to the right.",
+        body: "Tap Wind. The direction is where the wind comes from, with the target at 12 o'clock. A wind from 3 o'clock (90°) pushes the shot left, so the correction is to the right.",
       },
       {
-        heading: "Air and shot angle",
-        body: "Tap the Air card. Until you type a pressure it is estimated from the altitude and marked est. A pressure you type is taken as the pressure where you stand. Read the barometer measures it, on a phone that has one. A weather report gives sea-level pressure: enter your altitude, type the reported figure and press Convert from sea level.\n\nThe shot angle is positive uphill and negative downhill. To measure it, tap the Angle card and Measure the angle, lay the phone's long edge along the barrel or sight along it, and tap when it says Steady.",
+        heading: "Air",
+        body: "Tap Air. Until you type a pressure it is estimated from the altitude and marked ≈. A pressure you type is taken as the pressure where you stand. Read the barometer measures it, on a phone that has one. A weather report gives sea-level pressure: enter your altitude, type the reported figure and press Convert from sea level.",
       },
       {
-        heading: "Long range and hunting",
-        body: "Scroll down for shot details, corrections, truing, the reticle, your hunting range and a range card. When spin drift, crosswind jump or Coriolis is included, a line under the correction says so.",
+        heading: "Shot angle",
+        body: "Tap Angle. It is positive uphill and negative downhill, and Set level clears it. After six hours without solver input it returns to level by itself.",
+      },
+      {
+        heading: "Tags under the correction",
+        body: "A tag names anything unusual in the solution, such as a shot angle, or air or wind that is over six hours old. Open Air or Wind and change it, or press Still right. To measure it, tap the Angle card and Measure the angle, lay the phone's long edge along the barrel or sight along it, and tap when it says Steady.",
+      },
+      {
+        heading: "More tools",
+        body: "Press All for shot details, corrections, truing, the reticle, your hunting range and a range card. When spin drift, crosswind jump or Coriolis is included, a line under the correction says so.",
       },
       {
         heading: "Confirm on paper",
