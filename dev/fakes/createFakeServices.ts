@@ -7,6 +7,7 @@ import { createFakeLocation } from "./fakeLocation";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { createFakePrinter } from "./fakePrinter";
 import { createFakeSensors } from "./fakeSensors";
+import { createFakeViewCapture } from "./fakeViewCapture";
 import { createMemoryKeyValueStore } from "./memoryKeyValueStore";
 
 type FakeServiceOptions = {
@@ -42,4 +43,5 @@ export const createFakeServices = ({
   DateTimePicker: FakeDateTimePicker,
   printer: createFakePrinter(fileSystem, failures.print),
   sharing: { shareFile: async () => undefined },
+  viewCapture: createFakeViewCapture(failures.capture),
 });

@@ -126,3 +126,36 @@ defineScreenshots("photo measurement slanted", { data: "sample" }, async (page, 
   await pressButton(page, "Zoom out");
   await capture("measure-5-saved");
 });
+
+defineScreenshots("group picture of a charge", { data: "sample" }, async (page, capture) => {
+  await openTab(page, "Load Dev");
+  await pressButton(page, /^OCW · Powder A/);
+  await page.getByRole("button", { name: "View photo 1" }).scrollIntoViewIfNeeded();
+  await capture("picture-1-thumbnails");
+  await pressButton(page, "View photo 1");
+  await capture("picture-1-viewer");
+  await pressButton(page, "Back");
+  await page
+    .getByRole("button", { name: /^Charge [\d.]+ gr/ })
+    .first()
+    .click();
+  await page.getByRole("button", { name: "Share picture" }).scrollIntoViewIfNeeded();
+  await capture("picture-2-charge-sheet");
+  await pressButton(page, "Share picture");
+  await capture("picture-2-measured");
+});
+
+defineScreenshots("group picture of a session", { data: "sample" }, async (page, capture) => {
+  await openTab(page, "Log");
+  await pressButton(page, /^Quarry Club.*photos/);
+  await capture("picture-3-session");
+  await pressButton(page, /^Share picture/);
+  await capture("picture-3-session-group");
+  await pressButton(page, "Back");
+  await pressButton(page, "Edit session");
+  await pressButton(page, "Remove photo 1");
+  await pressButton(page, "Remove");
+  await pressButton(page, "Save session");
+  await pressButton(page, /^Share picture/);
+  await capture("picture-4-grid");
+});

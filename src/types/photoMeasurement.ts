@@ -41,3 +41,19 @@ export type PhotoMeasurement = {
 
 /** By group index. A group with an undefined entry stays as it is. */
 export type MeasurementChanges = (PhotoMeasurement | undefined)[];
+
+/** The content of a shared picture. It has no venue, position or date. */
+export type GroupPicture = {
+  holes: LabelledHole[];
+  /** Without it, the holes are drawn on the grid. */
+  alignment: PhotoAlignment | undefined;
+  size: PaperLength;
+  /** The unrounded `size`, from which the angle is calculated. */
+  sizeMm: number;
+  distance: { text: string; unit: "m" | "yd" };
+  /** Without called flyers. */
+  shotCount: number;
+  loadName: string | undefined;
+  /** A line under the load, such as its charge and rifle. */
+  detail: string | undefined;
+};

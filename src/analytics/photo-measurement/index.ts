@@ -1,6 +1,7 @@
 export * from "./chargeMeasurements";
 export * from "./draftScale";
 export * from "./findDraftError";
+export * from "./markedGroups";
 export * from "./measureDraft";
 export * from "./measurementDraft";
 export * from "./photoGeometry";

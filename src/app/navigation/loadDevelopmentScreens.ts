@@ -1,6 +1,7 @@
 import { ChronographImportScreen } from "../../screens/load-development/chronograph-import/ChronographImportScreen";
 import { CorrectDetailsScreen } from "../../screens/load-development/correct-details/CorrectDetailsScreen";
 import { CorrectShotsScreen } from "../../screens/load-development/correct-shots/CorrectShotsScreen";
+import { GroupPictureScreen } from "../../screens/load-development/group-picture/GroupPictureScreen";
 import { LoadTestDetailScreen } from "../../screens/load-development/load-test-detail/LoadTestDetailScreen";
 import { LoadTestListScreen } from "../../screens/load-development/load-test-list/LoadTestListScreen";
 import { MeasureChargesScreen } from "../../screens/load-development/measure-charges/MeasureChargesScreen";
@@ -19,5 +20,6 @@ export const LOAD_DEVELOPMENT_SCREENS: ScreenTable<LoadDevelopmentRoutes> = {
   CorrectShots: { getComponent: () => CorrectShotsScreen, hidesTabBar: true },
   ChronographImport: { getComponent: () => ChronographImportScreen, hidesTabBar: true },
   PhotoViewer: { getComponent: () => PhotoViewerScreen, hidesTabBar: true },
+  GroupPicture: { getComponent: () => GroupPictureScreen, hidesTabBar: true },
   MeasureCharges: { getComponent: () => MeasureChargesScreen, hidesTabBar: true },
 };

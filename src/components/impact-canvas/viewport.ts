@@ -10,6 +10,8 @@ export const MAXIMUM_SPAN_MM = 4000;
 
 /** The ratio of a fitted span to the extent of the impacts. `x` also clears the zoom buttons. */
 const FIT_FACTORS = { x: 1.7, y: 1.25 };
+const MINIMUM_GROUP_SPAN_MM = 50;
+const GROUP_MARGIN_MM = 10;
 const IMPACT_FRACTION_DIGITS = 2;
 
 /** The visible part of the target. `spanMm` lies across the shorter side of the canvas. */
@@ -90,6 +92,15 @@ export const fitViewport = (impacts: readonly Impact[], spanMm: number): Viewpor
       Math.max(spanMm, FIT_FACTORS.x * (right - left), FIT_FACTORS.y * (top - bottom)),
     ),
   };
+};
+
+/** A close view of a group. It includes the aim point, unless that would more than double the span. */
+export const fitGroup = (impacts: readonly Impact[]): Viewport => {
+  const groupViewport = fitViewport(impacts, MINIMUM_GROUP_SPAN_MM);
+  const aimViewport = fitViewport([...impacts, { x: 0, y: 0 }], MINIMUM_GROUP_SPAN_MM);
+  const { centre, spanMm } =
+    aimViewport.spanMm <= 2 * groupViewport.spanMm ? aimViewport : groupViewport;
+  return { centre, spanMm: spanMm + GROUP_MARGIN_MM };
 };
 
 /** Returns `viewport` itself if it shows all of `impacts`, and otherwise one that does. */

@@ -3,13 +3,14 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import type { MarkedGroup } from "../../types";
 import { joinSummary } from "../../units";
 import { Badge } from "../badge/Badge";
 import { Button } from "../button/Button";
 import { Notice } from "../notice/Notice";
 import { Sheet } from "../overlays/Sheet";
 import { AddPhotoButtons } from "../photos/AddPhotoButtons";
-import { Photo } from "../photos/Photo";
+import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
@@ -17,6 +18,7 @@ type PhotoOption = { photoName: string; caption?: string; isMeasured: boolean };
 
 type Props = {
   photos: readonly PhotoOption[];
+  markedGroups: readonly MarkedGroup[];
   accessibilityLabel?: string;
   /** Receives new photos, and returns whether it kept them. If so, the first is selected. */
   onAdd: (photoNames: string[]) => boolean;
@@ -26,6 +28,7 @@ type Props = {
 /** Opens a sheet in which the photo to measure on is chosen or added. */
 export const MeasurePhotoButton = ({
   photos,
+  markedGroups,
   accessibilityLabel,
   onAdd,
   onSelect,
@@ -68,10 +71,10 @@ export const MeasurePhotoButton = ({
                   onPress={() => selectPhoto(photoName)}
                   className="active:opacity-60"
                 >
-                  <View className="h-32 w-32 items-start justify-end border-2 border-border bg-surface">
-                    <Photo photoName={photoName} />
+                  <View>
+                    <PhotoThumbnail photoName={photoName} markedGroups={markedGroups} />
                     {isMeasured && (
-                      <View className="bg-background">
+                      <View className="absolute bottom-0 left-0 bg-background">
                         <Badge tone="accent" label={measuredLabel} />
                       </View>
                     )}

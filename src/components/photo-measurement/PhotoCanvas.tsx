@@ -1,10 +1,9 @@
 import RotateCw from "lucide-react-native/icons/rotate-cw-square";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
 import {
-  calculatePhotoSize,
   findNextMarkKey,
   listLayerMarks,
   type MeasurementSetup,
@@ -15,15 +14,12 @@ import { IconButton } from "../button/IconButton";
 import { MarkDrawing } from "../impact-canvas/MarkDrawing";
 import { MarkerCanvas } from "../impact-canvas/MarkerCanvas";
 import type { MarkerMove } from "../impact-canvas/markers";
-import { PHOTO_CENTRE, PhotoLayer } from "../impact-canvas/PhotoLayer";
-import { useCanvasViewport } from "../impact-canvas/useCanvasViewport";
+import { PhotoLayer } from "../impact-canvas/PhotoLayer";
+import { usePhotoViewport } from "../impact-canvas/usePhotoViewport";
 import { Text } from "../text/Text";
 import { listEditorMarks } from "./listEditorMarks";
 import { getMarkLabel, isFlyerMark } from "./markLabels";
 import type { MarkEditing } from "./useMarkEditing";
-
-/** In points, until the first layout. */
-const INITIAL_HEIGHT = 400;
 
 /** In points. Keeps the corners of the sheet clear of the buttons on the canvas. */
 const BUTTON_CLEARANCE = 52;
@@ -34,23 +30,18 @@ type Props = {
   onDragChange: (mark: PhotoMark | undefined) => void;
 };
 
-/** Fills the free height. Its viewport is in photo units, so a change of scale moves nothing. */
+/** Fills the free height. */
 export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactElement => {
   const { t } = useTranslation();
-  const [height, setHeight] = useState(INITIAL_HEIGHT);
-  const [aspectRatio, setAspectRatio] = useState(1);
-  const [isPhotoMissing, setIsPhotoMissing] = useState(false);
   const { draft, selection, changeMark } = editing;
   const { step, groupIndex } = selection;
   const layerMarks = listLayerMarks(setup, draft.marks, selection);
   const nextKey = findNextMarkKey(setup, draft, selection);
   const markKind = step === "scale" && draft.scaleMethod !== "twoPoints" ? "corner" : step;
-  const canvasViewport = useCanvasViewport({
-    testId: "mark",
-    isInScrollView: false,
-    height,
-    impacts: layerMarks.map(({ point }) => point),
-    contentSize: calculatePhotoSize(aspectRatio, draft.quarterTurnCount),
+  const { canvasViewport, photoLayerProps, isPhotoMissing, onLayout } = usePhotoViewport({
+    photoName: setup.photoName,
+    quarterTurnCount: draft.quarterTurnCount,
+    points: layerMarks.map(({ point }) => point),
     contentInsetX: markKind === "corner" ? BUTTON_CLEARANCE : 0,
     contentKey: groupIndex,
   });
@@ -76,7 +67,7 @@ export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactEleme
       className="flex-1"
       // The keyboard of the known length covers the lower part of the photo.
       onTouchStart={() => Keyboard.dismiss()}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+      onLayout={onLayout}
     >
       <View className="absolute inset-0 overflow-hidden">
         <MarkerCanvas
@@ -101,16 +92,7 @@ export const PhotoCanvas = ({ setup, editing, onDragChange }: Props): ReactEleme
               {isPhotoMissing ? t("loadDevelopment.report.missingPhoto") : instruction}
             </Text>
           }
-          background={
-            <PhotoLayer
-              photoName={setup.photoName}
-              quarterTurnCount={draft.quarterTurnCount}
-              centre={projection.projectImpact(PHOTO_CENTRE)}
-              pointsPerUnit={projection.pointsPerMm}
-              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-              onError={() => setIsPhotoMissing(true)}
-            />
-          }
+          background={<PhotoLayer {...photoLayerProps} />}
           describeMarker={({ label }) => t(`photoMeasurement.canvas.marks.${markKind}`, { label })}
           onAdd={addMark}
           onSelect={(index) => editing.setSelection({ step, groupIndex, index })}

@@ -4,16 +4,19 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { useAppNavigation, useOverlays } from "../../hooks";
+import type { MarkedGroup } from "../../types";
 import { IconButton } from "../button/IconButton";
 import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 import { AddPhotoButtons } from "./AddPhotoButtons";
-import { Photo } from "./Photo";
+import { PhotoThumbnail } from "./PhotoThumbnail";
 
 type Props = {
   photoNames: readonly string[];
   /** One for each of `photoNames`. */
   captions?: readonly string[];
+  /** Each is drawn on its own photo. */
+  markedGroups?: readonly MarkedGroup[];
   /** Shows the camera and library buttons, and receives the names of the stored photos. */
   onAdd?: (photoNames: string[]) => void;
   /** Shows a remove button on each photo, and is called after a confirmation. */
@@ -21,7 +24,13 @@ type Props = {
 };
 
 /** Thumbnails that open the photo viewer. */
-export const PhotoStrip = ({ photoNames, captions, onAdd, onRemove }: Props): ReactElement => {
+export const PhotoStrip = ({
+  photoNames,
+  captions,
+  markedGroups = [],
+  onAdd,
+  onRemove,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showDialog } = useOverlays();
@@ -47,11 +56,16 @@ export const PhotoStrip = ({ photoNames, captions, onAdd, onRemove }: Props): Re
                 role="button"
                 aria-label={t("common.photos.view", { number: index + 1 })}
                 onPress={() =>
-                  navigation.navigate("PhotoViewer", { photoNames, captions, initialIndex: index })
+                  navigation.navigate("PhotoViewer", {
+                    photoNames,
+                    captions,
+                    markedGroups,
+                    initialIndex: index,
+                  })
                 }
-                className="h-32 w-32 border-2 border-border bg-surface active:opacity-60"
+                className="active:opacity-60"
               >
-                <Photo photoName={photoName} />
+                <PhotoThumbnail photoName={photoName} markedGroups={markedGroups} />
               </Pressable>
               {captions && (
                 <Text variant="caption" tone="muted">

@@ -77,6 +77,18 @@ export const photoMeasurement = {
     message: "The holes on this photo replace what was marked or measured before for {{names}}.",
     confirm: "Replace",
   },
+  picture: {
+    title: "Picture",
+    share: "Share picture",
+    shareGroup: "Share picture: group {{number}}",
+    distance: "Distance",
+    shots: "Shots",
+    flyers_one: "+ {{count}} called flyer",
+    flyers_other: "+ {{count}} called flyers",
+    privacy: "Only what you see here is shared. The picture holds no location.",
+    fileTitle: "Group {{size}} at {{distance}}",
+    failed: "The picture couldn't be made. Check the free space on your phone and try again.",
+  },
   correction: {
     title: "Dial to aim point",
     shortTitle: "Clicks to dial",

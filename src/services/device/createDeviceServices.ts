@@ -17,6 +17,7 @@ import { deviceLocale } from "./deviceLocale";
 import { deviceLocation } from "./deviceLocation";
 import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
 import { devicePrinter } from "./devicePrinter";
+import { deviceViewCapture } from "./deviceViewCapture";
 import type { Services } from "./interfaces";
 
 /** For optional effects, which Android rejects while the app has no activity. */
@@ -48,4 +49,5 @@ export const createDeviceServices = (): Services => ({
   DateTimePicker: DeviceDateTimePicker,
   printer: devicePrinter,
   sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
+  viewCapture: deviceViewCapture,
 });

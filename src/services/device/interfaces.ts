@@ -3,6 +3,7 @@ import type { Biometrics } from "./biometrics";
 import type { DateTimePicker } from "./dateTimePicker";
 import type { LocationProvider } from "./location";
 import type { Sensors } from "./sensor";
+import type { ViewCapture } from "./viewCapture";
 
 /** Synchronous, without transactions. `set` throws if the value cannot be written. */
 export type KeyValueStore = {
@@ -105,4 +106,5 @@ export type Services = Sensors & {
   location: LocationProvider;
   printer: Printer;
   sharing: Sharing;
+  viewCapture: ViewCapture;
 };

@@ -1,3 +1,5 @@
+import type { GroupPicture, MarkedGroup } from "../photoMeasurement";
+
 export type LoadDevelopmentRoutes = {
   LoadTestList: undefined;
   /** `testId` edits a planned test, and `sourceLadderId` plans an OCW from that Ladder. */
@@ -12,7 +14,9 @@ export type LoadDevelopmentRoutes = {
     photoNames: readonly string[];
     /** One for each of `photoNames`. */
     captions?: readonly string[];
+    markedGroups: readonly MarkedGroup[];
     initialIndex: number;
   };
+  GroupPicture: GroupPicture;
   MeasureCharges: { testId: string; photoName: string; initialChargeIndex: number };
 };

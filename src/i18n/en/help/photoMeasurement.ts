@@ -31,7 +31,25 @@ export const photoMeasurementArticles = {
       },
       {
         heading: "Correcting it later",
-        body: "Choose the same photo again and your marks are still there. Correcting the scale updates every charge or group on that photo. A measured charge shows the photo behind its grid, and moving an impact there moves its mark too. If you remove the photo, the impacts and sizes stay.",
+        body: "A measured photo shows its marks everywhere, also in the PDF. To change them, choose the same photo again. Correcting the scale updates every charge or group on that photo. A measured charge shows the photo behind its grid, and moving an impact there moves its mark too. If you remove the photo, the impacts and sizes stay.",
+      },
+    ],
+  },
+  groupPicture: {
+    title: "Sharing a picture of a group",
+    summary: "Make an image of a group with its size, distance and load, to post or send.",
+    sections: [
+      {
+        heading: "Where to find it",
+        body: "In the result of a test, tap a charge with at least two impacts, then Share picture. In a session, it is under each group that you measured on a photo.",
+      },
+      {
+        heading: "What it shows",
+        body: "A measured group is shown on its photo, and a tapped group on the grid. The dashed line joins the two widest holes, the cross is the centre of the group, and the diamond is the aim point. A called flyer is dashed and isn't counted in the size.",
+      },
+      {
+        heading: "What it leaves out",
+        body: "The picture is exactly what the screen shows. It has no venue, position or date, and none of the hidden data of the original photo. Boreline deletes its copy when you leave the screen.",
       },
     ],
   },

@@ -13,13 +13,12 @@ import {
   type MarkerMove,
   SectionHeader,
 } from "../../../components";
-import type { Rifle } from "../../../validation";
 import {
-  calculateInitialSpanMm,
   formatMarkerLabel,
   listChargeMarkers,
-  listLadderMarkers,
-} from "../shared/targetMarkers";
+} from "../../../services/reports/load-development/chargeMarkers";
+import type { Rifle } from "../../../validation";
+import { calculateInitialSpanMm, listLadderMarkers } from "../shared/targetMarkers";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { SelectedShotSection } from "./SelectedShotSection";
 import { useImpactEditing } from "./useImpactEditing";

@@ -7,11 +7,11 @@ import {
 } from "../../../analytics";
 import { MeasurementEditor } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
+import { formatMarkerLabel } from "../../../services/reports/load-development/chargeMarkers";
 import { saveChargeMeasurements } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { formatQuantity } from "../../../units";
 import { LoadTestGate } from "../shared/LoadTestGate";
-import { formatMarkerLabel } from "../shared/targetMarkers";
 
 const createSetup = ({ test, charges }: LoadTestRecords, photoName: string): MeasurementSetup => ({
   photoName,

@@ -5,6 +5,7 @@ import { findInitialChargeIndex } from "../../../analytics";
 import { MeasurePhotoButton, SectionHeader } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { listTestPhotos } from "../../../services/reports";
+import { listMarkedCharges } from "../../../services/reports/load-development/chargeMarkers";
 import { updateTestPhotos } from "../../../services/storage";
 import type { ChargeResult, LoadTest } from "../../../validation";
 import { ImportChronographButton } from "../chronograph-import/ImportChronographButton";
@@ -47,6 +48,7 @@ export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): R
           ...photo,
           isMeasured: findMeasuredCharge(photo.photoName) !== undefined,
         }))}
+        markedGroups={listMarkedCharges(test, charges)}
         onAdd={addPhotos}
         onSelect={openPhoto}
       />

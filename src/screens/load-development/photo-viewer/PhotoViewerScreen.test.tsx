@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
 import { performGesture, pressButton } from "../../../../test/actions";
+import { createAlignment } from "../../../../test/factories/photoMeasurement";
 import { renderResult } from "../../../../test/flows/loadDevelopment";
 
 const renderPhotoViewer = async () => {
@@ -46,4 +47,20 @@ it("keeps the double-tapped point of the photo under the finger", async () => {
     { translateY: 100 },
     { scale: 3 },
   ]);
+});
+
+it("shows marks on a measured photo only, as a thumbnail and in the viewer", async () => {
+  const photoAlignment = createAlignment({ photoName: "b.jpg" });
+  await renderResult({
+    photoNames: ["a.jpg", "b.jpg"],
+    charges: [{ photoAlignment, shots: [{ impact: [5, 5] }] }],
+  });
+  const queryMarks = (role, name) =>
+    within(screen.getByRole(role, { name })).queryByTestId("mark-drawing");
+  expect(queryMarks("button", "View photo 1")).toBeNull();
+  expect(queryMarks("button", "View photo 2")).not.toBeNull();
+
+  await pressButton("View photo 2");
+
+  expect(queryMarks("img", "Photo 2 of 2")).not.toBeNull();
 });

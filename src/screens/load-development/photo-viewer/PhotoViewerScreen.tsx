@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { selectGroupsOnPhoto } from "../../../analytics";
 import { Button, Screen, Text } from "../../../components";
 import type { ScreenProps } from "../../../types";
+import { MeasuredPhotoCanvas } from "./MeasuredPhotoCanvas";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 export const PhotoViewerScreen = ({ route }: ScreenProps<"PhotoViewer">): ReactElement => {
   const { t } = useTranslation();
-  const { photoNames, captions, initialIndex } = route.params;
+  const { photoNames, captions, markedGroups, initialIndex } = route.params;
   const [index, setIndex] = useState(initialIndex);
+  const groups = selectGroupsOnPhoto(markedGroups, photoNames[index]);
   const title = t("common.photos.position", { number: index + 1, total: photoNames.length });
 
   return (
@@ -40,7 +43,11 @@ export const PhotoViewerScreen = ({ route }: ScreenProps<"PhotoViewer">): ReactE
           {captions[index]}
         </Text>
       )}
-      <ZoomablePhoto key={index} photoName={photoNames[index]} accessibilityLabel={title} />
+      {groups.length > 0 ? (
+        <MeasuredPhotoCanvas key={index} groups={groups} accessibilityLabel={title} />
+      ) : (
+        <ZoomablePhoto key={index} photoName={photoNames[index]} accessibilityLabel={title} />
+      )}
     </Screen>
   );
 };

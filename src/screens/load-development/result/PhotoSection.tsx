@@ -16,6 +16,7 @@ export const PhotoSection = ({ test, charges }: LoadTestRecords): ReactElement =
         <PhotoStrip
           photoNames={photos.map(({ photoName }) => photoName)}
           captions={photos.map(({ caption }) => caption)}
+          markedGroups={photos.flatMap(({ groups }) => groups)}
         />
       ) : (
         <Notice message={t("loadDevelopment.result.noPhotos")} />

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getLocalDateTime } from "../../../analytics";
+import { listMarkedSessionGroups } from "../../../analytics";
 import {
   DeletedRecordScreen,
   DeleteRecordButton,
@@ -49,7 +50,7 @@ export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): Re
       {photoNames.length > 0 && (
         <>
           <SectionHeader title={t("common.photos.title")} />
-          <PhotoStrip photoNames={photoNames} />
+          <PhotoStrip photoNames={photoNames} markedGroups={listMarkedSessionGroups(groups)} />
         </>
       )}
       <NotesSection notes={session.notes} />

@@ -13,6 +13,7 @@ import {
 import { formatQuantity, type Quantity } from "../../../units";
 import type { ShootingSession } from "../../../validation";
 import { useClickValue } from "../useClickValue";
+import { ShareGroupButton } from "./ShareGroupButton";
 
 /** A unit that all of `quantities` share moves from the cells to the header. */
 const formatColumn = (quantities: Quantity[]): { unit?: string; cells: string[] } => {
@@ -64,6 +65,7 @@ export const SessionGroupTable = ({ session }: Props): ReactElement => {
                   distance={group.distance}
                   clickValue={clickValue}
                 />
+                <ShareGroupButton session={session} groupIndex={index} />
               </View>
             )}
           </Fragment>

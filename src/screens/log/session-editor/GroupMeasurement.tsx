@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { summariseSessionGroup } from "../../../analytics";
+import { listMarkedSessionGroups, summariseSessionGroup } from "../../../analytics";
 import { AimCorrection, MeasurePhotoButton } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { DISTANCE_RULE, parseQuantityField } from "../../../validation";
@@ -21,6 +21,11 @@ export const GroupMeasurement = ({ form, index, onAddPhotos }: Props): ReactElem
   const [photoNames, rifleId, group] = useWatch({
     control: form.control,
     name: ["photoNames", "rifleId", `groups.${index}`],
+  });
+  const markedGroups = useWatch({
+    control: form.control,
+    name: "groups",
+    compute: listMarkedSessionGroups,
   });
   const clickValue = useClickValue(rifleId);
   // `group` is undefined in the render between the removal of the last row and its unmounting.
@@ -48,6 +53,7 @@ export const GroupMeasurement = ({ form, index, onAddPhotos }: Props): ReactElem
           photoName,
           isMeasured: photoName === photoMeasurement?.alignment.photoName,
         }))}
+        markedGroups={markedGroups}
         accessibilityLabel={t("photoMeasurement.openForGroup", { number: index + 1 })}
         onAdd={(addedNames) => {
           onAddPhotos(addedNames);

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 
+import { listMarkedSessionGroups } from "../../../analytics";
 import { PhotoStrip } from "../../../components";
 import type { SessionSectionProps } from "./sessionSectionProps";
 import { useAddSessionPhotos } from "./useAddSessionPhotos";
@@ -8,10 +9,18 @@ import { useAddSessionPhotos } from "./useAddSessionPhotos";
 export const SessionPhotos = ({ form }: SessionSectionProps): ReactElement => {
   const { control, getValues } = form;
   const { value: photoNames, onChange } = useController({ control, name: "photoNames" }).field;
+  const markedGroups = useWatch({ control, name: "groups", compute: listMarkedSessionGroups });
   const addPhotos = useAddSessionPhotos(form);
 
   const removePhoto = (removedName: string): void =>
     onChange(getValues("photoNames").filter((name) => name !== removedName));
 
-  return <PhotoStrip photoNames={photoNames} onAdd={addPhotos} onRemove={removePhoto} />;
+  return (
+    <PhotoStrip
+      photoNames={photoNames}
+      markedGroups={markedGroups}
+      onAdd={addPhotos}
+      onRemove={removePhoto}
+    />
+  );
 };

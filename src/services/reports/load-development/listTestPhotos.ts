@@ -1,19 +1,28 @@
+import { selectGroupsOnPhoto } from "../../../analytics";
 import { i18n } from "../../../i18n";
+import type { MarkedGroup } from "../../../types";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult, LoadTest } from "../../../validation";
+import { listMarkedCharges } from "./chargeMarkers";
 
-export type CaptionedPhoto = { photoName: string; caption: string };
+export type CaptionedPhoto = { photoName: string; caption: string; groups: MarkedGroup[] };
 
 /** The photos of the whole target, then those of each charge. */
 export const listTestPhotos = (
   test: LoadTest,
   charges: readonly ChargeResult[],
-): CaptionedPhoto[] => [
-  ...test.photoNames.map((photoName) => ({
+): CaptionedPhoto[] => {
+  const markedCharges = listMarkedCharges(test, charges);
+  const createPhoto = (photoName: string, caption: string): CaptionedPhoto => ({
     photoName,
-    caption: i18n.t("loadDevelopment.wholeTarget"),
-  })),
-  ...charges.flatMap(({ photoNames, weight }) =>
-    photoNames.map((photoName) => ({ photoName, caption: formatQuantity(weight) })),
-  ),
-];
+    caption,
+    groups: selectGroupsOnPhoto(markedCharges, photoName),
+  });
+
+  return [
+    ...test.photoNames.map((name) => createPhoto(name, i18n.t("loadDevelopment.wholeTarget"))),
+    ...charges.flatMap(({ photoNames, weight }) =>
+      photoNames.map((name) => createPhoto(name, formatQuantity(weight))),
+    ),
+  ];
+};

@@ -3,6 +3,7 @@ import { range } from "d3-array";
 import { i18n } from "../../../i18n";
 import { type Database, getPhotoUri } from "../../storage";
 import { html, type HtmlFragment } from "../html";
+import { renderMarkedPhoto } from "../renderMarkedPhoto";
 import type { CaptionedPhoto } from "./listTestPhotos";
 
 /** The iOS print view cannot load local files, so every photo is held in memory as base64. */
@@ -43,9 +44,12 @@ const renderOmissionNote = (
   return [html`<section><p>${note}</p></section>`];
 };
 
+const renderImage = (source: string, groups: CaptionedPhoto["groups"]): HtmlFragment =>
+  groups.length > 0 ? renderMarkedPhoto(source, groups) : html`<img alt="" src="${source}" />`;
+
 const renderPhoto = async (
   database: Database,
-  { photoName, caption }: CaptionedPhoto,
+  { photoName, caption, groups }: CaptionedPhoto,
 ): Promise<HtmlFragment> => {
   const { fileSystem } = database.services;
   const uri = getPhotoUri(database, photoName);
@@ -53,7 +57,7 @@ const renderPhoto = async (
   const content =
     fileSystem.getByteCount(uri) === undefined
       ? html`<p>${i18n.t("loadDevelopment.report.missingPhoto")}</p>`
-      : html`<img alt="" src="data:${mimeType};base64,${await fileSystem.readBase64(uri)}" />`;
+      : renderImage(`data:${mimeType};base64,${await fileSystem.readBase64(uri)}`, groups);
 
   return html`<figure class="photo">
     ${content}
