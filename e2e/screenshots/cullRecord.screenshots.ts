@@ -6,7 +6,14 @@ import { renderDocument } from "../../src/services/reports";
 import { createSeasonReport } from "../../src/services/reports/log";
 import { Database } from "../../src/services/storage";
 import { getDisplayUnits } from "../../src/units/unitSystem";
-import { fillFields, getField, openTab, pressButton, pressSegment, selectOption } from "../actions";
+import {
+  fillFields,
+  openTab,
+  pressButton,
+  pressSegment,
+  scrollToHeading,
+  selectOption,
+} from "../actions";
 import { test } from "../fixtures";
 import { defineScreenshots } from "./defineScreenshots";
 
@@ -39,7 +46,7 @@ defineScreenshots("cull record", { data: "sample" }, async (page, capture) => {
   await capture("cull-saved-long-species");
   await openTab(page, "More");
   await pressButton(page, /^Settings/);
-  await getField(page, "Season starts").scrollIntoViewIfNeeded();
+  await scrollToHeading(page, "Field log");
   await capture("cull-settings");
 });
 

@@ -1,5 +1,5 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -18,13 +18,15 @@ export const LocationSection = ({ locationRequest, storedCoordinates }: Props): 
   const { t } = useTranslation();
   const { getFieldState, resetField, setValue } = useFormContext<CoordinatesForm>();
   const { status, requestCoordinates, cancelRequest } = locationRequest;
+  const [initialCoordinates] = useState(storedCoordinates);
+  const lateFix = storedCoordinates === initialCoordinates ? undefined : storedCoordinates;
 
   // The fix of an earlier save can reach the record while this form is open.
   useEffect(() => {
-    if (storedCoordinates && !getFieldState("coordinates").isDirty) {
-      resetField("coordinates", { defaultValue: storedCoordinates });
+    if (lateFix && !getFieldState("coordinates").isDirty) {
+      resetField("coordinates", { defaultValue: lateFix });
     }
-  }, [storedCoordinates, getFieldState, resetField]);
+  }, [lateFix, getFieldState, resetField]);
 
   const fillCoordinates = async (): Promise<void> => {
     const coordinates = await requestCoordinates();

@@ -11,7 +11,8 @@ export type SessionGroupSummary = {
 };
 
 export type LogRoutes = {
-  LogHome: undefined;
+  /** `section` is a parameter so that a recovered form returns to the list that opened it. */
+  LogHome: { section: "sessions" | "fieldLog" | "venues" } | undefined;
   SessionList: SessionFilter;
   SessionDetail: { sessionId: string };
   /** Without `sessionId`, the editor adds a session that starts from the filter. */

@@ -16,10 +16,10 @@ import {
 import {
   useAppNavigation,
   useDisplayUnits,
-  useEditorForm,
   useLocationRequest,
   useNameOptions,
   useRecordId,
+  useRecoverableEditorForm,
 } from "../../../hooks";
 import { saveFieldEntry } from "../../../services/storage";
 import { formatDayAndTime } from "../../../units";
@@ -50,7 +50,7 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
   const id = useRecordId(entry.id);
   const isNew = entry.id === undefined;
 
-  const { form, submitForm, releaseGuard } = useEditorForm({
+  const { form, submitForm, releaseGuard } = useRecoverableEditorForm({
     schema: fieldEntryFormSchema,
     defaultValues,
     saveValues: (database, values) => saveFieldEntry(database, id, values),

@@ -10,7 +10,9 @@ import {
 import { listStoredRecords } from "../../../../test/factories/database";
 import { addFieldEntry } from "../../../../test/factories/log";
 import { setSolverFields } from "../../../../test/factories/profile";
+import { changeAppState } from "../../../../test/flows/appState";
 import { listButtonLabels, pickDateTime, renderLog } from "../../../../test/flows/log";
+import { restartApp } from "../../../../test/renderApp";
 
 const renderFieldLog = (addRecords) => renderLog({ section: "Field log", addRecords });
 const listRows = () => listButtonLabels(/2024/);
@@ -75,6 +77,20 @@ it("stores an animal with an earlier species, a new venue and a photo", async ()
     venueId: venue.id,
     photoNames: [expect.any(String)],
   });
+});
+
+it("returns with its text and the photo after the app was ended behind the camera", async () => {
+  jest.setSystemTime(new Date("2024-10-05T18:20"));
+  const { services } = await renderFieldLog();
+  await pressButton("Record a hit");
+  await fillFields({ Species: "Roe" });
+
+  await changeAppState("background");
+  services.fileSystem.writeBase64("file:///cache/rn_image_picker_lib_temp_1.jpg", "AAAA");
+  await restartApp(services);
+  await pressButton("Save entry");
+
+  expect(listRows()).toEqual(["Roe · 600 m · 5 Oct 2024 · 18:20 · Match rifle .308 · 1 photo"]);
 });
 
 it("stores 23:50, entered at 00:10, as last night with the device's UTC offset", async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { PrimaryAction, Screen, SegmentedControl } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
-import type { SessionFilter } from "../../../types";
+import type { ScreenProps, SessionFilter } from "../../../types";
 import { FieldEntryList } from "../field-log/FieldEntryList";
 import { OutcomeButtons } from "../field-log/OutcomeButtons";
 import type { FieldLogQuery } from "../field-log/useFieldLog";
@@ -14,10 +14,10 @@ import { VenueList } from "./VenueList";
 
 const SECTIONS = ["sessions", "fieldLog", "venues"] as const;
 
-export const LogHomeScreen = (): ReactElement => {
+export const LogHomeScreen = ({ route }: ScreenProps<"LogHome">): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>("sessions");
+  const section = route.params?.section ?? "sessions";
   const [filter, setFilter] = useState<SessionFilter>({});
   const [query, setQuery] = useState<FieldLogQuery>({});
   const footers = {
@@ -43,7 +43,7 @@ export const LogHomeScreen = (): ReactElement => {
         accessibilityLabel={t("log.title")}
         options={SECTIONS.map((value) => ({ value, label: t(`log.sections.${value}`) }))}
         value={section}
-        onChange={setSection}
+        onChange={(newSection) => navigation.setParams({ section: newSection })}
       />
       {section === "sessions" && <SessionList filter={filter} setFilter={setFilter} />}
       {section === "fieldLog" && <FieldEntryList query={query} setQuery={setQuery} />}
