@@ -40,6 +40,8 @@ defineScreenshots("chronograph import", { data: "sample" }, async (page, capture
   await capture("chronograph-preview-series");
   await pressButton(page, "Import 21 velocities");
   await capture("chronograph-replace");
+  await pressButton(page, "Replace");
+  await capture("chronograph-finish");
 });
 
 defineScreenshots("tested charge", { data: "sample" }, async (page, capture) => {

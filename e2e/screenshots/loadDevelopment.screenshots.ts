@@ -118,9 +118,20 @@ defineScreenshots("load development Ladder result", { data: "sample" }, async (p
   await pressButton(page, "Done");
   await scrollToHeading(page, "Photos");
   await capture("load-correct-photos");
+  await fillFields(page, { "Charge 8": "47.2" });
+  await capture("load-correct-excess");
+  await pressButton(page, "Save details");
+  await capture("load-correct-excess-question");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Back");
+  await capture("load-correct-discard");
+  await pressButton(page, "Discard");
   await pressButton(page, "Plan OCW from Ladder");
   await capture("load-plan-from-ladder");
+  await fillFields(page, { Charges: "5" });
+  await pressButton(page, "Save plan");
+  await scrollToHeading(page, "To load");
+  await capture("load-plan-over-pressure");
 });
 
 defineScreenshots(

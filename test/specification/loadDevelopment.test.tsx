@@ -62,7 +62,7 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
 
     // The sample SD of two values 5 apart is 5 ÷ √2.
     expect(screen.getByRole("button", { name: /^Charge 41\.3 gr/ })).toHaveAccessibleName(
-      `Charge 41.3 gr, Avg 1100 ${velocityUnit}, SD 3.5 ${velocityUnit}, ES 5 ${velocityUnit}, Group ${groupSize}, Group 0.69 MOA`,
+      `Charge 41.3 gr, Avg 1100.0 ${velocityUnit}, SD 3.5 ${velocityUnit}, ES 5.0 ${velocityUnit}, Group ${groupSize}, Group 0.69 MOA`,
     );
     expect(
       screen.getByLabelText(
@@ -95,7 +95,7 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
 
     expect(screen.getByLabelText(`Distance shot 100 ${distance.unit}`)).toBeVisible();
     expect(screen.getByRole("button", { name: /^Charge 41\.0 gr/ })).toHaveAccessibleName(
-      `Charge 41.0 gr, Velocities ${selectValue("1000 — — fps, Group 0.79 in", "305 — — m/s, Group 18.3 mm")}`,
+      `Charge 41.0 gr, Velocities ${selectValue("1000.0 — — fps, Group 0.79 in", "305 — — m/s, Group 18.3 mm")}`,
     );
   });
 });

@@ -2,20 +2,27 @@ import { mean } from "d3-array";
 
 import { convertValue, formatTrimmedDecimal, type Quantity } from "../../units";
 import type { DisplayUnits } from "../../units/unitSystem";
-import type { ChargeResult, Load, LoadTest, Zero } from "../../validation";
-import { listChargesBelowPressureLimit } from "./charges";
+import {
+  type ChargeLimits,
+  type ChargeResult,
+  listExceededLimits,
+  type Load,
+  type LoadTest,
+  type Zero,
+} from "../../validation";
 import { listVelocitiesMps } from "./shots";
 
 /** A charge with its test, the load that was tested and that load's last zero. */
 export type TestedCharge = { charge: ChargeResult; test: LoadTest; load: Load; zero?: Zero };
 
-/** Why no load can be created from `charge`, one of `charges`, or `undefined` if one can. */
+/** Why no load can be created from `charge`, or `undefined` if one can. */
 export const findChargeRestriction = (
-  charges: readonly ChargeResult[],
   charge: ChargeResult,
-): "unreadable" | "pressure" | "noVelocity" | undefined => {
-  if (charges.some(({ isUnreadable }) => isUnreadable)) return "unreadable";
-  if (!listChargesBelowPressureLimit(charges).includes(charge)) return "pressure";
+  limits: ChargeLimits,
+): keyof ChargeLimits | "noVelocity" | undefined => {
+  if (limits.unreadable) return "unreadable";
+  const exceededLimit = listExceededLimits(charge.weight, limits).at(0);
+  if (exceededLimit) return exceededLimit.kind;
   return listVelocitiesMps(charge.shots).length === 0 ? "noVelocity" : undefined;
 };
 

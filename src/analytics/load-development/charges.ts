@@ -1,20 +1,17 @@
-import { range } from "d3-array";
+import { range, sort } from "d3-array";
 
-import { calculateChargeWeight, type ChargeResult, type LoadTest } from "../../validation";
+import {
+  calculateChargeWeight,
+  type ChargeResult,
+  getWeightGr,
+  type LoadTest,
+} from "../../validation";
 import { reconcileAlignments } from "../photo-measurement/reconcileAlignments";
 import { hasInvalidVelocity, isShotEntered } from "./shots";
 
 type StoredCharges = ReadonlyMap<string, ChargeResult>;
 
 const getChargeId = (test: LoadTest, index: number): string => `${test.id}_${index}`;
-
-/** The entries of `storedCharges` that belong to `test`. */
-export const selectStoredCharges = (test: LoadTest, storedCharges: StoredCharges): StoredCharges =>
-  new Map(
-    range(test.chargeCount)
-      .flatMap((index) => storedCharges.get(getChargeId(test, index)) ?? [])
-      .map((charge) => [charge.id, charge]),
-  );
 
 /** A charge is stored with its first entry. Until then it is derived from the plan. */
 const getCharge = (test: LoadTest, storedCharges: StoredCharges, index: number): ChargeResult => {
@@ -32,7 +29,7 @@ const getCharge = (test: LoadTest, storedCharges: StoredCharges, index: number):
   );
 };
 
-/** Every charge of `test`, from the lightest. */
+/** Every charge of `test`, in the order of the plan. */
 export const listCharges = (
   test: LoadTest,
   storedCharges: StoredCharges,
@@ -51,18 +48,20 @@ export const isChargeSaved = (charge: ChargeResult): boolean => charge.recordedA
 
 export const hasEnteredShot = (charge: ChargeResult): boolean => charge.shots.some(isShotEntered);
 
+/** An earlier shot can still be empty, as when the chronograph missed it. */
+export const hasEnteredLastShot = ({ shots }: ChargeResult): boolean =>
+  isShotEntered(shots[shots.length - 1]);
+
 export const isChargeUnfired = (charge: ChargeResult): boolean =>
   !isChargeSaved(charge) &&
   !charge.hasPressureSigns &&
   !hasEnteredShot(charge) &&
   !charge.shots.some(hasInvalidVelocity);
 
-/** The lightest charge that is flagged for pressure signs. */
-export const findPressureLimit = (charges: readonly ChargeResult[]): ChargeResult | undefined =>
-  charges.find((charge) => charge.hasPressureSigns);
+/** A misloaded charge can be out of order. Equal weights keep the order of `charges`. */
+export const sortChargesByWeight = (charges: readonly ChargeResult[]): ChargeResult[] =>
+  sort(charges, ({ weight }) => getWeightGr(weight));
 
-/** None if a charge is unreadable, because it may have been flagged. */
-export const listChargesBelowPressureLimit = (charges: readonly ChargeResult[]): ChargeResult[] =>
-  charges.some(({ isUnreadable }) => isUnreadable)
-    ? []
-    : charges.slice(0, findPressureLimit(charges)?.index);
+/** The lightest charge that is flagged for pressure signs. */
+export const findPressureCharge = (charges: readonly ChargeResult[]): ChargeResult | undefined =>
+  sortChargesByWeight(charges).find((charge) => charge.hasPressureSigns);

@@ -1,7 +1,7 @@
 import { least, pairs, range, sum } from "d3-array";
 
 import type { ChargeResult } from "../../validation";
-import { listChargesBelowPressureLimit } from "./charges";
+import { type LimitedCharges, listEligibleCharges } from "./chargeLimits";
 import { findGroupCentre, measureSeparationMm } from "./measureGroup";
 import { listGroupImpacts } from "./shots";
 
@@ -19,11 +19,11 @@ const measureWindow = (charges: ChargeResult[]): ChargeNode | undefined => {
 };
 
 /**
- * The three adjacent charges below the pressure limit with the smallest sum of centre-to-centre
+ * The three eligible charges, adjacent by weight, with the smallest sum of centre-to-centre
  * shifts. A tie goes to the lighter charges.
  */
-export const findNode = (charges: readonly ChargeResult[]): ChargeNode | undefined => {
-  const candidates = listChargesBelowPressureLimit(charges);
+export const findNode = (records: LimitedCharges): ChargeNode | undefined => {
+  const candidates = listEligibleCharges(records);
   const windows = range(candidates.length).flatMap(
     (index) => measureWindow(candidates.slice(index, index + NODE_CHARGE_COUNT)) ?? [],
   );

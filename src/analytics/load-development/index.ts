@@ -1,3 +1,4 @@
+export * from "./chargeLimits";
 export * from "./chargeLoad";
 export * from "./charges";
 export * from "./chronograph";

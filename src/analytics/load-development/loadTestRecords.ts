@@ -1,4 +1,10 @@
-import type { ChargeResult, Load, LoadTest, Rifle } from "../../validation";
+import type { ChargeLimits, ChargeResult, Load, LoadTest, Rifle } from "../../validation";
 
 /** A test with the records that its screens and its report show. */
-export type LoadTestRecords = { test: LoadTest; charges: ChargeResult[]; load: Load; rifle: Rifle };
+export type LoadTestRecords = {
+  test: LoadTest;
+  charges: ChargeResult[];
+  limits: ChargeLimits;
+  load: Load;
+  rifle: Rifle;
+};

@@ -1,6 +1,6 @@
 import { descending } from "d3-array";
 
-import type { LoadTest } from "../../validation";
+import { getTestTimestamp, type LoadTest } from "../../validation";
 
 const STATUS_RANKS = { recording: 0, planned: 1, recorded: 2 };
 
@@ -9,5 +9,5 @@ export const sortLoadTests = (tests: Iterable<LoadTest>): LoadTest[] =>
   [...tests].sort(
     (first, second) =>
       STATUS_RANKS[first.status] - STATUS_RANKS[second.status] ||
-      descending(first.startedAt ?? first.createdAt, second.startedAt ?? second.createdAt),
+      descending(getTestTimestamp(first), getTestTimestamp(second)),
   );

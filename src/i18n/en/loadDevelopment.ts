@@ -18,10 +18,28 @@ export const loadDevelopment = {
   },
   errors: {
     tooPrecise: "Use at most {{count}} decimal places.",
-    aboveMaximum:
-      "The last charge, {{charge}}, is above your maximum of {{limit}}. Lower the start, the step or the number of charges.",
-    aboveLimit: "The last charge, {{charge}}, is above the {{limit}} that Boreline can record.",
-    notAscending: "Enter more than the charge before it, {{charge}}.",
+    aboveLimit:
+      "The last charge, {{charge}}, is above the {{limitGr}} gr that Boreline can record.",
+  },
+  limits: {
+    inherited: "{{charge}} ({{type}} of {{day}})",
+    excessCharges: "{{excess}}: {{charges}}.",
+    pressure: {
+      planError:
+        "The last charge, {{charge}}, is at or above the pressure signs at {{limit}}. Lower the start, the step or the number of charges.",
+      note: "Pressure signs at {{limit}}. Nothing at or above it is suggested.",
+      warning: "Pressure signs at {{limit}}. Don't fire that charge again, or a heavier one.",
+      excess: "At or above the pressure signs at {{limit}}",
+      remark: "At or above pressure signs",
+    },
+    maximum: {
+      planError:
+        "The last charge, {{charge}}, is above your maximum of {{limit}}. Lower the start, the step or the number of charges.",
+      note: "Your maximum is {{limit}}. Nothing above it is suggested.",
+      warning: "This charge is above your maximum of {{limit}}. Don't fire it.",
+      excess: "Above your maximum of {{limit}}",
+      remark: "Above maximum",
+    },
   },
   figures: {
     weight: "Charge",
@@ -66,7 +84,8 @@ export const loadDevelopment = {
     maximumHint: "Optional. Boreline supplies no load data: work from your manual.",
     preview: "To load",
     previewEmpty: "Enter the start charge, the step and the number of charges to list them here.",
-    ladderPressure: "The Ladder showed pressure signs at {{charge}}. Stay below it.",
+    knownPressure: "This load and powder showed pressure signs at {{limit}}. Stay below it.",
+    knownMaximum: "Your maximum of {{limit}} applies here too.",
   },
   overview: {
     fromLadder: "from the Ladder of {{day}}",
@@ -95,8 +114,6 @@ export const loadDevelopment = {
     pressure: "Pressure",
     pressureSigns: "Pressure signs",
     pressureDetail: "Heavy bolt lift, ejector marks or flattened primers.",
-    pressureWarning:
-      "Pressure signs at {{charge}}. Don't fire that charge again, or a heavier one.",
     previous: "Previous charge",
     next: "Next charge",
     save: "Save charge",
@@ -105,6 +122,7 @@ export const loadDevelopment = {
     missingMessage_other: "{{count}} shots of {{charge}} have no velocity and no impact.",
     invalidQuestion: "Save without that velocity?",
     saveAnyway: "Save anyway",
+    finish: "Finish test",
     stop: "Stop here",
     stopQuestion: "End the test here?",
     stopMessage: "Everything you entered is kept.",
@@ -134,14 +152,13 @@ export const loadDevelopment = {
     title: "Suggested node",
     none: "No node to suggest",
     shift: "The centre moves {{shift}} across these charges.",
-    tooFewCharges: "A node needs three charges below the first with pressure signs.",
+    tooFewCharges: "A node needs three charges below any pressure signs and within your maximum.",
     missingImpacts:
       "A node needs three charges in a row, each with an impact that isn't a flyer. There is none for {{charges}}.",
   },
   notes: {
     unreadable:
       "What you recorded for {{charges}} can't be read, so no charge is suggested. Enter it again, with any pressure signs.",
-    pressure: "Pressure signs at {{charge}}. Nothing at or above it is suggested.",
     invalidVelocity: "A velocity isn't valid and is left out: check {{charges}}.",
     unfired: "Not fired: {{charges}}.",
     flyer: "shot {{number}} of {{charge}}",
@@ -172,8 +189,9 @@ export const loadDevelopment = {
     action: "Use this charge",
     nodeHint: "Mid-node. Or tap any charge below.",
     restrictions: {
-      unreadable: "No load can be made while a charge of this test can't be read.",
+      unreadable: "No load can be made while a charge of this load and powder can't be read.",
       pressure: "A charge at or above one with pressure signs can't become a load.",
+      maximum: "A charge above your manual's maximum can't become a load.",
       noVelocity: "To make a load from this charge, add a velocity in Correct details.",
     },
     loadName: "{{charge}} {{powder}} · {{load}}",
@@ -190,6 +208,10 @@ export const loadDevelopment = {
     save: "Save details",
     distanceHint: "MOA and MIL follow the distance. Sizes on the paper stay as they are.",
     storedAtOnce: "Shots and photos are stored as soon as you change them.",
+    discardMessage:
+      "The distance, powder, maximum and charge weights go back to what they were. Shots and photos are already stored, and stay.",
+    excessQuestion: "Is that what you loaded?",
+    excessMessage: "It is kept as a record, but never suggested.",
     editShots: "Shots and photos of charge {{number}}",
     shotCount: "Shots {{entered}}/{{total}}",
     shotsTitle: "Correct shots",

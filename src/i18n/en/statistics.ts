@@ -1,14 +1,14 @@
 export const statistics = {
   title: "What the numbers prove",
   interval: "90% range",
-  meanRadius: "Mean radius",
+  expectedRadius: "Expected radius",
   intervalNote:
-    "A range like this holds the true value 9 times in 10. Where two charges' ranges mostly overlap, the test hasn't told them apart. Mean radius here is the Rayleigh estimate.",
+    "A range like this holds the true value 9 times in 10. Where two charges' ranges mostly overlap, the test hasn't told them apart. Expected radius is the mean radius that many shots would give.",
   centreMovement: {
     exceedsScatter:
-      "The group centres move more than shot-to-shot scatter explains, but only a repeat test can show whether this node holds.",
+      "Over the whole test, the group centres move more than shot-to-shot scatter explains. That says nothing for or against any three charges: only a repeat test can.",
     withinScatter:
-      "The group centres move no more than shot-to-shot scatter explains, so this node may be chance.",
+      "Over the whole test, the group centres move no more than shot-to-shot scatter explains, so the charges may all shoot alike.",
     oneShotPerCharge:
       "One shot per charge cannot tell whether the centres move more than shot-to-shot scatter explains.",
     tooFewCharges:

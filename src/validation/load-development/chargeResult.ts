@@ -26,7 +26,7 @@ const shotSchema = z.object({
 export const chargeResultSchema = z.object({
   id: idSchema,
   testId: idSchema,
-  /** Zero-based, from the lightest charge of the test. */
+  /** Zero-based, in the order of the plan. A corrected `weight` can be out of that order. */
   index: z.int().nonnegative(),
   weight: createQuantitySchema(CHARGE_RULE),
   shots: z.array(shotSchema).min(SHOTS_PER_CHARGE_RULE.minimum).max(SHOTS_PER_CHARGE_RULE.maximum),

@@ -9,6 +9,8 @@ import { MAXIMUM_CHARGE_FRACTION_DIGITS } from "./rules";
 export type ChargeWeight = Quantity<"gr">;
 export type ChargeSeries = { startCharge: ChargeWeight; step: ChargeWeight; chargeCount: number };
 
+export const BLANK_WEIGHT: ChargeWeight = { text: "", unit: "gr" };
+
 export const getWeightGr = (weight: ChargeWeight): number => Number(weight.text);
 
 const countTypedFractionDigits = ({ text }: ChargeWeight): number =>

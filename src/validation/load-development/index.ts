@@ -1,5 +1,7 @@
+export * from "./chargeLimits";
 export * from "./chargeResult";
 export * from "./chargeWeights";
+export * from "./formatChargeLimit";
 export * from "./loadTest";
 export * from "./photoAlignment";
 export * from "./planForm";

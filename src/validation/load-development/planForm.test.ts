@@ -1,10 +1,9 @@
 import { assert, integer, property } from "fast-check";
 
+import { createWeight } from "../../../test/factories/loadTest";
 import { getDisplayUnits } from "../../units/unitSystem";
 import { calculateLastChargeWeight, listChargeWeights } from "./chargeWeights";
-import { createBlankPlanForm, planFormSchema } from "./planForm";
-
-const createWeight = (text) => ({ text, unit: "gr" });
+import { createBlankPlanForm, createPlanFormSchema } from "./planForm";
 
 const createSeries = (start, step, chargeCount) => ({
   startCharge: createWeight(start),
@@ -12,14 +11,18 @@ const createSeries = (start, step, chargeCount) => ({
   chargeCount,
 });
 
-const listErrors = (changes) => {
+const listErrors = (changes, inheritedLimits = {}) => {
   const form = {
     ...createBlankPlanForm("load-1", getDisplayUnits({ unitSystem: "metric" })),
     ...createSeries("40.1", "0.3", "5"),
     powder: "Powder A",
     ...changes,
   };
-  return planFormSchema.safeParse(form).error?.issues.map(({ message }) => message) ?? [];
+  const schema = createPlanFormSchema(({ maximumCharge }) => ({
+    maximum: maximumCharge && { weight: maximumCharge },
+    ...inheritedLimits,
+  }));
+  return schema.safeParse(form).error?.issues.map(({ message }) => message) ?? [];
 };
 
 it.each([
@@ -52,6 +55,12 @@ it("agrees with integer arithmetic in hundredths of a grain", () => {
 
 it("accepts a plan that ends exactly at the maximum", () => {
   expect(listErrors({ maximumCharge: createWeight("41,3") })).toEqual([]);
+});
+
+it("refuses a plan that ends exactly at pressure signs", () => {
+  expect(listErrors({}, { pressure: { weight: createWeight("41.30") } })).toEqual([
+    expect.stringContaining("41.3 gr, is at or above the pressure signs at 41.30 gr"),
+  ]);
 });
 
 it.each([

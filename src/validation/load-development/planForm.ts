@@ -12,20 +12,21 @@ import {
   nameField,
 } from "../fields";
 import { DISTANCE_RULE } from "../solver";
+import { type ChargeLimits, listExceededLimits } from "./chargeLimits";
 import {
+  BLANK_WEIGHT,
   calculateLastChargeWeight,
   type ChargeSeries,
-  type ChargeWeight,
   createChargeWeightField,
   getWeightGr,
 } from "./chargeWeights";
+import { formatChargeLimit } from "./formatChargeLimit";
 import { LOAD_TEST_TYPES, type LoadTest, type LoadTestType } from "./loadTest";
 import { CHARGE_COUNT_RULE, CHARGE_RULE, CHARGE_STEP_RULE, SHOTS_PER_CHARGE_RULE } from "./rules";
 
 export const DEFAULT_SHOTS_PER_CHARGE: Record<LoadTestType, string> = { ladder: "1", ocw: "3" };
 
 const DEFAULT_DISTANCE_TEXT = "100";
-const BLANK_WEIGHT: ChargeWeight = { text: "", unit: "gr" };
 
 export const chargeSeriesFormSchema = z.object({
   startCharge: createChargeWeightField(CHARGE_RULE),
@@ -33,37 +34,44 @@ export const chargeSeriesFormSchema = z.object({
   chargeCount: createIntegerField(CHARGE_COUNT_RULE),
 });
 
-/** The message for a series whose last charge exceeds `maximumCharge` or `CHARGE_RULE`. */
+const planFieldsSchema = chargeSeriesFormSchema.extend({
+  type: z.enum(LOAD_TEST_TYPES),
+  loadId: idSchema,
+  powder: nameField,
+  shotsPerCharge: createIntegerField(SHOTS_PER_CHARGE_RULE),
+  maximumCharge: createOptionalQuantityField(CHARGE_RULE),
+  distance: createQuantityField(DISTANCE_RULE),
+});
+
+export type PlanForm = z.input<typeof planFieldsSchema>;
+export type PlanValues = z.output<typeof planFieldsSchema>;
+
+/** The message for a series whose last charge exceeds `limits` or `CHARGE_RULE`. */
 export const findChargeLimitError = (
   series: ChargeSeries,
-  maximumCharge: ChargeWeight | undefined,
+  limits: ChargeLimits,
 ): string | undefined => {
   const lastWeight = calculateLastChargeWeight(series);
-  const limit = maximumCharge ?? { text: String(CHARGE_RULE.maximum), unit: "gr" };
-  if (getWeightGr(lastWeight) <= getWeightGr(limit)) return undefined;
-
-  return i18n.t(`loadDevelopment.errors.${maximumCharge ? "aboveMaximum" : "aboveLimit"}`, {
-    charge: formatQuantity(lastWeight),
-    limit: formatQuantity(limit),
-  });
+  const charge = formatQuantity(lastWeight);
+  const limit = listExceededLimits(lastWeight, limits).at(0);
+  if (limit) {
+    return i18n.t(`loadDevelopment.limits.${limit.kind}.planError`, {
+      charge,
+      limit: formatChargeLimit(limit),
+    });
+  }
+  return getWeightGr(lastWeight) > CHARGE_RULE.maximum
+    ? i18n.t("loadDevelopment.errors.aboveLimit", { charge, limitGr: CHARGE_RULE.maximum })
+    : undefined;
 };
 
-export const planFormSchema = chargeSeriesFormSchema
-  .extend({
-    type: z.enum(LOAD_TEST_TYPES),
-    loadId: idSchema,
-    powder: nameField,
-    shotsPerCharge: createIntegerField(SHOTS_PER_CHARGE_RULE),
-    maximumCharge: createOptionalQuantityField(CHARGE_RULE),
-    distance: createQuantityField(DISTANCE_RULE),
-  })
-  .superRefine((values, context) => {
-    const message = findChargeLimitError(values, values.maximumCharge);
+export const createPlanFormSchema = (
+  findLimits: (values: PlanValues) => ChargeLimits,
+): z.ZodType<PlanValues, PlanForm> =>
+  planFieldsSchema.superRefine((values, context) => {
+    const message = findChargeLimitError(values, findLimits(values));
     if (message) context.addIssue({ code: "custom", path: ["maximumCharge"], message });
   });
-
-export type PlanForm = z.input<typeof planFormSchema>;
-export type PlanValues = z.output<typeof planFormSchema>;
 
 /** The app supplies no load data, so every charge field starts blank. */
 export const createBlankPlanForm = (loadId: string, units: DisplayUnits): PlanForm => ({

@@ -1,30 +1,29 @@
-import { pairs } from "d3-array";
 import { z } from "zod";
 
-import { i18n } from "../../i18n";
-import { formatQuantity } from "../../units";
-import { createQuantityField, nameField } from "../fields";
+import { createOptionalQuantityField, createQuantityField, nameField } from "../fields";
 import { DISTANCE_RULE } from "../solver";
-import { createChargeWeightField, getWeightGr } from "./chargeWeights";
+import type { ChargeResult } from "./chargeResult";
+import { BLANK_WEIGHT, createChargeWeightField } from "./chargeWeights";
+import type { LoadTest } from "./loadTest";
 import { CHARGE_RULE } from "./rules";
 
-/** The node and the pressure limit rely on weights that increase with the index. */
-const weightsField = z
-  .array(createChargeWeightField(CHARGE_RULE))
-  .superRefine((weights, context) => {
-    pairs(weights).forEach(([previousWeight, weight], pairIndex) => {
-      if (getWeightGr(weight) > getWeightGr(previousWeight)) return;
-      const message = i18n.t("loadDevelopment.errors.notAscending", {
-        charge: formatQuantity(previousWeight),
-      });
-      context.addIssue({ code: "custom", path: [pairIndex + 1], message });
-    });
-  });
-
+/** `weights` record what was loaded, so they can be out of order and beyond the test's limits. */
 export const testDetailsFormSchema = z.object({
   distance: createQuantityField(DISTANCE_RULE),
   powder: nameField,
-  weights: weightsField,
+  maximumCharge: createOptionalQuantityField(CHARGE_RULE),
+  weights: z.array(createChargeWeightField(CHARGE_RULE)),
 });
 
+export type TestDetailsForm = z.input<typeof testDetailsFormSchema>;
 export type TestDetails = z.output<typeof testDetailsFormSchema>;
+
+export const createTestDetailsForm = (
+  { distance, powder, maximumCharge = BLANK_WEIGHT }: LoadTest,
+  charges: readonly ChargeResult[],
+): TestDetailsForm => ({
+  distance,
+  powder,
+  maximumCharge,
+  weights: charges.map(({ weight }) => weight),
+});

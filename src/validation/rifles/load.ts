@@ -33,6 +33,8 @@ export const loadSchema = z
   .object({
     id: idSchema,
     rifleId: idSchema,
+    /** The first load in a chain of copies. Not a reference: it outlives that load. */
+    originLoadId: idSchema.optional(),
     name: nameSchema,
     projectile: z.enum(PROJECTILE_TYPES),
     weight: createQuantitySchema(PROJECTILE_WEIGHT_RULE),
@@ -66,6 +68,9 @@ export const loadSchema = z
   .overwrite((load) => removeOutdatedTruing(load, listActiveBcBands(load)));
 
 export type Load = z.infer<typeof loadSchema>;
+
+/** Equal for a load, its duplicates and the loads made from its tested charges. */
+export const getOriginLoadId = (load: Load): string => load.originLoadId ?? load.id;
 
 export const BC_FIELD_NAMES = { bullet: "bc", pellet: "pelletBc" } as const;
 

@@ -1,5 +1,5 @@
-import type { ChargeResult, LoadTest } from "../../../validation";
-import { findPressureLimit, isChargeSaved, isChargeUnfired } from "../charges";
+import { type ChargeResult, isWithinLimits, type LoadTest } from "../../../validation";
+import { findPressureCharge, isChargeSaved, isChargeUnfired } from "../charges";
 import { listVelocitiesMps } from "../shots";
 import { calculateMedian } from "./calculateMedian";
 import { findNamedChargeIndexes } from "./matchSeries";
@@ -15,9 +15,9 @@ const listCandidateCharges = (test: LoadTest, charges: readonly ChargeResult[]):
   const isComplete =
     test.status === "recorded" &&
     charges.some((charge) => isChargeSaved(charge) || charge.shots.some(({ impact }) => impact));
-  const limitIndex = findPressureLimit(charges)?.index ?? Infinity;
+  const limits = { pressure: findPressureCharge(charges) };
   return charges.filter(
-    (charge) => !isChargeUnfired(charge) || (!isComplete && charge.index < limitIndex),
+    (charge) => !isChargeUnfired(charge) || (!isComplete && isWithinLimits(charge.weight, limits)),
   );
 };
 

@@ -7,11 +7,11 @@ export const loadDevelopmentArticles = {
     sections: [
       {
         heading: "Planned, recording, recorded",
-        body: "A planned test can still be edited. Start recording fixes the plan. The test is recorded when you save its last charge or choose Stop here, and then opens on its result.",
+        body: "A planned test can still be edited. Start recording fixes the plan. The test is recorded when you save its last charge or choose Finish test or Stop here, and then opens on its result.",
       },
       {
         heading: "Deleting a test",
-        body: "Open the test and scroll to Delete test. Its shots, photos and PDF go with it. Deleting a rifle or a load also deletes its tests.",
+        body: "Open the test and scroll to Delete test. Its shots, photos and PDF go with it, and its pressure signs and maximum no longer limit other tests. Deleting a rifle or a load also deletes its tests.",
       },
     ],
   },
@@ -26,6 +26,10 @@ export const loadDevelopmentArticles = {
       {
         heading: "Your manual's maximum",
         body: "Boreline supplies no load data and can't tell whether a charge is safe. Take the start and the maximum from a current manual for your powder, bullet and case. If you enter the maximum, a plan that goes above it can't be saved.",
+      },
+      {
+        heading: "Limits follow the load and powder",
+        body: "The lowest maximum and the lightest charge with pressure signs apply to every test of that load and powder. They follow a duplicate and a load made by Use this charge, unless you give it a lighter bullet. A plan that reaches the signs can't be saved. If a limit was entered by mistake, correct it in the test that the message names.",
       },
       {
         heading: "Plan OCW from Ladder",
@@ -43,7 +47,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "At the range",
-        body: "Check the distance shot beside Start recording. Edit plan changes anything until you start; after the test, Correct details does. Once you have started, tap a charge to go straight to it.",
+        body: "Check the distance shot beside Start recording. Edit plan changes anything until you start; after that, Correct details does. Once you have started, tap a charge to go straight to it.",
       },
     ],
   },
@@ -53,7 +57,11 @@ export const loadDevelopmentArticles = {
     sections: [
       {
         heading: "Round-robin",
-        body: "Enter a shot and tap Next charge. The keyboard stays on the same shot, and the last charge leads back to the first. When all the shots of a charge are in, tap Save charge. A shot needs only its velocity or its impact, and you can save with shots missing.",
+        body: "Enter a shot and tap Next charge. The keyboard stays on the same shot, and the last charge leads back to the first. When all the shots of a charge are in, tap Save charge. A shot needs only its velocity or its impact, and you can save with shots missing. Once every charge is in, as after an import, Finish test saves them all.",
+      },
+      {
+        heading: "Wrong distance or charge",
+        body: "Tap the distance at the top to correct it, or the weight of a charge that you misloaded.",
       },
       {
         heading: "Velocities",
@@ -91,7 +99,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Several series",
-        body: "Tap the series of this test in the order you fired them. By series gives the first one you tapped to the lightest chosen charge, and so on. If each charge has its own file, import them one at a time and choose only that charge.",
+        body: "Tap the series of this test in the order you fired them. They are listed earliest first if the file has their times. By series gives a series to the charge in its name, and the others to the remaining charges in the order you tapped. If each charge has its own file, import them one at a time and choose only that charge.",
       },
       {
         heading: "Order and charges",
@@ -117,15 +125,15 @@ export const loadDevelopmentArticles = {
     sections: [
       {
         heading: "The suggested node",
-        body: "The node is the three charges in a row whose group centres move least from one to the next. Each needs an impact, and a tie goes to the lighter charges. Nothing at or above a charge with pressure signs is suggested. Confirm a node with more shots before you rely on it.",
+        body: "The node is the three charges in a row whose group centres move least from one to the next. Each needs an impact, and a tie goes to the lighter charges. Nothing at or above a charge with pressure signs is suggested, and nothing above your maximum, even if these come from another test of the load and powder. Confirm a node with more shots before you rely on it.",
       },
       {
         heading: "What the numbers prove",
-        body: "The rule always names a node, even if all charges shoot alike. The sentence under it says whether the centres move more than the scatter within the groups explains (a one-way ANOVA sideways and another in height, each at 2.5%). Identical charges still pass about 1 time in 20, so a node is never proven. Called flyers and charges at or above pressure signs take no part, and one shot per charge cannot tell.",
+        body: "The rule always names a node, even if all charges shoot alike. The sentence under it is about the whole test, not the node: it says whether the centres move more than the scatter within the groups explains (a one-way ANOVA sideways and another in height, each at 2.5%). Identical charges still pass about 1 time in 20, so a node is never proven. Called flyers and charges at or above pressure signs take no part, and one shot per charge cannot tell.",
       },
       {
         heading: "The 90% ranges",
-        body: "A few shots give only a rough SD: after three, the true SD may be anywhere from 0.6 to 4.4 times the one you measured. The mean radius beside it is the Rayleigh estimate of what many shots would give. It is larger than the one measured on the paper, because a small group sits closer to its own centre than to the true one.",
+        body: "A few shots give only a rough SD: after three, the true SD may be anywhere from 0.6 to 4.4 times the one you measured. Expected radius is the Rayleigh estimate of the mean radius that many shots would give. It is larger than the one measured on the paper, because a small group sits closer to its own centre than to the true one.",
       },
       {
         heading: "Groups",
@@ -141,7 +149,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Use this charge",
-        body: "Take the middle of the node, or tap any charge in the table. A new load opens with the tested bullet and that charge's average velocity. Enter its zero height and save; nothing is stored before that, and the tested load stays as it is. It isn't offered without a velocity, or at or above a charge with pressure signs.",
+        body: "Take the middle of the node, or tap any charge in the table. A new load opens with the tested bullet and that charge's average velocity. Enter its zero height and save; nothing is stored before that, and the tested load stays as it is. It isn't offered without a velocity, above your maximum, or at or above a charge with pressure signs.",
       },
       {
         heading: "Export PDF",
@@ -155,11 +163,11 @@ export const loadDevelopmentArticles = {
     sections: [
       {
         heading: "Distance and charges",
-        body: "Change the distance shot, the powder or a charge weight, then tap Save details. MOA and MIL are worked out again; sizes on the paper stay the same. Each charge must be heavier than the one before.",
+        body: "Change the distance shot, the powder, the maximum or a charge weight, then tap Save details. MOA and MIL are worked out again; sizes on the paper stay the same. Enter what you really loaded, even out of order. Boreline asks before it records a charge above your maximum or at pressure signs, marks it, and never suggests it.",
       },
       {
         heading: "Shots and photos",
-        body: "Tap Shots beside a charge to change its velocities, impacts, flyers, photos and pressure signs. These are stored as soon as you change them. Export the PDF again to get the corrected report.",
+        body: "Tap Shots beside a charge to change its velocities, impacts, flyers, photos and pressure signs. These are stored as soon as you change them, and Discard leaves them as they are. Export the PDF again to get the corrected report.",
       },
     ],
   },

@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ComponentRef, type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { formatQuantity } from "../../../units";
-import type { Rifle } from "../../../validation";
+import type { ChargeLimits, Rifle } from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import type { ChargeEditorProps } from "./chargeEditorProps";
@@ -17,6 +17,7 @@ import { VelocitySection } from "./VelocitySection";
 const KEYBOARD_CLEARANCE = 90;
 
 type Props = ChargeEditorProps & {
+  limits: ChargeLimits;
   clickValue: Rifle["clickValue"];
   /** Follows the pressure switch. */
   children?: ReactNode;
@@ -26,9 +27,15 @@ type Props = ChargeEditorProps & {
  * The content of a `Screen` that does not scroll. The header stays in view, so that the weight of
  * the charge is never out of sight. Every change is stored at once.
  */
-export const ChargeEditor = ({ clickValue, children, ...editorProps }: Props): ReactElement => {
+export const ChargeEditor = ({
+  limits,
+  clickValue,
+  children,
+  ...editorProps
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { test, charges, charge } = editorProps;
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   // A new scale or aim point invalidates the viewport and the undo history of the impacts.
   const alignmentKey = JSON.stringify(charges.map(({ photoAlignment }) => photoAlignment));
   const photoProps =
@@ -40,11 +47,17 @@ export const ChargeEditor = ({ clickValue, children, ...editorProps }: Props): R
           index: charge.index,
         };
 
+  // A key would also reset the position, but it would close the keyboard.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [charge.id]);
+
   return (
     <View className="flex-1 gap-1">
-      <ChargeHeader {...editorProps} />
+      <ChargeHeader {...editorProps} limits={limits} />
       <View className="-mx-4 flex-1">
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
         >

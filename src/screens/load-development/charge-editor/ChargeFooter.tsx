@@ -10,8 +10,9 @@ type Props = {
   chargeIndex: number;
   chargeCount: number;
   onSelect: (chargeIndex: number) => void;
-  /** The button between previous and next. Unless it is primary, "Next charge" is. */
-  action: { label: string; shortLabel?: string; isPrimary: boolean; onPress: () => void };
+  /** The button between previous and next. */
+  action: { label: string; shortLabel?: string; onPress: () => void };
+  primaryButton: "action" | "next" | "none";
 };
 
 /** Previous and next wrap around for round-robin firing. No button changes its position. */
@@ -20,6 +21,7 @@ export const ChargeFooter = ({
   chargeCount,
   onSelect,
   action,
+  primaryButton,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
@@ -35,14 +37,14 @@ export const ChargeFooter = ({
       />
       <Button
         className="flex-1"
-        variant={action.isPrimary ? "primary" : "secondary"}
+        variant={primaryButton === "action" ? "primary" : "secondary"}
         label={isCompact ? (action.shortLabel ?? action.label) : action.label}
         accessibilityLabel={action.label}
         onPress={action.onPress}
       />
       <Button
         className="flex-1"
-        variant={action.isPrimary ? "secondary" : "primary"}
+        variant={primaryButton === "next" ? "primary" : "secondary"}
         label={isCompact ? t("common.next") : nextLabel}
         accessibilityLabel={nextLabel}
         onPress={() => onSelect((chargeIndex + 1) % chargeCount)}

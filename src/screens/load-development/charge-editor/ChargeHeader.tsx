@@ -2,19 +2,24 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextStyle, View } from "react-native";
 
-import { findPressureLimit, isChargeSaved } from "../../../analytics";
+import { isChargeSaved } from "../../../analytics";
 import { Badge, Notice, Text } from "../../../components";
+import { describeLimit } from "../../../services/reports/load-development/describeLimits";
 import { formatQuantity } from "../../../units";
+import { type ChargeLimits, listExceededLimits } from "../../../validation";
 import { ChargeProgressBar } from "../shared/ChargeProgressBar";
 import { DistanceShot } from "../shared/DistanceShot";
 import type { ChargeEditorProps } from "./chargeEditorProps";
+import { DistanceButton } from "./DistanceButton";
 
 const WEIGHT_STYLE: TextStyle = { fontSize: 34, lineHeight: 48 };
 
-export const ChargeHeader = ({ test, charges, charge }: ChargeEditorProps): ReactElement => {
+type Props = ChargeEditorProps & { limits: ChargeLimits };
+
+export const ChargeHeader = ({ test, charges, charge, limits }: Props): ReactElement => {
   const { t } = useTranslation();
   const isRecording = test.status === "recording";
-  const pressureLimit = findPressureLimit(charges);
+  const exceededLimit = listExceededLimits(charge.weight, limits).at(0);
   const position = t("loadDevelopment.recording.position", {
     number: charge.index + 1,
     total: charges.length,
@@ -44,16 +49,15 @@ export const ChargeHeader = ({ test, charges, charge }: ChargeEditorProps): Reac
             )}
           </View>
         </View>
-        <DistanceShot distance={test.distance} className="items-end gap-2" />
+        {isRecording ? (
+          <DistanceButton test={test} />
+        ) : (
+          <DistanceShot distance={test.distance} className="items-end gap-2" />
+        )}
       </View>
       <ChargeProgressBar charges={charges} currentIndex={charge.index} />
-      {isRecording && pressureLimit && pressureLimit.index <= charge.index && (
-        <Notice
-          tone="danger"
-          message={t("loadDevelopment.recording.pressureWarning", {
-            charge: formatQuantity(pressureLimit.weight),
-          })}
-        />
+      {isRecording && exceededLimit && (
+        <Notice tone="danger" message={describeLimit(exceededLimit, "warning")} />
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  findPressureLimit,
+  findPressureCharge,
   type ImportMapping,
   type ImportPlan,
   type ReadingsUpdater,
@@ -22,7 +22,7 @@ export const PlanNotices = ({ plan, mapping, onUpdate }: Props): ReactElement =>
   }
 
   const countNames = COUNT_NAMES.filter((name) => plan[name] > 0);
-  const pressureLimit = findPressureLimit(plan.updatedCharges);
+  const pressureCharge = findPressureCharge(plan.updatedCharges);
   return (
     <>
       {plan.suspectCount > 0 && (
@@ -36,11 +36,11 @@ export const PlanNotices = ({ plan, mapping, onUpdate }: Props): ReactElement =>
           message={t(`chronograph.notices.${name}`, { count: plan[name] })}
         />
       ))}
-      {pressureLimit && mapping.mode === "round-robin" && plan.missingCount > 0 && (
+      {pressureCharge && mapping.mode === "round-robin" && plan.missingCount > 0 && (
         <Notice
           tone="wind"
           message={t("chronograph.notices.stoppedCharge", {
-            charge: formatQuantity(pressureLimit.weight),
+            charge: formatQuantity(pressureCharge.weight),
           })}
         />
       )}

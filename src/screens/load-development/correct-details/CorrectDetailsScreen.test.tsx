@@ -3,8 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { fillFields, pressButton } from "../../../../test/actions";
 import { renderResult, tapTarget } from "../../../../test/flows/loadDevelopment";
 
-const renderCorrectDetails = async () => {
-  await renderResult();
+const renderCorrectDetails = async (options) => {
+  await renderResult(options);
   await pressButton("Correct details");
 };
 
@@ -22,13 +22,16 @@ it("saves a charge weight together with shots that were added meanwhile", async 
   expect(screen.getByLabelText(/^Charge 41\.4 gr, Avg 801 m\/s.*Group 20\.0 mm/)).toBeVisible();
 });
 
-it("refuses a charge that is not heavier than the one before", async () => {
-  await renderCorrectDetails();
+it("marks a misloaded charge above the maximum, and records it after asking", async () => {
+  await renderCorrectDetails({ maximumCharge: { text: "42.8", unit: "gr" } });
 
-  await fillFields({ "Charge 2": "41" });
+  await fillFields({ "Charge 2": "47.2" });
+  expect(screen.getByText("Above your maximum of 42.8 gr")).toBeVisible();
   await pressButton("Save details");
+  await pressButton("Save anyway");
 
-  expect(screen.getByText("Enter more than the charge before it, 41.0 gr.")).toBeVisible();
+  expect(screen.getByLabelText(/^Charge 47\.2 gr/)).toBeVisible();
+  expect(screen.getByText("Above your maximum of 42.8 gr: 47.2 gr.")).toBeVisible();
 });
 
 it("refuses a blank charge", async () => {
@@ -45,6 +48,7 @@ it("keeps the distance when the change is discarded", async () => {
   await fillFields({ "Distance shot": "200" });
 
   await pressButton("Back");
+  expect(screen.getByText(/Shots and photos are already stored, and stay/)).toBeVisible();
   await pressButton("Discard");
 
   expect(screen.getByText("shot at 100 m")).toBeVisible();

@@ -1,3 +1,4 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,35 +11,61 @@ import {
   Screen,
   SectionHeader,
 } from "../../../components";
-import { useAppNavigation, useEditorForm } from "../../../hooks";
+import { useAppNavigation, useEditorForm, useOverlays } from "../../../hooks";
 import { correctTestDetails } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
-import { DISTANCE_RULE, testDetailsFormSchema } from "../../../validation";
+import {
+  CHARGE_RULE,
+  createTestDetailsForm,
+  DISTANCE_RULE,
+  testDetailsFormSchema,
+} from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import { LoadTestGate } from "../shared/LoadTestGate";
 import { ChargeCorrectionRow } from "./ChargeCorrectionRow";
+import { listNewExcessNotes } from "./listNewExcessNotes";
+import { useCorrectedCharges } from "./useCorrectedCharges";
 
-const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
+const DetailsEditor = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { showDialog } = useOverlays();
+  const { test, charges } = records;
   const { form, submitForm } = useEditorForm({
     schema: testDetailsFormSchema,
-    defaultValues: {
-      distance: test.distance,
-      powder: test.powder,
-      weights: charges.map(({ weight }) => weight),
-    },
+    defaultValues: createTestDetailsForm(test, charges),
     saveValues: (database, details) => correctTestDetails(database, test.id, details),
     onSaved: navigation.goBack,
+    discardMessage: t("loadDevelopment.correction.discardMessage"),
   });
   const { control } = form;
+  const corrected = useCorrectedCharges(control, records);
+
+  const confirmAndSubmit = async (): Promise<void> => {
+    const notes = listNewExcessNotes(records, corrected);
+    const isConfirmed =
+      notes.length === 0 ||
+      (await showDialog({
+        icon: TriangleAlert,
+        title: t("loadDevelopment.correction.excessQuestion"),
+        message: [...notes, t("loadDevelopment.correction.excessMessage")].join("\n"),
+        confirmLabel: t("loadDevelopment.recording.saveAnyway"),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await submitForm();
+  };
 
   return (
     <Screen
       title={t("loadDevelopment.correction.title")}
       helpArticleId="correctDetails"
-      footer={<PrimaryAction label={t("loadDevelopment.correction.save")} onPress={submitForm} />}
+      footer={
+        <PrimaryAction
+          label={t("loadDevelopment.correction.save")}
+          onPress={form.handleSubmit(confirmAndSubmit)}
+        />
+      }
     >
       <FormQuantityField
         control={control}
@@ -53,13 +80,24 @@ const DetailsEditor = ({ test, charges }: LoadTestRecords): ReactElement => {
         label={t("loadDevelopment.fields.powder")}
         autoCorrect={false}
       />
+      <FormQuantityField
+        control={control}
+        name="maximumCharge"
+        label={t("loadDevelopment.fields.maximumCharge")}
+        rule={CHARGE_RULE}
+      />
 
       <MeasureOrImportSection test={test} charges={charges} />
 
       <SectionHeader title={t("loadDevelopment.charges")} />
       <Notice message={t("loadDevelopment.correction.storedAtOnce")} />
-      {charges.map((charge) => (
-        <ChargeCorrectionRow key={charge.id} control={control} charge={charge} />
+      {corrected.charges.map((charge) => (
+        <ChargeCorrectionRow
+          key={charge.id}
+          control={control}
+          charge={charge}
+          limits={corrected.limits}
+        />
       ))}
 
       <EditablePhotoSection

@@ -15,7 +15,7 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
 
   return (
     <LoadTestGate testId={route.params.testId}>
-      {({ test, charges, rifle }) => (
+      {({ test, charges, limits, rifle }) => (
         <Screen
           title={t("loadDevelopment.correction.shotsTitle")}
           helpArticleId="correctShots"
@@ -25,11 +25,8 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
               chargeIndex={chargeIndex}
               chargeCount={charges.length}
               onSelect={setChargeIndex}
-              action={{
-                label: t("common.done"),
-                isPrimary: chargeIndex === charges.length - 1,
-                onPress: navigation.goBack,
-              }}
+              action={{ label: t("common.done"), onPress: navigation.goBack }}
+              primaryButton={chargeIndex === charges.length - 1 ? "action" : "next"}
             />
           }
         >
@@ -37,6 +34,7 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
             test={test}
             charges={charges}
             charge={charges[chargeIndex]}
+            limits={limits}
             clickValue={rifle.clickValue}
           />
         </Screen>

@@ -5,7 +5,10 @@ import { useTranslation } from "react-i18next";
 import { isChargeSaved, type LoadTestRecords } from "../../../analytics";
 import { Button, Notice, PrimaryAction, Readout, ReadoutRow, Screen } from "../../../components";
 import { useAppNavigation, useIsCompactLayout, useWriteOperation } from "../../../hooks";
-import { describePressureLimit, describeUnreadableCharges } from "../../../services/reports";
+import {
+  describeUnreadableCharges,
+  listExcessNotes,
+} from "../../../services/reports/load-development/describeLimits";
 import { selectCharge, startRecording } from "../../../services/storage";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
@@ -19,11 +22,10 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
   const navigation = useAppNavigation();
   const runWrite = useWriteOperation();
   const ReadoutLayout = useIsCompactLayout() ? ReadoutGrid : ReadoutRow;
-  const { test, charges } = records;
+  const { test, charges, limits } = records;
   const testId = test.id;
   const isPlanned = test.status === "planned";
-  const unreadableNote = describeUnreadableCharges(charges);
-  const pressureNote = describePressureLimit(charges);
+  const unreadableNote = describeUnreadableCharges(records);
 
   const openRecording = (index: number): void => {
     const isWritten = runWrite((database) =>
@@ -48,7 +50,9 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
     >
       <TestIdentityCard {...records} />
       {unreadableNote && <Notice tone="danger" message={unreadableNote} />}
-      {pressureNote && <Notice tone="danger" message={pressureNote} />}
+      {listExcessNotes(records).map((note) => (
+        <Notice key={note} tone="danger" message={note} />
+      ))}
       <ReadoutLayout>
         <Readout label={t("loadDevelopment.charges")} value={String(test.chargeCount)} />
         <Readout
@@ -67,6 +71,7 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
       </ReadoutLayout>
       <ChargeTable
         charges={charges}
+        limits={limits}
         distance={test.distance}
         figureNames={["weight", "velocities", "groupSize"]}
         isHighlighted={isChargeSaved}

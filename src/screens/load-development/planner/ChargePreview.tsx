@@ -5,29 +5,27 @@ import { View } from "react-native";
 
 import { Notice, SectionHeader, Text } from "../../../components";
 import {
-  CHARGE_RULE,
   chargeSeriesFormSchema,
   findChargeLimitError,
-  getWeightGr,
+  isWithinLimits,
   listChargeWeights,
   parseIntegerField,
-  parseQuantityField,
   SHOTS_PER_CHARGE_RULE,
 } from "../../../validation";
-import type { PlanControlProps } from "./planControlProps";
+import { type PlanLimitsProps, usePlanLimits } from "./usePlanLimits";
 
 /** The charges and the round count of the fields as they are typed. */
-export const ChargePreview = ({ control }: PlanControlProps): ReactElement => {
+export const ChargePreview = ({ control, testId }: PlanLimitsProps): ReactElement => {
   const { t } = useTranslation();
-  const [startCharge, step, chargeCount, shotsPerCharge, maximumCharge] = useWatch({
+  const [startCharge, step, chargeCount, shotsPerCharge] = useWatch({
     control,
-    name: ["startCharge", "step", "chargeCount", "shotsPerCharge", "maximumCharge"],
+    name: ["startCharge", "step", "chargeCount", "shotsPerCharge"],
   });
   const { errors } = useFormState({ control, name: "maximumCharge" });
   const series = chargeSeriesFormSchema.safeParse({ startCharge, step, chargeCount }).data;
   const shotCount = parseIntegerField(shotsPerCharge, SHOTS_PER_CHARGE_RULE).value;
-  const maximum = parseQuantityField(maximumCharge, CHARGE_RULE).value;
-  const limitError = series && findChargeLimitError(series, maximum);
+  const limits = usePlanLimits({ control, testId });
+  const limitError = series && findChargeLimitError(series, limits);
 
   return (
     <>
@@ -42,13 +40,13 @@ export const ChargePreview = ({ control }: PlanControlProps): ReactElement => {
       {series ? (
         <View className="flex-row flex-wrap gap-1.5">
           {listChargeWeights(series).map((weight, index) => {
-            const isOverMaximum = maximum && getWeightGr(weight) > getWeightGr(maximum);
+            const exceedsLimit = !isWithinLimits(weight, limits);
             return (
               <View
                 key={index}
-                className={`border-2 bg-surface px-2 py-1 ${isOverMaximum ? "border-dashed border-danger" : "border-border"}`}
+                className={`border-2 bg-surface px-2 py-1 ${exceedsLimit ? "border-dashed border-danger" : "border-border"}`}
               >
-                <Text variant="strong" tone={isOverMaximum ? "danger" : "text"}>
+                <Text variant="strong" tone={exceedsLimit ? "danger" : "text"}>
                   {weight.text}
                 </Text>
               </View>

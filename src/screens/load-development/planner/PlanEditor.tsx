@@ -1,46 +1,48 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findPressureLimit, type LoadTestRecords } from "../../../analytics";
+import { findChargeLimits } from "../../../analytics";
 import {
   FieldRow,
   FormQuantityField,
   FormTextField,
-  Notice,
   PrimaryAction,
   Screen,
   SectionHeader,
 } from "../../../components";
 import { useAppNavigation, useEditorForm, useRecordId } from "../../../hooks";
 import { saveTestPlan } from "../../../services/storage";
-import { formatQuantity } from "../../../units";
-import { DISTANCE_RULE, type PlanForm, planFormSchema } from "../../../validation";
+import { createPlanFormSchema, DISTANCE_RULE, type PlanForm } from "../../../validation";
+import { useLoadTestHistory } from "../shared/useLoadTestHistory";
 import { ChargeFields } from "./ChargeFields";
 import { ChargePreview } from "./ChargePreview";
+import { InheritedLimits } from "./InheritedLimits";
 import { LoadField } from "./LoadField";
 import { TestTypeField } from "./TestTypeField";
 
 type Props = {
   existingTestId: string | undefined;
-  sourceLadder: LoadTestRecords | undefined;
+  sourceLadderId: string | undefined;
   defaultValues: PlanForm;
 };
 
 export const PlanEditor = ({
   existingTestId,
-  sourceLadder,
+  sourceLadderId,
   defaultValues,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const testId = useRecordId(existingTestId);
-  const pressureLimit = sourceLadder && findPressureLimit(sourceLadder.charges);
+  const history = useLoadTestHistory();
 
   const { form, submitForm } = useEditorForm({
-    schema: planFormSchema,
+    schema: createPlanFormSchema((values) =>
+      findChargeLimits({ ...values, id: testId }, [], history),
+    ),
     defaultValues,
     saveValues: (database, values) =>
-      saveTestPlan(database, { id: testId, sourceLadderId: sourceLadder?.test.id }, values),
+      saveTestPlan(database, { id: testId, sourceLadderId }, values),
     onSaved: () =>
       existingTestId ? navigation.goBack() : navigation.replace("LoadTestDetail", { testId }),
   });
@@ -72,17 +74,10 @@ export const PlanEditor = ({
       </FieldRow>
 
       <SectionHeader title={t("loadDevelopment.charges")} />
-      {pressureLimit && (
-        <Notice
-          tone="wind"
-          message={t("loadDevelopment.planner.ladderPressure", {
-            charge: formatQuantity(pressureLimit.weight),
-          })}
-        />
-      )}
+      <InheritedLimits control={control} testId={testId} />
       <ChargeFields control={control} />
 
-      <ChargePreview control={control} />
+      <ChargePreview control={control} testId={testId} />
     </Screen>
   );
 };

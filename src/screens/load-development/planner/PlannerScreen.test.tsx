@@ -84,3 +84,21 @@ it("offers neither editing nor an OCW for a Ladder in recording", async () => {
 
   expect(screen.queryByRole("button", { name: /Edit plan|Plan OCW/ })).toBeNull();
 });
+
+it("blocks an OCW that is extended to its Ladder's pressure signs", async () => {
+  const firedCharges = Array(4).fill({ shots: [{ velocity: 800 }] });
+  const { services } = await renderLoadTest({
+    type: "ladder",
+    status: "recorded",
+    charges: [...firedCharges, { hasPressureSigns: true }],
+  });
+  await pressButton("Plan OCW from Ladder");
+
+  await fillFields({ Charges: "5" });
+  await pressButton("Save plan");
+
+  expect(
+    screen.getByText(/is at or above the pressure signs at 42\.2 gr \(Ladder of/),
+  ).toBeVisible();
+  expect(listStoredRecords(services, "loadTests")).toHaveLength(1);
+});

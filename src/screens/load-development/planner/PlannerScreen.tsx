@@ -18,13 +18,17 @@ export const PlannerScreen = ({ route }: ScreenProps<"LoadTestPlanner">): ReactE
 
   const createDefaultValues = (): PlanForm | undefined => {
     if (test) return createPlanForm(test);
-    if (ladder) return createOcwPlanForm(ladder.test, ladder.charges, units);
+    if (ladder) return createOcwPlanForm(ladder, units);
     return profile && createBlankPlanForm(profile.load.id, units);
   };
   const defaultValues = createDefaultValues();
 
   return defaultValues ? (
-    <PlanEditor existingTestId={test?.id} sourceLadder={ladder} defaultValues={defaultValues} />
+    <PlanEditor
+      existingTestId={test?.id}
+      sourceLadderId={ladder?.test.id}
+      defaultValues={defaultValues}
+    />
   ) : (
     <Screen title={t("loadDevelopment.list.newTest")} helpArticleId="loadTestPlanner">
       <NoProfileView noRifleMessage={t("loadDevelopment.planner.noRifle")} />

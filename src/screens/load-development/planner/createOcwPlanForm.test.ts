@@ -8,8 +8,8 @@ const FLAGGED = { ...FIRED, hasPressureSigns: true };
 const SAVED_EMPTY = { recordedAt: "2027-01-02T12:00:00.000Z" };
 
 const planFromLadder = (options) => {
-  const { test, charges } = createLoadTest({ type: "ladder", ...options });
-  return createOcwPlanForm(test, charges, getDisplayUnits({ unitSystem: "metric" }));
+  const ladder = createLoadTest({ type: "ladder", ...options });
+  return createOcwPlanForm(ladder, getDisplayUnits({ unitSystem: "metric" }));
 };
 
 const listPlannedCharges = (charges) => {

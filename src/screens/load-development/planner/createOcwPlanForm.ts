@@ -1,3 +1,11 @@
+import {
+  findNode,
+  hasEnteredShot,
+  isChargeSaved,
+  type LimitedCharges,
+  listEligibleCharges,
+  type LoadTestRecords,
+} from "../../../analytics";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import {
   CHARGE_COUNT_RULE,
@@ -6,31 +14,28 @@ import {
   createPlanForm,
   DEFAULT_SHOTS_PER_CHARGE,
   getWeightGr,
-  type LoadTest,
   MAXIMUM_CHARGE_FRACTION_DIGITS,
   type PlanForm,
 } from "../../../validation";
-import {
-  hasEnteredShot,
-  isChargeSaved,
-  listChargesBelowPressureLimit,
-} from "../../../analytics/load-development/charges";
-import { findNode } from "../../../analytics/load-development/findNode";
 
 const INCREMENTS_PER_GR = 10 ** MAXIMUM_CHARGE_FRACTION_DIGITS;
 
-/** A charge that was saved empty counts as fired only in a Ladder that has no shots at all. */
-const listFiredCharges = (charges: readonly ChargeResult[]): ChargeResult[] =>
-  listChargesBelowPressureLimit(charges).filter(
-    charges.some(hasEnteredShot) ? hasEnteredShot : isChargeSaved,
-  );
+/**
+ * The eligible charges from the lightest fired to the heaviest fired. A charge that was saved empty
+ * counts as fired only in a Ladder that has no shots at all.
+ */
+const listFiredSpan = (ladder: LimitedCharges): ChargeResult[] => {
+  const isFired = ladder.charges.some(hasEnteredShot) ? hasEnteredShot : isChargeSaved;
+  const charges = listEligibleCharges(ladder);
+  return charges.slice(charges.findIndex(isFired), charges.findLastIndex(isFired) + 1);
+};
 
 /** The step is rounded down, so the series never ends above the last of `charges`. */
 const createSeriesFields = (charges: readonly ChargeResult[]): Partial<PlanForm> => {
   const [first, last] = [charges.at(0), charges.at(-1)];
   if (!first || !last) return {};
 
-  const chargeCount = Math.max(CHARGE_COUNT_RULE.minimum, last.index - first.index + 1);
+  const chargeCount = Math.max(CHARGE_COUNT_RULE.minimum, charges.length);
   const spanGr = getWeightGr(last.weight) - getWeightGr(first.weight);
   const stepIncrements = Math.floor(Math.round(spanGr * INCREMENTS_PER_GR) / (chargeCount - 1));
   if (stepIncrements === 0) return { startCharge: first.weight };
@@ -43,15 +48,11 @@ const createSeriesFields = (charges: readonly ChargeResult[]): Partial<PlanForm>
 };
 
 /** An OCW over the node of `ladder` or, if it has none, over the charges fired. */
-export const createOcwPlanForm = (
-  ladder: LoadTest,
-  charges: readonly ChargeResult[],
-  units: DisplayUnits,
-): PlanForm => {
-  const { powder, maximumCharge } = createPlanForm(ladder);
+export const createOcwPlanForm = (ladder: LoadTestRecords, units: DisplayUnits): PlanForm => {
+  const { powder, maximumCharge } = createPlanForm(ladder.test);
   return {
-    ...createBlankPlanForm(ladder.loadId, units),
-    ...createSeriesFields(findNode(charges)?.charges ?? listFiredCharges(charges)),
+    ...createBlankPlanForm(ladder.test.loadId, units),
+    ...createSeriesFields(findNode(ladder)?.charges ?? listFiredSpan(ladder)),
     type: "ocw",
     shotsPerCharge: DEFAULT_SHOTS_PER_CHARGE.ocw,
     powder,

@@ -1,10 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { fillFields, getField, openTab, pressButton, pressSwitch } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
+import { addLoadTest } from "../../../../test/factories/loadTest";
 import {
   openLoadTest,
   PHOTO_PROMPT,
+  renderLoadTestList,
   renderRecording,
   saveChargeWithVelocities,
   tapTarget,
@@ -39,6 +42,26 @@ it.each([
   await pressButton(buttonName);
 
   expect(screen.getByLabelText(expected)).toBeVisible();
+});
+
+it("opens the next charge at its top", async () => {
+  await renderRecording();
+  const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+
+  await pressButton("Next charge");
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+});
+
+it("corrects the distance without leaving the recording", async () => {
+  await renderRecording({ currentChargeIndex: 1 });
+
+  await pressButton("Distance shot 100 m");
+  await fillFields({ "Distance shot": "200" });
+  await pressButton("Save details");
+
+  expect(screen.getByRole("button", { name: "Distance shot 200 m" })).toBeVisible();
+  expect(screen.getByLabelText("Charge 2 of 3: 41.3 gr")).toBeVisible();
 });
 
 describe("velocity", () => {
@@ -116,6 +139,16 @@ describe("saving", () => {
     expect(screen.getByRole("button", { name: "View photo 1" })).toBeVisible();
   });
 
+  it("finishes a test whose velocities are all entered with one tap", async () => {
+    const charges = Array(3).fill({ shots: [{ velocity: 801 }] });
+    const { services } = await renderRecording({ type: "ladder", charges });
+
+    await pressButton("Finish test");
+
+    expect(listStoredRecords(services, "loadTests")).toMatchObject([{ status: "recorded" }]);
+    expect(screen.getByText(PHOTO_PROMPT)).toBeVisible();
+  });
+
   it("stays on the charge if the write fails", async () => {
     const { services } = await renderRecording({
       type: "ladder",
@@ -138,6 +171,24 @@ describe("pressure signs", () => {
     await pressButton("Next charge");
 
     expect(screen.getByText(/^Pressure signs at 41\.0 gr\. Don't fire/)).toBeVisible();
+  });
+
+  it("warn in another test of the load and powder", async () => {
+    await renderLoadTestList({
+      addRecords: (database) => {
+        addLoadTest(database);
+        addLoadTest(database, {
+          id: "ladder",
+          type: "ladder",
+          charges: [{ hasPressureSigns: true }],
+        });
+      },
+    });
+
+    await pressButton(/^OCW · /);
+    await pressButton("Resume recording");
+
+    expect(screen.getByText(/^Pressure signs at 41\.0 gr \(Ladder of .*Don't fire/)).toBeVisible();
   });
 
   it("can end the test with the rest unfired", async () => {

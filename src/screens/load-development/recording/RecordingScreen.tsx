@@ -2,21 +2,19 @@ import OctagonX from "lucide-react-native/icons/octagon-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isShotEntered, type LoadTestRecords } from "../../../analytics";
+import type { LoadTestRecords } from "../../../analytics";
 import { Button, Screen } from "../../../components";
-import { useKeepScreenAwake, useWriteOperation } from "../../../hooks";
-import { selectCharge } from "../../../services/storage";
+import { useKeepScreenAwake } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { ChargeEditor } from "../charge-editor/ChargeEditor";
-import { ChargeFooter } from "../charge-editor/ChargeFooter";
 import { LoadTestGate } from "../shared/LoadTestGate";
+import { RecordingFooter } from "./RecordingFooter";
 import { useRecordingActions } from "./useRecordingActions";
 
-const Recording = ({ test, charges, rifle }: LoadTestRecords): ReactElement => {
+const Recording = ({ test, charges, limits, rifle }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
-  const runWrite = useWriteOperation();
-  const charge = charges[test.currentChargeIndex];
-  const { saveCurrentCharge, stopTest } = useRecordingActions({ test, charges, charge });
+  const editorProps = { test, charges, charge: charges[test.currentChargeIndex] };
+  const { saveCurrentCharge, finishTest, stopTest } = useRecordingActions(editorProps);
   useKeepScreenAwake();
 
   return (
@@ -24,23 +22,9 @@ const Recording = ({ test, charges, rifle }: LoadTestRecords): ReactElement => {
       title={t(`loadDevelopment.testTitles.${test.type}`)}
       helpArticleId="loadTestRecording"
       isScrollable={false}
-      footer={
-        <ChargeFooter
-          chargeIndex={charge.index}
-          chargeCount={charges.length}
-          onSelect={(index) =>
-            runWrite((database) => selectCharge(database, { testId: test.id, index }))
-          }
-          action={{
-            label: t("loadDevelopment.recording.save"),
-            shortLabel: t("common.save"),
-            isPrimary: charge.shots.every(isShotEntered),
-            onPress: saveCurrentCharge,
-          }}
-        />
-      }
+      footer={<RecordingFooter {...editorProps} onSave={saveCurrentCharge} onFinish={finishTest} />}
     >
-      <ChargeEditor test={test} charges={charges} charge={charge} clickValue={rifle.clickValue}>
+      <ChargeEditor {...editorProps} limits={limits} clickValue={rifle.clickValue}>
         <Button
           variant="destructive"
           icon={OctagonX}

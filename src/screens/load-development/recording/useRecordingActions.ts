@@ -5,17 +5,21 @@ import { useTranslation } from "react-i18next";
 import { isChargeSaved, isShotEntered } from "../../../analytics";
 import { useAppNavigation, useOverlays, useWriteOperation } from "../../../hooks";
 import { describeInvalidVelocities, describeUnfiredCharges } from "../../../services/reports";
-import { finishRecording, saveCharge } from "../../../services/storage";
+import { finishRecording, saveAllCharges, saveCharge } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import type { ChargeEditorProps } from "../charge-editor/chargeEditorProps";
 import { usePhotoPrompt } from "./usePhotoPrompt";
 
-type RecordingActions = { saveCurrentCharge: () => Promise<void>; stopTest: () => Promise<void> };
+type RecordingActions = {
+  saveCurrentCharge: () => Promise<void>;
+  finishTest: () => Promise<void>;
+  stopTest: () => Promise<void>;
+};
 
 const joinLines = (lines: (string | false | undefined)[]): string =>
   lines.filter(Boolean).join("\n");
 
-/** Both actions write before they offer the photo: Android can end the app behind the camera. */
+/** Each action writes before it offers the photo: Android can end the app behind the camera. */
 export const useRecordingActions = ({
   test,
   charges,
@@ -59,6 +63,13 @@ export const useRecordingActions = ({
     else if (isRecorded) await offerPhoto();
   };
 
+  const finishTest = async (): Promise<void> => {
+    if (!runWrite((database) => saveAllCharges(database, test.id))) return;
+
+    showResult();
+    await offerPhoto();
+  };
+
   const stopTest = async (): Promise<void> => {
     const isConfirmed = await showDialog({
       icon: OctagonX,
@@ -75,5 +86,5 @@ export const useRecordingActions = ({
     await offerPhoto();
   };
 
-  return { saveCurrentCharge, stopTest };
+  return { saveCurrentCharge, finishTest, stopTest };
 };

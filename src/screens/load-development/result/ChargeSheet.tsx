@@ -7,7 +7,7 @@ import {
   getChargeAlignment,
   type LoadTestRecords,
 } from "../../../analytics";
-import { Button, ImpactCanvas, Notice, Readout, Sheet } from "../../../components";
+import { Button, ImpactCanvas, Notice, Readout, Sheet, Text } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { formatChargeFigures, getChargeFigureHeading } from "../../../services/reports";
 import { formatQuantity } from "../../../units";
@@ -31,13 +31,20 @@ const FIGURE_NAMES = [
 type Props = LoadTestRecords & { charge: ChargeResult; onClose: () => void };
 
 /** The target, the group figures and the shots of one charge. */
-export const ChargeSheet = ({ test, charges, rifle, charge, onClose }: Props): ReactElement => {
+export const ChargeSheet = ({
+  test,
+  charges,
+  limits,
+  rifle,
+  charge,
+  onClose,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const units = useDisplayUnits();
   const figures = formatChargeFigures(charge, test.distance, units);
   const markers = listChargeMarkers(test, charge);
-  const restriction = findChargeRestriction(charges, charge);
+  const restriction = findChargeRestriction(charge, limits);
 
   const openLoadEditor = (): void => {
     onClose();
@@ -45,7 +52,13 @@ export const ChargeSheet = ({ test, charges, rifle, charge, onClose }: Props): R
   };
 
   return (
-    <Sheet title={formatQuantity(charge.weight)} onClose={onClose}>
+    <Sheet
+      title={t("loadDevelopment.chargeNumber", { number: charge.index + 1 })}
+      onClose={onClose}
+    >
+      <Text variant="value" tone="accent">
+        {formatQuantity(charge.weight)}
+      </Text>
       {charge.hasPressureSigns && (
         <Notice tone="danger" message={t("loadDevelopment.recording.pressureSigns")} />
       )}

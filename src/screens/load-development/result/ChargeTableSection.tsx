@@ -21,10 +21,10 @@ const COMPACT_GROUP_FIGURES = GROUP_FIGURES.filter((name) => name !== "extremeSp
 
 export const ChargeTableSection = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
-  const { test, charges } = records;
+  const { test, charges, limits } = records;
   const [openIndex, setOpenIndex] = useState<number>();
   const groupFigures = useIsCompactLayout() ? COMPACT_GROUP_FIGURES : GROUP_FIGURES;
-  const nodeCharges = findNode(charges)?.charges ?? [];
+  const nodeCharges = findNode(records)?.charges ?? [];
 
   return (
     <>
@@ -34,12 +34,13 @@ export const ChargeTableSection = (records: LoadTestRecords): ReactElement => {
       />
       <ChargeTable
         charges={charges}
+        limits={limits}
         distance={test.distance}
         figureNames={test.shotsPerCharge === 1 ? SINGLE_SHOT_FIGURES : groupFigures}
         isHighlighted={(charge) => nodeCharges.includes(charge)}
         onPress={({ index }) => setOpenIndex(index)}
       />
-      {listChargeTableNotes(charges).map((note) => (
+      {listChargeTableNotes(records).map((note) => (
         <Notice key={note} message={note} />
       ))}
       {openIndex !== undefined && (

@@ -32,10 +32,10 @@ const stackHeadings = ([weight, deviation, interval, meanRadius]: TableColumn[])
   })),
 ];
 
-export const IntervalSection = ({ charges }: LoadTestRecords): ReactElement | null => {
+export const IntervalSection = (records: LoadTestRecords): ReactElement | null => {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const { headings, rows } = createIntervalTable(charges, useDisplayUnits());
+  const { headings, rows } = createIntervalTable(records, useDisplayUnits());
   if (rows.length === 0) return null;
 
   const isStacked =

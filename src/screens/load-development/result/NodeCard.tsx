@@ -5,23 +5,18 @@ import { type TextStyle, View } from "react-native";
 import { findNode, type LoadTestRecords } from "../../../analytics";
 import { Card, Notice, Text } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
-import {
-  describeNode,
-  describeNodeEvidence,
-  describePressureLimit,
-  formatChargeRange,
-} from "../../../services/reports";
+import { describeNode, formatChargeRange } from "../../../services/reports";
+import { listLimitNotes } from "../../../services/reports/load-development/describeLimits";
 import { formatQuantity } from "../../../units";
 
 /** The longest range, "100.25–100.75", fits the narrowest screen at this size. */
 const RANGE_STYLE: TextStyle = { fontSize: 32, lineHeight: 44 };
 
-export const NodeCard = ({ test, charges }: LoadTestRecords): ReactElement => {
+export const NodeCard = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
-  const node = findNode(charges);
-  const evidence = describeNodeEvidence(charges);
-  const pressureNote = describePressureLimit(charges);
+  const { test } = records;
+  const node = findNode(records);
 
   return (
     <Card tone={node ? "accent" : "wind"} className="gap-1">
@@ -49,14 +44,11 @@ export const NodeCard = ({ test, charges }: LoadTestRecords): ReactElement => {
         </Text>
       )}
       <Text variant="caption" tone="muted">
-        {describeNode(charges, units)}
+        {describeNode(records, units)}
       </Text>
-      {evidence && (
-        <View className="mt-1 border-t border-border pt-2">
-          <Text variant="caption">{evidence}</Text>
-        </View>
-      )}
-      {pressureNote && <Notice tone="danger" message={pressureNote} />}
+      {listLimitNotes(records).map((note) => (
+        <Notice key={note} tone="danger" message={note} />
+      ))}
     </Card>
   );
 };

@@ -13,12 +13,12 @@ import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
 
 /** Offers the middle charge of the node as a new load. */
-export const NodeChargeRow = ({ charges, rifle }: LoadTestRecords): ReactElement | null => {
+export const NodeChargeRow = ({ charges, limits, rifle }: LoadTestRecords): ReactElement | null => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const units = useDisplayUnits();
-  const charge = findNode(charges)?.charges[1];
-  if (!charge || findChargeRestriction(charges, charge)) return null;
+  const charge = findNode({ charges, limits })?.charges[1];
+  if (!charge || findChargeRestriction(charge, limits)) return null;
 
   return (
     <ListRow

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getShotVelocityMps } from "../../../analytics";
 import { TableHeader, TableRow } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
 import { formatImpactPosition } from "../../../services/reports";
-import { formatVelocityFigure, joinSummary } from "../../../units";
+import { formatShotVelocity } from "../../../services/reports/load-development/formatShotVelocity";
+import { joinSummary } from "../../../units";
 import type { Shot } from "../../../validation";
 
 export const ShotTable = ({ shots }: { shots: readonly Shot[] }): ReactElement => {
@@ -27,7 +27,7 @@ export const ShotTable = ({ shots }: { shots: readonly Shot[] }): ReactElement =
           columns={columns}
           cells={[
             joinSummary([String(index + 1), shot.isFlyer && t("loadDevelopment.flyer")]),
-            formatVelocityFigure(getShotVelocityMps(shot), units.velocity),
+            formatShotVelocity(shot, units.velocity),
             formatImpactPosition(shot.impact, units.length),
           ]}
         />

@@ -13,7 +13,10 @@ const createGroup = (heightMm) => ({
 
 it.each([
   [/centres move no more than shot-to-shot scatter/, { charges: [0, 2, 4].map(createGroup) }],
-  [/The group centres move more than shot-to-shot/, { charges: [0, 80, 160].map(createGroup) }],
+  [
+    /Over the whole test, the group centres move more than shot-to-shot/,
+    { charges: [0, 80, 160].map(createGroup) },
+  ],
   [
     /One shot per charge cannot tell/,
     { type: "ladder", charges: createChargesAtHeights([0, 9, 20]) },
@@ -30,7 +33,7 @@ it("leaves a charge with pressure signs out of the verdict", async () => {
     charges: [...[0, 2, 4].map(createGroup), { ...createGroup(300), hasPressureSigns: true }],
   });
 
-  expect(screen.getByText(/this node may be chance/)).toBeVisible();
+  expect(screen.getByText(/the charges may all shoot alike/)).toBeVisible();
 });
 
 it("gives no verdict without a node", async () => {
@@ -46,7 +49,7 @@ it("shows SD and mean radius with their 90% intervals on screen and in the repor
 
   expect(
     screen.getByLabelText(
-      "Charge 41.0 gr, SD 10.0 m/s, 90% range 5.8–44.2 m/s, Mean radius 13.3 mm, 90% range 8.7–31.6 mm",
+      "Charge 41.0 gr, SD 10.0 m/s, 90% range 5.8–44.2 m/s, Expected radius 13.3 mm, 90% range 8.7–31.6 mm",
     ),
   ).toBeVisible();
   expect(await exportReportHtml(services)).toContain(

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
-import { Button, Screen } from "../../../components";
+import { Button, Notice, Screen } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
-import { listResultCharts } from "../../../services/reports";
+import { describeCentreMovement, listResultCharts } from "../../../services/reports";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { TestIdentityCard } from "../shared/TestIdentityCard";
 import { ChargeTableSection } from "./ChargeTableSection";
@@ -20,8 +20,9 @@ import { PhotoSection } from "./PhotoSection";
 export const TestResult = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { test, charges } = records;
-  const [mainChart, ...otherCharts] = listResultCharts(charges, useDisplayUnits());
+  const { test } = records;
+  const [mainChart, ...otherCharts] = listResultCharts(records, useDisplayUnits());
+  const movementNote = describeCentreMovement(records);
   const isLadder = test.type === "ladder";
 
   return (
@@ -40,6 +41,7 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
       }
     >
       <NodeCard {...records} />
+      {movementNote && <Notice message={movementNote} />}
       <TestIdentityCard {...records} />
       <NodeChargeRow {...records} />
       {isLadder && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { LimitedCharges } from "../../../analytics";
 import { type TableColumn, TableHeader, TableRow } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
 import {
@@ -9,27 +10,27 @@ import {
   getChargeFigureHeading,
 } from "../../../services/reports";
 import type { Quantity } from "../../../units";
-import type { ChargeResult } from "../../../validation";
+import { type ChargeResult, isWithinLimits } from "../../../validation";
 
 const COLUMN_FLEXES: Partial<Record<ChargeFigureName, number>> = {
   number: 0.5,
   velocities: 2.5,
-  extremeSpread: 0.8,
-  groupSize: 1.1,
+  average: 1.2,
+  standardDeviation: 0.85,
   height: 1.2,
 };
 
-type Props = {
-  charges: readonly ChargeResult[];
+type Props = LimitedCharges & {
   distance: Quantity;
   figureNames: readonly ChargeFigureName[];
   isHighlighted: (charge: ChargeResult) => boolean;
   onPress?: (charge: ChargeResult) => void;
 };
 
-/** One row per charge. A charge with pressure signs is set in the danger colour. */
+/** One row per charge. A charge that exceeds a limit is set in the danger colour. */
 export const ChargeTable = ({
   charges,
+  limits,
   distance,
   figureNames,
   isHighlighted,
@@ -50,7 +51,7 @@ export const ChargeTable = ({
         return (
           <TableRow
             key={charge.id}
-            columns={charge.hasPressureSigns ? dangerColumns : columns}
+            columns={isWithinLimits(charge.weight, limits) ? columns : dangerColumns}
             cells={figureNames.map((name) => figures[name])}
             highlight={isHighlighted(charge) ? "tint" : "none"}
             onPress={onPress && (() => onPress(charge))}

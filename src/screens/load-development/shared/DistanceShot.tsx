@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type TextStyle, View } from "react-native";
+import { View } from "react-native";
 
 import { Text } from "../../../components";
 import { formatQuantity, type Quantity } from "../../../units";
-
-const DISTANCE_STYLE: TextStyle = { fontSize: 22, lineHeight: 28 };
 
 type Props = { distance: Quantity; className?: string };
 
@@ -18,9 +16,7 @@ export const DistanceShot = ({ distance, className }: Props): ReactElement => {
       <Text variant="label" tone="muted">
         {label}
       </Text>
-      <Text variant="strong" style={DISTANCE_STYLE}>
-        {formatQuantity(distance)}
-      </Text>
+      <Text variant="value">{formatQuantity(distance)}</Text>
     </View>
   );
 };

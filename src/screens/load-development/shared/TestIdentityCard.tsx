@@ -10,7 +10,13 @@ import { formatQuantity, joinSummary } from "../../../units";
 import { RecordingProgress } from "./RecordingProgress";
 import { TestStatusBadge } from "./TestStatusBadge";
 
-export const TestIdentityCard = ({ test, charges, load, rifle }: LoadTestRecords): ReactElement => {
+export const TestIdentityCard = ({
+  test,
+  charges,
+  limits,
+  load,
+  rifle,
+}: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const ladder = useRecord("loadTests", test.sourceLadderId);
 
@@ -26,8 +32,10 @@ export const TestIdentityCard = ({ test, charges, load, rifle }: LoadTestRecords
         {joinSummary([
           load.name,
           test.powder,
-          test.maximumCharge &&
-            t("loadDevelopment.overview.maximum", { charge: formatQuantity(test.maximumCharge) }),
+          limits.maximum &&
+            t("loadDevelopment.overview.maximum", {
+              charge: formatQuantity(limits.maximum.weight),
+            }),
           test.startedAt && formatTestDay(test),
           ladder && t("loadDevelopment.overview.fromLadder", { day: formatTestDay(ladder) }),
         ])}

@@ -5,10 +5,10 @@ import { createChargeLoadForm } from "./createChargeLoadForm";
 
 const FIRED = { shots: [{ velocity: 800 }, { velocity: 803 }, { velocity: 9999 }] };
 
-const createForm = ({ unitSystem = "metric", ...testOptions } = {}) => {
+const createForm = ({ unitSystem = "metric", loadName = MATCH_LOAD.name, ...testOptions } = {}) => {
   const { test, charges } = createLoadTest({ charges: [FIRED], ...testOptions });
   return createChargeLoadForm(
-    { charge: charges[0], test, load: MATCH_LOAD },
+    { charge: charges[0], test, load: { ...MATCH_LOAD, name: loadName } },
     undefined,
     getDisplayUnits({ unitSystem }),
   );
@@ -23,4 +23,15 @@ it.each([
 
 it("shortens the name to the limit without splitting a character", () => {
   expect(createForm({ powder: `x${"🎯".repeat(29)}` }).name).toBe(`41.0 gr x${"🎯".repeat(25)}`);
+});
+
+it.each([
+  ["41.55 gr Powder B · 175 gr match", "41.0 gr Powder A · 175 gr match"],
+  ["175 gr match · lot 3", "41.0 gr Powder A · 175 gr match · lot 3"],
+])("names a charge of the load %j as %j", (loadName, expected) => {
+  expect(createForm({ loadName }).name).toBe(expected);
+});
+
+it("keeps a right-to-left powder name from reordering the figures", () => {
+  expect(createForm({ powder: "אבקה" }).name).toBe("41.0 gr \u200eאבקה\u200e · 175 gr match");
 });

@@ -1,13 +1,25 @@
 import { measureMuzzleVelocity, type TestedCharge } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import { formatQuantity } from "../../../units";
+import { convertQuantity, formatQuantity, isolateDirection } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import {
   type AirConditions,
   createLoadForm,
+  type Load,
   type LoadForm,
   truncateName,
 } from "../../../validation";
+
+/** Captures the charge and the rest of a name that "Use this charge" gave. */
+const CHARGE_NAME_PATTERN = /^([\d.]+) gr .+? · (.+)$/;
+
+/** The name without an earlier charge and powder. "175 gr match · lot 3" names the projectile. */
+const removeChargePrefix = (load: Load): string => {
+  const match = CHARGE_NAME_PATTERN.exec(load.name);
+  if (!match || Math.abs(Number(match[1]) - convertQuantity(load.weight, "gr")) < 0.1)
+    return load.name;
+  return removeChargePrefix({ ...load, name: match[2] });
+};
 
 /**
  * A new load with the tested projectile and the measured velocity. The zero height is blank, which
@@ -21,8 +33,8 @@ export const createChargeLoadForm = (
 ): LoadForm => {
   const name = i18n.t("loadDevelopment.useCharge.loadName", {
     charge: formatQuantity(charge.weight),
-    powder: test.powder,
-    load: load.name,
+    powder: isolateDirection(test.powder),
+    load: removeChargePrefix(load),
   });
   const form = createLoadForm({
     load: {

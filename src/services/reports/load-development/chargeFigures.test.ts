@@ -15,6 +15,14 @@ it("gives the average, the sample SD and the extreme spread", () => {
   });
 });
 
+it("keeps the typed decimal places of velocities", () => {
+  expect(formatShots([{ velocity: "801.0" }, { velocity: "801.4" }])).toMatchObject({
+    velocities: "801.0 801.4 —",
+    average: "801.2",
+    extremeSpread: "0.4",
+  });
+});
+
 it("gives a dash for each spread of a single shot", () => {
   expect(formatShots([{ velocity: 800, impact: [-3, 5] }])).toMatchObject({
     average: "800",
@@ -39,8 +47,8 @@ it("leaves a called flyer out of the group but not out of the velocities", () =>
 
 it("leaves out an invalid velocity without shifting the later ones", () => {
   expect(formatShots([{ velocity: "8011" }, {}, { velocity: " 799,6" }])).toMatchObject({
-    velocities: "— — 800",
-    average: "800",
+    velocities: "— — 799.6",
+    average: "799.6",
   });
 });
 
@@ -63,7 +71,7 @@ it("converts to imperial units", () => {
   const shots = [{ velocity: 304.8, impact: [0, 0] }, { impact: [0, -25.4] }];
 
   expect(formatShots(shots, getDisplayUnits({ unitSystem: "imperial" }))).toMatchObject({
-    average: "1000",
+    average: "1000.0",
     groupSize: "1.00",
     centre: "0.00 D0.50",
   });

@@ -11,12 +11,9 @@ import type { DisplayUnits } from "../../../units/unitSystem";
 import type { ChargeResult } from "../../../validation";
 import { findGroupCentre, measureGroup } from "../../../analytics/load-development/measureGroup";
 import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
-import {
-  getShotVelocityMps,
-  listGroupImpacts,
-  listVelocitiesMps,
-} from "../../../analytics/load-development/shots";
+import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
 import { formatImpactPosition } from "./formatImpactPosition";
+import { countVelocityFractionDigits, formatShotVelocity } from "./formatShotVelocity";
 
 const VELOCITIES_PER_LINE = 3;
 
@@ -55,10 +52,9 @@ export const formatChargeFigures = (
   const impacts = listGroupImpacts(shots);
   const group = measureGroup(impacts);
   const velocity = measureVelocities(listVelocitiesMps(shots));
+  const fractionDigits = Math.max(...shots.map(countVelocityFractionDigits));
   const shotsPerLine = velocity.meanMps === undefined ? shots.length : VELOCITIES_PER_LINE;
-  const velocityTexts = shots.map((shot) =>
-    formatVelocityFigure(getShotVelocityMps(shot), units.velocity),
-  );
+  const velocityTexts = shots.map((shot) => formatShotVelocity(shot, units.velocity));
 
   return {
     weight: weight.text,
@@ -66,9 +62,9 @@ export const formatChargeFigures = (
     velocities: range(0, shots.length, shotsPerLine)
       .map((startIndex) => velocityTexts.slice(startIndex, startIndex + shotsPerLine).join(" "))
       .join("\n"),
-    average: formatVelocityFigure(velocity.meanMps, units.velocity),
+    average: formatVelocityFigure(velocity.meanMps, units.velocity, fractionDigits),
     standardDeviation: formatVelocityFigure(velocity.standardDeviationMps, units.velocity, 1),
-    extremeSpread: formatVelocityFigure(velocity.extremeSpreadMps, units.velocity),
+    extremeSpread: formatVelocityFigure(velocity.extremeSpreadMps, units.velocity, fractionDigits),
     groupSize: formatTargetLength(group.groupSizeMm, units.length),
     groupMoa: formatTargetAngle(group.groupSizeMm, distance, "MOA"),
     groupMil: formatTargetAngle(group.groupSizeMm, distance, "MIL"),

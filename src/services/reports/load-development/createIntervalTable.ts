@@ -1,7 +1,7 @@
+import type { LimitedCharges } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { formatTargetLength, formatVelocityFigure, NO_VALUE } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { ChargeResult } from "../../../validation";
 import {
   estimateMeanRadius,
   estimateStandardDeviation,
@@ -26,10 +26,10 @@ const formatEstimate = (
 
 /** Velocity SD and Rayleigh mean radius with their 90% intervals, for each charge that has either. */
 export const createIntervalTable = (
-  charges: readonly ChargeResult[],
+  records: LimitedCharges,
   units: DisplayUnits,
 ): IntervalTable => {
-  const nodeCharges = findNode(charges)?.charges ?? [];
+  const nodeCharges = findNode(records)?.charges ?? [];
   const intervalTitle = i18n.t("statistics.interval");
 
   return {
@@ -37,10 +37,10 @@ export const createIntervalTable = (
       getChargeFigureHeading("weight", units),
       getChargeFigureHeading("standardDeviation", units),
       { title: intervalTitle, unit: units.velocity },
-      { title: i18n.t("statistics.meanRadius"), unit: units.length },
+      { title: i18n.t("statistics.expectedRadius"), unit: units.length },
       { title: intervalTitle, unit: units.length },
     ],
-    rows: charges.flatMap((charge) => {
+    rows: records.charges.flatMap((charge) => {
       const deviation = estimateStandardDeviation(listVelocitiesMps(charge.shots));
       const meanRadius = estimateMeanRadius(listGroupImpacts(charge.shots));
       if (!deviation && !meanRadius) return [];

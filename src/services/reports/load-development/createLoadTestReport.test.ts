@@ -37,11 +37,18 @@ it("keeps the markup characters of a powder name as text", async () => {
   expect(html).not.toContain("<b>");
 });
 
+it("marks a charge above the maximum", async () => {
+  const html = await createReportHtml({ maximumCharge: { text: "41.3", unit: "gr" } });
+
+  expect(html).toContain("Above your maximum of 41.3 gr: 41.6 gr.");
+  expect(html.match(/Above maximum/g)).toHaveLength(1);
+});
+
 it("lists a called flyer with its position", async () => {
-  const shots = [{ velocity: 801, impact: [40, -9], isFlyer: true }];
+  const shots = [{ velocity: 801.5, impact: [40, -9], isFlyer: true }];
 
   expect(await createReportHtml({ charges: [{ shots }] })).toContain(
-    "801 · flyer<small>R40 D9</small>",
+    "801.5 · flyer<small>R40 D9</small>",
   );
 });
 

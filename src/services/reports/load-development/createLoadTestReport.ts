@@ -25,10 +25,10 @@ export const createLoadTestReport = async (
   const { test, charges, rifle } = records;
   const sections = [
     renderHeader(records),
-    renderNode(charges, units),
+    renderNode(records, units),
     renderChargeTable(records, units),
-    renderIntervalTable(charges, units),
-    listResultCharts(charges, units).map(renderChart),
+    renderIntervalTable(records, units),
+    listResultCharts(records, units).map(renderChart),
     renderShotTable(records, units),
     await renderPhotos(database, listTestPhotos(test, charges)),
   ];

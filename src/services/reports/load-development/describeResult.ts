@@ -1,31 +1,25 @@
+import {
+  assessCentreMovement,
+  findNode,
+  hasInvalidVelocity,
+  isChargeUnfired,
+  type LimitedCharges,
+  listEligibleCharges,
+  listGroupImpacts,
+  NODE_CHARGE_COUNT,
+} from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { formatDay, formatQuantity, formatTargetLength } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { ChargeResult, LoadTest } from "../../../validation";
-import { assessCentreMovement } from "../../../analytics/statistics";
-import {
-  findPressureLimit,
-  isChargeUnfired,
-  listChargesBelowPressureLimit,
-} from "../../../analytics/load-development/charges";
-import { findNode, NODE_CHARGE_COUNT } from "../../../analytics/load-development/findNode";
+import { type ChargeResult, getTestTimestamp, type LoadTest } from "../../../validation";
+import { describeUnreadableCharges, listExcessNotes } from "./describeLimits";
 import { formatChargeList } from "./formatCharges";
-import { hasInvalidVelocity, listGroupImpacts } from "../../../analytics/load-development/shots";
 
-/** The day on which recording started or, before that, the day of the plan. */
-export const formatTestDay = (test: LoadTest): string =>
-  formatDay(test.startedAt ?? test.createdAt);
-
-export const describeUnreadableCharges = (charges: readonly ChargeResult[]): string | undefined => {
-  const unreadableCharges = charges.filter(({ isUnreadable }) => isUnreadable);
-  return unreadableCharges.length === 0
-    ? undefined
-    : i18n.t("loadDevelopment.notes.unreadable", { charges: formatChargeList(unreadableCharges) });
-};
+export const formatTestDay = (test: LoadTest): string => formatDay(getTestTimestamp(test));
 
 /** How far the centre moves across the node or, if there is no node, what is missing. */
-export const describeNode = (charges: readonly ChargeResult[], units: DisplayUnits): string => {
-  const node = findNode(charges);
+export const describeNode = (records: LimitedCharges, units: DisplayUnits): string => {
+  const node = findNode(records);
   if (node) {
     const text = formatTargetLength(node.centreShiftMm, units.length);
     return i18n.t("loadDevelopment.node.shift", {
@@ -33,10 +27,10 @@ export const describeNode = (charges: readonly ChargeResult[], units: DisplayUni
     });
   }
 
-  const unreadableNote = describeUnreadableCharges(charges);
+  const unreadableNote = describeUnreadableCharges(records);
   if (unreadableNote) return unreadableNote;
 
-  const candidates = listChargesBelowPressureLimit(charges);
+  const candidates = listEligibleCharges(records);
   if (candidates.length < NODE_CHARGE_COUNT) return i18n.t("loadDevelopment.node.tooFewCharges");
 
   const emptyCharges = candidates.filter(({ shots }) => listGroupImpacts(shots).length === 0);
@@ -44,17 +38,10 @@ export const describeNode = (charges: readonly ChargeResult[], units: DisplayUni
 };
 
 /** The ANOVA verdict over the charges from which the node is chosen. `undefined` without a node. */
-export const describeNodeEvidence = (charges: readonly ChargeResult[]): string | undefined => {
-  if (!findNode(charges)) return undefined;
-  const groups = listChargesBelowPressureLimit(charges).map(({ shots }) => listGroupImpacts(shots));
+export const describeCentreMovement = (records: LimitedCharges): string | undefined => {
+  if (!findNode(records)) return undefined;
+  const groups = listEligibleCharges(records).map(({ shots }) => listGroupImpacts(shots));
   return i18n.t(`statistics.centreMovement.${assessCentreMovement(groups)}`);
-};
-
-export const describePressureLimit = (charges: readonly ChargeResult[]): string | undefined => {
-  const limit = findPressureLimit(charges);
-  return (
-    limit && i18n.t("loadDevelopment.notes.pressure", { charge: formatQuantity(limit.weight) })
-  );
 };
 
 export const describeInvalidVelocities = (charges: readonly ChargeResult[]): string | undefined => {
@@ -89,8 +76,10 @@ const describeFlyers = (charges: readonly ChargeResult[]): string | undefined =>
     : i18n.t("loadDevelopment.notes.flyers", { shots: flyerNames.join(", ") });
 };
 
-/** What the figures of the charge table leave out. */
-export const listChargeTableNotes = (charges: readonly ChargeResult[]): string[] =>
-  [describeFlyers, describeInvalidVelocities, describeUnfiredCharges].flatMap(
-    (describeCharges) => describeCharges(charges) ?? [],
-  );
+/** Which rows of the charge table exceed a limit, and what its figures leave out. */
+export const listChargeTableNotes = (records: LimitedCharges): string[] => [
+  ...listExcessNotes(records),
+  ...[describeFlyers, describeInvalidVelocities, describeUnfiredCharges].flatMap(
+    (describeCharges) => describeCharges(records.charges) ?? [],
+  ),
+];

@@ -1,13 +1,16 @@
 import { groups } from "d3-array";
 
+import { sortChargesByWeight } from "../../../analytics";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 
 const MINIMUM_RANGE_CHARGE_COUNT = 4;
 
 /** "41.0–42.8", without the unit. `charges` must not be empty. */
-export const formatChargeRange = (charges: readonly ChargeResult[]): string =>
-  `${charges[0].weight.text}–${charges[charges.length - 1].weight.text}`;
+export const formatChargeRange = (charges: readonly ChargeResult[]): string => {
+  const texts = sortChargesByWeight(charges).map(({ weight }) => weight.text);
+  return `${texts[0]}–${texts.at(-1)}`;
+};
 
 /** "41.0, 41.6–42.5 gr": a long run of adjacent charges becomes a range. */
 export const formatChargeList = (charges: readonly ChargeResult[]): string => {

@@ -3,7 +3,7 @@ import { getDisplayUnits } from "../../../units/unitSystem";
 import { listResultCharts } from "./listResultCharts";
 
 const listCharts = (charges, units = getDisplayUnits({ unitSystem: "metric" })) =>
-  listResultCharts(createLoadTest({ charges }).charges, units);
+  listResultCharts(createLoadTest({ charges }), units);
 
 it.each([
   [[], []],
@@ -30,9 +30,16 @@ it("plots the charges that have a value, in the display unit", () => {
 });
 
 it("ends the charge axis at the last charge with a shot", () => {
-  const { charges } = createLoadTest({ charges: [{}, { shots: [{ velocity: 800 }] }, {}, {}] });
+  const records = createLoadTest({ charges: [{}, { shots: [{ velocity: 800 }] }, {}, {}] });
 
-  const [chart] = listResultCharts(charges, getDisplayUnits({ unitSystem: "metric" }));
+  const [chart] = listResultCharts(records, getDisplayUnits({ unitSystem: "metric" }));
 
   expect(chart.axes.xTickValues).toEqual([41, 41.3]);
+});
+
+it("plots a misloaded charge in the order of its weight", () => {
+  const charges = createChargesAtHeights([0, 1, 2]);
+  charges[0].weight = { text: "41.5", unit: "gr" };
+
+  expect(listCharts(charges)[0].series[0].points.map(({ x }) => x)).toEqual([41.3, 41.5, 41.6]);
 });

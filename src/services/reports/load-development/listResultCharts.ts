@@ -1,8 +1,9 @@
+import type { LimitedCharges } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { convertValue, type Unit } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import { type ChargeResult, getWeightGr } from "../../../validation";
-import { hasEnteredShot } from "../../../analytics/load-development/charges";
+import { getWeightGr } from "../../../validation";
+import { hasEnteredShot, sortChargesByWeight } from "../../../analytics/load-development/charges";
 import { findNode } from "../../../analytics/load-development/findNode";
 import { measureGroup } from "../../../analytics/load-development/measureGroup";
 import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
@@ -24,18 +25,16 @@ export type ResultChart = {
 };
 
 /** The node, widened by half a step at each end. */
-const findNodeBand = (charges: readonly ChargeResult[]): ResultChart["nodeBand"] => {
-  const node = findNode(charges);
+const findNodeBand = (records: LimitedCharges): ResultChart["nodeBand"] => {
+  const node = findNode(records);
   if (!node) return undefined;
   const [firstGr, middleGr, lastGr] = node.charges.map(({ weight }) => getWeightGr(weight));
   return { fromX: firstGr - (middleGr - firstGr) / 2, toX: lastGr + (lastGr - middleGr) / 2 };
 };
 
 /** The charts that have at least one point, for the screen and the report alike. */
-export const listResultCharts = (
-  charges: readonly ChargeResult[],
-  units: DisplayUnits,
-): ResultChart[] => {
+export const listResultCharts = (records: LimitedCharges, units: DisplayUnits): ResultChart[] => {
+  const charges = sortChargesByWeight(records.charges);
   // A test that stopped early would otherwise use only the left end of the axis.
   const lastFiredIndex = charges.findLastIndex(hasEnteredShot);
   const rows = charges.slice(0, lastFiredIndex + 1).map(({ weight, shots }) => ({
@@ -44,9 +43,9 @@ export const listResultCharts = (
     ...measureGroup(listGroupImpacts(shots)),
     ...measureVelocities(listVelocitiesMps(shots)),
   }));
-  const xTickValues = rows.map(({ x }) => x);
+  const xTickValues = [...new Set(rows.map(({ x }) => x))];
   const formatXTick = (x: number): string => rows.find((row) => row.x === x)?.label ?? x.toFixed(1);
-  const nodeBand = findNodeBand(charges);
+  const nodeBand = findNodeBand(records);
 
   return CHART_DEFINITIONS.map(({ name, sourceUnit, figures }): ResultChart => {
     const unit = sourceUnit === "mm" ? units.length : units.velocity;

@@ -2,6 +2,7 @@ import { findNode, type LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { joinSummary } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
+import { type ChargeLimits, type ChargeResult, listExceededLimits } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
 import { formatChargeFigures, getChargeFigureHeading } from "./chargeFigures";
 import { listChargeTableNotes } from "./describeResult";
@@ -19,11 +20,16 @@ const GROUP_FIGURES = [
   "centre",
 ] as const;
 
-export const renderChargeTable = (
-  { test, charges }: LoadTestRecords,
-  units: DisplayUnits,
-): HtmlFragment => {
-  const nodeCharges = findNode(charges)?.charges ?? [];
+const listLimitRemarks = (charge: ChargeResult, limits: ChargeLimits): string[] =>
+  listExceededLimits(charge.weight, limits).map(({ kind }) =>
+    kind === "pressure" && charge.hasPressureSigns
+      ? i18n.t("loadDevelopment.recording.pressureSigns")
+      : i18n.t(`loadDevelopment.limits.${kind}.remark`),
+  );
+
+export const renderChargeTable = (records: LoadTestRecords, units: DisplayUnits): HtmlFragment => {
+  const { test, charges, limits } = records;
+  const nodeCharges = findNode(records)?.charges ?? [];
   const figureNames = test.shotsPerCharge === 1 ? SINGLE_SHOT_FIGURES : GROUP_FIGURES;
   const headings = figureNames.map((name) => {
     const { title, unit } = getChargeFigureHeading(name, units);
@@ -34,7 +40,7 @@ export const renderChargeTable = (
     const isInNode = nodeCharges.includes(charge);
     const remark = joinSummary([
       isInNode && i18n.t("loadDevelopment.charts.node"),
-      charge.hasPressureSigns && i18n.t("loadDevelopment.recording.pressureSigns"),
+      ...listLimitRemarks(charge, limits),
     ]);
     return html`<tr class="${isInNode && "in-node"}">
       ${figureNames.map((name) => html`<td>${figures[name]}</td>`)}
@@ -55,6 +61,6 @@ export const renderChargeTable = (
         ${rows}
       </tbody>
     </table>
-    ${listChargeTableNotes(charges).map((note) => html`<p><small>${note}</small></p>`)}
+    ${listChargeTableNotes(records).map((note) => html`<p><small>${note}</small></p>`)}
   </section>`;
 };

@@ -10,13 +10,13 @@ const renderDetail = (label: string, value: string): HtmlFragment =>
     <dd>${value}</dd>
   </div>`;
 
-export const renderHeader = ({ test, load, rifle }: LoadTestRecords): HtmlFragment => {
+export const renderHeader = ({ test, limits, load, rifle }: LoadTestRecords): HtmlFragment => {
   const details = [
     renderDetail(i18n.t("loadDevelopment.report.rifle"), rifle.name),
     renderDetail(i18n.t("loadDevelopment.report.load"), load.name),
     renderDetail(i18n.t("loadDevelopment.fields.powder"), test.powder),
-    test.maximumCharge &&
-      renderDetail(i18n.t("loadDevelopment.report.maximum"), formatQuantity(test.maximumCharge)),
+    limits.maximum &&
+      renderDetail(i18n.t("loadDevelopment.report.maximum"), formatQuantity(limits.maximum.weight)),
     renderDetail(i18n.t("loadDevelopment.report.date"), formatTestDay(test)),
   ];
 

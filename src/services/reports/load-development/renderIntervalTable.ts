@@ -1,14 +1,14 @@
+import type { LimitedCharges } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { ChargeResult } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
 import { createIntervalTable } from "./createIntervalTable";
 
 export const renderIntervalTable = (
-  charges: readonly ChargeResult[],
+  records: LimitedCharges,
   units: DisplayUnits,
 ): HtmlFragment | undefined => {
-  const { headings, rows } = createIntervalTable(charges, units);
+  const { headings, rows } = createIntervalTable(records, units);
   if (rows.length === 0) return undefined;
 
   const rowFragments = rows.map(

@@ -1,25 +1,24 @@
-import { findNode } from "../../../analytics";
+import { findNode, type LimitedCharges } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { formatQuantity } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { ChargeResult } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
-import { describeNode, describeNodeEvidence, describePressureLimit } from "./describeResult";
+import { listLimitNotes } from "./describeLimits";
+import { describeCentreMovement, describeNode } from "./describeResult";
 import { formatChargeRange } from "./formatCharges";
 
-export const renderNode = (charges: readonly ChargeResult[], units: DisplayUnits): HtmlFragment => {
-  const node = findNode(charges);
+export const renderNode = (records: LimitedCharges, units: DisplayUnits): HtmlFragment => {
+  const node = findNode(records);
   const range = node && formatQuantity({ text: formatChargeRange(node.charges), unit: "gr" });
-  const evidence = describeNodeEvidence(charges);
-  const pressureNote = describePressureLimit(charges);
+  const movementNote = describeCentreMovement(records);
 
   return html`<section>
     <div class="node">
       <h2>${i18n.t("loadDevelopment.node.title")}</h2>
       <p class="node-range">${range ?? i18n.t("loadDevelopment.node.none")}</p>
-      <p>${describeNode(charges, units)}</p>
-      ${evidence && html`<p>${evidence}</p>`}
-      ${pressureNote && html`<p><strong>${pressureNote}</strong></p>`}
+      <p>${describeNode(records, units)}</p>
+      ${listLimitNotes(records).map((note) => html`<p><strong>${note}</strong></p>`)}
     </div>
+    ${movementNote && html`<p><small>${movementNote}</small></p>`}
   </section>`;
 };

@@ -1,17 +1,18 @@
 import { range } from "d3-array";
 
-import { getShotVelocityMps, type LoadTestRecords } from "../../../analytics";
+import type { LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import { formatQuantity, formatVelocityFigure, joinSummary } from "../../../units";
+import { formatQuantity, joinSummary } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import type { Shot } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
 import { formatImpactPosition } from "./formatImpactPosition";
+import { formatShotVelocity } from "./formatShotVelocity";
 
 /** Two lines, so that five shots in fps and inches fit the page's width. */
 const renderShotCell = (shot: Shot, units: DisplayUnits): HtmlFragment => {
   const velocityText = joinSummary([
-    formatVelocityFigure(getShotVelocityMps(shot), units.velocity),
+    formatShotVelocity(shot, units.velocity),
     shot.isFlyer && i18n.t("loadDevelopment.flyer"),
   ]);
   const position = shot.impact && formatImpactPosition(shot.impact, units.length);

@@ -1,5 +1,11 @@
 import { findLastZero, listZeros } from "../../../analytics";
-import { type Load, type LoadValues, type Zero, zeroValuesSchema } from "../../../validation";
+import {
+  getOriginLoadId,
+  type Load,
+  type LoadValues,
+  type Zero,
+  zeroValuesSchema,
+} from "../../../validation";
 import { type Database, defineTransaction } from "../database";
 import { getSelectedZero, selectLoad } from "../loadSelection";
 import { saveRecord, saveRecords } from "../saveRecords";
@@ -41,14 +47,26 @@ export const saveZero = (database: Database, load: Load, values: LoadValues["zer
 
 /** Saves a load with its zero. It selects a new load, and one whose zero replaces the unreadable selected zero. */
 export const saveLoad = defineTransaction(
-  (database, identity: Pick<Load, "id" | "rifleId">, { zero, ...loadValues }: LoadValues): void => {
+  (
+    database,
+    identity: Pick<Load, "id" | "rifleId" | "originLoadId">,
+    { zero, ...loadValues }: LoadValues,
+  ): void => {
     const storedLoad = database.getRecords("loads").get(identity.id);
     const isZeroRepair =
       !getSelectedZero(database) &&
       !findLastZero(database.getRecords("zeros").values(), identity.id);
 
     const { velocityTruing, bcTruing, tableSettings } = storedLoad ?? {};
-    const load = { velocityTruing, bcTruing, tableSettings, ...loadValues, ...identity };
+    const originLoadId = storedLoad?.originLoadId ?? identity.originLoadId;
+    const load = {
+      velocityTruing,
+      bcTruing,
+      tableSettings,
+      ...loadValues,
+      ...identity,
+      originLoadId,
+    };
     saveRecord(database, "loads", load);
     saveZero(database, load, zero);
     if (!storedLoad || isZeroRepair) selectLoad(database, load.id);
@@ -58,7 +76,12 @@ export const saveLoad = defineTransaction(
 /** Copies a load with its last zero and returns the id of the copy. */
 export const duplicateLoad = defineTransaction(
   (database, load: Load, changes: Partial<Load>): string => {
-    const copy = { ...load, ...changes, id: database.services.createId() };
+    const copy = {
+      ...load,
+      ...changes,
+      id: database.services.createId(),
+      originLoadId: getOriginLoadId(load),
+    };
     saveRecord(database, "loads", copy);
 
     const lastZero = findLastZero(database.getRecords("zeros").values(), load.id);

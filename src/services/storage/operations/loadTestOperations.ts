@@ -95,6 +95,13 @@ export const saveCharge = defineTransaction((database, key: ChargeKey): void => 
   else selectCharge(database, { testId, index });
 });
 
+/** Saving the last unsaved charge finishes the test. */
+export const saveAllCharges = defineTransaction((database, testId: string): void => {
+  for (const charge of listCurrentCharges(database, testId)) {
+    if (!isChargeSaved(charge)) saveCharge(database, charge);
+  }
+});
+
 export const correctTestDetails = defineTransaction(
   (database, testId: string, { weights, ...testChanges }: TestDetails): void => {
     // Saving the blank substitute of an unreadable charge would hide that its shots are missing.

@@ -1,0 +1,88 @@
+import { MATCH_LOAD } from "../../../dev/sample-data/sampleRifles";
+import { createTestDatabase } from "../../../test/factories/database";
+import { addLoadTest, createLoadTest, createWeight } from "../../../test/factories/loadTest";
+import { addProfile } from "../../../test/factories/profile";
+import { duplicateLoad, saveLoad } from "../../services/storage";
+import { findChargeLimits, listEligibleCharges } from "./chargeLimits";
+
+/** Its Ladder of "N 140" has pressure signs at 41.3 gr and a maximum of 42.8 gr. */
+const createLadderDatabase = () => {
+  const database = createTestDatabase();
+  addProfile(database);
+  addLoadTest(database, {
+    id: "ladder",
+    type: "ladder",
+    powder: "N 140",
+    maximumCharge: createWeight("42.8"),
+    charges: [{}, { hasPressureSigns: true }],
+  });
+  return database;
+};
+
+const getLoad = (database, id = "load-1") => database.getRecords("loads").get(id);
+
+const createLaterTest = (database, options, unreadableChargeIds = []) => {
+  const { test, charges } = createLoadTest({ powder: "N 140", ...options });
+  const limits = findChargeLimits(test, charges, {
+    loads: database.getRecords("loads"),
+    tests: database.getRecords("loadTests"),
+    storedCharges: database.getRecords("chargeResults"),
+    unreadableChargeIds,
+  });
+  return { charges, limits };
+};
+
+const findLimitTexts = (database, options) => {
+  const { pressure, maximum } = createLaterTest(database, options).limits;
+  return [pressure?.weight.text, maximum?.weight.text];
+};
+
+it.each(["N 140", "n140", "N  140", "N-140"])("applies both limits to the powder %j", (powder) => {
+  expect(findLimitTexts(createLadderDatabase(), { powder })).toEqual(["41.3", "42.8"]);
+});
+
+it("applies neither limit to another powder", () => {
+  expect(findLimitTexts(createLadderDatabase(), { powder: "N 150" })).toEqual([
+    undefined,
+    undefined,
+  ]);
+});
+
+it("takes the lower of its own and an inherited limit", () => {
+  const options = { maximumCharge: createWeight("44"), charges: [{ hasPressureSigns: true }] };
+
+  expect(findLimitTexts(createLadderDatabase(), options)).toEqual(["41.0", "42.8"]);
+});
+
+it("follows a duplicate of a duplicate that was then edited", () => {
+  const database = createLadderDatabase();
+  const firstCopy = getLoad(database, duplicateLoad(database, getLoad(database), {}));
+  const loadId = duplicateLoad(database, firstCopy, {});
+
+  saveLoad(database, { id: loadId, rifleId: firstCopy.rifleId }, { ...MATCH_LOAD, name: "Lot 2" });
+
+  expect(findLimitTexts(database, { loadId })).toEqual(["41.3", "42.8"]);
+});
+
+it.each([
+  ["190", "41.3"],
+  ["155", undefined],
+])("gives a copy of a 175 gr load with a %s gr bullet the pressure limit %s", (text, expected) => {
+  const database = createLadderDatabase();
+  const loadId = duplicateLoad(database, getLoad(database), { weight: createWeight(text) });
+
+  expect(findLimitTexts(database, { loadId })[0]).toBe(expected);
+});
+
+it("applies neither limit to a load that was entered separately", () => {
+  const database = createLadderDatabase();
+  saveLoad(database, { id: "load-2", rifleId: getLoad(database).rifleId }, MATCH_LOAD);
+
+  expect(findLimitTexts(database, { loadId: "load-2" })).toEqual([undefined, undefined]);
+});
+
+it("suggests nothing while a charge of a related test is unreadable", () => {
+  expect(listEligibleCharges(createLaterTest(createLadderDatabase(), {}, ["ladder_0"]))).toEqual(
+    [],
+  );
+});

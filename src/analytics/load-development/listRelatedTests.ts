@@ -1,0 +1,33 @@
+import { convertQuantity } from "../../units";
+import { getOriginLoadId, type Load, type LoadTest } from "../../validation";
+
+/** Absorbs the rounding of a projectile weight that was typed again in another unit. */
+const PROJECTILE_WEIGHT_TOLERANCE = 0.02;
+
+const normalisePowder = (powder: string): string => powder.toLowerCase().replace(/[\s_-]/g, "");
+
+/** A copy that was changed to a lighter projectile takes heavier charges, so it starts afresh. */
+const isLimitedBy = (load: Load, testedLoad: Load): boolean =>
+  getOriginLoadId(load) === getOriginLoadId(testedLoad) &&
+  convertQuantity(load.weight, "gr") >=
+    (1 - PROJECTILE_WEIGHT_TOLERANCE) * convertQuantity(testedLoad.weight, "gr");
+
+/** The other `tests` with the powder of `test`, and with its load or one of the same origin. */
+export const listRelatedTests = (
+  test: Pick<LoadTest, "id" | "loadId" | "powder">,
+  tests: Iterable<LoadTest>,
+  loads: ReadonlyMap<string, Load>,
+): LoadTest[] => {
+  const load = loads.get(test.loadId);
+  const loadIds = [...loads.values()]
+    .filter((testedLoad) => load && isLimitedBy(load, testedLoad))
+    .map(({ id }) => id);
+  const powder = normalisePowder(test.powder);
+
+  return [...tests].filter(
+    (other) =>
+      other.id !== test.id &&
+      loadIds.includes(other.loadId) &&
+      normalisePowder(other.powder) === powder,
+  );
+};

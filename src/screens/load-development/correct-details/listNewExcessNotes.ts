@@ -1,0 +1,14 @@
+import type { LimitedCharges } from "../../../analytics";
+import { listExcessNotes } from "../../../services/reports/load-development/describeLimits";
+import { getWeightGr, listExceededLimits } from "../../../validation";
+
+/** The excess notes of the charges that a correction reweighs or puts beyond a further limit. */
+export const listNewExcessNotes = (stored: LimitedCharges, corrected: LimitedCharges): string[] => {
+  const { limits } = corrected;
+  const charges = corrected.charges.filter(
+    ({ index, weight }) =>
+      getWeightGr(weight) !== getWeightGr(stored.charges[index].weight) ||
+      listExceededLimits(weight, limits).length > listExceededLimits(weight, stored.limits).length,
+  );
+  return listExcessNotes({ charges, limits });
+};
