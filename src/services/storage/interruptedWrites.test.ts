@@ -18,7 +18,7 @@ import { deleteRecord } from "./deleteRecord";
 import { StorageError } from "./journal";
 import { saveImportedVelocities } from "./operations/chronographOperations";
 import { duplicateLoad, saveLoad } from "./operations/loadOperations";
-import { correctTestDetails, saveCharge } from "./operations/loadTestOperations";
+import { correctTestDetails, saveAllCharges, saveCharge } from "./operations/loadTestOperations";
 import { saveShootingSession } from "./operations/logOperations";
 import { duplicateRifle } from "./operations/rifleOperations";
 import { saveTruedLoad } from "./operations/truingOperations";
@@ -40,6 +40,7 @@ const OPERATIONS = {
   "duplicate a load": (database, pickRecord) => duplicateLoad(database, pickRecord("loads"), {}),
   "duplicate a rifle": (database, pickRecord) => duplicateRifle(database, pickRecord("rifles")),
   "save a charge": (database) => saveCharge(database, { testId: "recording-ocw", index: 2 }),
+  "finish a test": (database) => saveAllCharges(database, "recording-ocw"),
   "correct details": (database) =>
     correctTestDetails(database, "recorded-ocw", {
       distance: { text: "200", unit: "m" },

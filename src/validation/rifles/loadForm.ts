@@ -8,6 +8,7 @@ import {
   createOptionalDecimalField,
   createOptionalQuantityField,
   createQuantityField,
+  idSchema,
   nameField,
   parseDecimalField,
   parseQuantityField,
@@ -60,6 +61,8 @@ const MISSING_BC_OPTIONS = {
 const loadFieldsSchema = z
   .object({
     name: nameField,
+    /** Has no field. "Use this charge" sets it. */
+    originLoadId: idSchema.optional(),
     projectile: z.enum(PROJECTILE_TYPES),
     weight: createQuantityField(PROJECTILE_WEIGHT_RULE),
     diameter: createOptionalQuantityField(PROJECTILE_DIAMETER_RULE),

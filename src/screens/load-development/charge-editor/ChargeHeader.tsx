@@ -4,7 +4,7 @@ import { type TextStyle, View } from "react-native";
 
 import { isChargeSaved } from "../../../analytics";
 import { Badge, Notice, Text } from "../../../components";
-import { describeLimit } from "../../../services/reports/load-development/describeLimits";
+import { describeLimit } from "../../../services/reports";
 import { formatQuantity } from "../../../units";
 import { type ChargeLimits, listExceededLimits } from "../../../validation";
 import { ChargeProgressBar } from "../shared/ChargeProgressBar";

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { isShotEntered } from "../../../analytics";
 import { Button, FormQuantityField, Notice, Text } from "../../../components";
 import { useAppNavigation, useIsCompactLayout } from "../../../hooks";
-import { describeLimit } from "../../../services/reports/load-development/describeLimits";
+import { describeLimit } from "../../../services/reports";
 import {
   CHARGE_RULE,
   type ChargeLimits,

@@ -1,5 +1,5 @@
 import type { LimitedCharges } from "../../../analytics";
-import { listExcessNotes } from "../../../services/reports/load-development/describeLimits";
+import { listExcessNotes } from "../../../services/reports";
 import { getWeightGr, listExceededLimits } from "../../../validation";
 
 /** The excess notes of the charges that a correction reweighs or puts beyond a further limit. */

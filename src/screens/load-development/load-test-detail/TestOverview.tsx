@@ -5,10 +5,7 @@ import { useTranslation } from "react-i18next";
 import { isChargeSaved, type LoadTestRecords } from "../../../analytics";
 import { Button, Notice, PrimaryAction, Readout, ReadoutRow, Screen } from "../../../components";
 import { useAppNavigation, useIsCompactLayout, useWriteOperation } from "../../../hooks";
-import {
-  describeUnreadableCharges,
-  listExcessNotes,
-} from "../../../services/reports/load-development/describeLimits";
+import { describeUnreadableCharges, listExcessNotes } from "../../../services/reports";
 import { selectCharge, startRecording } from "../../../services/storage";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";

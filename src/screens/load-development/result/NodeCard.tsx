@@ -5,8 +5,7 @@ import { type TextStyle, View } from "react-native";
 import { findNode, type LoadTestRecords } from "../../../analytics";
 import { Card, Notice, Text } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
-import { describeNode, formatChargeRange } from "../../../services/reports";
-import { listLimitNotes } from "../../../services/reports/load-development/describeLimits";
+import { describeNode, formatChargeRange, listLimitNotes } from "../../../services/reports";
 import { formatQuantity } from "../../../units";
 
 /** The longest range, "100.25–100.75", fits the narrowest screen at this size. */

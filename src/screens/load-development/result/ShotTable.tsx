@@ -4,8 +4,7 @@ import { View } from "react-native";
 
 import { TableHeader, TableRow } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
-import { formatImpactPosition } from "../../../services/reports";
-import { formatShotVelocity } from "../../../services/reports/load-development/formatShotVelocity";
+import { formatImpactPosition, formatShotVelocity } from "../../../services/reports";
 import { joinSummary } from "../../../units";
 import type { Shot } from "../../../validation";
 

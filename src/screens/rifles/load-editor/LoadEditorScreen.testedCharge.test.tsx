@@ -55,6 +55,7 @@ it("adds a load with the measured velocity and leaves the tested load unchanged"
   expect(listStoredRecords(services, "loads")).toContainEqual(testedLoad);
   expect(findNewLoad(services)).toMatchObject({
     name: "41.3 gr Powder A · 175 gr match",
+    originLoadId: "load-1",
     muzzleVelocity: { text: "801.5", unit: "m/s" },
     bc: "0.250",
   });

@@ -5,6 +5,7 @@ import type { DisplayUnits } from "../../../units/unitSystem";
 import {
   type AirConditions,
   createLoadForm,
+  getOriginLoadId,
   type Load,
   type LoadForm,
   truncateName,
@@ -48,5 +49,9 @@ export const createChargeLoadForm = (
     units,
   });
   const distance = zero?.distance ?? form.zero.distance;
-  return { ...form, zero: { ...form.zero, distance, height: { ...form.zero.height, text: "" } } };
+  return {
+    ...form,
+    originLoadId: getOriginLoadId(load),
+    zero: { ...form.zero, distance, height: { ...form.zero.height, text: "" } },
+  };
 };

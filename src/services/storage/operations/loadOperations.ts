@@ -47,18 +47,14 @@ export const saveZero = (database: Database, load: Load, values: LoadValues["zer
 
 /** Saves a load with its zero. It selects a new load, and one whose zero replaces the unreadable selected zero. */
 export const saveLoad = defineTransaction(
-  (
-    database,
-    identity: Pick<Load, "id" | "rifleId" | "originLoadId">,
-    { zero, ...loadValues }: LoadValues,
-  ): void => {
+  (database, identity: Pick<Load, "id" | "rifleId">, { zero, ...loadValues }: LoadValues): void => {
     const storedLoad = database.getRecords("loads").get(identity.id);
     const isZeroRepair =
       !getSelectedZero(database) &&
       !findLastZero(database.getRecords("zeros").values(), identity.id);
 
     const { velocityTruing, bcTruing, tableSettings } = storedLoad ?? {};
-    const originLoadId = storedLoad?.originLoadId ?? identity.originLoadId;
+    const originLoadId = storedLoad?.originLoadId ?? loadValues.originLoadId;
     const load = {
       velocityTruing,
       bcTruing,
