@@ -18,12 +18,13 @@ export const loadDevelopment = {
   },
   errors: {
     tooPrecise: "Use at most {{count}} decimal places.",
+    reachesPressure: "Stay below {{limit}}.",
     aboveLimit:
       "The last charge, {{charge}}, is above the {{limitGr}} gr that Boreline can record.",
   },
   limits: {
     inherited: "{{charge}} ({{type}} of {{day}})",
-    excessCharges: "{{excess}}: {{charges}}.",
+    excessCharges: "{{charges}}: {{excess}}.",
     pressure: {
       planError:
         "The last charge, {{charge}}, is at or above the pressure signs at {{limit}}. Lower the start, the step or the number of charges.",

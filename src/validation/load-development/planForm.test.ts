@@ -59,7 +59,7 @@ it("accepts a plan that ends exactly at the maximum", () => {
 
 it("refuses a plan that ends exactly at pressure signs", () => {
   expect(listErrors({}, { pressure: { weight: createWeight("41.30") } })).toEqual([
-    expect.stringContaining("41.3 gr, is at or above the pressure signs at 41.30 gr"),
+    "Stay below 41.30 gr.",
   ]);
 });
 

@@ -69,7 +69,15 @@ export const createPlanFormSchema = (
   findLimits: (values: PlanValues) => ChargeLimits,
 ): z.ZodType<PlanValues, PlanForm> =>
   planFieldsSchema.superRefine((values, context) => {
-    const message = findChargeLimitError(values, findLimits(values));
+    const { pressure, maximum } = findLimits(values);
+    if (pressure && findChargeLimitError(values, { pressure })) {
+      const limit = formatQuantity(pressure.weight);
+      const message = i18n.t("loadDevelopment.errors.reachesPressure", { limit });
+      context.addIssue({ code: "custom", path: ["chargeCount"], message });
+      return;
+    }
+
+    const message = findChargeLimitError(values, { maximum });
     if (message) context.addIssue({ code: "custom", path: ["maximumCharge"], message });
   });
 

@@ -31,7 +31,7 @@ it("marks a misloaded charge above the maximum, and records it after asking", as
   await pressButton("Save anyway");
 
   expect(screen.getByLabelText(/^Charge 47\.2 gr/)).toBeVisible();
-  expect(screen.getByText("Above your maximum of 42.8 gr: 47.2 gr.")).toBeVisible();
+  expect(screen.getByText("47.2 gr: Above your maximum of 42.8 gr.")).toBeVisible();
 });
 
 it("refuses a blank charge", async () => {

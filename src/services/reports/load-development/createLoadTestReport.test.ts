@@ -40,7 +40,7 @@ it("keeps the markup characters of a powder name as text", async () => {
 it("marks a charge above the maximum", async () => {
   const html = await createReportHtml({ maximumCharge: { text: "41.3", unit: "gr" } });
 
-  expect(html).toContain("Above your maximum of 41.3 gr: 41.6 gr.");
+  expect(html).toContain("41.6 gr: Above your maximum of 41.3 gr.");
   expect(html.match(/Above maximum/g)).toHaveLength(1);
 });
 
