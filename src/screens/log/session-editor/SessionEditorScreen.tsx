@@ -13,9 +13,9 @@ import {
 import {
   useAppNavigation,
   useDisplayUnits,
-  useEditorForm,
   useRecord,
   useRecordId,
+  useRecoverableEditorForm,
 } from "../../../hooks";
 import { saveShootingSession } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
@@ -42,7 +42,7 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
   const units = useDisplayUnits();
   const [defaultValues] = useState(() => createSessionForm(session, units));
 
-  const { form, submitForm } = useEditorForm({
+  const { form, submitForm } = useRecoverableEditorForm({
     schema: sessionFormSchema,
     defaultValues,
     saveValues: (database, values) => saveShootingSession(database, sessionId, values),

@@ -1,8 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 
-import { Icon, Text } from "../../../components";
+import { Icon, Pressable, Text } from "../../../components";
 
 type Props = { icon: LucideIcon; label: string; onPress: () => void };
 
