@@ -6,6 +6,10 @@ export const loadDevelopmentArticles = {
     summary: "Every Ladder and OCW test, with the unfinished ones first.",
     sections: [
       {
+        heading: "What the tests are",
+        body: "Both look for a powder charge whose point of impact barely moves when the charge varies a little. A Ladder fires one shot for each charge. OCW stands for optimal charge weight, and fires a group for each.",
+      },
+      {
         heading: "Planned, recording, recorded",
         body: "A planned test can still be edited. Start recording fixes the plan. The test is recorded when you save its last charge or choose Finish test or Stop here, and then opens on its result.",
       },
