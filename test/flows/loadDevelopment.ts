@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { MAXIMUM_CONTENT_WIDTH } from "../../src/hooks/useContentWidth";
 import { advanceFrame, fillFields, openTab, pressButton } from "../actions";
 import { addLoadTest } from "../factories/loadTest";
 import { addProfile } from "../factories/profile";
@@ -11,7 +11,7 @@ export const PHOTO_PROMPT = "Take the target photo now?";
 
 /** The empty canvas of an OCW at 100 m shows 70 mm in 280 points. */
 export const POINTS_PER_MM = 4;
-const CANVAS_CENTRE = { x: Dimensions.get("window").width / 2 - 16, y: 140 };
+const CANVAS_CENTRE = { x: MAXIMUM_CONTENT_WIDTH / 2 - 16, y: 140 };
 
 export const renderLoadTestList = async ({ unitSystem = "metric", failures, addRecords } = {}) => {
   const view = await renderApp({
