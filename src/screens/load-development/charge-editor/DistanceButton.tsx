@@ -27,7 +27,9 @@ export const DistanceButton = ({ test }: { test: LoadTest }): ReactElement => {
         {label}
       </Text>
       <View className="flex-row items-center gap-2">
-        <Text variant="value">{distance}</Text>
+        <Text variant="value" maxFontSizeMultiplier={1}>
+          {distance}
+        </Text>
         <Icon icon={Pencil} size={16} />
       </View>
     </Pressable>
