@@ -15,6 +15,7 @@ const LAYERS = [
   ["src/services/tables"],
   ["src/services/storage"],
   ["src/services/device"],
+  ["src/services/projectile-library"],
   ["src/charts"],
   ["src/analytics"],
   ["src/validation"],

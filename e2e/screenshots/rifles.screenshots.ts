@@ -1,4 +1,4 @@
-import { fillFields, getField, openTab, pressButton, pressSegment } from "../actions";
+import { fillFields, getField, openTab, pressButton, pressSegment, selectOption } from "../actions";
 import { defineScreenshots } from "./defineScreenshots";
 
 const LONGEST_RIFLE_NAME = "Custom long-range competition rifle with a heavy barrel, 6.5";
@@ -9,8 +9,11 @@ defineScreenshots("rifles first run", {}, async (page, capture) => {
   await capture("rifles-editor");
   await fillFields(page, {
     Name: LONGEST_RIFLE_NAME,
-    "Sight height": "45",
+    "Sight height": "1.5",
   });
+  await pressButton(page, "Save and add a load");
+  await capture("rifles-editor-question");
+  await pressButton(page, /^Use 1\.5/);
   await pressButton(page, "Save and add a load");
   await pressButton(page, "Save load");
   await capture("rifles-load-editor-invalid");
@@ -41,6 +44,7 @@ defineScreenshots("rifles records", { data: "sample" }, async (page, capture) =>
   await capture("rifles-load-editor");
   await getField(page, "Band 3 from").scrollIntoViewIfNeeded();
   await capture("rifles-load-editor-bands");
+  await pressButton(page, /^Air when zeroed/);
   await getField(page, "Station pressure").scrollIntoViewIfNeeded();
   await capture("rifles-load-editor-zero");
 });
@@ -66,8 +70,14 @@ defineScreenshots("rifles longest names", { units: "imperial" }, async (page, ca
     Weight: "140",
     Name: "140 gr hybrid target over 41.5 gr, small primer, 0.020 jump.",
     "Muzzle velocity": "2,710",
-    "Ballistic coefficient": ",311",
+    "Ballistic coefficient": ",646",
   });
+  await selectOption(page, "Drag model", "G7");
+  await page.getByRole("button", { name: "Keep G7" }).scrollIntoViewIfNeeded();
+  await capture("rifles-load-editor-question");
+  await pressButton(page, "Save load");
+  await capture("rifles-load-editor-unanswered");
+  await pressButton(page, "Use G1");
   await pressButton(page, "Save load");
   await capture("rifles-longest-names-home");
   await openTab(page, "Tools");
@@ -78,4 +88,14 @@ defineScreenshots("rifles longest names", { units: "imperial" }, async (page, ca
   await pressButton(page, "All rifles");
   await pressButton(page, /^Custom/);
   await capture("rifles-longest-names-detail");
+});
+
+defineScreenshots("rifles stored question", { data: "sample" }, async (page, capture) => {
+  await page.evaluate(() => {
+    const key = Object.keys(sessionStorage).find((name) => name.endsWith("/loads/match-load"));
+    sessionStorage.setItem(key, JSON.stringify({ ...JSON.parse(sessionStorage[key]), bc: ".505" }));
+  });
+  await page.reload();
+  await page.getByRole("button", { name: "Keep G7" }).waitFor();
+  await capture("rifles-stored-question");
 });

@@ -1,6 +1,7 @@
 export { calculateDensityAltitudeM, calculateStationPressureHpa } from "./atmosphere";
 export * from "./calculateMuzzleVelocityMps";
 export * from "./dialledPath";
+export * from "./findBallisticCoefficient";
 export * from "./findBoreAngleRad";
 export * from "./findDistanceBelowM";
 export * from "./findFlightLimits";

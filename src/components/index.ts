@@ -50,6 +50,8 @@ export * from "./photo-measurement/MeasurementEditor";
 export * from "./photo-measurement/MeasurePhotoButton";
 export * from "./photos/Photo";
 export * from "./photos/PhotoStrip";
+export * from "./plausibility/ProfileQuestionCard";
+export * from "./plausibility/QuestionCard";
 export * from "./pressable/DoubleTapOverlay";
 export * from "./pressable/Pressable";
 export * from "./readout/Readout";

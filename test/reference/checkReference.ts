@@ -1,4 +1,6 @@
 import "./trajectories";
+import "./boxBc";
+import "./projectiles";
 import "./chronograph";
 import "./corrections";
 import "./groups";

@@ -1,6 +1,8 @@
 import { DropTableScreen } from "../../screens/solver/drop-table/DropTableScreen";
+import { BoxBcScreen } from "../../screens/rifles/box-bc/BoxBcScreen";
 import { LoadDetailScreen } from "../../screens/rifles/load-detail/LoadDetailScreen";
 import { LoadEditorScreen } from "../../screens/rifles/load-editor/LoadEditorScreen";
+import { ProjectileLibraryScreen } from "../../screens/rifles/projectile-library/ProjectileLibraryScreen";
 import { RifleDetailScreen } from "../../screens/rifles/rifle-detail/RifleDetailScreen";
 import { RifleEditorScreen } from "../../screens/rifles/rifle-editor/RifleEditorScreen";
 import { RifleListScreen } from "../../screens/rifles/rifle-list/RifleListScreen";
@@ -25,6 +27,8 @@ export const SOLVER_SCREENS: ScreenTable<SolverRoutes> = {
   RifleEditor: { getComponent: () => RifleEditorScreen, hidesTabBar: true },
   LoadDetail: { getComponent: () => LoadDetailScreen },
   LoadEditor: { getComponent: () => LoadEditorScreen, hidesTabBar: true },
+  ProjectileLibrary: { getComponent: () => ProjectileLibraryScreen, hidesTabBar: true },
+  BoxBc: { getComponent: () => BoxBcScreen, hidesTabBar: true },
   TargetSimulation: { getComponent: () => TargetSimulationScreen },
   ShotDetails: { getComponent: () => ShotDetailsScreen },
   OptionalCorrections: { getComponent: () => OptionalCorrectionsScreen },

@@ -17,6 +17,7 @@ import { loadDevelopment } from "./loadDevelopment";
 import { log } from "./log";
 import { more } from "./more";
 import { photoMeasurement } from "./photoMeasurement";
+import { projectiles } from "./projectiles";
 import { rifles } from "./rifles";
 import { solver } from "./solver";
 import { statistics } from "./statistics";
@@ -43,6 +44,7 @@ export const englishResources = {
     common,
     solver,
     rifles,
+    projectiles,
     loadDevelopment,
     log,
     tools,

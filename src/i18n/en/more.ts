@@ -87,6 +87,11 @@ export const more = {
         source:
           "US Army Ballistic Research Laboratory (R. L. McCoy), as distributed by JBM Ballistics.",
       },
+      projectiles: {
+        name: "Bullet library",
+        source:
+          "Makers' published figures, as transcribed on GitHub by OpenReloading (CC BY-SA 4.0), ammolytics (© 2018, MIT License), sniperTurk, kevinlchristianson, vetalguru, brianbolze, meastt, heybeaux and geladen-ch. They were not checked with the makers, some date from 2018, and some makers are missing. A BC printed without a drag model is taken as G1.",
+      },
       displayFont: {
         name: "VT323 typeface",
         source: "The VT323 Project Authors. SIL Open Font License 1.1.",

@@ -2,8 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useFormContext, useFormState } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 
-import { Text } from "../../components";
-import { QuestionCard } from "../../components/plausibility/QuestionCard";
+import { QuestionCard, Text } from "../../components";
 import { addConfirmation, type FieldQuestion } from "../../validation";
 
 // The plausibility questions of the form in the enclosing `FormProvider`. A question appears under

@@ -1,4 +1,6 @@
-export type SolverRoutes = {
+import type { ProjectileChoice, ProjectileRoutes } from "./projectiles";
+
+export type SolverRoutes = ProjectileRoutes & {
   SolverHome: undefined;
   DropTable: undefined;
   TrajectoryChart: undefined;
@@ -13,6 +15,7 @@ export type SolverRoutes = {
     sourceChargeId?: string;
     /** Opens the group with the size, multi-BC and powder fields. */
     expandsDetails?: boolean;
+    choice?: ProjectileChoice;
   };
   TargetSimulation: undefined;
   ShotDetails: undefined;

@@ -1,4 +1,5 @@
 export * from "./advertisedVelocity";
+export * from "./boxForm";
 export * from "./bulletSpin";
 export * from "./createLoadForm";
 export * from "./createTrajectoryInput";

@@ -1,3 +1,4 @@
+import { BC_RANGE } from "../../ballistics";
 import type { AngularUnit, Quantity } from "../../units";
 import type { NumberRule, QuantityRule } from "../fields";
 import type { PlausibilityRule } from "./plausibility";
@@ -67,8 +68,7 @@ export const PROJECTILE_LENGTH_RULE: QuantityRule<"mm" | "in"> = {
 
 export const BC_RULE: NumberRule & PlausibilityRule<DragCheckInput> = {
   subjectKey: "rifles.subjects.bc",
-  minimum: 0.01,
-  maximum: 1.2,
+  ...BC_RANGE,
   fractionDigits: 3,
   findQuestion: findDragModelQuestion,
 };

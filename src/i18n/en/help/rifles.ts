@@ -39,7 +39,7 @@ export const rifleArticles = {
     sections: [
       {
         heading: "Sight height",
-        body: "Measure from the centre of the bore to the centre of the scope tube. Most scoped rifles are between 38 and 70 mm (1.5 to 2.8 in). It matters most at short range and for air rifles.",
+        body: "Measure from the centre of the bore to the centre of the scope tube. Most scoped rifles are between 38 and 70 mm (1.5 to 2.8 in). It matters most at short range and for air rifles. The choices under the field are typical figures to start with.",
       },
       {
         heading: "Click value",
@@ -60,16 +60,24 @@ export const rifleArticles = {
     summary: "Weight, velocity, BC and the zero decide the trajectory.",
     sections: [
       {
+        heading: "Find your bullet",
+        body: "Search for your bullet, factory cartridge or pellet, and the editor fills in the maker's figures. You can change any of them.",
+      },
+      {
         heading: "BC and drag model",
-        body: "The BC, or ballistic coefficient, says how well a bullet keeps its speed: the higher it is, the less the shot drops and drifts. Take it from the box or the maker, with the drag model it belongs to. A G1 figure is roughly twice the G7 figure for the same bullet, so mixing them up gives a large error.",
+        body: "The BC, or ballistic coefficient, says how well a bullet keeps its speed: the higher it is, the less the shot drops and drifts. Take it from the box or the maker, with the drag model it belongs to. A G1 figure is roughly twice the G7 figure for the same bullet, so mixing them up gives a large error. A BC printed without a drag model is G1.",
+      },
+      {
+        heading: "When a value is questioned",
+        body: "A value that looks like a slip, such as a G1 figure under G7 or a pellet at 780 m/s, must be answered before you save. Take the likely reading or keep yours. The Solver asks the same about a load you saved earlier.",
       },
       {
         heading: "Which BC is used",
-        body: "A pellet uses its pellet BC if it has one. A bullet uses its multi-BC bands if it has any. Otherwise the ballistic coefficient is used. The editor always says which.",
+        body: "A pellet uses its pellet BC. A bullet uses its multi-BC bands if it has any, and otherwise its ballistic coefficient. The others are kept under Size, multi-BC, powder.",
       },
       {
         heading: "Multi-BC bands",
-        body: "Each band applies from its velocity upwards, until the next band starts. Enter them in any order. A blank velocity means 0, and the slowest band also covers everything below it.",
+        body: "Each band applies from its velocity upwards, until the next band starts. Enter them in any order. The slowest band reaches down to 0, whatever you type for it. The line under each band shows where it applies.",
       },
       {
         heading: "Muzzle velocity",
@@ -89,6 +97,38 @@ export const rifleArticles = {
       },
     ],
   },
+  projectileLibrary: {
+    title: "Finding your bullet",
+    summary: "Search makers' figures for bullets, factory cartridges and pellets.",
+    sections: [
+      {
+        heading: "Searching",
+        body: "Type what you know, in any order: 6.5 140 ELD, 175 SMK, 30-06 Core-Lokt, or the product number on the box. The filters narrow the list by calibre, maker and kind.",
+      },
+      {
+        heading: "What is filled in",
+        body: "The name, weight, diameter, BC and drag model, and the length if the maker gives one. You get the G7 figure where one is published, and otherwise G1. A cartridge also brings its advertised velocity, which comes from the maker's test barrel.",
+      },
+      {
+        heading: "How far to trust it",
+        body: "The figures were copied from makers' lists by other people, most in 2026, so compare them with your box. Some makers, such as JSB and Eley, are missing. Most pellet BCs name no drag model and are taken as G1.",
+      },
+    ],
+  },
+  boxBc: {
+    title: "Using the box",
+    summary: "Two velocities from the maker's table give the BC.",
+    sections: [
+      {
+        heading: "What to copy",
+        body: "Take the muzzle velocity and one later velocity from the same table, even if you have chronographed your own. The longest distance gives the best result. They must differ by at least 20 m/s (66 fps).",
+      },
+      {
+        heading: "Which drag model",
+        body: "Makers work out most tables with G1, so leave it there unless the table says G7. The result is for standard air: 15 °C at sea level.",
+      },
+    ],
+  },
   loadDetail: {
     title: "A load and its zeros",
     summary: "The solver always uses the last zero.",
@@ -99,7 +139,11 @@ export const rifleArticles = {
       },
       {
         heading: "Duplicate",
-        body: "Makes a copy with the same last zero. Use it for a new batch or a different charge.",
+        body: "Makes a copy with the same last zero. Use it for a new batch or a different charge. The Solver stays on its load until you choose another.",
+      },
+      {
+        heading: "Delete",
+        body: "If the Solver was using this load, it moves to another, of the same rifle if there is one, and tells you which.",
       },
     ],
   },

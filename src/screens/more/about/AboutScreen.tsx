@@ -1,4 +1,5 @@
 import ChartSpline from "lucide-react-native/icons/chart-spline";
+import Library from "lucide-react-native/icons/library";
 import Shapes from "lucide-react-native/icons/shapes";
 import Terminal from "lucide-react-native/icons/terminal";
 import Type from "lucide-react-native/icons/type";
@@ -20,6 +21,7 @@ import { APP_VERSION } from "../appConfig";
 
 const CREDITS = [
   { id: "dragTables", icon: ChartSpline },
+  { id: "projectiles", icon: Library },
   { id: "displayFont", icon: Terminal },
   { id: "textFont", icon: Type },
   { id: "icons", icon: Shapes },

@@ -37,7 +37,7 @@ export const BcBandFields = ({ form }: LoadSectionProps): ReactElement => {
   return (
     <>
       <SectionHeader
-        title={t("rifles.loadEditor.otherBcs")}
+        title={t("rifles.loadEditor.bands")}
         detail={t("rifles.loadEditor.bandsDetail")}
       />
       {fields.map((field, index) => (

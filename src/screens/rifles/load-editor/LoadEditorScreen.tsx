@@ -26,8 +26,10 @@ import {
 import { InlineQuestion, QuestionFooter } from "../FormQuestions";
 import { createChargeLoadForm } from "./createChargeLoadForm";
 import { DetailsSection } from "./DetailsSection";
+import { FindProjectileCard } from "./FindProjectileCard";
 import { ProjectileSection } from "./ProjectileSection";
 import { TestedChargeCard } from "./TestedChargeCard";
+import { useProjectileChoice } from "./useProjectileChoice";
 import { useProjectileSwitch } from "./useProjectileSwitch";
 import { useTestedCharge } from "./useTestedCharge";
 import { ZeroAirSection } from "./ZeroAirSection";
@@ -58,6 +60,7 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
   });
   const questions = useWatch({ control: form.control, compute: listLoadFormQuestions });
   const selectProjectileType = useProjectileSwitch(form, !zero && !testedCharge);
+  useProjectileChoice(form, params.choice, selectProjectileType);
 
   return (
     <FormProvider {...form}>
@@ -70,7 +73,11 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
           </QuestionFooter>
         }
       >
-        {testedCharge && <TestedChargeCard {...testedCharge} />}
+        {testedCharge ? (
+          <TestedChargeCard {...testedCharge} />
+        ) : (
+          <FindProjectileCard rifleId={rifle.id} />
+        )}
         <FormTextField
           control={form.control}
           name="name"

@@ -1,8 +1,7 @@
 import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NoProfileView, ProfileCard, Screen } from "../../../components";
-import { ProfileQuestionCard } from "../../../components/plausibility/ProfileQuestionCard";
+import { NoProfileView, ProfileCard, ProfileQuestionCard, Screen } from "../../../components";
 import { useKeepScreenAwake, useSelectedProfile, useSolverSetup } from "../../../hooks";
 import type { Profile } from "../../../validation";
 import { ConditionTiles } from "./ConditionTiles";

@@ -1,0 +1,61 @@
+import Package from "lucide-react-native/icons/package";
+import X from "lucide-react-native/icons/x";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, IconButton, Screen, TextField } from "../../../components";
+import { useAppNavigation, useIsCompactLayout } from "../../../hooks";
+import type { ScreenProps } from "../../../types";
+import { useReturnToLoadEditor } from "../useReturnToLoadEditor";
+import { ProjectileResults } from "./ProjectileResults";
+
+export const ProjectileLibraryScreen = ({
+  route,
+}: ScreenProps<"ProjectileLibrary">): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const returnChoice = useReturnToLoadEditor(route.params.rifleId);
+  const isCompact = useIsCompactLayout();
+  const [query, setQuery] = useState("");
+
+  return (
+    <Screen
+      title={t("projectiles.title")}
+      helpArticleId="projectileLibrary"
+      isScrollable={false}
+      footer={
+        <Button
+          className="flex-1"
+          icon={isCompact ? undefined : Package}
+          label={t("projectiles.box.open")}
+          onPress={() => navigation.navigate("BoxBc", route.params)}
+        />
+      }
+    >
+      <TextField
+        label={t("projectiles.search")}
+        isLabelHidden
+        placeholder={t("projectiles.searchPlaceholder")}
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={query}
+        onChange={setQuery}
+        accessory={
+          query !== "" && (
+            <IconButton
+              icon={X}
+              hasBorder={false}
+              className="-my-0.5 self-center"
+              accessibilityLabel={t("projectiles.clearSearch")}
+              onPress={() => setQuery("")}
+            />
+          )
+        }
+      />
+      <ProjectileResults
+        query={query}
+        onSelect={(projectileId) => returnChoice({ source: "library", projectileId })}
+      />
+    </Screen>
+  );
+};

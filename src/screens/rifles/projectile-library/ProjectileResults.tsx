@@ -1,0 +1,65 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { EmptyView, RecyclingList, SectionHeader } from "../../../components";
+import {
+  EMPTY_PROJECTILE_FILTER,
+  filterProjectiles,
+  type Projectile,
+  searchProjectiles,
+} from "../../../services/projectile-library";
+import { ProjectileFilters } from "./ProjectileFilters";
+import { ProjectileRow } from "./ProjectileRow";
+
+type Props = { query: string; onSelect: (projectileId: string) => void };
+
+/** The filters scroll with the rows, so that a small phone has room for rows above its keyboard. */
+export const ProjectileResults = ({ query, onSelect }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<Projectile>>(null);
+  const [filter, setFilter] = useState(EMPTY_PROJECTILE_FILTER);
+  const matches = searchProjectiles(query);
+  const projectiles = filterProjectiles(matches, filter);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [query]);
+
+  const clearAction = {
+    label: t("projectiles.noMatch.clearFilters"),
+    onPress: () => setFilter(EMPTY_PROJECTILE_FILTER),
+  };
+
+  return (
+    <View className="flex-1">
+      <RecyclingList
+        ref={listRef}
+        data={projectiles}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ProjectileRow projectile={item} onSelect={onSelect} />}
+        ListHeaderComponent={
+          <>
+            <ProjectileFilters filter={filter} onChange={setFilter} />
+            {projectiles.length > 0 && (
+              <SectionHeader
+                title={t("projectiles.resultCount", { count: projectiles.length })}
+                detail={t("projectiles.provenance")}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyView
+            icon={SearchX}
+            title={t("projectiles.noMatch.title")}
+            message={t(`projectiles.noMatch.${matches.length > 0 ? "filteredMessage" : "message"}`)}
+            action={matches.length > 0 ? clearAction : undefined}
+          />
+        }
+      />
+    </View>
+  );
+};

@@ -1,0 +1,28 @@
+import { sort } from "d3-array";
+
+import { getCalibre } from "./calibres";
+import { listProjectiles } from "./listProjectiles";
+import type { Projectile } from "./projectile";
+
+/** "" admits every row. `calibre` is a label of `CALIBRES`. */
+export type ProjectileFilter = { calibre: string; maker: string; kind: Projectile["kind"] | "" };
+
+export const EMPTY_PROJECTILE_FILTER: ProjectileFilter = { calibre: "", maker: "", kind: "" };
+
+/** A rimfire round is also a cartridge. */
+const hasKind = (projectile: Projectile, kind: Projectile["kind"]): boolean =>
+  kind === "cartridge" ? projectile.cartridge !== undefined : projectile.kind === kind;
+
+export const filterProjectiles = (
+  projectiles: readonly Projectile[],
+  { calibre, maker, kind }: ProjectileFilter,
+): Projectile[] =>
+  projectiles.filter(
+    (projectile) =>
+      (kind === "" || hasKind(projectile, kind)) &&
+      (maker === "" || projectile.maker === maker) &&
+      (calibre === "" || getCalibre(projectile.diameterIn).label === calibre),
+  );
+
+export const listMakers = (): string[] =>
+  sort(new Set(listProjectiles().map(({ maker }) => maker)), (maker) => maker.toLowerCase());

@@ -1,0 +1,58 @@
+/** A part of a published name, and the other ways in which shooters write it. */
+const ALIASES: [pattern: RegExp, ...replacements: string[]][] = [
+  [/Sellier & Bellot/, "S&B"],
+  [/H&N/, "Haendler Natermann"],
+  [/^Federal$/, "Federal Premium"],
+  [/PPU/, "Prvi Partizan"],
+  [/NSA/, "Nielsen Specialty"],
+  [/^Cutting Edge/, "CEB"],
+  [/Swiss P/, "RUAG"],
+
+  [/Tipped MatchKing/, "TMK"],
+  [/(?<!Tipped )MatchKing/, "SMK"],
+  [/SMK/, "Sierra MatchKing"],
+  [/Tipped GameKing/, "TGK", "GameChanger"],
+  [/(?<!Tipped )GameKing/, "SGK"],
+  [/Tipped VarmintKing/, "BlitzKing"],
+  [/ELD Match/, "ELD-M"],
+  [/Gold Medal/, "Gold Medal Match", "GMM", "FGMM"],
+  [/AccuBond (Long Range|LR)/, "ABLR", "AccuBond LR"],
+  [/Long Range Hybrid Target/, "LRHT"],
+  [/Ballistic Tip/, "BT", "NBT"],
+  [/Custom Competition/, "CC"],
+  [/Trophy Bonded Bear Claw/, "TBBC"],
+  [/Field Target Trophy/, "FTT"],
+  [/Standard Velocity/, "SV"],
+  [/American Eagle/, "AE"],
+  [/Center/, "Centre"],
+  [/HPBT/, "BTHP"],
+  [/BTHP/, "HPBT"],
+  [/FMJ(BT|RN)?/, "Full Metal Jacket", "FMJ"],
+  [/\b[JP]?SP\b|Softpoint/, "Soft Point", "SP"],
+  [/\b(J|L|CP|BT)?HP(BT)?\b/, "Hollow Point"],
+
+  [/\bWin Mag$/, "Winchester Magnum", "WM"],
+  [/\bRem Mag$/, "Remington Magnum", "RM", "Mag"],
+  [/\bLapua Mag$/, "LM"],
+  [/ Mag$/, " Magnum"],
+  [/\bWin$/, "Winchester"],
+  [/\bRem$/, "Remington"],
+  [/Weatherby/, "Wby"],
+  [/Creedmoor/, "CM", "Creed"],
+  [/Springfield/, "Sprg"],
+  [/Blackout/, "BLK", "AAC"],
+  [/Ackley Improved/, "AI"],
+  [/Govt/, "Government"],
+  [/x55 SE/, "x55 Swedish Mauser", "x55 Swede"],
+  [/22 LR/, "22 Long Rifle"],
+  [/WMR/, "Win Mag", "Magnum"],
+  [/^(\d)\.(\d)/, "$1$2"],
+];
+
+/** `name`, and each spelling of it with one alias. */
+export const listNameVariants = (name: string): string[] => [
+  name,
+  ...ALIASES.filter((alias) => alias[0].test(name)).flatMap(([pattern, ...replacements]) =>
+    replacements.map((replacement) => name.replace(pattern, replacement)),
+  ),
+];
