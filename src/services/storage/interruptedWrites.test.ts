@@ -9,7 +9,7 @@ import {
   runAppLifeCycle,
 } from "../../../test/factories/backup";
 import { failWritesAfter, observeWrites } from "../../../test/factories/database";
-import { createSession } from "../../../test/factories/log";
+import { createFieldEntry, createSession } from "../../../test/factories/log";
 import { setTruedBcs } from "../../analytics";
 import { COLLECTION_NAMES } from "./collections";
 import { Database } from "./database";
@@ -19,7 +19,7 @@ import { StorageError } from "./journal";
 import { saveImportedVelocities } from "./operations/chronographOperations";
 import { duplicateLoad, saveLoad } from "./operations/loadOperations";
 import { correctTestDetails, saveAllCharges, saveCharge } from "./operations/loadTestOperations";
-import { saveShootingSession } from "./operations/logOperations";
+import { saveFieldEntry, saveShootingSession } from "./operations/logOperations";
 import { duplicateRifle } from "./operations/rifleOperations";
 import { saveTruedLoad } from "./operations/truingOperations";
 import { updateSnapshot } from "./snapshot/updateSnapshot";
@@ -58,6 +58,11 @@ const OPERATIONS = {
   "move a session to a new venue": (database, pickRecord) =>
     saveShootingSession(database, pickRecord("shootingSessions").id, {
       ...createSession(),
+      venue: { isNew: true, name: "New venue" },
+    }),
+  "move a field entry to a new venue": (database, pickRecord) =>
+    saveFieldEntry(database, pickRecord("fieldEntries").id, {
+      ...createFieldEntry(),
       venue: { isNew: true, name: "New venue" },
     }),
   "delete all data": deleteAllData,

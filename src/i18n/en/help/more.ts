@@ -34,6 +34,10 @@ export const moreArticles = {
         body: "Metric and Imperial set every unit at once. Under them you can change each on its own, such as yards with °C. The units apply to calculated figures, PDFs, the solver's inputs and new forms. What you saved keeps the unit you typed it in.",
       },
       {
+        heading: "Field log",
+        body: "Season starts is the first month of your cull year. Changing it regroups your entries and loses nothing. Carcass weight is the unit of new entries and of a report's totals.",
+      },
+      {
         heading: "Scope clicks",
         body: "A new rifle starts with this click value. Rifles you have already saved keep their own.",
       },

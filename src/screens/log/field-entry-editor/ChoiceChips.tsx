@@ -35,7 +35,7 @@ export const ChoiceChips = ({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? "" : option.value)}
-            className={`min-h-12 min-w-12 max-w-full grow items-center justify-center border-2 px-2 ${isSelected ? "border-accent bg-accent active:bg-accent/70" : "border-border active:bg-accent/20"}`}
+            className={`min-h-12 min-w-12 max-w-full items-center justify-center border-2 px-3 ${isSelected ? "border-accent bg-accent active:bg-accent/70" : "border-border active:bg-accent/20"}`}
           >
             <Text variant="strong" tone={isSelected ? "background" : "text"}>
               {option.label}

@@ -3,7 +3,7 @@ import { useController, useFormContext } from "react-hook-form";
 
 import { PhotoStrip } from "../../../components";
 import type { FieldEntryForm } from "../../../validation";
-import { useAddSessionPhotos } from "../session-editor/useAddSessionPhotos";
+import { useAddFormPhotos } from "../useAddFormPhotos";
 
 export const EntryPhotos = (): ReactElement => {
   const form = useFormContext<FieldEntryForm>();
@@ -11,7 +11,7 @@ export const EntryPhotos = (): ReactElement => {
     control: form.control,
     name: "photoNames",
   }).field;
-  const addPhotos = useAddSessionPhotos(form);
+  const addPhotos = useAddFormPhotos(form);
 
   return (
     <PhotoStrip

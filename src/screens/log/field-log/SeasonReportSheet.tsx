@@ -12,6 +12,7 @@ import {
   type SeasonSelection,
 } from "../../../services/reports/log";
 import { getReportDirectoryUri } from "../../../services/storage";
+import { bindSummaryParts } from "../../../units";
 import { FilterSummary } from "./FilterSummary";
 
 const REPORT_DIRECTORY_NAME = "season";
@@ -38,7 +39,7 @@ export const SeasonReportSheet = ({ selection, onClose }: Props): ReactElement =
         <Text variant="strong">{formatSeason(selection.season)}</Text>
         <FilterSummary filter={selection.filter} />
         <Text variant="caption" tone="muted">
-          {describeOutcomes(selection.entries)}
+          {bindSummaryParts(describeOutcomes(selection.entries))}
         </Text>
       </View>
       <Text>{t("log.report.content")}</Text>

@@ -9,7 +9,7 @@ import { useDisplayUnits } from "../../../hooks";
 import { createSessionGroupForm, MAXIMUM_SESSION_GROUP_COUNT } from "../../../validation";
 import { GroupRow } from "./GroupRow";
 import type { SessionSectionProps } from "./sessionSectionProps";
-import { useAddSessionPhotos } from "./useAddSessionPhotos";
+import { useAddFormPhotos } from "../useAddFormPhotos";
 import { useReturnedMeasurements } from "./useReturnedMeasurements";
 
 export const GroupsSection = ({ form }: SessionSectionProps): ReactElement => {
@@ -19,7 +19,7 @@ export const GroupsSection = ({ form }: SessionSectionProps): ReactElement => {
     control: form.control,
     name: "groups",
   });
-  const addPhotos = useAddSessionPhotos(form);
+  const addPhotos = useAddFormPhotos(form);
   useReturnedMeasurements((index, measurement) =>
     update(index, applySessionMeasurement(form.getValues(`groups.${index}`), measurement)),
   );

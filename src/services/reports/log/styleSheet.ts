@@ -15,6 +15,6 @@ export const SEASON_STYLE_SHEET = `
   .entries { font-size: 8.5pt; }
   .entries tbody { border-bottom: 0.5pt solid #999; break-inside: avoid; }
   .entries td { white-space: nowrap; }
-  .entries .text { white-space: normal; overflow-wrap: anywhere; }
+  .entries .text { max-width: 72pt; white-space: normal; }
   .entries .details { padding-top: 0; color: #444; }
 `;

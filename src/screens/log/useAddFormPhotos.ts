@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { useDatabase } from "../../../hooks";
-import { attemptCleanup, deleteUnreferencedPhotos } from "../../../services/storage";
+import { useDatabase } from "../../hooks";
+import { attemptCleanup, deleteUnreferencedPhotos } from "../../services/storage";
 
 type PhotoForm = {
   getValues: (name: "photoNames") => string[];
@@ -9,7 +9,7 @@ type PhotoForm = {
 };
 
 /** Returns a function that adds stored photos to `form`. Its caller must last as long as the form. */
-export const useAddSessionPhotos = (form: PhotoForm): ((photoNames: string[]) => void) => {
+export const useAddFormPhotos = (form: PhotoForm): ((photoNames: string[]) => void) => {
   const database = useDatabase();
   const [addedNames] = useState(() => new Set<string>());
 
