@@ -18,9 +18,9 @@ export const rangeCard = {
     velocity: "Velocity in use: {{velocity}} at {{temperature}}.",
   },
   pageSizes: {
-    A6: "One A6 page, with windage, velocity and energy too.",
-    A5: "One A5 page that folds in two, with windage, velocity and energy too.",
-    A4: "One A4 page that folds in four, with windage, velocity and energy too.",
+    A6: "One A6 page, with velocity and energy too.",
+    A5: "One A5 page that folds in two, with velocity and energy too.",
+    A4: "One A4 page that folds in four, with velocity and energy too.",
   },
   widenedStep: "A card holds {{rowCount}} rows, so it uses a step of {{step}}.",
   moreRows_one: "The PDF has {{count}} more row.",

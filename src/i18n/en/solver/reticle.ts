@@ -1,7 +1,7 @@
 export const reticle = {
   title: "Reticle",
   summary: "Hold over without dialling",
-  hold: "Hold at {{distance}}",
+  hold: "Hold",
   subtension:
     "Read these off the marks. At this power a marked {{unit}} covers {{angle}} {{unit}}.",
   picture: "Reticle with a hold of {{elevation}} and {{windage}}",

@@ -2,7 +2,7 @@ export const shotDetails = {
   title: "Shot details",
   summary: "What makes up the correction",
   axes: { elevation: "Elevation", windage: "Windage" },
-  atDistance: "{{axis}} at {{distance}}",
+  atDistance: "{{unit}} at {{distance}}",
   notIncluded: "not included",
   noInput: "not available",
   chooseCorrections: "Choose corrections",

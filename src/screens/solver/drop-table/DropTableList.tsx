@@ -61,7 +61,7 @@ export const DropTableList = ({
       />
     ) : (
       <View className="border-b border-border/50 bg-surface py-0.5">
-        <Text variant="label" tone="muted" className="text-center">
+        <Text variant="caption" tone="muted" className="text-center">
           {t(`solver.table.markers.${item.type}`, {
             distance: formatDistance(item.distanceM, distanceUnit),
           })}

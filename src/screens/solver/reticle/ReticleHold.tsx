@@ -16,7 +16,6 @@ import {
   type Correction,
   formatDecimal,
   formatDirectedCorrection,
-  formatQuantity,
   formatTrimmedDecimal,
 } from "../../../units";
 import type { Reticle } from "../../../validation";
@@ -76,7 +75,7 @@ export const ReticleHold = ({ setup, row, reticle, magnification }: Props): Reac
       <Card tone="accent" className="py-2">
         <ReadoutRow>
           <Readout
-            label={t("solver.reticle.hold", { distance: formatQuantity(input.distance) })}
+            label={t("solver.reticle.hold")}
             tone="accent"
             value={holdTexts.elevation}
             unit={holdUnit}

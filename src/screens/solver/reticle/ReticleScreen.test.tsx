@@ -70,7 +70,7 @@ it("follows its distance dial", async () => {
 
   await pressButton("Increase distance");
 
-  expect(screen.getByLabelText("Hold at 600 m U 4.7 MIL")).toBeVisible();
+  expect(screen.getByLabelText("Hold U 4.7 MIL")).toBeVisible();
 });
 
 it("asks for the calibrated magnification of a second focal plane scope", async () => {

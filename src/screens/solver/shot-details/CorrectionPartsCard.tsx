@@ -92,13 +92,13 @@ export const CorrectionPartsCard = ({
   return (
     <Card tone={tone} className="gap-2">
       <Readout
-        label={t("solver.shotDetails.atDistance", {
-          axis: t(`solver.shotDetails.axes.${axis}`),
-          distance: formatQuantity(distance),
-        })}
+        label={t(`solver.shotDetails.axes.${axis}`)}
         tone={tone}
         value={formatValue(total.offsetMm)}
-        unit={t(`solver.correctionUnits.${unit}`)}
+        unit={t("solver.shotDetails.atDistance", {
+          unit: t(`solver.correctionUnits.${unit}`),
+          distance: formatQuantity(distance),
+        })}
       />
       {parts.map((part) => (
         <PartRow

@@ -9,7 +9,7 @@ const renderShotDetails = (options) => renderSolverTool("Shot details", options)
 // With a stability factor of 2.46, Litz's formulas give 96.7 mm of drift and 0.42 MOA of jump.
 // The zero absorbed 2.5 mm of drift at 100 m, which is 14.9 mm at 600 m.
 it.each([
-  "Elevation at 600 m U 4.67 MIL",
+  "Elevation U 4.67 MIL at 600 m",
   "Drop: U 4.67",
   "Wind: R 1.33",
   "Spin drift: L 0.14, not included",

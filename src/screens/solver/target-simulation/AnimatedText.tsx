@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 
 /** Those of the `Text` variants in `ReadoutColumn`, so that adjacent columns line up. */
 const LINE_METRICS = {
-  value: { lineHeight: 34, maximumFontScale: COLUMN_VALUE_FONT_SCALE },
+  value: { lineHeight: 30, maximumFontScale: COLUMN_VALUE_FONT_SCALE },
   caption: { lineHeight: 18, maximumFontScale: MAXIMUM_FONT_SCALE },
 };
 

@@ -47,7 +47,12 @@ export const WindGrid = ({
   const cellWidth = (width - HEADER_PADDING - RANGE_COLUMN_WIDTH) / rows[0].length;
   const columns = [
     { title: t("solver.range"), unit: rows[0][0].distance.unit, flex: RANGE_COLUMN_WIDTH },
-    ...rows[0].map(({ windSpeed: { text, unit } }) => ({ title: text, unit, flex: cellWidth })),
+    // The speed takes the second line, whose typeface has distinct digits.
+    ...rows[0].map(({ windSpeed: { text, unit } }) => ({
+      title: unit,
+      unit: text,
+      flex: cellWidth,
+    })),
   ];
   const cells = grid.rows.flat();
   const fitFontSize = (texts: string[], availableWidth: number): number =>

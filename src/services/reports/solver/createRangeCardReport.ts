@@ -30,9 +30,9 @@ const createStyleSheet = (panelCount: number, rowHeightPt: number, isDense: bool
   thead { color: #fff; background: #000; }
   th[colspan] { text-align: center; border-left: 0.5pt solid #fff; }
   tr + tr th { font-weight: normal; }
-  td { font-size: ${isDense ? 7 : 8}pt; line-height: ${rowHeightPt}pt; }
+  td { font-size: ${isDense ? 7 : 8}pt; line-height: ${rowHeightPt}pt; border-left: 0.5pt solid #bbb; }
   td:nth-child(-n + 2) { font-weight: bold; font-size: ${Math.min(isDense ? 9 : 11, rowHeightPt - 1)}pt; }
-  td:nth-child(3), .group-start { border-left: 0.5pt solid #000; }
+  td:nth-child(3), .group-start { border-left: 1pt solid #000; }
   tbody tr:nth-child(even) { background: #e8e8e8; }
 `;
 
@@ -69,7 +69,7 @@ const renderPanel = (card: RangeCard, rows: RangeCardRow[], createdAt: Date): Ht
         ${rows.map(renderRow)}
       </tbody>
     </table>
-    <p>${card.notes.join(" ")}</p>
+    ${card.notes.map((note) => html`<p>${note}</p>`)}
     <p>${joinSummary([i18n.t("common.appName"), formatDay(createdAt)])}</p>
   </section>`;
 
