@@ -1,5 +1,6 @@
 import type { CollectionName } from "../collections";
 import type { StoredObject } from "../readStoredValue";
+import { padThreeDecimalQuantities } from "./padThreeDecimalQuantities";
 
 export type MigratedSection = CollectionName | "preferences" | "solverDraft";
 
@@ -16,7 +17,12 @@ export type Migration = {
 
 const VERSION_2_MIGRATION: Migration = {
   addedCollections: [],
-  converters: {},
+  converters: {
+    preferences: padThreeDecimalQuantities,
+    shootingSessions: padThreeDecimalQuantities,
+    solverDraft: padThreeDecimalQuantities,
+    zeros: padThreeDecimalQuantities,
+  },
 };
 
 /** The entry at index N leads from version N + 1 to version N + 2. Released entries never change. */

@@ -1,0 +1,14 @@
+import { ALTITUDE_RULE, parseQuantity } from "../../../validation";
+import { migrateValue } from "./migrateValue";
+
+it("keeps an altitude that version 1 converted from 10 ft", () => {
+  const { altitude } = migrateValue("solverDraft", { altitude: { text: "3.048", unit: "m" } }, 1);
+
+  expect(parseQuantity(altitude, ALTITUDE_RULE).value).toBe(3.048);
+});
+
+it("leaves a padded quantity and a small length unchanged", () => {
+  const zero = { distance: { text: "9.1440", unit: "m" }, height: { text: "1.500", unit: "in" } };
+
+  expect(migrateValue("zeros", zero, 1)).toMatchObject(zero);
+});
