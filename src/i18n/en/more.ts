@@ -44,6 +44,7 @@ export const more = {
     searchPlaceholder: "zero, wind, G7…",
     clearSearch: "Clear search",
     results: "Results",
+    links: "See also",
     articleCount_one: "{{count}} article",
     articleCount_other: "{{count}} articles",
     noMatchTitle: "No article matches",

@@ -18,7 +18,7 @@ export const ArticleLinks = ({ articleId }: Props): ReactElement | null => {
 
   return (
     <View>
-      <SectionHeader title={t("more.guidance.title")} />
+      <SectionHeader title={t("more.guidance.links")} />
       {linkedIds.map((linkedId) => {
         const { title, summary } = getHelpArticle(linkedId);
         return (

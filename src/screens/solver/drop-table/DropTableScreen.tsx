@@ -6,11 +6,11 @@ import {
   CorrectionUnitControl,
   InvalidRangeCard,
   Screen,
+  SolutionChips,
+  SolutionContext,
   SolverSetupGate,
   TableRangeFields,
 } from "../../../components";
-import { SolutionChips } from "../../../components/solver/SolutionChips";
-import { SolutionContext } from "../../../components/solver/SolutionContext";
 import {
   type SolverSetup,
   useIsCompactLayout,

@@ -9,10 +9,10 @@ import {
   PrimaryAction,
   Screen,
   type ScreenHeaderProps,
+  SolutionContext,
   SolverSetupGate,
   TableRangeFields,
 } from "../../../components";
-import { SolutionContext } from "../../../components/solver/SolutionContext";
 import {
   type SolverSetup,
   useDatabase,

@@ -2,9 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { selectMagnification } from "../../../analytics";
-import { CorrectionNotices, OutOfReachView, Screen, SolverSetupGate } from "../../../components";
+import {
+  CorrectionNotices,
+  OutOfReachView,
+  Screen,
+  SolutionContext,
+  SolverSetupGate,
+} from "../../../components";
 import { DistanceDial } from "../../../components/solver/DistanceDial";
-import { SolutionContext } from "../../../components/solver/SolutionContext";
 import {
   type SolverSetup,
   useKeepScreenAwake,

@@ -11,10 +11,10 @@ import {
   OutOfReachView,
   Screen,
   SectionHeader,
+  SolutionContext,
   SolverSetupGate,
   StabilityGauge,
 } from "../../../components";
-import { SolutionContext } from "../../../components/solver/SolutionContext";
 import {
   type SolverSetup,
   useAppNavigation,

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { calculateCorrections } from "../../../analytics";
-import { Card, CorrectionNotices, Readout, ReadoutRow } from "../../../components";
-import { SolutionChips } from "../../../components/solver/SolutionChips";
+import { Card, CorrectionNotices, Readout, ReadoutRow, SolutionChips } from "../../../components";
 import {
   type SolverSetup,
   useDisplayUnits,

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Notice } from "../../../components";
-import { useStaleConditionLabel } from "../../../components/solver/useStaleConditionLabel";
+import { Button, Notice, useStaleConditionLabel } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { CONDITION_FIELDS, type ConditionName } from "../../../validation";
 

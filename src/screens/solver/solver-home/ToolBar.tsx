@@ -6,8 +6,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Sheet } from "../../../components";
-import { SolverToolList } from "../../../components/solver/SolverToolList";
+import { Sheet, SolverToolList } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { ToolBarButton } from "./ToolBarButton";
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen, SolverSetupGate } from "../../../components";
-import { SolutionContext } from "../../../components/solver/SolutionContext";
+import { Screen, SolutionContext, SolverSetupGate } from "../../../components";
 import { formatQuantity } from "../../../units";
 import { TrajectoryCharts } from "./TrajectoryCharts";
 

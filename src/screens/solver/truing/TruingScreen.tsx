@@ -13,9 +13,9 @@ import {
   type ScreenHeaderProps,
   SectionHeader,
   SegmentedControl,
+  SolutionContext,
   SolverSetupGate,
 } from "../../../components";
-import { SolutionContext } from "../../../components/solver/SolutionContext";
 import { TruedValues } from "../../../components/solver/TruedValues";
 import type { SolverSetup } from "../../../hooks";
 import { isBlank, parseTruingDraft, type TruingDraft } from "../../../validation";

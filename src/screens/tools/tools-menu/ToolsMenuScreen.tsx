@@ -6,10 +6,10 @@ import {
   ProfileCard,
   Screen,
   SectionHeader,
+  SolverToolList,
   TargetFaceDrawing,
   WindClock,
 } from "../../../components";
-import { SolverToolList } from "../../../components/solver/SolverToolList";
 import { useAppNavigation, useSelectedProfile, useSolverDraft } from "../../../hooks";
 import { parseDirectionDeg } from "../../../validation";
 import { ConverterTiles } from "./ConverterTiles";
