@@ -82,6 +82,7 @@ defineScreenshots("photo measurement Ladder", { data: "sample" }, async (page, c
   await pressButton(page, "Next");
   await tapTargetPoints(page, [[0, 0]]);
   await pressButton(page, "Next");
+  await pressButton(page, "Next charge");
   await tapTargetPoints(page, HOLES_MM);
   await capture("measure-4-ladder");
 });

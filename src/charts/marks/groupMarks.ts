@@ -16,6 +16,7 @@ const HOLE_RADIUS_MM = 4.5;
 const MINIMUM_HOLE_RADIUS = 3;
 const MAXIMUM_CENTRE_RADIUS = 7;
 const MAXIMUM_AIM_RADIUS = 12;
+const GRID_AIM_RADIUS = 9;
 
 type SelectableHole = LabelledHole & Pick<PointMark, "isSelected">;
 type ProjectImpact = (impact: Impact) => CanvasPoint;
@@ -23,6 +24,13 @@ type ProjectImpact = (impact: Impact) => CanvasPoint;
 /** In points, on a photo that is shown at `pointsPerUnit`. */
 export const calculateHoleRadius = (scale: PhotoScale, pointsPerUnit: number): number =>
   Math.max(MINIMUM_HOLE_RADIUS, (HOLE_RADIUS_MM * pointsPerUnit) / calculateMmPerUnit(scale));
+
+export const createGridAimMark = (projectImpact: ProjectImpact): PointMark => ({
+  kind: "aim",
+  ...projectImpact({ x: 0, y: 0 }),
+  radius: GRID_AIM_RADIUS,
+  tone: "text",
+});
 
 export const createHoleMark = (
   { impact, label, isFlyer, isSelected }: SelectableHole,

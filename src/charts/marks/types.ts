@@ -2,7 +2,7 @@
 export type CanvasPoint = { x: number; y: number };
 export type CanvasSize = { width: number; height: number };
 
-type MarkStyle = { tone: "accent" | "muted" | "wind"; isDashed?: boolean };
+type MarkStyle = { tone: "accent" | "muted" | "text" | "wind"; isDashed?: boolean };
 
 export type PointMark = CanvasPoint &
   MarkStyle & {

@@ -8,7 +8,6 @@ import type { Projection } from "./viewport";
 
 /** Labels keep these distances, in points, from the grid caption, the zoom buttons and each other. */
 const LABEL_INSETS = { start: 36, right: 84, bottom: 24 };
-const AIM_MARK_PATH = "m-9 0l9 -9l9 9l-9 9z";
 
 type Props = { grid: Grid; projection: Projection; isOverPhoto: boolean };
 
@@ -27,8 +26,7 @@ const listLabelledLines = (
 
 export const CanvasGrid = ({ grid, projection, isOverPhoto }: Props): ReactElement => {
   const { colors } = useAppTheme();
-  const { width, height, projectImpact } = projection;
-  const aimPoint = projectImpact({ x: 0, y: 0 });
+  const { width, height } = projection;
   const formatPath = (isIncluded: (line: GridLine) => boolean): string =>
     [
       ...grid.verticalLines
@@ -46,12 +44,6 @@ export const CanvasGrid = ({ grid, projection, isOverPhoto }: Props): ReactEleme
     <G>
       <Path d={formatPath(({ index }) => index !== 0)} stroke={lineColor} strokeOpacity={0.6} />
       <Path d={formatPath(({ index }) => index === 0)} stroke={labelColor} />
-      <Path
-        d={`M${aimPoint.x} ${aimPoint.y}${AIM_MARK_PATH}`}
-        stroke={colors.text}
-        strokeWidth={2}
-        fill="none"
-      />
       {listLabelledLines(grid.verticalLines, "endPosition", width - LABEL_INSETS.right).map(
         ({ index, position, label }) => (
           <SvgText {...labelProps} key={index} x={position + 3} y={height - 7}>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
-import { listGroupMarks, listPhotoMarks } from "../../charts/marks";
+import { createGridAimMark, listGroupMarks, listPhotoMarks } from "../../charts/marks";
 import { useDisplayUnits, useMeasuredWidth } from "../../hooks";
 import type { LabelledHole, PhotoAlignment } from "../../types";
 import { CanvasGrid } from "./CanvasGrid";
@@ -34,7 +34,10 @@ export const GroupImage = ({ holes, alignment, ...photoProps }: Props): ReactEle
   const photo = alignment && calculatePhotoTransform(projection, alignment);
   const marks = photo
     ? listPhotoMarks([{ alignment, holes }], photo.centre, photo.pointsPerUnit)
-    : listGroupMarks(holes, projection.projectImpact, MARKER_RADIUS);
+    : [
+        createGridAimMark(projection.projectImpact),
+        ...listGroupMarks(holes, projection.projectImpact, MARKER_RADIUS),
+      ];
 
   return (
     <View

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createHoleMark, listGroupMarks } from "../../charts/marks";
+import { createGridAimMark, createHoleMark, listGroupMarks } from "../../charts/marks";
 import { useDisplayUnits } from "../../hooks";
 import { formatImpactPosition } from "../../services/reports";
 import type { PhotoAlignment } from "../../types";
@@ -95,6 +95,7 @@ export const ImpactCanvas = ({
           />
           <MarkDrawing
             marks={[
+              createGridAimMark(projectImpact),
               ...contextMarkers.map((marker) =>
                 createHoleMark(marker, projectImpact, MARKER_RADIUS, "muted"),
               ),
