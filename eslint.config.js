@@ -40,6 +40,7 @@ const DEVICE_MODULES = [
   "react-native-image-picker",
   "react-native-mmkv",
   "react-native-permissions",
+  "react-native-view-shot",
 ];
 
 const BARREL_MODULES = ["@expo-google-fonts/ibm-plex-mono", "date-fns", "lucide-react-native"];

@@ -30,6 +30,8 @@ export const applyChargeMeasurement = (
   shots: charge.shots.map((shot, index) => ({ ...shot, impact: impacts[index] })),
 });
 
+export const hasImpact = ({ shots }: ChargeResult): boolean => shots.some(({ impact }) => impact);
+
 /** The charge at which measuring on a photo starts. `openChargeIndex` is the one being edited. */
 export const findInitialChargeIndex = (
   test: LoadTest,
@@ -40,7 +42,7 @@ export const findInitialChargeIndex = (
   const owner = charges.find(({ photoNames }) => photoNames.includes(photoName));
   if (owner) return owner.index;
 
-  const unmarkedCharge = charges.find(({ shots }) => shots.every(({ impact }) => !impact));
+  const unmarkedCharge = charges.find((charge) => !hasImpact(charge));
   if (test.type === "ladder" && unmarkedCharge) return unmarkedCharge.index;
 
   const measuredCharge = charges.find((charge) => getChargeMeasurement(charge, photoName));

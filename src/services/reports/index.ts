@@ -1,6 +1,7 @@
 export * from "./createFileName";
 export * from "./html";
 export * from "./load-development/chargeFigures";
+export * from "./load-development/chargeMarkers";
 export * from "./load-development/createIntervalTable";
 export * from "./load-development/createLoadTestReport";
 export * from "./load-development/describeLimits";
@@ -12,6 +13,7 @@ export * from "./load-development/listResultCharts";
 export * from "./load-development/listTestPhotos";
 export * from "./renderDocument";
 export * from "./sharePdf";
+export * from "./sharePicture";
 export * from "./solver/createRangeCard";
 export * from "./solver/createRangeCardReport";
 export * from "./solver/describeCorrections";

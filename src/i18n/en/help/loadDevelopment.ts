@@ -73,7 +73,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Marking impacts",
-        body: "The diamond is your aim point. Tap where each shot hit, and drag a number to adjust it. For two shots in one hole, mark the second nearby and drag it over. To skip a shot that missed the paper, choose the next one under Selected shot. A Ladder shows all its charges on one target, numbered by charge.",
+        body: "The diamond is your aim point. Tap where each shot hit, and drag a ring to adjust it. For two shots in one hole, tap it twice. To skip a shot that missed the paper, choose the next one under Selected shot. A Ladder shows all its charges on one target, numbered by charge.",
       },
       {
         heading: "Zooming and moving",

@@ -143,3 +143,12 @@ it("shows all charges of a Ladder on one canvas", async () => {
 
   expect(screen.getByLabelText("Target with 3 impacts")).toBeVisible();
 });
+
+it("names a charge that is saved without a hole while others have one", async () => {
+  const charges = [{ shots: [{ impact: [0, 0] }] }, { shots: [{ velocity: 800 }] }];
+  await renderRecording({ type: "ladder", currentChargeIndex: 1, charges });
+
+  await pressButton("Save charge");
+
+  expect(screen.getByText("No hole is marked for 41.3 gr.")).toBeVisible();
+});

@@ -13,10 +13,7 @@ import {
   type MarkerMove,
   SectionHeader,
 } from "../../../components";
-import {
-  formatMarkerLabel,
-  listChargeMarkers,
-} from "../../../services/reports/load-development/chargeMarkers";
+import { formatMarkerLabel, listChargeMarkers } from "../../../services/reports";
 import type { Rifle } from "../../../validation";
 import { calculateInitialSpanMm, listLadderMarkers } from "../shared/targetMarkers";
 import type { ChargeEditorProps } from "./chargeEditorProps";

@@ -4,7 +4,7 @@ import {
   type LoadTestRecords,
   measureGroup,
 } from "../../../analytics";
-import { listChargeMarkers } from "../../../services/reports/load-development/chargeMarkers";
+import { listChargeMarkers } from "../../../services/reports";
 import type { GroupPicture } from "../../../types";
 import { formatQuantity, formatTargetLength, joinSummary } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";

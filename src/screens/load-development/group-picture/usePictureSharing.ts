@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
 import { useOverlays, useServices } from "../../../hooks";
-import { deleteSharedPictures, sharePicture } from "../../../services/reports/sharePicture";
+import { deleteSharedPictures, sharePicture } from "../../../services/reports";
 import { attemptCleanup } from "../../../services/storage";
 
 type PictureSharing = {

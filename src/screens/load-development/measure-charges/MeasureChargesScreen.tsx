@@ -7,7 +7,7 @@ import {
 } from "../../../analytics";
 import { MeasurementEditor } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
-import { formatMarkerLabel } from "../../../services/reports/load-development/chargeMarkers";
+import { formatMarkerLabel } from "../../../services/reports";
 import { saveChargeMeasurements } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { formatQuantity } from "../../../units";

@@ -2,7 +2,7 @@ import OctagonX from "lucide-react-native/icons/octagon-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
-import { isChargeSaved, isShotEntered } from "../../../analytics";
+import { hasImpact, isChargeSaved, isShotEntered } from "../../../analytics";
 import { useAppNavigation, useOverlays, useWriteOperation } from "../../../hooks";
 import { describeInvalidVelocities, describeUnfiredCharges } from "../../../services/reports";
 import { finishRecording, saveAllCharges, saveCharge } from "../../../services/storage";
@@ -27,11 +27,21 @@ export const useRecordingActions = ({
 }: ChargeEditorProps): RecordingActions => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { showDialog } = useOverlays();
+  const { showDialog, showToast } = useOverlays();
   const runWrite = useWriteOperation();
   const offerPhoto = usePhotoPrompt(test.id);
 
   const showResult = (): void => navigation.popTo("LoadTestDetail", { testId: test.id });
+
+  /** A test without any impact records velocities only, or is measured on a photo afterwards. */
+  const reportMissingHoles = (savedCharges: typeof charges): void => {
+    const names = savedCharges
+      .filter((other) => !hasImpact(other))
+      .map(({ weight }) => formatQuantity(weight));
+    if (names.length > 0 && charges.some(hasImpact)) {
+      showToast(t("photoMeasurement.missingHoles.message", { names: names.join(", ") }));
+    }
+  };
 
   const confirmIncompleteCharge = async (): Promise<boolean> => {
     const missingCount = charge.shots.filter((shot) => !isShotEntered(shot)).length;
@@ -58,6 +68,7 @@ export const useRecordingActions = ({
     if (!runWrite((database) => saveCharge(database, charge))) return;
 
     const isRecorded = charges.every((other) => other.id === charge.id || isChargeSaved(other));
+    reportMissingHoles(isRecorded ? charges : [charge]);
     if (isRecorded) showResult();
     if (test.type === "ocw") await offerPhoto(charge);
     else if (isRecorded) await offerPhoto();
@@ -66,6 +77,7 @@ export const useRecordingActions = ({
   const finishTest = async (): Promise<void> => {
     if (!runWrite((database) => saveAllCharges(database, test.id))) return;
 
+    reportMissingHoles(charges);
     showResult();
     await offerPhoto();
   };

@@ -1,4 +1,5 @@
 import Crosshair from "lucide-react-native/icons/crosshair";
+import Share from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,11 +10,16 @@ import {
 } from "../../../analytics";
 import { Button, ImpactCanvas, Notice, Readout, Sheet, Text } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
-import { formatChargeFigures, getChargeFigureHeading } from "../../../services/reports";
+import {
+  formatChargeFigures,
+  getChargeFigureHeading,
+  listChargeMarkers,
+} from "../../../services/reports";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
+import { createChargePicture } from "../group-picture/createChargePicture";
 import { ReadoutGrid } from "../shared/ReadoutGrid";
-import { calculateInitialSpanMm, listChargeMarkers } from "../shared/targetMarkers";
+import { calculateInitialSpanMm } from "../shared/targetMarkers";
 import { ShotTable } from "./ShotTable";
 
 const CANVAS_HEIGHT = 220;
@@ -31,18 +37,13 @@ const FIGURE_NAMES = [
 type Props = LoadTestRecords & { charge: ChargeResult; onClose: () => void };
 
 /** The target, the group figures and the shots of one charge. */
-export const ChargeSheet = ({
-  test,
-  charges,
-  limits,
-  rifle,
-  charge,
-  onClose,
-}: Props): ReactElement => {
+export const ChargeSheet = ({ charge, onClose, ...records }: Props): ReactElement => {
+  const { test, charges, limits, rifle } = records;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const units = useDisplayUnits();
   const figures = formatChargeFigures(charge, test.distance, units);
+  const picture = createChargePicture(records, charge, units);
   const markers = listChargeMarkers(test, charge);
   const restriction = findChargeRestriction(charge, limits);
 
@@ -85,6 +86,17 @@ export const ChargeSheet = ({
           icon={Crosshair}
           label={t("loadDevelopment.useCharge.action")}
           onPress={openLoadEditor}
+        />
+      )}
+      {picture && (
+        <Button
+          variant="subtle"
+          icon={Share}
+          label={t("photoMeasurement.picture.share")}
+          onPress={() => {
+            onClose();
+            navigation.navigate("GroupPicture", picture);
+          }}
         />
       )}
       <ShotTable shots={charge.shots} />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PhotoStrip, SectionHeader } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
-import { listMarkedCharges } from "../../../services/reports/load-development/chargeMarkers";
+import { listMarkedCharges } from "../../../services/reports";
 import { type PhotoOwner, updateTestPhotos } from "../../../services/storage";
 import { useLoadTestRecords } from "./useLoadTestRecords";
 

@@ -1,5 +1,5 @@
 import type { ImpactMarker } from "../../../components";
-import { listChargeMarkers } from "../../../services/reports/load-development/chargeMarkers";
+import { listChargeMarkers } from "../../../services/reports";
 import { convertQuantity } from "../../../units";
 import type { ChargeResult, LoadTest } from "../../../validation";
 
@@ -16,5 +16,3 @@ export const listLadderMarkers = (
   charges
     .flatMap((charge) => listChargeMarkers(test, charge))
     .map((marker, id) => ({ ...marker, id }));
-
-export { listChargeMarkers };
