@@ -3,8 +3,14 @@ import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { RecyclingList, type TableColumn, TableHeader, TableRow, Text } from "../../../components";
-import { TargetPastRangeNotice } from "../../../components/solver/TargetPastRangeNotice";
+import {
+  RecyclingList,
+  type TableColumn,
+  TableHeader,
+  TableRow,
+  TargetPastRangeNotice,
+  Text,
+} from "../../../components";
 import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
 import { formatDropTableRow, listDropTableHeadings } from "../../../services/reports";
 import { type CorrectionUnit, formatDistance } from "../../../units";

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { selectMagnification } from "../../../analytics";
 import {
   CorrectionNotices,
+  DistanceDial,
   OutOfReachView,
   Screen,
   SolutionContext,
   SolverSetupGate,
 } from "../../../components";
-import { DistanceDial } from "../../../components/solver/DistanceDial";
 import {
   type SolverSetup,
   useKeepScreenAwake,

@@ -4,13 +4,13 @@ import { View } from "react-native";
 
 import {
   Card,
+  DistanceDial,
   Notice,
   Text,
   ThemedTextInput,
   UnitButton,
   useQuantityInput,
 } from "../../../components";
-import { DistanceDial } from "../../../components/solver/DistanceDial";
 import { useSolverDraft } from "../../../hooks";
 import { DISTANCE_RULE, type ProjectileType } from "../../../validation";
 

@@ -10,9 +10,9 @@ import {
   LineChart,
   ReadoutColumn,
   SectionHeader,
+  TargetPastRangeNotice,
   Text,
 } from "../../../components";
-import { TargetPastRangeNotice } from "../../../components/solver/TargetPastRangeNotice";
 import {
   type SolverSetup,
   useDisplayUnits,

@@ -6,6 +6,7 @@ import type { SolvedTruing } from "../../../analytics";
 import { solveElevationsMil, type TruingParameter } from "../../../ballistics";
 import {
   Card,
+  formatTruingValue,
   Notice,
   Readout,
   ReadoutRow,
@@ -13,7 +14,6 @@ import {
   TableHeader,
   TableRow,
 } from "../../../components";
-import { formatTruingValue } from "../../../components/solver/formatTruingValue";
 import type { SolverSetup } from "../../../hooks";
 import { convertQuantity, convertValue, formatDecimal, formatTrimmedDecimal } from "../../../units";
 import { createTrajectoryInput, type TruingDraft } from "../../../validation";

@@ -15,8 +15,8 @@ import {
   SegmentedControl,
   SolutionContext,
   SolverSetupGate,
+  TruedValues,
 } from "../../../components";
-import { TruedValues } from "../../../components/solver/TruedValues";
 import type { SolverSetup } from "../../../hooks";
 import { isBlank, parseTruingDraft, type TruingDraft } from "../../../validation";
 import { ObservationFields } from "./ObservationFields";

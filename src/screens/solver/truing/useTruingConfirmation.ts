@@ -2,7 +2,7 @@ import Focus from "lucide-react-native/icons/focus";
 import { useTranslation } from "react-i18next";
 
 import type { TruingParameter } from "../../../ballistics";
-import { formatTruingValue } from "../../../components/solver/formatTruingValue";
+import { formatTruingValue } from "../../../components";
 import { useAppNavigation, useDiscardGuard, useOverlays, useWriteOperation } from "../../../hooks";
 import { saveTruedLoad } from "../../../services/storage";
 import type { Load, Profile } from "../../../validation";
