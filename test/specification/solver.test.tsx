@@ -188,7 +188,7 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
       await fillFields({ "Zero distance": "200", "Zero height": "2.810" });
       await pressButton("Save load");
       expect(screen.getByLabelText(/^Selected load/)).toHaveAccessibleName(
-        selectValue(/zero 200 m$/, /zero 200 yd$/),
+        selectValue(/high at 200 m$/, /high at 200 yd$/),
       );
 
       await restartApp(services);
