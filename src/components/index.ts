@@ -17,6 +17,7 @@ export * from "./fields/FieldRow";
 export * from "./fields/FormFields";
 export * from "./fields/NumberField";
 export * from "./fields/QuantityField";
+export * from "./fields/SearchField";
 export * from "./fields/SelectField";
 export * from "./fields/TextField";
 export * from "./fields/ThemedTextInput";

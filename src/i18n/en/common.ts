@@ -13,6 +13,7 @@ export const common = {
   back: "Back",
   cancel: "Cancel",
   delete: "Delete",
+  clearSearch: "Clear search",
   done: "Done",
   duplicate: "Duplicate",
   help: "Help",

@@ -42,7 +42,6 @@ export const more = {
     title: "Guidance",
     search: "Search the guidance",
     searchPlaceholder: "zero, wind, G7…",
-    clearSearch: "Clear search",
     results: "Results",
     links: "See also",
     articleCount_one: "{{count}} article",

@@ -3,7 +3,6 @@ export const projectiles = {
   title: "Bullets",
   search: "Search bullets",
   searchPlaceholder: "e.g. 6.5 140 ELD",
-  clearSearch: "Clear search",
   filters: { title: "Filters", none: "none", calibre: "Calibre", maker: "Maker", kind: "Kind" },
   allCalibres: "All calibres",
   allMakers: "All makers",

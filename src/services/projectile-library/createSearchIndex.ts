@@ -26,8 +26,8 @@ const FIELD_SCORES = {
   compatibleCartridge: 4,
 };
 
-export type SearchField = keyof typeof FIELD_SCORES;
-export type Posting = { field: SearchField; score: number; rowIndexes: readonly number[] };
+export type IndexField = keyof typeof FIELD_SCORES;
+export type Posting = { field: IndexField; score: number; rowIndexes: readonly number[] };
 
 export type SearchIndex = {
   terms: SearchableMap<Posting[]>;
@@ -70,13 +70,13 @@ export const createSearchIndex = (projectiles: readonly Projectile[]): SearchInd
   const groupRows = <Key>(getKey: (projectile: Projectile) => Key): Map<Key, number[]> =>
     group(range(projectiles.length), (rowIndex) => getKey(projectiles[rowIndex]));
 
-  const addTerms = (field: SearchField, texts: string[], rowIndexes: number[], bonus = 0): void => {
+  const addTerms = (field: IndexField, texts: string[], rowIndexes: number[], bonus = 0): void => {
     const posting = { field, score: FIELD_SCORES[field] + bonus, rowIndexes };
     for (const text of new Set(texts)) terms.fetch(text, () => []).push(posting);
   };
 
   /** Of two product lines with the same term, the shorter is the closer match. */
-  const addName = (field: SearchField, name: string, rowIndexes: number[]): void => {
+  const addName = (field: IndexField, name: string, rowIndexes: number[]): void => {
     const variants = listNameVariants(name).map((variant) => listTokens(normaliseText(variant)));
     const texts = variants
       .flatMap((tokens) => [...tokens, ...listCompounds(tokens)])

@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 
-import type { Posting, SearchField, SearchIndex } from "./createSearchIndex";
+import type { Posting, IndexField, SearchIndex } from "./createSearchIndex";
 import {
   listCompounds,
   listTokens,
@@ -12,13 +12,13 @@ import {
 /** Factors on the score of a field, by how closely the term matches. */
 const MATCH_FACTORS = { compound: 1.1, prefix: 0.7, misspelling: 0.5 };
 
-const MEASURE_FIELDS: Record<NonNullable<Token["measure"]>, SearchField[]> = {
+const MEASURE_FIELDS: Record<NonNullable<Token["measure"]>, IndexField[]> = {
   calibre: ["calibre", "loadedCalibre", "cartridge", "cartridgeCalibre"],
   grains: ["weight", "roundedWeight"],
   // "140g" usually means grains.
   grams: ["weight", "weightInGrams"],
 };
-const NAME_FIELDS: SearchField[] = ["maker", "productLine", "cartridge", "compatibleCartridge"];
+const NAME_FIELDS: IndexField[] = ["maker", "productLine", "cartridge", "compatibleCartridge"];
 
 /** In a shorter word, that many edits give an unrelated word. */
 const MINIMUM_WORD_LENGTH = { oneEdit: 4, twoEdits: 8 };

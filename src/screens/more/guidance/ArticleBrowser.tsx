@@ -1,10 +1,9 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { EmptyView, IconButton, TextField } from "../../../components";
+import { EmptyView, SearchField } from "../../../components";
 import { ArticleList } from "./ArticleList";
 import { searchArticles } from "./searchArticles";
 
@@ -16,24 +15,11 @@ export const ArticleBrowser = (): ReactElement => {
 
   return (
     <>
-      <TextField
+      <SearchField
         label={t("more.guidance.search")}
         placeholder={t("more.guidance.searchPlaceholder")}
-        autoCapitalize="none"
-        autoCorrect={false}
         value={query}
         onChange={setQuery}
-        accessory={
-          query !== "" && (
-            <IconButton
-              icon={X}
-              hasBorder={false}
-              className="-my-0.5 self-center"
-              accessibilityLabel={t("more.guidance.clearSearch")}
-              onPress={clearQuery}
-            />
-          )
-        }
       />
       {matches?.length === 0 ? (
         <ScrollView keyboardShouldPersistTaps="handled">

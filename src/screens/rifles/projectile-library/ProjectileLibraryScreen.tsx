@@ -1,9 +1,8 @@
 import Package from "lucide-react-native/icons/package";
-import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, IconButton, Screen, TextField } from "../../../components";
+import { Button, Screen, SearchField } from "../../../components";
 import { useAppNavigation, useIsCompactLayout } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { useReturnToLoadEditor } from "../useReturnToLoadEditor";
@@ -32,25 +31,12 @@ export const ProjectileLibraryScreen = ({
         />
       }
     >
-      <TextField
+      <SearchField
         label={t("projectiles.search")}
         isLabelHidden
         placeholder={t("projectiles.searchPlaceholder")}
-        autoCapitalize="none"
-        autoCorrect={false}
         value={query}
         onChange={setQuery}
-        accessory={
-          query !== "" && (
-            <IconButton
-              icon={X}
-              hasBorder={false}
-              className="-my-0.5 self-center"
-              accessibilityLabel={t("projectiles.clearSearch")}
-              onPress={() => setQuery("")}
-            />
-          )
-        }
       />
       <ProjectileResults
         query={query}
