@@ -1,12 +1,12 @@
 import { act } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { MAXIMUM_CONTENT_WIDTH } from "../../src/hooks/useContentWidth";
 import { advanceFrame, fillFields, pressButton, pressSegment } from "../actions";
 
 /** Without a layout, the canvas shows the whole of a 200 mm photo in 400 points. */
 export const PHOTO_POINTS_PER_MM = 2;
-const CANVAS_CENTRE = { x: Dimensions.get("window").width / 2 - 16, y: 200 };
+const CANVAS_CENTRE = { x: MAXIMUM_CONTENT_WIDTH / 2 - 16, y: 200 };
 
 /** Taps each of `points`, which are `[xMm, yMm]` from the centre at `PHOTO_POINTS_PER_MM`. */
 export const tapPhoto = async (...points) => {

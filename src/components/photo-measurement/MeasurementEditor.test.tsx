@@ -173,8 +173,8 @@ it("refuses a scale that puts a hole over 5 m from its aim point", async () => {
   expect(screen.getByText(/Check the length and its unit\.$/)).toBeVisible();
 });
 
-/** An A4 sheet at half its size, with the corners out of order. */
-const markSheet = () => tapPhoto([-52.5, 74.25], [52.5, -74.25], [52.5, 74.25], [-52.5, -74.25]);
+/** An A4 sheet at half its size, out of order. This step shows the photo in 384 of 400 points. */
+const markSheet = () => tapPhoto([-50.4, 71.28], [50.4, -71.28], [50.4, 71.28], [-50.4, -71.28]);
 
 it("starts with the corners of an A4 sheet, and restores them", async () => {
   await renderEditor();

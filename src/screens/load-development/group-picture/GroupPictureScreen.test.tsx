@@ -56,7 +56,7 @@ it("draws a tapped group on the grid, with its figures and its charge", async ()
     expect(screen.getByLabelText(label)).toBeVisible();
   }
   expect(screen.getByText(/^grid \d+ mm$/)).toBeVisible();
-  expect(screen.getByText(/^41\.0.gr.·.Powder.C/)).toBeVisible();
+  expect(screen.getByText("41.0 gr · Powder A · Match rifle .308")).toBeVisible();
 });
 
 it("shares a PNG, and deletes it when the screen closes", async () => {
