@@ -28,6 +28,7 @@ export const MATCH_LOAD: LoadValues = {
   zero: {
     distance: { text: "100", unit: "m" },
     height: { text: "0", unit: "mm" },
+    lateralOffset: undefined,
     temperature: { text: "15", unit: "°C" },
     pressure: { text: "1013.25", unit: "hPa" },
     humidity: { text: "50", unit: "%" },

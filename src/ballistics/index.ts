@@ -7,6 +7,7 @@ export * from "./findDistanceBelowM";
 export * from "./findFlightLimits";
 export * from "./findTruingScale";
 export * from "./integrateFlight";
+export { calculateLateralOffsetMil } from "./lateralOffset";
 export * from "./listDistances";
 export * from "./listSeasonalAtmospheres";
 export * from "./pointBlankRange";

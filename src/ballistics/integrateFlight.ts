@@ -11,6 +11,7 @@ import {
   MACH_PITCH,
   UNIFORM_DRAG_TABLES,
 } from "./drag";
+import { calculateZeroLateralMil } from "./lateralOffset";
 import { calculateSpinDriftMm, calculateSpinFactors } from "./spin";
 import type { TrajectoryInput, TrajectoryRow } from "./types";
 import { calculateCrosswindMps, calculateHeadwindMps, calculateWindDriftMm } from "./wind";
@@ -67,6 +68,8 @@ export const integrateFlight = (
   const { driftFactorMm, jumpMil } = calculateSpinFactors(input);
   const absorbedDriftMil = driftFactorMm === 0 ? 0 : calculateAbsorbedDriftMil(input, boreAngleRad);
   const { horizontalMilPerS, verticalMilPerS } = calculateCoriolisRates(input.coriolis);
+  const zeroLateralMil = calculateZeroLateralMil(input);
+  const { verticalMil = 0, horizontalMil = 0 } = input.impactOffset ?? {};
 
   let stepCount = 0;
   let xM = 0;
@@ -155,6 +158,9 @@ export const integrateFlight = (
     const crosswindJumpMm = jumpMil * distanceM;
     const coriolisHorizontalMm = horizontalMilPerS * timeIntegralMetreSeconds;
     const coriolisVerticalMm = verticalMilPerS * timeIntegralMetreSeconds;
+    const zeroLateralMm = zeroLateralMil * distanceM;
+    const offsetHorizontalMm = horizontalMil * distanceM;
+    const offsetVerticalMm = verticalMil * distanceM;
     rows.push({
       distanceM,
       pathMm,
@@ -164,8 +170,12 @@ export const integrateFlight = (
       crosswindJumpMm,
       coriolisHorizontalMm,
       coriolisVerticalMm,
-      totalPathMm: pathMm + crosswindJumpMm + coriolisVerticalMm,
-      totalDriftMm: windDriftMm + netSpinDriftMm + coriolisHorizontalMm,
+      zeroLateralMm,
+      offsetHorizontalMm,
+      offsetVerticalMm,
+      totalPathMm: pathMm + crosswindJumpMm + coriolisVerticalMm + offsetVerticalMm,
+      totalDriftMm:
+        windDriftMm + netSpinDriftMm + coriolisHorizontalMm + zeroLateralMm + offsetHorizontalMm,
       velocityMps,
       mach: rowAirspeedMps * machIndexPerMps * MACH_PITCH,
       energyJ: (massKg * velocityMps * velocityMps) / 2,

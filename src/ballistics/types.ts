@@ -22,6 +22,9 @@ export type BulletSpin = {
 /** `latitudeDeg` is positive north; `azimuthDeg` is the direction of fire, clockwise from north. */
 export type CoriolisInput = { latitudeDeg: number; azimuthDeg: number };
 
+/** An angle of the impact, not of its correction. Positive is up and to the right. */
+export type AngularOffset = { verticalMil: number; horizontalMil: number };
+
 export type TrajectoryInput = {
   dragModel: DragModel;
   /** In lb/in², referenced to ICAO density. */
@@ -36,6 +39,10 @@ export type TrajectoryInput = {
   zeroDistanceM: number;
   /** `pathMm` at `zeroDistanceM`, for level fire without wind in `zeroAtmosphere`. */
   zeroHeightMm: number;
+  /** How far to the right of the aim point that shot lands. */
+  zeroLateralMm?: number;
+  /** Moves every impact from where the zero puts it. */
+  impactOffset?: AngularOffset;
   zeroAtmosphere: Atmosphere;
   atmosphere: Atmosphere;
   /** Positive uphill. */
@@ -65,9 +72,14 @@ export type TrajectoryRow = {
   crosswindJumpMm: number;
   coriolisHorizontalMm: number;
   coriolisVerticalMm: number;
-  /** `pathMm` plus the vertical corrections. */
+  /** The angle of the input's `zeroLateralMm`, at this distance. */
+  zeroLateralMm: number;
+  // The input's `impactOffset`, at this distance.
+  offsetHorizontalMm: number;
+  offsetVerticalMm: number;
+  /** `pathMm` plus the vertical corrections and `offsetVerticalMm`. */
   totalPathMm: number;
-  /** `windDriftMm` plus `netSpinDriftMm` and `coriolisHorizontalMm`. */
+  /** `windDriftMm` plus `netSpinDriftMm`, `coriolisHorizontalMm` and both lateral offsets. */
   totalDriftMm: number;
   /** Relative to the ground. */
   velocityMps: number;

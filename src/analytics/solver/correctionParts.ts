@@ -7,7 +7,7 @@ import {
 } from "../../validation";
 import { isCorrectionIncluded } from "./isCorrectionIncluded";
 
-type PartName = "drop" | "wind" | OptionalCorrection;
+type PartName = "drop" | "wind" | "lateralZero" | "offset" | OptionalCorrection;
 
 export type CorrectionPart = {
   name: PartName;
@@ -17,13 +17,26 @@ export type CorrectionPart = {
   isIncluded: boolean;
 };
 
-const PART_FIELDS: { name: PartName; axis: CorrectionAxis; field: keyof TrajectoryRow }[] = [
+type PartField<Name extends PartName> = {
+  name: Name;
+  axis: CorrectionAxis;
+  field: keyof TrajectoryRow;
+};
+
+const FLIGHT_PART_FIELDS: PartField<"drop" | "wind" | OptionalCorrection>[] = [
   { name: "drop", axis: "elevation", field: "pathMm" },
   { name: "crosswindJump", axis: "elevation", field: "crosswindJumpMm" },
   { name: "coriolis", axis: "elevation", field: "coriolisVerticalMm" },
   { name: "wind", axis: "windage", field: "windDriftMm" },
   { name: "spinDrift", axis: "windage", field: "netSpinDriftMm" },
   { name: "coriolis", axis: "windage", field: "coriolisHorizontalMm" },
+];
+
+/** Listed only for a load that has them. */
+const OFFSET_PART_FIELDS: PartField<"lateralZero" | "offset">[] = [
+  { name: "offset", axis: "elevation", field: "offsetVerticalMm" },
+  { name: "lateralZero", axis: "windage", field: "zeroLateralMm" },
+  { name: "offset", axis: "windage", field: "offsetHorizontalMm" },
 ];
 
 /** Every part of the correction, disabled ones too; none if `distanceM` is out of reach. */
@@ -40,7 +53,7 @@ export const listCorrectionParts = (
   const row = integrateFlight(allEnabledInput, boreAngleRad, [distanceM]).at(0);
   if (!row) return [];
 
-  return PART_FIELDS.map(({ name, axis, field }) => {
+  const flightParts = FLIGHT_PART_FIELDS.map(({ name, axis, field }) => {
     const isMandatory = name === "drop" || name === "wind";
     const isAvailable = isMandatory || isCorrectionIncluded(allEnabledInput, name);
     return {
@@ -50,4 +63,8 @@ export const listCorrectionParts = (
       isIncluded: isMandatory || isCorrectionIncluded(input, name),
     };
   });
+  const offsetParts = OFFSET_PART_FIELDS.filter(({ field }) => row[field] !== 0).map(
+    ({ name, axis, field }) => ({ name, axis, offsetMm: -row[field], isIncluded: true }),
+  );
+  return [...flightParts, ...offsetParts];
 };

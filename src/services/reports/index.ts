@@ -18,6 +18,8 @@ export * from "./solver/createRangeCard";
 export * from "./solver/createRangeCardReport";
 export * from "./solver/describeCorrections";
 export * from "./solver/describeLoad";
+export * from "./solver/describeOffsets";
+export * from "./solver/describePosition";
 export * from "./solver/describeSolverInput";
 export * from "./solver/dropTableFormat";
 export * from "./solver/formatVelocityInUse";

@@ -15,7 +15,7 @@ import {
   VELOCITY_RULE,
   ZERO_HEIGHT_RULE,
 } from "./rules";
-import type { Zero } from "./zero";
+import { type Zero, ZERO_LATERAL_RULE } from "./zero";
 
 /** In metres or yards, by the unit setting. */
 export const DEFAULT_ZERO_DISTANCES: Record<ProjectileType, string> = {
@@ -66,6 +66,7 @@ export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource
       distance:
         zero?.distance ?? createFieldQuantity(DISTANCE_RULE, units, DEFAULT_ZERO_DISTANCES.bullet),
       height: zero?.height ?? createFieldQuantity(ZERO_HEIGHT_RULE, units, "0"),
+      lateralOffset: zero?.lateralOffset ?? createFieldQuantity(ZERO_LATERAL_RULE, units),
       temperature,
       pressure,
       humidity,

@@ -1,10 +1,13 @@
-import type { Atmosphere, TrajectoryInput } from "../../ballistics";
+import { sum } from "d3-array";
+
+import type { AngularOffset, Atmosphere, TrajectoryInput } from "../../ballistics";
 import { convertQuantity } from "../../units";
 import type { AirConditions, SolverInput } from "../solver";
 import { createBulletSpin } from "./bulletSpin";
 import { type BcBand, listActiveBcBands, type Load } from "./load";
+import { listActiveOffsets, type NamedOffset } from "./namedOffset";
 import type { Rifle } from "./rifle";
-import type { Zero } from "./zero";
+import type { Zero, ZeroSetting } from "./zero";
 
 /** A load with its rifle and its last zero. */
 export type Profile = { rifle: Rifle; load: Load; zero: Zero };
@@ -13,7 +16,7 @@ export type Profile = { rifle: Rifle; load: Load; zero: Zero };
 type ProfileValues = {
   rifle: Rifle;
   load: Omit<Load, "id" | "rifleId">;
-  zero: Pick<Zero, "distance" | "height" | keyof AirConditions>;
+  zero: ZeroSetting;
 };
 
 export const createAtmosphere = ({
@@ -28,6 +31,11 @@ export const createAtmosphere = ({
 
 export const getBandThresholdMps = ({ threshold }: Pick<BcBand, "threshold">): number =>
   threshold ? convertQuantity(threshold, "m/s") : 0;
+
+const sumOffsets = (offsets: readonly NamedOffset[]): AngularOffset => ({
+  verticalMil: sum(offsets, ({ vertical }) => convertQuantity(vertical, "MIL")),
+  horizontalMil: sum(offsets, ({ horizontal }) => convertQuantity(horizontal, "MIL")),
+});
 
 /** A level shot without wind in the air of the zero. */
 export const createZeroTrajectoryInput = ({
@@ -56,6 +64,8 @@ export const createZeroTrajectoryInput = ({
     sightHeightMm: convertQuantity(rifle.sightHeight, "mm"),
     zeroDistanceM: convertQuantity(zero.distance, "m"),
     zeroHeightMm: convertQuantity(zero.height, "mm"),
+    zeroLateralMm: zero.lateralOffset && convertQuantity(zero.lateralOffset, "mm"),
+    impactOffset: sumOffsets(listActiveOffsets(load)),
     zeroAtmosphere,
     atmosphere: zeroAtmosphere,
     shotAngleDeg: 0,

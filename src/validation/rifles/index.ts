@@ -6,6 +6,7 @@ export * from "./createTrajectoryInput";
 export * from "./listQuestions";
 export * from "./load";
 export * from "./loadForm";
+export * from "./namedOffset";
 export * from "./parseFormStability";
 export * from "./plausibility";
 export * from "./reticle";

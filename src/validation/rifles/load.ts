@@ -4,6 +4,7 @@ import { DRAG_MODELS } from "../../ballistics";
 import { createDecimalSchema, createQuantitySchema, idSchema, nameSchema } from "../fields";
 import { TEMPERATURE_RULE } from "../solver";
 import { advertisedVelocitySchema } from "./advertisedVelocity";
+import { namedOffsetsSchema } from "./namedOffset";
 import { confirmationsSchema } from "./plausibility";
 import {
   BAND_THRESHOLD_RULE,
@@ -55,6 +56,7 @@ export const loadSchema = z
     /** Present while the BC in use is a trued value. */
     bcTruing: bcTruingSchema.optional(),
     tableSettings: tableSettingsSchema.optional(),
+    offsets: namedOffsetsSchema.optional(),
     confirmations: confirmationsSchema,
   })
   .refine((load) => !load.powderSensitivity || load.powderTemperature, {

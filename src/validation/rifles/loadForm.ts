@@ -30,6 +30,7 @@ import {
   PROJECTILE_WEIGHT_RULE,
   ZERO_HEIGHT_RULE,
 } from "./rules";
+import { ZERO_LATERAL_RULE } from "./zero";
 
 const bcBandsField = z
   .array(
@@ -76,6 +77,7 @@ const loadFieldsSchema = z
     zero: z.object({
       distance: createQuantityField(DISTANCE_RULE),
       height: createQuantityField(ZERO_HEIGHT_RULE),
+      lateralOffset: createOptionalQuantityField(ZERO_LATERAL_RULE),
       temperature: createQuantityField(TEMPERATURE_RULE),
       pressure: createQuantityField(PRESSURE_RULE),
       humidity: createQuantityField(HUMIDITY_RULE),

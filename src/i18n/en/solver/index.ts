@@ -1,5 +1,6 @@
 import { corrections } from "./corrections";
 import { huntingRange } from "./huntingRange";
+import { offsets } from "./offsets";
 import { rangeCard } from "./rangeCard";
 import { reticle } from "./reticle";
 import { shotDetails } from "./shotDetails";
@@ -138,13 +139,14 @@ export const solver = {
     spinDrift: "Spin drift",
     crosswindJump: "Crosswind jump",
     coriolis: "Coriolis",
+    lateralZero: "Zero sideways",
+    offset: "Offset",
   },
   conditions: {
     wind: "wind {{speed}} from {{direction}}",
     noWind: "no wind",
     shotAngle: "{{angle}} {{direction}}",
-    highZero: "zero {{height}} high at {{distance}}",
-    lowZero: "zero {{height}} low at {{distance}}",
+    offsetZero: "zero {{position}} at {{distance}}",
   },
   shotDetails,
   corrections,
@@ -152,4 +154,5 @@ export const solver = {
   reticle,
   huntingRange,
   rangeCard,
+  offsets,
 } as const;

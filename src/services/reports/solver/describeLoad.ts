@@ -1,17 +1,16 @@
 import { i18n } from "../../../i18n";
 import { formatQuantity, joinSummary } from "../../../units";
-import type { Load, Zero } from "../../../validation";
+import type { Load, Zero, ZeroSetting } from "../../../validation";
+import { describePosition } from "./describePosition";
 
-/** "zero 100 m", or "zero 40 mm high at 100 m". */
-const describeZero = (zero: Zero): string => {
+/** "zero 100 m", or "zero 40 mm high, 10 left at 100 m". */
+export const describeZero = (zero: ZeroSetting): string => {
   const distance = formatQuantity(zero.distance);
-  const height = Number(zero.height.text);
-  if (height === 0) return i18n.t("rifles.zeroSummary", { distance });
+  const position = describePosition({ vertical: zero.height, horizontal: zero.lateralOffset });
 
-  return i18n.t(height > 0 ? "solver.conditions.highZero" : "solver.conditions.lowZero", {
-    distance,
-    height: formatQuantity({ text: String(Math.abs(height)), unit: zero.height.unit }),
-  });
+  return position
+    ? i18n.t("solver.conditions.offsetZero", { position, distance })
+    : i18n.t("rifles.zeroSummary", { distance });
 };
 
 /** "175 gr · 850 m/s · zero 100 m". `prefix` replaces the weight. */

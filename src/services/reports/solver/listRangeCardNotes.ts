@@ -9,8 +9,9 @@ import {
 } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import type { Rifle } from "../../../validation";
+import { describeActiveOffsets } from "./describeOffsets";
 import { formatVelocityInUse } from "./formatVelocityInUse";
-import { WIND_COLUMN_SPEEDS } from "./rangeCardWind";
+import { listLateralCorrections, WIND_COLUMN_SPEEDS } from "./rangeCardWind";
 
 /** The jump is about one click, so one decimal place would hide most of it. */
 const JUMP_FRACTION_DIGITS = 2;
@@ -46,11 +47,10 @@ export const listRangeCardNotes = (
   { correctionUnit, units }: { correctionUnit: CorrectionUnit; units: DisplayUnits },
 ): string[] => {
   const { coriolis, powder } = trajectoryInput;
-  const lateralCorrections = (["spinDrift", "coriolis"] as const)
-    .filter((name) => isCorrectionIncluded(trajectoryInput, name))
-    .map((name) => i18n.t(`solver.corrections.inSentence.${name}`));
+  const lateralCorrections = listLateralCorrections(trajectoryInput);
 
   return [
+    describeActiveOffsets(profile.load),
     i18n.t(`solver.rangeCard.notes.${coriolis ? "dropWithCoriolis" : "drop"}`),
     i18n.t(`solver.rangeCard.notes.${lateralCorrections.length > 0 ? "windage" : "drift"}`, {
       unit: i18n.t(`solver.correctionUnits.${correctionUnit}`),

@@ -1,5 +1,9 @@
 import { calculateCorrections, isCorrectionIncluded } from "../../../analytics";
-import type { TrajectoryInput, TrajectoryRow } from "../../../ballistics";
+import {
+  calculateLateralOffsetMil,
+  type TrajectoryInput,
+  type TrajectoryRow,
+} from "../../../ballistics";
 import { i18n } from "../../../i18n";
 import {
   convertValue,
@@ -34,13 +38,20 @@ export type WindColumnGroup = {
   columns: { speed: number; crosswindMps: number }[];
 };
 
-/** Spin drift and Coriolis make the windage differ between the sides, so each gets its columns. */
+/** Names, for a sentence, whatever needs windage in still air. */
+export const listLateralCorrections = (input: TrajectoryInput): string[] => [
+  ...(["spinDrift", "coriolis"] as const)
+    .filter((name) => isCorrectionIncluded(input, name))
+    .map((name) => i18n.t(`solver.corrections.inSentence.${name}`)),
+  ...(calculateLateralOffsetMil(input) === 0 ? [] : [i18n.t("solver.offsets.lateralInSentence")]),
+];
+
+/** A lateral correction makes the windage differ between the sides, so each gets its columns. */
 export const listWindColumnGroups = (
   input: TrajectoryInput,
   unit: DisplayUnits["wind"],
 ): WindColumnGroup[] => {
-  const isAsymmetric =
-    isCorrectionIncluded(input, "spinDrift") || isCorrectionIncluded(input, "coriolis");
+  const isAsymmetric = listLateralCorrections(input).length > 0;
   const sides: WindColumnGroup["side"][] = isAsymmetric ? ["left", "calm", "right"] : ["either"];
 
   return sides.map((side) => ({

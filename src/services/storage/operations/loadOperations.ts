@@ -4,6 +4,7 @@ import {
   type Load,
   type LoadValues,
   type Zero,
+  type ZeroSetting,
   zeroValuesSchema,
 } from "../../../validation";
 import { type Database, defineTransaction } from "../database";
@@ -14,7 +15,7 @@ import { saveRecord, saveRecords } from "../saveRecords";
 const serialiseZeroValues = (zero: Zero): string => JSON.stringify(zeroValuesSchema.parse(zero));
 
 /** Makes `values` the last zero of `load`. Values equal to the last zero's add no record. */
-export const saveZero = (database: Database, load: Load, values: LoadValues["zero"]): void => {
+export const saveZero = (database: Database, load: Load, values: ZeroSetting): void => {
   const { bc, pelletBc, bcBands, bulletLength } = load;
   const zero: Zero = {
     ...values,
@@ -53,12 +54,13 @@ export const saveLoad = defineTransaction(
       !getSelectedZero(database) &&
       !findLastZero(database.getRecords("zeros").values(), identity.id);
 
-    const { velocityTruing, bcTruing, tableSettings } = storedLoad ?? {};
+    const { velocityTruing, bcTruing, tableSettings, offsets } = storedLoad ?? {};
     const originLoadId = storedLoad?.originLoadId ?? loadValues.originLoadId;
     const load = {
       velocityTruing,
       bcTruing,
       tableSettings,
+      offsets,
       ...loadValues,
       ...identity,
       originLoadId,
