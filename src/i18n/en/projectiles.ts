@@ -7,7 +7,7 @@ export const projectiles = {
   allCalibres: "All calibres",
   allMakers: "All makers",
   allKinds: "All",
-  kinds: { bullet: "Bullet", cartridge: "Ammo", rimfire: "Rimfire", pellet: "Pellet" },
+  kinds: { bullet: "Bullet", cartridge: "Ammo", pellet: "Pellet" },
   resultCount_one: "{{count, number}} result",
   resultCount_other: "{{count, number}} results",
   provenance: "makers' published figures",

@@ -1,5 +1,5 @@
 export { CALIBRES } from "./calibres";
 export * from "./filterProjectiles";
 export * from "./listProjectiles";
-export { LIBRARY_YEAR, PROJECTILE_KINDS, type Projectile } from "./projectile";
+export { LIBRARY_YEAR, type Projectile } from "./projectile";
 export * from "./searchProjectiles";

@@ -6,8 +6,8 @@ import { CollapsibleSection, FieldRow, SegmentedControl, SelectField } from "../
 import { useIsCompactLayout } from "../../../hooks";
 import {
   CALIBRES,
+  FILTER_KINDS,
   listMakers,
-  PROJECTILE_KINDS,
   type ProjectileFilter,
 } from "../../../services/projectile-library";
 import { joinSummary } from "../../../units";
@@ -46,7 +46,7 @@ export const ProjectileFilters = ({ filter, onChange }: Props): ReactElement => 
         accessibilityLabel={t("projectiles.filters.kind")}
         options={[
           { value: "", label: t("projectiles.allKinds") },
-          ...PROJECTILE_KINDS.map((kind) => ({
+          ...FILTER_KINDS.map((kind) => ({
             value: kind,
             label: t(`projectiles.kinds.${kind}`),
           })),
