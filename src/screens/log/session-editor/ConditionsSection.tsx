@@ -10,7 +10,11 @@ import { CONDITION_FIELDS } from "../conditionFields";
 import type { SessionSectionProps } from "./sessionSectionProps";
 import { WindDirectionField } from "./WindDirectionField";
 
-const QUANTITY_FIELDS = CONDITION_FIELDS.filter(({ name }) => name !== "windDirection");
+/** The label of the pressure is too long to share a row. */
+const QUANTITY_ROWS = [
+  CONDITION_FIELDS.filter(({ name }) => name !== "windDirection" && name !== "pressure"),
+  CONDITION_FIELDS.filter(({ name }) => name === "pressure"),
+];
 
 export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
@@ -56,17 +60,19 @@ export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement =
       {isExpanded ? (
         <>
           <WindDirectionField form={form} />
-          <FieldRow>
-            {QUANTITY_FIELDS.map(({ name, labelKey, rule }) => (
-              <FormQuantityField
-                key={name}
-                control={control}
-                name={`conditions.${name}`}
-                label={t(labelKey)}
-                rule={rule}
-              />
-            ))}
-          </FieldRow>
+          {QUANTITY_ROWS.map((fields, index) => (
+            <FieldRow key={index}>
+              {fields.map(({ name, labelKey, rule }) => (
+                <FormQuantityField
+                  key={name}
+                  control={control}
+                  name={`conditions.${name}`}
+                  label={t(labelKey)}
+                  rule={rule}
+                />
+              ))}
+            </FieldRow>
+          ))}
         </>
       ) : (
         <Button
