@@ -3,6 +3,8 @@ export const rifles = {
     bc: "a BC",
     clickValue: "a click value",
     diameter: "a diameter",
+    firingCount: "a number",
+    jump: "a jump",
     length: "a length",
     magnification: "a magnification",
     powderSensitivity: "a change",

@@ -9,6 +9,7 @@ export * from "./loadForm";
 export * from "./namedOffset";
 export * from "./parseFormStability";
 export * from "./plausibility";
+export * from "./recipe";
 export * from "./reticle";
 export * from "./rifle";
 export * from "./rifleForm";

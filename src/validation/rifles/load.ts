@@ -1,11 +1,18 @@
 import { z } from "zod";
 
 import { DRAG_MODELS } from "../../ballistics";
-import { createDecimalSchema, createQuantitySchema, idSchema, nameSchema } from "../fields";
+import {
+  createDecimalSchema,
+  createQuantitySchema,
+  idSchema,
+  nameSchema,
+  notesSchema,
+} from "../fields";
 import { TEMPERATURE_RULE } from "../solver";
 import { advertisedVelocitySchema } from "./advertisedVelocity";
 import { namedOffsetsSchema } from "./namedOffset";
 import { confirmationsSchema } from "./plausibility";
+import { recipeSchema } from "./recipe";
 import {
   BAND_THRESHOLD_RULE,
   BC_RULE,
@@ -36,6 +43,8 @@ export const loadSchema = z
     rifleId: idSchema,
     /** The first load in a chain of copies. Not a reference: it outlives that load. */
     originLoadId: idSchema.optional(),
+    /** The tested charge from which it was created. Not a reference: it outlives the test. */
+    sourceChargeId: idSchema.optional(),
     name: nameSchema,
     projectile: z.enum(PROJECTILE_TYPES),
     weight: createQuantitySchema(PROJECTILE_WEIGHT_RULE),
@@ -57,6 +66,8 @@ export const loadSchema = z
     bcTruing: bcTruingSchema.optional(),
     tableSettings: tableSettingsSchema.optional(),
     offsets: namedOffsetsSchema.optional(),
+    recipe: recipeSchema.optional(),
+    notes: notesSchema.optional(),
     confirmations: confirmationsSchema,
   })
   .refine((load) => !load.powderSensitivity || load.powderTemperature, {
