@@ -29,3 +29,21 @@ it("scores a corner of the frame as a hit", () => {
 it("scores a miss where the long-range outer ring overhangs the 1800 mm frame", () => {
   expect(scoreImpact({ xMm: 0, yMm: 910 }, findNearestFace("targetRifle", 900), 8)).toBe("0");
 });
+
+it.each([
+  ["usFClass", 914.4, 67, "X"],
+  ["usFClass", 914.4, 68, "10"],
+  ["usFClass", 914.4, 800, "5"],
+  ["usHighPower", 914.4, 800, "6"],
+  ["usHighPower", 548.64, 800, "0"],
+  ["ukTargetRifle", 548.64, 99, "V"],
+  ["ukFClass", 548.64, 380, "1"],
+  ["ukFClass", 548.64, 390, "0"],
+  ["sixPointFClass", 600, 80, "6"],
+  ["issfRifle", 300, 503, "1"],
+  ["issfRifle", 300, 505, "0"],
+])("scores the %s face for %d m at %d mm as %s", (discipline, distanceM, xMm, expectedScore) => {
+  const face = findNearestFace(discipline, distanceM);
+
+  expect(scoreImpact({ xMm, yMm: 0 }, face, face.gaugeDiameterMm)).toBe(expectedScore);
+});

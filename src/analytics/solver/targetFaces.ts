@@ -1,81 +1,66 @@
 import { minIndex } from "d3-array";
 
-import { convertQuantity, type Quantity } from "../../units";
-import type { DistanceUnit } from "../../units/unitSystem";
-import type { FaceDiscipline } from "../../validation";
+import { convertQuantity } from "../../units";
+import type { FaceDiscipline, ImpactScore } from "../../validation";
+import { FACE_DIMENSIONS, type FaceDimensions } from "./faceDimensions";
 
-// Dimensions: ICFRA TR Technical Rules 2024, Annex T/D, and ICFRA F-Class Rules 2023 Rev 2, Annex
-// F/B, as transcribed in https://github.com/FREESHOTER/GRT-Reloading-Toolkit (IcfraTables.cs).
+export type { TargetFrame } from "./faceDimensions";
 
-/** From the centre outwards. */
-export const RING_SCORES = ["V", "5", "4", "3", "2"] as const;
+const DEFAULT_GAUGE_DIAMETER_MM = 7.62;
 
-export type TargetFrame = { widthMm: number; heightMm: number };
-
-export type TargetFace = {
-  distance: Quantity<DistanceUnit>;
-  frame: TargetFrame;
-  aimingMarkDiameterMm: number;
-  /** To the outer edge of each line, in the order of `RING_SCORES`. */
-  ringDiametersMm: readonly number[];
+type ScoringRules = {
+  /** From the centre outwards. The first ring has the points of the second, and breaks ties. */
+  ringScores: readonly ImpactScore[];
+  /** The score of a hit on the frame outside the rings. */
+  frameScore: ImpactScore;
+  /** How a total is written: 48.5, 194-3X or 594-32x. */
+  notation: "commonwealth" | "us" | "issf";
 };
 
-const SMALL_FRAME = { widthMm: 1200, heightMm: 1200 };
-const MEDIUM_FRAME = { widthMm: 1800, heightMm: 1800 };
-const LARGE_FRAME = { widthMm: 2400, heightMm: 1800 };
+export type TargetFace = Pick<FaceDimensions, "distance" | "frame" | "aimingMarkDiameterMm"> &
+  Pick<ScoringRules, "frameScore" | "notation"> & {
+    discipline: FaceDiscipline;
+    rings: readonly { score: ImpactScore; diameterMm: number }[];
+    /** The hole diameter with which the score book scores every calibre. */
+    gaugeDiameterMm: number;
+  };
 
-const createFace = (
-  distance: number,
-  unit: DistanceUnit,
-  frame: TargetFrame,
-  aimingMarkDiameterMm: number,
-  ringDiametersMm: readonly number[],
-): TargetFace => ({
-  distance: { text: String(distance), unit },
-  frame,
-  aimingMarkDiameterMm,
-  ringDiametersMm,
-});
+const FIVE_POINT_SCORES = ["V", "5", "4", "3", "2", "1"] as const;
+const SIX_POINT_SCORES = ["X", "6", "5", "4", "3", "2"] as const;
+const TEN_POINT_SCORES = ["X", "10", "9", "8", "7", "6", "5", "4", "3", "2", "1"] as const;
 
-/** In ascending order of distance. */
-export const TARGET_FACES: Record<FaceDiscipline, readonly TargetFace[]> = {
-  targetRifle: [
-    createFace(300, "yd", SMALL_FRAME, 560, [65, 130, 260, 390, 560]),
-    createFace(300, "m", SMALL_FRAME, 600, [70, 140, 280, 420, 600]),
-    createFace(400, "yd", MEDIUM_FRAME, 745, [85, 175, 350, 520, 745]),
-    createFace(400, "m", MEDIUM_FRAME, 800, [95, 185, 375, 560, 800]),
-    createFace(500, "yd", MEDIUM_FRAME, 915, [130, 260, 600, 915, 1320]),
-    createFace(500, "m", MEDIUM_FRAME, 1000, [145, 290, 660, 1000, 1320]),
-    createFace(600, "yd", MEDIUM_FRAME, 915, [145, 290, 600, 915, 1320]),
-    createFace(600, "m", MEDIUM_FRAME, 1000, [160, 320, 660, 1000, 1320]),
-    createFace(700, "yd", MEDIUM_FRAME, 1000, [160, 320, 660, 1000, 1320]),
-    createFace(700, "m", LARGE_FRAME, 1120, [255, 510, 815, 1120, 1830]),
-    createFace(800, "yd", LARGE_FRAME, 1120, [255, 510, 815, 1120, 1830]),
-    createFace(800, "m", LARGE_FRAME, 1120, [255, 510, 815, 1120, 1830]),
-    createFace(900, "yd", LARGE_FRAME, 1120, [255, 510, 815, 1120, 1830]),
-    createFace(900, "m", LARGE_FRAME, 1120, [255, 510, 815, 1120, 1830]),
-    createFace(1000, "yd", LARGE_FRAME, 1120, [255, 510, 815, 1120, 1830]),
-  ],
-  fClass: [
-    createFace(300, "yd", SMALL_FRAME, 560, [32, 65, 130, 260, 390]),
-    createFace(300, "m", SMALL_FRAME, 600, [35, 70, 140, 280, 420]),
-    createFace(500, "yd", MEDIUM_FRAME, 915, [65, 130, 260, 600, 915]),
-    createFace(500, "m", MEDIUM_FRAME, 1000, [72, 145, 290, 660, 1000]),
-    createFace(600, "yd", MEDIUM_FRAME, 915, [72, 145, 290, 600, 915]),
-    createFace(600, "m", MEDIUM_FRAME, 1000, [80, 160, 320, 660, 1000]),
-    createFace(700, "yd", MEDIUM_FRAME, 1000, [80, 160, 320, 660, 1000]),
-    createFace(700, "m", LARGE_FRAME, 1118, [128, 254, 508, 815, 1118]),
-    createFace(800, "yd", LARGE_FRAME, 1118, [128, 254, 508, 815, 1118]),
-    createFace(800, "m", LARGE_FRAME, 1118, [128, 254, 508, 815, 1118]),
-    createFace(900, "yd", LARGE_FRAME, 1118, [128, 254, 508, 815, 1118]),
-    createFace(900, "m", LARGE_FRAME, 1118, [128, 254, 508, 815, 1118]),
-    createFace(1000, "yd", LARGE_FRAME, 1118, [128, 254, 508, 815, 1118]),
-  ],
+const SCORING_RULES: Record<FaceDiscipline, ScoringRules> = {
+  targetRifle: { ringScores: FIVE_POINT_SCORES, frameScore: "1", notation: "commonwealth" },
+  fClass: { ringScores: FIVE_POINT_SCORES, frameScore: "1", notation: "commonwealth" },
+  sixPointFClass: { ringScores: SIX_POINT_SCORES, frameScore: "1", notation: "commonwealth" },
+  ukTargetRifle: { ringScores: FIVE_POINT_SCORES, frameScore: "1", notation: "commonwealth" },
+  ukFClass: { ringScores: FIVE_POINT_SCORES, frameScore: "0", notation: "commonwealth" },
+  usHighPower: { ringScores: TEN_POINT_SCORES, frameScore: "0", notation: "us" },
+  usFClass: { ringScores: TEN_POINT_SCORES, frameScore: "0", notation: "us" },
+  issfRifle: { ringScores: TEN_POINT_SCORES, frameScore: "0", notation: "issf" },
 };
+
+/** In ascending order. */
+export const listFaceDistances = (discipline: FaceDiscipline): TargetFace["distance"][] =>
+  FACE_DIMENSIONS[discipline].map(({ distance }) => distance);
 
 export const findNearestFace = (discipline: FaceDiscipline, distanceM: number): TargetFace => {
-  const faces = TARGET_FACES[discipline];
-  return faces[
-    minIndex(faces, (face) => Math.abs(convertQuantity(face.distance, "m") - distanceM))
-  ];
+  const faceIndex = minIndex(listFaceDistances(discipline), (distance) =>
+    Math.abs(convertQuantity(distance, "m") - distanceM),
+  );
+  const { ringDiametersMm, ...dimensions } = FACE_DIMENSIONS[discipline][faceIndex];
+  const { ringScores, ...rules } = SCORING_RULES[discipline];
+
+  return {
+    discipline,
+    gaugeDiameterMm: DEFAULT_GAUGE_DIAMETER_MM,
+    ...rules,
+    ...dimensions,
+    rings: ringDiametersMm.map((diameterMm, index) => ({ score: ringScores[index], diameterMm })),
+  };
 };
+
+/** Every score that a shot at `face` can have, highest first. */
+export const listFaceScores = ({ rings, frameScore }: TargetFace): ImpactScore[] => [
+  ...new Set<ImpactScore>([...rings.map(({ score }) => score), frameScore, "0"]),
+];

@@ -1,52 +1,19 @@
 import type { ReactElement } from "react";
-import Svg, { Circle, G, Rect, Text as SvgText } from "react-native-svg";
+import Svg from "react-native-svg";
 
-import { RING_SCORES, type TargetFace } from "../../analytics";
-import { useAppTheme } from "../../hooks";
-import { FONT_FAMILIES } from "../../theme";
-
-const LABEL_FONT_SIZE = 12;
+import type { TargetFace } from "../../analytics";
+import { FaceRings } from "./FaceRings";
 
 type Props = { face: TargetFace; pointsPerMm: number };
 
-/** The frame, aiming mark and rings to scale. A ring has its score if there is room for it. */
+/** The whole frame to scale. */
 export const TargetFaceDrawing = ({ face, pointsPerMm }: Props): ReactElement => {
-  const { colors, colorScheme } = useAppTheme();
-  const isDark = colorScheme === "dark";
   const width = face.frame.widthMm * pointsPerMm;
   const height = face.frame.heightMm * pointsPerMm;
-  const radii = face.ringDiametersMm.map((diameterMm) => (diameterMm * pointsPerMm) / 2);
 
   return (
     <Svg width={width} height={height} aria-hidden>
-      <Rect width={width} height={height} fill={colors.border} opacity={isDark ? 0.3 : 0.12} />
-      <G transform={`translate(${width / 2} ${height / 2})`}>
-        <Circle
-          r={(face.aimingMarkDiameterMm * pointsPerMm) / 2}
-          fill={isDark ? colors.background : colors.border}
-          opacity={isDark ? 1 : 0.33}
-        />
-        {radii.map((radius, index) => {
-          const ringWidth = radius - (radii[index - 1] ?? 0);
-          return (
-            <G key={index}>
-              <Circle r={radius} stroke={colors.muted} fill="none" />
-              {ringWidth >= LABEL_FONT_SIZE && (
-                <SvgText
-                  x={(radius - ringWidth / 2) * Math.SQRT1_2}
-                  y={(radius - ringWidth / 2) * Math.SQRT1_2 + LABEL_FONT_SIZE / 3}
-                  textAnchor="middle"
-                  fill={colors.muted}
-                  fontFamily={FONT_FAMILIES.mono}
-                  fontSize={LABEL_FONT_SIZE}
-                >
-                  {RING_SCORES[index]}
-                </SvgText>
-              )}
-            </G>
-          );
-        })}
-      </G>
+      <FaceRings face={face} pointsPerMm={pointsPerMm} centre={{ x: width / 2, y: height / 2 }} />
     </Svg>
   );
 };

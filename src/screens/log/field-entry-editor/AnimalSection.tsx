@@ -3,6 +3,7 @@ import { useController, useFormContext, useFormState, useWatch } from "react-hoo
 import { useTranslation } from "react-i18next";
 
 import {
+  ChoiceChips,
   CollapsibleSection,
   FieldRow,
   FormQuantityField,
@@ -16,7 +17,6 @@ import {
   type FieldEntryForm,
   isBlank,
 } from "../../../validation";
-import { ChoiceChips } from "./ChoiceChips";
 
 export const AnimalSection = (): ReactElement => {
   const { t } = useTranslation();

@@ -3,10 +3,9 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { getSpeciesKey, listSpecies } from "../../../analytics";
-import { TextField } from "../../../components";
+import { ChoiceChips, TextField } from "../../../components";
 import { useFieldEntries } from "../../../hooks";
 import type { FieldEntryForm } from "../../../validation";
-import { ChoiceChips } from "./ChoiceChips";
 
 const MAXIMUM_CHOICE_COUNT = 6;
 

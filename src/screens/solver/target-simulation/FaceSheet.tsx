@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RING_SCORES, TARGET_FACES, type TargetFace } from "../../../analytics";
+import type { TargetFace } from "../../../analytics";
 import {
   Button,
+  listFaceOptions,
   Readout,
   ReadoutRow,
   SectionHeader,
-  SegmentedControl,
   SelectField,
   Sheet,
 } from "../../../components";
@@ -18,7 +18,9 @@ import {
   formatQuantity,
   formatTrimmedDecimal,
 } from "../../../units";
-import { FACE_DISCIPLINES, type SolverInput } from "../../../validation";
+import type { SolverInput } from "../../../validation";
+import { DisciplineChips } from "./DisciplineChips";
+import { findRingName } from "./scoreNames";
 import type { FaceSelection } from "./useFaceSelection";
 
 export type FaceProps = {
@@ -50,21 +52,13 @@ export const FaceSheet = ({
 
   return (
     <Sheet title={t("tools.target.face")} onClose={onClose}>
-      <SegmentedControl
-        accessibilityLabel={t("tools.target.discipline")}
-        options={FACE_DISCIPLINES.map((value) => ({
-          value,
-          label: t(`tools.target.disciplines.${value}`),
-        }))}
+      <DisciplineChips
         value={selection.discipline}
         onChange={(discipline) => onChange({ ...selection, discipline })}
       />
       <SelectField
-        label={t("tools.target.faceDistance")}
-        options={TARGET_FACES[selection.discipline].map((option) => ({
-          value: String(getDistanceM(option)),
-          label: formatQuantity(option.distance),
-        }))}
+        label={t(`tools.target.faceLabels.${selection.discipline}`)}
+        options={listFaceOptions(selection.discipline)}
         value={String(getDistanceM(face))}
         onChange={(value) => onChange({ ...selection, distanceM: Number(value) })}
         hint={t("tools.target.faceHint", { distance: formatQuantity(input.distance) })}
@@ -77,10 +71,10 @@ export const FaceSheet = ({
       )}
       <SectionHeader title={t("tools.target.ringDiameters")} detail={sizeUnit} />
       <ReadoutRow>
-        {face.ringDiametersMm.map((diameterMm, index) => (
+        {face.rings.map(({ score, diameterMm }) => (
           <Readout
-            key={index}
-            label={t(`tools.target.scoreNames.${RING_SCORES[index]}`)}
+            key={score}
+            label={findRingName(face, score) ?? t("tools.target.ring", { score })}
             value={formatTrimmedDecimal(convertValue(diameterMm, "mm", sizeUnit), 1)}
           />
         ))}

@@ -3,18 +3,24 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
 
+import type { TargetFace } from "../../../analytics";
 import { ReadoutColumn } from "../../../components";
 import { type Correction, formatCorrection, formatDirectedCorrection } from "../../../units";
 import { AnimatedText } from "./AnimatedText";
 import { useShotFormatter } from "./useShotFormatter";
 import type { ScoredShot } from "./useSimulatedShot";
 
-type Props = { shot: ScoredShot; sharedShot: DerivedValue<ScoredShot>; windage: Correction };
+type Props = {
+  face: TargetFace;
+  shot: ScoredShot;
+  sharedShot: DerivedValue<ScoredShot>;
+  windage: Correction;
+};
 
 /** The visible figures follow `sharedShot` during a drag. Screen readers get those of `shot`. */
-export const ShotReadouts = ({ shot, sharedShot, windage }: Props): ReactElement => {
+export const ShotReadouts = ({ face, shot, sharedShot, windage }: Props): ReactElement => {
   const { t } = useTranslation();
-  const formatShot = useShotFormatter();
+  const formatShot = useShotFormatter(face);
   const sharedTexts = useDerivedValue(() => formatShot(sharedShot.get()));
   const { score, scoreName, offset, offsetUnit } = formatShot(shot);
   const clicks = formatDirectedCorrection(windage, "windage", "clicks");

@@ -27,7 +27,12 @@ export const TargetSimulation = ({ profile: { rifle, load }, row, face }: Props)
     <>
       <View className="gap-2">
         <TargetView face={face} aim={aim} aimStepMm={model.clickSizeMm} sharedShot={sharedShot} />
-        <ShotReadouts shot={shot} sharedShot={sharedShot} windage={corrections.windage} />
+        <ShotReadouts
+          face={face}
+          shot={shot}
+          sharedShot={sharedShot}
+          windage={corrections.windage}
+        />
       </View>
       <WindageDialCard
         dial={dial}

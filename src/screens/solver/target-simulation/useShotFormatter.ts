@@ -1,18 +1,21 @@
 import { useTranslation } from "react-i18next";
 
-import { findOctant } from "../../../analytics";
+import { findOctant, listFaceScores, type TargetFace } from "../../../analytics";
 import { useDisplayUnits } from "../../../hooks";
 import { convertValue } from "../../../units";
+import { getScoreName } from "./scoreNames";
 import type { ScoredShot } from "./useSimulatedShot";
 
 export type ShotTexts = { score: string; scoreName: string; offset: string; offsetUnit: string };
 
 /** Returns a worklet. It holds its strings, because i18next does not run on the UI thread. */
-export const useShotFormatter = (): ((shot: ScoredShot) => ShotTexts) => {
+export const useShotFormatter = (face: TargetFace): ((shot: ScoredShot) => ShotTexts) => {
   const { t } = useTranslation();
   const unit = useDisplayUnits().offset;
 
-  const scoreNames = t("tools.target.scoreNames", { returnObjects: true });
+  const scoreNames = Object.fromEntries(
+    listFaceScores(face).map((score) => [score, getScoreName(face, score)]),
+  );
   const directions = t("tools.directions", { returnObjects: true });
   const unitsPerMm = convertValue(1, "mm", unit);
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { type Option, Pressable, Text } from "../../../components";
+import { Pressable } from "../pressable/Pressable";
+import type { Option } from "../segmented-control/SegmentedControl";
+import { Text } from "../text/Text";
 
 type Props = {
   label: string;

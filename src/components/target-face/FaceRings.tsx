@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { Circle, G, Rect, Text as SvgText } from "react-native-svg";
+
+import type { TargetFace } from "../../analytics";
+import type { CanvasPoint } from "../../charts/marks";
+import { useAppTheme } from "../../hooks";
+import { FONT_FAMILIES } from "../../theme";
+
+const LABEL_FONT_SIZE = 12;
+
+type Props = { face: TargetFace; pointsPerMm: number; centre: CanvasPoint };
+
+/** The frame, aiming mark and rings as SVG content. A ring has its score if there is room for it. */
+export const FaceRings = ({ face, pointsPerMm, centre }: Props): ReactElement => {
+  const { colors, colorScheme } = useAppTheme();
+  const isDark = colorScheme === "dark";
+  const width = face.frame.widthMm * pointsPerMm;
+  const height = face.frame.heightMm * pointsPerMm;
+  const radii = face.rings.map(({ diameterMm }) => (diameterMm * pointsPerMm) / 2);
+
+  return (
+    <G transform={`translate(${centre.x} ${centre.y})`}>
+      <Rect
+        x={-width / 2}
+        y={-height / 2}
+        width={width}
+        height={height}
+        fill={colors.border}
+        opacity={isDark ? 0.3 : 0.12}
+      />
+      <Circle
+        r={(face.aimingMarkDiameterMm * pointsPerMm) / 2}
+        fill={isDark ? colors.background : colors.border}
+        opacity={isDark ? 1 : 0.33}
+      />
+      {radii.map((radius, index) => {
+        const ringWidth = radius - (radii[index - 1] ?? 0);
+        return (
+          <G key={index}>
+            <Circle r={radius} stroke={colors.muted} fill="none" />
+            {ringWidth >= LABEL_FONT_SIZE && (
+              <SvgText
+                x={(radius - ringWidth / 2) * Math.SQRT1_2}
+                y={(radius - ringWidth / 2) * Math.SQRT1_2 + LABEL_FONT_SIZE / 3}
+                textAnchor="middle"
+                fill={colors.muted}
+                fontFamily={FONT_FAMILIES.mono}
+                fontSize={LABEL_FONT_SIZE}
+              >
+                {face.rings[index].score}
+              </SvgText>
+            )}
+          </G>
+        );
+      })}
+    </G>
+  );
+};
