@@ -20,6 +20,7 @@ export type ChartAxes = {
   /** Replaces the automatic ticks, and pads the axis by half an interval at each end. */
   xTickValues?: readonly number[];
   formatXTick?: (value: number) => string;
+  formatYTick?: (value: number) => string;
   includesZeroY?: boolean;
   /** A y label to leave room for, so that stacked charts start their x axes at one position. */
   longestYLabel?: string;
@@ -71,6 +72,7 @@ export const createChartGeometry = (
   {
     xTickValues,
     formatXTick = formatTick,
+    formatYTick = formatTick,
     includesZeroY = false,
     longestYLabel = "",
   }: ChartAxes = {},
@@ -82,7 +84,7 @@ export const createChartGeometry = (
   const yScale = scaleLinear(findDomain(yValues), [bottom, top]).nice(yTickCount);
   const yTicks = yScale
     .ticks(yTickCount)
-    .map((value) => ({ value, position: yScale(value), label: formatTick(value) }));
+    .map((value) => ({ value, position: yScale(value), label: formatYTick(value) }));
 
   const xDomain = xTickValues
     ? findPaddedDomain(xTickValues)

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useAppNavigation, useDatabase, useOverlays, useWriteOperation } from "../../hooks";
 import {
   type CollectionName,
+  type Database,
   deleteRecord,
   type DeletionScope,
   findDeletionScope,
@@ -19,6 +20,8 @@ type Props = {
   question: string;
   /** The message of the confirmation, which names what goes with the record. */
   describeScope: (scope: DeletionScope) => string;
+  /** For a deletion that also changes other records. */
+  deleteData?: (database: Database) => void;
   /** Called before the screen is left. An editor releases its discard guard here. */
   onDeleted?: () => void;
 };
@@ -30,6 +33,7 @@ export const DeleteRecordButton = ({
   label,
   question,
   describeScope,
+  deleteData,
   onDeleted,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -46,7 +50,8 @@ export const DeleteRecordButton = ({
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
-    if (!isConfirmed || !runWrite(() => deleteRecord(database, collection, id))) return;
+    if (!isConfirmed || !runWrite(deleteData ?? (() => deleteRecord(database, collection, id))))
+      return;
 
     onDeleted?.();
     navigation.goBack();

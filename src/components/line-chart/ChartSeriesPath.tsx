@@ -12,7 +12,7 @@ const MARKER_PATHS = {
 
 export type ChartSeries = {
   points: readonly ChartPoint[];
-  tone: "accent" | "wind";
+  tone: "accent" | "wind" | "text";
   isDashed?: boolean;
   /** Shades the area between the line and y = 0. */
   hasArea?: boolean;

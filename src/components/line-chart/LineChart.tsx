@@ -44,6 +44,7 @@ export const LineChart = ({
   gestureTestId = "chart",
   xTickValues,
   formatXTick,
+  formatYTick,
   includesZeroY,
   longestYLabel,
 }: Props): ReactElement => {
@@ -55,9 +56,19 @@ export const LineChart = ({
       createChartGeometry(
         series.flatMap(({ points }) => points).concat(domainPoints ?? []),
         { width, height },
-        { xTickValues, formatXTick, includesZeroY, longestYLabel },
+        { xTickValues, formatXTick, formatYTick, includesZeroY, longestYLabel },
       ),
-    [series, domainPoints, width, height, xTickValues, formatXTick, includesZeroY, longestYLabel],
+    [
+      series,
+      domainPoints,
+      width,
+      height,
+      xTickValues,
+      formatXTick,
+      formatYTick,
+      includesZeroY,
+      longestYLabel,
+    ],
   );
   const { plot, xScale } = geometry;
 

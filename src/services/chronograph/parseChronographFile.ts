@@ -1,4 +1,4 @@
-import { hasSignature, readTableFile, type TableFormat } from "../tables";
+import { DEVICE_EXPORT_LIMITS, hasSignature, readTableFile, type TableFormat } from "../tables";
 import { ChronographFileError } from "./ChronographFileError";
 import { isDeviceHeader, readSheetSeries } from "./readSheetSeries";
 import type { ChronographFile } from "./types";
@@ -9,8 +9,7 @@ const TABLE_FORMAT: TableFormat = {
   isHeader: isDeviceHeader,
   // In a plain list, a comma can belong to the number.
   defaultDelimiter: ";",
-  maximumTextMb: 1,
-  maximumUnpackedMb: 4,
+  ...DEVICE_EXPORT_LIMITS,
 };
 
 /**

@@ -10,3 +10,6 @@ export const MAXIMUM_CELL_COUNT = 500_000;
 
 /** Counts empty rows too. LibreOffice can end a sheet with an empty row 1,048,576. */
 export const MAXIMUM_WORKBOOK_ROW_COUNT = 1_100_000;
+
+/** For the export of a chronograph or an electronic target. */
+export const DEVICE_EXPORT_LIMITS = { maximumTextMb: 1, maximumUnpackedMb: 4 };
