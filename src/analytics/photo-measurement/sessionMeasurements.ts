@@ -10,7 +10,7 @@ import {
 import { measureGroup } from "../load-development";
 
 /** Covers the rounding of a size to 0.01 in, followed by a change of its unit. */
-const SIZE_ROUNDING_TOLERANCE_MM = 0.2;
+export const SIZE_ROUNDING_TOLERANCE_MM = 0.2;
 
 const hasTypedSize = ({ size, photoMeasurement }: SessionGroupForm): boolean => {
   const { value } = parseQuantityField(size, SESSION_GROUP_SIZE_RULE);

@@ -1,0 +1,136 @@
+import { mean, sum, variance } from "d3-array";
+
+import { convertQuantity, type Quantity } from "../../units";
+import type {
+  ChargeResult,
+  Impact,
+  Load,
+  LoadTest,
+  SessionGroup,
+  ShootingSession,
+} from "../../validation";
+import { listGroupImpacts, listVelocitiesMps, measureGroup } from "../load-development";
+import { SIZE_ROUNDING_TOLERANCE_MM } from "../photo-measurement/sessionMeasurements";
+import { estimateVarianceFromSize, type VarianceEstimate } from "./estimateVarianceFromSize";
+import { findSourceCharge } from "./findSourceCharge";
+
+export type LoadShotRecords = {
+  sessions: ReadonlyMap<string, ShootingSession>;
+  tests: ReadonlyMap<string, LoadTest>;
+  storedCharges: ReadonlyMap<string, ChargeResult>;
+};
+
+/** Each part is absent until a string, a group or the source charge has two shots. */
+export type LoadMeasurement = {
+  velocity?: {
+    /** Of the newest string only: the mean moves with the temperature and the barrel's wear. */
+    latestMeanMps: number;
+    standardDeviationMps: number;
+    shotCount: number;
+  };
+  precision?: {
+    /** The standard deviation of the impacts on one axis. */
+    dispersionMil: number;
+    shotCount: number;
+    groupCount: number;
+  };
+};
+
+type ShotSample = VarianceEstimate & { shotCount: number };
+
+/** `axes` holds the values of the same shots on each axis. None for fewer than two shots. */
+const createSamples = (...axes: number[][]): ShotSample[] => {
+  const shotCount = axes[0].length;
+  if (shotCount < 2) return [];
+
+  const degreesOfFreedom = axes.length * (shotCount - 1);
+  return [
+    {
+      variance: sum(axes, (values) => variance(values)) / axes.length,
+      degreesOfFreedom,
+      shotCount,
+    },
+  ];
+};
+
+/** Each sample counts about its own mean, so a difference between the means adds nothing. */
+const poolStandardDeviation = (samples: readonly ShotSample[]): number =>
+  Math.sqrt(
+    sum(samples, (sample) => sample.variance * sample.degreesOfFreedom) /
+      sum(samples, (sample) => sample.degreesOfFreedom),
+  );
+
+/** In MIL. */
+const sampleImpacts = (impacts: readonly Impact[], distance: Quantity): ShotSample[] => {
+  const distanceM = convertQuantity(distance, "m");
+  return createSamples(
+    impacts.map(({ x }) => x / distanceM),
+    impacts.map(({ y }) => y / distanceM),
+  );
+};
+
+/** In MIL. The holes of a photo count unless the user has changed the size or the shot count. */
+const sampleSessionGroup = ({
+  size,
+  distance,
+  shotCount,
+  photoMeasurement,
+}: SessionGroup): ShotSample[] => {
+  const impacts = photoMeasurement?.impacts ?? [];
+  const sizeMm = convertQuantity(size, "mm");
+  const { groupSizeMm = Infinity } = measureGroup(impacts);
+  if (
+    impacts.length === shotCount &&
+    Math.abs(sizeMm - groupSizeMm) <= SIZE_ROUNDING_TOLERANCE_MM
+  ) {
+    return sampleImpacts(impacts, distance);
+  }
+
+  const sizeMil = sizeMm / convertQuantity(distance, "m");
+  return [{ ...estimateVarianceFromSize(sizeMil, shotCount), shotCount }];
+};
+
+/** `seriesMps` is ordered from newest to oldest. */
+const measureVelocity = (seriesMps: number[][]): LoadMeasurement["velocity"] => {
+  const samples = seriesMps.flatMap((velocitiesMps) => createSamples(velocitiesMps));
+  const latestMeanMps = mean(seriesMps[0]);
+  if (samples.length === 0 || latestMeanMps === undefined) return undefined;
+
+  return {
+    latestMeanMps,
+    standardDeviationMps: poolStandardDeviation(samples),
+    shotCount: sum(samples, ({ shotCount }) => shotCount),
+  };
+};
+
+const measurePrecision = (samples: readonly ShotSample[]): LoadMeasurement["precision"] =>
+  samples.length === 0
+    ? undefined
+    : {
+        dispersionMil: poolStandardDeviation(samples),
+        shotCount: sum(samples, ({ shotCount }) => shotCount),
+        groupCount: samples.length,
+      };
+
+/**
+ * The velocity and precision of `load`, from its velocity strings, the groups of its sessions and
+ * the charge from which it was created. The other charges of a test are other cartridges.
+ */
+export const measureLoad = (
+  load: Load,
+  { sessions, tests, storedCharges }: LoadShotRecords,
+): LoadMeasurement => {
+  const charge = findSourceCharge(load, storedCharges);
+  const test = charge && tests.get(charge.testId);
+  const sessionGroups = [...sessions.values()]
+    .filter(({ loadId }) => loadId === load.id)
+    .flatMap(({ groups }) => groups);
+
+  return {
+    velocity: measureVelocity([listVelocitiesMps(charge?.shots ?? [])]),
+    precision: measurePrecision([
+      ...sessionGroups.flatMap(sampleSessionGroup),
+      ...(test ? sampleImpacts(listGroupImpacts(charge.shots), test.distance) : []),
+    ]),
+  };
+};
