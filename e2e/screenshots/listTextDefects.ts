@@ -37,7 +37,8 @@ export const listTextDefects = () => {
     const element = walker.currentNode.parentElement;
     const isChecked =
       element.checkVisibility({ opacityProperty: true }) &&
-      !element.closest("svg, select") &&
+      // React Navigation draws an inactive tab behind the active one.
+      !element.closest('svg, select, [style*="z-index: -1"]') &&
       getComputedStyle(element).textOverflow !== "ellipsis";
     if (isChecked) defects.push(...listNodeDefects(walker.currentNode));
   }

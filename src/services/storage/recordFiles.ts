@@ -1,5 +1,6 @@
 import { COLLECTION_NAMES, COLLECTIONS } from "./collections";
 import type { Database } from "./database";
+import { removeGpsTags } from "./removeGpsTags";
 import { getCollectionPrefix, getUnusedPhotoPrefix } from "./storageKeys";
 
 const PHOTO_LIST_PATTERN = /"photoNames":\[[^\]]+/;
@@ -53,6 +54,7 @@ export const storePhoto = async (database: Database, temporaryUri: string): Prom
   database.newPhotoNames.add(photoName);
   database.journal.commitChanges(new Map([[getUnusedPhotoKey(database, photoName), "true"]]));
   await fileSystem.moveFile(temporaryUri, getPhotoUri(database, photoName));
+  await removeGpsTags(fileSystem, getPhotoUri(database, photoName));
   return photoName;
 };
 
