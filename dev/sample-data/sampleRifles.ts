@@ -8,6 +8,7 @@ export const MATCH_RIFLE: RifleValues = {
   name: "Match rifle .308",
   sightHeight: { text: "40", unit: "mm" },
   clickValue: { text: "0.1", unit: "MIL" },
+  travelPerTurn: undefined,
   twist: { text: "10", unit: "in" },
   twistDirection: "right",
 };
@@ -103,7 +104,7 @@ const LARGE_RIFLE_COUNT = 100;
 export const addSampleRifles = (database: Database, dataSet: DataSet): void => {
   const earlierZero = { ...MATCH_LOAD.zero, height: { text: "12", unit: "mm" } } as const;
   addProfile(database, "match", MATCH_RIFLE, { ...MATCH_LOAD, zero: earlierZero });
-  addProfile(database, "match", MATCH_RIFLE, MATCH_LOAD);
+  addProfile(database, "match", { ...MATCH_RIFLE, travelPerTurn: "10" }, MATCH_LOAD);
   addProfile(database, "stalking", STALKING_RIFLE, STALKING_LOAD);
   addProfile(database, "air", AIR_RIFLE, PELLET_LOAD);
 

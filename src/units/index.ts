@@ -9,4 +9,5 @@ export * from "./formatFigures";
 export * from "./parseDecimal";
 export * from "./quantity";
 export * from "./splitUnitSuffix";
+export * from "./turretTurns";
 export * from "./unitTable";

@@ -3,12 +3,20 @@ import { useTranslation } from "react-i18next";
 
 import { calculateCorrections, type SightCorrections } from "../../analytics";
 import { type SolverSetup, useSolverSetup, useTargetRow } from "../../hooks";
-import { countClickFractionDigits, formatDirectedCorrection, NO_VALUE } from "../../units";
+import {
+  countClickFractionDigits,
+  formatDirectedCorrection,
+  formatTurretTurns,
+  NO_VALUE,
+} from "../../units";
 import type { Profile } from "../../validation";
 import { Card } from "../card/Card";
 import { Readout, ReadoutRow } from "../readout/Readout";
+import { Text } from "../text/Text";
 
-const CorrectionPair = ({ corrections }: { corrections?: SightCorrections }): ReactElement => {
+type PairProps = { corrections?: SightCorrections; turnsText?: string };
+
+const CorrectionPair = ({ corrections, turnsText }: PairProps): ReactElement => {
   const { t } = useTranslation();
 
   return (
@@ -36,13 +44,23 @@ const CorrectionPair = ({ corrections }: { corrections?: SightCorrections }): Re
           );
         })}
       </ReadoutRow>
+      {turnsText !== undefined && (
+        <Text variant="strongCaption" tone="accent">
+          {turnsText}
+        </Text>
+      )}
     </Card>
   );
 };
 
 const SolvedCorrectionPair = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const row = useTargetRow(setup);
-  return <CorrectionPair corrections={row && calculateCorrections(row, setup.profile.rifle)} />;
+  if (!row) return <CorrectionPair />;
+
+  const { rifle } = setup.profile;
+  const corrections = calculateCorrections(row, rifle);
+  const turnsText = formatTurretTurns(corrections.elevation, rifle.travelPerTurn);
+  return <CorrectionPair corrections={corrections} turnsText={turnsText} />;
 };
 
 /** The correction in one line, for a sheet or screen whose fields change it. */

@@ -83,6 +83,8 @@ const BodyCell = ({
 type RowProps = {
   columns: readonly TableColumn[];
   cells: readonly string[];
+  /** A line under the cells. */
+  note?: string;
   highlight?: keyof typeof ROW_CLASSES;
   onPress?: () => void;
 };
@@ -91,6 +93,7 @@ type RowProps = {
 export const TableRow = ({
   columns,
   cells,
+  note,
   highlight = "none",
   onPress,
 }: RowProps): ReactElement => {
@@ -98,20 +101,34 @@ export const TableRow = ({
   const isInverse = highlight === "inverse";
   const accessibilityLabel = columns
     .map(({ title, unit }, index) => [title, cells[index], unit].filter(Boolean).join(" "))
+    .concat(note ?? [])
     .join(", ");
-  const rowClass = `flex-row items-center border-b border-border/50 px-2 py-1 ${ROW_CLASSES[highlight]}`;
+  const rowClass = `flex-row flex-wrap content-center items-center border-b border-border/50 px-2 py-1 ${ROW_CLASSES[highlight]}`;
 
-  const content = columns.map((column, index) => (
-    <BodyCell
-      key={index}
-      text={cells[index]}
-      columnIndex={index}
-      flex={column.flex}
-      tone={column.tone}
-      isInverse={isInverse}
-      isCompact={isCompact}
-    />
-  ));
+  const content = (
+    <>
+      {columns.map((column, index) => (
+        <BodyCell
+          key={index}
+          text={cells[index]}
+          columnIndex={index}
+          flex={column.flex}
+          tone={column.tone}
+          isInverse={isInverse}
+          isCompact={isCompact}
+        />
+      ))}
+      {note !== undefined && (
+        <Text
+          variant="caption"
+          tone={isInverse ? "background" : "accent"}
+          className="w-full pl-[18%]"
+        >
+          {note}
+        </Text>
+      )}
+    </>
+  );
 
   return onPress ? (
     <Pressable

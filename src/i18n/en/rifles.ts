@@ -2,6 +2,7 @@ export const rifles = {
   subjects: {
     bc: "a BC",
     clickValue: "a click value",
+    travelPerTurn: "a travel per turn",
     diameter: "a diameter",
     firingCount: "a number",
     jump: "a jump",
@@ -17,6 +18,7 @@ export const rifles = {
   fields: {
     sightHeight: "Sight height",
     clickValue: "Click value",
+    travelPerTurn: "Travel per turn",
     clickUnit: "Click unit",
     twist: "Twist rate",
     twistDirection: "Twist direction",
@@ -94,6 +96,12 @@ export const rifles = {
   chooseLoad: "Choose a load",
   selectedLoad: "Selected load: {{rifle}}, {{load}}",
   inUse: "In use",
+  turns: {
+    title: "Turns",
+    long_one: "{{count}} turn + {{remainder}}",
+    long_other: "{{count}} turns + {{remainder}}",
+    short: "{{count}}+{{remainder}}",
+  },
   clickSummary: "{{clickValue}} clicks",
   zeroSummary: "zero {{distance}}",
   noZero: "no zero",
@@ -134,6 +142,7 @@ export const rifles = {
       flatTop: "AR or chassis",
     },
     bore: "Bore",
+    travelPerTurnHint: "Optional. The {{unit}} in one full turn of the elevation turret.",
     twistHint: "Barrel length for one turn: 10 for a 1:10 twist.",
     save: "Save rifle",
     saveAndContinue: "Save and add a load",
@@ -141,6 +150,7 @@ export const rifles = {
   rifleDetail: {
     title: "Rifle",
     click: "Click",
+    turn: "Per turn",
     twists: { right: "RH twist", left: "LH twist" },
     duplicated: "Rifle copied with its loads. This is the copy.",
     delete: "Delete rifle",

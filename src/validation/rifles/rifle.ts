@@ -1,10 +1,16 @@
 import { z } from "zod";
 
 import { TWIST_DIRECTIONS } from "../../ballistics";
-import { createQuantitySchema, idSchema, nameSchema, timestampSchema } from "../fields";
+import {
+  createDecimalSchema,
+  createQuantitySchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+} from "../fields";
 import { confirmationsSchema } from "./plausibility";
 import { reticleSchema } from "./reticle";
-import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TWIST_RULE } from "./rules";
+import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TRAVEL_PER_TURN_RULE, TWIST_RULE } from "./rules";
 
 export const rifleSchema = z.object({
   id: idSchema,
@@ -14,6 +20,8 @@ export const rifleSchema = z.object({
   twist: createQuantitySchema(TWIST_RULE).optional(),
   twistDirection: z.enum(TWIST_DIRECTIONS).default("right"),
   clickValue: createQuantitySchema(CLICK_VALUE_RULE),
+  /** The elevation of one full turn of the turret, in the unit of `clickValue`. */
+  travelPerTurn: createDecimalSchema(TRAVEL_PER_TURN_RULE).optional(),
   reticle: reticleSchema.optional(),
   confirmations: confirmationsSchema,
   createdAt: timestampSchema,

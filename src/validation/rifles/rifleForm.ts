@@ -4,6 +4,7 @@ import { TWIST_DIRECTIONS } from "../../ballistics";
 import type { DisplayUnits } from "../../units/unitSystem";
 import {
   createFieldQuantity,
+  createOptionalDecimalField,
   createOptionalQuantityField,
   createQuantityField,
   nameField,
@@ -11,13 +12,14 @@ import {
 import { listRifleQuestions } from "./listQuestions";
 import { confirmationsSchema, createQuestionRefinement } from "./plausibility";
 import type { Rifle } from "./rifle";
-import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TWIST_RULE } from "./rules";
+import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TRAVEL_PER_TURN_RULE, TWIST_RULE } from "./rules";
 
 export const rifleFormSchema = z
   .object({
     name: nameField,
     sightHeight: createQuantityField(SIGHT_HEIGHT_RULE),
     clickValue: createQuantityField(CLICK_VALUE_RULE),
+    travelPerTurn: createOptionalDecimalField(TRAVEL_PER_TURN_RULE),
     twist: createOptionalQuantityField(TWIST_RULE),
     twistDirection: z.enum(TWIST_DIRECTIONS),
     confirmations: confirmationsSchema,
@@ -34,6 +36,7 @@ export const createRifleForm = (
   name: rifle?.name ?? "",
   sightHeight: rifle?.sightHeight ?? createFieldQuantity(SIGHT_HEIGHT_RULE, preferences.units),
   clickValue: rifle?.clickValue ?? preferences.defaultClickValue,
+  travelPerTurn: rifle?.travelPerTurn ?? "",
   // Barrel makers quote twist in inches in metric countries too.
   twist: rifle?.twist ?? { text: "", unit: "in" },
   twistDirection: rifle?.twistDirection ?? "right",

@@ -40,6 +40,13 @@ export const CLICK_VALUE_RULE: QuantityRule<AngularUnit> = {
   notation: "fraction",
 };
 
+/** In the unit of the rifle's click value. */
+export const TRAVEL_PER_TURN_RULE: NumberRule = {
+  subjectKey: "rifles.subjects.travelPerTurn",
+  minimum: 1,
+  maximum: 50,
+};
+
 export const PROJECTILE_WEIGHT_RULE: QuantityRule<"g" | "gr"> = {
   subjectKey: "rifles.subjects.weight",
   minimum: 1,

@@ -46,6 +46,10 @@ export const rifleArticles = {
         body: "It is printed on the turret. 1/4 MOA is 0.25 and 1/8 MOA is 0.125. A turret marked 1 cm at 100 m is 0.1 MIL.",
       },
       {
+        heading: "Travel per turn",
+        body: "The MIL or MOA in one full revolution of the elevation turret: 100 clicks of 0.1 MIL are 10. With it, 11.7 MIL also reads 1 turn + 1.7 wherever you dial, counted from your zero. The printed range card shortens that to 1+1.7.",
+      },
+      {
         heading: "Twist rate",
         body: "The barrel length in which the rifling turns once: enter 8 for a 1:8 barrel. Drop and wind drift do not need it. Stability, spin drift and crosswind jump do.",
       },

@@ -73,6 +73,13 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
             value={rifle.clickValue.text}
             unit={rifle.clickValue.unit}
           />
+          {rifle.travelPerTurn !== undefined && (
+            <Readout
+              label={t("rifles.rifleDetail.turn")}
+              value={rifle.travelPerTurn}
+              unit={rifle.clickValue.unit}
+            />
+          )}
           <Readout
             label={t(`rifles.rifleDetail.twists.${rifle.twistDirection}`)}
             value={rifle.twist ? `1:${rifle.twist.text}` : NO_VALUE}

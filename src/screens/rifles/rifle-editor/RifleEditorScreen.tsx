@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { TWIST_DIRECTIONS } from "../../../ballistics";
 import {
   ClickValueField,
+  FormNumberField,
   FormQuantityField,
   FormSelectField,
   FormTextField,
@@ -28,6 +29,7 @@ import {
   parseQuantityField,
   rifleFormSchema,
   SIGHT_HEIGHT_RULE,
+  TRAVEL_PER_TURN_RULE,
   TWIST_RULE,
 } from "../../../validation";
 import { InlineQuestion, QuestionFooter } from "../FormQuestions";
@@ -50,9 +52,9 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
   });
   const { control, setValue } = form;
   const { dirtyFields, touchedFields } = useFormState({ control });
-  const [sightHeight, confirmations] = useWatch({
+  const [sightHeight, clickValue, confirmations] = useWatch({
     control,
-    name: ["sightHeight", "confirmations"],
+    name: ["sightHeight", "clickValue", "confirmations"],
   });
   const questions = listRifleQuestions({
     sightHeight: parseQuantityField(sightHeight, SIGHT_HEIGHT_RULE).value,
@@ -102,6 +104,14 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
           render={({ field, fieldState }) => (
             <ClickValueField {...field} error={fieldState.error?.message} />
           )}
+        />
+        <FormNumberField
+          control={control}
+          name="travelPerTurn"
+          label={t("rifles.fields.travelPerTurn")}
+          hint={t("rifles.rifleEditor.travelPerTurnHint", { unit: clickValue.unit })}
+          unit={clickValue.unit}
+          rule={TRAVEL_PER_TURN_RULE}
         />
 
         <SectionHeader title={t("rifles.rifleEditor.barrel")} detail={t("common.optional")} />

@@ -12,7 +12,11 @@ import {
   Text,
 } from "../../../components";
 import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
-import { formatDropTableRow, listDropTableHeadings } from "../../../services/reports";
+import {
+  describeRowTurns,
+  formatDropTableRow,
+  listDropTableHeadings,
+} from "../../../services/reports";
 import { type CorrectionUnit, formatDistance } from "../../../units";
 import type { TableRange } from "../../../validation";
 import { type DropTableItem, listDropTableItems } from "./listDropTableItems";
@@ -63,6 +67,7 @@ export const DropTableList = ({
       <TableRow
         columns={columns}
         cells={formatDropTableRow(item.row, format)}
+        note={describeRowTurns(item.row, format.rifle)}
         highlight={item.isTarget ? "inverse" : "none"}
       />
     ) : (

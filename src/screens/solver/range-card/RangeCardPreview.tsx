@@ -46,11 +46,12 @@ const WindGroupTable = ({
       <TableHeader columns={columns} />
       {card.rows
         .slice(0, PREVIEW_ROW_COUNT)
-        .map(({ flightCells: [rangeCell, dropCell], windCells }, index) => (
+        .map(({ flightCells: [rangeCell, dropCell], windCells, turnsCell }, index) => (
           <TableRow
             key={index}
             columns={columns}
             cells={[rangeCell, dropCell, ...windCells[groupIndex]]}
+            note={turnsCell && `${t("rifles.turns.title")} ${turnsCell}`}
           />
         ))}
     </View>

@@ -68,6 +68,8 @@ type Props = {
   axis: CorrectionAxis;
   distance: Quantity;
   total: Correction;
+  /** `total` in turns of the turret. */
+  turnsText?: string;
   parts: readonly CorrectionPart[];
   unit: CorrectionUnit;
 };
@@ -76,6 +78,7 @@ export const CorrectionPartsCard = ({
   axis,
   distance,
   total,
+  turnsText,
   parts,
   unit,
 }: Props): ReactElement => {
@@ -100,6 +103,11 @@ export const CorrectionPartsCard = ({
           distance: formatQuantity(distance),
         })}
       />
+      {turnsText !== undefined && (
+        <Text variant="strong" tone={tone}>
+          {turnsText}
+        </Text>
+      )}
       {parts.map((part) => (
         <PartRow
           key={part.name}

@@ -22,6 +22,7 @@ import {
   useCorrectionUnit,
   useTargetRow,
 } from "../../../hooks";
+import { describeRowTurns } from "../../../services/reports";
 import { CorrectionPartsCard } from "./CorrectionPartsCard";
 import { FlightSection } from "./FlightSection";
 
@@ -50,6 +51,7 @@ const CorrectionBreakdown = ({
           axis={axis}
           distance={input.distance}
           total={totals[axis]}
+          turnsText={axis === "elevation" ? describeRowTurns(row, profile.rifle) : undefined}
           parts={parts.filter((part) => part.axis === axis)}
           unit={unit}
         />

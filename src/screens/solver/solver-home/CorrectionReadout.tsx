@@ -29,10 +29,16 @@ type Props = {
   correction: Correction;
   /** The length of the longer figure of both axes, so that they have one font size. */
   characterCount: number;
+  turnsText?: string;
 };
 
 /** One correction in the scope's unit, then in clicks, the other angular unit and length. */
-export const CorrectionReadout = ({ axis, correction, characterCount }: Props): ReactElement => {
+export const CorrectionReadout = ({
+  axis,
+  correction,
+  characterCount,
+  turnsText,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredWidth();
   const tone = axis === "elevation" ? "accent" : "wind";
@@ -51,6 +57,7 @@ export const CorrectionReadout = ({ axis, correction, characterCount }: Props): 
   const otherTexts = otherUnits.map(
     (unit) => `${formatCorrection(correction, unit).magnitudeText} ${unit}`,
   );
+  const valueTexts = [`${angle.magnitudeText} ${scopeUnit}`, turnsText, clicksText, ...otherTexts];
 
   const characterWidth = (width - ARROW_SIZE - UNIT_WIDTH) / characterCount;
   const fontSize = Math.min(MAXIMUM_FONT_SIZE, characterWidth / CHARACTER_WIDTH_RATIOS.mono);
@@ -58,7 +65,7 @@ export const CorrectionReadout = ({ axis, correction, characterCount }: Props): 
   return (
     <View
       accessible
-      aria-label={`${label}: ${[`${angle.magnitudeText} ${scopeUnit}`, clicksText, ...otherTexts].join(", ")}`}
+      aria-label={`${label}: ${valueTexts.filter(Boolean).join(", ")}`}
       onLayout={onLayout}
       className="flex-1"
     >
@@ -76,6 +83,11 @@ export const CorrectionReadout = ({ axis, correction, characterCount }: Props): 
           </Text>
         </View>
       </View>
+      {turnsText !== undefined && (
+        <Text variant="strong" tone={tone} maxFontSizeMultiplier={1}>
+          {turnsText}
+        </Text>
+      )}
       <Text variant="strong">{clicksText}</Text>
       <Text variant="caption" tone="muted" maxFontSizeMultiplier={NARROW_COLUMN_FONT_SCALE}>
         {bindSummaryParts(joinSummary(otherTexts))}

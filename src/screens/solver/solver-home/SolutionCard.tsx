@@ -16,6 +16,7 @@ import {
   formatDecimal,
   formatEnergy,
   formatScopeAngle,
+  formatTurretTurns,
 } from "../../../units";
 import { CorrectionReadout } from "./CorrectionReadout";
 import { OutOfReachCard } from "./OutOfReachCard";
@@ -32,7 +33,8 @@ export const SolutionCard = ({ setup }: Props): ReactElement => {
   const row = useTargetRow(setup);
   if (!row) return <OutOfReachCard setup={setup} />;
 
-  const { elevation, windage } = calculateCorrections(row, setup.profile.rifle);
+  const { rifle } = setup.profile;
+  const { elevation, windage } = calculateCorrections(row, rifle);
   const characterCount = Math.max(countAngleCharacters(elevation), countAngleCharacters(windage));
 
   return (
@@ -42,6 +44,7 @@ export const SolutionCard = ({ setup }: Props): ReactElement => {
           axis="elevation"
           correction={elevation}
           characterCount={characterCount}
+          turnsText={formatTurretTurns(elevation, rifle.travelPerTurn)}
         />
         <CorrectionReadout axis="windage" correction={windage} characterCount={characterCount} />
       </View>

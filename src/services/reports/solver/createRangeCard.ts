@@ -1,4 +1,4 @@
-import { listTableDistances, type SolverSetup } from "../../../analytics";
+import { calculateCorrections, listTableDistances, type SolverSetup } from "../../../analytics";
 import { type FlightLimits, integrateFlight } from "../../../ballistics";
 import { i18n } from "../../../i18n";
 import {
@@ -6,6 +6,7 @@ import {
   type CorrectionUnit,
   formatDistance,
   formatQuantity,
+  formatTurretTurns,
   joinSummary,
 } from "../../../units";
 import type { DisplayUnits, DistanceUnit } from "../../../units/unitSystem";
@@ -31,6 +32,8 @@ export type RangeCardRow = {
   flightCells: string[];
   /** One array for each of the card's `windGroups`. */
   windCells: string[][];
+  /** The drop in turns of the turret, "1+1.7", from one turn up. */
+  turnsCell?: string;
 };
 
 export type RangeCard = {
@@ -42,6 +45,8 @@ export type RangeCard = {
   /** The smallest multiple of the table's step whose rows fit the page. */
   step: number;
   flightHeadings: ColumnHeading[];
+  /** Present if a row has a `turnsCell`. */
+  turnsHeading?: ColumnHeading;
   windGroups: WindColumnGroup[];
   windUnit: DisplayUnits["wind"];
   rows: RangeCardRow[];
@@ -112,6 +117,15 @@ export const createRangeCard = (
     distancesM,
   );
   const windGroups = listWindColumnGroups(trajectoryInput, units.wind);
+  const rows = flightRows.map((row): RangeCardRow => {
+    const calmRow = scaleCrosswind(row, 0);
+    const { elevation } = calculateCorrections(calmRow, rifle);
+    return {
+      flightCells: omitWindage(formatDropTableRow(calmRow, format)),
+      windCells: windGroups.map((group) => formatWindCells(row, group, format)),
+      turnsCell: formatTurretTurns(elevation, rifle.travelPerTurn, "short"),
+    };
+  });
 
   return {
     title: rifle.name,
@@ -128,11 +142,11 @@ export const createRangeCard = (
     pageSize: selectPageSize(flightRows.length),
     step,
     flightHeadings: omitWindage(listDropTableHeadings(format)),
+    turnsHeading: rows.some(({ turnsCell }) => turnsCell)
+      ? { title: i18n.t("rifles.turns.title"), unit: rifle.clickValue.unit }
+      : undefined,
     windGroups,
     windUnit: units.wind,
-    rows: flightRows.map((row) => ({
-      flightCells: omitWindage(formatDropTableRow(scaleCrosswind(row, 0), format)),
-      windCells: windGroups.map((group) => formatWindCells(row, group, format)),
-    })),
+    rows,
   };
 };

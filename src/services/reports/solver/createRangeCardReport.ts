@@ -36,9 +36,16 @@ const createStyleSheet = (panelCount: number, rowHeightPt: number, isDense: bool
   tbody tr:nth-child(even) { background: #e8e8e8; }
 `;
 
-const renderRow = ({ flightCells, windCells }: RangeCardRow): HtmlFragment =>
+/** The turns column follows the range and the drop, on a card that has one. */
+const insertTurns = <Cell>(cells: Cell[], turnsCell: Cell | undefined): Cell[] =>
+  turnsCell === undefined ? cells : [...cells.slice(0, 2), turnsCell, ...cells.slice(2)];
+
+const renderRow = (
+  { turnsHeading }: RangeCard,
+  { flightCells, windCells, turnsCell = "" }: RangeCardRow,
+): HtmlFragment =>
   html`<tr>
-    ${flightCells.map((cell) => html`<td>${cell}</td>`)}
+    ${insertTurns(flightCells, turnsHeading && turnsCell).map((cell) => html`<td>${cell}</td>`)}
     ${windCells.flatMap((cells) =>
       cells.map(
         (cell, index) => html`<td class="${index === 0 ? "group-start" : ""}">${cell}</td>`,
@@ -46,14 +53,14 @@ const renderRow = ({ flightCells, windCells }: RangeCardRow): HtmlFragment =>
     )}
   </tr>`;
 
-const renderTableHead = ({ flightHeadings, windGroups }: RangeCard): HtmlFragment =>
+const renderTableHead = ({ flightHeadings, turnsHeading, windGroups }: RangeCard): HtmlFragment =>
   html`<thead>
     <tr>
-      ${flightHeadings.map(({ title }) => html`<th>${title}</th>`)}
+      ${insertTurns(flightHeadings, turnsHeading).map(({ title }) => html`<th>${title}</th>`)}
       ${windGroups.map(({ title, columns }) => html`<th colspan="${String(columns.length)}">${title}</th>`)}
     </tr>
     <tr>
-      ${flightHeadings.map(({ unit }) => html`<th>${unit}</th>`)}
+      ${insertTurns(flightHeadings, turnsHeading).map(({ unit }) => html`<th>${unit}</th>`)}
       ${windGroups.flatMap(({ columns }) => columns.map(({ speed }) => html`<th>${String(speed)}</th>`))}
     </tr>
   </thead>`;
@@ -66,7 +73,7 @@ const renderPanel = (card: RangeCard, rows: RangeCardRow[], createdAt: Date): Ht
     <table>
       ${renderTableHead(card)}
       <tbody>
-        ${rows.map(renderRow)}
+        ${rows.map((row) => renderRow(card, row))}
       </tbody>
     </table>
     ${card.notes.map((note) => html`<p>${note}</p>`)}

@@ -7,6 +7,7 @@ import {
   formatDirectedCorrection,
   formatEnergy,
   formatTrimmedDecimal,
+  formatTurretTurns,
 } from "../../../units";
 import type { DisplayUnits, DistanceUnit } from "../../../units/unitSystem";
 import type { Rifle } from "../../../validation";
@@ -49,4 +50,10 @@ export const formatDropTableRow = (
     formatDecimal(convertValue(row.velocityMps, "m/s", units.velocity), 0),
     formatEnergy(row.energyJ, units.energy),
   ];
+};
+
+/** "1 turn + 1.7 MIL", for a row whose cells may be in another unit. `undefined` below one turn. */
+export const describeRowTurns = (row: TrajectoryRow, rifle: Rifle): string | undefined => {
+  const turns = formatTurretTurns(calculateCorrections(row, rifle).elevation, rifle.travelPerTurn);
+  return turns && `${turns} ${rifle.clickValue.unit}`;
 };
