@@ -3,9 +3,11 @@ import type { DataSet } from "./dataSet";
 import { addSampleLog } from "./sampleLog";
 import { addSampleLoadTests } from "./sampleLoadTests";
 import { addSampleRifles } from "./sampleRifles";
+import { addSampleStages } from "./sampleStages";
 
 export const addSampleData = (database: Database, dataSet: DataSet): void => {
   addSampleRifles(database, dataSet);
   addSampleLoadTests(database, dataSet);
   addSampleLog(database, dataSet);
+  addSampleStages(database, dataSet);
 };

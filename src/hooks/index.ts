@@ -26,6 +26,7 @@ export * from "./useSkippedRecordCount";
 export * from "./useSolverDraft";
 export * from "./useSolverSetup";
 export * from "./useSolverToolsPreferences";
+export * from "./useStages";
 export * from "./useTableRangeFields";
 export * from "./useTableSettings";
 export * from "./useTargetRow";

@@ -4,4 +4,5 @@ export type * from "./routes/loadDevelopment";
 export type * from "./routes/log";
 export type * from "./routes/more";
 export type * from "./routes/solver";
+export type * from "./routes/stages";
 export type * from "./routes/tools";

@@ -10,10 +10,12 @@ import type { LoadDevelopmentRoutes } from "./routes/loadDevelopment";
 import type { LogRoutes } from "./routes/log";
 import type { MoreRoutes } from "./routes/more";
 import type { SolverRoutes } from "./routes/solver";
+import type { StageRoutes } from "./routes/stages";
 import type { ToolsRoutes } from "./routes/tools";
 
 /** The stack of every tab has every route, so that following a link never changes the tab. */
 export type StackRoutes = SolverRoutes &
+  StageRoutes &
   LoadDevelopmentRoutes &
   LogRoutes &
   ToolsRoutes &

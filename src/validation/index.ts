@@ -4,4 +4,5 @@ export * from "./log";
 export * from "./preferences";
 export * from "./rifles";
 export * from "./solver";
+export * from "./stages";
 export * from "./tools";

@@ -4,10 +4,12 @@ import { LOG_SCREENS } from "./logScreens";
 import { MORE_SCREENS } from "./moreScreens";
 import type { ScreenTable } from "./screenTable";
 import { SOLVER_SCREENS } from "./solverScreens";
+import { STAGE_SCREENS } from "./stageScreens";
 import { TOOLS_SCREENS } from "./toolsScreens";
 
 export const ALL_SCREENS: ScreenTable<StackRoutes> = {
   ...SOLVER_SCREENS,
+  ...STAGE_SCREENS,
   ...LOAD_DEVELOPMENT_SCREENS,
   ...LOG_SCREENS,
   ...TOOLS_SCREENS,

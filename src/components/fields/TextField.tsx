@@ -13,6 +13,10 @@ export type TextFieldProps = FieldFrameProps &
     | "autoCapitalize"
     | "autoCorrect"
     | "selectTextOnFocus"
+    | "autoFocus"
+    | "returnKeyType"
+    | "submitBehavior"
+    | "onSubmitEditing"
   > & {
     value: string;
     onChange: (text: string) => void;

@@ -1,5 +1,6 @@
 import Focus from "lucide-react-native/icons/focus";
 import IdCard from "lucide-react-native/icons/id-card";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
 import ListTree from "lucide-react-native/icons/list-tree";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Orbit from "lucide-react-native/icons/orbit";
@@ -9,6 +10,7 @@ export const SOLVER_TOOL_GROUPS = ["shooting", "analysis", "calibration"] as con
 
 /** Listed under "All" and on the Tools tab, with `solver.<name>.title` and `.summary`. */
 export const SOLVER_TOOLS = [
+  { group: "shooting", name: "stages", routeName: "StageList", icon: ListOrdered },
   { group: "shooting", name: "reticle", routeName: "Reticle", icon: LocateFixed },
   { group: "shooting", name: "rangeCard", routeName: "RangeCard", icon: IdCard },
   { group: "analysis", name: "shotDetails", routeName: "ShotDetails", icon: ListTree },

@@ -14,6 +14,7 @@ export const backup = {
     loadTests: "Load tests",
     chargeResults: "Charges",
     venues: "Venues",
+    stages: "Stages",
     shootingSessions: "Sessions",
     fieldEntries: "Field log",
     photos: "Photos",

@@ -12,6 +12,7 @@ import { reloadingArticles } from "./help/reloading";
 import { rifleArticles } from "./help/rifles";
 import { solverArticles } from "./help/solver";
 import { solverToolsArticles } from "./help/solverTools";
+import { stageArticles } from "./help/stages";
 import { toolsArticles } from "./help/tools";
 import { loadDevelopment } from "./loadDevelopment";
 import { log } from "./log";
@@ -28,7 +29,7 @@ import { tools } from "./tools";
 export const articlesByTopic = {
   basics: basicsArticles,
   rifles: rifleArticles,
-  solver: { ...solverArticles, ...solverToolsArticles },
+  solver: { ...solverArticles, ...solverToolsArticles, ...stageArticles },
   loadDevelopment: {
     ...reloadingArticles,
     ...loadDevelopmentArticles,

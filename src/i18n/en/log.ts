@@ -213,7 +213,7 @@ export const log = {
     delete: "Delete venue",
     deleteQuestion: "Delete this venue?",
     deleteMessage:
-      "{{venue}} is deleted. Its sessions and field entries stay in the log, without a venue.",
+      "{{venue}} is deleted. Its sessions and field entries stay in the log, without a venue. Its stages are kept too.",
   },
   venueEditor: {
     namePlaceholder: "Range or ground",

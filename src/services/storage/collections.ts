@@ -13,6 +13,8 @@ import {
   rifleSchema,
   type ShootingSession,
   shootingSessionSchema,
+  type Stage,
+  stageSchema,
   type Venue,
   venueSchema,
   type Zero,
@@ -27,6 +29,7 @@ export type RecordTypes = {
   loadTests: LoadTest;
   chargeResults: ChargeResult;
   venues: Venue;
+  stages: Stage;
   shootingSessions: ShootingSession;
   fieldEntries: FieldEntry;
 };
@@ -74,6 +77,11 @@ export const COLLECTIONS: CollectionDefinitions = {
     references: [{ field: "testId", target: "loadTests", onDelete: "cascade" }],
   },
   venues: { schema: venueSchema, hasPhotos: false, references: [] },
+  stages: {
+    schema: stageSchema,
+    hasPhotos: false,
+    references: [{ field: "venueId", target: "venues", onDelete: "clear" }],
+  },
   shootingSessions: {
     schema: shootingSessionSchema,
     hasPhotos: true,

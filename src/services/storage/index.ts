@@ -16,6 +16,7 @@ export * from "./operations/loadOperations";
 export * from "./operations/loadTestOperations";
 export * from "./operations/logOperations";
 export * from "./operations/rifleOperations";
+export * from "./operations/stageOperations";
 export * from "./operations/truingOperations";
 export * from "./recordCounts";
 export * from "./recordFiles";

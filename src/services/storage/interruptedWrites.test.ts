@@ -21,6 +21,7 @@ import { duplicateLoad, saveLoad } from "./operations/loadOperations";
 import { correctTestDetails, saveAllCharges, saveCharge } from "./operations/loadTestOperations";
 import { saveFieldEntry, saveShootingSession } from "./operations/logOperations";
 import { duplicateRifle } from "./operations/rifleOperations";
+import { saveStage } from "./operations/stageOperations";
 import { saveTruedLoad } from "./operations/truingOperations";
 import { updateSnapshot } from "./snapshot/updateSnapshot";
 
@@ -65,6 +66,10 @@ const OPERATIONS = {
       ...createFieldEntry(),
       venue: { isNew: true, name: "New venue" },
     }),
+  "move a stage to a new venue": (database, pickRecord) => {
+    const { id, name, targets } = pickRecord("stages");
+    saveStage(database, id, { name, targets, venue: { isNew: true, name: "New venue" } });
+  },
   "delete all data": deleteAllData,
   ...Object.fromEntries(
     COLLECTION_NAMES.map((name) => [

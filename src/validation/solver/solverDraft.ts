@@ -28,6 +28,8 @@ export const solverDraftSchema = z.object({
   distance: createDraftQuantitySchema(DISTANCE_RULE),
   windSpeed: createDraftQuantitySchema(WIND_SPEED_RULE),
   windDirection: createDraftQuantitySchema(DIRECTION_RULE),
+  /** How far the low and the high wind of a stage card are from `windSpeed`. */
+  windMarginMps: z.number().nonnegative().optional(),
   temperature: createDraftQuantitySchema(TEMPERATURE_RULE),
   /** While blank, the pressure is estimated from the altitude. */
   pressure: createDraftQuantitySchema(PRESSURE_RULE),

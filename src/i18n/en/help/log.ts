@@ -150,8 +150,12 @@ export const logArticles = {
         body: "The Session button starts a new session at this venue.",
       },
       {
+        heading: "Its stages",
+        body: "Tap a stage for its card. Add stage starts a new one here, such as the landmarks round a high seat.",
+      },
+      {
         heading: "Deleting a venue",
-        body: "Press Delete venue, under the history. Its sessions stay in the log, without a venue.",
+        body: "Press Delete venue, under the history. Its sessions and stages are kept, without a venue.",
       },
     ],
   },

@@ -31,7 +31,7 @@ export const solverArticles = {
       },
       {
         heading: "More tools",
-        body: "Press All for shot details, corrections, truing, the reticle, your hunting range and a range card. When spin drift, crosswind jump or Coriolis is included, a line under the correction says so.",
+        body: "Press Stages for several targets on one card. Press All for shot details, corrections, truing, the reticle, your hunting range and a range card. When spin drift, crosswind jump or Coriolis is included, a line under the correction says so.",
       },
       {
         heading: "Confirm on paper",

@@ -4,6 +4,7 @@ import { offsets } from "./offsets";
 import { rangeCard } from "./rangeCard";
 import { reticle } from "./reticle";
 import { shotDetails } from "./shotDetails";
+import { stages } from "./stages";
 import { truing } from "./truing";
 
 export const solver = {
@@ -154,5 +155,6 @@ export const solver = {
   reticle,
   huntingRange,
   rangeCard,
+  stages,
   offsets,
 } as const;

@@ -15,6 +15,7 @@ import {
 import { useAppNavigation, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { VenueCard } from "./VenueCard";
+import { VenueStages } from "./VenueStages";
 
 export const VenueDetailScreen = ({ route }: ScreenProps<"VenueDetail">): ReactElement => {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ export const VenueDetailScreen = ({ route }: ScreenProps<"VenueDetail">): ReactE
     >
       <VenueCard venue={venue} />
       <NotesSection notes={venue.notes} />
+      <VenueStages venueId={venueId} />
       <SessionHistory filter={{ venueId }} emptyMessage={t("log.history.noVenueSessions")} />
       <DeleteRecordButton
         collection="venues"

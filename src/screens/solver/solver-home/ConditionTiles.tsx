@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Sheet, SolutionSummary } from "../../../components";
+import { StaleConditionPrompt } from "../../../components/solver/StaleConditionPrompt";
 import type { Profile } from "../../../validation";
 import { AirFields } from "./AirFields";
 import { AirTile } from "./AirTile";
 import { AngleFields } from "./AngleFields";
 import { AngleTile } from "./AngleTile";
-import { StaleConditionPrompt } from "./StaleConditionPrompt";
 import { WindFields } from "./WindFields";
 import { WindTile } from "./WindTile";
 

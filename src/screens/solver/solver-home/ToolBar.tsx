@@ -1,5 +1,6 @@
 import ChartLine from "lucide-react-native/icons/chart-line";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Table from "lucide-react-native/icons/table";
 import Target from "lucide-react-native/icons/target";
 import { type ReactElement, useState } from "react";
@@ -14,6 +15,7 @@ const SHORTCUTS = [
   { labelKey: "solver.table.button", routeName: "DropTable", icon: Table },
   { labelKey: "solver.chart.button", routeName: "TrajectoryChart", icon: ChartLine },
   { labelKey: "tools.target.title", routeName: "TargetSimulation", icon: Target },
+  { labelKey: "solver.stages.title", routeName: "StageList", icon: ListOrdered },
 ] as const;
 
 /** Shortcuts to the most used screens, then "All", which opens a sheet with the solver's tools. */

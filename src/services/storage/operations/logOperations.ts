@@ -6,7 +6,7 @@ import { saveRecord } from "../saveRecords";
 export type LocatedCollectionName = "fieldEntries" | "venues";
 
 /** Adds a new venue with `type`, unless one of the same name exists. */
-const resolveVenueId = (
+export const resolveVenueId = (
   database: Database,
   { isNew, id, name }: SessionValues["venue"],
   type: Venue["type"],

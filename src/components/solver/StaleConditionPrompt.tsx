@@ -2,9 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Notice, useStaleConditionLabel } from "../../../components";
-import { useSolverDraft } from "../../../hooks";
-import { CONDITION_FIELDS, type ConditionName } from "../../../validation";
+import { useSolverDraft } from "../../hooks";
+import { CONDITION_FIELDS, type ConditionName } from "../../validation";
+import { Button } from "../button/Button";
+import { Notice } from "../notice/Notice";
+import { useStaleConditionLabel } from "./useStaleConditionLabel";
 
 type Props = { condition: ConditionName };
 

@@ -1,0 +1,3 @@
+export * from "./calculateHoldover";
+export * from "./solveStage";
+export * from "./windBracket";

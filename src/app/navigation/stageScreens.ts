@@ -1,0 +1,11 @@
+import { StageCardScreen } from "../../screens/stages/stage-card/StageCardScreen";
+import { StageEditorScreen } from "../../screens/stages/stage-editor/StageEditorScreen";
+import { StageListScreen } from "../../screens/stages/stage-list/StageListScreen";
+import type { StageRoutes } from "../../types";
+import type { ScreenTable } from "./screenTable";
+
+export const STAGE_SCREENS: ScreenTable<StageRoutes> = {
+  StageList: { getComponent: () => StageListScreen },
+  StageCard: { getComponent: () => StageCardScreen },
+  StageEditor: { getComponent: () => StageEditorScreen, hidesTabBar: true },
+};

@@ -1,0 +1,3 @@
+export * from "./createArmCardReport";
+export * from "./createStageCard";
+export * from "./describeTarget";

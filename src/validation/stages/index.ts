@@ -1,0 +1,4 @@
+export * from "./rebaseBearings";
+export * from "./rules";
+export * from "./stage";
+export * from "./stageForm";
