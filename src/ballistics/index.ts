@@ -1,4 +1,5 @@
 export { calculateDensityAltitudeM, calculateStationPressureHpa } from "./atmosphere";
+export * from "./calculateHitProbability";
 export * from "./calculateMuzzleVelocityMps";
 export * from "./dialledPath";
 export * from "./findBallisticCoefficient";
@@ -6,7 +7,9 @@ export * from "./findBoreAngleRad";
 export * from "./findDistanceBelowM";
 export * from "./findFlightLimits";
 export * from "./findTruingScale";
+export * from "./impactErrors";
 export * from "./integrateFlight";
+export * from "./integrateOverTarget";
 export { calculateLateralOffsetMil } from "./lateralOffset";
 export * from "./listDistances";
 export * from "./listSeasonalAtmospheres";
