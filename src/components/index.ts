@@ -70,6 +70,7 @@ export * from "./solver/DistanceDial";
 export * from "./solver/FieldPair";
 export * from "./solver/formatTruingValue";
 export * from "./solver/InvalidRangeCard";
+export * from "./solver/MissingSightHeightView";
 export * from "./solver/MissingSpinCard";
 export * from "./solver/NoProfileView";
 export * from "./solver/OutOfReachView";

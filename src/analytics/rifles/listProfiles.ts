@@ -1,6 +1,6 @@
 import { group } from "d3-array";
 
-import type { Load, Profile, Rifle, Zero } from "../../validation";
+import { isRifleComplete, type Load, type Profile, type Rifle, type Zero } from "../../validation";
 import { listRifleLoads } from "./listRifleLoads";
 import { findLastZero } from "./listZeros";
 import { sortByName } from "./sortByName";
@@ -11,11 +11,11 @@ export type ProfileRecords = {
   zeros: ReadonlyMap<string, Zero>;
 };
 
-/** Every load that has a zero, ordered by rifle name and then by load name. */
+/** Every load that has a zero and a complete rifle, ordered by rifle name and then by load name. */
 export const listProfiles = ({ rifles, loads, zeros }: ProfileRecords): Profile[] => {
   const zerosByLoadId = group(zeros.values(), (zero) => zero.loadId);
 
-  return sortByName(rifles.values()).flatMap((rifle) =>
+  return sortByName([...rifles.values()].filter(isRifleComplete)).flatMap((rifle) =>
     listRifleLoads(loads.values(), rifle.id).flatMap((load) => {
       const zero = findLastZero(zerosByLoadId.get(load.id) ?? [], load.id);
       return zero ? [{ rifle, load, zero }] : [];

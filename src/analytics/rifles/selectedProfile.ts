@@ -1,6 +1,6 @@
 import { greatest } from "d3-array";
 
-import type { Profile, Zero } from "../../validation";
+import { isRifleComplete, type Profile, type Zero } from "../../validation";
 import { listProfiles, type ProfileRecords } from "./listProfiles";
 import { findLastZero } from "./listZeros";
 
@@ -22,7 +22,7 @@ export const findSelectedProfile = (
 
   const rifle = rifles.get(load.rifleId);
   const zero = findLastZero(zeros.values(), load.id);
-  return rifle && zero && { rifle, load, zero };
+  return rifle && isRifleComplete(rifle) && zero ? { rifle, load, zero } : undefined;
 };
 
 /** The profile with the newest zero, among those of `preferredRifleId` if it has any. */

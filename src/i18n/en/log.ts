@@ -1,3 +1,5 @@
+import { sessionImport } from "./sessionImport";
+
 export const log = {
   title: "Log",
   sections: { sessions: "Sessions", fieldLog: "Field log", venues: "Venues" },
@@ -74,6 +76,7 @@ export const log = {
       action: "Clear filters",
     },
   },
+  sessionImport,
   sessionDetail: {
     title: "Session",
     delete: "Delete session",

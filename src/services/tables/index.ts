@@ -1,5 +1,5 @@
 export { hasSignature } from "./hasSignature";
-export { DEVICE_EXPORT_LIMITS, MAXIMUM_TABLE_FILE_BYTES } from "./limits";
+export { DEVICE_EXPORT_LIMITS, MAXIMUM_CSV_ROW_COUNT, MAXIMUM_TABLE_FILE_BYTES } from "./limits";
 export { assertTableFileSize, readTableFile } from "./readTableFile";
 export { TableFileError } from "./TableFileError";
 export type { Row, Sheet, TableFormat } from "./types";

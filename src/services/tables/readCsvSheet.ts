@@ -56,18 +56,19 @@ const listRowLines = (lines: string[], startIndex: number, delimiter: string): s
   return data.length === 1 && errors.length === 0 ? rowLines : [firstLine];
 };
 
+/** Counts the rows before it parses their cells, so that too many are refused at once. */
 const parseGrid = (lines: string[], delimiter: string): string[][] => {
-  const grid: string[][] = [];
+  const rowTexts: string[] = [];
   let lineIndex = 0;
   while (lineIndex < lines.length) {
-    if (grid.length === MAXIMUM_CSV_ROW_COUNT) {
+    if (rowTexts.length === MAXIMUM_CSV_ROW_COUNT) {
       throw new TableFileError("tooManyRows", MAXIMUM_CSV_ROW_COUNT);
     }
     const rowLines = listRowLines(lines, lineIndex, delimiter);
-    grid.push(parseLine(rowLines.join("\n"), delimiter));
+    rowTexts.push(rowLines.join("\n"));
     lineIndex += rowLines.length;
   }
-  return grid;
+  return rowTexts.map((text) => parseLine(text, delimiter));
 };
 
 export const readCsvSheet = (bytes: Uint8Array, format: TableFormat): Sheet => {

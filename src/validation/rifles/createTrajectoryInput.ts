@@ -6,15 +6,15 @@ import type { AirConditions, SolverInput } from "../solver";
 import { createBulletSpin } from "./bulletSpin";
 import { type BcBand, listActiveBcBands, type Load } from "./load";
 import { listActiveOffsets, type NamedOffset } from "./namedOffset";
-import type { Rifle } from "./rifle";
+import type { CompleteRifle } from "./rifle";
 import type { Zero, ZeroSetting } from "./zero";
 
 /** A load with its rifle and its last zero. */
-export type Profile = { rifle: Rifle; load: Load; zero: Zero };
+export type Profile = { rifle: CompleteRifle; load: Load; zero: Zero };
 
 /** The part of a profile that decides the trajectory, which an unsaved form also has. */
 type ProfileValues = {
-  rifle: Rifle;
+  rifle: CompleteRifle;
   load: Omit<Load, "id" | "rifleId">;
   zero: ZeroSetting;
 };

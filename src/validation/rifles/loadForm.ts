@@ -18,7 +18,7 @@ import { advertisedVelocitySchema } from "./advertisedVelocity";
 import { createZeroTrajectoryInput, getBandThresholdMps } from "./createTrajectoryInput";
 import { listLoadQuestions } from "./listQuestions";
 import { confirmationsSchema, createQuestionRefinement, type FieldQuestion } from "./plausibility";
-import type { Rifle } from "./rifle";
+import type { CompleteRifle } from "./rifle";
 import {
   BAND_THRESHOLD_RULE,
   BC_RULE,
@@ -112,7 +112,7 @@ const clearPelletPowderFields = (form: LoadForm): LoadForm =>
         powderTemperature: { ...form.powderTemperature, text: "" },
       };
 
-export const createLoadFormSchema = (rifle: Rifle): z.ZodType<LoadValues, LoadForm> => {
+export const createLoadFormSchema = (rifle: CompleteRifle): z.ZodType<LoadValues, LoadForm> => {
   const checkZeroIsReachable = ({ zero, ...load }: LoadValues, context: z.RefinementCtx): void => {
     if (findBoreAngleRad(createZeroTrajectoryInput({ rifle, load, zero })) !== undefined) return;
     context.addIssue({

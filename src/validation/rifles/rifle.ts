@@ -28,3 +28,9 @@ export const rifleSchema = z.object({
 });
 
 export type Rifle = z.infer<typeof rifleSchema>;
+
+/** A rifle with every field that the solver requires. */
+export type CompleteRifle = Rifle & Required<Pick<Rifle, "sightHeight">>;
+
+export const isRifleComplete = (rifle: Rifle): rifle is CompleteRifle =>
+  rifle.sightHeight !== undefined;

@@ -4,7 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { findLastZero, type TestedCharge } from "../../../analytics";
-import { DeletedRecordScreen, FormTextField, PrimaryAction, Screen } from "../../../components";
+import {
+  DeletedRecordScreen,
+  FormTextField,
+  MissingSightHeightView,
+  PrimaryAction,
+  Screen,
+} from "../../../components";
 import {
   useAppNavigation,
   useDisplayUnits,
@@ -17,11 +23,12 @@ import {
 import { saveLoad } from "../../../services/storage";
 import type { ScreenProps, SolverRoutes } from "../../../types";
 import {
+  type CompleteRifle,
   createLoadForm,
   createLoadFormSchema,
+  isRifleComplete,
   listLoadFormQuestions,
   type Load,
-  type Rifle,
 } from "../../../validation";
 import { InlineQuestion, QuestionFooter } from "../FormQuestions";
 import { createChargeLoadForm } from "./createChargeLoadForm";
@@ -36,7 +43,7 @@ import { ZeroAirSection } from "./ZeroAirSection";
 import { ZeroSection } from "./ZeroSection";
 
 type Props = {
-  rifle: Rifle;
+  rifle: CompleteRifle;
   load?: Load;
   testedCharge?: TestedCharge;
   params: SolverRoutes["LoadEditor"];
@@ -106,5 +113,12 @@ export const LoadEditorScreen = ({ route }: ScreenProps<"LoadEditor">): ReactEle
 
   if (!rifle)
     return <DeletedRecordScreen title={t("rifles.editLoad")} helpArticleId="loadEditor" />;
+  if (!isRifleComplete(rifle)) {
+    return (
+      <Screen title={t(load ? "rifles.editLoad" : "rifles.addLoad")} helpArticleId="loadEditor">
+        <MissingSightHeightView rifle={rifle} />
+      </Screen>
+    );
+  }
   return <LoadEditor rifle={rifle} load={load} testedCharge={testedCharge} params={route.params} />;
 };

@@ -4,9 +4,9 @@ import { View } from "react-native";
 
 import { Card, Text } from "../../../components";
 import { formatQuantity } from "../../../units";
-import type { Rifle } from "../../../validation";
+import type { CompleteRifle } from "../../../validation";
 
-type SightHeight = Rifle["sightHeight"];
+type SightHeight = CompleteRifle["sightHeight"];
 
 const PRESETS = [
   { id: "low", mm: "38", in: "1.5" },
