@@ -10,6 +10,7 @@ export * from "./useFlightLimits";
 export * from "./useIsCompactLayout";
 export * from "./useIsExportOverdue";
 export * from "./useKeepScreenAwake";
+export * from "./useLoadMeasurement";
 export * from "./useLocationRequest";
 export * from "./useLogRecords";
 export * from "./useMeasuredWidth";

@@ -1,10 +1,12 @@
-import { type LoadMeasurement, measureLoad } from "../analytics";
+import { type LoadMeasurement, type LoadShotRecords, measureLoad } from "../analytics";
 import type { Load } from "../validation";
 import { useRecords } from "./useDatabase";
 
+export const useLoadShotRecords = (): LoadShotRecords => ({
+  sessions: useRecords("shootingSessions"),
+  tests: useRecords("loadTests"),
+  storedCharges: useRecords("chargeResults"),
+});
+
 export const useLoadMeasurement = (load: Load): LoadMeasurement =>
-  measureLoad(load, {
-    sessions: useRecords("shootingSessions"),
-    tests: useRecords("loadTests"),
-    storedCharges: useRecords("chargeResults"),
-  });
+  measureLoad(load, useLoadShotRecords());

@@ -1,3 +1,6 @@
+import { recipe } from "./recipe";
+import { rifleFile } from "./rifleFile";
+
 export const rifles = {
   subjects: {
     bc: "a BC",
@@ -203,4 +206,7 @@ export const rifles = {
     deleteQuestion: "Delete this load?",
     deleteMessage: "{{deletion}} Its sessions stay in the log.",
   },
+  yourNotes: "Your notes",
+  recipe,
+  file: rifleFile,
 } as const;

@@ -14,3 +14,14 @@ export const createCopyName = (name: string): string => {
     name: truncateName(name, MAXIMUM_NAME_LENGTH - suffixLength),
   });
 };
+
+/** `name`, with the lowest number in brackets that distinguishes it from the names of `records`. */
+export const createUniqueName = (name: string, records: readonly { name: string }[]): string => {
+  const usedNames = new Set(records.map((record) => record.name.toLowerCase()));
+  let candidate = name;
+  for (let number = 2; usedNames.has(candidate.toLowerCase()); number += 1) {
+    const suffix = ` (${number})`;
+    candidate = truncateName(name, MAXIMUM_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return candidate;
+};

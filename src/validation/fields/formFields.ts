@@ -38,6 +38,13 @@ export const createOptionalDecimalField = (
 export const createIntegerField = (rule: NumberRule): z.ZodType<number, string> =>
   createFieldSchema((text: string) => parseIntegerField(text, rule));
 
+export const createOptionalIntegerField = (
+  rule: NumberRule,
+): z.ZodType<number | undefined, string> =>
+  createFieldSchema<string, number | undefined>((text) =>
+    isBlank(text) ? { value: undefined } : parseIntegerField(text, rule),
+  );
+
 export const createQuantityField = <U extends Unit>(
   rule: QuantityRule<U>,
 ): z.ZodType<Quantity<U>, Quantity<U>> =>
@@ -56,6 +63,11 @@ export const nameField = z
   .min(1, i18n.t("common.validation.nameRequired"))
   .max(MAXIMUM_NAME_LENGTH, i18n.t("common.validation.tooLong", { maximum: MAXIMUM_NAME_LENGTH }));
 
+export const optionalNameField = z
+  .string()
+  .transform((text) => text.trim() || undefined)
+  .pipe(nameField.optional());
+
 export const notesField = z
   .string()
   .trim()
@@ -63,3 +75,5 @@ export const notesField = z
     MAXIMUM_NOTES_LENGTH,
     i18n.t("common.validation.tooLong", { maximum: MAXIMUM_NOTES_LENGTH }),
   );
+
+export const optionalNotesField = notesField.transform((text) => text || undefined);

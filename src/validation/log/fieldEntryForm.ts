@@ -4,8 +4,8 @@ import type { DisplayUnits } from "../../units/unitSystem";
 import {
   createFieldQuantity,
   createOptionalQuantityField,
-  nameField,
   notesField,
+  optionalNameField,
   timestampSchema,
 } from "../fields";
 import { DISTANCE_RULE } from "../solver";
@@ -15,11 +15,6 @@ import { optionalIdField } from "./optionalIdField";
 import { CARCASS_WEIGHT_RULE } from "./rules";
 import { getDeviceUtcOffsetMinutes, utcOffsetMinutesSchema } from "./utcOffset";
 import { venueField } from "./venueField";
-
-const optionalNameField = z
-  .string()
-  .transform((text) => text.trim() || undefined)
-  .pipe(nameField.optional());
 
 export const fieldEntryFormSchema = z.object({
   outcome: z.enum(FIELD_OUTCOMES),

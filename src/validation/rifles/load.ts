@@ -67,6 +67,8 @@ export const loadSchema = z
     tableSettings: tableSettingsSchema.optional(),
     offsets: namedOffsetsSchema.optional(),
     recipe: recipeSchema.optional(),
+    /** Present from the import of a shared file until the user has checked the load. */
+    importSource: z.object({ rifleName: nameSchema, hasRecipe: z.boolean() }).optional(),
     notes: notesSchema.optional(),
     confirmations: confirmationsSchema,
   })

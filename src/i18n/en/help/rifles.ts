@@ -4,10 +4,15 @@ export const rifleArticles = {
   rifleList: {
     title: "Your rifles",
     summary: "A rifle holds the scope details. Each of its loads has its own zero.",
+    linkedIds: ["rifleFile"],
     sections: [
       {
         heading: "Switching",
         body: "The rifle marked In use is the one in the solver. To switch quickly, tap the card at the top of the solver and choose a load.",
+      },
+      {
+        heading: "Searching",
+        body: "Search loads finds a load by any of its text: its name, rifle, powder, charge, primer, case, lots or notes. Type several words to narrow the list.",
       },
       {
         heading: "Two scopes on one rifle",
@@ -62,6 +67,7 @@ export const rifleArticles = {
   loadEditor: {
     title: "Setting up a load",
     summary: "Weight, velocity, BC and the zero decide the trajectory.",
+    linkedIds: ["recipe"],
     sections: [
       {
         heading: "Find your bullet",
@@ -135,8 +141,21 @@ export const rifleArticles = {
   },
   loadDetail: {
     title: "A load and its zeros",
-    summary: "The solver always uses the last zero.",
+    summary: "What the load is, how it has shot, and the last zero, which the solver always uses.",
+    linkedIds: ["recipe", "boxLabel", "rifleFile"],
     sections: [
+      {
+        heading: "Velocity and SD",
+        body: "The velocity is the average of your newest string, or of the charge that the load was made from. Until you have either, it is the figure you entered. The SD combines all of those shots, each against its own day's average, so a cold day and a warm one don't inflate it.",
+      },
+      {
+        heading: "Mean radius",
+        body: "The average distance of a shot from the centre, estimated from every group logged with this load and from the charge it was made from. A group measured on a photo tells more than a typed size. A test's other charges never count.",
+      },
+      {
+        heading: "History",
+        body: "Each string shows its average, each session its best group, and each test the charge that you took or that it suggests. Tap one to open it.",
+      },
       {
         heading: "Earlier zeros",
         body: "When you save a change to the zero, a BC or the bullet length, the old values move to Earlier zeros with their date. Saving without such a change adds nothing.",
@@ -148,6 +167,66 @@ export const rifleArticles = {
       {
         heading: "Delete",
         body: "If the Solver was using this load, it moves to another, of the same rifle if there is one, and tells you which.",
+      },
+    ],
+  },
+  recipe: {
+    title: "Keeping a recipe",
+    summary: "Write down what is in the round, so that you can build it again.",
+    linkedIds: ["reloadingSafety", "boxLabel"],
+    sections: [
+      {
+        heading: "What to enter",
+        body: "Edit the load and open Recipe. Every field is optional, and powders, primers and cases that you have named before are offered again. For factory ammunition or pellets, enter just the lot. Boreline supplies no load data.",
+      },
+      {
+        heading: "Lengths",
+        body: "Overall length, or COAL, runs from the case head to the bullet's tip. Base to ogive is measured with a comparator, and holds only for that comparator. Jump is how far the bullet travels before it meets the lands.",
+      },
+      {
+        heading: "From a test",
+        body: "Use this charge copies the tested load's recipe with the test's powder and charge, and lists the test in the new load's history.",
+      },
+      {
+        heading: "Changing a recipe",
+        body: "Strings and groups stay with their load. For another charge or component, duplicate the load and change the copy, so that their results stay apart.",
+      },
+      {
+        heading: "When a charge is flagged",
+        body: "Boreline asks before it saves a charge that reaches pressure signs, or passes the maximum, in one of this rifle's tests with that powder and a bullet no heavier. The warning stays on the load and its label. No warning doesn't mean that a charge is safe.",
+      },
+    ],
+  },
+  boxLabel: {
+    title: "Printing box labels",
+    summary: "One sheet of ten labels with the load, its rifle and its recipe.",
+    sections: [
+      {
+        heading: "Printing",
+        body: "Print labels makes a PDF and opens the share sheet, where you can print or save it. Print at 100%, not fitted to the page. Cut along the frames, or use the label sheet named on the screen after a trial on plain paper.",
+      },
+      {
+        heading: "Date and rounds",
+        body: "Each label has a line for the number of rounds. Turn off Loaded today to write the date too, and keep the spare labels for the next batch.",
+      },
+    ],
+  },
+  rifleFile: {
+    title: "Sharing a rifle or load",
+    summary: "One small file that another Boreline can add to its rifles.",
+    linkedIds: ["zeroingGuide", "reloadingSafety"],
+    sections: [
+      {
+        heading: "Sending one",
+        body: "Tap Share rifle or Share load at the end of its page. The file holds the rifle, its loads or that one load, and each last zero. A recipe goes only if you turn it on. Notes, zero offsets, tests and the log never do.",
+      },
+      {
+        heading: "Adding one",
+        body: "In All rifles, tap Import a rifle or load and choose the file. Check the preview, then add it as a new rifle, or add its loads to one of yours. Nothing is replaced: a name that you already use gets a number.",
+      },
+      {
+        heading: "It came from another rifle",
+        body: "Your barrel gives its own velocity and point of impact, and a charge that suits one chamber can be dangerous in another. The load says so until you tap Checked in my rifle on its page.",
       },
     ],
   },
