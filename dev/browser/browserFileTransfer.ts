@@ -1,6 +1,7 @@
 import { fromByteArray } from "base64-js";
 
 import type { DocumentPicker, FileSaver, FileSystem, Sharing } from "../../src/services/device";
+import type { PickedDocument } from "../../src/types/pickedDocument";
 
 /** Downloads the file. */
 export const createBrowserSharing = (fileSystem: FileSystem): Sharing => ({
@@ -21,23 +22,26 @@ export const createBrowserFileSaver = (fileSystem: FileSystem): FileSaver => ({
   },
 });
 
-const chooseFile = (): Promise<File | undefined> =>
+const chooseFiles = (isMultiple: boolean): Promise<File[]> =>
   new Promise((resolve) => {
     const input = document.createElement("input");
     input.type = "file";
-    input.onchange = () => resolve(input.files?.[0]);
-    input.oncancel = () => resolve(undefined);
+    input.multiple = isMultiple;
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
     input.click();
   });
 
 /** Opens the browser's file chooser. */
-export const createBrowserDocumentPicker = (fileSystem: FileSystem): DocumentPicker => ({
-  pickDocument: async () => {
-    const file = await chooseFile();
-    if (!file) return undefined;
-
+export const createBrowserDocumentPicker = (fileSystem: FileSystem): DocumentPicker => {
+  const copyFile = async (file: File): Promise<PickedDocument> => {
     const temporaryUri = fileSystem.getCacheUri("DocumentPicker", file.name);
     fileSystem.writeBase64(temporaryUri, fromByteArray(new Uint8Array(await file.arrayBuffer())));
     return { temporaryUri, fileName: file.name };
-  },
-});
+  };
+
+  return {
+    pickDocument: async () => (await chooseFiles(false)).map(copyFile).at(0),
+    pickDocuments: async () => Promise.all((await chooseFiles(true)).map(copyFile)),
+  };
+};

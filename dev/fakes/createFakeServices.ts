@@ -25,7 +25,7 @@ export const createFakeServices = ({
   ...createFakeSensors(failures),
   camera: createFakeCamera(fileSystem, failures.camera),
   createId: () => crypto.randomUUID(),
-  documentPicker: { pickDocument: async () => undefined },
+  documentPicker: { pickDocument: async () => undefined, pickDocuments: async () => [] },
   fileSaver: { saveFile: async () => true },
   fileSystem,
   haptics: { playTick: () => undefined },

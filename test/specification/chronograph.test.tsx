@@ -15,7 +15,9 @@ const ROUNDS = [
 const renderImportedOcw = async () => {
   const { services } = await renderApp({ addRecords: addSample });
   const temporaryUri = writePickedFile(services.fileSystem, [FOULER, ...ROUNDS.flat()].join("\n"));
-  services.documentPicker.pickDocument = async () => ({ temporaryUri, fileName: "velocities.csv" });
+  services.documentPicker.pickDocuments = async () => [
+    { temporaryUri, fileName: "velocities.csv" },
+  ];
   await openTab("Load Dev");
   await pressButton(/^OCW · Powder A/);
   await pressButton("Correct details");
@@ -27,11 +29,11 @@ const renderImportedOcw = async () => {
   await pressButton("Import 21 velocities");
   await pressButton("Replace");
   await pressButton("Back");
-  return services;
+  return { services };
 };
 
 it("gives intervals for imported velocities, on screen and in the report", async () => {
-  const services = await renderImportedOcw();
+  const { services } = await renderImportedOcw();
 
   expect(
     screen.getByLabelText(/^Charge 41\.6 gr, SD 2\.0 m\/s, 90% range 1\.2–8\.8/),

@@ -9,6 +9,7 @@ it.each([
   ["camera", "pickPhotos", []],
   ["compass", "requestPermission", []],
   ["documentPicker", "pickDocument", []],
+  ["documentPicker", "pickDocuments", []],
   ["location", "getCurrentFix", []],
   ["sharing", "shareFile", ["file:///report.pdf", "application/pdf"]],
 ])("does not lock after 90 s in %s.%s", async (serviceName, methodName, parameters) => {

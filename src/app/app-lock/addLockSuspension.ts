@@ -30,6 +30,8 @@ export const addLockSuspension = (services: Services, { runSuspended }: AppLock)
   documentPicker: {
     pickDocument: () =>
       runSuspended(PICKER_TIMEOUT_MS, () => services.documentPicker.pickDocument()),
+    pickDocuments: () =>
+      runSuspended(PICKER_TIMEOUT_MS, () => services.documentPicker.pickDocuments()),
   },
   fileSaver: {
     saveFile: (uri) => runSuspended(PICKER_TIMEOUT_MS, () => services.fileSaver.saveFile(uri)),

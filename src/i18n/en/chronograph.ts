@@ -4,20 +4,24 @@ export const chronograph = {
   file: {
     title: "Import velocities",
     message:
-      "Save your chronograph's export to this phone, then choose it here. You check every reading before anything changes.",
+      "Save your chronograph's export to this phone, then choose it here. You can choose several files at once. You check every reading before anything changes.",
     choose: "Choose file",
     chooseAnother: "Choose another file",
     reading: "Reading file",
     refused: "Nothing was imported",
     unreadable: "This file couldn't be opened. Save it to this phone and choose it again.",
+    tooMany: "Choose at most {{maximum}} files at a time.",
+    namedRefusal: "“{{fileName}}” was skipped. {{message}}",
+    count: "{{total}} files",
     formats: "Files",
     limits: "CSV to 1 MB · XLSX to 10 MB",
   },
   formats: {
-    garmin: { name: "Garmin Xero", fileType: "CSV or XLSX" },
+    garmin: { name: "Garmin Xero", fileType: "FIT, CSV or XLSX" },
     labRadar: { name: "LabRadar", fileType: "Report CSV" },
     magnetoSpeed: { name: "MagnetoSpeed", fileType: "Log CSV" },
     athlon: { name: "Athlon", fileType: "XLSX" },
+    chargeTable: { name: "Your own table", fileType: "Charge, Velocity" },
     plainList: { name: "Any other", fileType: "One velocity per line" },
   },
   selectAll: "All",
@@ -102,11 +106,21 @@ export const chronograph = {
   imported_other: "{{count}} velocities imported.",
   sheetError: "Sheet “{{sheetName}}”. {{message}}",
   errors: {
-    fitFile: "This is a Garmin FIT file. Export the session from ShotView as CSV instead.",
+    damagedFitFile: "This FIT file is damaged or incomplete. Copy it from the chronograph again.",
+    fitFileWithoutShots:
+      "This FIT file has no shots in it. Choose another of the Xero's shot sessions.",
+    fitFileTooLarge:
+      "This FIT file is over {{limit}} KB, too large for a shot session. Choose one from the Xero.",
     labRadarTrack:
       "This is LabRadar's track of a single shot. Choose the series report, such as “SR0001 Report.csv”.",
     unknownFormat:
-      "This isn't a Garmin Xero, LabRadar, MagnetoSpeed or Athlon export, or a list with one velocity per line.",
+      "This isn't a Garmin Xero, LabRadar, MagnetoSpeed or Athlon export, a table headed like “Charge, Velocity” or “Charge, V1, V2”, or a list with one velocity per line.",
+    ambiguousColumns:
+      "Both “{{first}}” and “{{second}}” hold velocities. Remove one column, or head them V1 and V2 if they are two shots.",
+    invalidCharge: "Row {{rowNumber}}: “{{text}}” isn't a charge. Correct it or remove the row.",
+    missingCharge: "Row {{rowNumber}} has a velocity but no charge. Add it or remove the row.",
+    unlabelledNumber:
+      "Row {{rowNumber}}: “{{text}}” has no heading above it. Give each column one, and write decimals like 41.5.",
     editedColumns:
       "The columns headed in row {{rowNumber}} have been moved, renamed or removed. Put them back, or choose the original export.",
     noShots: "This export has no shots in it. Choose another session.",

@@ -30,7 +30,6 @@ describe("parseChronographFile", () => {
     ["velocities in mph", encodeLines(["#,Speed (MPH)", "1,1841"]), "The velocities are in MPH"],
     ["UTF-16 text", Buffer.from("\uFEFF2701", "utf16le"), "isn't UTF-8"],
     ["an XLS workbook", Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), "old-style (.xls)"],
-    ["a FIT file", encodeLines(["\0\0\0\0\0\0\0\0.FIT"]), "Garmin FIT file"],
     ["another ZIP archive", zipSync({ "log.csv": encodeLines(["2701"]) }), "ZIP archive"],
     ["a file over 10 MB", new Uint8Array(MAXIMUM_TABLE_FILE_BYTES + 1), "the 10 MB limit"],
     ["text over 1 MB", new Uint8Array(2 ** 20 + 1), "the 1 MB limit"],

@@ -1,12 +1,13 @@
 import { DEVICE_EXPORT_LIMITS, hasSignature, readTableFile, type TableFormat } from "../tables";
 import { ChronographFileError } from "./ChronographFileError";
-import { isDeviceHeader, readSheetSeries } from "./readSheetSeries";
+import { readFitSeries } from "./readFitSeries";
+import { isTableHeader, readSheetSeries } from "./readSheetSeries";
 import type { ChronographFile } from "./types";
 
 const FIT_SIGNATURE = { offset: 8, text: ".FIT" };
 
 const TABLE_FORMAT: TableFormat = {
-  isHeader: isDeviceHeader,
+  isHeader: isTableHeader,
   // In a plain list, a comma can belong to the number.
   defaultDelimiter: ";",
   ...DEVICE_EXPORT_LIMITS,
@@ -17,7 +18,7 @@ const TABLE_FORMAT: TableFormat = {
  * `ChronographFileError`.
  */
 export const parseChronographFile = async (bytes: Uint8Array): Promise<ChronographFile> => {
-  if (hasSignature(bytes, FIT_SIGNATURE)) throw new ChronographFileError("fitFile");
+  if (hasSignature(bytes, FIT_SIGNATURE)) return { series: [readFitSeries(bytes)] };
 
   const sheets = await readTableFile(bytes, TABLE_FORMAT);
   const recognisedSeries = sheets.flatMap(readSheetSeries);

@@ -1,9 +1,11 @@
-import { parseDecimal } from "../../units";
+import { isInRange, parseDecimal } from "../../units";
 import { ChronographFileError } from "./ChronographFileError";
 import { hasVelocityUnit } from "./velocityUnit";
 
 /** Spans less than a factor of 1000, so it admits one reading of "2,810" or of "856,125". */
 const MEASURABLE_RANGE = { minimum: 10, maximum: 9999 };
+/** From a slow pellet in m/s to a fast bullet in fps. Separates velocities from other numbers. */
+const TYPICAL_RANGE = { minimum: 50, maximum: 5000 };
 
 const MISSED_SHOT_PATTERN = /^([-–—]*|nan|n\/a)$/i;
 /** "2.810" is 2810 in a German spreadsheet and a cartridge length in an English one. */
@@ -21,6 +23,9 @@ export const parseMagnitude = (text: string): number | undefined => {
   if (result.status === "ambiguous") result = parseDecimal(numberText, MEASURABLE_RANGE);
   return result.status === "parsed" && result.value >= 0 ? result.value : undefined;
 };
+
+export const isTypicalVelocity = (text: string): boolean =>
+  isInRange(parseMagnitude(text) ?? NaN, TYPICAL_RANGE);
 
 /** `null` is a missed shot. An implausible value is kept, for the preview to mark. */
 export const parseVelocity = (text: string, rowNumber: number): number | null => {

@@ -3,6 +3,7 @@ import { runInNewContext } from "node:vm";
 import { build } from "esbuild";
 
 import { encodeLines, GARMIN_HEADER } from "../../../test/factories/chronographFile";
+import { createFitFile } from "../../../test/factories/fitFile";
 import { createWorkbook } from "../../../test/factories/workbook";
 
 /**
@@ -38,6 +39,12 @@ describe("with React Native's module resolution and globals", () => {
     const { series } = await parseInPhoneRuntime(encodeLines([GARMIN_HEADER, '1,"2,701.5"']));
 
     expect(series).toEqual([{ name: null, unit: "fps", velocities: [2701.5] }]);
+  });
+
+  it("reads a FIT file", async () => {
+    const { series } = await parseInPhoneRuntime(createFitFile([845.312]));
+
+    expect(series[0].velocities).toEqual([845.312]);
   });
 
   it("reads a sheet above the 512 kB at which fflate starts a Worker", async () => {

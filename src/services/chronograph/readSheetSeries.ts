@@ -1,5 +1,7 @@
 import { i18n } from "../../i18n";
 import type { Sheet } from "../tables";
+import { isChargeTableHeader } from "./charge-table/findColumns";
+import { readChargeTables } from "./charge-table/readChargeTables";
 import { ChronographFileError } from "./ChronographFileError";
 import { findDeviceFormat } from "./formats/findDeviceFormat";
 import { readPlainList } from "./formats/plainList";
@@ -11,11 +13,23 @@ const DEVICE_COLUMN_PATTERN = /^([Δ∆].*|dev\/avg )\([fm]ps\)$|^ke0$/i;
 /** MagnetoSpeed's columns, with any cells between them. */
 const LOG_COLUMNS_PATTERN = /(^|,)shot,(.*,)?speed(,|$)/i;
 
+const hasDeviceColumn = (cells: string[]): boolean =>
+  cells.some((cell) => DEVICE_COLUMN_PATTERN.test(cell));
+
 /** Whether `cells` head a device's table, even one whose columns have been edited. */
-export const isDeviceHeader = (cells: string[]): boolean =>
+const isDeviceHeader = (cells: string[]): boolean =>
   findDeviceFormat(cells) !== undefined ||
-  cells.some((cell) => DEVICE_COLUMN_PATTERN.test(cell)) ||
+  hasDeviceColumn(cells) ||
   LOG_COLUMNS_PATTERN.test(cells.join(","));
+
+export const isTableHeader = (cells: string[]): boolean =>
+  isDeviceHeader(cells) || isChargeTableHeader(cells);
+
+/** "Shot, Speed, Charge" starts like a device's header, but is the shooter's own. */
+const isDeviceExport = ({ rows }: Sheet): boolean =>
+  rows.some(
+    ({ cells }) => hasDeviceColumn(cells) || (isDeviceHeader(cells) && !isChargeTableHeader(cells)),
+  );
 
 /** An edited series must not be skipped as if it were notes. */
 const assertNoEditedHeader = ({ rows }: Sheet): void => {
@@ -24,6 +38,9 @@ const assertNoEditedHeader = ({ rows }: Sheet): void => {
 };
 
 const listSeries = (sheet: Sheet): ChronographSeries[] => {
+  const chargeSeries = isDeviceExport(sheet) ? [] : readChargeTables(sheet);
+  if (chargeSeries.length > 0) return chargeSeries;
+
   assertNoEditedHeader(sheet);
 
   const { name: sheetName, delimiter, rows } = sheet;
@@ -48,7 +65,7 @@ const listSeries = (sheet: Sheet): ChronographSeries[] => {
   );
 };
 
-/** One series per device header in `sheet`, else its plain list, else none. */
+/** One series per device header in `sheet`, else one per charge, else its plain list, else none. */
 export const readSheetSeries = (sheet: Sheet): ChronographSeries[] => {
   try {
     return listSeries(sheet);

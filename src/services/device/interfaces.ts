@@ -1,3 +1,4 @@
+import type { PickedDocument } from "../../types/pickedDocument";
 import type { RegionalUnits } from "../../units/regionalUnits";
 import type { Biometrics } from "./biometrics";
 import type { DateTimePicker } from "./dateTimePicker";
@@ -68,7 +69,9 @@ export type Sharing = {
 
 export type DocumentPicker = {
   /** Resolves to a temporary copy, which the caller deletes, or to `undefined` on cancel. */
-  pickDocument: () => Promise<{ temporaryUri: string; fileName: string } | undefined>;
+  pickDocument: () => Promise<PickedDocument | undefined>;
+  /** Like `pickDocument`, for any number of files. Resolves to none on cancel. */
+  pickDocuments: () => Promise<PickedDocument[]>;
 };
 
 export type FileSaver = {

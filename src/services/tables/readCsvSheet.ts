@@ -22,21 +22,26 @@ const parseText = (text: string, delimiter: string): ParseResult<string[]> =>
 const parseLine = (line: string, delimiter: string): string[] =>
   parseText(line, delimiter).data[0] ?? [];
 
-/** Titles and summaries mislead papaparse's own detection, so the first header decides. */
+const listLabels = (line: string, delimiter: string): string[] =>
+  parseLine(line, delimiter)
+    .map((cell) => cell.trim())
+    .filter(Boolean);
+
+/**
+ * Titles and summaries mislead papaparse's own detection, so a header decides. A title can read like
+ * a header, so the first one whose delimiter is also in the next line is preferred.
+ */
 const findDelimiter = (lines: string[], { isHeader, defaultDelimiter }: TableFormat): string => {
-  for (const line of lines.slice(0, HEADER_SEARCH_LINE_COUNT)) {
+  const filledLines = lines.slice(0, HEADER_SEARCH_LINE_COUNT).filter((line) => line.trim());
+  let firstDelimiter: string | undefined;
+  for (const [index, line] of filledLines.entries()) {
     const delimiter = DELIMITERS.find(
-      (candidate) =>
-        line.includes(candidate) &&
-        isHeader(
-          parseLine(line, candidate)
-            .map((cell) => cell.trim())
-            .filter(Boolean),
-        ),
+      (candidate) => line.includes(candidate) && isHeader(listLabels(line, candidate)),
     );
-    if (delimiter) return delimiter;
+    if (delimiter && filledLines.at(index + 1)?.includes(delimiter)) return delimiter;
+    firstDelimiter ??= delimiter;
   }
-  return defaultDelimiter;
+  return firstDelimiter ?? defaultDelimiter;
 };
 
 const hasUnpairedQuote = (line: string): boolean => line.split('"').length % 2 === 0;

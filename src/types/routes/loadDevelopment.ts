@@ -1,4 +1,5 @@
 import type { GroupPicture, MarkedGroup } from "../photoMeasurement";
+import type { PickedDocument } from "../pickedDocument";
 
 export type LoadDevelopmentRoutes = {
   LoadTestList: undefined;
@@ -9,7 +10,8 @@ export type LoadDevelopmentRoutes = {
   LoadTestRecording: { testId: string };
   CorrectDetails: { testId: string };
   CorrectShots: { testId: string; initialChargeIndex: number };
-  ChronographImport: { testId: string };
+  /** With `document`, the import starts by reading that file. */
+  ChronographImport: { testId: string; document?: PickedDocument };
   PhotoViewer: {
     photoNames: readonly string[];
     /** One for each of `photoNames`. */

@@ -2,10 +2,11 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { getField, pressButton, pressSegment } from "../../../../test/actions";
-import { writePickedFile } from "../../../../test/factories/backup";
-import { GARMIN_HEADER } from "../../../../test/factories/chronographFile";
+import { encodeLines, GARMIN_HEADER } from "../../../../test/factories/chronographFile";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
+import { createFitFile } from "../../../../test/factories/fitFile";
 import { createLogLines } from "../../../../test/factories/magnetoSpeedLog";
+import { chooseFiles } from "../../../../test/flows/chronograph";
 import { renderRecording } from "../../../../test/flows/loadDevelopment";
 
 const createList = (...velocities) => ["Velocity (m/s)", ...velocities];
@@ -16,12 +17,8 @@ const renderImport = async (testOptions) => {
   return { services };
 };
 
-const pickFile = async ({ documentPicker, fileSystem }, lines) => {
-  const temporaryUri = writePickedFile(fileSystem, lines.join("\n"));
-  jest
-    .spyOn(documentPicker, "pickDocument")
-    .mockResolvedValueOnce({ temporaryUri, fileName: "session.csv" });
-  await pressButton("Choose file");
+const pickFile = async (services, lines) => {
+  const [{ temporaryUri }] = await chooseFiles(services, { "session.csv": encodeLines(lines) });
   return temporaryUri;
 };
 
@@ -72,7 +69,7 @@ describe("the file", () => {
   it("is busy before the picker returns", async () => {
     const { services } = await renderImport();
     jest
-      .spyOn(services.documentPicker, "pickDocument")
+      .spyOn(services.documentPicker, "pickDocuments")
       .mockReturnValue(new Promise(() => undefined));
 
     await pressButton("Choose file");
@@ -88,6 +85,56 @@ describe("the file", () => {
     await pressButton("Preview");
 
     expect(screen.getByLabelText("reading 1: 850 fps, 41.0 gr · shot 1")).toBeVisible();
+  });
+});
+
+describe("several files", () => {
+  const importAll = async (bytesByFileName, confirmLabel) => {
+    const { services } = await renderImport();
+    await chooseFiles(services, bytesByFileName);
+    await pressButton("All");
+    await pressButton("Preview");
+    await pressButton(confirmLabel);
+    return listStoredVelocities(services);
+  };
+
+  it("fill the charges in the order of their times", async () => {
+    const files = {
+      "a.fit": createFitFile([810, 811], { startDate: new Date(2026, 4, 12, 11) }),
+      "b.fit": createFitFile([800, 801], { startDate: new Date(2026, 4, 12, 10) }),
+    };
+
+    expect(await importAll(files, "Import 4 velocities")).toEqual(["800 801", "810 811", "- -"]);
+  });
+
+  it("fill the charges in their names", async () => {
+    const files = {
+      "41.6.csv": encodeLines(createList(820, 821)),
+      "41.0.csv": encodeLines(createList(800, 801)),
+    };
+
+    expect(await importAll(files, "Import 4 velocities")).toEqual(["800 801", "- -", "820 821"]);
+  });
+
+  it("are read although one is refused, which is named", async () => {
+    const { services } = await renderImport();
+
+    await chooseFiles(services, { "a.fit": createFitFile([800]), "b.fit": createFitFile([]) });
+
+    expect(screen.getByText(/^“b.fit” was skipped. This FIT file has no shots/)).toBeVisible();
+    expect(screen.getByRole("button", { name: "Preview" })).toBeEnabled();
+  });
+
+  it("are refused above 50", async () => {
+    const { services } = await renderImport();
+    const entries = Array.from({ length: 51 }, (_, index) => [
+      `${index}.fit`,
+      createFitFile([800]),
+    ]);
+
+    await chooseFiles(services, Object.fromEntries(entries));
+
+    expect(screen.getByText("Choose at most 50 files at a time.")).toBeVisible();
   });
 });
 

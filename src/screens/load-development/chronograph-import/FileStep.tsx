@@ -1,9 +1,9 @@
 import FileUp from "lucide-react-native/icons/file-up";
 import Gauge from "lucide-react-native/icons/gauge";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 
 import {
   KeyValueRow,
@@ -12,35 +12,20 @@ import {
   Screen,
   SectionHeader,
 } from "../../../components";
-import { useServices } from "../../../hooks";
-import { ChronographFileError } from "../../../services/chronograph";
-import { TableFileError } from "../../../services/tables";
-import { pickChronographFile, type PickedFile } from "./pickChronographFile";
 
-const FORMAT_KEYS = ["garmin", "labRadar", "magnetoSpeed", "athlon", "plainList"] as const;
+const FORMAT_KEYS = [
+  "garmin",
+  "labRadar",
+  "magnetoSpeed",
+  "athlon",
+  "chargeTable",
+  "plainList",
+] as const;
 
-export const FileStep = ({ onPicked }: { onPicked: (file: PickedFile) => void }): ReactElement => {
+type Props = { isBusy: boolean; errorMessage: string | undefined; onChoose: () => void };
+
+export const FileStep = ({ isBusy, errorMessage, onChoose }: Props): ReactElement => {
   const { t } = useTranslation();
-  const services = useServices();
-  const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  const showError = (error: unknown): void => {
-    const isRefusal = error instanceof TableFileError || error instanceof ChronographFileError;
-    const message = isRefusal ? error.message : t("chronograph.file.unreadable");
-    setErrorMessage(message);
-    // iOS has no live regions.
-    AccessibilityInfo.announceForAccessibility(message);
-  };
-
-  const chooseFile = async (): Promise<void> => {
-    // Parsing blocks the thread, so the busy state is drawn while the picker is still open.
-    setIsBusy(true);
-    setErrorMessage(undefined);
-    const file = await pickChronographFile(services).catch(showError);
-    setIsBusy(false);
-    if (file) onPicked(file);
-  };
 
   return (
     <Screen
@@ -51,7 +36,7 @@ export const FileStep = ({ onPicked }: { onPicked: (file: PickedFile) => void })
           icon={FileUp}
           label={t(isBusy ? "chronograph.file.reading" : "chronograph.file.choose")}
           isBusy={isBusy}
-          onPress={chooseFile}
+          onPress={onChoose}
         />
       }
     >

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import {
   Icon,
   ListRow,
+  Notice,
   PrimaryAction,
   RecyclingList,
   Screen,
@@ -19,12 +20,18 @@ import { toggleIndex } from "./toggleIndex";
 import { UnitQuestion } from "./UnitQuestion";
 import { useBackOverride } from "./useBackOverride";
 
-/** `onChange(undefined)` discards the file. */
-type Props = { source: ImportSource; onChange: (source: ImportSource | undefined) => void };
+type Props = {
+  source: ImportSource;
+  hint: string;
+  /** Why the selection cannot be confirmed. */
+  error: string | undefined;
+  /** `undefined` discards the file. */
+  onChange: (source: ImportSource | undefined) => void;
+};
 
-export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
+export const SeriesStep = ({ source, hint, error, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { file, seriesIndexes, fallbackUnit } = source;
+  const { file, refusals, seriesIndexes, fallbackUnit } = source;
   const hasSeveralSeries = file.series.length > 1;
   const selectSeries = (indexes: number[]): void => onChange({ ...source, seriesIndexes: indexes });
   const discardFile = (): void => onChange(undefined);
@@ -38,6 +45,9 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
         detail={t("chronograph.file.chooseAnother")}
         onPress={discardFile}
       />
+      {refusals.map((message, index) => (
+        <Notice key={index} tone="wind" message={message} />
+      ))}
       {file.series.some(({ unit }) => unit === null) && (
         <UnitQuestion
           unit={fallbackUnit}
@@ -53,7 +63,7 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
       />
       {hasSeveralSeries && (
         <Text variant="caption" tone="muted">
-          {t("chronograph.series.hint")}
+          {hint}
         </Text>
       )}
     </View>
@@ -76,7 +86,7 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
           )}
           <PrimaryAction
             label={t("chronograph.series.confirm")}
-            isDisabled={!listSelectedSeries(source)}
+            isDisabled={!listSelectedSeries(source) || error !== undefined}
             onPress={() => onChange({ ...source, isConfirmed: true })}
           />
         </>
@@ -95,6 +105,11 @@ export const SeriesStep = ({ source, onChange }: Props): ReactElement => {
           />
         )}
       />
+      {error !== undefined && (
+        <View className="pb-3">
+          <Notice tone="danger" message={error} />
+        </View>
+      )}
     </Screen>
   );
 };

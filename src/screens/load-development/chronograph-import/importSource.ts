@@ -2,10 +2,12 @@ import { sort } from "d3-array";
 
 import type { VelocitySeries } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import type { PickedFile } from "./pickChronographFile";
+import type { PickedFile, ReadResult } from "./readChronographFiles";
 
 export type ImportSource = {
+  /** Several picked files are merged into one. */
   file: PickedFile;
+  refusals: ReadResult["refusals"];
   /** Indexes into `file.series`, in the order of selection. */
   seriesIndexes: readonly number[];
   /** The user's answer for the series that state no unit. */
@@ -13,21 +15,46 @@ export type ImportSource = {
   isConfirmed: boolean;
 };
 
-export type NamedSeries = VelocitySeries & { name: string };
+export type NamedSeries = VelocitySeries & { name: string; startTime?: string };
 
-/** A single series with a unit leaves nothing to ask. */
-export const needsSeriesStep = ({ series }: PickedFile): boolean =>
-  series.length > 1 || series[0].unit === null;
+const DEFAULT_SHEET_NAME_PATTERN = /^(sheet|tabelle|feuil(le)?|hoja|foglio|blad) ?\d+$/i;
 
-/** ShotView lists the newest series first. The order of the file stays if a time is unknown. */
-const sortByStartTime = ({ series }: PickedFile): PickedFile["series"] =>
-  series.every(({ startTime }) => startTime) ? sort(series, ({ startTime }) => startTime) : series;
+/** A single series with a unit leaves nothing to ask or report. */
+export const needsSeriesStep = ({
+  file: { series },
+  refusals,
+}: Pick<ImportSource, "file" | "refusals">): boolean =>
+  series.length > 1 || series[0].unit === null || refusals.length > 0;
 
-export const createImportSource = (file: PickedFile): ImportSource => ({
-  file: { ...file, series: sortByStartTime(file) },
-  seriesIndexes: file.series.length === 1 ? [0] : [],
-  isConfirmed: !needsSeriesStep(file),
+/** ShotView lists the newest series first. The order stays unless all times have the same form. */
+const sortByStartTime = (series: PickedFile["series"]): PickedFile["series"] =>
+  series.every(({ startTime }) => startTime && startTime.length === series[0].startTime?.length)
+    ? sort(series, ({ startTime }) => startTime)
+    : series;
+
+/** A series without a name of its own takes that of its file, which can state its charge. */
+const mergeFiles = (files: readonly PickedFile[]): PickedFile => ({
+  fileName: i18n.t("chronograph.file.count", { total: files.length }),
+  series: sort(files, ({ fileName }) => fileName).flatMap(({ fileName, series }) =>
+    series.map((entry) =>
+      entry.name === null || DEFAULT_SHEET_NAME_PATTERN.test(entry.name)
+        ? { ...entry, name: fileName.replace(/\.[a-z]+$/i, "") }
+        : entry,
+    ),
+  ),
 });
+
+/** `files` is not empty. */
+export const createImportSource = ({ files, refusals }: ReadResult): ImportSource => {
+  const { fileName, series } = files.length === 1 ? files[0] : mergeFiles(files);
+  const file = { fileName, series: sortByStartTime(series) };
+  return {
+    file,
+    refusals,
+    seriesIndexes: series.length === 1 ? [0] : [],
+    isConfirmed: !needsSeriesStep({ file, refusals }),
+  };
+};
 
 /** LabRadar and MagnetoSpeed name a series with a bare number. */
 export const formatSeriesName = ({ series }: PickedFile, index: number): string => {
@@ -42,9 +69,9 @@ export const listSelectedSeries = ({
   fallbackUnit,
 }: ImportSource): NamedSeries[] | undefined => {
   const series = seriesIndexes.flatMap((index) => {
-    const { velocities } = file.series[index];
+    const { velocities, startTime } = file.series[index];
     const unit = file.series[index].unit ?? fallbackUnit;
-    return unit ? { name: formatSeriesName(file, index), unit, velocities } : [];
+    return unit ? { name: formatSeriesName(file, index), unit, velocities, startTime } : [];
   });
   return series.length > 0 && series.length === seriesIndexes.length ? series : undefined;
 };

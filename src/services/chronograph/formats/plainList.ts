@@ -1,15 +1,12 @@
-import { isInRange } from "../../../units";
 import type { Row, Sheet } from "../../tables";
 import { ChronographFileError } from "../ChronographFileError";
-import { parseMagnitude, parseVelocity } from "../parseVelocity";
+import { isTypicalVelocity, parseVelocity } from "../parseVelocity";
 import type { ChronographSeries } from "../types";
 import { isVelocityLabel, resolveVelocityUnit } from "../velocityUnit";
 
 type Entry = { rowNumber: number; text: string };
 
 const MAXIMUM_TITLE_ROW_COUNT = 10;
-/** From a slow pellet in m/s to a fast bullet in fps. Separates velocities from other numbers. */
-const TYPICAL_RANGE = { minimum: 50, maximum: 5000 };
 const RECOGNITION_SAMPLE_SIZE = 100;
 
 const DATE_PREFIX_PATTERN = /^\d+([-/.])\d+\1\d/;
@@ -27,8 +24,8 @@ const NUMBERED_ENTRY_PATTERN = /^\d{1,3}(?:[.):]\s|[,;\s])\s*(0|[1-9],?\d.*)$/;
 const ADJACENT_NUMBERS_PATTERN = /^(\d{2,},\d{3}|\d,\d{4})/;
 
 /** A spreadsheet pads each row with delimiters up to the width of the widest one. */
-const createEntry = ({ rowNumber, cells }: Row): Entry => {
-  const parts = cells.filter(Boolean).join(";").normalize("NFKC").split(/[",]/);
+const createEntry = ({ rowNumber, cells }: Row, delimiter: string): Entry => {
+  const parts = cells.filter(Boolean).join(delimiter).normalize("NFKC").split(/[",]/);
   return {
     rowNumber,
     text: parts
@@ -38,8 +35,7 @@ const createEntry = ({ rowNumber, cells }: Row): Entry => {
   };
 };
 
-const isTypicalVelocity = ({ text }: Entry): boolean =>
-  isInRange(parseMagnitude(text) ?? NaN, TYPICAL_RANGE);
+const isVelocityEntry = ({ text }: Entry): boolean => isTypicalVelocity(text);
 
 /** "6.5 Creedmoor" is a title, but "2810 cold bore" can be a shot and must not be skipped. */
 const isTitle = ({ text }: Entry): boolean =>
@@ -55,7 +51,7 @@ const removeShotNumbers = (entries: Entry[]): Entry[] => {
   if (!isNumbered || entries.length === 1) return entries;
 
   // "1,856" and "2,858" are also velocities with a thousands separator.
-  if (entries.every(isTypicalVelocity))
+  if (entries.every(isVelocityEntry))
     throw new ChronographFileError("ambiguousVelocity", entries[0]);
   return entries.map((entry) => ({
     ...entry,
@@ -65,7 +61,7 @@ const removeShotNumbers = (entries: Entry[]): Entry[] => {
 
 const hasVelocityMajority = (entries: Entry[]): boolean => {
   const sample = entries.filter(({ text }) => /[1-9]/.test(text)).slice(0, RECOGNITION_SAMPLE_SIZE);
-  return sample.length > 0 && sample.filter(isTypicalVelocity).length >= sample.length / 2;
+  return sample.length > 0 && sample.filter(isVelocityEntry).length >= sample.length / 2;
 };
 
 /** Under "Velocity,Temperature", the comma of "2810,21" separates two columns. */
@@ -81,8 +77,14 @@ const parseEntry = (entry: Entry): number | null => {
 };
 
 /** Optional title rows, then one velocity per row. `undefined` if the sheet is something else. */
-export const readPlainList = ({ name, rows }: Sheet): ChronographSeries | undefined => {
-  const allEntries = rows.map(createEntry).filter(({ text }) => !/^(-{3,})?$/.test(text));
+export const readPlainList = ({
+  name,
+  rows,
+  delimiter = ";",
+}: Sheet): ChronographSeries | undefined => {
+  const allEntries = rows
+    .map((row) => createEntry(row, delimiter))
+    .filter(({ text }) => !/^(-{3,})?$/.test(text));
   const titleCount = allEntries.findIndex((entry) => !isTitle(entry));
   if (titleCount === -1 || titleCount > MAXIMUM_TITLE_ROW_COUNT) return undefined;
 

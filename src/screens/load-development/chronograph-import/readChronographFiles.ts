@@ -1,0 +1,67 @@
+import { i18n } from "../../../i18n";
+import {
+  type ChronographFile,
+  ChronographFileError,
+  parseChronographFile,
+} from "../../../services/chronograph";
+import type { FileSystem } from "../../../services/device";
+import { attemptCleanup } from "../../../services/storage";
+import { assertTableFileSize, TableFileError } from "../../../services/tables";
+import type { PickedDocument } from "../../../types/pickedDocument";
+
+const MAXIMUM_FILE_COUNT = 50;
+
+export type PickedFile = ChronographFile & { fileName: string };
+
+export type ReadResult = {
+  files: PickedFile[];
+  /** A translated message for each file that was refused. */
+  refusals: string[];
+};
+
+const readFile = async (
+  fileSystem: FileSystem,
+  { temporaryUri, fileName }: PickedDocument,
+): Promise<PickedFile> => {
+  assertTableFileSize(fileSystem.getByteCount(temporaryUri) ?? 0);
+  return { ...(await parseChronographFile(await fileSystem.readBytes(temporaryUri))), fileName };
+};
+
+const describeError = (error: unknown): string =>
+  error instanceof TableFileError || error instanceof ChronographFileError
+    ? error.message
+    : i18n.t("chronograph.file.unreadable");
+
+const readFiles = async (
+  fileSystem: FileSystem,
+  documents: readonly PickedDocument[],
+): Promise<ReadResult> => {
+  if (documents.length > MAXIMUM_FILE_COUNT) {
+    const refusal = i18n.t("chronograph.file.tooMany", { maximum: MAXIMUM_FILE_COUNT });
+    return { files: [], refusals: [refusal] };
+  }
+
+  const result: ReadResult = { files: [], refusals: [] };
+  for (const document of documents) {
+    try {
+      result.files.push(await readFile(fileSystem, document));
+    } catch (error) {
+      const values = { fileName: document.fileName, message: describeError(error) };
+      result.refusals.push(
+        documents.length > 1 ? i18n.t("chronograph.file.namedRefusal", values) : values.message,
+      );
+    }
+  }
+  return result;
+};
+
+/** Deletes each of `documents`, also if it is refused. */
+export const readChronographFiles = async (
+  fileSystem: FileSystem,
+  documents: readonly PickedDocument[],
+): Promise<ReadResult> => {
+  const result = await readFiles(fileSystem, documents);
+  for (const { temporaryUri } of documents)
+    attemptCleanup(() => fileSystem.deleteFile(temporaryUri));
+  return result;
+};
