@@ -1,8 +1,7 @@
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type ReportDocument, sharePdf } from "../services/reports";
-import { useOverlays } from "./useOverlays";
+import { useFileExport } from "./useFileExport";
 import { useServices } from "./useServices";
 
 type PdfExport = {
@@ -17,24 +16,11 @@ type PdfExport = {
 export const usePdfExport = (): PdfExport => {
   const { t } = useTranslation();
   const services = useServices();
-  const { showErrorToast } = useOverlays();
-  const [isExporting, setIsExporting] = useState(false);
-  // A second tap can arrive before the next render, and Android rejects concurrent shares.
-  const isLocked = useRef(false);
+  const { isExporting, runExport } = useFileExport(t("common.pdfFailed"));
 
-  const exportPdf: PdfExport["exportPdf"] = async (createReport, directoryUri) => {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    setIsExporting(true);
-    try {
-      await sharePdf(services, await createReport(), directoryUri);
-    } catch {
-      showErrorToast(t("common.pdfFailed"));
-    } finally {
-      isLocked.current = false;
-      setIsExporting(false);
-    }
+  return {
+    isExporting,
+    exportPdf: (createReport, directoryUri) =>
+      runExport(async () => sharePdf(services, await createReport(), directoryUri)),
   };
-
-  return { isExporting, exportPdf };
 };

@@ -21,8 +21,9 @@ export const sessionImport = {
     refused: "This file can't be used",
     unreadable: "The file couldn't be opened. Save it on this phone and try again.",
     columns: "What is read",
+    example: "for example",
     examples: {
-      date: "8/3/2025, 8 Mar 2025",
+      date: "8 Mar 2025",
       rounds: "46",
       rifle: "Match rifle",
       venue: "Heath Range",

@@ -14,4 +14,42 @@ export const tables = {
     damagedWorkbook:
       "This file is a damaged workbook or another kind of ZIP archive. Unzip it, or export it again.",
   },
+  csv: {
+    export: "Export CSV",
+    failed: "The CSV file couldn't be exported. Nothing was changed. Try again.",
+    sessionsTitle: "Boreline sessions",
+    bestGroupDistance: "Best group distance",
+    bestGroupShots: "Best group shots",
+    latitude: "Latitude",
+    longitude: "Longitude",
+    elevation: "Elevation up",
+    windage: "Windage right",
+    velocity: "Velocity",
+    charge: "Charge",
+    shot: "Shot",
+    impact: { x: "Impact right", y: "Impact up" },
+    flyer: "Flyer",
+    pressureSigns: "Pressure signs",
+    yes: "Yes",
+    no: "No",
+  },
+  incoming: {
+    unnamed: "Shared file",
+    deferred: "The file opens when you have finished here.",
+    refused: "This file can't be opened",
+    kinds:
+      "Boreline opens chronograph and ShotMarker exports, spreadsheets with Date and Rounds columns, shared rifles and loads, and backups.",
+    unreadable:
+      "Boreline couldn't read it from the other app. Check that this phone has space, and send it again.",
+    close: "Close",
+    destination: {
+      title: "Add velocities",
+      question: "Where do they belong?",
+      message: "{{fileName}} holds chronograph readings. You check them before anything is saved.",
+      tests: "Into a test",
+      loads: "To a load, as a string",
+      emptyTitle: "Add a load first",
+      emptyMessage: "Velocities are kept with a load. Add one, and it is offered here.",
+    },
+  },
 } as const;

@@ -1,3 +1,4 @@
+export * from "./dateText";
 export { hasSignature } from "./hasSignature";
 export { DEVICE_EXPORT_LIMITS, MAXIMUM_CSV_ROW_COUNT, MAXIMUM_TABLE_FILE_BYTES } from "./limits";
 export { assertTableFileSize, readTableFile } from "./readTableFile";

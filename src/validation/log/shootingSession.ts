@@ -52,6 +52,8 @@ export const shootingSessionSchema = z.object({
   conditions: sessionConditionsSchema,
   notes: notesSchema,
   photoNames: z.array(photoNameSchema),
+  /** Identifies the spreadsheet row that it came from, also after an edit. */
+  importKey: z.string().optional(),
 });
 
 export type ShootingSession = z.infer<typeof shootingSessionSchema>;

@@ -1,6 +1,6 @@
-import type { Row } from "../../tables";
+import { parseTimeOfDay, type Row } from "../../tables";
 import { readShots } from "../readShots";
-import { parseDayAndTime, parseTimeOfDay } from "../startTime";
+import { parseDayAndTime } from "../startTime";
 import type { DeviceFormat } from "../types";
 import { isVelocityLabel } from "../velocityUnit";
 

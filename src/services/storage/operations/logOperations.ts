@@ -26,7 +26,8 @@ export const resolveVenueId = (
 export const saveShootingSession = defineTransaction(
   (database, id: string, { venue, ...values }: SessionValues): void => {
     const venueId = resolveVenueId(database, venue, "range");
-    saveRecord(database, "shootingSessions", { ...values, id, venueId });
+    const importKey = database.getRecords("shootingSessions").get(id)?.importKey;
+    saveRecord(database, "shootingSessions", { ...values, id, venueId, importKey });
   },
 );
 
