@@ -54,6 +54,7 @@ const createPlatformProject = (platform, testMatch) => ({
   setupFilesAfterEnv: [
     "<rootDir>/test/setup/mockNativeModules.ts",
     "<rootDir>/test/setup/failOnConsoleOutput.ts",
+    "<rootDir>/test/setup/limitStackTraces.ts",
     "<rootDir>/test/setup/restrictTypedArrays.ts",
   ],
 });
