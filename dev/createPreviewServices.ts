@@ -6,6 +6,7 @@ import {
   createBrowserFileSaver,
   createBrowserSharing,
 } from "./browser/browserFileTransfer";
+import { createBrowserIncomingFiles } from "./browser/browserIncomingFiles";
 import { createBrowserKeyValueStore } from "./browser/browserKeyValueStore";
 import { createFakeServices } from "./fakes/createFakeServices";
 import { createFakeFileSystem } from "./fakes/fakeFileSystem";
@@ -33,6 +34,7 @@ export const createPreviewServices = (query: URLSearchParams): Services => {
     }),
     documentPicker: createBrowserDocumentPicker(fileSystem),
     fileSaver: createBrowserFileSaver(fileSystem),
+    incomingFiles: createBrowserIncomingFiles(fileSystem),
     sharing: createBrowserSharing(fileSystem),
   };
 

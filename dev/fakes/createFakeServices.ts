@@ -2,6 +2,7 @@ import type { FileSystem, KeyValueStore, Services } from "../../src/services/dev
 import { createFakeCamera } from "./fakeCamera";
 import { createFakeFileSystem } from "./fakeFileSystem";
 import { createFakeBiometrics } from "./fakeBiometrics";
+import { createFakeIncomingFiles } from "./fakeIncomingFiles";
 import { createFakeLocale } from "./fakeLocale";
 import { createFakeLocation } from "./fakeLocation";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
@@ -29,6 +30,7 @@ export const createFakeServices = ({
   fileSaver: { saveFile: async () => true },
   fileSystem,
   haptics: { playTick: () => undefined },
+  incomingFiles: createFakeIncomingFiles(fileSystem),
   keepAwake: { activate: () => undefined, deactivate: () => undefined },
   keyValueStore,
   linking: {

@@ -6,4 +6,5 @@ export const createFakeLocale = (region?: string): Locale => ({
     measurementSystem: region === "us" || region === "uk" ? region : "metric",
     temperatureUnit: region === "us" ? "fahrenheit" : "celsius",
   }),
+  getDecimalSeparator: () => ".",
 });

@@ -4,7 +4,8 @@ import path from "node:path";
 
 import { AndroidConfig, XML } from "expo/config-plugins";
 
-const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
+  AndroidConfig.Manifest;
 
 /** Sorted. docs/privacy.md gives the purpose of each. */
 const EXPECTED_RELEASE_PERMISSIONS = [
@@ -17,6 +18,15 @@ const EXPECTED_RELEASE_PERMISSIONS = [
 ];
 
 const REQUIRED_EXCLUDED_DOMAINS = ["root", "file", "database", "sharedpref", "external"];
+
+/** Android labels CSV in both ways, and a FIT file as binary. */
+const REQUIRED_MIME_TYPES = [
+  "text/csv",
+  "text/comma-separated-values",
+  "application/json",
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  "application/octet-stream",
+];
 
 type ExtractionRules = Partial<
   Record<string, { exclude?: { $: { domain: string; path: string } }[] }[]>
@@ -80,11 +90,45 @@ const checkBackupExclusion = async (mainDirectory: string): Promise<void> => {
   }
 };
 
+const checkIncomingFiles = async (mainDirectory: string): Promise<void> => {
+  const manifest = await readAndroidManifestAsync(path.join(mainDirectory, "AndroidManifest.xml"));
+  const activity = getMainActivityOrThrow(manifest);
+  const listFilterValues = (action: string, attribute: "mimeType" | "scheme"): string[] =>
+    (activity["intent-filter"] ?? [])
+      .filter(
+        (filter) => filter.action?.[0].$["android:name"] === `android.intent.action.${action}`,
+      )
+      .flatMap(({ data = [] }) => data.flatMap(({ $ }) => $[`android:${attribute}`] ?? []));
+
+  for (const action of ["VIEW", "SEND"]) {
+    const mimeTypes = listFilterValues(action, "mimeType");
+    for (const mimeType of REQUIRED_MIME_TYPES) {
+      assert.ok(mimeTypes.includes(mimeType), `android: the ${action} filter lacks ${mimeType}`);
+    }
+  }
+  assert.deepEqual(listFilterValues("VIEW", "scheme"), ["content"]);
+  assert.ok(
+    !listFilterValues("SEND", "mimeType").includes("text/plain"),
+    "android: the SEND filter has text/plain, whose file expo-sharing drops",
+  );
+  assert.equal(
+    activity.$["android:launchMode"],
+    "singleTask",
+    "android: an incoming file would start a second MainActivity",
+  );
+  assert.match(
+    readFileSync(path.join(mainDirectory, "res/values/strings.xml"), "utf8"),
+    /name="share_into_scheme"/,
+    "android: expo-sharing has no scheme under which to report a SEND intent",
+  );
+};
+
 /** `sourceDirectory` is the generated `android/app/src`. */
 export const checkAndroidProject = async (sourceDirectory: string): Promise<void> => {
   const mainDirectory = path.join(sourceDirectory, "main");
   await checkPermissions(sourceDirectory);
   await checkBackupExclusion(mainDirectory);
+  await checkIncomingFiles(mainDirectory);
   assert.match(
     readFileSync(path.join(mainDirectory, "java/app/boreline/MainActivity.kt"), "utf8"),
     /import android\.os\.Build\b.*setRecentsScreenshotEnabled\(false\)/s,

@@ -11,6 +11,13 @@ const EXPECTED_USAGE_KEYS = [
   "NSPhotoLibraryUsageDescription",
 ];
 
+const REQUIRED_CONTENT_TYPES = [
+  "public.comma-separated-values-text",
+  "public.json",
+  "org.openxmlformats.spreadsheetml.sheet",
+  "com.garmin.fit",
+];
+
 const USAGE_ENTRY_PATTERN = /<key>(\w+UsageDescription)<\/key>\s*<string>([^<]*)<\/string>/g;
 
 const checkInfoPlist = (infoPlist: string): void => {
@@ -21,6 +28,23 @@ const checkInfoPlist = (infoPlist: string): void => {
   }
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/, "ios: UIBackgroundModes is declared");
   assert.doesNotMatch(infoPlist, /UIFileSharingEnabled/, "ios: UIFileSharingEnabled is declared");
+};
+
+const checkDocumentTypes = (infoPlist: string): void => {
+  const contentTypes = /LSItemContentTypes<\/key>\s*<array>(.*?)<\/array>/s.exec(infoPlist)?.[1];
+  for (const type of REQUIRED_CONTENT_TYPES) {
+    assert.ok(contentTypes?.includes(`>${type}<`), `ios: LSItemContentTypes lacks ${type}`);
+  }
+  assert.match(
+    infoPlist,
+    /UTImportedTypeDeclarations.*>com\.garmin\.fit<.*>fit</s,
+    "ios: Info.plist declares no type for the extension fit",
+  );
+  assert.match(
+    infoPlist,
+    /LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/,
+    "ios: incoming files are not copied into Documents/Inbox",
+  );
 };
 
 /** An app built for iOS 27 asserts at launch without the scene life cycle. */
@@ -44,7 +68,13 @@ export const checkIosProject = (sourceDirectory: string): void => {
     readFileSync(path.join(sourceDirectory, relativePath), "utf8");
 
   checkInfoPlist(readSource("Info.plist"));
+  checkDocumentTypes(readSource("Info.plist"));
   checkSceneSupport(readSource("Info.plist"), readSource("AppDelegate.swift"));
+  assert.match(
+    readSource("AppDelegate.swift"),
+    /RCTLinkingManager\.application\(app, open: url/,
+    "ios: AppDelegate does not pass an opened URL to Linking",
+  );
   assert.doesNotMatch(
     readSource("Boreline.entitlements"),
     /<key>/,

@@ -6,6 +6,7 @@ export * from "./useCorrectionUnit";
 export * from "./useDatabase";
 export * from "./useDiscardGuard";
 export * from "./useEditorForm";
+export * from "./useFileExport";
 export * from "./useFlightLimits";
 export * from "./useIsCompactLayout";
 export * from "./useIsExportOverdue";

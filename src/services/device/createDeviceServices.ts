@@ -13,6 +13,7 @@ import { deviceFileSaver } from "./deviceFileSaver";
 import { deviceFileSystem } from "./deviceFileSystem";
 import { deviceBiometrics } from "./deviceBiometrics";
 import { deviceInclinometer } from "./deviceInclinometer";
+import { deviceIncomingFiles } from "./deviceIncomingFiles";
 import { deviceLocale } from "./deviceLocale";
 import { deviceLocation } from "./deviceLocation";
 import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
@@ -44,6 +45,7 @@ export const createDeviceServices = (): Services => ({
   },
   biometrics: deviceBiometrics,
   inclinometer: deviceInclinometer,
+  incomingFiles: deviceIncomingFiles,
   locale: deviceLocale,
   location: deviceLocation,
   DateTimePicker: DeviceDateTimePicker,

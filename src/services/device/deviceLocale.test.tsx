@@ -3,7 +3,12 @@ import { deviceLocale } from "./deviceLocale";
 // Android derives the units of each preferred language from that language's region.
 jest.mock("expo-localization", () => ({
   getLocales: () => [
-    { languageTag: "en-GB", measurementSystem: "uk", temperatureUnit: "celsius" },
+    {
+      languageTag: "en-GB",
+      measurementSystem: "uk",
+      temperatureUnit: "celsius",
+      decimalSeparator: ",",
+    },
     { languageTag: "en-US", measurementSystem: "us", temperatureUnit: "fahrenheit" },
   ],
 }));
@@ -13,4 +18,8 @@ it("returns the units of the first preferred locale", () => {
     measurementSystem: "uk",
     temperatureUnit: "celsius",
   });
+});
+
+it("returns the decimal separator, which iOS sets apart from the language", () => {
+  expect(deviceLocale.getDecimalSeparator()).toBe(",");
 });

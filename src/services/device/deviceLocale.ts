@@ -7,4 +7,5 @@ export const deviceLocale: Locale = {
     const [{ measurementSystem, temperatureUnit }] = getLocales();
     return { measurementSystem, temperatureUnit };
   },
+  getDecimalSeparator: () => (getLocales()[0].decimalSeparator === "," ? "," : "."),
 };

@@ -2,6 +2,7 @@ import type { PickedDocument } from "../../types/pickedDocument";
 import type { RegionalUnits } from "../../units/regionalUnits";
 import type { Biometrics } from "./biometrics";
 import type { DateTimePicker } from "./dateTimePicker";
+import type { IncomingFiles } from "./incomingFiles";
 import type { LocationProvider } from "./location";
 import type { Sensors } from "./sensor";
 import type { ViewCapture } from "./viewCapture";
@@ -85,7 +86,10 @@ export type Linking = {
   openSystemSettings: () => Promise<void>;
 };
 
-export type Locale = { getRegionalUnits: () => RegionalUnits };
+export type Locale = {
+  getRegionalUnits: () => RegionalUnits;
+  getDecimalSeparator: () => "." | ",";
+};
 
 export type Haptics = { playTick: () => void };
 
@@ -102,6 +106,7 @@ export type Services = Sensors & {
   fileSaver: FileSaver;
   fileSystem: FileSystem;
   haptics: Haptics;
+  incomingFiles: IncomingFiles;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   linking: Linking;

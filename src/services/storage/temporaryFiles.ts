@@ -1,9 +1,10 @@
 import type { FileSystem } from "../device";
 
 export const EXPORT_DIRECTORY_NAME = "exports";
+export const INCOMING_DIRECTORY_NAME = "incoming";
 
 /** expo-document-picker and expo-print choose the last two names. */
-const DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, "DocumentPicker", "Print"];
+const DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, INCOMING_DIRECTORY_NAME, "DocumentPicker", "Print"];
 
 /** Android keeps such a file if it kills the app while the camera is open. */
 const IMAGE_PICKER_PREFIX = "rn_image_picker_lib_temp_";
