@@ -7,6 +7,7 @@ import type { ChargeResult, LoadTest, Shot } from "../../src/validation";
 import { TARGET_PHOTO_BASE64 } from "../fakes/targetPhoto";
 import type { DataSet } from "./dataSet";
 import { OCW_SHEET_PHOTO_BASE64 } from "./ocwSheetPhoto";
+import { addSampleComparisons } from "./sampleComparisons";
 import { createOcwSheetAlignment, OCW_SHEET_PHOTO_NAME } from "./sampleMeasurements";
 
 // The powders and figures are invented. They are not load data.
@@ -165,5 +166,6 @@ export const addSampleLoadTests = (database: Database, dataSet: DataSet): void =
     { ...PLANNED_OCW, loadId: "stalking-load", powder: "Powder C" },
   ]);
   saveRecords(database, "chargeResults", [...ladderCharges, ...ocwCharges, ...recordingCharges]);
+  addSampleComparisons(database);
   if (dataSet === "large") addArchivedTests(database);
 };

@@ -8,10 +8,11 @@ import { MATCH_LOAD, MATCH_RIFLE } from "../../dev/sample-data/sampleRifles";
 import { createLoadTestReport, renderDocument } from "../../src/services/reports";
 import { Database, getPhotoUri } from "../../src/services/storage";
 import { getDisplayUnits, UNIT_SYSTEMS } from "../../src/units/unitSystem";
-import { createLoadTest } from "../../test/factories/loadTest";
+import { createComparisonOptions, createLoadTest } from "../../test/factories/loadTest";
 import { test } from "../fixtures";
 
 const PHOTO_NAME = "target.png";
+const LONG_VARIANT_NAME = "Large rifle magnum match primers from the second 2026 lot";
 
 const createCharge = (index, shotCount) => ({
   shots: range(shotCount).map((shotIndex) => {
@@ -20,6 +21,17 @@ const createCharge = (index, shotCount) => ({
       velocity: Math.round(780 + 4 * index + 5 * Math.sin(phase)),
       impact: [14 * Math.cos(phase), 6 * index - 40 + 9 * Math.sin(3 * phase)],
       isFlyer: phase % 23 === 5,
+    };
+  }),
+});
+
+const createVariant = (index) => ({
+  shots: range(30).map((shotIndex) => {
+    const phase = 7 * index + 2 * shotIndex;
+    const radiusMm = (6 + 1.5 * index) * Math.sin(shotIndex);
+    return {
+      velocity: Math.round(800 + (12 - index) * Math.sin(phase)),
+      impact: [radiusMm * Math.cos(5 * phase), radiusMm * Math.sin(5 * phase)],
     };
   }),
 });
@@ -37,12 +49,24 @@ const TEST_OPTIONS = {
     shotsPerCharge: 5,
     charges: range(20).map((index) => ({ ...createCharge(index, 5), photoNames: [PHOTO_NAME] })),
   },
+  comparison: createComparisonOptions(
+    Object.fromEntries(
+      range(10).map((index) => [
+        index === 3 ? LONG_VARIANT_NAME : `Primer ${index + 1}`,
+        createVariant(index),
+      ]),
+    ),
+    {
+      shotsPerCharge: 30,
+      powder: "Powder A",
+      fixedCharge: { text: "41.5", unit: "gr" },
+      notes: "Still air.\nBarrel cleaned after the fifth primer.",
+      photoNames: [PHOTO_NAME],
+    },
+  ),
 };
 
-for (const [type, unitSystem] of cross(
-  Object.keys(TEST_OPTIONS),
-  Object.keys(getDisplayUnits, UNIT_SYSTEMS),
-)) {
+for (const [type, unitSystem] of cross(Object.keys(TEST_OPTIONS), UNIT_SYSTEMS)) {
   test(`load test report ${type} ${unitSystem}`, async ({ page }) => {
     const fileSystem = createFakeFileSystem();
     const database = new Database({

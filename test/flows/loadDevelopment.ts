@@ -26,7 +26,7 @@ export const renderLoadTestList = async ({ unitSystem = "metric", failures, addR
   return view;
 };
 
-export const openLoadTest = () => pressButton(/^(Ladder|OCW) · /);
+export const openLoadTest = () => pressButton(/^(Ladder · |OCW · |Comparison[ ,])/);
 
 /** Opens the overview or the result of `addLoadTest(database, testOptions)`. */
 export const renderLoadTest = async ({ unitSystem, failures, ...testOptions } = {}) => {

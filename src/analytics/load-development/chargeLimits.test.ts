@@ -1,6 +1,11 @@
 import { MATCH_LOAD } from "../../../dev/sample-data/sampleRifles";
 import { createTestDatabase } from "../../../test/factories/database";
-import { addLoadTest, createLoadTest, createWeight } from "../../../test/factories/loadTest";
+import {
+  addLoadTest,
+  createComparisonOptions,
+  createLoadTest,
+  createWeight,
+} from "../../../test/factories/loadTest";
 import { addProfile } from "../../../test/factories/profile";
 import { duplicateLoad, saveLoad } from "../../services/storage";
 import { findChargeLimits, listEligibleCharges } from "./chargeLimits";
@@ -85,4 +90,39 @@ it("suggests nothing while a charge of a related test is unreadable", () => {
   expect(listEligibleCharges(createLaterTest(createLadderDatabase(), {}, ["ladder_0"]))).toEqual(
     [],
   );
+});
+
+describe("with a comparison", () => {
+  const addComparison = (database, testChanges) =>
+    addLoadTest(
+      database,
+      createComparisonOptions(
+        { A: {}, B: { hasPressureSigns: true } },
+        { id: "primers", powder: "N 140", ...testChanges },
+      ),
+    );
+
+  it("limits its charge as any other", () => {
+    const options = createComparisonOptions({ A: {}, B: {} }, { powder: "N 140" });
+
+    expect(findLimitTexts(createLadderDatabase(), options)).toEqual(["41.3", "42.8"]);
+  });
+
+  it("counts the pressure signs of a variant against its charge", () => {
+    const database = createLadderDatabase();
+    addComparison(database, { fixedCharge: createWeight("40.5") });
+
+    expect(findLimitTexts(database)).toEqual(["40.5", "42.8"]);
+  });
+
+  it("never reads a seating depth as a charge", () => {
+    const database = createLadderDatabase();
+    addComparison(database, {
+      variable: "seatingDepth",
+      startDepth: { text: "2.2", unit: "in" },
+      depthStep: { text: "0.003", unit: "in" },
+    });
+
+    expect(findLimitTexts(database)).toEqual(["41.3", "42.8"]);
+  });
 });

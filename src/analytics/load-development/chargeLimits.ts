@@ -9,6 +9,7 @@ import {
   isWithinLimits,
   type Load,
   type LoadTest,
+  type WeighedCharge,
 } from "../../validation";
 import { findPressureCharge, listCharges, sortChargesByWeight } from "./charges";
 import { listRelatedTests } from "./listRelatedTests";
@@ -63,8 +64,13 @@ export const findChargeLimits = (
   };
 };
 
-/** The charges that may be suggested, from the lightest. None while a charge is unreadable. */
-export const listEligibleCharges = ({ charges, limits }: LimitedCharges): ChargeResult[] =>
+/**
+ * The charges that may be suggested, from the lightest. None while a charge is unreadable, and none
+ * of a comparison, which does not vary the charge.
+ */
+export const listEligibleCharges = ({ charges, limits }: LimitedCharges): WeighedCharge[] =>
   limits.unreadable
     ? []
-    : sortChargesByWeight(charges).filter(({ weight }) => isWithinLimits(weight, limits));
+    : sortChargesByWeight(charges).filter(
+        ({ weight, variant }) => !variant && isWithinLimits(weight, limits),
+      );

@@ -8,12 +8,13 @@ import {
   listExceededLimits,
   type Load,
   type LoadTest,
+  type WeighedCharge,
   type Zero,
 } from "../../validation";
 import { listVelocitiesMps } from "./shots";
 
 /** A charge with its test, the load that was tested and that load's last zero. */
-export type TestedCharge = { charge: ChargeResult; test: LoadTest; load: Load; zero?: Zero };
+export type TestedCharge = { charge: WeighedCharge; test: LoadTest; load: Load; zero?: Zero };
 
 /** Why no load can be created from `charge`, or `undefined` if one can. */
 export const findChargeRestriction = (

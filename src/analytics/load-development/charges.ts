@@ -1,10 +1,15 @@
 import { range, sort } from "d3-array";
 
 import {
-  calculateChargeWeight,
   type ChargeResult,
+  createVariantFields,
+  getFixedCharge,
   getWeightGr,
+  hasWeight,
+  listPlannedVariants,
   type LoadTest,
+  type Variant,
+  type WeighedCharge,
 } from "../../validation";
 import { reconcileAlignments } from "../photo-measurement/reconcileAlignments";
 import { hasInvalidVelocity, isShotEntered } from "./shots";
@@ -14,14 +19,19 @@ type StoredCharges = ReadonlyMap<string, ChargeResult>;
 const getChargeId = (test: LoadTest, index: number): string => `${test.id}_${index}`;
 
 /** A charge is stored with its first entry. Until then it is derived from the plan. */
-const getCharge = (test: LoadTest, storedCharges: StoredCharges, index: number): ChargeResult => {
+const getCharge = (
+  test: LoadTest,
+  storedCharges: StoredCharges,
+  variant: Variant,
+  index: number,
+): ChargeResult => {
   const id = getChargeId(test, index);
   return (
     storedCharges.get(id) ?? {
       id,
       testId: test.id,
       index,
-      weight: calculateChargeWeight(test, index),
+      ...createVariantFields(variant, getFixedCharge(test)),
       shots: range(test.shotsPerCharge).map(() => ({ isFlyer: false })),
       hasPressureSigns: false,
       photoNames: [],
@@ -37,8 +47,8 @@ export const listCharges = (
 ): ChargeResult[] =>
   reconcileAlignments(
     test,
-    range(test.chargeCount)
-      .map((index) => getCharge(test, storedCharges, index))
+    listPlannedVariants(test)
+      .map((variant, index) => getCharge(test, storedCharges, variant, index))
       .map((charge) =>
         unreadableIds.includes(charge.id) ? { ...charge, isUnreadable: true } : charge,
       ),
@@ -58,10 +68,10 @@ export const isChargeUnfired = (charge: ChargeResult): boolean =>
   !hasEnteredShot(charge) &&
   !charge.shots.some(hasInvalidVelocity);
 
-/** A misloaded charge can be out of order. Equal weights keep the order of `charges`. */
-export const sortChargesByWeight = (charges: readonly ChargeResult[]): ChargeResult[] =>
-  sort(charges, ({ weight }) => getWeightGr(weight));
+/** Omits variants without a weight. Equal weights keep the order of `charges`. */
+export const sortChargesByWeight = (charges: readonly ChargeResult[]): WeighedCharge[] =>
+  sort(charges.filter(hasWeight), ({ weight }) => getWeightGr(weight));
 
 /** The lightest charge that is flagged for pressure signs. */
-export const findPressureCharge = (charges: readonly ChargeResult[]): ChargeResult | undefined =>
+export const findPressureCharge = (charges: readonly ChargeResult[]): WeighedCharge | undefined =>
   sortChargesByWeight(charges).find((charge) => charge.hasPressureSigns);

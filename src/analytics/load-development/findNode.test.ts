@@ -77,7 +77,7 @@ it("takes a misloaded charge at the position of its weight", () => {
 it("names the charges that lack an impact", () => {
   const ladder = createLadder([0, undefined, 5, undefined]);
 
-  expect(describeNode(ladder, getDisplayUnits({ unitSystem: "metric" }))).toContain(
+  expect(describeNode(ladder, getDisplayUnits({ unitSystem: "metric" })).explanation).toContain(
     "There is none for 41.3, 41.9 gr.",
   );
 });
@@ -85,7 +85,7 @@ it("names the charges that lack an impact", () => {
 it("says that too few charges lie below the pressure signs", () => {
   const ladder = createLadder([0, 1, 2, 3], { 2: { hasPressureSigns: true } });
 
-  expect(describeNode(ladder, getDisplayUnits({ unitSystem: "metric" }))).toBe(
+  expect(describeNode(ladder, getDisplayUnits({ unitSystem: "metric" })).explanation).toBe(
     "A node needs three charges below any pressure signs and within your maximum.",
   );
 });

@@ -1,6 +1,6 @@
 import { least, pairs, range, sum } from "d3-array";
 
-import type { ChargeResult } from "../../validation";
+import type { WeighedCharge } from "../../validation";
 import { type LimitedCharges, listEligibleCharges } from "./chargeLimits";
 import { findGroupCentre, measureSeparationMm } from "./measureGroup";
 import { listGroupImpacts } from "./shots";
@@ -10,9 +10,9 @@ export const NODE_CHARGE_COUNT = 3;
 /** Sums are compared at this resolution, so that floating-point error cannot break a tie. */
 const TIE_RESOLUTION_MM = 1e-6;
 
-type ChargeNode = { charges: ChargeResult[]; centreShiftMm: number };
+type ChargeNode = { charges: WeighedCharge[]; centreShiftMm: number };
 
-const measureWindow = (charges: ChargeResult[]): ChargeNode | undefined => {
+const measureWindow = (charges: WeighedCharge[]): ChargeNode | undefined => {
   const centres = charges.flatMap(({ shots }) => findGroupCentre(listGroupImpacts(shots)) ?? []);
   if (centres.length < NODE_CHARGE_COUNT) return undefined;
   return { charges, centreShiftMm: sum(pairs(centres, measureSeparationMm)) };

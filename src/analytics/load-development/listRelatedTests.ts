@@ -1,10 +1,14 @@
 import { convertQuantity } from "../../units";
-import { getOriginLoadId, type Load, type LoadTest } from "../../validation";
+import { getOriginLoadId, isBlank, type Load, type LoadTest } from "../../validation";
 
 /** Absorbs the rounding of a projectile weight that was typed again in another unit. */
 const PROJECTILE_WEIGHT_TOLERANCE = 0.02;
 
 const normalisePowder = (powder: string): string => powder.toLowerCase().replace(/[\s_-]/g, "");
+
+/** Ignores case, spaces and hyphens. */
+export const isSamePowder = (first: string, second: string): boolean =>
+  normalisePowder(first) === normalisePowder(second);
 
 /** A copy that was changed to a lighter projectile takes heavier charges, so it starts afresh. */
 const isLimitedBy = (load: Load, testedLoad: Load): boolean =>
@@ -18,16 +22,17 @@ export const listRelatedTests = (
   tests: Iterable<LoadTest>,
   loads: ReadonlyMap<string, Load>,
 ): LoadTest[] => {
+  if (isBlank(test.powder)) return [];
+
   const load = loads.get(test.loadId);
   const loadIds = [...loads.values()]
     .filter((testedLoad) => load && isLimitedBy(load, testedLoad))
     .map(({ id }) => id);
-  const powder = normalisePowder(test.powder);
 
   return [...tests].filter(
     (other) =>
       other.id !== test.id &&
       loadIds.includes(other.loadId) &&
-      normalisePowder(other.powder) === powder,
+      isSamePowder(other.powder, test.powder),
   );
 };

@@ -1,5 +1,5 @@
 import type { PhotoAlignment, PhotoMeasurement } from "../../types";
-import type { ChargeResult, LoadTest } from "../../validation";
+import { type ChargeResult, type LoadTest, TEST_PROCEDURES } from "../../validation";
 
 /** `undefined` if `charge` was not measured, or the test no longer has that photo. */
 export const getChargeAlignment = (
@@ -43,7 +43,7 @@ export const findInitialChargeIndex = (
   if (owner) return owner.index;
 
   const unmarkedCharge = charges.find((charge) => !hasImpact(charge));
-  if (test.type === "ladder" && unmarkedCharge) return unmarkedCharge.index;
+  if (TEST_PROCEDURES[test.type].hasSharedTarget && unmarkedCharge) return unmarkedCharge.index;
 
   const measuredCharge = charges.find((charge) => getChargeMeasurement(charge, photoName));
   return openChargeIndex ?? measuredCharge?.index ?? 0;

@@ -1,7 +1,7 @@
 import { range } from "d3-array";
 
 import type { PhotoAlignment, PhotoPoint } from "../../types";
-import type { ChargeResult, LoadTest } from "../../validation";
+import { type ChargeResult, type LoadTest, TEST_PROCEDURES } from "../../validation";
 import { convertImpactToPoint, convertPointToImpact, rotatePoint } from "./photoGeometry";
 
 const applyAlignment = (
@@ -39,7 +39,12 @@ export const reconcileAlignments = (
       ({ photoName }) => photoName === ownAlignment?.photoName,
     );
     return ownAlignment && newestAlignment
-      ? applyAlignment(charge, ownAlignment, newestAlignment, test.type === "ladder")
+      ? applyAlignment(
+          charge,
+          ownAlignment,
+          newestAlignment,
+          TEST_PROCEDURES[test.type].hasSharedTarget,
+        )
       : charge;
   });
 };

@@ -1,6 +1,4 @@
-import { integer, noBias, sample } from "fast-check";
-import { normal } from "jstat";
-
+import { createNormalSamples } from "../../../test/factories/normalSamples";
 import { assessCentreMovement } from "./assessCentreMovement";
 
 const ORIGIN = { x: 0, y: 0 };
@@ -8,11 +6,6 @@ const ORIGIN = { x: 0, y: 0 };
 /** Three shots with a variance of 1 on each axis. */
 const createGroup = (centre) =>
   [-1, 0, 1].map((offset) => ({ x: centre.x + offset, y: centre.y + offset }));
-
-const createNormalSamples = (count) =>
-  sample(noBias(integer({ min: 1, max: 2 ** 30 - 1 })), count).map((value) =>
-    normal.inv(value / 2 ** 30, 0, 1),
-  );
 
 describe("assessCentreMovement", () => {
   // F = 1.5 × shift², and the tabulated 2.5% point of F(1, 4) is 12.22: a shift of 2.854.

@@ -1,6 +1,7 @@
-import { gammaln, sumsqerr } from "jstat";
+import { gammaln } from "jstat";
 
 import { createScaleInterval } from "./createScaleInterval";
+import { poolVariance, splitAxes } from "./poolVariance";
 import type { IntervalEstimate, Point } from "./types";
 
 const MEAN_RADIUS_PER_SIGMA = Math.sqrt(Math.PI / 2);
@@ -17,8 +18,7 @@ const calculateBiasFactor = (degreesOfFreedom: number): number =>
 export const estimateMeanRadius = (impacts: readonly Point[]): IntervalEstimate | undefined => {
   if (impacts.length < 2) return undefined;
 
-  const degreesOfFreedom = 2 * (impacts.length - 1);
-  const sumOfSquares = sumsqerr(impacts.map(({ x }) => x)) + sumsqerr(impacts.map(({ y }) => y));
-  const sigma = Math.sqrt(sumOfSquares / degreesOfFreedom) / calculateBiasFactor(degreesOfFreedom);
+  const { variance, degreesOfFreedom } = poolVariance(splitAxes(impacts));
+  const sigma = Math.sqrt(variance) / calculateBiasFactor(degreesOfFreedom);
   return createScaleInterval(sigma * MEAN_RADIUS_PER_SIGMA, degreesOfFreedom);
 };

@@ -1,4 +1,6 @@
 export * from "./assessCentreMovement";
+export * from "./compareVariances";
 export * from "./estimateMeanRadius";
 export * from "./estimateStandardDeviation";
-export type { IntervalEstimate } from "./types";
+export { splitAxes } from "./poolVariance";
+export type { IntervalEstimate, Sample } from "./types";

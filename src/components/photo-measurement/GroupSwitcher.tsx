@@ -9,7 +9,11 @@ import { IconButton } from "../button/IconButton";
 import { Text } from "../text/Text";
 import type { MarkEditing } from "./useMarkEditing";
 
-type Props = { setup: MeasurementSetup; editing: MarkEditing; groupKind: "charge" | "group" };
+type Props = {
+  setup: MeasurementSetup;
+  editing: MarkEditing;
+  groupKind: "charge" | "variant" | "group";
+};
 
 export const GroupSwitcher = ({ setup, editing, groupKind }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -33,10 +37,12 @@ export const GroupSwitcher = ({ setup, editing, groupKind }: Props): ReactElemen
         onPress={() => moveSelection(-1)}
       />
       <View accessible aria-live="polite" className="flex-1 items-center">
-        <Text variant="label" tone="muted">
+        <Text variant="strongCaption" tone="muted">
           {position}
         </Text>
-        <Text variant="strong">{name}</Text>
+        <Text variant="strong" numberOfLines={1}>
+          {name}
+        </Text>
       </View>
       <IconButton
         icon={ChevronRight}

@@ -19,7 +19,7 @@ type Props = MeasurementCallbacks &
   Pick<Rifle, "clickValue"> & {
     setup: MeasurementSetup;
     /** The word for one of `setup.groups`. */
-    groupKind: "charge" | "group";
+    groupKind: "charge" | "variant" | "group";
     initialGroupIndex: number;
   };
 

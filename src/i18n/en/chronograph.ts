@@ -42,16 +42,26 @@ export const chronograph = {
   },
   firingOrder: "Firing order",
   modes: {
-    sequential: { name: "In order", hint: "All the shots of one charge, then the next charge." },
-    "round-robin": { name: "Round-robin", hint: "One shot of each charge, then round again." },
+    sequential: {
+      name: "In order",
+      hint: "All the shots of one charge, then the next charge.",
+      hint_variant: "All the shots of one variant, then the next variant.",
+    },
+    "round-robin": {
+      name: "Round-robin",
+      hint: "One shot of each charge, then round again.",
+      hint_variant: "One shot of each variant, then round again.",
+    },
     "per-series": {
       name: "By series",
       hint: "Each series goes to the charge in its name, or else to the next one.",
+      hint_variant: "Each series goes to the variant in its name, or else to the next one.",
     },
   },
-  charges: { title: "Charges", legend: "gr · average {{unit}}", skipped: "skip" },
+  charges: { legend: "average {{unit}}", skipped: "skip" },
   notices: {
     noCharges: "Tap the charges that these readings belong to.",
+    noCharges_variant: "Tap the variants that these readings belong to.",
     complete: "The number of readings matches the number of shots.",
     surplusCount_one: "{{count}} reading is left over. Drop any sighter or fouler.",
     surplusCount_other: "{{count}} readings are left over. Drop any sighters or foulers.",

@@ -1,6 +1,7 @@
 import { backup } from "./backup";
 import { chronograph } from "./chronograph";
 import { common } from "./common";
+import { comparison } from "./comparison";
 import { backupArticles } from "./help/backup";
 import { basicsArticles } from "./help/basics";
 import { faqArticle } from "./help/faq";
@@ -47,6 +48,7 @@ export const englishResources = {
     rifles,
     projectiles,
     loadDevelopment,
+    comparison,
     log,
     tools,
     backup,

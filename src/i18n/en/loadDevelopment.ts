@@ -1,9 +1,9 @@
 export const loadDevelopment = {
   title: "Load Dev",
-  types: { ladder: "Ladder", ocw: "OCW" },
+  types: { ladder: "Ladder", ocw: "OCW", comparison: "Comparison" },
   statuses: { planned: "Planned", recording: "Recording", recorded: "Recorded" },
-  testTitles: { ladder: "Ladder test", ocw: "OCW test" },
-  resultTitles: { ladder: "Ladder result", ocw: "OCW result" },
+  testTitles: { ladder: "Ladder test", ocw: "OCW test", comparison: "Comparison" },
+  resultTitles: { ladder: "Ladder result", ocw: "OCW result", comparison: "Comparison" },
   subjects: { charge: "a charge", step: "a step", count: "a number" },
   fields: {
     type: "Test type",
@@ -44,6 +44,7 @@ export const loadDevelopment = {
   },
   figures: {
     weight: "Charge",
+    variant: "Variant",
     number: "No.",
     velocities: "Velocities",
     average: "Avg",
@@ -58,29 +59,34 @@ export const loadDevelopment = {
     height: "Height",
   },
   charges: "Charges",
+  charges_variant: "Variants",
   shots: "Shots",
   shot: "Shot",
   impact: "Impact",
   flyer: "flyer",
   shotNumber: "Shot {{number}}",
   chargeNumber: "Charge {{number}}",
+  chargeNumber_variant: "Variant {{number}}",
   wholeTarget: "Whole target",
   roundCount_one: "{{count}} round",
   roundCount_other: "{{count}} rounds",
   progress: "{{saved}} of {{total}} charges saved",
+  progress_variant: "{{saved}} of {{total}} variants saved",
   list: {
     newTest: "New test",
     emptyTitle: "No tests yet",
     emptyMessage:
-      "Plan a Ladder or an OCW test, record it at the range, and see which charges shoot to the same place.",
+      "Plan a Ladder or an OCW test, record it at the range, and see which charges shoot to the same place. Or compare seating depths, primers, lots or pellets.",
   },
   planner: {
     editTitle: "Edit plan",
-    noRifle: "A test belongs to a rifle and a load. Enter them once, then plan a Ladder or an OCW.",
+    noRifle:
+      "A test belongs to a rifle and a load. Enter them once, then plan a Ladder, an OCW or a comparison.",
     save: "Save plan",
     typeHints: {
       ladder: "Rising charges at one aim point, usually one shot each.",
       ocw: "A small group for each charge, fired round-robin.",
+      comparison: "A group for each seating depth, primer, lot or pellet.",
     },
     maximumHint: "Optional. Boreline supplies no load data: work from your manual.",
     preview: "To load",
@@ -101,8 +107,10 @@ export const loadDevelopment = {
   },
   recording: {
     position: "Charge {{number}} of {{total}}",
+    position_variant: "Variant {{number}} of {{total}}",
     saved: "Saved",
     velocityLabel: "Shot {{number}} velocity",
+    velocityCount: "{{entered}} of {{total}} entered",
     impacts: "Impacts",
     tapToMark: "tap to mark {{label}}",
     dragToAdjust: "drag to adjust",
@@ -116,8 +124,11 @@ export const loadDevelopment = {
     pressureSigns: "Pressure signs",
     pressureDetail: "Heavy bolt lift, ejector marks or flattened primers.",
     previous: "Previous charge",
+    previous_variant: "Previous variant",
     next: "Next charge",
+    next_variant: "Next variant",
     save: "Save charge",
+    save_variant: "Save variant",
     missingQuestion: "Save with shots missing?",
     missingMessage_one: "{{count}} shot of {{charge}} has no velocity and no impact.",
     missingMessage_other: "{{count}} shots of {{charge}} have no velocity and no impact.",
@@ -160,6 +171,8 @@ export const loadDevelopment = {
   notes: {
     unreadable:
       "What you recorded for {{charges}} can't be read, so no charge is suggested. Enter it again, with any pressure signs.",
+    unreadable_variant:
+      "What you recorded for {{charges}} can't be read, so no variant is suggested. Enter it again, with any pressure signs.",
     invalidVelocity: "A velocity isn't valid and is left out: check {{charges}}.",
     unfired: "Not fired: {{charges}}.",
     flyer: "shot {{number}} of {{charge}}",
@@ -210,11 +223,13 @@ export const loadDevelopment = {
     distanceHint: "MOA and MIL follow the distance. Sizes on the paper stay as they are.",
     storedAtOnce: "Shots and photos are stored as soon as you change them.",
     discardMessage:
-      "The distance, powder, maximum and charge weights go back to what they were. Shots and photos are already stored, and stay.",
+      "The distance, powder, maximum, charge weights and notes go back to what they were. Shots and photos are already stored, and stay.",
+    discardMessage_variant:
+      "The distance, powder, charge, maximum, variants and notes go back to what they were. Shots and photos are already stored, and stay.",
     excessQuestion: "Is that what you loaded?",
     excessMessage: "It is kept as a record, but never suggested.",
     editShots: "Shots and photos of charge {{number}}",
-    shotCount: "Shots {{entered}}/{{total}}",
+    editShots_variant: "Shots and photos of variant {{number}}",
     shotsTitle: "Correct shots",
   },
   report: {
@@ -223,6 +238,8 @@ export const loadDevelopment = {
     date: "Date",
     maximum: "Manual maximum",
     shotsLegend: "Velocity ({{velocity}}) and impact from the aim point ({{size}})",
+    suggested: "Node",
+    suggested_variant: "Tightest",
     nodeLegend: "the node is shaded",
     omittedPhotos_one:
       "Photo {{list}} was left out to keep this report small. It is still in Boreline.",

@@ -37,6 +37,11 @@ export const photoMeasurement = {
     previous: "Previous charge",
     next: "Next charge",
   },
+  variant: {
+    position: "Variant {{number}} of {{total}}",
+    previous: "Previous variant",
+    next: "Next variant",
+  },
   group: { position: "{{number}} of {{total}}", previous: "Previous group", next: "Next group" },
   canvas: {
     summary: "Target photo",

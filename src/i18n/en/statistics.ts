@@ -4,6 +4,8 @@ export const statistics = {
   expectedRadius: "Expected radius",
   intervalNote:
     "A range like this holds the true value 9 times in 10. Where two charges' ranges mostly overlap, the test hasn't told them apart. Expected radius is the mean radius that many shots would give.",
+  intervalNote_variant:
+    "A range like this holds the true value 9 times in 10. The variants are ranked by expected radius: the mean radius that many shots would give.",
   centreMovement: {
     exceedsScatter:
       "Over the whole test, the group centres move more than shot-to-shot scatter explains. That says nothing for or against any three charges: only a repeat test can.",

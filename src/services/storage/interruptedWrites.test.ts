@@ -45,7 +45,10 @@ const OPERATIONS = {
   "correct details": (database) =>
     correctTestDetails(database, "recorded-ocw", {
       distance: { text: "200", unit: "m" },
-      weights: Array.from({ length: 20 }, (_, index) => ({ text: String(20 + index), unit: "gr" })),
+      variants: Array.from({ length: 20 }, (_, index) => ({
+        text: String(20 + index),
+        unit: "gr",
+      })),
     }),
   "import velocities": (database) =>
     saveImportedVelocities(database, {

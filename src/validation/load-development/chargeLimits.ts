@@ -17,9 +17,11 @@ export type ExceededLimit = ChargeLimit & { kind: "pressure" | "maximum" };
 
 /** A charge may equal the maximum, but not the charge that showed pressure signs. */
 export const listExceededLimits = (
-  weight: ChargeWeight,
+  weight: ChargeWeight | undefined,
   { pressure, maximum }: ChargeLimits,
 ): ExceededLimit[] => {
+  if (!weight) return [];
+
   const weightGr = getWeightGr(weight);
   const exceededLimits: ExceededLimit[] = [];
   if (pressure && weightGr >= getWeightGr(pressure.weight)) {
@@ -31,5 +33,5 @@ export const listExceededLimits = (
   return exceededLimits;
 };
 
-export const isWithinLimits = (weight: ChargeWeight, limits: ChargeLimits): boolean =>
+export const isWithinLimits = (weight: ChargeWeight | undefined, limits: ChargeLimits): boolean =>
   listExceededLimits(weight, limits).length === 0;

@@ -13,11 +13,11 @@ export const BLANK_WEIGHT: ChargeWeight = { text: "", unit: "gr" };
 
 export const getWeightGr = (weight: ChargeWeight): number => Number(weight.text);
 
-const countTypedFractionDigits = ({ text }: ChargeWeight): number =>
+export const countTypedFractionDigits = ({ text }: Quantity): number =>
   text.split(".").at(1)?.length ?? 0;
 
 /** Rounding to the decimal places of the operands removes the binary floating-point error. */
-export const calculateChargeWeight = (
+const calculateChargeWeight = (
   { startCharge, step }: ChargeSeries,
   index: number,
 ): ChargeWeight => {

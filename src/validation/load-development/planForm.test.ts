@@ -76,3 +76,50 @@ it.each([
 ])("refuses invalid plan %#", (changes, expected) => {
   expect(listErrors(changes)).toEqual([expect.stringContaining(expected)]);
 });
+
+describe("a comparison", () => {
+  const createInches = (text) => ({ text, unit: "in" });
+  const createNames = (...texts) => ({
+    variable: "name",
+    namedVariants: texts.map((text) => ({ text })),
+  });
+  const DEPTH_PLAN = {
+    type: "comparison",
+    powder: "",
+    startCharge: createWeight(""),
+    startDepth: createInches("2.2"),
+    depthStep: createInches("-0,003"),
+    shotsPerCharge: "30",
+  };
+
+  it.each([
+    [{}, []],
+    [{ shotsPerCharge: "31" }, ["Enter a number from 2 to 30."]],
+    [{ chargeCount: "11" }, ["Enter a number from 2 to 10."]],
+    [{ depthStep: createInches("0.0005") }, ["Use at most 3 decimal places."]],
+    [{ depthStep: createInches("0") }, ["Enter a step other than 0."]],
+    [{ depthStep: { text: "0.1", unit: "mm" } }, ["Use the start's unit: in."]],
+    [{ ...createNames("A", "B"), startDepth: createInches(""), chargeCount: "" }, []],
+    [createNames("Lot 1", " lot 1"), ["Another variant has this name."]],
+    [{ fixedCharge: createWeight("41") }, ["Enter the powder of this charge."]],
+    [
+      {
+        ...createNames("A", "B"),
+        powder: "A",
+        fixedCharge: createWeight("41.1"),
+        maximumCharge: createWeight("41"),
+      },
+      ["This is above your maximum of 41 gr."],
+    ],
+  ])("with %j has the errors %j", (changes, expected) => {
+    expect(listErrors({ ...DEPTH_PLAN, ...changes })).toEqual(expected);
+  });
+
+  it("cannot use a charge that showed pressure signs", () => {
+    const weight = createWeight("41");
+
+    expect(
+      listErrors({ ...DEPTH_PLAN, powder: "A", fixedCharge: weight }, { pressure: { weight } }),
+    ).toEqual(["Stay below the pressure signs at 41 gr."]);
+  });
+});

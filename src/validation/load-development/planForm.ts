@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { z } from "zod";
 
 import { i18n } from "../../i18n";
@@ -10,6 +11,7 @@ import {
   createQuantityField,
   idSchema,
   nameField,
+  notesField,
 } from "../fields";
 import { DISTANCE_RULE } from "../solver";
 import { type ChargeLimits, listExceededLimits } from "./chargeLimits";
@@ -17,14 +19,30 @@ import {
   BLANK_WEIGHT,
   calculateLastChargeWeight,
   type ChargeSeries,
+  type ChargeWeight,
   createChargeWeightField,
   getWeightGr,
 } from "./chargeWeights";
+import {
+  checkFixedChargePowder,
+  depthSeriesFormSchema,
+  fixedChargeShape,
+  namedVariantsField,
+} from "./comparisonFields";
 import { formatChargeLimit } from "./formatChargeLimit";
-import { LOAD_TEST_TYPES, type LoadTest, type LoadTestType } from "./loadTest";
-import { CHARGE_COUNT_RULE, CHARGE_RULE, CHARGE_STEP_RULE, SHOTS_PER_CHARGE_RULE } from "./rules";
-
-export const DEFAULT_SHOTS_PER_CHARGE: Record<LoadTestType, string> = { ladder: "1", ocw: "3" };
+import { CHARGE_TEST_TYPES, type LoadTest, type LoadTestType } from "./loadTest";
+import {
+  CHARGE_COUNT_RULE,
+  CHARGE_RULE,
+  CHARGE_STEP_RULE,
+  DEPTH_STEP_RULE,
+  SEATING_DEPTH_RULE,
+  SHOTS_PER_CHARGE_RULE,
+  SHOTS_PER_VARIANT_RULE,
+  VARIANT_COUNT_RULE,
+} from "./rules";
+import { TEST_PROCEDURES } from "./testProcedures";
+import { getFixedCharge, type TestVariable } from "./variants";
 
 const DEFAULT_DISTANCE_TEXT = "100";
 
@@ -34,17 +52,57 @@ export const chargeSeriesFormSchema = z.object({
   chargeCount: createIntegerField(CHARGE_COUNT_RULE),
 });
 
-const planFieldsSchema = chargeSeriesFormSchema.extend({
-  type: z.enum(LOAD_TEST_TYPES),
+const sharedPlanShape = {
   loadId: idSchema,
-  powder: nameField,
-  shotsPerCharge: createIntegerField(SHOTS_PER_CHARGE_RULE),
   maximumCharge: createOptionalQuantityField(CHARGE_RULE),
   distance: createQuantityField(DISTANCE_RULE),
+  notes: notesField,
+};
+
+const chargePlanSchema = chargeSeriesFormSchema.extend({
+  ...sharedPlanShape,
+  type: z.enum(CHARGE_TEST_TYPES),
+  powder: nameField,
+  shotsPerCharge: createIntegerField(SHOTS_PER_CHARGE_RULE),
 });
 
-export type PlanForm = z.input<typeof planFieldsSchema>;
-export type PlanValues = z.output<typeof planFieldsSchema>;
+const comparisonPlanShape = {
+  ...sharedPlanShape,
+  ...fixedChargeShape,
+  type: z.literal("comparison"),
+  shotsPerCharge: createIntegerField(SHOTS_PER_VARIANT_RULE),
+};
+
+const depthPlanSchema = depthSeriesFormSchema.safeExtend({
+  ...comparisonPlanShape,
+  variable: z.literal("seatingDepth"),
+});
+
+const namedPlanSchema = z
+  .object({
+    ...comparisonPlanShape,
+    variable: z.literal("name"),
+    namedVariants: namedVariantsField,
+  })
+  .transform((values) => ({ ...values, chargeCount: values.namedVariants.length }));
+
+const planSchema = z.discriminatedUnion("type", [
+  chargePlanSchema,
+  z
+    .discriminatedUnion("variable", [depthPlanSchema, namedPlanSchema])
+    .superRefine(checkFixedChargePowder),
+]);
+
+type FieldsOf<Schema> = Omit<z.input<Schema>, "type" | "variable">;
+
+/** Holds the fields of every type of test, so that a change of type loses nothing. */
+export type PlanForm = FieldsOf<typeof chargePlanSchema> &
+  FieldsOf<typeof depthPlanSchema> &
+  FieldsOf<typeof namedPlanSchema> & {
+    type: LoadTestType;
+    variable: Exclude<TestVariable, "charge">;
+  };
+export type PlanValues = z.output<typeof planSchema>;
 
 /** The message for a series whose last charge exceeds `limits` or `CHARGE_RULE`. */
 export const findChargeLimitError = (
@@ -65,21 +123,48 @@ export const findChargeLimitError = (
     : undefined;
 };
 
+type LimitIssue = { path: [keyof PlanForm]; message: string };
+
+const findSeriesIssue = (
+  series: ChargeSeries,
+  { pressure, maximum }: ChargeLimits,
+): LimitIssue | undefined => {
+  if (pressure && findChargeLimitError(series, { pressure })) {
+    const limit = formatQuantity(pressure.weight);
+    return {
+      path: ["chargeCount"],
+      message: i18n.t("loadDevelopment.errors.reachesPressure", { limit }),
+    };
+  }
+  const message = findChargeLimitError(series, { maximum });
+  return message ? { path: ["maximumCharge"], message } : undefined;
+};
+
+const findFixedChargeIssue = (
+  fixedCharge: ChargeWeight | undefined,
+  limits: ChargeLimits,
+): LimitIssue | undefined => {
+  const limit = listExceededLimits(fixedCharge, limits).at(0);
+  if (!limit) return undefined;
+  const message = i18n.t(`comparison.errors.${limit.kind}`, { limit: formatChargeLimit(limit) });
+  return { path: ["fixedCharge"], message };
+};
+
+/** The identity function only widens the input type from the fields of one type to `PlanForm`. */
 export const createPlanFormSchema = (
   findLimits: (values: PlanValues) => ChargeLimits,
 ): z.ZodType<PlanValues, PlanForm> =>
-  planFieldsSchema.superRefine((values, context) => {
-    const { pressure, maximum } = findLimits(values);
-    if (pressure && findChargeLimitError(values, { pressure })) {
-      const limit = formatQuantity(pressure.weight);
-      const message = i18n.t("loadDevelopment.errors.reachesPressure", { limit });
-      context.addIssue({ code: "custom", path: ["chargeCount"], message });
-      return;
-    }
-
-    const message = findChargeLimitError(values, { maximum });
-    if (message) context.addIssue({ code: "custom", path: ["maximumCharge"], message });
-  });
+  z.preprocess(
+    (form: PlanForm) => form,
+    planSchema.superRefine((values, context) => {
+      const limits = findLimits(values);
+      const issue =
+        values.type === "comparison"
+          ? findFixedChargeIssue(values.fixedCharge, limits)
+          : findSeriesIssue(values, limits);
+      if (issue) context.addIssue({ code: "custom", ...issue });
+    }),
+  );
 
 /** The app supplies no load data, so every charge field starts blank. */
 export const createBlankPlanForm = (loadId: string, units: DisplayUnits): PlanForm => ({
@@ -88,20 +173,25 @@ export const createBlankPlanForm = (loadId: string, units: DisplayUnits): PlanFo
   powder: "",
   startCharge: BLANK_WEIGHT,
   step: BLANK_WEIGHT,
+  variable: "seatingDepth",
+  startDepth: createFieldQuantity(SEATING_DEPTH_RULE, units),
+  depthStep: createFieldQuantity(DEPTH_STEP_RULE, units),
+  namedVariants: range(VARIANT_COUNT_RULE.minimum).map(() => ({ text: "" })),
+  fixedCharge: BLANK_WEIGHT,
   chargeCount: "",
-  shotsPerCharge: DEFAULT_SHOTS_PER_CHARGE.ladder,
+  shotsPerCharge: TEST_PROCEDURES.ladder.defaultShotCount,
   maximumCharge: BLANK_WEIGHT,
   distance: createFieldQuantity(DISTANCE_RULE, units, DEFAULT_DISTANCE_TEXT),
+  notes: "",
 });
 
-export const createPlanForm = (test: LoadTest): PlanForm => ({
-  type: test.type,
-  loadId: test.loadId,
-  powder: test.powder,
-  startCharge: test.startCharge,
-  step: test.step,
+/** The form's schema drops the fields of `test` that are not part of its plan. */
+export const createPlanForm = (test: LoadTest, units: DisplayUnits): PlanForm => ({
+  ...createBlankPlanForm(test.loadId, units),
+  ...test,
+  fixedCharge: getFixedCharge(test) ?? BLANK_WEIGHT,
   chargeCount: String(test.chargeCount),
   shotsPerCharge: String(test.shotsPerCharge),
   maximumCharge: test.maximumCharge ?? BLANK_WEIGHT,
-  distance: test.distance,
+  notes: test.notes ?? "",
 });

@@ -1,4 +1,9 @@
-import { type ChargeResult, isWithinLimits, type LoadTest } from "../../../validation";
+import {
+  type ChargeResult,
+  isWithinLimits,
+  type LoadTest,
+  TEST_PROCEDURES,
+} from "../../../validation";
 import { findPressureCharge, isChargeSaved, isChargeUnfired } from "../charges";
 import { listVelocitiesMps } from "../shots";
 import { calculateMedian } from "./calculateMedian";
@@ -62,7 +67,7 @@ export const createDefaultMapping = (
 
   if (namedCharges.length < 2 && !hasSeriesPerCharge(test, candidateCharges.length, series)) {
     return {
-      mode: test.type === "ocw" && test.shotsPerCharge > 1 ? "round-robin" : "sequential",
+      mode: test.shotsPerCharge > 1 ? TEST_PROCEDURES[test.type].firingOrder : "sequential",
       chargeIndexes: candidateCharges.map(({ index }) => index),
       namedChargeIndexes,
     };

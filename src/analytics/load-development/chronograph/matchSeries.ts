@@ -1,17 +1,8 @@
 import { sum } from "d3-array";
 
-import { type ChargeResult, getWeightGr } from "../../../validation";
+import type { ChargeResult } from "../../../validation";
+import { listNamedCharges } from "./listNamedCharges";
 import type { VelocitySeries } from "./readings";
-
-/** A number with a fraction or a unit of grains that is not part of a word, as in "D073.4". */
-const WEIGHT_PATTERN = /(?:^|[^a-z\d.])(\d+[.,]\d{1,2}(?!\d|\.\d)|\d+(?=\s*gr))/gi;
-
-const listNamedCharges = (name: string, charges: readonly ChargeResult[]): ChargeResult[] => {
-  const weightsGr = Array.from(name.matchAll(WEIGHT_PATTERN), ([, text]) =>
-    Number(text.replace(",", ".")),
-  );
-  return charges.filter(({ weight }) => weightsGr.includes(getWeightGr(weight)));
-};
 
 /**
  * For each of `series`, the index of the one charge that its name states. A number in the name of

@@ -1,6 +1,12 @@
 import { sum } from "d3-array";
 
-import { type ChargeResult, isBlank, type Shot } from "../../../validation";
+import {
+  type ChargeResult,
+  getVariant,
+  isBlank,
+  type Shot,
+  type Variant,
+} from "../../../validation";
 import { getShotVelocityMps } from "../shots";
 import { assignReadings, type FiringOrder } from "./assignReadings";
 import { assignSeries } from "./matchSeries";
@@ -17,7 +23,7 @@ export type ImportMapping = {
 };
 
 export type ReadingTarget = {
-  weight: ChargeResult["weight"];
+  variant: Variant;
   shotIndex: number;
   /** The stored velocity that the reading overwrites or, as a missed shot, clears. */
   replacedVelocity?: Shot["velocity"];
@@ -92,10 +98,14 @@ export const planImport = (
   const shotReadings = listShotReadings(readings);
   const readingsByCharge = groupReadingsByCharge(shotReadings, selectedCharges, mapping);
   const assignedReadings = readingsByCharge.flat();
-  const targetEntries = selectedCharges.flatMap(({ weight, shots }, index) =>
+  const targetEntries = selectedCharges.flatMap((charge, index) =>
     readingsByCharge[index].map(({ id, velocity }, shotIndex): [number, ReadingTarget] => [
       id,
-      { weight, shotIndex, replacedVelocity: findReplacedVelocity(shots[shotIndex], velocity) },
+      {
+        variant: getVariant(charge),
+        shotIndex,
+        replacedVelocity: findReplacedVelocity(charge.shots[shotIndex], velocity),
+      },
     ]),
   );
 

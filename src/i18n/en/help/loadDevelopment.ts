@@ -3,11 +3,11 @@ import type { HelpArticle } from "../../helpArticle";
 export const loadDevelopmentArticles = {
   loadTestList: {
     title: "Your load tests",
-    summary: "Every Ladder and OCW test, with the unfinished ones first.",
+    summary: "Every Ladder, OCW and comparison, with the unfinished ones first.",
     sections: [
       {
         heading: "What the tests are",
-        body: "Both look for a powder charge whose point of impact barely moves when the charge varies a little. A Ladder fires one shot for each charge. OCW stands for optimal charge weight, and fires a group for each.",
+        body: "A Ladder and an OCW look for a powder charge whose point of impact barely moves when the charge varies a little. A Ladder fires one shot for each charge. OCW stands for optimal charge weight, and fires a group for each. A comparison keeps the charge and varies something else: the seating depth, or a primer, lot or pellet.",
       },
       {
         heading: "Planned, recording, recorded",
@@ -26,6 +26,10 @@ export const loadDevelopmentArticles = {
       {
         heading: "Charges",
         body: "Enter the start charge and the step in grains, and from 3 to 20 charges with 1 to 5 shots each. To load lists every charge and counts the rounds.",
+      },
+      {
+        heading: "A comparison",
+        body: "Choose Seating depth and enter a start and a step, to 0.01 mm or 0.001 in, or choose Named and name each primer, lot or pellet. It takes 2 to 10 variants of 2 to 30 shots each. Few variants with many shots prove more than many with few. For a handload, enter the powder and the charge, so that your limits apply. Seating depth and primers change pressure too.",
       },
       {
         heading: "Your manual's maximum",
@@ -47,7 +51,7 @@ export const loadDevelopmentArticles = {
     sections: [
       {
         heading: "At the bench",
-        body: "The table lists every charge, and Rounds is how many to load in all. Mark each case or box row with its charge so that they cannot be mixed up.",
+        body: "The table lists every charge or variant, and Rounds is how many to load in all. Mark each case or box row with its charge so that they cannot be mixed up.",
       },
       {
         heading: "At the range",
@@ -62,6 +66,10 @@ export const loadDevelopmentArticles = {
       {
         heading: "Round-robin",
         body: "Enter a shot and tap Next charge. The keyboard stays on the same shot, and the last charge leads back to the first. When all the shots of a charge are in, tap Save charge. A shot needs only its velocity or its impact, and you can save with shots missing. Once every charge is in, as after an import, Finish test saves them all.",
+      },
+      {
+        heading: "A comparison",
+        body: "Each variant is recorded as a charge is, on its own aim point. With more than five shots, tap Velocities to open their fields. Pressure signs on one variant count against the test's charge, and so against every variant.",
       },
       {
         heading: "Wrong distance or charge",
@@ -89,7 +97,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "The target photo",
-        body: "Boreline offers the camera after each OCW charge and at the end of a Ladder. If you walk to the target last, answer No and add impacts and photos later in Correct details.",
+        body: "Boreline offers the camera after each OCW charge, after each variant of a comparison, and at the end of a Ladder. If you walk to the target last, answer No and add impacts and photos later in Correct details.",
       },
     ],
   },
@@ -103,7 +111,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Several series",
-        body: "Tap the series of this test in the order you fired them. They are listed earliest first if the file has their times. By series gives a series to the charge in its name, and the others to the remaining charges in the order you tapped. If each charge has its own file, import them one at a time and choose only that charge.",
+        body: "Tap the series of this test in the order you fired them. They are listed earliest first if the file has their times. By series gives a series to the charge, seating depth or variant in its name, and the others to the remaining charges in the order you tapped. If each charge has its own file, import them one at a time and choose only that charge.",
       },
       {
         heading: "Order and charges",
@@ -161,13 +169,41 @@ export const loadDevelopmentArticles = {
       },
     ],
   },
+  comparisonResult: {
+    title: "Reading a comparison",
+    summary:
+      "Which seating depth, primer, lot or pellet groups best, and whether the shots prove it.",
+    sections: [
+      {
+        heading: "Tightest",
+        body: "The variant with the smallest mean radius is named only if the shots prove it tighter than at least one other. The card also lists those it can't be told from: any of them may be as good. No clear winner means that chance alone could give these groups. A variant with pressure signs is never named, nor is one whose charge is beyond your limits.",
+      },
+      {
+        heading: "The ranking",
+        body: "The square is the mean radius that many shots would give, and its line is the 90% range. It uses every hole but the called flyers, so it says more than the two widest holes do. A variant needs two impacts to be ranked. Velocity SD is ranked in the same way, from two velocities.",
+      },
+      {
+        heading: "The groups",
+        body: "Each is drawn around its own centre, all at one scale. The heading gives the width of the ring. Tap one to see its shots.",
+      },
+      {
+        heading: "What counts as proof",
+        body: "Each pair is compared by the ratio of its variances (an F-test), and the bar rises with the number of pairs. Identical variants give a false difference, in groups or in velocity, at most 1 time in 20. This assumes roughly round groups shot in like conditions, so fire the variants in turn if the wind is changing.",
+      },
+      {
+        heading: "How many shots would settle it",
+        body: "For a pair that isn't proven, this is the total for each variant that would prove it 4 times in 5, if the difference is as large as it looks now. It often turns out smaller, so take the number as a rough guide. If a pair is too close to settle, choose on price or supply.",
+      },
+    ],
+    linkedIds: ["loadTestPlanner", "correctDetails"],
+  },
   correctDetails: {
     title: "Correct details",
     summary: "The one place to change a recorded test.",
     sections: [
       {
         heading: "Distance and charges",
-        body: "Change the distance shot, the powder, the maximum or a charge weight, then tap Save details. MOA and MIL are worked out again; sizes on the paper stay the same. Enter what you really loaded, even out of order. Boreline asks before it records a charge above your maximum or at pressure signs, marks it, and never suggests it.",
+        body: "Change the distance shot, the powder, the maximum, a charge weight, a variant's name or depth, or the notes, then tap Save details. MOA and MIL are worked out again; sizes on the paper stay the same. Enter what you really loaded, even out of order. Boreline asks before it records a charge above your maximum or at pressure signs, marks it, and never suggests it.",
       },
       {
         heading: "Shots and photos",

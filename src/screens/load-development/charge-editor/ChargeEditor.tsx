@@ -3,8 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { formatQuantity } from "../../../units";
-import type { ChargeLimits, Rifle } from "../../../validation";
+import {
+  type ChargeLimits,
+  formatChargeName,
+  type Rifle,
+  TEST_PROCEDURES,
+} from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import type { ChargeEditorProps } from "./chargeEditorProps";
@@ -38,14 +42,13 @@ export const ChargeEditor = ({
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   // A new scale or aim point invalidates the viewport and the undo history of the impacts.
   const alignmentKey = JSON.stringify(charges.map(({ photoAlignment }) => photoAlignment));
-  const photoProps =
-    test.type === "ladder"
-      ? { photoNames: test.photoNames, detail: t("loadDevelopment.wholeTarget") }
-      : {
-          photoNames: charge.photoNames,
-          detail: formatQuantity(charge.weight),
-          index: charge.index,
-        };
+  const photoProps = TEST_PROCEDURES[test.type].hasSharedTarget
+    ? { photoNames: test.photoNames, detail: t("loadDevelopment.wholeTarget") }
+    : {
+        photoNames: charge.photoNames,
+        detail: formatChargeName(charge),
+        index: charge.index,
+      };
 
   // A key would also reset the position, but it would close the keyboard.
   useEffect(() => {

@@ -5,9 +5,10 @@ import { View } from "react-native";
 
 import { Button, IconButton } from "../../../components";
 import { useIsCompactLayout } from "../../../hooks";
+import { type ChargeResult, getChargeNoun } from "../../../validation";
 
 type Props = {
-  chargeIndex: number;
+  charge: ChargeResult;
   chargeCount: number;
   onSelect: (chargeIndex: number) => void;
   /** The button between previous and next. */
@@ -17,7 +18,7 @@ type Props = {
 
 /** Previous and next wrap around for round-robin firing. No button changes its position. */
 export const ChargeFooter = ({
-  chargeIndex,
+  charge,
   chargeCount,
   onSelect,
   action,
@@ -25,15 +26,16 @@ export const ChargeFooter = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const nextLabel = t("loadDevelopment.recording.next");
+  const context = getChargeNoun(charge);
+  const nextLabel = t("loadDevelopment.recording.next", { context });
 
   return (
     <View className="flex-1 flex-row gap-2">
       <IconButton
         className="self-center"
         icon={ChevronLeft}
-        accessibilityLabel={t("loadDevelopment.recording.previous")}
-        onPress={() => onSelect((chargeIndex + chargeCount - 1) % chargeCount)}
+        accessibilityLabel={t("loadDevelopment.recording.previous", { context })}
+        onPress={() => onSelect((charge.index + chargeCount - 1) % chargeCount)}
       />
       <Button
         className="flex-1"
@@ -47,7 +49,7 @@ export const ChargeFooter = ({
         variant={primaryButton === "next" ? "primary" : "secondary"}
         label={isCompact ? t("common.next") : nextLabel}
         accessibilityLabel={nextLabel}
-        onPress={() => onSelect((chargeIndex + 1) % chargeCount)}
+        onPress={() => onSelect((charge.index + 1) % chargeCount)}
       />
     </View>
   );

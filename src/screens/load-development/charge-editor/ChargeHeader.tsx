@@ -5,14 +5,42 @@ import { type TextStyle, View } from "react-native";
 import { isChargeSaved } from "../../../analytics";
 import { Badge, Notice, Text } from "../../../components";
 import { describeLimit } from "../../../services/reports";
-import { formatQuantity } from "../../../units";
-import { type ChargeLimits, listExceededLimits } from "../../../validation";
+import {
+  type ChargeLimits,
+  formatChargeName,
+  getChargeNoun,
+  getVariant,
+  listExceededLimits,
+  type Variant,
+} from "../../../validation";
 import { ChargeProgressBar } from "../shared/ChargeProgressBar";
 import { DistanceShot } from "../shared/DistanceShot";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { DistanceButton } from "./DistanceButton";
 
-const WEIGHT_STYLE: TextStyle = { fontSize: 34, lineHeight: 48 };
+const QUANTITY_STYLE: TextStyle = { fontSize: 34, lineHeight: 48 };
+
+const VariantTitle = ({ text, unit }: Variant): ReactElement =>
+  unit ? (
+    <>
+      <Text variant="value" tone="accent" maxFontSizeMultiplier={1} style={QUANTITY_STYLE}>
+        {text}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {unit}
+      </Text>
+    </>
+  ) : (
+    <Text
+      variant="value"
+      tone="accent"
+      maxFontSizeMultiplier={1}
+      numberOfLines={2}
+      className="shrink py-2"
+    >
+      {text}
+    </Text>
+  );
 
 type Props = ChargeEditorProps & { limits: ChargeLimits };
 
@@ -23,6 +51,7 @@ export const ChargeHeader = ({ test, charges, charge, limits }: Props): ReactEle
   const position = t("loadDevelopment.recording.position", {
     number: charge.index + 1,
     total: charges.length,
+    context: getChargeNoun(charge),
   });
 
   return (
@@ -30,20 +59,15 @@ export const ChargeHeader = ({ test, charges, charge, limits }: Props): ReactEle
       <View className="flex-row justify-between gap-2">
         <View
           accessible
-          aria-label={`${position}: ${formatQuantity(charge.weight)}`}
+          aria-label={`${position}: ${formatChargeName(charge)}`}
           aria-live="polite"
           className="flex-1"
         >
-          <Text variant="label" tone="muted">
+          <Text variant="strongCaption" tone="muted" className="pt-0.5">
             {position}
           </Text>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="value" tone="accent" maxFontSizeMultiplier={1} style={WEIGHT_STYLE}>
-              {charge.weight.text}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {charge.weight.unit}
-            </Text>
+            <VariantTitle {...getVariant(charge)} />
             {isRecording && isChargeSaved(charge) && (
               <Badge tone="accent" label={t("loadDevelopment.recording.saved")} />
             )}
@@ -58,6 +82,9 @@ export const ChargeHeader = ({ test, charges, charge, limits }: Props): ReactEle
       <ChargeProgressBar charges={charges} currentIndex={charge.index} />
       {isRecording && exceededLimit && (
         <Notice tone="danger" message={describeLimit(exceededLimit, "warning")} />
+      )}
+      {isRecording && !exceededLimit && charge.hasPressureSigns && (
+        <Notice tone="danger" message={t("comparison.pressureWarning")} />
       )}
     </View>
   );

@@ -14,7 +14,7 @@ import {
   SectionHeader,
 } from "../../../components";
 import { formatMarkerLabel, listChargeMarkers } from "../../../services/reports";
-import type { Rifle } from "../../../validation";
+import { type Rifle, TEST_PROCEDURES } from "../../../validation";
 import { calculateInitialSpanMm, listLadderMarkers } from "../shared/targetMarkers";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { SelectedShotSection } from "./SelectedShotSection";
@@ -31,7 +31,9 @@ export const ImpactSection = ({ test, charges, charge, clickValue }: Props): Rea
     ? replaceShotValues(charge.shots, drag.id, { impact: drag.impact })
     : charge.shots;
   const groupImpacts = listGroupImpacts(shots);
-  const otherCharges = test.type === "ladder" ? charges.filter(({ id }) => id !== charge.id) : [];
+  const otherCharges = TEST_PROCEDURES[test.type].hasSharedTarget
+    ? charges.filter(({ id }) => id !== charge.id)
+    : [];
   const canAdd = unmarkedIndex !== undefined;
   const formatLabel = (shotIndex: number): string =>
     formatMarkerLabel(test, charge.index, shotIndex);

@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,6 +9,8 @@ import { updateShot } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 
+const SHOTS_PER_ROW = 5;
+
 type Props = { charge: ChargeResult; selectedIndex: number; onSelect: (shotIndex: number) => void };
 
 export const SelectedShotSection = ({ charge, selectedIndex, onSelect }: Props): ReactElement => {
@@ -16,6 +19,10 @@ export const SelectedShotSection = ({ charge, selectedIndex, onSelect }: Props):
   const unit = useDisplayUnits().length;
   const { impact, isFlyer } = charge.shots[selectedIndex];
   const title = t("loadDevelopment.recording.selectedShot");
+  const options = charge.shots.map((_shot, index) => ({
+    value: String(index),
+    label: String(index + 1),
+  }));
 
   return (
     <>
@@ -27,18 +34,18 @@ export const SelectedShotSection = ({ charge, selectedIndex, onSelect }: Props):
             : t("loadDevelopment.recording.noImpact")
         }
       />
-      {charge.shots.length > 1 && (
-        <SegmentedControl
-          variant="tinted"
-          accessibilityLabel={title}
-          options={charge.shots.map((_shot, index) => ({
-            value: String(index),
-            label: String(index + 1),
-          }))}
-          value={String(selectedIndex)}
-          onChange={(value) => onSelect(Number(value))}
-        />
-      )}
+      {options.length > 1 &&
+        range(0, options.length, SHOTS_PER_ROW).map((startIndex) => (
+          <SegmentedControl
+            key={startIndex}
+            variant="tinted"
+            accessibilityLabel={title}
+            labelVariant="strong"
+            options={options.slice(startIndex, startIndex + SHOTS_PER_ROW)}
+            value={String(selectedIndex)}
+            onChange={(value) => onSelect(Number(value))}
+          />
+        ))}
       <SwitchRow
         label={t("loadDevelopment.recording.flyer")}
         detail={t("loadDevelopment.recording.flyerDetail", { number: selectedIndex + 1 })}

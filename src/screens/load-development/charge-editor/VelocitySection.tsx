@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Notice, SectionHeader } from "../../../components";
+import { hasInvalidVelocity, listVelocitiesMps } from "../../../analytics";
+import { CollapsibleSection, Notice, SectionHeader } from "../../../components";
 import { useContentWidth, useDisplayUnits, useLimitedFontScale } from "../../../hooks";
 import { describeInvalidVelocities } from "../../../services/reports";
 import type { ChargeEditorProps } from "./chargeEditorProps";
@@ -14,6 +15,8 @@ const UNIT_WIDTH = 22;
 const CHARACTER_WIDTH = 10.2;
 const ROW_INSET = 12;
 const MINIMUM_CHARACTER_COUNT = 5;
+/** More fields would push the target out of view, so they start collapsed. */
+const MAXIMUM_EXPANDED_SHOT_COUNT = 5;
 
 /**
  * The fields are keyed by shot and not by charge. A change of charge therefore keeps the keyboard
@@ -38,26 +41,46 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
   // One chronograph serves the whole test, so empty fields take the unit that is already in use.
   const emptyVelocity = { text: "", unit: velocities.at(0)?.unit ?? displayUnit };
   const invalidNote = describeInvalidVelocities(charges.filter(({ id }) => id !== charge.id));
+  const title = t("loadDevelopment.figures.velocities");
+
+  const fields = (
+    <View className="-mx-1 flex-row flex-wrap gap-y-3">
+      {charge.shots.map((shot, shotIndex) => (
+        <View
+          key={shotIndex}
+          className="px-1"
+          style={{ width: Math.floor(rowWidth / columnCount) }}
+        >
+          <VelocityField
+            testId={charge.testId}
+            index={charge.index}
+            shotIndex={shotIndex}
+            {...(shot.velocity ?? emptyVelocity)}
+          />
+        </View>
+      ))}
+    </View>
+  );
 
   return (
     <>
-      <SectionHeader title={t("loadDevelopment.figures.velocities")} />
-      <View className="-mx-1 flex-row flex-wrap gap-y-3">
-        {charge.shots.map((shot, shotIndex) => (
-          <View
-            key={shotIndex}
-            className="px-1"
-            style={{ width: Math.floor(rowWidth / columnCount) }}
-          >
-            <VelocityField
-              testId={charge.testId}
-              index={charge.index}
-              shotIndex={shotIndex}
-              {...(shot.velocity ?? emptyVelocity)}
-            />
-          </View>
-        ))}
-      </View>
+      {charge.shots.length > MAXIMUM_EXPANDED_SHOT_COUNT ? (
+        <CollapsibleSection
+          title={title}
+          summary={t("loadDevelopment.recording.velocityCount", {
+            entered: listVelocitiesMps(charge.shots).length,
+            total: charge.shots.length,
+          })}
+          hasError={charge.shots.some(hasInvalidVelocity)}
+        >
+          {fields}
+        </CollapsibleSection>
+      ) : (
+        <>
+          <SectionHeader title={title} />
+          {fields}
+        </>
+      )}
       {invalidNote && <Notice tone="wind" message={invalidNote} />}
     </>
   );

@@ -6,13 +6,25 @@ import { View } from "react-native";
 import { listVelocitiesMps } from "../../../analytics";
 import { Pressable, SectionHeader, Text } from "../../../components";
 import { useIsCompactLayout } from "../../../hooks";
-import { formatQuantity, formatVelocityFigure } from "../../../units";
+import { formatVelocityFigure, joinSummary } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { ChargeResult } from "../../../validation";
+import {
+  type ChargeResult,
+  formatVariant,
+  getChargeNoun,
+  getVariant,
+  type Variant,
+} from "../../../validation";
 import { SelectAllButton } from "./SelectAllButton";
 import { toggleIndex } from "./toggleIndex";
 
 const NARROW_CELL_CHARACTER_COUNT = 4;
+
+const getCellWidthClass = (variants: readonly Variant[], isCompact: boolean): string => {
+  if (variants.every(({ text }) => text.length <= NARROW_CELL_CHARACTER_COUNT)) return "w-1/4";
+  if (!variants[0].unit) return "w-1/2";
+  return isCompact ? "w-1/3" : "w-1/4";
+};
 
 type Props = {
   charges: readonly ChargeResult[];
@@ -31,33 +43,36 @@ export const ChargeSelector = ({
   onChange,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const hasWideCells =
-    useIsCompactLayout() &&
-    charges.some(({ weight }) => weight.text.length > NARROW_CELL_CHARACTER_COUNT);
+  const variants = charges.map(getVariant);
+  const widthClass = getCellWidthClass(variants, useIsCompactLayout());
 
   return (
     <>
       <SectionHeader
-        title={t("chronograph.charges.title")}
-        detail={t("chronograph.charges.legend", { unit })}
+        title={t("loadDevelopment.charges", { context: getChargeNoun(charges[0]) })}
+        detail={joinSummary([variants[0].unit, t("chronograph.charges.legend", { unit })])}
       />
       <View className="-m-1 flex-row flex-wrap">
-        {charges.map(({ id, index, weight }) => {
+        {charges.map(({ id, index }) => {
           const isSelected = selectedIndexes.includes(index);
           const shots = updatedCharges.find((charge) => charge.id === id)?.shots ?? [];
           const average = formatVelocityFigure(mean(listVelocitiesMps(shots)), unit);
           const detail = isSelected ? average : t("chronograph.charges.skipped");
           return (
-            <View key={id} className={`p-1 ${hasWideCells ? "w-1/3" : "w-1/4"}`}>
+            <View key={id} className={`p-1 ${widthClass}`}>
               <Pressable
                 role="checkbox"
                 aria-checked={isSelected}
-                aria-label={`${formatQuantity(weight)}, ${detail}`}
+                aria-label={`${formatVariant(variants[index])}, ${detail}`}
                 onPress={() => onChange(toggleIndex(selectedIndexes, index))}
-                className={`min-h-12 items-center justify-center border-2 py-1 active:opacity-70 ${isSelected ? "border-accent bg-accent/15" : "border-border"}`}
+                className={`min-h-12 grow items-center justify-center border-2 py-1 active:opacity-70 ${isSelected ? "border-accent bg-accent/15" : "border-border"}`}
               >
-                <Text variant="strong" tone={isSelected ? "accent" : "muted"}>
-                  {weight.text}
+                <Text
+                  variant="strong"
+                  tone={isSelected ? "accent" : "muted"}
+                  className="text-center"
+                >
+                  {variants[index].text}
                 </Text>
                 <Text variant="caption" tone={isSelected ? "text" : "muted"}>
                   {detail}

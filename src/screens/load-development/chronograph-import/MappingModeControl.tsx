@@ -4,9 +4,11 @@ import { View } from "react-native";
 
 import type { MappingMode } from "../../../analytics";
 import { SegmentedControl, Text } from "../../../components";
+import type { ChargeNoun } from "../../../validation";
 
 type Props = {
   mode: MappingMode;
+  noun: ChargeNoun;
   shotsPerCharge: number;
   seriesCount: number;
   onChange: (mode: MappingMode) => void;
@@ -15,6 +17,7 @@ type Props = {
 /** Offers only the modes that give different results. */
 export const MappingModeControl = ({
   mode,
+  noun,
   shotsPerCharge,
   seriesCount,
   onChange,
@@ -34,7 +37,7 @@ export const MappingModeControl = ({
         onChange={onChange}
       />
       <Text variant="caption" tone="muted">
-        {t(`chronograph.modes.${mode}.hint`)}
+        {t(`chronograph.modes.${mode}.hint`, { context: noun })}
       </Text>
     </View>
   );

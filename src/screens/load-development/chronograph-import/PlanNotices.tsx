@@ -8,17 +8,22 @@ import {
   type ReadingsUpdater,
 } from "../../../analytics";
 import { Notice } from "../../../components";
-import { formatQuantity } from "../../../units";
+import { type ChargeNoun, formatChargeName } from "../../../validation";
 import { SuspectReadingsNotice } from "./SuspectReadingsNotice";
 
 const COUNT_NAMES = ["surplusCount", "missingCount", "replacedCount"] as const;
 
-type Props = { plan: ImportPlan; mapping: ImportMapping; onUpdate: ReadingsUpdater };
+type Props = {
+  plan: ImportPlan;
+  mapping: ImportMapping;
+  noun: ChargeNoun;
+  onUpdate: ReadingsUpdater;
+};
 
-export const PlanNotices = ({ plan, mapping, onUpdate }: Props): ReactElement => {
+export const PlanNotices = ({ plan, mapping, noun, onUpdate }: Props): ReactElement => {
   const { t } = useTranslation();
   if (mapping.chargeIndexes.length === 0) {
-    return <Notice tone="wind" message={t("chronograph.notices.noCharges")} />;
+    return <Notice tone="wind" message={t("chronograph.notices.noCharges", { context: noun })} />;
   }
 
   const countNames = COUNT_NAMES.filter((name) => plan[name] > 0);
@@ -40,7 +45,7 @@ export const PlanNotices = ({ plan, mapping, onUpdate }: Props): ReactElement =>
         <Notice
           tone="wind"
           message={t("chronograph.notices.stoppedCharge", {
-            charge: formatQuantity(pressureCharge.weight),
+            charge: formatChargeName(pressureCharge),
           })}
         />
       )}

@@ -19,6 +19,7 @@ import {
   SectionHeader,
 } from "../../../components";
 import { joinSummary } from "../../../units";
+import { getChargeNoun } from "../../../validation";
 import { ChargeSelector } from "./ChargeSelector";
 import type { NamedSeries } from "./importSource";
 import { MappingModeControl } from "./MappingModeControl";
@@ -53,6 +54,7 @@ export const PreviewStep = ({
   const plan = planImport(readings, charges, mapping);
   const isEdited = readings.some(({ status, shotNumber }) => status !== "included" || !shotNumber);
   const { confirmImport, editSource } = usePreviewActions(plan, isEdited, callbacks);
+  const noun = getChargeNoun(charges[0]);
   const hasSeveralSeries = series.length > 1;
 
   const header = (
@@ -72,6 +74,7 @@ export const PreviewStep = ({
       />
       <MappingModeControl
         mode={mapping.mode}
+        noun={noun}
         shotsPerCharge={test.shotsPerCharge}
         seriesCount={series.length}
         onChange={(mode) => setMapping({ ...mapping, mode })}
@@ -83,7 +86,7 @@ export const PreviewStep = ({
         selectedIndexes={mapping.chargeIndexes}
         onChange={(chargeIndexes) => setMapping({ ...mapping, chargeIndexes })}
       />
-      <PlanNotices plan={plan} mapping={mapping} onUpdate={setReadings} />
+      <PlanNotices plan={plan} mapping={mapping} noun={noun} onUpdate={setReadings} />
       <SectionHeader
         title={t("chronograph.readings.title")}
         detail={t("chronograph.readings.hint")}

@@ -15,6 +15,7 @@ import {
 } from "../../../analytics";
 import { Icon, IconButton, Text } from "../../../components";
 import { formatQuantity, joinSummary } from "../../../units";
+import { formatVariant } from "../../../validation";
 
 type Props = {
   reading: ChronographReading;
@@ -46,7 +47,7 @@ export const ReadingRow = ({
   const value = velocity ? formatQuantity(velocity) : t("chronograph.readings.missed");
   const position = target
     ? t("chronograph.readings.target", {
-        charge: formatQuantity(target.weight),
+        charge: formatVariant(target.variant),
         number: target.shotIndex + 1,
       })
     : t(status === "dropped" ? "chronograph.readings.dropped" : "chronograph.readings.surplus");

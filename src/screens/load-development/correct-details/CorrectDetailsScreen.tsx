@@ -18,7 +18,9 @@ import {
   CHARGE_RULE,
   createTestDetailsForm,
   DISTANCE_RULE,
-  testDetailsFormSchema,
+  getChargeNoun,
+  getTestVariable,
+  TEST_DETAILS_FORM_SCHEMAS,
 } from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
@@ -32,12 +34,14 @@ const DetailsEditor = (records: LoadTestRecords): ReactElement => {
   const navigation = useAppNavigation();
   const { showDialog } = useOverlays();
   const { test, charges } = records;
+  const variable = getTestVariable(test);
+  const context = getChargeNoun(charges[0]);
   const { form, submitForm } = useEditorForm({
-    schema: testDetailsFormSchema,
+    schema: TEST_DETAILS_FORM_SCHEMAS[variable],
     defaultValues: createTestDetailsForm(test, charges),
     saveValues: (database, details) => correctTestDetails(database, test.id, details),
     onSaved: navigation.goBack,
-    discardMessage: t("loadDevelopment.correction.discardMessage"),
+    discardMessage: t("loadDevelopment.correction.discardMessage", { context }),
   });
   const { control } = form;
   const corrected = useCorrectedCharges(control, records);
@@ -80,6 +84,14 @@ const DetailsEditor = (records: LoadTestRecords): ReactElement => {
         label={t("loadDevelopment.fields.powder")}
         autoCorrect={false}
       />
+      {variable !== "charge" && (
+        <FormQuantityField
+          control={control}
+          name="fixedCharge"
+          label={t("loadDevelopment.figures.weight")}
+          rule={CHARGE_RULE}
+        />
+      )}
       <FormQuantityField
         control={control}
         name="maximumCharge"
@@ -89,7 +101,7 @@ const DetailsEditor = (records: LoadTestRecords): ReactElement => {
 
       <MeasureOrImportSection test={test} charges={charges} />
 
-      <SectionHeader title={t("loadDevelopment.charges")} />
+      <SectionHeader title={t("loadDevelopment.charges", { context })} />
       <Notice message={t("loadDevelopment.correction.storedAtOnce")} />
       {corrected.charges.map((charge) => (
         <ChargeCorrectionRow
@@ -105,6 +117,7 @@ const DetailsEditor = (records: LoadTestRecords): ReactElement => {
         photoNames={test.photoNames}
         detail={t("loadDevelopment.wholeTarget")}
       />
+      <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
     </Screen>
   );
 };

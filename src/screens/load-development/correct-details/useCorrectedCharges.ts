@@ -3,7 +3,9 @@ import { type Control, useWatch } from "react-hook-form";
 import { findChargeLimits, type LimitedCharges, type LoadTestRecords } from "../../../analytics";
 import {
   CHARGE_RULE,
+  getVariant,
   parseQuantityField,
+  replaceVariant,
   type TestDetails,
   type TestDetailsForm,
 } from "../../../validation";
@@ -17,15 +19,20 @@ export const useCorrectedCharges = (
   records: LoadTestRecords,
 ): LimitedCharges => {
   const history = useLoadTestHistory();
-  const [powder, typedMaximum, typedWeights] = useWatch({
+  const [powder, typedMaximum, typedFixedCharge, typedVariants] = useWatch({
     control,
-    name: ["powder", "maximumCharge", "weights"],
+    name: ["powder", "maximumCharge", "fixedCharge", "variants"],
   });
   const maximumCharge = parseQuantityField(typedMaximum, CHARGE_RULE).value;
-  const charges = records.charges.map((charge) => ({
-    ...charge,
-    weight: parseQuantityField(typedWeights[charge.index], CHARGE_RULE).value ?? charge.weight,
-  }));
+  const fixedCharge = parseQuantityField(typedFixedCharge, CHARGE_RULE).value;
+  const charges = records.charges.map((charge) => {
+    const typedVariant = typedVariants[charge.index];
+    const variant =
+      typedVariant.unit === "gr"
+        ? parseQuantityField(typedVariant, CHARGE_RULE).value
+        : typedVariant;
+    return replaceVariant(charge, variant ?? getVariant(charge), fixedCharge);
+  });
   const test = { ...records.test, powder, maximumCharge };
   return { charges, limits: findChargeLimits(test, charges, history) };
 };

@@ -22,7 +22,7 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
           isScrollable={false}
           footer={
             <ChargeFooter
-              chargeIndex={chargeIndex}
+              charge={charges[chargeIndex]}
               chargeCount={charges.length}
               onSelect={setChargeIndex}
               action={{ label: t("common.done"), onPress: navigation.goBack }}

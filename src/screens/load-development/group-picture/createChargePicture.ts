@@ -6,9 +6,9 @@ import {
 } from "../../../analytics";
 import { listChargeMarkers } from "../../../services/reports";
 import type { GroupPicture } from "../../../types";
-import { formatQuantity, formatTargetLength, joinSummary } from "../../../units";
+import { formatTargetLength, joinSummary } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { ChargeResult } from "../../../validation";
+import { type ChargeResult, formatChargeName } from "../../../validation";
 
 /** `undefined` if `charge` has too few impacts for a group size. */
 export const createChargePicture = (
@@ -28,6 +28,6 @@ export const createChargePicture = (
     distance: test.distance,
     shotCount: impacts.length,
     loadName: load.name,
-    detail: joinSummary([formatQuantity(charge.weight), test.powder, rifle.name]),
+    detail: joinSummary([formatChargeName(charge), test.powder, rifle.name]),
   };
 };

@@ -3,15 +3,29 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isChargeSaved, type LoadTestRecords } from "../../../analytics";
-import { Button, Notice, PrimaryAction, Readout, ReadoutRow, Screen } from "../../../components";
+import {
+  Button,
+  NotesSection,
+  Notice,
+  PrimaryAction,
+  Readout,
+  ReadoutRow,
+  Screen,
+} from "../../../components";
 import { useAppNavigation, useIsCompactLayout, useWriteOperation } from "../../../hooks";
 import { describeUnreadableCharges, listExcessNotes } from "../../../services/reports";
 import { selectCharge, startRecording } from "../../../services/storage";
+import { getChargeNoun, getPlannedStep } from "../../../validation";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { DistanceShot } from "../shared/DistanceShot";
 import { ReadoutGrid } from "../shared/ReadoutGrid";
 import { TestIdentityCard } from "../shared/TestIdentityCard";
+
+const FIGURE_NAMES = {
+  charge: ["weight", "velocities", "groupSize"],
+  variant: ["variant", "average", "groupSize"],
+} as const;
 
 /** A test that is planned or in recording. */
 export const TestOverview = (records: LoadTestRecords): ReactElement => {
@@ -22,6 +36,8 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
   const { test, charges, limits } = records;
   const testId = test.id;
   const isPlanned = test.status === "planned";
+  const noun = getChargeNoun(charges[0]);
+  const step = getPlannedStep(test);
   const unreadableNote = describeUnreadableCharges(records);
 
   const openRecording = (index: number): void => {
@@ -51,12 +67,13 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
         <Notice key={note} tone="danger" message={note} />
       ))}
       <ReadoutLayout>
-        <Readout label={t("loadDevelopment.charges")} value={String(test.chargeCount)} />
         <Readout
-          label={t("loadDevelopment.fields.step")}
-          value={test.step.text}
-          unit={test.step.unit}
+          label={t("loadDevelopment.charges", { context: noun })}
+          value={String(test.chargeCount)}
         />
+        {step && (
+          <Readout label={t("loadDevelopment.fields.step")} value={step.text} unit={step.unit} />
+        )}
         <Readout
           label={t("loadDevelopment.overview.shotsEach")}
           value={String(test.shotsPerCharge)}
@@ -70,10 +87,11 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
         charges={charges}
         limits={limits}
         distance={test.distance}
-        figureNames={["weight", "velocities", "groupSize"]}
+        figureNames={FIGURE_NAMES[noun]}
         isHighlighted={isChargeSaved}
         onPress={isPlanned ? undefined : ({ index }) => openRecording(index)}
       />
+      <NotesSection notes={test.notes ?? ""} />
       {isPlanned && (
         <Button
           icon={Pencil}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { ListRow } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
-import { formatChargeRange, formatTestDay } from "../../../services/reports";
+import { formatChargeSummary, formatTestDay } from "../../../services/reports";
 import { formatQuantity, joinSummary } from "../../../units";
 import { describeProgress } from "../shared/describeProgress";
 import { RecordingProgress } from "../shared/RecordingProgress";
@@ -23,7 +23,7 @@ export const LoadTestRow = ({ testId }: Props): ReactElement | null => {
   const title = joinSummary([t(`loadDevelopment.types.${test.type}`), test.powder]);
   const subtitle = joinSummary([rifle.name, load.name]);
   const detail = joinSummary([
-    formatQuantity({ text: formatChargeRange(charges), unit: "gr" }),
+    formatChargeSummary(charges),
     formatQuantity(test.distance),
     formatTestDay(test),
   ]);

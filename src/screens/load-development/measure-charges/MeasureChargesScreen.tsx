@@ -10,17 +10,17 @@ import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { formatMarkerLabel } from "../../../services/reports";
 import { saveChargeMeasurements } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
-import { formatQuantity } from "../../../units";
+import { formatChargeName, getChargeNoun, TEST_PROCEDURES } from "../../../validation";
 import { LoadTestGate } from "../shared/LoadTestGate";
 
 const createSetup = ({ test, charges }: LoadTestRecords, photoName: string): MeasurementSetup => ({
   photoName,
-  hasSharedAimPoint: test.type === "ladder",
+  hasSharedAimPoint: TEST_PROCEDURES[test.type].hasSharedTarget,
   minimumHoleCount: 1,
   groups: charges.map((charge) => {
     const measurement = getChargeMeasurement(charge, photoName);
     return {
-      name: formatQuantity(charge.weight),
+      name: formatChargeName(charge),
       distance: test.distance,
       shots: charge.shots.map(({ isFlyer }, shotIndex) => ({
         label: formatMarkerLabel(test, charge.index, shotIndex),
@@ -43,7 +43,7 @@ export const MeasureChargesScreen = ({ route }: ScreenProps<"MeasureCharges">): 
       {(records) => (
         <MeasurementEditor
           setup={createSetup(records, photoName)}
-          groupKind="charge"
+          groupKind={getChargeNoun(records.charges[0])}
           initialGroupIndex={initialChargeIndex}
           clickValue={records.rifle.clickValue}
           saveChanges={(changes) =>

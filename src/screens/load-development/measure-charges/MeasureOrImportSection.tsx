@@ -6,13 +6,13 @@ import { MeasurePhotoButton, SectionHeader } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { listMarkedCharges, listTestPhotos } from "../../../services/reports";
 import { updateTestPhotos } from "../../../services/storage";
-import type { ChargeResult, LoadTest } from "../../../validation";
+import { type ChargeResult, type LoadTest, TEST_PROCEDURES } from "../../../validation";
 import { ImportChronographButton } from "../chronograph-import/ImportChronographButton";
 
 type Props = {
   test: LoadTest;
   charges: readonly ChargeResult[];
-  /** The charge that is being edited. In an OCW, a new photo belongs to it. */
+  /** The charge that is being edited. A new photo belongs to it, unless the target is shared. */
   chargeIndex?: number;
 };
 
@@ -27,7 +27,10 @@ export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): R
     charges.find(({ photoAlignment }) => photoAlignment?.photoName === photoName);
 
   const addPhotos = (addedNames: string[]): boolean => {
-    const owner = { testId, index: test.type === "ocw" ? chargeIndex : undefined };
+    const owner = {
+      testId,
+      index: TEST_PROCEDURES[test.type].hasSharedTarget ? undefined : chargeIndex,
+    };
     return runWrite((database) =>
       updateTestPhotos(database, owner, (names) => [...names, ...addedNames]),
     );

@@ -9,6 +9,7 @@ import {
   SHOTS_PER_CHARGE_RULE,
 } from "../../../validation";
 import type { PlanControlProps } from "./planControlProps";
+import { MaximumChargeField } from "./SharedPlanFields";
 
 export const ChargeFields = ({ control }: PlanControlProps): ReactElement => {
   const { t } = useTranslation();
@@ -44,13 +45,7 @@ export const ChargeFields = ({ control }: PlanControlProps): ReactElement => {
           rule={SHOTS_PER_CHARGE_RULE}
         />
       </FieldRow>
-      <FormQuantityField
-        control={control}
-        name="maximumCharge"
-        label={t("loadDevelopment.fields.maximumCharge")}
-        hint={t("loadDevelopment.planner.maximumHint")}
-        rule={CHARGE_RULE}
-      />
+      <MaximumChargeField control={control} />
     </>
   );
 };

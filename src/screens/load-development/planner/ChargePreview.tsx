@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Notice, SectionHeader, Text } from "../../../components";
+import { Notice } from "../../../components";
 import {
   chargeSeriesFormSchema,
   findChargeLimitError,
@@ -12,6 +11,7 @@ import {
   parseIntegerField,
   SHOTS_PER_CHARGE_RULE,
 } from "../../../validation";
+import { SeriesPreview } from "./SeriesPreview";
 import { type PlanLimitsProps, usePlanLimits } from "./usePlanLimits";
 
 /** The charges and the round count of the fields as they are typed. */
@@ -29,33 +29,17 @@ export const ChargePreview = ({ control, testId }: PlanLimitsProps): ReactElemen
 
   return (
     <>
-      <SectionHeader
-        title={t("loadDevelopment.planner.preview")}
-        detail={
-          series && shotCount
-            ? t("loadDevelopment.roundCount", { count: series.chargeCount * shotCount })
-            : undefined
+      <SeriesPreview
+        values={
+          series &&
+          listChargeWeights(series).map((weight) => ({
+            text: weight.text,
+            exceedsLimit: !isWithinLimits(weight, limits),
+          }))
         }
+        shotCount={shotCount}
+        emptyMessage={t("loadDevelopment.planner.previewEmpty")}
       />
-      {series ? (
-        <View className="flex-row flex-wrap gap-1.5">
-          {listChargeWeights(series).map((weight, index) => {
-            const exceedsLimit = !isWithinLimits(weight, limits);
-            return (
-              <View
-                key={index}
-                className={`border-2 bg-surface px-2 py-1 ${exceedsLimit ? "border-dashed border-danger" : "border-border"}`}
-              >
-                <Text variant="strong" tone={exceedsLimit ? "danger" : "text"}>
-                  {weight.text}
-                </Text>
-              </View>
-            );
-          })}
-        </View>
-      ) : (
-        <Notice message={t("loadDevelopment.planner.previewEmpty")} />
-      )}
       {!errors.maximumCharge && limitError && <Notice tone="danger" message={limitError} />}
     </>
   );

@@ -1,24 +1,18 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { findChargeLimits } from "../../../analytics";
-import {
-  FieldRow,
-  FormQuantityField,
-  FormTextField,
-  PrimaryAction,
-  Screen,
-  SectionHeader,
-} from "../../../components";
+import { FormTextField, PrimaryAction, Screen } from "../../../components";
 import { useAppNavigation, useEditorForm, useRecordId } from "../../../hooks";
 import { saveTestPlan } from "../../../services/storage";
-import { createPlanFormSchema, DISTANCE_RULE, type PlanForm } from "../../../validation";
+import { createPlanFormSchema, type PlanForm } from "../../../validation";
 import { useLoadTestHistory } from "../shared/useLoadTestHistory";
-import { ChargeFields } from "./ChargeFields";
-import { ChargePreview } from "./ChargePreview";
-import { InheritedLimits } from "./InheritedLimits";
+import { ChargePlanSections } from "./ChargePlanSections";
+import { ComparisonPlanSections } from "./ComparisonPlanSections";
 import { LoadField } from "./LoadField";
 import { TestTypeField } from "./TestTypeField";
+import { useRecipeFields } from "./useRecipeFields";
 
 type Props = {
   existingTestId: string | undefined;
@@ -46,7 +40,10 @@ export const PlanEditor = ({
     onSaved: () =>
       existingTestId ? navigation.goBack() : navigation.replace("LoadTestDetail", { testId }),
   });
+  useRecipeFields(form, !existingTestId && !sourceLadderId);
   const { control } = form;
+  const type = useWatch({ control, name: "type" });
+  const PlanSections = type === "comparison" ? ComparisonPlanSections : ChargePlanSections;
 
   return (
     <Screen
@@ -58,26 +55,8 @@ export const PlanEditor = ({
     >
       <TestTypeField form={form} />
       <LoadField control={control} />
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="powder"
-          label={t("loadDevelopment.fields.powder")}
-          autoCorrect={false}
-        />
-        <FormQuantityField
-          control={control}
-          name="distance"
-          label={t("loadDevelopment.fields.distance")}
-          rule={DISTANCE_RULE}
-        />
-      </FieldRow>
-
-      <SectionHeader title={t("loadDevelopment.charges")} />
-      <InheritedLimits control={control} testId={testId} />
-      <ChargeFields control={control} />
-
-      <ChargePreview control={control} testId={testId} />
+      <PlanSections control={control} testId={testId} />
+      <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
     </Screen>
   );
 };

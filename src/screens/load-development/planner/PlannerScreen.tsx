@@ -7,6 +7,7 @@ import type { ScreenProps } from "../../../types";
 import { createBlankPlanForm, createPlanForm, type PlanForm } from "../../../validation";
 import { useLoadTestRecords } from "../shared/useLoadTestRecords";
 import { createOcwPlanForm } from "./createOcwPlanForm";
+import { createRecipeFields } from "./createRecipeFields";
 import { PlanEditor } from "./PlanEditor";
 
 export const PlannerScreen = ({ route }: ScreenProps<"LoadTestPlanner">): ReactElement => {
@@ -17,9 +18,12 @@ export const PlannerScreen = ({ route }: ScreenProps<"LoadTestPlanner">): ReactE
   const units = useDisplayUnits();
 
   const createDefaultValues = (): PlanForm | undefined => {
-    if (test) return createPlanForm(test);
+    if (test) return createPlanForm(test, units);
     if (ladder) return createOcwPlanForm(ladder, units);
-    return profile && createBlankPlanForm(profile.load.id, units);
+    const load = profile?.load;
+    return (
+      load && { ...createBlankPlanForm(load.id, units), ...createRecipeFields(load.recipe, units) }
+    );
   };
   const defaultValues = createDefaultValues();
 

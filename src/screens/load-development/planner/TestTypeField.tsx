@@ -5,11 +5,11 @@ import { View } from "react-native";
 
 import { SegmentedControl, Text } from "../../../components";
 import {
-  DEFAULT_SHOTS_PER_CHARGE,
   LOAD_TEST_TYPES,
   type LoadTestType,
   type PlanForm,
   type PlanValues,
+  TEST_PROCEDURES,
 } from "../../../validation";
 
 type Props = { form: UseFormReturn<PlanForm, unknown, PlanValues> };
@@ -20,8 +20,8 @@ export const TestTypeField = ({ form }: Props): ReactElement => {
   const { value, onChange } = useController({ control: form.control, name: "type" }).field;
 
   const selectType = (type: LoadTestType): void => {
-    if (form.getValues("shotsPerCharge") === DEFAULT_SHOTS_PER_CHARGE[value]) {
-      form.setValue("shotsPerCharge", DEFAULT_SHOTS_PER_CHARGE[type]);
+    if (form.getValues("shotsPerCharge") === TEST_PROCEDURES[value].defaultShotCount) {
+      form.setValue("shotsPerCharge", TEST_PROCEDURES[type].defaultShotCount);
     }
     onChange(type);
   };

@@ -9,13 +9,13 @@ import {
 import type { DisplayUnits } from "../../../units/unitSystem";
 import {
   CHARGE_COUNT_RULE,
-  type ChargeResult,
   createBlankPlanForm,
   createPlanForm,
-  DEFAULT_SHOTS_PER_CHARGE,
   getWeightGr,
   MAXIMUM_CHARGE_FRACTION_DIGITS,
   type PlanForm,
+  TEST_PROCEDURES,
+  type WeighedCharge,
 } from "../../../validation";
 
 const INCREMENTS_PER_GR = 10 ** MAXIMUM_CHARGE_FRACTION_DIGITS;
@@ -24,14 +24,14 @@ const INCREMENTS_PER_GR = 10 ** MAXIMUM_CHARGE_FRACTION_DIGITS;
  * The eligible charges from the lightest fired to the heaviest fired. A charge that was saved empty
  * counts as fired only in a Ladder that has no shots at all.
  */
-const listFiredSpan = (ladder: LimitedCharges): ChargeResult[] => {
+const listFiredSpan = (ladder: LimitedCharges): WeighedCharge[] => {
   const isFired = ladder.charges.some(hasEnteredShot) ? hasEnteredShot : isChargeSaved;
   const charges = listEligibleCharges(ladder);
   return charges.slice(charges.findIndex(isFired), charges.findLastIndex(isFired) + 1);
 };
 
 /** The step is rounded down, so the series never ends above the last of `charges`. */
-const createSeriesFields = (charges: readonly ChargeResult[]): Partial<PlanForm> => {
+const createSeriesFields = (charges: readonly WeighedCharge[]): Partial<PlanForm> => {
   const [first, last] = [charges.at(0), charges.at(-1)];
   if (!first || !last) return {};
 
@@ -49,12 +49,12 @@ const createSeriesFields = (charges: readonly ChargeResult[]): Partial<PlanForm>
 
 /** An OCW over the node of `ladder` or, if it has none, over the charges fired. */
 export const createOcwPlanForm = (ladder: LoadTestRecords, units: DisplayUnits): PlanForm => {
-  const { powder, maximumCharge } = createPlanForm(ladder.test);
+  const { powder, maximumCharge } = createPlanForm(ladder.test, units);
   return {
     ...createBlankPlanForm(ladder.test.loadId, units),
     ...createSeriesFields(findNode(ladder)?.charges ?? listFiredSpan(ladder)),
     type: "ocw",
-    shotsPerCharge: DEFAULT_SHOTS_PER_CHARGE.ocw,
+    shotsPerCharge: TEST_PROCEDURES.ocw.defaultShotCount,
     powder,
     maximumCharge,
   };

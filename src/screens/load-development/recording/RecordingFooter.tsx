@@ -8,6 +8,7 @@ import { hasEnteredLastShot, isChargeSaved, isShotEntered } from "../../../analy
 import { Button } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
 import { selectCharge } from "../../../services/storage";
+import { getChargeNoun } from "../../../validation";
 import type { ChargeEditorProps } from "../charge-editor/chargeEditorProps";
 import { ChargeFooter } from "../charge-editor/ChargeFooter";
 
@@ -43,13 +44,13 @@ export const RecordingFooter = ({
       )}
       <View className="flex-row">
         <ChargeFooter
-          chargeIndex={charge.index}
+          charge={charge}
           chargeCount={charges.length}
           onSelect={(index) =>
             runWrite((database) => selectCharge(database, { testId: test.id, index }))
           }
           action={{
-            label: t("loadDevelopment.recording.save"),
+            label: t("loadDevelopment.recording.save", { context: getChargeNoun(charge) }),
             shortLabel: t("common.save"),
             onPress: onSave,
           }}

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useOverlays, usePhotoCapture, useWriteOperation } from "../../../hooks";
 import { updateTestPhotos } from "../../../services/storage";
-import { formatQuantity } from "../../../units";
-import type { ChargeResult } from "../../../validation";
+import { type ChargeResult, formatChargeName } from "../../../validation";
 
 /** The photo belongs to `charge` or, without one, to the test. It outlives the calling screen. */
 type OfferPhoto = (charge?: ChargeResult) => Promise<void>;
@@ -20,7 +19,7 @@ export const usePhotoPrompt = (testId: string): OfferPhoto => {
       icon: Camera,
       title: t("loadDevelopment.photoPrompt.question"),
       message: charge
-        ? t("loadDevelopment.photoPrompt.chargeSaved", { charge: formatQuantity(charge.weight) })
+        ? t("loadDevelopment.photoPrompt.chargeSaved", { charge: formatChargeName(charge) })
         : t("loadDevelopment.photoPrompt.testRecorded"),
       confirmLabel: t("loadDevelopment.photoPrompt.yes"),
       cancelLabel: t("loadDevelopment.photoPrompt.no"),

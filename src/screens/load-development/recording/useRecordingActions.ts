@@ -6,7 +6,7 @@ import { hasImpact, isChargeSaved, isShotEntered } from "../../../analytics";
 import { useAppNavigation, useOverlays, useWriteOperation } from "../../../hooks";
 import { describeInvalidVelocities, describeUnfiredCharges } from "../../../services/reports";
 import { finishRecording, saveAllCharges, saveCharge } from "../../../services/storage";
-import { formatQuantity } from "../../../units";
+import { formatChargeName, TEST_PROCEDURES } from "../../../validation";
 import type { ChargeEditorProps } from "../charge-editor/chargeEditorProps";
 import { usePhotoPrompt } from "./usePhotoPrompt";
 
@@ -35,9 +35,7 @@ export const useRecordingActions = ({
 
   /** A test without any impact records velocities only, or is measured on a photo afterwards. */
   const reportMissingHoles = (savedCharges: typeof charges): void => {
-    const names = savedCharges
-      .filter((other) => !hasImpact(other))
-      .map(({ weight }) => formatQuantity(weight));
+    const names = savedCharges.filter((other) => !hasImpact(other)).map(formatChargeName);
     if (names.length > 0 && charges.some(hasImpact)) {
       showToast(t("photoMeasurement.missingHoles.message", { names: names.join(", ") }));
     }
@@ -56,7 +54,7 @@ export const useRecordingActions = ({
         missingCount > 0 &&
           t("loadDevelopment.recording.missingMessage", {
             count: missingCount,
-            charge: formatQuantity(charge.weight),
+            charge: formatChargeName(charge),
           }),
       ]),
       confirmLabel: t("loadDevelopment.recording.saveAnyway"),
@@ -70,7 +68,7 @@ export const useRecordingActions = ({
     const isRecorded = charges.every((other) => other.id === charge.id || isChargeSaved(other));
     reportMissingHoles(isRecorded ? charges : [charge]);
     if (isRecorded) showResult();
-    if (test.type === "ocw") await offerPhoto(charge);
+    if (!TEST_PROCEDURES[test.type].hasSharedTarget) await offerPhoto(charge);
     else if (isRecorded) await offerPhoto();
   };
 

@@ -15,8 +15,7 @@ import {
   getChargeFigureHeading,
   listChargeMarkers,
 } from "../../../services/reports";
-import { formatQuantity } from "../../../units";
-import type { ChargeResult } from "../../../validation";
+import { type ChargeResult, formatChargeName, getChargeNoun } from "../../../validation";
 import { createChargePicture } from "../group-picture/createChargePicture";
 import { ReadoutGrid } from "../shared/ReadoutGrid";
 import { calculateInitialSpanMm } from "../shared/targetMarkers";
@@ -54,11 +53,14 @@ export const ChargeSheet = ({ charge, onClose, ...records }: Props): ReactElemen
 
   return (
     <Sheet
-      title={t("loadDevelopment.chargeNumber", { number: charge.index + 1 })}
+      title={t("loadDevelopment.chargeNumber", {
+        number: charge.index + 1,
+        context: getChargeNoun(charge),
+      })}
       onClose={onClose}
     >
       <Text variant="value" tone="accent">
-        {formatQuantity(charge.weight)}
+        {formatChargeName(charge)}
       </Text>
       {charge.hasPressureSigns && (
         <Notice tone="danger" message={t("loadDevelopment.recording.pressureSigns")} />
@@ -79,9 +81,10 @@ export const ChargeSheet = ({ charge, onClose, ...records }: Props): ReactElemen
           })}
         </ReadoutGrid>
       )}
-      {restriction ? (
+      {!charge.variant && restriction && (
         <Notice message={t(`loadDevelopment.useCharge.restrictions.${restriction}`)} />
-      ) : (
+      )}
+      {!charge.variant && !restriction && (
         <Button
           icon={Crosshair}
           label={t("loadDevelopment.useCharge.action")}

@@ -24,8 +24,11 @@ const stackIntervals = ([weight, ...texts]: readonly string[]): string[] => [
   texts.slice(2).join("\n"),
 ];
 
-const stackHeadings = ([weight, deviation, interval, meanRadius]: TableColumn[]): TableColumn[] => [
-  { ...weight, flex: 0.6 },
+const stackHeadings = (
+  [weight, deviation, interval, meanRadius]: TableColumn[],
+  firstColumnFlex: number,
+): TableColumn[] => [
+  { ...weight, flex: firstColumnFlex },
   ...[deviation, meanRadius].map(({ title, unit }) => ({
     title: `${title}\n${interval.title}`,
     unit,
@@ -35,30 +38,32 @@ const stackHeadings = ([weight, deviation, interval, meanRadius]: TableColumn[])
 export const IntervalSection = (records: LoadTestRecords): ReactElement | null => {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const { headings, rows } = createIntervalTable(records, useDisplayUnits());
+  const { headings, rows, note } = createIntervalTable(records, useDisplayUnits());
   if (rows.length === 0) return null;
 
+  const hasVariants = records.charges.some(({ variant }) => variant);
   const isStacked =
+    hasVariants ||
     isCompact ||
     rows.some(({ cells }) => cells.some(({ length }) => length > MAXIMUM_INLINE_CHARACTER_COUNT));
   const columns = isStacked
-    ? stackHeadings(headings)
+    ? stackHeadings(headings, hasVariants ? 1 : 0.6)
     : headings.map((heading, index) => ({ ...heading, flex: COLUMN_FLEXES[index] }));
   return (
     <>
       <SectionHeader title={t("statistics.title")} />
       <View>
         <TableHeader columns={columns} />
-        {rows.map(({ chargeId, cells, isInNode }) => (
+        {rows.map(({ chargeId, cells, isSuggested }) => (
           <TableRow
             key={chargeId}
             columns={columns}
             cells={isStacked ? stackIntervals(cells) : cells}
-            highlight={isInNode ? "tint" : "none"}
+            highlight={isSuggested ? "tint" : "none"}
           />
         ))}
       </View>
-      <Notice message={t("statistics.intervalNote")} />
+      <Notice message={note} />
     </>
   );
 };

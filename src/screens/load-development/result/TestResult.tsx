@@ -1,34 +1,31 @@
-import FlaskConical from "lucide-react-native/icons/flask-conical";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
-import { Button, Notice, Screen } from "../../../components";
-import { useAppNavigation, useDisplayUnits } from "../../../hooks";
-import { describeCentreMovement, listResultCharts } from "../../../services/reports";
+import { Button, NotesSection, Screen } from "../../../components";
+import { useAppNavigation } from "../../../hooks";
+import { getChargeNoun } from "../../../validation";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
-import { TestIdentityCard } from "../shared/TestIdentityCard";
-import { ChargeTableSection } from "./ChargeTableSection";
-import { ChartSection } from "./ChartSection";
+import { ComparisonAnalysis } from "./ComparisonAnalysis";
 import { ExportPdfButton } from "./ExportPdfButton";
-import { IntervalSection } from "./IntervalSection";
-import { LadderTargetSection } from "./LadderTargetSection";
-import { NodeCard } from "./NodeCard";
-import { NodeChargeRow } from "./NodeChargeRow";
+import { NodeAnalysis } from "./NodeAnalysis";
 import { PhotoSection } from "./PhotoSection";
+
+const RESULT_VIEWS = {
+  charge: { Analysis: NodeAnalysis, helpArticleId: "loadTestResult" },
+  variant: { Analysis: ComparisonAnalysis, helpArticleId: "comparisonResult" },
+} as const;
 
 export const TestResult = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { test } = records;
-  const [mainChart, ...otherCharts] = listResultCharts(records, useDisplayUnits());
-  const movementNote = describeCentreMovement(records);
-  const isLadder = test.type === "ladder";
+  const { Analysis, helpArticleId } = RESULT_VIEWS[getChargeNoun(records.charges[0])];
 
   return (
     <Screen
       title={t(`loadDevelopment.resultTitles.${test.type}`)}
-      helpArticleId="loadTestResult"
+      helpArticleId={helpArticleId}
       footer={
         <>
           <Button
@@ -40,24 +37,8 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
         </>
       }
     >
-      <NodeCard {...records} />
-      {movementNote && <Notice message={movementNote} />}
-      <TestIdentityCard {...records} />
-      <NodeChargeRow {...records} />
-      {isLadder && (
-        <Button
-          icon={FlaskConical}
-          label={t("loadDevelopment.result.planOcw")}
-          onPress={() => navigation.navigate("LoadTestPlanner", { sourceLadderId: test.id })}
-        />
-      )}
-      {mainChart && <ChartSection chart={mainChart} />}
-      <ChargeTableSection {...records} />
-      <IntervalSection {...records} />
-      {otherCharts.map((chart) => (
-        <ChartSection key={chart.title} chart={chart} />
-      ))}
-      {isLadder && <LadderTargetSection {...records} />}
+      <Analysis {...records} />
+      <NotesSection notes={test.notes ?? ""} />
       <PhotoSection {...records} />
       <DeleteTestButton testId={test.id} />
     </Screen>

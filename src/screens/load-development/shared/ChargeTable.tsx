@@ -13,6 +13,7 @@ import type { Quantity } from "../../../units";
 import { type ChargeResult, isWithinLimits } from "../../../validation";
 
 const COLUMN_FLEXES: Partial<Record<ChargeFigureName, number>> = {
+  variant: 2,
   number: 0.5,
   velocities: 2.5,
   average: 1.2,
@@ -51,7 +52,11 @@ export const ChargeTable = ({
         return (
           <TableRow
             key={charge.id}
-            columns={isWithinLimits(charge.weight, limits) ? columns : dangerColumns}
+            columns={
+              isWithinLimits(charge.weight, limits) && !charge.hasPressureSigns
+                ? columns
+                : dangerColumns
+            }
             cells={figureNames.map((name) => figures[name])}
             highlight={isHighlighted(charge) ? "tint" : "none"}
             onPress={onPress && (() => onPress(charge))}

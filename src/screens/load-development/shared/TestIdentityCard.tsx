@@ -7,6 +7,7 @@ import { Card, Text } from "../../../components";
 import { useRecord } from "../../../hooks";
 import { formatTestDay } from "../../../services/reports";
 import { formatQuantity, joinSummary } from "../../../units";
+import { getFixedCharge } from "../../../validation";
 import { RecordingProgress } from "./RecordingProgress";
 import { TestStatusBadge } from "./TestStatusBadge";
 
@@ -19,6 +20,7 @@ export const TestIdentityCard = ({
 }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const ladder = useRecord("loadTests", test.sourceLadderId);
+  const fixedCharge = getFixedCharge(test);
 
   return (
     <Card className="gap-1">
@@ -32,6 +34,7 @@ export const TestIdentityCard = ({
         {joinSummary([
           load.name,
           test.powder,
+          fixedCharge && formatQuantity(fixedCharge),
           limits.maximum &&
             t("loadDevelopment.overview.maximum", {
               charge: formatQuantity(limits.maximum.weight),

@@ -1,13 +1,10 @@
 import type { ImpactMarker } from "../../../components";
 import { listChargeMarkers } from "../../../services/reports";
 import { convertQuantity } from "../../../units";
-import type { ChargeResult, LoadTest } from "../../../validation";
-
-/** The angle that an empty canvas spans. A Ladder climbs further than a group spreads. */
-const INITIAL_SPANS_MIL = { ladder: 1.4, ocw: 0.7 };
+import { type ChargeResult, type LoadTest, TEST_PROCEDURES } from "../../../validation";
 
 export const calculateInitialSpanMm = (test: LoadTest): number =>
-  INITIAL_SPANS_MIL[test.type] * convertQuantity(test.distance, "m");
+  TEST_PROCEDURES[test.type].initialSpanMil * convertQuantity(test.distance, "m");
 
 export const listLadderMarkers = (
   test: LoadTest,

@@ -1,5 +1,6 @@
 import { findLastZero, type TestedCharge } from "../../../analytics";
 import { useRecord, useRecords } from "../../../hooks";
+import { hasWeight } from "../../../validation";
 
 export const useTestedCharge = (chargeId: string | undefined): TestedCharge | undefined => {
   const charge = useRecord("chargeResults", chargeId);
@@ -7,6 +8,6 @@ export const useTestedCharge = (chargeId: string | undefined): TestedCharge | un
   const load = useRecord("loads", test?.loadId);
   const zeros = useRecords("zeros");
 
-  if (!charge || !test || !load) return undefined;
+  if (!charge || !hasWeight(charge) || !test || !load) return undefined;
   return { charge, test, load, zero: findLastZero(zeros.values(), load.id) };
 };

@@ -5,10 +5,11 @@ import {
   formatTargetAngle,
   formatTargetLength,
   formatVelocityFigure,
+  NO_VALUE,
   type Quantity,
 } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { ChargeResult } from "../../../validation";
+import { type ChargeResult, formatChargeName } from "../../../validation";
 import { findGroupCentre, measureGroup } from "../../../analytics/load-development/measureGroup";
 import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
 import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
@@ -19,6 +20,7 @@ const VELOCITIES_PER_LINE = 3;
 
 const getFigureUnits = ({ velocity, length }: DisplayUnits) => ({
   weight: "gr",
+  variant: "",
   number: "",
   velocities: velocity,
   average: velocity,
@@ -35,6 +37,10 @@ const getFigureUnits = ({ velocity, length }: DisplayUnits) => ({
 
 export type ChargeFigureName = keyof ReturnType<typeof getFigureUnits>;
 
+/** The figure that tells `charges` apart, for the first column of a table. */
+export const getIdentityFigure = ([charge]: readonly ChargeResult[]): ChargeFigureName =>
+  charge.variant ? "variant" : "weight";
+
 export const getChargeFigureHeading = (
   name: ChargeFigureName,
   units: DisplayUnits,
@@ -45,10 +51,11 @@ export const getChargeFigureHeading = (
 
 /** The text of every figure of a charge, for the screens and the report alike. */
 export const formatChargeFigures = (
-  { index, weight, shots }: ChargeResult,
+  charge: ChargeResult,
   distance: Quantity,
   units: DisplayUnits,
 ): Record<ChargeFigureName, string> => {
+  const { index, weight, shots } = charge;
   const impacts = listGroupImpacts(shots);
   const group = measureGroup(impacts);
   const velocity = measureVelocities(listVelocitiesMps(shots));
@@ -57,7 +64,8 @@ export const formatChargeFigures = (
   const velocityTexts = shots.map((shot) => formatShotVelocity(shot, units.velocity));
 
   return {
-    weight: weight.text,
+    weight: weight?.text ?? NO_VALUE,
+    variant: formatChargeName(charge),
     number: String(index + 1),
     velocities: range(0, shots.length, shotsPerLine)
       .map((startIndex) => velocityTexts.slice(startIndex, startIndex + shotsPerLine).join(" "))

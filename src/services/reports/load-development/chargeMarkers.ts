@@ -1,13 +1,13 @@
 import type { LabelledHole, MarkedGroup } from "../../../types";
-import type { ChargeResult, LoadTest } from "../../../validation";
+import { type ChargeResult, getVariant, type LoadTest, TEST_PROCEDURES } from "../../../validation";
 
-/** An OCW numbers impacts by shot. A Ladder shares one target, so it numbers them by charge. */
+/** Impacts are numbered by shot or, on a shared target, by charge. */
 export const formatMarkerLabel = (
   test: LoadTest,
   chargeIndex: number,
   shotIndex: number,
 ): string => {
-  if (test.type === "ocw") return String(shotIndex + 1);
+  if (!TEST_PROCEDURES[test.type].hasSharedTarget) return String(shotIndex + 1);
   return test.shotsPerCharge === 1
     ? String(chargeIndex + 1)
     : `${chargeIndex + 1}.${shotIndex + 1}`;
@@ -28,7 +28,7 @@ export const listMarkedCharges = (
   charges: readonly ChargeResult[],
 ): MarkedGroup[] =>
   charges.flatMap((charge) => {
-    const { photoAlignment: alignment, weight } = charge;
-    const name = test.type === "ladder" ? undefined : weight.text;
+    const alignment = charge.photoAlignment;
+    const name = TEST_PROCEDURES[test.type].hasSharedTarget ? undefined : getVariant(charge).text;
     return alignment ? { alignment, name, holes: listChargeMarkers(test, charge) } : [];
   });

@@ -1,4 +1,4 @@
-import type { LimitedCharges } from "../../../analytics";
+import { type LimitedCharges, listSuggestedCharges } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { formatTargetLength, formatVelocityFigure, NO_VALUE } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
@@ -7,13 +7,14 @@ import {
   estimateStandardDeviation,
   type IntervalEstimate,
 } from "../../../analytics/statistics";
-import { getChargeFigureHeading } from "./chargeFigures";
-import { findNode } from "../../../analytics/load-development/findNode";
+import { getChargeFigureHeading, getIdentityFigure } from "./chargeFigures";
 import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
+import { formatChargeName, getChargeNoun } from "../../../validation";
 
 type IntervalTable = {
   headings: { title: string; unit: string }[];
-  rows: { chargeId: string; cells: string[]; isInNode: boolean }[];
+  note: string;
+  rows: { chargeId: string; cells: string[]; isSuggested: boolean }[];
 };
 
 const formatEstimate = (
@@ -29,30 +30,31 @@ export const createIntervalTable = (
   records: LimitedCharges,
   units: DisplayUnits,
 ): IntervalTable => {
-  const nodeCharges = findNode(records)?.charges ?? [];
+  const suggestedCharges = listSuggestedCharges(records);
   const intervalTitle = i18n.t("statistics.interval");
 
   return {
     headings: [
-      getChargeFigureHeading("weight", units),
+      getChargeFigureHeading(getIdentityFigure(records.charges), units),
       getChargeFigureHeading("standardDeviation", units),
       { title: intervalTitle, unit: units.velocity },
       { title: i18n.t("statistics.expectedRadius"), unit: units.length },
       { title: intervalTitle, unit: units.length },
     ],
+    note: i18n.t("statistics.intervalNote", { context: getChargeNoun(records.charges[0]) }),
     rows: records.charges.flatMap((charge) => {
       const deviation = estimateStandardDeviation(listVelocitiesMps(charge.shots));
       const meanRadius = estimateMeanRadius(listGroupImpacts(charge.shots));
       if (!deviation && !meanRadius) return [];
 
       const cells = [
-        charge.weight.text,
+        charge.variant ? formatChargeName(charge) : charge.weight.text,
         ...formatEstimate(deviation, (valueMps) =>
           formatVelocityFigure(valueMps, units.velocity, 1),
         ),
         ...formatEstimate(meanRadius, (valueMm) => formatTargetLength(valueMm, units.length)),
       ];
-      return { chargeId: charge.id, cells, isInNode: nodeCharges.includes(charge) };
+      return { chargeId: charge.id, cells, isSuggested: suggestedCharges.includes(charge) };
     }),
   };
 };

@@ -4,6 +4,7 @@ import {
   type ChargeResult,
   type ExceededLimit,
   formatChargeLimit,
+  getChargeNoun,
   isWithinLimits,
 } from "../../../validation";
 import { formatChargeList } from "./formatCharges";
@@ -48,11 +49,16 @@ export const describeUnreadableCharges = ({
   charges,
   limits,
 }: LimitedCharges): string | undefined => {
-  if (!limits.unreadable) return undefined;
-
   const ownCharges = charges.filter(({ isUnreadable }) => isUnreadable);
-  return i18n.t("loadDevelopment.notes.unreadable", {
-    charges:
-      ownCharges.length > 0 ? formatChargeList(ownCharges) : formatChargeLimit(limits.unreadable),
-  });
+  const names =
+    ownCharges.length > 0
+      ? formatChargeList(ownCharges)
+      : limits.unreadable && formatChargeLimit(limits.unreadable);
+  return (
+    names &&
+    i18n.t("loadDevelopment.notes.unreadable", {
+      charges: names,
+      context: getChargeNoun(charges[0]),
+    })
+  );
 };

@@ -11,14 +11,30 @@ import {
 import { i18n } from "../../../i18n";
 import { formatDay, formatQuantity, formatTargetLength } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import { type ChargeResult, getTestTimestamp, type LoadTest } from "../../../validation";
-import { describeUnreadableCharges, listExcessNotes } from "./describeLimits";
-import { formatChargeList } from "./formatCharges";
+import {
+  type ChargeResult,
+  formatChargeName,
+  getTestTimestamp,
+  type LoadTest,
+  type Variant,
+} from "../../../validation";
+import { describeUnreadableCharges, listExcessNotes, listLimitNotes } from "./describeLimits";
+import { formatChargeList, formatChargeRange } from "./formatCharges";
+
+/** The main card of a result, for the screen and the report alike. */
+export type TestOutcome = {
+  title: string;
+  /** The range of the node, or the winner. `emptyText` replaces it if nothing is suggested. */
+  value: Variant | undefined;
+  emptyText: string;
+  explanation: string;
+  warnings: string[];
+};
 
 export const formatTestDay = (test: LoadTest): string => formatDay(getTestTimestamp(test));
 
 /** How far the centre moves across the node or, if there is no node, what is missing. */
-export const describeNode = (records: LimitedCharges, units: DisplayUnits): string => {
+const explainNode = (records: LimitedCharges, units: DisplayUnits): string => {
   const node = findNode(records);
   if (node) {
     const text = formatTargetLength(node.centreShiftMm, units.length);
@@ -35,6 +51,17 @@ export const describeNode = (records: LimitedCharges, units: DisplayUnits): stri
 
   const emptyCharges = candidates.filter(({ shots }) => listGroupImpacts(shots).length === 0);
   return i18n.t("loadDevelopment.node.missingImpacts", { charges: formatChargeList(emptyCharges) });
+};
+
+export const describeNode = (records: LimitedCharges, units: DisplayUnits): TestOutcome => {
+  const node = findNode(records);
+  return {
+    title: i18n.t("loadDevelopment.node.title"),
+    value: node && { text: formatChargeRange(node.charges), unit: "gr" },
+    emptyText: i18n.t("loadDevelopment.node.none"),
+    explanation: explainNode(records, units),
+    warnings: listLimitNotes(records),
+  };
 };
 
 /** The ANOVA verdict over the charges from which the node is chosen. `undefined` without a node. */
@@ -61,12 +88,12 @@ export const describeUnfiredCharges = (charges: readonly ChargeResult[]): string
 };
 
 const describeFlyers = (charges: readonly ChargeResult[]): string | undefined => {
-  const flyerNames = charges.flatMap(({ weight, shots }) =>
-    shots.flatMap(({ isFlyer }, index) =>
+  const flyerNames = charges.flatMap((charge) =>
+    charge.shots.flatMap(({ isFlyer }, index) =>
       isFlyer
         ? i18n.t("loadDevelopment.notes.flyer", {
             number: index + 1,
-            charge: formatQuantity(weight),
+            charge: formatChargeName(charge),
           })
         : [],
     ),

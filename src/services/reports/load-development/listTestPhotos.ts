@@ -1,8 +1,7 @@
 import { selectGroupsOnPhoto } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import type { MarkedGroup } from "../../../types";
-import { formatQuantity } from "../../../units";
-import type { ChargeResult, LoadTest } from "../../../validation";
+import { type ChargeResult, formatChargeName, type LoadTest } from "../../../validation";
 import { listMarkedCharges } from "./chargeMarkers";
 
 export type CaptionedPhoto = { photoName: string; caption: string; groups: MarkedGroup[] };
@@ -21,8 +20,8 @@ export const listTestPhotos = (
 
   return [
     ...test.photoNames.map((name) => createPhoto(name, i18n.t("loadDevelopment.wholeTarget"))),
-    ...charges.flatMap(({ photoNames, weight }) =>
-      photoNames.map((name) => createPhoto(name, formatQuantity(weight))),
+    ...charges.flatMap((charge) =>
+      charge.photoNames.map((name) => createPhoto(name, formatChargeName(charge))),
     ),
   ];
 };

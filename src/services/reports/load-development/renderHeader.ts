@@ -1,6 +1,7 @@
 import type { LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { formatQuantity } from "../../../units";
+import { getFixedCharge } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
 import { formatTestDay } from "./describeResult";
 
@@ -11,10 +12,13 @@ const renderDetail = (label: string, value: string): HtmlFragment =>
   </div>`;
 
 export const renderHeader = ({ test, limits, load, rifle }: LoadTestRecords): HtmlFragment => {
+  const fixedCharge = getFixedCharge(test);
   const details = [
     renderDetail(i18n.t("loadDevelopment.report.rifle"), rifle.name),
     renderDetail(i18n.t("loadDevelopment.report.load"), load.name),
-    renderDetail(i18n.t("loadDevelopment.fields.powder"), test.powder),
+    test.powder !== "" && renderDetail(i18n.t("loadDevelopment.fields.powder"), test.powder),
+    fixedCharge &&
+      renderDetail(i18n.t("loadDevelopment.figures.weight"), formatQuantity(fixedCharge)),
     limits.maximum &&
       renderDetail(i18n.t("loadDevelopment.report.maximum"), formatQuantity(limits.maximum.weight)),
     renderDetail(i18n.t("loadDevelopment.report.date"), formatTestDay(test)),

@@ -8,12 +8,12 @@ export const renderIntervalTable = (
   records: LimitedCharges,
   units: DisplayUnits,
 ): HtmlFragment | undefined => {
-  const { headings, rows } = createIntervalTable(records, units);
+  const { headings, rows, note } = createIntervalTable(records, units);
   if (rows.length === 0) return undefined;
 
   const rowFragments = rows.map(
-    ({ cells, isInNode }) =>
-      html`<tr class="${isInNode && "in-node"}">
+    ({ cells, isSuggested }) =>
+      html`<tr class="${isSuggested && "suggested"}">
         ${cells.map((cell) => html`<td>${cell}</td>`)}
       </tr>`,
   );
@@ -30,6 +30,6 @@ export const renderIntervalTable = (
         ${rowFragments}
       </tbody>
     </table>
-    <p><small>${i18n.t("statistics.intervalNote")}</small></p>
+    <p><small>${note}</small></p>
   </section>`;
 };

@@ -15,6 +15,7 @@ const renderPhotosOfSizes = async (byteCounts) => {
   const photos = byteCounts.map((_, index) => ({
     photoName: `${index}.jpg`,
     caption: `${40 + index} gr`,
+    groups: [],
   }));
   return html`${await renderPhotos(database, photos)}`.markup;
 };

@@ -13,15 +13,23 @@ export const LOAD_TEST_STYLE_SHEET = `
   dt { text-transform: uppercase; color: #444; }
   th, td { padding: 2.5pt 5pt; text-align: right; border-bottom: 0.5pt solid #999; }
   th:first-child, td:first-child, .shots th, .shots td { text-align: left; }
+  td + td:not(:last-child) { white-space: nowrap; }
   thead th { border-bottom: 1.5pt solid #000; vertical-align: bottom; }
   h2 small { margin-left: 6pt; }
   th small, .shots small { display: block; }
   .shots td { padding-top: 1.5pt; padding-bottom: 1.5pt; line-height: 1.2; vertical-align: top; }
   svg { display: block; width: 100%; }
   .distance strong { margin-left: 4pt; font-size: 18pt; }
-  .node { border: 1.5pt solid #000; padding: 8pt 10pt; }
-  .node-range { font-size: 18pt; font-weight: bold; }
-  .in-node { background: #e6e6e6; }
+  .outcome { border: 1.5pt solid #000; padding: 8pt 10pt; }
+  .outcome-value { font-size: 18pt; font-weight: bold; }
+  .suggested { background: #e6e6e6; }
+  .ranking { display: flex; }
+  .ranking div { flex: 1; min-width: 0; }
+  .ranking small { display: flex; align-items: center; line-height: 1.1; overflow: hidden; }
+  .ranking svg { flex: none; width: auto; }
+  .group { display: inline-block; width: 19.9%; padding: 3pt; vertical-align: top; text-align: center; }
+  .group svg { border: 0.5pt solid #999; }
+  .notes { white-space: pre-wrap; }
   .photo { display: inline-block; width: 49%; padding: 0 4pt; vertical-align: top; text-align: center; }
   .photo img { display: block; width: 100%; height: 210pt; object-fit: contain; }
 `;

@@ -6,7 +6,15 @@ import {
   replaceShotValues,
 } from "../../../analytics";
 import type { MeasurementChanges } from "../../../types";
-import type { ChargeResult, LoadTest, PlanValues, Shot, TestDetails } from "../../../validation";
+import {
+  type ChargeResult,
+  getVariant,
+  type LoadTest,
+  type PlanValues,
+  replaceVariant,
+  type Shot,
+  type TestDetails,
+} from "../../../validation";
 import { type Database, defineTransaction } from "../database";
 import { saveRecord, saveRecords } from "../saveRecords";
 
@@ -31,8 +39,11 @@ const listCurrentCharges = (database: Database, testId: string): ChargeResult[] 
 const getCurrentCharge = (database: Database, { testId, index }: ChargeKey): ChargeResult =>
   listCurrentCharges(database, testId)[index];
 
-const updateLoadTest = (database: Database, testId: string, changes: Partial<LoadTest>): void =>
-  saveRecord(database, "loadTests", { ...getLoadTest(database, testId), ...changes });
+const updateLoadTest = (
+  database: Database,
+  testId: string,
+  changes: Partial<Omit<LoadTest, "type">>,
+): void => saveRecord(database, "loadTests", { ...getLoadTest(database, testId), ...changes });
 
 export const saveTestPlan = (
   database: Database,
@@ -70,7 +81,7 @@ export const finishRecording = (database: Database, testId: string): void =>
 export const updateCharge = (
   database: Database,
   key: ChargeKey,
-  changes: Partial<ChargeResult>,
+  changes: Partial<Omit<ChargeResult, "weight" | "variant">>,
 ): void =>
   saveRecord(database, "chargeResults", { ...getCurrentCharge(database, key), ...changes });
 
@@ -103,15 +114,17 @@ export const saveAllCharges = defineTransaction((database, testId: string): void
 });
 
 export const correctTestDetails = defineTransaction(
-  (database, testId: string, { weights, ...testChanges }: TestDetails): void => {
+  (database, testId: string, { variants, ...testChanges }: TestDetails): void => {
     // Saving the blank substitute of an unreadable charge would hide that its shots are missing.
     const charges = listCurrentCharges(database, testId).filter(
-      ({ isUnreadable, index, weight }) => !isUnreadable || weight.text !== weights[index].text,
+      (charge) => !charge.isUnreadable || getVariant(charge).text !== variants[charge.index].text,
     );
     saveRecords(
       database,
       "chargeResults",
-      charges.map((charge) => ({ ...charge, weight: weights[charge.index] })),
+      charges.map((charge) =>
+        replaceVariant(charge, variants[charge.index], testChanges.fixedCharge),
+      ),
     );
     updateLoadTest(database, testId, testChanges);
   },

@@ -2,12 +2,15 @@ import { range } from "d3-array";
 
 import type { LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import { formatQuantity, joinSummary } from "../../../units";
+import { joinSummary } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { Shot } from "../../../validation";
+import { type ChargeResult, formatChargeName, type Shot } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
+import { getChargeFigureHeading, getIdentityFigure } from "./chargeFigures";
 import { formatImpactPosition } from "./formatImpactPosition";
 import { formatShotVelocity } from "./formatShotVelocity";
+
+const SHOTS_PER_TABLE = 5;
 
 /** Two lines, so that five shots in fps and inches fit the page's width. */
 const renderShotCell = (shot: Shot, units: DisplayUnits): HtmlFragment => {
@@ -19,22 +22,23 @@ const renderShotCell = (shot: Shot, units: DisplayUnits): HtmlFragment => {
   return html`<td>${velocityText}<small>${position}</small></td>`;
 };
 
-export const renderShotTable = (
-  { test, charges }: LoadTestRecords,
+const renderShotColumns = (
+  charges: readonly ChargeResult[],
+  shotIndexes: readonly number[],
   units: DisplayUnits,
 ): HtmlFragment => {
   const legend = i18n.t("loadDevelopment.report.shotsLegend", {
     velocity: units.velocity,
     size: units.length,
   });
-  const headings = range(test.shotsPerCharge).map(
+  const headings = shotIndexes.map(
     (index) => html`<th>${i18n.t("loadDevelopment.shotNumber", { number: index + 1 })}</th>`,
   );
   const rows = charges.map(
-    ({ weight, shots }) =>
+    (charge) =>
       html`<tr>
-        <td>${formatQuantity(weight)}</td>
-        ${shots.map((shot) => renderShotCell(shot, units))}
+        <td>${formatChargeName(charge)}</td>
+        ${shotIndexes.map((index) => renderShotCell(charge.shots[index], units))}
       </tr>`,
   );
 
@@ -43,7 +47,7 @@ export const renderShotTable = (
     <table class="shots">
       <thead>
         <tr>
-          <th>${i18n.t("loadDevelopment.figures.weight")}</th>
+          <th>${getChargeFigureHeading(getIdentityFigure(charges), units).title}</th>
           ${headings}
         </tr>
       </thead>
@@ -53,3 +57,12 @@ export const renderShotTable = (
     </table>
   </section>`;
 };
+
+export const renderShotTables = (
+  { test, charges }: LoadTestRecords,
+  units: DisplayUnits,
+): HtmlFragment[] =>
+  range(0, test.shotsPerCharge, SHOTS_PER_TABLE).map((startIndex) => {
+    const endIndex = Math.min(startIndex + SHOTS_PER_TABLE, test.shotsPerCharge);
+    return renderShotColumns(charges, range(startIndex, endIndex), units);
+  });

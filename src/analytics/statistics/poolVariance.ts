@@ -1,0 +1,18 @@
+import { sum } from "d3-array";
+import { sumsqerr } from "jstat";
+
+import type { Point, Sample } from "./types";
+
+export const splitAxes = (points: readonly Point[]): Sample => [
+  points.map(({ x }) => x),
+  points.map(({ y }) => y),
+];
+
+/** The unbiased variance of one axis, pooled over the axes. `sample` needs two shots. */
+export const poolVariance = (sample: Sample): { variance: number; degreesOfFreedom: number } => {
+  const degreesOfFreedom = sum(sample, (values) => values.length - 1);
+  return {
+    variance: sum(sample, (values) => sumsqerr(values)) / degreesOfFreedom,
+    degreesOfFreedom,
+  };
+};

@@ -1,0 +1,2 @@
+export * from "./createGroupPlots";
+export * from "./createIntervalPlot";

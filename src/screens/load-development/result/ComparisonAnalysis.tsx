@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+
+import type { LoadTestRecords } from "../../../analytics";
+import { useDisplayUnits } from "../../../hooks";
+import { createRankingChart, describeWinner } from "../../../services/reports";
+import { TestIdentityCard } from "../shared/TestIdentityCard";
+import { ChargeTableSection } from "./ChargeTableSection";
+import { GroupSection } from "./GroupSection";
+import { IntervalSection } from "./IntervalSection";
+import { OutcomeCard } from "./OutcomeCard";
+import { RankingFindings } from "./RankingFindings";
+import { RankingSection } from "./RankingSection";
+
+export const ComparisonAnalysis = (records: LoadTestRecords): ReactElement => {
+  const units = useDisplayUnits();
+  const radiusChart = createRankingChart(records, "meanRadius", units);
+  const velocityChart = createRankingChart(records, "velocityDeviation", units);
+
+  return (
+    <>
+      <OutcomeCard {...describeWinner(records)} distance={records.test.distance} />
+      {radiusChart && <RankingSection {...radiusChart} />}
+      <GroupSection {...records} />
+      {radiusChart && <RankingFindings findings={radiusChart.findings} />}
+      {velocityChart && (
+        <>
+          <RankingSection {...velocityChart} />
+          <RankingFindings findings={velocityChart.findings} />
+        </>
+      )}
+      <ChargeTableSection {...records} />
+      <IntervalSection {...records} />
+      <TestIdentityCard {...records} />
+    </>
+  );
+};

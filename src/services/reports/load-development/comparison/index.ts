@@ -1,0 +1,3 @@
+export * from "./createGroupChart";
+export * from "./createRankingChart";
+export * from "./describeWinner";

@@ -1,0 +1,47 @@
+import { CHART_FONT_SIZE } from "../../../../charts";
+import { createIntervalPlot } from "../../../../charts/comparison";
+import { html, type HtmlFragment } from "../../html";
+import type { RankingChart } from "./createRankingChart";
+
+const PLOT_WIDTH = 460;
+const ROW_HEIGHT = 28;
+
+export const renderRankingChart = ({
+  title,
+  legend,
+  rows,
+  findings,
+}: RankingChart): HtmlFragment => {
+  const plot = createIntervalPlot(rows, PLOT_WIDTH, ROW_HEIGHT);
+  const names = rows.map(
+    ({ name }) => html`<small style="height: ${ROW_HEIGHT}px">${name}</small>`,
+  );
+  const tickLabels = plot.tickLabels.map(
+    ({ x, y, text }) => html`<text x="${x}" y="${y}" text-anchor="middle">${text}</text>`,
+  );
+  const intervals = plot.rows.map(
+    ({ intervalPath, markerPath }, index) =>
+      html`<path d="${intervalPath}" /><path
+          d="${markerPath}"
+          fill="${rows[index].isWinner ? "#000" : "#fff"}"
+        />`,
+  );
+
+  return html`<section>
+      <h2>${title} <small>${legend}</small></h2>
+      <div class="ranking">
+        <div>${names}</div>
+        <svg width="${PLOT_WIDTH}" height="${plot.height}" font-size="${CHART_FONT_SIZE}">
+          <path d="${plot.gridPath}" stroke="#bbb" />
+          ${tickLabels}
+          <g stroke="#000" stroke-width="1.5">${intervals}</g>
+        </svg>
+      </div>
+    </section>
+    ${findings.map(
+      ({ name, text }) =>
+        html`<p>
+          <small><strong>${name}:</strong> ${text}</small>
+        </p>`,
+    )}`;
+};
