@@ -11,7 +11,12 @@ const LAYERS = [
   ["src/screens"],
   ["src/components"],
   ["src/hooks"],
-  ["src/services/backup", "src/services/reports", "src/services/chronograph"],
+  [
+    "src/services/backup",
+    "src/services/reports",
+    "src/services/chronograph",
+    "src/services/shot-marker",
+  ],
   ["src/services/tables"],
   ["src/services/storage"],
   ["src/services/device"],

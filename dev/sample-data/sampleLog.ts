@@ -6,6 +6,7 @@ import { TARGET_PHOTO_BASE64 } from "../fakes/targetPhoto";
 import type { DataSet } from "./dataSet";
 import { SAMPLE_FIELD_ENTRIES } from "./sampleFieldEntries";
 import { SAMPLE_SESSIONS, SAMPLE_VENUES } from "./sampleLogRecords";
+import { addSampleScoredStrings } from "./sampleScoredStrings";
 
 type LogSize = { venueCount: number; sessionCount: number; fieldEntryCount: number };
 
@@ -68,5 +69,7 @@ export const addLogRecords = (database: Database, size?: LogSize): void => {
   saveRecords(database, "fieldEntries", fieldEntries);
 };
 
-export const addSampleLog = (database: Database, dataSet: DataSet): void =>
+export const addSampleLog = (database: Database, dataSet: DataSet): void => {
   addLogRecords(database, dataSet === "large" ? LARGE_LOG_SIZE : undefined);
+  addSampleScoredStrings(database);
+};

@@ -9,6 +9,7 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { LoadDevelopmentRoutes } from "./routes/loadDevelopment";
 import type { LogRoutes } from "./routes/log";
 import type { MoreRoutes } from "./routes/more";
+import type { ScoreBookRoutes } from "./routes/scoreBook";
 import type { SolverRoutes } from "./routes/solver";
 import type { StageRoutes } from "./routes/stages";
 import type { ToolsRoutes } from "./routes/tools";
@@ -18,6 +19,7 @@ export type StackRoutes = SolverRoutes &
   StageRoutes &
   LoadDevelopmentRoutes &
   LogRoutes &
+  ScoreBookRoutes &
   ToolsRoutes &
   MoreRoutes;
 export type RouteName = keyof StackRoutes;

@@ -3,6 +3,7 @@ export * from "./load-development";
 export * from "./log";
 export * from "./preferences";
 export * from "./rifles";
+export * from "./score-book";
 export * from "./solver";
 export * from "./stages";
 export * from "./tools";

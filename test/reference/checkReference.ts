@@ -6,3 +6,4 @@ import "./garminFit";
 import "./corrections";
 import "./groups";
 import "./intervals";
+import "./scoreBook";

@@ -4,6 +4,7 @@ export * from "./filterFieldEntries";
 export * from "./filterSessions";
 export * from "./listMonthItems";
 export { convertToLocalDateTime, getLocalDateTime, type LogRecord } from "./logRecord";
+export * from "./score-book";
 export * from "./seasons";
 export * from "./sessionGroups";
 export * from "./sortNewestFirst";

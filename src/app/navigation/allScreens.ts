@@ -2,6 +2,7 @@ import type { StackRoutes } from "../../types";
 import { LOAD_DEVELOPMENT_SCREENS } from "./loadDevelopmentScreens";
 import { LOG_SCREENS } from "./logScreens";
 import { MORE_SCREENS } from "./moreScreens";
+import { SCORE_BOOK_SCREENS } from "./scoreBookScreens";
 import type { ScreenTable } from "./screenTable";
 import { SOLVER_SCREENS } from "./solverScreens";
 import { STAGE_SCREENS } from "./stageScreens";
@@ -12,6 +13,7 @@ export const ALL_SCREENS: ScreenTable<StackRoutes> = {
   ...STAGE_SCREENS,
   ...LOAD_DEVELOPMENT_SCREENS,
   ...LOG_SCREENS,
+  ...SCORE_BOOK_SCREENS,
   ...TOOLS_SCREENS,
   ...MORE_SCREENS,
 };

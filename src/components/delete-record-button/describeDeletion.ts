@@ -5,6 +5,7 @@ const COUNT_KEYS = {
   zeros: "rifles.zeroCount",
   tests: "rifles.testCount",
   groups: "log.groupCount",
+  scoredStrings: "log.scoreBook.stringCount",
   photos: "log.photoCount",
 } as const;
 

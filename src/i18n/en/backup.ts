@@ -16,6 +16,7 @@ export const backup = {
     venues: "Venues",
     stages: "Stages",
     shootingSessions: "Sessions",
+    scoredStrings: "Scored strings",
     fieldEntries: "Field log",
     photos: "Photos",
     preferences: "Settings",

@@ -1,4 +1,6 @@
+import { scoreBook } from "./scoreBook";
 import { sessionImport } from "./sessionImport";
+import { shotMarker } from "./shotMarker";
 
 export const log = {
   title: "Log",
@@ -76,7 +78,9 @@ export const log = {
       action: "Clear filters",
     },
   },
+  scoreBook,
   sessionImport,
+  shotMarker,
   sessionDetail: {
     title: "Session",
     delete: "Delete session",

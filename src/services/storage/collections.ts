@@ -11,6 +11,8 @@ import {
   loadTestSchema,
   type Rifle,
   rifleSchema,
+  type ScoredString,
+  scoredStringSchema,
   type ShootingSession,
   shootingSessionSchema,
   type Stage,
@@ -31,6 +33,7 @@ export type RecordTypes = {
   venues: Venue;
   stages: Stage;
   shootingSessions: ShootingSession;
+  scoredStrings: ScoredString;
   fieldEntries: FieldEntry;
 };
 
@@ -90,6 +93,11 @@ export const COLLECTIONS: CollectionDefinitions = {
       { field: "rifleId", target: "rifles", onDelete: "clear" },
       { field: "loadId", target: "loads", onDelete: "clear" },
     ],
+  },
+  scoredStrings: {
+    schema: scoredStringSchema,
+    hasPhotos: false,
+    references: [{ field: "sessionId", target: "shootingSessions", onDelete: "cascade" }],
   },
   fieldEntries: {
     schema: fieldEntrySchema,

@@ -1,4 +1,5 @@
 import type { HelpArticle } from "../../helpArticle";
+import { scoreBookArticles } from "./scoreBook";
 
 export const logArticles = {
   sessions: {
@@ -179,4 +180,5 @@ export const logArticles = {
       },
     ],
   },
+  ...scoreBookArticles,
 } satisfies Record<string, HelpArticle>;

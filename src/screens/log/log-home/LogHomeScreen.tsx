@@ -9,6 +9,7 @@ import { FieldEntryList } from "../field-log/FieldEntryList";
 import { OutcomeButtons } from "../field-log/OutcomeButtons";
 import type { FieldLogQuery } from "../field-log/useFieldLog";
 import { AddSessionButton } from "../session-list/AddSessionButton";
+import { ScoreStringButton } from "../session-list/ScoreStringButton";
 import { SessionList } from "../session-list/SessionList";
 import { VenueList } from "./VenueList";
 
@@ -21,7 +22,12 @@ export const LogHomeScreen = ({ route }: ScreenProps<"LogHome">): ReactElement =
   const [filter, setFilter] = useState<SessionFilter>({});
   const [query, setQuery] = useState<FieldLogQuery>({});
   const footers = {
-    sessions: <AddSessionButton filter={filter} />,
+    sessions: (
+      <>
+        <ScoreStringButton filter={filter} />
+        <AddSessionButton filter={filter} />
+      </>
+    ),
     fieldLog: <OutcomeButtons filter={query} />,
     venues: (
       <PrimaryAction

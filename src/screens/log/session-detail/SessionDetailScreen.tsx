@@ -2,8 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getLocalDateTime } from "../../../analytics";
-import { listMarkedSessionGroups } from "../../../analytics";
+import { getLocalDateTime, listMarkedSessionGroups } from "../../../analytics";
 import {
   DeletedRecordScreen,
   DeleteRecordButton,
@@ -19,6 +18,7 @@ import type { ScreenProps } from "../../../types";
 import { formatDay } from "../../../units";
 import { SessionConditionRows } from "./SessionConditionRows";
 import { SessionGroupTable } from "./SessionGroupTable";
+import { SessionStrings } from "./SessionStrings";
 import { SessionSummary } from "./SessionSummary";
 
 export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): ReactElement => {
@@ -46,6 +46,7 @@ export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): Re
     >
       <SessionSummary session={session} />
       {groups.length > 0 && <SessionGroupTable session={session} />}
+      <SessionStrings session={session} />
       <SessionConditionRows conditions={session.conditions} />
       {photoNames.length > 0 && (
         <>
@@ -59,9 +60,10 @@ export const SessionDetailScreen = ({ route }: ScreenProps<"SessionDetail">): Re
         id={id}
         label={t("log.sessionDetail.delete")}
         question={t("log.sessionDetail.deleteQuestion")}
-        describeScope={() =>
+        describeScope={({ scoredStrings }) =>
           describeDeletion(t("log.sessionDetail.deleteSubject", { day }), {
             groups: groups.length,
+            scoredStrings: scoredStrings.size,
             photos: photoNames.length,
           })
         }

@@ -1,15 +1,17 @@
 import { type ReactElement, useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { listRifleLoads } from "../../../analytics";
 import { FormSelectField, SelectField } from "../../../components";
 import { listNameOptions, useNameOptions, useRecords } from "../../../hooks";
-import type { SessionSectionProps } from "./sessionSectionProps";
+import type { SessionForm } from "../../../validation";
 
-export const RifleFields = ({ form }: SessionSectionProps): ReactElement => {
+/** The `rifleId` and `loadId` of the enclosing `FormProvider`. */
+export const RifleFields = (): ReactElement => {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = form;
+  const { control, getValues, setValue } =
+    useFormContext<Pick<SessionForm, "rifleId" | "loadId">>();
   const loads = useRecords("loads");
   const rifleOptions = useNameOptions("rifles", t("log.noRifle"));
   const { value: rifleId, onChange: setRifleId } = useController({

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { countSessionShots } from "../../../analytics";
 import {
   DeletedRecordScreen,
   FormNumberField,
@@ -15,11 +16,13 @@ import {
   useDisplayUnits,
   useRecord,
   useRecordId,
+  useRecords,
   useRecoverableEditorForm,
 } from "../../../hooks";
 import { saveShootingSession } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import {
+  createIntegerField,
   createSessionForm,
   ROUND_COUNT_RULE,
   sessionFormSchema,
@@ -41,9 +44,11 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
   const sessionId = useRecordId(session.id);
   const units = useDisplayUnits();
   const [defaultValues] = useState(() => createSessionForm(session, units));
+  const scoredShotCount = countSessionShots(useRecords("scoredStrings").values(), sessionId);
+  const roundCountRule = { ...ROUND_COUNT_RULE, minimum: scoredShotCount };
 
   const { form, submitForm } = useRecoverableEditorForm({
-    schema: sessionFormSchema,
+    schema: sessionFormSchema.extend({ roundCount: createIntegerField(roundCountRule) }),
     defaultValues,
     saveValues: (database, values) => saveShootingSession(database, sessionId, values),
     onSaved: navigation.goBack,
@@ -59,16 +64,20 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
       <FormProvider {...form}>
         <LogTimeField name="date" />
         <VenueField />
+        <SectionHeader title={t("log.sessionEditor.rifleAndRounds")} />
+        <RifleFields />
       </FormProvider>
-
-      <SectionHeader title={t("log.sessionEditor.rifleAndRounds")} />
-      <RifleFields form={form} />
       <FormNumberField
         control={control}
         name="roundCount"
         label={t("log.sessionEditor.roundCount")}
         keyboardType="number-pad"
-        rule={ROUND_COUNT_RULE}
+        rule={roundCountRule}
+        hint={
+          scoredShotCount > 0
+            ? t("log.scoreBook.session.roundCountHint", { count: scoredShotCount })
+            : undefined
+        }
       />
 
       <DistancesSection form={form} />

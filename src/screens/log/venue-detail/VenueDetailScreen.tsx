@@ -9,6 +9,7 @@ import {
   DeleteRecordButton,
   NotesSection,
   PrimaryAction,
+  ScoreHistory,
   Screen,
   SessionHistory,
 } from "../../../components";
@@ -50,6 +51,7 @@ export const VenueDetailScreen = ({ route }: ScreenProps<"VenueDetail">): ReactE
       <NotesSection notes={venue.notes} />
       <VenueStages venueId={venueId} />
       <SessionHistory filter={{ venueId }} emptyMessage={t("log.history.noVenueSessions")} />
+      <ScoreHistory filter={{ venueId }} />
       <DeleteRecordButton
         collection="venues"
         id={venueId}

@@ -11,6 +11,7 @@ import {
   PrimaryAction,
   Readout,
   ReadoutRow,
+  ScoreHistory,
   Screen,
   SessionHistory,
   Text,
@@ -92,6 +93,7 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         filter={{ rifleId: rifle.id }}
         emptyMessage={t("log.history.noRifleSessions")}
       />
+      <ScoreHistory filter={{ rifleId: rifle.id }} />
       <DeleteRecordButton
         collection="rifles"
         id={rifle.id}

@@ -1,0 +1,1 @@
+export const AXIS_TONES = { windage: "wind", elevation: "accent" } as const;

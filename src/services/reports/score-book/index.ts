@@ -1,0 +1,3 @@
+export * from "./createScoreCard";
+export * from "./createSettingGraph";
+export * from "./describeString";

@@ -1,0 +1,4 @@
+export * from "./parseSightSetting";
+export * from "./rules";
+export * from "./scoredString";
+export * from "./stringForm";
