@@ -2,11 +2,13 @@ import type { Database } from "../../src/services/storage";
 import type { DataSet } from "./dataSet";
 import { addSampleLog } from "./sampleLog";
 import { addSampleLoadTests } from "./sampleLoadTests";
+import { addSampleOffsets } from "./sampleOffsets";
 import { addSampleRifles } from "./sampleRifles";
 import { addSampleStages } from "./sampleStages";
 
 export const addSampleData = (database: Database, dataSet: DataSet): void => {
   addSampleRifles(database, dataSet);
+  addSampleOffsets(database);
   addSampleLoadTests(database, dataSet);
   addSampleLog(database, dataSet);
   addSampleStages(database, dataSet);

@@ -17,7 +17,7 @@ type PhotoForm = { photoNames: string[] };
 type EditorHook<Form extends PhotoForm, Values> = typeof useEditorForm<Form, Values>;
 
 /** Keeps a draft of the form, and of the routes that lead to it, while the app is in the background. */
-const useBackgroundDraft = (getValues: () => PhotoForm, isDirty: boolean): void => {
+export const useBackgroundDraft = (getValues: () => PhotoForm, isDirty: boolean): void => {
   const database = useDatabase();
   const navigation = useAppNavigation();
   const routeKey = useRoute().key;

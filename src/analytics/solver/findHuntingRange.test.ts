@@ -48,3 +48,9 @@ it.each([
     expect(findHuntingLimit({ pointBlankRange, energyLimitM })).toEqual(expected);
   },
 );
+
+it("ends the range at 100 m for a zero that is one radius to the side there", () => {
+  const range = findRange(createTestTrajectoryInput({ zeroLateralMm: -75 }), 75);
+
+  expect(findHuntingLimit(range)).toEqual({ distanceM: expect.closeTo(100, -1), cause: "side" });
+});

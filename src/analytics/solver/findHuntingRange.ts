@@ -1,10 +1,12 @@
 import {
   type Atmosphere,
+  calculateLateralOffsetMil,
   findDistanceBelowM,
   findOptimalZero,
   findPointBlankRange,
   listSeasonalAtmospheres,
   type OptimalZero,
+  type PathPoint,
   type PointBlankRange,
   sampleFlight,
   type TrajectoryInput,
@@ -16,6 +18,7 @@ type HuntingFlights = {
   current: TrajectoryRow[];
   zero: TrajectoryRow[];
   seasonal: TrajectoryRow[][];
+  lateralOffsetMil: number;
 };
 
 export const sampleHuntingFlights = (
@@ -29,6 +32,7 @@ export const sampleHuntingFlights = (
     current: sampleLevelFlight(input.atmosphere),
     zero: sampleLevelFlight(input.zeroAtmosphere),
     seasonal: listSeasonalAtmospheres(input.atmosphere).map(sampleLevelFlight),
+    lateralOffsetMil: calculateLateralOffsetMil(input),
   };
 };
 
@@ -45,16 +49,35 @@ export type HuntingRange = HuntingThresholds & {
   energyLimitM?: number;
   /** The last sampled distance of the flight. */
   reachM: number;
+  /** Whether the path is further to the side than above or below where it leaves the zone. */
+  endsAtSide?: boolean;
+};
+
+/** The zone is a circle, so each height becomes the distance from its centre, with the same sign. */
+const createRadialPath = (path: readonly PathPoint[], lateralOffsetMil: number): PathPoint[] =>
+  path.map(({ distanceM, totalPathMm }) => ({
+    distanceM,
+    totalPathMm: (totalPathMm < 0 ? -1 : 1) * Math.hypot(totalPathMm, lateralOffsetMil * distanceM),
+  }));
+
+const findZoneRange = (
+  path: readonly PathPoint[],
+  lateralOffsetMil: number,
+  radiusMm: number,
+): Pick<HuntingRange, "pointBlankRange" | "endsAtSide"> => {
+  const pointBlankRange = findPointBlankRange(createRadialPath(path, lateralOffsetMil), radiusMm);
+  const lateralMm = Math.abs(lateralOffsetMil) * (pointBlankRange?.farM ?? 0);
+  return { pointBlankRange, endsAtSide: lateralMm > radiusMm * Math.SQRT1_2 };
 };
 
 export const findHuntingRange = (
-  { current, zero, seasonal }: HuntingFlights,
+  { current, zero, seasonal, lateralOffsetMil }: HuntingFlights,
   { vitalRadiusMm, minimumEnergyJ }: HuntingThresholds,
 ): HuntingRange => ({
   reachM: current[current.length - 1].distanceM,
   ...(vitalRadiusMm !== undefined && {
     vitalRadiusMm,
-    pointBlankRange: findPointBlankRange(current, vitalRadiusMm),
+    ...findZoneRange(current, lateralOffsetMil, vitalRadiusMm),
     leavesZoneInSeason: seasonal.some(
       (path) => findPointBlankRange(path, vitalRadiusMm)?.endsAboveZone,
     ),
@@ -66,17 +89,18 @@ export const findHuntingRange = (
   }),
 });
 
-type HuntingLimit = { distanceM: number; cause: "drop" | "rise" | "energy" };
+type HuntingLimit = { distanceM: number; cause: "drop" | "rise" | "side" | "energy" };
 
 /** The longest dead-on shot with the current zero. `undefined` if no distance meets both limits. */
 export const findHuntingLimit = ({
   pointBlankRange,
+  endsAtSide,
   energyLimitM = Infinity,
 }: HuntingRange): HuntingLimit | undefined => {
   if (!pointBlankRange || energyLimitM <= pointBlankRange.nearM) return undefined;
 
   const { farM, endsAboveZone } = pointBlankRange;
-  return energyLimitM < farM
-    ? { distanceM: energyLimitM, cause: "energy" }
-    : { distanceM: farM, cause: endsAboveZone ? "rise" : "drop" };
+  if (energyLimitM < farM) return { distanceM: energyLimitM, cause: "energy" };
+  if (endsAtSide) return { distanceM: farM, cause: "side" };
+  return { distanceM: farM, cause: endsAboveZone ? "rise" : "drop" };
 };

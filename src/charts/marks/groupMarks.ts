@@ -68,6 +68,30 @@ export const listGroupMarks = (
   ];
 };
 
+/** Where a group should land, if that is not the aim point. */
+export type ExpectedPoint = { impact: Impact; label: string };
+
+/** A dashed ring on the expected point, and a dashed line to it from the centre of `holes`. */
+export const listExpectedPointMarks = (
+  { impact, label }: ExpectedPoint,
+  holes: readonly LabelledHole[],
+  projectImpact: ProjectImpact,
+): TargetMark[] => {
+  const end = projectImpact(impact);
+  const ring: PointMark = {
+    kind: "expected",
+    ...end,
+    radius: MAXIMUM_AIM_RADIUS,
+    label,
+    tone: "accent",
+    isDashed: true,
+  };
+  const centre = findGroupCentre(listGroupImpacts(holes));
+  if (!centre) return [ring];
+
+  return [{ kind: "line", start: projectImpact(centre), end, tone: "wind", isDashed: true }, ring];
+};
+
 /** The aim points and groups on a photo whose centre is shown at `centre`. */
 export const listPhotoMarks = (
   groups: readonly MarkedGroup[],

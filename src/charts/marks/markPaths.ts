@@ -26,6 +26,7 @@ export const formatMarkPath = (mark: TargetMark): string => {
   const dotPath = `M${x} ${y}h0.1`;
   switch (mark.kind) {
     case "hole":
+    case "expected":
       return dotPath + formatCirclePath(mark, radius);
     case "aim":
       return `${dotPath}M${x - radius} ${y}L${x} ${y - radius}L${x + radius} ${y}L${x} ${y + radius}z`;

@@ -6,7 +6,7 @@ type MarkStyle = { tone: "accent" | "muted" | "text" | "wind"; isDashed?: boolea
 
 export type PointMark = CanvasPoint &
   MarkStyle & {
-    kind: "hole" | "aim" | "scale" | "centre";
+    kind: "hole" | "aim" | "scale" | "centre" | "expected";
     radius: number;
     label?: string;
     isSelected?: boolean;

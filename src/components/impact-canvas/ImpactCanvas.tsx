@@ -1,7 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createGridAimMark, createHoleMark, listGroupMarks } from "../../charts/marks";
+import {
+  createGridAimMark,
+  createHoleMark,
+  type ExpectedPoint,
+  listExpectedPointMarks,
+  listGroupMarks,
+} from "../../charts/marks";
 import { useDisplayUnits } from "../../hooks";
 import { formatImpactPosition } from "../../services/reports";
 import type { PhotoAlignment } from "../../types";
@@ -35,6 +41,7 @@ type Props = MarkerEditingProps & {
   height?: number;
   /** Shows the photo on which the markers were measured under the grid. */
   photoAlignment?: PhotoAlignment;
+  expectedPoint?: ExpectedPoint;
 };
 
 /** A zoomable target. The caller owns the impacts and the selection. */
@@ -44,6 +51,7 @@ export const ImpactCanvas = ({
   contentKey,
   height = DEFAULT_HEIGHT,
   photoAlignment,
+  expectedPoint,
   ...editingProps
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -55,7 +63,7 @@ export const ImpactCanvas = ({
     testId: "impact",
     isInScrollView: true,
     height,
-    impacts,
+    impacts: expectedPoint ? [...impacts, expectedPoint.impact] : impacts,
     initialSpanMm,
     contentKey,
   });
@@ -96,6 +104,9 @@ export const ImpactCanvas = ({
           <MarkDrawing
             marks={[
               createGridAimMark(projectImpact),
+              ...(expectedPoint
+                ? listExpectedPointMarks(expectedPoint, markers, projectImpact)
+                : []),
               ...contextMarkers.map((marker) =>
                 createHoleMark(marker, projectImpact, MARKER_RADIUS, "muted"),
               ),

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,8 +11,9 @@ import {
   formatTargetLength,
   joinSummary,
   NO_VALUE,
+  type Quantity,
 } from "../../units";
-import type { AimCorrection } from "../impact-canvas/AimCorrection";
+import type { Impact, Rifle } from "../../validation";
 import { formatAimClicks } from "../impact-canvas/formatAimClicks";
 import { Text } from "../text/Text";
 
@@ -27,17 +28,18 @@ const SummaryLine = ({ label, value }: { label: string; value: string }): ReactE
   </View>
 );
 
+type Props = Partial<Pick<Rifle, "clickValue">> & {
+  impacts: readonly Impact[];
+  distance: Quantity | undefined;
+};
+
 /** The figures of `GroupReadouts` and `AimCorrection` in three lines of text. */
-export const GroupSummary = ({
-  impacts,
-  distance,
-  clickValue,
-}: ComponentProps<typeof AimCorrection>): ReactElement => {
+export const GroupSummary = ({ impacts, distance, clickValue }: Props): ReactElement => {
   const { t } = useTranslation();
   const unit = useDisplayUnits().length;
   const { groupSizeMm } = measureGroup(impacts);
   const centre = findGroupCentre(impacts);
-  const clicks = centre && distance && formatAimClicks(centre, distance, clickValue);
+  const clicks = centre && distance && clickValue && formatAimClicks(centre, distance, clickValue);
   const sizeText = joinSummary([
     formatQuantity({ text: formatTargetLength(groupSizeMm, unit), unit }),
     distance &&

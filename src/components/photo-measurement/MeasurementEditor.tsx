@@ -16,7 +16,7 @@ import { type MeasurementCallbacks, useMeasurementSubmit } from "./useMeasuremen
 const STEPS = ["scale", "aim", "holes"] as const;
 
 type Props = MeasurementCallbacks &
-  Pick<Rifle, "clickValue"> & {
+  Partial<Pick<Rifle, "clickValue">> & {
     setup: MeasurementSetup;
     /** The word for one of `setup.groups`. */
     groupKind: "charge" | "variant" | "group";

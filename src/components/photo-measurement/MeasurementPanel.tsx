@@ -20,7 +20,7 @@ import { GroupSummary } from "./GroupSummary";
 /** In points. They do not follow the content, so that the photo never moves under the finger. */
 const PANEL_HEIGHTS = { regular: 104, compact: 66 };
 
-type Props = Pick<Rifle, "clickValue"> & {
+type Props = Partial<Pick<Rifle, "clickValue">> & {
   setup: MeasurementSetup;
   draft: MeasurementDraft;
   layer: MarkLayer;
@@ -52,7 +52,9 @@ const PanelContent = ({ setup, draft, layer, clickValue, error }: Props): ReactE
   return (
     <>
       <GroupReadouts impacts={impacts} distance={distance} />
-      <AimCorrection impacts={impacts} distance={distance} clickValue={clickValue} />
+      {clickValue && (
+        <AimCorrection impacts={impacts} distance={distance} clickValue={clickValue} />
+      )}
     </>
   );
 };

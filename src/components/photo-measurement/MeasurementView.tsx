@@ -6,7 +6,7 @@ import { MeasurementPanel } from "./MeasurementPanel";
 import { PhotoCanvas } from "./PhotoCanvas";
 import type { MarkEditing } from "./useMarkEditing";
 
-type Props = Pick<Rifle, "clickValue"> & {
+type Props = Partial<Pick<Rifle, "clickValue">> & {
   setup: MeasurementSetup;
   editing: MarkEditing;
   error: DraftError | undefined;

@@ -15,10 +15,15 @@ import type { Profile } from "../../validation";
 import { Button } from "../button/Button";
 import { ListRow } from "../list-row/ListRow";
 import { Sheet } from "../overlays/Sheet";
+import { OffsetSwitch } from "./OffsetSwitch";
 
 type Props = { profile: Profile };
 
-const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): ReactElement => {
+/** Selects another load, and switches the offsets of the selected one. */
+export const ProfileSheet = ({
+  profile,
+  onClose,
+}: Props & { onClose: () => void }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const runWrite = useWriteOperation();
@@ -56,6 +61,9 @@ const ProfileSheet = ({ profile, onClose }: Props & { onClose: () => void }): Re
           onPress={closeAfter(() => navigation.navigate("RifleList"))}
         />
       </View>
+      {profile.load.offsets?.map((offset) => (
+        <OffsetSwitch key={offset.id} load={profile.load} offset={offset} />
+      ))}
       {profiles.map(({ rifle, load, zero }) => (
         <ListRow
           key={load.id}

@@ -2,14 +2,12 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { SolverSetup } from "../../hooks";
+import type { Load } from "../../validation";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
-import { useSolutionChips } from "./useSolutionChips";
+import { listOffsetChips, type SolutionChip, useSolutionChips } from "./useSolutionChips";
 
-type Props = { setup: SolverSetup };
-
-export const SolutionChips = ({ setup }: Props): ReactElement | null => {
-  const chips = useSolutionChips(setup);
+const ChipRow = ({ chips }: { chips: readonly SolutionChip[] }): ReactElement | null => {
   if (chips.length === 0) return null;
 
   return (
@@ -28,3 +26,12 @@ export const SolutionChips = ({ setup }: Props): ReactElement | null => {
     </View>
   );
 };
+
+export const SolutionChips = ({ setup }: { setup: SolverSetup }): ReactElement => (
+  <ChipRow chips={useSolutionChips(setup)} />
+);
+
+/** Only the active offsets, for figures that do not use all of the solver's conditions. */
+export const OffsetChips = ({ load }: { load: Load }): ReactElement => (
+  <ChipRow chips={listOffsetChips(load)} />
+);

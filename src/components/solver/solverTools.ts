@@ -1,3 +1,4 @@
+import Crosshair from "lucide-react-native/icons/crosshair";
 import Focus from "lucide-react-native/icons/focus";
 import IdCard from "lucide-react-native/icons/id-card";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
@@ -15,6 +16,7 @@ export const SOLVER_TOOLS = [
   { group: "shooting", name: "rangeCard", routeName: "RangeCard", icon: IdCard },
   { group: "analysis", name: "shotDetails", routeName: "ShotDetails", icon: ListTree },
   { group: "analysis", name: "huntingRange", routeName: "HuntingRange", icon: PawPrint },
+  { group: "calibration", name: "sightIn", routeName: "SightIn", icon: Crosshair },
   { group: "calibration", name: "truing", routeName: "Truing", icon: Focus },
   { group: "calibration", name: "corrections", routeName: "OptionalCorrections", icon: Orbit },
 ] as const;

@@ -5,18 +5,18 @@ import TriangleRight from "lucide-react-native/icons/triangle-right";
 
 import type { SolverSetup } from "../../hooks";
 import { describeOffset, describeShotAngle } from "../../services/reports";
-import { listActiveOffsets } from "../../validation";
+import { listActiveOffsets, type Load } from "../../validation";
 import { useStaleConditionLabel } from "./useStaleConditionLabel";
 
-type SolutionChip = { icon: LucideIcon; label: string };
+export type SolutionChip = { icon: LucideIcon; label: string };
+
+export const listOffsetChips = (load: Load): SolutionChip[] =>
+  listActiveOffsets(load).map((offset) => ({ icon: Move, label: describeOffset(offset) }));
 
 /** Everything unusual that changes the solution. An entry without a label does not apply. */
 export const useSolutionChips = ({ profile, input }: SolverSetup): SolutionChip[] => {
   const candidates = [
-    ...listActiveOffsets(profile.load).map((offset) => ({
-      icon: Move,
-      label: describeOffset(offset),
-    })),
+    ...listOffsetChips(profile.load),
     { icon: TriangleRight, label: describeShotAngle(input.shotAngle) },
     { icon: Clock, label: useStaleConditionLabel("air") },
     { icon: Clock, label: useStaleConditionLabel("wind") },

@@ -15,6 +15,7 @@ export * from "./operations/chronographOperations";
 export * from "./operations/loadOperations";
 export * from "./operations/loadTestOperations";
 export * from "./operations/logOperations";
+export * from "./operations/offsetOperations";
 export * from "./operations/rifleOperations";
 export * from "./operations/stageOperations";
 export * from "./operations/truingOperations";

@@ -1,3 +1,4 @@
+import type { PhotoMeasurement } from "../photoMeasurement";
 import type { ProjectileChoice, ProjectileRoutes } from "./projectiles";
 
 export type SolverRoutes = ProjectileRoutes & {
@@ -21,6 +22,15 @@ export type SolverRoutes = ProjectileRoutes & {
   ShotDetails: undefined;
   OptionalCorrections: undefined;
   Truing: undefined;
+  /** Without `offsetId`, the editor adds an offset. */
+  OffsetEditor: { loadId: string; offsetId?: string };
+  /** `measurement` is the result of `MeasureSightIn`. `recoveredValues` is a stored form draft. */
+  SightIn: { measurement?: PhotoMeasurement; recoveredValues?: object } | undefined;
+  MeasureSightIn: {
+    photoName: string;
+    distance: { text: string; unit: "m" | "yd" };
+    measurement?: PhotoMeasurement;
+  };
   Reticle: undefined;
   HuntingRange: undefined;
   RangeCard: undefined;

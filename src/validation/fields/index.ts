@@ -4,4 +4,5 @@ export * from "./numberRule";
 export * from "./parseField";
 export * from "./parseQuantity";
 export * from "./recordFields";
+export * from "./sidedQuantity";
 export * from "./unitSettings";

@@ -15,14 +15,17 @@ export const OFFSET_ANGLE_RULE: QuantityRule<AngularUnit> = {
   units: ANGULAR_UNITS,
 };
 
-/** A constant angle by which something, such as a suppressor, moves the impact from the zero. */
-const namedOffsetSchema = z.object({
-  id: idSchema,
-  name: nameSchema.max(MAXIMUM_OFFSET_NAME_LENGTH),
+export const offsetAnglesSchema = z.object({
   /** Positive if the impact moves up. */
   vertical: createQuantitySchema(OFFSET_ANGLE_RULE),
   /** Positive if the impact moves right. */
   horizontal: createQuantitySchema(OFFSET_ANGLE_RULE),
+});
+
+/** A constant angle by which something, such as a suppressor, moves the impact from the zero. */
+const namedOffsetSchema = offsetAnglesSchema.extend({
+  id: idSchema,
+  name: nameSchema.max(MAXIMUM_OFFSET_NAME_LENGTH),
   isActive: z.boolean(),
 });
 

@@ -55,6 +55,7 @@ export const basicsArticles = {
     title: "Zeroing a rifle",
     summary: "Every correction is counted from the zero, so get it right first.",
     definedTerms: ["zero"],
+    linkedIds: ["sightIn", "offsets"],
     sections: [
       {
         heading: "Choose a distance",
@@ -71,7 +72,7 @@ export const basicsArticles = {
       },
       {
         heading: "Save it",
-        body: "Enter the zero distance and that day's air in the load editor. If the group sits high or low, by choice or by part of a click, enter that as the zero height.",
+        body: "Sight in, among the solver's tools, gives the clicks and saves the zero for you. Or enter the zero distance and that day's air in the load editor. If the group sits high, low or to the side, by choice or by part of a click, enter that too.",
       },
       {
         heading: "Check it again",

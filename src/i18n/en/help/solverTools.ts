@@ -1,4 +1,5 @@
 import type { HelpArticle } from "../../helpArticle";
+import { sightInArticles } from "./sightIn";
 
 export const solverToolsArticles = {
   shotDetails: {
@@ -45,6 +46,7 @@ export const solverToolsArticles = {
       },
     ],
   },
+  ...sightInArticles,
   truing: {
     title: "Truing a load",
     summary: "Adjust muzzle velocity or BC until the solver matches what really hit.",
@@ -99,7 +101,7 @@ export const solverToolsArticles = {
       },
       {
         heading: "Point-blank range",
-        body: "Between these two distances the shot stays inside the zone when you aim at its centre. If your zero is so long that the shot rises above the zone, the range ends there. The limit at the top is for your own zero: that range or your minimum energy, whichever ends first.",
+        body: "Between these two distances the shot stays inside the zone when you aim at its centre. If your zero is so long that the shot rises above the zone, the range ends there. A sideways offset shortens it too. The limit at the top is for your own zero: that range or your minimum energy, whichever ends first.",
       },
       {
         heading: "The longest zero",
@@ -121,7 +123,7 @@ export const solverToolsArticles = {
       },
       {
         heading: "Wind columns",
-        body: "The wind columns are for a full-value wind, from 3 or 9 o'clock. Hold into the wind, and use the column for half the speed if it blows from 1, 5, 7 or 11 o'clock. With spin drift or Coriolis on, the two sides differ, so each has its own columns with L or R to dial. With crosswind jump on, a note gives the elevation to add for each side.",
+        body: "The wind columns are for a full-value wind, from 3 or 9 o'clock. Hold into the wind, and use the column for half the speed if it blows from 1, 5, 7 or 11 o'clock. With spin drift, Coriolis or a sideways offset, the two sides differ, so each has its own columns with L or R to dial. With crosswind jump on, a note gives the elevation to add for each side.",
       },
       {
         heading: "Size",

@@ -4,6 +4,7 @@ import { offsets } from "./offsets";
 import { rangeCard } from "./rangeCard";
 import { reticle } from "./reticle";
 import { shotDetails } from "./shotDetails";
+import { sightIn } from "./sightIn";
 import { stages } from "./stages";
 import { truing } from "./truing";
 
@@ -157,4 +158,5 @@ export const solver = {
   rangeCard,
   stages,
   offsets,
+  sightIn,
 } as const;

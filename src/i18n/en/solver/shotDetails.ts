@@ -11,5 +11,5 @@ export const shotDetails = {
   apex: "Highest point",
   apexValue: "{{height}} at {{distance}}",
   densityAltitude: "Density altitude",
-  velocityAt: "Muzzle velocity at {{temperature}}",
+  velocityAt: "at {{temperature}}",
 } as const;

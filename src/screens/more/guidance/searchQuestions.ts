@@ -21,6 +21,7 @@ export const SEARCH_QUESTIONS: Partial<Record<HelpArticleId, string[]>> = {
   loadEditor: ["How do I add a load or ammunition?", "Where do I find my muzzle velocity?"],
   loadDetail: ["How do I delete a load?"],
   solver: ["Which way do I dial?", "How do I shoot uphill or downhill?", "How do I set the angle?"],
+  offsets: ["My suppressor, moderator or silencer shifts the point of impact"],
   huntingRange: ["How far can I shoot a deer or other game?"],
   reloadingSafety: ["Is my charge safe?", "How much powder should I use?"],
   ladderGuide: ["How does a Ladder test work?"],

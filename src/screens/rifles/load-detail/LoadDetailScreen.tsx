@@ -25,6 +25,7 @@ import type { ScreenProps } from "../../../types";
 import { createCopyName } from "../../../validation";
 import { useSelectionChangeToast } from "../useSelectionChangeToast";
 import { LoadSummary } from "./LoadSummary";
+import { OffsetSection } from "./OffsetSection";
 import { ZeroHistory } from "./ZeroHistory";
 
 export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactElement => {
@@ -77,6 +78,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
         )}
         <TruedValues load={load} />
       </LoadSummary>
+      <OffsetSection load={load} />
       <ZeroHistory zeros={zeros} />
       <DeleteRecordButton
         collection="loads"

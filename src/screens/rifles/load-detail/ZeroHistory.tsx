@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Notice, SectionHeader, Text } from "../../../components";
+import { describePosition } from "../../../services/reports";
 import { bindSummaryParts, formatDayAndTime, formatQuantity, joinSummary } from "../../../units";
 import type { Zero } from "../../../validation";
 
@@ -10,6 +11,10 @@ const ZeroCard = ({ zero }: { zero: Zero }): ReactElement => {
   const { t } = useTranslation();
   const { distance, height, temperature, pressure, humidity, bc, pelletBc, bcBands, bulletLength } =
     zero;
+  const title = t("rifles.loadDetail.zeroTitle", {
+    distance: formatQuantity(distance),
+    height: formatQuantity(height),
+  });
   const loadSummary = joinSummary([
     bc && t("rifles.loadDetail.bcSummary", { bc }),
     pelletBc && t("rifles.loadDetail.pelletBcSummary", { bc: pelletBc }),
@@ -24,10 +29,7 @@ const ZeroCard = ({ zero }: { zero: Zero }): ReactElement => {
     <Card className="py-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="strong">
-          {t("rifles.loadDetail.zeroTitle", {
-            distance: formatQuantity(distance),
-            height: formatQuantity(height),
-          })}
+          {[title, describePosition({ horizontal: zero.lateralOffset })].filter(Boolean).join(", ")}
         </Text>
         <Text variant="caption" tone="muted">
           {formatDayAndTime(zero.savedAt)}

@@ -44,7 +44,7 @@ export const HuntingRangeCard = ({ range, distanceUnit }: Props): ReactElement =
             value={formatRangeLimit(limit.distanceM, distanceUnit)}
             unit={distanceUnit}
           />
-          <Text variant="caption" tone={limit.cause === "rise" ? "wind" : "text"}>
+          <Text variant="caption" tone={["rise", "side"].includes(limit.cause) ? "wind" : "text"}>
             {t(`solver.huntingRange.causes.${limit.cause}`)}
           </Text>
         </View>

@@ -17,13 +17,25 @@ const formatZeroHeight = (heightMm: number, unit: Zero["height"]["unit"]): strin
   return `${height > 0 ? "+" : ""}${formatDecimal(height, fractionDigits)} ${unit}`;
 };
 
-type Props = { optimalZero: OptimalZero; zero: Zero; distanceUnit: DistanceUnit };
+type Props = {
+  optimalZero: OptimalZero;
+  zero: Zero;
+  /** The vertical angle of the active offsets, which `optimalZero` includes. */
+  offsetMil: number;
+  distanceUnit: DistanceUnit;
+};
 
-export const OptimalZeroSection = ({ optimalZero, zero, distanceUnit }: Props): ReactElement => {
+export const OptimalZeroSection = ({
+  optimalZero,
+  zero,
+  offsetMil,
+  distanceUnit,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { elevationChangeMil, zeroDistanceM, range } = optimalZero;
   const heightMm =
-    convertQuantity(zero.height, "mm") + elevationChangeMil * convertQuantity(zero.distance, "m");
+    convertQuantity(zero.height, "mm") +
+    (offsetMil + elevationChangeMil) * convertQuantity(zero.distance, "m");
 
   return (
     <View>
@@ -33,7 +45,8 @@ export const OptimalZeroSection = ({ optimalZero, zero, distanceUnit }: Props): 
         value={`${formatRangeLimit(zeroDistanceM, distanceUnit)} ${distanceUnit}`}
       />
       <KeyValueRow
-        label={t("solver.huntingRange.heightAt", { distance: formatQuantity(zero.distance) })}
+        label={t("solver.huntingRange.height")}
+        detail={t("solver.huntingRange.heightAt", { distance: formatQuantity(zero.distance) })}
         value={formatZeroHeight(heightMm, zero.height.unit)}
       />
       <KeyValueRow
@@ -44,6 +57,11 @@ export const OptimalZeroSection = ({ optimalZero, zero, distanceUnit }: Props): 
       <Text variant="caption" tone="muted" className="pt-2">
         {t("solver.huntingRange.optimalNote")}
       </Text>
+      {offsetMil !== 0 && (
+        <Text variant="caption" tone="wind">
+          {t("solver.huntingRange.offsetNote")}
+        </Text>
+      )}
     </View>
   );
 };

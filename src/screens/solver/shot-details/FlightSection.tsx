@@ -50,7 +50,8 @@ export const FlightSection = ({ setup, row }: Props): ReactElement => {
       />
       {trajectoryInput.powder && (
         <KeyValueRow
-          label={t("solver.shotDetails.velocityAt", {
+          label={t("rifles.fields.muzzleVelocity")}
+          detail={t("solver.shotDetails.velocityAt", {
             temperature: formatQuantity(input.temperature),
           })}
           value={formatVelocityInUse(trajectoryInput, units.velocity)}

@@ -2,7 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { findNearestFace } from "../../../analytics";
-import { CorrectionNotices, OutOfReachView, Screen, SolverSetupGate } from "../../../components";
+import {
+  CorrectionNotices,
+  OutOfReachView,
+  Screen,
+  SolutionChips,
+  SolverSetupGate,
+} from "../../../components";
 import { type SolverSetup, useTargetRow } from "../../../hooks";
 import { formatQuantity } from "../../../units";
 import { FaceCard } from "./FaceCard";
@@ -24,6 +30,7 @@ const TargetContent = ({ setup }: Props): ReactElement => {
   return (
     <>
       <FaceCard input={input} face={face} selection={selection} onChange={selectFace} />
+      <SolutionChips setup={setup} />
       <TargetSimulation key={simulationKey} profile={profile} row={row} face={face} />
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>

@@ -6,6 +6,7 @@ import {
   CorrectionUnitControl,
   FieldPair,
   InvalidRangeCard,
+  OffsetChips,
   QuantityField,
   Screen,
   SolverSetupGate,
@@ -55,6 +56,7 @@ const WindEffect = ({ setup }: { setup: SolverSetup }): ReactElement => {
         ))}
       </FieldPair>
       <CorrectionUnitControl value={correctionUnit} onChange={setCorrectionUnit} />
+      <OffsetChips load={setup.profile.load} />
       {range ? (
         <WindGridSection
           setup={setup}

@@ -5,13 +5,26 @@ import {
   formatDecimal,
   getCorrectionDirection,
   NO_VALUE,
+  type Quantity,
 } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import type { Impact } from "../../../validation";
+import type { Position } from "../solver/describePosition";
 
 type SizeUnit = DisplayUnits["length"];
 
 const OFFSET_FRACTION_DIGITS: Record<SizeUnit, number> = { mm: 0, in: 2 };
+
+const roundOffset = (offsetMm: number, unit: SizeUnit): Quantity => ({
+  text: formatDecimal(convertValue(offsetMm, "mm", unit), OFFSET_FRACTION_DIGITS[unit]),
+  unit,
+});
+
+/** To 1 mm or 0.01 in. */
+export const roundImpactPosition = ({ x, y }: Impact, unit: SizeUnit): Position => ({
+  vertical: roundOffset(y, unit),
+  horizontal: roundOffset(x, unit),
+});
 
 const formatAxisOffset = (offsetMm: number, axis: CorrectionAxis, unit: SizeUnit): string => {
   const magnitude = convertValue(Math.abs(offsetMm), "mm", unit);

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 
+import { SUPPRESSOR_OFFSET } from "../../../../dev/sample-data/sampleOffsets";
 import { MATCH_LOAD, MATCH_RIFLE, PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
 import { findBoreAngleRad, findFlightLimits } from "../../../ballistics";
 import { getDisplayUnits } from "../../../units/unitSystem";
@@ -107,4 +108,19 @@ it("notes the end of a flight that is shorter than the table", () => {
   expect(createCard({ step: 5, maximum: 2000 }, { load: PELLET_LOAD }).notes).toContainEqual(
     expect.stringMatching(/^This load reaches about \d{3} m$/),
   );
+});
+
+describe("with an offset that is 0.3 MIL low and 0.2 right", () => {
+  const load = { ...MATCH_LOAD, offsets: [{ ...SUPPRESSOR_OFFSET, isActive: true }] };
+  const card = createCard({ step: 100, maximum: 100 }, { load });
+
+  it("names it", () => {
+    expect(card.notes).toContain("Includes Suppressor: 0.3 MIL low, 0.2 right.");
+  });
+
+  it("dials up and left at the zero in still air", () => {
+    const [{ flightCells, windCells }] = card.rows;
+
+    expect([flightCells[1], windCells[1]]).toEqual(["U 0.3", ["L 0.2"]]);
+  });
 });

@@ -7,7 +7,7 @@ import {
   type ZeroSetting,
   zeroValuesSchema,
 } from "../../../validation";
-import { type Database, defineTransaction } from "../database";
+import { defineTransaction } from "../database";
 import { getSelectedZero, selectLoad } from "../loadSelection";
 import { saveRecord, saveRecords } from "../saveRecords";
 
@@ -15,7 +15,7 @@ import { saveRecord, saveRecords } from "../saveRecords";
 const serialiseZeroValues = (zero: Zero): string => JSON.stringify(zeroValuesSchema.parse(zero));
 
 /** Makes `values` the last zero of `load`. Values equal to the last zero's add no record. */
-export const saveZero = (database: Database, load: Load, values: ZeroSetting): void => {
+export const saveZero = defineTransaction((database, load: Load, values: ZeroSetting): void => {
   const { bc, pelletBc, bcBands, bulletLength } = load;
   const zero: Zero = {
     ...values,
@@ -44,7 +44,7 @@ export const saveZero = (database: Database, load: Load, values: ZeroSetting): v
   database.updatePreferences({
     lastZeroId: selectedZero.loadId === load.id ? zero.id : selectedZero.id,
   });
-};
+});
 
 /** Saves a load with its zero. It selects a new load, and one whose zero replaces the unreadable selected zero. */
 export const saveLoad = defineTransaction(

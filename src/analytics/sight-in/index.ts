@@ -1,0 +1,2 @@
+export * from "./readSightInGroup";
+export * from "./sightIn";
