@@ -5,11 +5,13 @@ import { addSampleLoadTests } from "./sampleLoadTests";
 import { addSampleOffsets } from "./sampleOffsets";
 import { addSampleRifles } from "./sampleRifles";
 import { addSampleStages } from "./sampleStages";
+import { addSampleVelocityStrings } from "./sampleVelocityStrings";
 
 export const addSampleData = (database: Database, dataSet: DataSet): void => {
   addSampleRifles(database, dataSet);
   addSampleOffsets(database);
   addSampleLoadTests(database, dataSet);
+  addSampleVelocityStrings(database, dataSet);
   addSampleLog(database, dataSet);
   addSampleStages(database, dataSet);
 };

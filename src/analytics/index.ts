@@ -5,3 +5,4 @@ export * from "./rifles";
 export * from "./solver";
 export * from "./statistics";
 export * from "./tools";
+export * from "./velocity-strings";

@@ -7,3 +7,4 @@ export * from "./score-book";
 export * from "./solver";
 export * from "./stages";
 export * from "./tools";
+export * from "./velocity-strings";

@@ -13,6 +13,7 @@ export const backup = {
     zeros: "Zeros",
     loadTests: "Load tests",
     chargeResults: "Charges",
+    velocityStrings: "Velocity strings",
     venues: "Venues",
     stages: "Stages",
     shootingSessions: "Sessions",

@@ -17,6 +17,8 @@ import {
   shootingSessionSchema,
   type Stage,
   stageSchema,
+  type VelocityString,
+  velocityStringSchema,
   type Venue,
   venueSchema,
   type Zero,
@@ -30,6 +32,7 @@ export type RecordTypes = {
   zeros: Zero;
   loadTests: LoadTest;
   chargeResults: ChargeResult;
+  velocityStrings: VelocityString;
   venues: Venue;
   stages: Stage;
   shootingSessions: ShootingSession;
@@ -78,6 +81,11 @@ export const COLLECTIONS: CollectionDefinitions = {
     schema: chargeResultSchema,
     hasPhotos: true,
     references: [{ field: "testId", target: "loadTests", onDelete: "cascade" }],
+  },
+  velocityStrings: {
+    schema: velocityStringSchema,
+    hasPhotos: false,
+    references: [{ field: "loadId", target: "loads", onDelete: "cascade" }],
   },
   venues: { schema: venueSchema, hasPhotos: false, references: [] },
   stages: {

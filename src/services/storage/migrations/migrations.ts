@@ -16,7 +16,7 @@ export type Migration = {
 };
 
 const VERSION_2_MIGRATION: Migration = {
-  addedCollections: ["scoredStrings", "stages"],
+  addedCollections: ["velocityStrings", "scoredStrings", "stages"],
   converters: {
     preferences: padThreeDecimalQuantities,
     shootingSessions: padThreeDecimalQuantities,

@@ -1,0 +1,2 @@
+export * from "./listCountedVelocitiesMps";
+export * from "./listLoadStrings";
