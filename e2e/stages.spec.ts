@@ -19,7 +19,9 @@ test("a stage of 20 targets prints on one page", async ({ page, context }, testI
     "Bearing of target 19": "120",
     "Crossing speed of target 19": "1.5",
   });
-  await pressButton(page, "Save stage");
+  await pressButtons(page, "Save stage", /^Selected load/);
+  await page.getByRole("switch", { name: /^Suppressor/ }).click();
+  await pressButton(page, "Done");
 
   const [download] = await Promise.all([
     page.waitForEvent("download"),

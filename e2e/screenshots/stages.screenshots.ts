@@ -18,6 +18,10 @@ defineScreenshots("stage card", { data: "sample" }, async (page, capture) => {
   await capture("stages-list");
   await pressButtons(page, /^Stage 4,/, /^Target 3,/);
   await capture("stages-card");
+  await pressButton(page, /^Selected load/);
+  await page.getByRole("switch", { name: /^Suppressor/ }).click();
+  await pressButton(page, "Done");
+  await capture("stages-card-offset");
   await pressSegment(page, "Hold from 3");
   await capture("stages-card-hold");
   await pressButton(page, /^Wind: 3 to 5/);

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { calculateCorrections, type SightCorrections } from "../../analytics";
 import { type SolverSetup, useSolverSetup, useTargetRow } from "../../hooks";
@@ -25,30 +26,31 @@ const CorrectionPair = ({ corrections, turnsText }: PairProps): ReactElement => 
         {(["elevation", "windage"] as const).map((axis) => {
           const correction = corrections?.[axis];
           return (
-            <Readout
-              key={axis}
-              label={t(`solver.axes.${axis}`)}
-              tone={axis === "elevation" ? "accent" : "wind"}
-              value={
-                correction
-                  ? formatDirectedCorrection(
-                      correction,
-                      axis,
-                      correction.clickValue.unit,
-                      countClickFractionDigits(correction.clickValue),
-                    )
-                  : NO_VALUE
-              }
-              unit={correction?.clickValue.unit}
-            />
+            <View key={axis}>
+              <Readout
+                label={t(`solver.axes.${axis}`)}
+                tone={axis === "elevation" ? "accent" : "wind"}
+                value={
+                  correction
+                    ? formatDirectedCorrection(
+                        correction,
+                        axis,
+                        correction.clickValue.unit,
+                        countClickFractionDigits(correction.clickValue),
+                      )
+                    : NO_VALUE
+                }
+                unit={correction?.clickValue.unit}
+              />
+              {axis === "elevation" && turnsText !== undefined && (
+                <Text variant="strongCaption" tone="accent">
+                  {turnsText}
+                </Text>
+              )}
+            </View>
           );
         })}
       </ReadoutRow>
-      {turnsText !== undefined && (
-        <Text variant="strongCaption" tone="accent">
-          {turnsText}
-        </Text>
-      )}
     </Card>
   );
 };

@@ -45,12 +45,13 @@ export const StageCardView = ({ stage, setup, headerProps, onEdit }: Props): Rea
   const solutions = solveStage(setup, stage.targets, windBracket);
   // It is -1 if no target is within reach.
   const selectedIndex = solutions[pressedIndex] ? pressedIndex : solutions.findIndex(Boolean);
+  const canHold = solutions.filter(Boolean).length > 1;
   const card = createStageCard({
     rifle: setup.profile.rifle,
     targets: stage.targets,
     solutions,
     windBracket,
-    dialledIndex: mode === "hold" ? selectedIndex : undefined,
+    dialledIndex: canHold && mode === "hold" ? selectedIndex : undefined,
   });
   // Each target has its own shot angle, so the chips and the print must not name the solver's.
   const levelSetup = { ...setup, input: { ...setup.input, shotAngle: LEVEL_SHOT_ANGLE } };
@@ -78,7 +79,7 @@ export const StageCardView = ({ stage, setup, headerProps, onEdit }: Props): Rea
       />
       <SolutionChips setup={levelSetup} />
       <StageTable card={card} selectedIndex={selectedIndex} onSelect={setPressedIndex} />
-      {selectedIndex !== -1 && stage.targets.length > 1 && (
+      {canHold && (
         <SegmentedControl
           variant="tinted"
           accessibilityLabel={t("solver.stages.card.mode")}

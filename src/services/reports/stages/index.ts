@@ -1,3 +1,4 @@
+export * from "./countFigureCharacters";
 export * from "./createArmCardReport";
 export * from "./createStageCard";
 export * from "./describeTarget";
