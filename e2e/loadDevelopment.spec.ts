@@ -41,7 +41,7 @@ test("a drag in a tight group moves the impact under the finger", async ({ page 
   await dragBy(page, getTarget(page), 0, -80);
 
   await expect(getVisibleByLabel(page, /^Impact 1: 0 U(18|19|20) mm/)).toBeVisible();
-  await expect(getVisibleByLabel(page, "Impact 2: R4 0 mm")).toBeVisible();
+  await expect(getVisibleByLabel(page, "Impact 2: 4 mm right")).toBeVisible();
 });
 
 test("a sideways drag on the canvas pans it and marks nothing", async ({ page }) => {
@@ -66,7 +66,7 @@ test.describe("on a touch screen", () => {
     ]);
 
     await expect(getVisibleByText(page, "grid 5 mm")).toBeVisible();
-    await expect(getVisibleByLabel(page, "Impact 1: L10 0 mm")).toBeVisible();
+    await expect(getVisibleByLabel(page, "Impact 1: 10 mm left")).toBeVisible();
   });
 
   test("a vertical swipe on the canvas scrolls the screen and marks nothing", async ({ page }) => {

@@ -64,7 +64,7 @@ const expectGeneratedGroup = async (page) => {
   const label = await getVisibleByLabel(page, /^Group [\d.]+ mm$/).getAttribute("aria-label");
 
   expect(Math.abs(Number(label.split(" ")[1]) - 25)).toBeLessThanOrEqual(0.5);
-  await expect(getVisibleByLabel(page, "Centre L10 U20 mm")).toBeVisible();
+  await expect(getVisibleByLabel(page, "Centre 20 mm high, 10 left")).toBeVisible();
 };
 
 for (const [orientation, sheet] of Object.entries(SHEETS)) {

@@ -5,7 +5,7 @@ import { expect, test } from "./fixtures";
 
 const LONGEST_NAME = "CUSTOM LONG-RANGE COMPETITION MAGNUM WITH A HEAVY BARREL 338";
 
-/** The longest headings and notes: two 60-character names, a shot angle and a correction. */
+/** The longest headings and notes: two 60-character names, a shot angle, a correction and an offset. */
 const openLongestCard = async (page) => {
   await page.goto("/");
   await pressButton(page, "Add rifle");
@@ -31,7 +31,12 @@ const openLongestCard = async (page) => {
   await page.getByRole("switch", { name: "Coriolis" }).click();
   await fillFields(page, { Latitude: "51", "Direction of fire": "90" });
   await pressButton(page, "Back");
-  await pressButtons(page, "All", /^Range card/);
+  await pressButtons(page, "All", /^Sight in/);
+  await pressSegment(page, "Type");
+  await fillFields(page, { Height: "125", Sideways: "125" });
+  await pressButtons(page, "Save as zero", /^Save as an offset/);
+  await fillFields(page, { "Offset name": LONGEST_NAME.slice(0, 24) });
+  await pressButtons(page, "Save offset", "All", /^Range card/);
   await pressSegment(page, "clicks");
 };
 

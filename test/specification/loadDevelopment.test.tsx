@@ -53,7 +53,9 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
 
     expect(screen.getByLabelText(`Group ${groupSize}`)).toBeVisible();
     expect(
-      screen.getByLabelText(selectValue("Centre R10 U10 mm", "Centre R0.36 U0.36 in")),
+      screen.getByLabelText(
+        selectValue("Centre 10 mm high, 10 right", "Centre 0.36 in high, 0.36 right"),
+      ),
     ).toBeVisible();
   });
 

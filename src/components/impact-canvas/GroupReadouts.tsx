@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findGroupCentre, measureGroup } from "../../analytics";
+import { measureGroup } from "../../analytics";
 import { useDisplayUnits } from "../../hooks";
-import { formatImpactPosition } from "../../services/reports";
 import { formatTargetAngle, formatTargetLength, NO_VALUE, type Quantity } from "../../units";
 import type { Impact } from "../../validation";
 import { Readout, ReadoutRow } from "../readout/Readout";
+import { CentreReadout } from "./CentreReadout";
 
 type Props = { impacts: readonly Impact[]; distance: Quantity | undefined };
 
@@ -27,11 +27,7 @@ export const GroupReadouts = ({ impacts, distance }: Props): ReactElement => {
         value={distance ? formatTargetAngle(groupSizeMm, distance, "MOA") : NO_VALUE}
         unit="MOA"
       />
-      <Readout
-        label={t("loadDevelopment.figures.centre")}
-        value={formatImpactPosition(findGroupCentre(impacts), unit)}
-        unit={unit}
-      />
+      <CentreReadout impacts={impacts} />
     </ReadoutRow>
   );
 };

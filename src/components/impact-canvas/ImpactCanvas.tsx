@@ -9,7 +9,7 @@ import {
   listGroupMarks,
 } from "../../charts/marks";
 import { useDisplayUnits } from "../../hooks";
-import { formatImpactPosition } from "../../services/reports";
+import { describeImpactPosition } from "../../services/reports";
 import type { PhotoAlignment } from "../../types";
 import { CanvasGrid } from "./CanvasGrid";
 import { createGrid } from "./createGrid";
@@ -89,8 +89,7 @@ export const ImpactCanvas = ({
       describeMarker={({ label, impact, isFlyer }) =>
         t(`loadDevelopment.canvas.${isFlyer ? "flyerMarker" : "marker"}`, {
           label,
-          position: formatImpactPosition(impact, unit),
-          unit,
+          position: describeImpactPosition(impact, unit),
         })
       }
     >

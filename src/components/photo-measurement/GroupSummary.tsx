@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { findGroupCentre, measureGroup } from "../../analytics";
 import { useDisplayUnits } from "../../hooks";
-import { formatImpactPosition } from "../../services/reports";
+import { describeImpactPosition } from "../../services/reports";
 import {
   formatQuantity,
   formatTargetAngle,
@@ -17,12 +17,14 @@ import type { Impact, Rifle } from "../../validation";
 import { formatAimClicks } from "../impact-canvas/formatAimClicks";
 import { Text } from "../text/Text";
 
-const SummaryLine = ({ label, value }: { label: string; value: string }): ReactElement => (
+type LineProps = { label: string; value: string; variant?: "strong" | "strongCaption" };
+
+const SummaryLine = ({ label, value, variant = "strong" }: LineProps): ReactElement => (
   <View accessible aria-label={`${label} ${value}`} className="flex-row items-center gap-2">
     <Text variant="label" tone="muted">
       {label}
     </Text>
-    <Text variant="strong" className="flex-1 text-right">
+    <Text variant={variant} className="flex-1 text-right">
       {value}
     </Text>
   </View>
@@ -54,7 +56,8 @@ export const GroupSummary = ({ impacts, distance, clickValue }: Props): ReactEle
       />
       <SummaryLine
         label={t("loadDevelopment.figures.centre")}
-        value={formatQuantity({ text: formatImpactPosition(centre, unit), unit })}
+        value={describeImpactPosition(centre, unit)}
+        variant="strongCaption"
       />
       {clicks && (
         <SummaryLine

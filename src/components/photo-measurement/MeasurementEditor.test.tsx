@@ -28,7 +28,7 @@ it("shows the group and the clicks that move it onto the aim point", async () =>
   await renderMarkedGroup();
 
   expect(screen.getByLabelText("Group 25.0 mm")).toBeVisible();
-  expect(screen.getByLabelText("Centre R30 U20 mm")).toBeVisible();
+  expect(screen.getByLabelText("Centre 20 mm high, 30 right")).toBeVisible();
   expect(screen.getByLabelText("Dial to aim point: D 2, L 3 clicks of 0.1 MIL")).toBeVisible();
 });
 
@@ -67,7 +67,7 @@ it("turns the marks with the photo", async () => {
 
   await pressButton("Turn the photo clockwise");
 
-  expect(screen.getByLabelText("Centre R20 D30 mm")).toBeVisible();
+  expect(screen.getByLabelText("Centre 30 mm low, 20 right")).toBeVisible();
 });
 
 it("rescales the group when a scale point is dragged", async () => {
@@ -88,7 +88,7 @@ it("keeps the holes where they are when the aim point is tapped again", async ()
   await pressSegment("Aim");
   await tapPhoto([20, 0]);
 
-  expect(screen.getByLabelText("Centre 0 U30 mm")).toBeVisible();
+  expect(screen.getByLabelText("Centre 30 mm high")).toBeVisible();
 });
 
 it("removes a hole that a long press selected, and offers its number again", async () => {

@@ -11,6 +11,7 @@ import { moreArticles } from "./help/more";
 import { photoMeasurementArticles } from "./help/photoMeasurement";
 import { reloadingArticles } from "./help/reloading";
 import { rifleArticles } from "./help/rifles";
+import { sightInArticles } from "./help/sightIn";
 import { solverArticles } from "./help/solver";
 import { solverToolsArticles } from "./help/solverTools";
 import { stageArticles } from "./help/stages";
@@ -30,7 +31,7 @@ import { tools } from "./tools";
 export const articlesByTopic = {
   basics: basicsArticles,
   rifles: rifleArticles,
-  solver: { ...solverArticles, ...solverToolsArticles, ...stageArticles },
+  solver: { ...solverArticles, ...solverToolsArticles, ...sightInArticles, ...stageArticles },
   loadDevelopment: {
     ...reloadingArticles,
     ...loadDevelopmentArticles,

@@ -17,7 +17,7 @@ import { deleteAllData } from "./deleteAllData";
 import { deleteRecord } from "./deleteRecord";
 import { StorageError } from "./journal";
 import { saveImportedVelocities } from "./operations/chronographOperations";
-import { duplicateLoad, saveLoad } from "./operations/loadOperations";
+import { duplicateLoad, saveLoad, saveZero } from "./operations/loadOperations";
 import { correctTestDetails, saveAllCharges, saveCharge } from "./operations/loadTestOperations";
 import { saveFieldEntry, saveShootingSession } from "./operations/logOperations";
 import { duplicateRifle } from "./operations/rifleOperations";
@@ -36,6 +36,11 @@ const OPERATIONS = {
     const zero = { ...MATCH_LOAD.zero, distance: { text: "200", unit: "m" } };
     saveLoad(database, { id, rifleId }, { ...MATCH_LOAD, bc: "0.300", zero });
   },
+  "save a zero": (database, pickRecord) =>
+    saveZero(database, pickRecord("loads"), {
+      ...MATCH_LOAD.zero,
+      lateralOffset: { text: "9", unit: "mm" },
+    }),
   "true a BC": (database) =>
     saveTruedLoad(database, setTruedBcs(database.getRecords("loads").get("match-load"), ["0.240"])),
   "duplicate a load": (database, pickRecord) => duplicateLoad(database, pickRecord("loads"), {}),

@@ -95,7 +95,7 @@ export const rifleArticles = {
       },
       {
         heading: "Zero",
-        body: "Enter the distance you zeroed at and the air on that day. If the group sits above or below the aim point there, enter that as the zero height. Saving keeps this as the last zero, exactly as you typed it.",
+        body: "Enter the distance you zeroed at and the air on that day. If the group sits above or below the aim point there, enter that as the zero height; if it sits to one side, use Zero sideways. Saving keeps this as the last zero, exactly as you typed it.",
       },
       {
         heading: "Stability",

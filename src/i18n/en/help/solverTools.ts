@@ -1,5 +1,4 @@
 import type { HelpArticle } from "../../helpArticle";
-import { sightInArticles } from "./sightIn";
 
 export const solverToolsArticles = {
   shotDetails: {
@@ -46,7 +45,6 @@ export const solverToolsArticles = {
       },
     ],
   },
-  ...sightInArticles,
   truing: {
     title: "Truing a load",
     summary: "Adjust muzzle velocity or BC until the solver matches what really hit.",

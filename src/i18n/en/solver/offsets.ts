@@ -6,6 +6,7 @@ export const offsets = {
     left: "{{size}} left",
     right: "{{size}} right",
   },
+  onAim: "on aim",
   noShift: "no shift",
   named: "{{name}}: {{position}}",
   printLine: "Includes {{names}}: {{position}}.",

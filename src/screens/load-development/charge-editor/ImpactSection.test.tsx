@@ -22,7 +22,7 @@ it("measures the group as impacts are tapped", async () => {
 
   expect(screen.getByLabelText("Group 20.0 mm")).toBeVisible();
   expect(screen.getByLabelText("Angle 0.69 MOA")).toBeVisible();
-  expect(screen.getByLabelText("Centre R6 U8 mm")).toBeVisible();
+  expect(screen.getByLabelText("Centre 8 mm high, 6 right")).toBeVisible();
 });
 
 it("adds no impact beyond the shots of the charge", async () => {
@@ -42,7 +42,7 @@ it("moves a dragged impact", async () => {
     { x: 24 + translationX, y: 24, translationX, translationY: 0 },
   ]);
 
-  expect(screen.getByLabelText("Impact 2: 0 U16 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 2: 16 mm high")).toBeVisible();
 });
 
 it("moves an impact by a screen-reader action", async () => {
@@ -52,7 +52,7 @@ it("moves an impact by a screen-reader action", async () => {
     nativeEvent: { actionName: "up" },
   });
 
-  expect(screen.getByLabelText("Impact 2: R12 U17 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 2: 17 mm high, 12 right")).toBeVisible();
 });
 
 it("adds an impact that touches another while a shot is unmarked", async () => {
@@ -60,7 +60,7 @@ it("adds an impact that touches another while a shot is unmarked", async () => {
 
   await tapTarget(1, 1);
 
-  expect(screen.getByLabelText("Impact 3: R1 U1 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 3: 1 mm high, 1 right")).toBeVisible();
 });
 
 it("takes a quick drag of 5 points on an impact as a tap while a shot is unmarked", async () => {
@@ -68,7 +68,7 @@ it("takes a quick drag of 5 points on an impact as a tap while a shot is unmarke
 
   await performGesture("impact-drag-1", [{ x: 37, y: 24, translationX: 5, translationY: 0 }]);
 
-  expect(screen.getByLabelText("Impact 3: R2 0 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 3: 2 mm right")).toBeVisible();
 });
 
 it("removes a tapped impact of a full charge without renumbering the others", async () => {
@@ -79,7 +79,7 @@ it("removes a tapped impact of a full charge without renumbering the others", as
   await pressButton("Remove 1");
 
   expect(screen.getByLabelText("Target with 2 impacts")).toBeVisible();
-  expect(screen.getByLabelText("Impact 2: R12 U16 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 2: 16 mm high, 12 right")).toBeVisible();
 });
 
 it("undoes a removal and keeps a velocity typed since", async () => {
@@ -89,7 +89,7 @@ it("undoes a removal and keeps a velocity typed since", async () => {
 
   await pressButton("Undo");
 
-  expect(screen.getByLabelText("Impact 2: R12 U16 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 2: 16 mm high, 12 right")).toBeVisible();
   expect(getField("Shot 2 velocity")).toHaveDisplayValue("804");
 });
 
@@ -107,7 +107,7 @@ it("marks the selected shot, so that a miss can be skipped", async () => {
   await pressSegment("3");
   await tapTarget(-5, -5);
 
-  expect(screen.getByLabelText("Impact 3: L5 D5 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 3: 5 mm low, 5 left")).toBeVisible();
 });
 
 it("shows a called flyer but leaves it out of the group", async () => {
@@ -116,7 +116,7 @@ it("shows a called flyer but leaves it out of the group", async () => {
 
   await pressSwitch("Called flyer");
 
-  expect(screen.getByLabelText("Impact 3, called flyer: L30 0 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 3, called flyer: 30 mm left")).toBeVisible();
   expect(screen.getByLabelText("Group 20.0 mm")).toBeVisible();
 });
 
@@ -127,7 +127,7 @@ it("halves the length of a tapped offset after zooming in", async () => {
   await tapTarget(12, 16);
 
   expect(screen.getByText("grid 5 mm")).toBeVisible();
-  expect(screen.getByLabelText("Impact 1: R6 U8 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 1: 8 mm high, 6 right")).toBeVisible();
 });
 
 it("zooms out on a pinch", async () => {

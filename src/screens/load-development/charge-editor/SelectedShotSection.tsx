@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { SectionHeader, SegmentedControl, SwitchRow } from "../../../components";
 import { useDisplayUnits, useWriteOperation } from "../../../hooks";
-import { formatImpactPosition } from "../../../services/reports";
+import { describeImpactPosition } from "../../../services/reports";
 import { updateShot } from "../../../services/storage";
-import { formatQuantity } from "../../../units";
 import type { ChargeResult } from "../../../validation";
 
 const SHOTS_PER_ROW = 5;
@@ -29,9 +28,7 @@ export const SelectedShotSection = ({ charge, selectedIndex, onSelect }: Props):
       <SectionHeader
         title={title}
         detail={
-          impact
-            ? formatQuantity({ text: formatImpactPosition(impact, unit), unit })
-            : t("loadDevelopment.recording.noImpact")
+          impact ? describeImpactPosition(impact, unit) : t("loadDevelopment.recording.noImpact")
         }
       />
       {options.length > 1 &&

@@ -57,7 +57,7 @@ it("measures each charge on one photo from its own aim point", async () => {
   await pressButton("Save");
 
   expect(listStoredImpacts(services)).toEqual(["0,10 15,30", "-5,-10", ""]);
-  expect(screen.getByLabelText("Impact 2: R15 U30 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 2: 30 mm high, 15 right")).toBeVisible();
   expect(queryPhotoLayer()).not.toBeNull();
 });
 

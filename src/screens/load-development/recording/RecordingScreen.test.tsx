@@ -30,7 +30,7 @@ it("resumes at the same charge with its entries after a force-quit", async () =>
 
   expect(screen.getByLabelText("Charge 2 of 3: 41.3 gr")).toBeVisible();
   expect(getField("Shot 2 velocity")).toHaveDisplayValue("804.5");
-  expect(screen.getByLabelText("Impact 1: R3 U5 mm")).toBeVisible();
+  expect(screen.getByLabelText("Impact 1: 5 mm high, 3 right")).toBeVisible();
 });
 
 it.each([

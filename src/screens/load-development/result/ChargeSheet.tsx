@@ -6,9 +6,18 @@ import { useTranslation } from "react-i18next";
 import {
   findChargeRestriction,
   getChargeAlignment,
+  listGroupImpacts,
   type LoadTestRecords,
 } from "../../../analytics";
-import { Button, ImpactCanvas, Notice, Readout, Sheet, Text } from "../../../components";
+import {
+  Button,
+  CentreReadout,
+  ImpactCanvas,
+  Notice,
+  Readout,
+  Sheet,
+  Text,
+} from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import {
   formatChargeFigures,
@@ -76,6 +85,9 @@ export const ChargeSheet = ({ charge, onClose, ...records }: Props): ReactElemen
       {charge.shots.length > 1 && (
         <ReadoutGrid>
           {FIGURE_NAMES.map((name) => {
+            if (name === "centre") {
+              return <CentreReadout key={name} impacts={listGroupImpacts(charge.shots)} />;
+            }
             const { title, unit } = getChargeFigureHeading(name, units);
             return <Readout key={name} label={title} value={figures[name]} unit={unit} />;
           })}

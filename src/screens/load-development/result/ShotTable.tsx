@@ -27,7 +27,7 @@ export const ShotTable = ({ shots }: { shots: readonly Shot[] }): ReactElement =
           cells={[
             joinSummary([String(index + 1), shot.isFlyer && t("loadDevelopment.flyer")]),
             formatShotVelocity(shot, units.velocity),
-            formatImpactPosition(shot.impact, units.length),
+            formatImpactPosition(shot.impact, units.length, "\n"),
           ]}
         />
       ))}

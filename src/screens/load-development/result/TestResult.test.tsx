@@ -35,7 +35,9 @@ it("lists the shots of a charge, with its flyer", async () => {
 
   await pressButton(/^Charge 41\.0 gr/);
 
-  expect(screen.getByLabelText("Shot 1 · flyer, Velocity 801 m/s, Impact R40 D9 mm")).toBeVisible();
+  expect(
+    screen.getByLabelText("Shot 1 · flyer, Velocity 801 m/s, Impact 9 low 40 right mm"),
+  ).toBeVisible();
 });
 
 it("keeps the PDF under a readable name until its test is deleted", async () => {

@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, IconButton, Notice, SectionHeader } from "../../../components";
-import { OffsetSwitch } from "../../../components/solver/OffsetSwitch";
+import { Button, IconButton, Notice, OffsetSwitch, SectionHeader } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { type Load, MAXIMUM_OFFSET_COUNT } from "../../../validation";
 

@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   DeletedRecordScreen,
+  FormSidedField,
   FormTextField,
   Notice,
   PrimaryAction,
   Screen,
   SectionHeader,
 } from "../../../components";
-import { FormSidedField } from "../../../components/fields/FormSidedField";
 import {
   useAppNavigation,
   useEditorForm,

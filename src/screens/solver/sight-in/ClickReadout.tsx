@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { SightInCorrection } from "../../../analytics/sight-in";
-import { Text } from "../../../components";
-import { DirectedFigure } from "../../../components/solver/DirectedFigure";
+import { DirectedFigure, Text } from "../../../components";
 import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import {
   type CorrectionAxis,

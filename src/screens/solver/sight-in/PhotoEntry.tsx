@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../../components";
-import { AddPhotoButtons } from "../../../components/photos/AddPhotoButtons";
+import { AddPhotoButtons, Button } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
 import { SightInCanvas } from "./SightInCanvas";
 import type { GroupEntryProps } from "./sightInProps";

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FieldRow, FormNumberField, FormQuantityField } from "../../../components";
-import { FormSidedField } from "../../../components/fields/FormSidedField";
+import { FieldRow, FormNumberField, FormQuantityField, FormSidedField } from "../../../components";
 import {
   GROUP_OFFSET_RULE,
   TYPED_GROUP_SIZE_RULE,

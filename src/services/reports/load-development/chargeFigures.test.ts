@@ -31,7 +31,7 @@ it("gives a dash for each spread of a single shot", () => {
     groupSize: "—",
     groupMoa: "—",
     verticalSpread: "—",
-    centre: "L3 U5",
+    centre: "5 high, 3 left",
   });
 });
 
@@ -42,7 +42,11 @@ it("leaves a called flyer out of the group but not out of the velocities", () =>
     { velocity: 830, impact: [90, 0], isFlyer: true },
   ];
 
-  expect(formatShots(shots)).toMatchObject({ groupSize: "10.0", centre: "R3 U4", average: "810" });
+  expect(formatShots(shots)).toMatchObject({
+    groupSize: "10.0",
+    centre: "4 high, 3 right",
+    average: "810",
+  });
 });
 
 it("leaves out an invalid velocity without shifting the later ones", () => {

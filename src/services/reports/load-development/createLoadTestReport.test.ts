@@ -48,7 +48,7 @@ it("lists a called flyer with its position", async () => {
   const shots = [{ velocity: 801.5, impact: [40, -9], isFlyer: true }];
 
   expect(await createReportHtml({ charges: [{ shots }] })).toContain(
-    "801.5 · flyer<small>R40 D9</small>",
+    "801.5 · flyer<small>9 low, 40 right</small>",
   );
 });
 

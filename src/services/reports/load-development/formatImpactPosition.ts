@@ -1,15 +1,8 @@
 import { i18n } from "../../../i18n";
-import {
-  convertValue,
-  type CorrectionAxis,
-  formatDecimal,
-  getCorrectionDirection,
-  NO_VALUE,
-  type Quantity,
-} from "../../../units";
+import { convertValue, formatDecimal, NO_VALUE, type Quantity } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import type { Impact } from "../../../validation";
-import type { Position } from "../solver/describePosition";
+import { describePosition, listPositionTexts, type Position } from "../solver/describePosition";
 
 type SizeUnit = DisplayUnits["length"];
 
@@ -26,15 +19,20 @@ export const roundImpactPosition = ({ x, y }: Impact, unit: SizeUnit): Position 
   horizontal: roundOffset(x, unit),
 });
 
-const formatAxisOffset = (offsetMm: number, axis: CorrectionAxis, unit: SizeUnit): string => {
-  const magnitude = convertValue(Math.abs(offsetMm), "mm", unit);
-  const text = formatDecimal(magnitude, OFFSET_FRACTION_DIGITS[unit]);
-  if (Number(text) === 0) return text;
-  return i18n.t(`solver.directionInitials.${getCorrectionDirection(axis, offsetMm)}`) + text;
+/** "5 high, 3 right", for a table or read-out that names the unit. */
+export const formatImpactPosition = (
+  impact: Impact | undefined,
+  unit: SizeUnit,
+  separator: string = ", ",
+): string => {
+  if (!impact) return NO_VALUE;
+
+  const texts = listPositionTexts(roundImpactPosition(impact, unit));
+  return texts.join(separator) || i18n.t("solver.offsets.onAim");
 };
 
-/** "R3 U5", without the unit. A coordinate that reads zero has no direction. */
-export const formatImpactPosition = (impact: Impact | undefined, unit: SizeUnit): string =>
+/** "5 mm high, 3 right". */
+export const describeImpactPosition = (impact: Impact | undefined, unit: SizeUnit): string =>
   impact
-    ? `${formatAxisOffset(impact.x, "windage", unit)} ${formatAxisOffset(impact.y, "elevation", unit)}`
+    ? (describePosition(roundImpactPosition(impact, unit)) ?? i18n.t("solver.offsets.onAim"))
     : NO_VALUE;
