@@ -1,5 +1,6 @@
 import type { Database } from "../../src/services/storage";
 import type { DataSet } from "./dataSet";
+import { addSampleBarrels } from "./sampleBarrels";
 import { addSampleLog } from "./sampleLog";
 import { addSampleLoadTests } from "./sampleLoadTests";
 import { addSampleOffsets } from "./sampleOffsets";
@@ -9,6 +10,7 @@ import { addSampleVelocityStrings } from "./sampleVelocityStrings";
 
 export const addSampleData = (database: Database, dataSet: DataSet): void => {
   addSampleRifles(database, dataSet);
+  addSampleBarrels(database, dataSet);
   addSampleOffsets(database);
   addSampleLoadTests(database, dataSet);
   addSampleVelocityStrings(database, dataSet);

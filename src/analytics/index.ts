@@ -1,3 +1,5 @@
+export * from "./barrels";
+export * from "./hit-chance";
 export * from "./load-development";
 export * from "./log";
 export * from "./photo-measurement";

@@ -6,6 +6,7 @@ import type {
 } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 
+import type { BarrelRoutes } from "./routes/barrels";
 import type { LoadDevelopmentRoutes } from "./routes/loadDevelopment";
 import type { LogRoutes } from "./routes/log";
 import type { MoreRoutes } from "./routes/more";
@@ -16,6 +17,7 @@ import type { ToolsRoutes } from "./routes/tools";
 
 /** The stack of every tab has every route, so that following a link never changes the tab. */
 export type StackRoutes = SolverRoutes &
+  BarrelRoutes &
   StageRoutes &
   LoadDevelopmentRoutes &
   LogRoutes &

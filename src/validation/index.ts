@@ -1,3 +1,4 @@
+export * from "./barrels";
 export * from "./fields";
 export * from "./load-development";
 export * from "./log";

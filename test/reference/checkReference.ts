@@ -5,5 +5,6 @@ import "./chronograph";
 import "./garminFit";
 import "./corrections";
 import "./groups";
+import "./hitProbability";
 import "./intervals";
 import "./scoreBook";

@@ -1,4 +1,5 @@
 import { addMinutes } from "date-fns/addMinutes";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { type FieldEntry, getDeviceUtcOffsetMinutes, type ShootingSession } from "../../validation";
 
@@ -18,6 +19,10 @@ export const convertToLocalDateTime = (timestamp: string, utcOffsetMinutes?: num
 /** The date and time where `record` happened. Everything that shows or groups by date uses it. */
 export const getLocalDateTime = (record: LogRecord): string =>
   convertToLocalDateTime(getLogTimestamp(record), record.utcOffsetMinutes);
+
+/** The number of days from 1 January 1970 to the local day of `timestamp`. */
+export const getLocalDayIndex = (timestamp: string, utcOffsetMinutes?: number): number =>
+  Math.floor(addUtcOffset(timestamp, utcOffsetMinutes).getTime() / millisecondsInDay);
 
 /** The number of months from January of year 0 to the month in which `record` happened. */
 export const getLocalMonthIndex = (record: LogRecord): number => {

@@ -1,4 +1,5 @@
 import type { StackRoutes } from "../../types";
+import { BARREL_SCREENS } from "./barrelScreens";
 import { LOAD_DEVELOPMENT_SCREENS } from "./loadDevelopmentScreens";
 import { LOG_SCREENS } from "./logScreens";
 import { MORE_SCREENS } from "./moreScreens";
@@ -10,6 +11,7 @@ import { TOOLS_SCREENS } from "./toolsScreens";
 
 export const ALL_SCREENS: ScreenTable<StackRoutes> = {
   ...SOLVER_SCREENS,
+  ...BARREL_SCREENS,
   ...STAGE_SCREENS,
   ...LOAD_DEVELOPMENT_SCREENS,
   ...LOG_SCREENS,

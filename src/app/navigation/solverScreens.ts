@@ -7,6 +7,7 @@ import { ProjectileLibraryScreen } from "../../screens/rifles/projectile-library
 import { RifleDetailScreen } from "../../screens/rifles/rifle-detail/RifleDetailScreen";
 import { RifleEditorScreen } from "../../screens/rifles/rifle-editor/RifleEditorScreen";
 import { RifleListScreen } from "../../screens/rifles/rifle-list/RifleListScreen";
+import { HitChanceScreen } from "../../screens/solver/hit-chance/HitChanceScreen";
 import { HuntingRangeScreen } from "../../screens/solver/hunting-range/HuntingRangeScreen";
 import { MeasureSightInScreen } from "../../screens/solver/measure-sight-in/MeasureSightInScreen";
 import { OptionalCorrectionsScreen } from "../../screens/solver/optional-corrections/OptionalCorrectionsScreen";
@@ -40,6 +41,7 @@ export const SOLVER_SCREENS: ScreenTable<SolverRoutes> = {
   SightIn: { getComponent: () => SightInScreen, hidesTabBar: true },
   MeasureSightIn: { getComponent: () => MeasureSightInScreen, hidesTabBar: true },
   Reticle: { getComponent: () => ReticleScreen },
+  HitChance: { getComponent: () => HitChanceScreen },
   HuntingRange: { getComponent: () => HuntingRangeScreen },
   RangeCard: { getComponent: () => RangeCardScreen },
 };

@@ -6,6 +6,7 @@ import ListTree from "lucide-react-native/icons/list-tree";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Orbit from "lucide-react-native/icons/orbit";
 import PawPrint from "lucide-react-native/icons/paw-print";
+import Percent from "lucide-react-native/icons/percent";
 
 export const SOLVER_TOOL_GROUPS = ["shooting", "analysis", "calibration"] as const;
 
@@ -15,6 +16,7 @@ export const SOLVER_TOOLS = [
   { group: "shooting", name: "reticle", routeName: "Reticle", icon: LocateFixed },
   { group: "shooting", name: "rangeCard", routeName: "RangeCard", icon: IdCard },
   { group: "analysis", name: "shotDetails", routeName: "ShotDetails", icon: ListTree },
+  { group: "analysis", name: "hitChance", routeName: "HitChance", icon: Percent },
   { group: "analysis", name: "huntingRange", routeName: "HuntingRange", icon: PawPrint },
   { group: "calibration", name: "sightIn", routeName: "SightIn", icon: Crosshair },
   { group: "calibration", name: "truing", routeName: "Truing", icon: Focus },

@@ -11,6 +11,8 @@ export const backup = {
     rifles: "Rifles",
     loads: "Loads",
     zeros: "Zeros",
+    barrels: "Barrels",
+    cleanings: "Cleanings",
     loadTests: "Load tests",
     chargeResults: "Charges",
     velocityStrings: "Velocity strings",

@@ -1,10 +1,13 @@
 import { backup } from "./backup";
+import { barrels } from "./barrels";
 import { chronograph } from "./chronograph";
 import { common } from "./common";
 import { comparison } from "./comparison";
 import { backupArticles } from "./help/backup";
+import { barrelArticles } from "./help/barrels";
 import { basicsArticles } from "./help/basics";
 import { faqArticle } from "./help/faq";
+import { hitChanceArticles } from "./help/hitChance";
 import { loadDevelopmentArticles } from "./help/loadDevelopment";
 import { logArticles } from "./help/log";
 import { moreArticles } from "./help/more";
@@ -30,8 +33,14 @@ import { tools } from "./tools";
 /** The Guidance screen lists topics and articles in this order. */
 export const articlesByTopic = {
   basics: basicsArticles,
-  rifles: rifleArticles,
-  solver: { ...solverArticles, ...solverToolsArticles, ...sightInArticles, ...stageArticles },
+  rifles: { ...rifleArticles, ...barrelArticles },
+  solver: {
+    ...solverArticles,
+    ...solverToolsArticles,
+    ...hitChanceArticles,
+    ...sightInArticles,
+    ...stageArticles,
+  },
   loadDevelopment: {
     ...reloadingArticles,
     ...loadDevelopmentArticles,
@@ -47,6 +56,7 @@ export const englishResources = {
     common,
     solver,
     rifles,
+    barrels,
     projectiles,
     loadDevelopment,
     comparison,

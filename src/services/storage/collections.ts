@@ -1,8 +1,12 @@
 import type { z } from "zod";
 
 import {
+  type Barrel,
+  barrelSchema,
   type ChargeResult,
   chargeResultSchema,
+  type Cleaning,
+  cleaningSchema,
   type FieldEntry,
   fieldEntrySchema,
   type Load,
@@ -30,6 +34,8 @@ export type RecordTypes = {
   rifles: Rifle;
   loads: Load;
   zeros: Zero;
+  barrels: Barrel;
+  cleanings: Cleaning;
   loadTests: LoadTest;
   chargeResults: ChargeResult;
   velocityStrings: VelocityString;
@@ -68,6 +74,16 @@ export const COLLECTIONS: CollectionDefinitions = {
     schema: zeroSchema,
     hasPhotos: false,
     references: [{ field: "loadId", target: "loads", onDelete: "cascade" }],
+  },
+  barrels: {
+    schema: barrelSchema,
+    hasPhotos: false,
+    references: [{ field: "rifleId", target: "rifles", onDelete: "cascade" }],
+  },
+  cleanings: {
+    schema: cleaningSchema,
+    hasPhotos: false,
+    references: [{ field: "rifleId", target: "rifles", onDelete: "cascade" }],
   },
   loadTests: {
     schema: loadTestSchema,

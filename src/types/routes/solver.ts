@@ -32,6 +32,7 @@ export type SolverRoutes = ProjectileRoutes & {
     measurement?: PhotoMeasurement;
   };
   Reticle: undefined;
+  HitChance: undefined;
   HuntingRange: undefined;
   RangeCard: undefined;
 };

@@ -17,4 +17,5 @@ export * from "./rifleForm";
 export * from "./rules";
 export * from "./sightInForm";
 export * from "./tableRange";
+export * from "./typedSpread";
 export * from "./zero";

@@ -1,3 +1,4 @@
+import { typedSpreadSchema } from "./typedSpread";
 import { z } from "zod";
 
 import { DRAG_MODELS } from "../../ballistics";
@@ -65,6 +66,7 @@ export const loadSchema = z
     /** Present while the BC in use is a trued value. */
     bcTruing: bcTruingSchema.optional(),
     tableSettings: tableSettingsSchema.optional(),
+    typedSpread: typedSpreadSchema.optional(),
     offsets: namedOffsetsSchema.optional(),
     recipe: recipeSchema.optional(),
     /** Present from the import of a shared file until the user has checked the load. */

@@ -2,6 +2,7 @@ export * from "./conditionAge";
 export * from "./correctionSettings";
 export * from "./editSolverDraft";
 export * from "./faceDiscipline";
+export * from "./hitScenario";
 export * from "./huntingLimits";
 export * from "./parseSolverDraft";
 export * from "./rules";

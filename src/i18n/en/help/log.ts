@@ -26,7 +26,7 @@ export const logArticles = {
       },
       {
         heading: "Round counts",
-        body: "Open a rifle from All rifles in the Solver to see its logged rounds and best group. The total counts sessions only. If you are tracking barrel life, also log a session for the rounds of a load test or a day in the field.",
+        body: "Open a rifle from All rifles in the Solver to see its sessions and best group. Its barrel's round count also has its load tests, velocity strings and field shots.",
       },
     ],
   },

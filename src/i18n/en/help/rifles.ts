@@ -30,7 +30,7 @@ export const rifleArticles = {
       },
       {
         heading: "Duplicate",
-        body: "Makes a copy of the rifle with each of its loads and their last zeros. Tests and log entries stay with the original.",
+        body: "Makes a copy of the rifle with each of its loads and their last zeros. Tests and log entries stay with the original, as do the barrel's round count and cleanings.",
       },
       {
         heading: "Delete",

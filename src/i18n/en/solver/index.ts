@@ -1,4 +1,5 @@
 import { corrections } from "./corrections";
+import { hitChance } from "./hitChance";
 import { huntingRange } from "./huntingRange";
 import { offsets } from "./offsets";
 import { rangeCard } from "./rangeCard";
@@ -154,6 +155,7 @@ export const solver = {
   corrections,
   truing,
   reticle,
+  hitChance,
   huntingRange,
   rangeCard,
   stages,

@@ -20,6 +20,7 @@ import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { NO_VALUE } from "../../../units";
+import { BarrelSection } from "../../barrels/BarrelSection";
 import { useSelectionChangeToast } from "../useSelectionChangeToast";
 import { RifleLoadList } from "./RifleLoadList";
 
@@ -88,6 +89,7 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
           />
         </ReadoutRow>
       </Card>
+      <BarrelSection rifleId={rifle.id} />
       <RifleLoadList rifle={rifle} />
       <SessionHistory
         filter={{ rifleId: rifle.id }}

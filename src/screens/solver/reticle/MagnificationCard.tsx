@@ -3,9 +3,8 @@ import ZoomOut from "lucide-react-native/icons/zoom-out";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RulerDial } from "../../../components";
+import { DialCard, RulerDial } from "../../../components";
 import { MAGNIFICATION_RULE } from "../../../validation";
-import { DialCard } from "./DialCard";
 
 const MAGNIFICATION_STEP = 0.5;
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { selectMagnification } from "../../../analytics";
 import {
   CorrectionNotices,
+  DialCard,
   DistanceDial,
   OutOfReachView,
   Screen,
@@ -20,7 +21,6 @@ import {
 import { saveReticle } from "../../../services/storage";
 import { formatQuantity } from "../../../units";
 import { createDefaultReticle } from "../../../validation";
-import { DialCard } from "./DialCard";
 import { MagnificationCard } from "./MagnificationCard";
 import { ReticleCard } from "./ReticleCard";
 import { ReticleHold } from "./ReticleHold";

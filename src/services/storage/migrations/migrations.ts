@@ -16,7 +16,7 @@ export type Migration = {
 };
 
 const VERSION_2_MIGRATION: Migration = {
-  addedCollections: ["velocityStrings", "scoredStrings", "stages"],
+  addedCollections: ["barrels", "cleanings", "velocityStrings", "scoredStrings", "stages"],
   converters: {
     preferences: padThreeDecimalQuantities,
     shootingSessions: padThreeDecimalQuantities,

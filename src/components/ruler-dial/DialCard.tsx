@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { Card, Text } from "../../../components";
+import { Card } from "../card/Card";
+import { Text } from "../text/Text";
 
 /** `children` is a dial, which announces the label and the value itself. */
 type Props = { label: string; valueText: string; children: ReactNode };

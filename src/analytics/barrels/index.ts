@@ -1,0 +1,2 @@
+export * from "./listBarrelHistories";
+export * from "./listShotBatches";

@@ -1,0 +1,4 @@
+export * from "./assessShot";
+export * from "./hitCurve";
+export * from "./listScatterPoints";
+export * from "./selectShotDeviations";

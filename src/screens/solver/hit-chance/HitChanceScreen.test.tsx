@@ -1,0 +1,62 @@
+import { screen } from "@testing-library/react-native";
+
+import { fillFields, pressButton, pressSegment } from "../../../../test/actions";
+import { addSession, createSessionGroup } from "../../../../test/factories/log";
+import { addProfile } from "../../../../test/factories/profile";
+import { renderSolverTool } from "../../../../test/flows/solver";
+import { renderApp } from "../../../../test/renderApp";
+
+const renderWithTypedSpread = async () => {
+  await renderSolverTool("Hit chance");
+  await fillFields({ "5-shot group": "0.05", "Velocity SD": "0" });
+};
+
+it("asks for the figures of a load without recorded shots", async () => {
+  await renderSolverTool("Hit chance");
+
+  expect(screen.getByText("Not measured yet")).toBeVisible();
+  expect(screen.queryByLabelText(/^First shot/)).toBeNull();
+});
+
+// The drift at 600 m is 199 mm per m/s, so ±2 m/s spans 79.6 cm.
+it("hits a target as wide as the wind error 19 times in 20", async () => {
+  await renderWithTypedSpread();
+
+  await pressButton(/^Target and errors/);
+  await pressSegment("Rectangle");
+  await fillFields({ Width: "79.6", Height: "200", "Wind ±": "2", "Range ±": "0" });
+  await pressButton("Done");
+
+  expect(screen.getByLabelText("First shot 95 %")).toBeVisible();
+  expect(screen.getByLabelText("Wind call: +5 points")).toBeVisible();
+  expect(screen.getByLabelText("Rifle · as typed: under 1 point")).toBeVisible();
+});
+
+it("shows the cause instead of a result for an invalid target", async () => {
+  await renderWithTypedSpread();
+
+  await pressButton(/^Target and errors/);
+  await fillFields({ Diameter: "0" });
+  await pressButton("Done");
+
+  expect(screen.getByText(/^Enter a target size from 0.1 to 500/)).toBeVisible();
+  expect(screen.queryByLabelText(/^First shot/)).toBeNull();
+});
+
+it("uses the load's groups, and says how many shots they have", async () => {
+  await renderApp({
+    addRecords: (database) =>
+      addSession(database, {
+        ...addProfile(database),
+        groups: [createSessionGroup(20, 100, 3), createSessionGroup(25, 100, 5)],
+      }),
+  });
+  await pressButton("All");
+  await pressButton(/^Hit chance/);
+
+  await fillFields({ "Velocity SD": "3" });
+
+  expect(screen.queryByLabelText("5-shot group")).toBeNull();
+  expect(screen.getByLabelText(/^Rifle · from 8 shots/)).toBeVisible();
+  expect(screen.getByText(/^Fewer than 10 shots/)).toBeVisible();
+});

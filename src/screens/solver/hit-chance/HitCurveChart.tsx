@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { HitCurvePoint } from "../../../analytics";
+import type { ChartPoint } from "../../../charts";
+import { LineChart, SectionHeader } from "../../../components";
+import { convertValue, formatDistance } from "../../../units";
+import type { DistanceUnit } from "../../../units/unitSystem";
+import { formatHitPercent } from "./formatHitPercent";
+
+/** Past the target, the chart ends where the probability falls below this. */
+const MINIMUM_CHARTED_PROBABILITY = 0.1;
+
+const PERCENT_DOMAIN = [
+  { x: 0, y: 0 },
+  { x: 0, y: 100 },
+];
+
+type Props = {
+  curve: readonly HitCurvePoint[];
+  /** Absent if the target is out of reach. */
+  targetPoint: HitCurvePoint | undefined;
+  distanceUnit: DistanceUnit;
+};
+
+export const HitCurveChart = ({ curve, targetPoint, distanceUnit }: Props): ReactElement | null => {
+  const { t } = useTranslation();
+  const lastPoint =
+    curve.find(
+      ({ distanceM, probability }) =>
+        distanceM > (targetPoint?.distanceM ?? 0) && probability < MINIMUM_CHARTED_PROBABILITY,
+    ) ?? curve.at(-1);
+  if (!lastPoint) return null;
+
+  const convertPoint = ({ distanceM, probability }: HitCurvePoint): ChartPoint => ({
+    x: convertValue(distanceM, "m", distanceUnit),
+    y: 100 * probability,
+  });
+  const points = curve
+    .filter(({ distanceM }) => distanceM <= lastPoint.distanceM)
+    .map(convertPoint);
+
+  return (
+    <View className="gap-1">
+      <SectionHeader
+        title={t("solver.hitChance.curve")}
+        detail={t("solver.hitChance.curveAxes", { unit: distanceUnit })}
+      />
+      <LineChart
+        summary={t("solver.hitChance.curveSummary", {
+          percent: formatHitPercent(lastPoint.probability),
+          distance: formatDistance(lastPoint.distanceM, distanceUnit),
+        })}
+        series={[{ points, tone: "accent" }]}
+        height={136}
+        domainPoints={PERCENT_DOMAIN}
+        cursor={targetPoint && convertPoint(targetPoint)}
+      />
+    </View>
+  );
+};

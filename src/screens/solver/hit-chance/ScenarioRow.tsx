@@ -1,0 +1,59 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, Notice, Sheet } from "../../../components";
+import type { SolverSetup } from "../../../hooks";
+import { i18n } from "../../../i18n";
+import { formatQuantity } from "../../../units";
+import { type HitScenario, parseHitScenario, type SolverInput } from "../../../validation";
+import { ScenarioFields } from "./ScenarioFields";
+
+const describeTarget = (scenario: HitScenario, input: SolverInput): string =>
+  i18n.t(`solver.hitChance.targets.${scenario.shape}`, {
+    diameter: formatQuantity(scenario.diameter),
+    width: formatQuantity(scenario.width),
+    height: formatQuantity(scenario.height),
+    distance: formatQuantity(input.distance),
+  });
+
+const describeMargins = (scenario: HitScenario, input: SolverInput): string =>
+  i18n.t("solver.hitChance.margins", {
+    wind:
+      input.windSpeed.unit === scenario.windMargin.unit
+        ? input.windSpeed.text
+        : formatQuantity(input.windSpeed),
+    windMargin: formatQuantity(scenario.windMargin),
+    distanceMargin: formatQuantity(scenario.distanceMargin),
+  });
+
+type Props = { setup: SolverSetup; scenario: HitScenario };
+
+/** Shows the target and the margins, and opens a sheet that edits them. */
+export const ScenarioRow = ({ setup: { input, profile }, scenario }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const error = Object.values(parseHitScenario(scenario).errors).find(Boolean);
+  const name = t("solver.hitChance.scenario");
+  const target = describeTarget(scenario, input);
+  const margins = describeMargins(scenario, input);
+
+  return (
+    <>
+      <ListRow
+        title={error ? name : target}
+        detail={error ? undefined : margins}
+        accessibilityLabel={`${name}: ${error ?? `${target}, ${margins}`}`}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        {error !== undefined && <Notice tone="danger" message={error} />}
+      </ListRow>
+      {isSheetOpen && (
+        <Sheet title={name} onClose={() => setIsSheetOpen(false)}>
+          <ScenarioFields projectile={profile.load.projectile} />
+        </Sheet>
+      )}
+    </>
+  );
+};
