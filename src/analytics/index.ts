@@ -4,6 +4,7 @@ export * from "./load-development";
 export * from "./log";
 export * from "./photo-measurement";
 export * from "./rifles";
+export * from "./sight-in";
 export * from "./solver";
 export * from "./statistics";
 export * from "./tools";

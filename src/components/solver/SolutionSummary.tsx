@@ -14,6 +14,7 @@ import type { Profile } from "../../validation";
 import { Card } from "../card/Card";
 import { Readout, ReadoutRow } from "../readout/Readout";
 import { Text } from "../text/Text";
+import { OffsetChips } from "./SolutionChips";
 
 type PairProps = { corrections?: SightCorrections; turnsText?: string };
 
@@ -68,5 +69,10 @@ const SolvedCorrectionPair = ({ setup }: { setup: SolverSetup }): ReactElement =
 /** The correction in one line, for a sheet or screen whose fields change it. */
 export const SolutionSummary = ({ profile }: { profile: Profile }): ReactElement => {
   const { setup } = useSolverSetup(profile);
-  return setup ? <SolvedCorrectionPair setup={setup} /> : <CorrectionPair />;
+  return (
+    <>
+      {setup ? <SolvedCorrectionPair setup={setup} /> : <CorrectionPair />}
+      <OffsetChips load={profile.load} />
+    </>
+  );
 };

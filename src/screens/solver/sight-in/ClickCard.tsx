@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { SightInCorrections } from "../../../analytics/sight-in";
+import type { SightInCorrections } from "../../../analytics";
 import { Card, OffsetChips } from "../../../components";
 import type { Load } from "../../../validation";
 import { ClickReadout } from "./ClickReadout";

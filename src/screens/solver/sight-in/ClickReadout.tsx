@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { SightInCorrection } from "../../../analytics/sight-in";
+import type { SightInCorrection } from "../../../analytics";
 import { DirectedFigure, Text } from "../../../components";
 import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import {

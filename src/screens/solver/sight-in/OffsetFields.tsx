@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { measureOffsetAngles } from "../../../analytics/sight-in";
+import { measureOffsetAngles } from "../../../analytics";
 import { Button, Notice, TextField } from "../../../components";
 import { useRecordId, useWriteOperation } from "../../../hooks";
 import { describeOffsetAngles } from "../../../services/reports";

@@ -1,11 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  createIntendedZero,
-  createUndialledZero,
-  isAdjustmentNeeded,
-} from "../../../analytics/sight-in";
+import { createIntendedZero, createUndialledZero, isAdjustmentNeeded } from "../../../analytics";
 import { CollapsibleSection, ListRow, Notice, Sheet, Text } from "../../../components";
 import { StaleConditionPrompt } from "../../../components/solver/StaleConditionPrompt";
 import { useWriteOperation } from "../../../hooks";

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { readSightInGroup } from "../../../analytics/sight-in";
+import { readSightInGroup } from "../../../analytics";
 import {
   Button,
   MessageCard,

@@ -1,4 +1,4 @@
-import { isAdjustmentNeeded, type SightInCorrections } from "../../../analytics/sight-in";
+import { isAdjustmentNeeded, type SightInCorrections } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { describePosition, roundImpactPosition } from "../../../services/reports";
 import { formatCorrection, formatQuantity, joinSummary } from "../../../units";

@@ -1,7 +1,6 @@
 import type { UseFormReturn } from "react-hook-form";
 
-import type { SolverSetup } from "../../../analytics";
-import type { SightInCorrections, SightInGroup } from "../../../analytics/sight-in";
+import type { SightInCorrections, SightInGroup, SolverSetup } from "../../../analytics";
 import type { Impact, SightInForm, SightInPlan, SightInValues } from "../../../validation";
 
 export type SightInFormProps = { form: UseFormReturn<SightInForm, unknown, SightInValues> };

@@ -5,7 +5,7 @@ import {
   calculateSightInCorrections,
   findExpectedImpact,
   type SightInGroup,
-} from "../../../analytics/sight-in";
+} from "../../../analytics";
 import { useSolverSetup } from "../../../hooks";
 import { convertQuantity } from "../../../units";
 import { type Profile, sightInPlanSchema } from "../../../validation";
