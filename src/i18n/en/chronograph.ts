@@ -127,6 +127,8 @@ export const chronograph = {
       "This isn't a Garmin Xero, LabRadar, MagnetoSpeed or Athlon export, a table headed like “Charge, Velocity” or “Charge, V1, V2”, or a list with one velocity per line.",
     ambiguousColumns:
       "Both “{{first}}” and “{{second}}” hold velocities. Remove one column, or head them V1 and V2 if they are two shots.",
+    noVelocities:
+      "There are no velocities under the headings in row {{rowNumber}}. Write each like 2810 or 856.5.",
     invalidCharge: "Row {{rowNumber}}: “{{text}}” isn't a charge. Correct it or remove the row.",
     missingCharge: "Row {{rowNumber}} has a velocity but no charge. Add it or remove the row.",
     unlabelledNumber:

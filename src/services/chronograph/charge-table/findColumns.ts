@@ -1,4 +1,4 @@
-import { greatest } from "d3-array";
+import { greatest, sort } from "d3-array";
 
 import { parseDecimal } from "../../../units";
 import type { Row } from "../../tables";
@@ -26,6 +26,7 @@ export type TableColumns = {
   chargeUnit?: "gr" | "g";
   /** The names of the powders beside the charges. */
   powder?: Column;
+  /** In firing order. */
   readings: Column[];
 };
 
@@ -57,13 +58,16 @@ export const hasReading = (row: Row, header: Row): boolean =>
       isTypicalVelocity(cell) && isReadingLabel(normalizeLabel(header.cells[index] ?? "")),
   );
 
+const getShotNumber = ({ label }: Column): number => Number(/\d+/.exec(label)?.[0] ?? 0);
+
 /** V1, V2 and V3 are shots. Beside V0, they are the velocities of one shot downrange. */
 const findReadingColumns = (header: Row, body: Row[]): Column[] => {
   const columns = listColumns(header.cells, isReadingLabel);
-  const shotColumns = columns.filter(({ label }) => /[1-9]/.test(label));
+  const shotColumns = columns.filter((column) => getShotNumber(column) > 0);
   const hasMuzzleColumn = columns.some(({ label }) => /^v 0\D*$/.test(label));
-  if (!hasMuzzleColumn && shotColumns.some(({ label }) => /\b0?1\b/.test(label)))
-    return shotColumns;
+  if (!hasMuzzleColumn && shotColumns.some((column) => getShotNumber(column) === 1)) {
+    return sort(shotColumns, getShotNumber);
+  }
 
   const [first, ...others] = columns.filter(
     (column) =>

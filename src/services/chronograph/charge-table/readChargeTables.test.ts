@@ -76,6 +76,18 @@ describe("a row per charge", () => {
     expect(await parseTable(header, "41.0,2701,2705", "41.3,2720,2726")).toEqual(TWO_CHARGES);
   });
 
+  it("orders the shots by the numbers of their columns", async () => {
+    expect(await parseTable("V2,V1,Charge", "2705,2701,41.0", "2726,2720,41.3")).toEqual(
+      TWO_CHARGES,
+    );
+  });
+
+  it("skips a row of text", async () => {
+    expect(
+      await parseTable("Charge,V1,V2", "41,2701,2705", "Cleaned, then waited", "41.3,2720,2726"),
+    ).toEqual(TWO_CHARGES);
+  });
+
   it("does not take statistics for shots", async () => {
     expect(
       await parseTable("Charge,V1,V2,Avg velocity,SD (fps),Max fps", "41,2701,2705,2703,2.8,2705"),
@@ -125,6 +137,7 @@ it.each([
   [["Charge,V1,V2", "41.0,2701,27O5"], "Row 2: “27O5” isn't a velocity"],
   [["Charge,Velocity", "41.0,823,4"], "Row 2: “4” has no heading"],
   [["Charge;V1;V2", "41.0;2701;2705;2710"], "Row 2: “2710” has no heading"],
+  [["Charge,Velocity", "41.0,"], "no velocities under the headings in row 1"],
   [["Charge,MV,Chrono", "41.0,2701,2690"], "Both “MV” and “Chrono” hold velocities"],
 ])("names the cause of refusing %j", async (lines, message) => {
   await expect(parseLines(...lines)).rejects.toThrow(message);

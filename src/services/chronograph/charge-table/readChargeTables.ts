@@ -45,13 +45,15 @@ const listReadingTexts = (row: Row, { readings }: TableColumns): string[] => {
 const isShotRow = (row: Row, columns: TableColumns): boolean => {
   const labels = row.cells.slice(0, columns.readings[0].index).map(normalizeLabel);
   if (labels.some(isStatisticLabel)) return false;
-  if (parseCharge(getCell(row, columns.key)) !== undefined) return true;
+
+  const keyText = getCell(row, columns.key);
+  const texts = listReadingTexts(row, columns);
+  if (parseCharge(keyText) !== undefined) return true;
+  if (columns.chargeUnit && keyText !== "" && !/\d/.test(texts.join(""))) return false;
 
   // "Max" alone is a summary, but it can be part of the name of a variant.
   const isSummary = labels.some((label) => isExtremeLabel(label) && !label.includes(" "));
-  return (
-    !isSummary && listReadingTexts(row, columns).some((text) => text && !isVelocityLabel(text))
-  );
+  return !isSummary && texts.some((text) => text && !isVelocityLabel(text));
 };
 
 /** A number without a heading is a further shot, or half of a value with an unquoted comma. */
@@ -61,7 +63,7 @@ const assertLabelledNumbers = (
   { readings }: TableColumns,
   delimiter: string | undefined,
 ): void => {
-  const nextIndex = readings[readings.length - 1].index + 1;
+  const nextIndex = Math.max(...readings.map(({ index }) => index)) + 1;
   const text = cells.find(
     (cell, index) =>
       !header.cells[index] &&
