@@ -12,6 +12,7 @@ export * from "./useIsCompactLayout";
 export * from "./useIsExportOverdue";
 export * from "./useKeepScreenAwake";
 export * from "./useLoadMeasurement";
+export * from "./useLoadOptions";
 export * from "./useLocationRequest";
 export * from "./useLogRecords";
 export * from "./useMeasuredWidth";

@@ -10,8 +10,10 @@ import { PlannerScreen } from "../../screens/load-development/planner/PlannerScr
 import { RecordingScreen } from "../../screens/load-development/recording/RecordingScreen";
 import type { LoadDevelopmentRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
+import { VELOCITY_STRING_SCREENS } from "./velocityStringScreens";
 
 export const LOAD_DEVELOPMENT_SCREENS: ScreenTable<LoadDevelopmentRoutes> = {
+  ...VELOCITY_STRING_SCREENS,
   LoadTestList: { getComponent: () => LoadTestListScreen },
   LoadTestPlanner: { getComponent: () => PlannerScreen, hidesTabBar: true },
   LoadTestDetail: { getComponent: () => LoadTestDetailScreen },

@@ -4,6 +4,7 @@ const COUNT_KEYS = {
   loads: "rifles.loadCount",
   zeros: "rifles.zeroCount",
   tests: "rifles.testCount",
+  velocityStrings: "velocityStrings.stringCount",
   groups: "log.groupCount",
   scoredStrings: "log.scoreBook.stringCount",
   photos: "log.photoCount",

@@ -13,6 +13,8 @@ export type TextFieldProps = FieldFrameProps &
     | "autoCapitalize"
     | "autoCorrect"
     | "selectTextOnFocus"
+    | "submitBehavior"
+    | "onSubmitEditing"
     | "autoFocus"
     | "returnKeyType"
     | "submitBehavior"

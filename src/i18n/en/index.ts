@@ -19,6 +19,7 @@ import { solverArticles } from "./help/solver";
 import { solverToolsArticles } from "./help/solverTools";
 import { stageArticles } from "./help/stages";
 import { toolsArticles } from "./help/tools";
+import { velocityStringArticles } from "./help/velocityStrings";
 import { loadDevelopment } from "./loadDevelopment";
 import { log } from "./log";
 import { more } from "./more";
@@ -29,6 +30,7 @@ import { solver } from "./solver";
 import { statistics } from "./statistics";
 import { tables } from "./tables";
 import { tools } from "./tools";
+import { velocityStrings } from "./velocityStrings";
 
 /** The Guidance screen lists topics and articles in this order. */
 export const articlesByTopic = {
@@ -45,6 +47,7 @@ export const articlesByTopic = {
     ...reloadingArticles,
     ...loadDevelopmentArticles,
     ...photoMeasurementArticles,
+    ...velocityStringArticles,
   },
   log: logArticles,
   tools: toolsArticles,
@@ -64,6 +67,7 @@ export const englishResources = {
     tools,
     backup,
     chronograph,
+    velocityStrings,
     tables,
     statistics,
     photoMeasurement,

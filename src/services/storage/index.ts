@@ -19,6 +19,7 @@ export * from "./operations/offsetOperations";
 export * from "./operations/rifleOperations";
 export * from "./operations/stageOperations";
 export * from "./operations/truingOperations";
+export * from "./operations/velocityStringOperations";
 export * from "./recordCounts";
 export * from "./recordFiles";
 export * from "./saveRecords";

@@ -23,9 +23,17 @@ import { saveFieldEntry, saveShootingSession } from "./operations/logOperations"
 import { duplicateRifle } from "./operations/rifleOperations";
 import { saveStage } from "./operations/stageOperations";
 import { saveTruedLoad } from "./operations/truingOperations";
+import { undoLoadUpdate, updateLoadFromString } from "./operations/velocityStringOperations";
 import { updateSnapshot } from "./snapshot/updateSnapshot";
 
 const listRecords = (database, collection) => [...database.getRecords(collection).values()];
+
+const STRING_VELOCITY = { muzzleVelocity: { text: "844", unit: "m/s" } };
+
+const listStringRecords = (database) => [
+  database.getRecords("loads").get("match-load"),
+  database.getRecords("velocityStrings").get("winter-string"),
+];
 
 /** Each one that changes several keys. `pickRecord(collection)` returns an arbitrary record. */
 const OPERATIONS = {
@@ -43,6 +51,13 @@ const OPERATIONS = {
     }),
   "true a BC": (database) =>
     saveTruedLoad(database, setTruedBcs(database.getRecords("loads").get("match-load"), ["0.240"])),
+  "use a string as the muzzle velocity": (database) =>
+    updateLoadFromString(database, ...listStringRecords(database), STRING_VELOCITY),
+  "undo the use of a string": (database) => {
+    const [load, velocityString] = listStringRecords(database);
+    const loadUpdate = { previous: STRING_VELOCITY, applied: load };
+    undoLoadUpdate(database, load, { ...velocityString, loadUpdate });
+  },
   "duplicate a load": (database, pickRecord) => duplicateLoad(database, pickRecord("loads"), {}),
   "duplicate a rifle": (database, pickRecord) => duplicateRifle(database, pickRecord("rifles")),
   "save a charge": (database) => saveCharge(database, { testId: "recording-ocw", index: 2 }),

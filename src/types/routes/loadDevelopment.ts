@@ -1,7 +1,8 @@
 import type { GroupPicture, MarkedGroup } from "../photoMeasurement";
 import type { PickedDocument } from "../pickedDocument";
+import type { VelocityStringRoutes } from "./velocityStrings";
 
-export type LoadDevelopmentRoutes = {
+export type LoadDevelopmentRoutes = VelocityStringRoutes & {
   LoadTestList: undefined;
   /** `testId` edits a planned test, and `sourceLadderId` plans an OCW from that Ladder. */
   LoadTestPlanner: { testId?: string; sourceLadderId?: string } | undefined;

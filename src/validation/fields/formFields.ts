@@ -13,7 +13,7 @@ import { MAXIMUM_NAME_LENGTH, MAXIMUM_NOTES_LENGTH } from "./recordFields";
 
 // Each schema here turns the raw content of a form field into the value that a record stores.
 
-const createFieldSchema = <Input, Output>(
+export const createFieldSchema = <Input, Output>(
   parseInput: (input: Input) => FieldResult<Output>,
 ): z.ZodType<Output, Input> =>
   z.custom<Input>().transform((input, context) => {

@@ -1,1 +1,4 @@
+export * from "./loadUpdate";
+export * from "./readingEntry";
 export * from "./velocityString";
+export * from "./velocityStringForm";

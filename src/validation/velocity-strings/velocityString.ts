@@ -4,6 +4,7 @@ import { createQuantitySchema, idSchema, notesSchema, timestampSchema } from "..
 import { utcOffsetMinutesSchema } from "../log/utcOffset";
 import { VELOCITY_RULE } from "../rifles";
 import { TEMPERATURE_RULE } from "../solver";
+import { loadUpdateSchema } from "./loadUpdate";
 
 export const MINIMUM_STRING_READING_COUNT = 2;
 export const MAXIMUM_STRING_READING_COUNT = 500;
@@ -35,6 +36,7 @@ export const velocityStringSchema = z.object({
       hasEnoughCountedReadings,
       `expected at least ${MINIMUM_STRING_READING_COUNT} readings that are not excluded`,
     ),
+  loadUpdate: loadUpdateSchema.optional(),
 });
 
 export type VelocityString = z.infer<typeof velocityStringSchema>;

@@ -107,11 +107,15 @@ export const loadDevelopmentArticles = {
     sections: [
       {
         heading: "Getting the file",
-        body: "Export the session from your chronograph's app, or copy it from its card, to the files on this phone. Boreline reads Garmin Xero, LabRadar, MagnetoSpeed and Athlon exports, and any list with one velocity on each line. A CSV can be up to 1 MB and an XLSX up to 10 MB. If the file names no unit, you are asked for it.",
+        body: "Export the session from your chronograph's app, or copy it from its card, to the files on this phone. Boreline reads Garmin Xero, LabRadar, MagnetoSpeed and Athlon exports, FIT files straight from a Xero, and any list with one velocity on each line. A CSV can be up to 1 MB and an XLSX up to 10 MB. If the file names no unit, you are asked for it.",
+      },
+      {
+        heading: "Your own table",
+        body: "Give it a row for each shot, headed like Charge and Velocity, or a row for each charge, headed like Charge, V1, V2 and V3. Other columns and averages are ignored. Each charge becomes one series.",
       },
       {
         heading: "Several series",
-        body: "Tap the series of this test in the order you fired them. They are listed earliest first if the file has their times. By series gives a series to the charge, seating depth or variant in its name, and the others to the remaining charges in the order you tapped. If each charge has its own file, import them one at a time and choose only that charge.",
+        body: "Tap the series of this test in the order you fired them. They are listed earliest first if the file has their times. By series gives a series to the charge, seating depth or variant in its name, and the others to the remaining charges in the order you tapped. If each charge has its own file, choose all the files at once.",
       },
       {
         heading: "Order and charges",
