@@ -3,6 +3,7 @@ import { range } from "d3-array";
 import { type Database, saveLoad, saveRifle, selectLoad } from "../../src/services/storage";
 import { createSolverDraft, type LoadValues, type RifleValues } from "../../src/validation";
 import type { DataSet } from "./dataSet";
+import { SAMPLE_RECIPE } from "./sampleRecipe";
 
 export const MATCH_RIFLE: RifleValues = {
   name: "Match rifle .308",
@@ -11,6 +12,7 @@ export const MATCH_RIFLE: RifleValues = {
   travelPerTurn: undefined,
   twist: { text: "10", unit: "in" },
   twistDirection: "right",
+  notes: undefined,
 };
 
 export const MATCH_LOAD: LoadValues = {
@@ -26,6 +28,8 @@ export const MATCH_LOAD: LoadValues = {
   bcBands: [],
   powderSensitivity: undefined,
   powderTemperature: undefined,
+  recipe: undefined,
+  notes: undefined,
   zero: {
     distance: { text: "100", unit: "m" },
     height: { text: "0", unit: "mm" },
@@ -36,11 +40,23 @@ export const MATCH_LOAD: LoadValues = {
   },
 };
 
+/** Created from the fourth charge of the sample OCW. */
+const HANDLOAD: LoadValues = {
+  ...MATCH_LOAD,
+  name: "Long-range handload",
+  originLoadId: "match-load",
+  sourceChargeId: "recorded-ocw_3",
+  muzzleVelocity: { text: "806.3", unit: "m/s" },
+  recipe: SAMPLE_RECIPE,
+  notes: "Neck sized, and annealed after the second firing.",
+};
+
 const STALKING_RIFLE: RifleValues = {
   ...MATCH_RIFLE,
   name: "Stalking rifle .243",
   sightHeight: { text: "1.75", unit: "in" },
   clickValue: { text: "0.25", unit: "MOA" },
+  notes: "Action screws at 5 Nm.",
 };
 
 const STALKING_LOAD: LoadValues = {
@@ -105,6 +121,7 @@ export const addSampleRifles = (database: Database, dataSet: DataSet): void => {
   const earlierZero = { ...MATCH_LOAD.zero, height: { text: "12", unit: "mm" } } as const;
   addProfile(database, "match", MATCH_RIFLE, { ...MATCH_LOAD, zero: earlierZero });
   addProfile(database, "match", { ...MATCH_RIFLE, travelPerTurn: "10" }, MATCH_LOAD);
+  saveLoad(database, { id: "handload", rifleId: "match-rifle" }, HANDLOAD);
   addProfile(database, "stalking", STALKING_RIFLE, STALKING_LOAD);
   addProfile(database, "air", AIR_RIFLE, PELLET_LOAD);
 

@@ -4,6 +4,7 @@ import { useRecords } from "./useDatabase";
 
 export const useLoadShotRecords = (): LoadShotRecords => ({
   sessions: useRecords("shootingSessions"),
+  strings: useRecords("velocityStrings"),
   tests: useRecords("loadTests"),
   storedCharges: useRecords("chargeResults"),
 });

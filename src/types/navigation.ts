@@ -10,6 +10,7 @@ import type { BarrelRoutes } from "./routes/barrels";
 import type { LoadDevelopmentRoutes } from "./routes/loadDevelopment";
 import type { LogRoutes } from "./routes/log";
 import type { MoreRoutes } from "./routes/more";
+import type { RifleDocumentRoutes } from "./routes/rifleDocuments";
 import type { ScoreBookRoutes } from "./routes/scoreBook";
 import type { SolverRoutes } from "./routes/solver";
 import type { StageRoutes } from "./routes/stages";
@@ -18,6 +19,7 @@ import type { ToolsRoutes } from "./routes/tools";
 /** The stack of every tab has every route, so that following a link never changes the tab. */
 export type StackRoutes = SolverRoutes &
   BarrelRoutes &
+  RifleDocumentRoutes &
   StageRoutes &
   LoadDevelopmentRoutes &
   LogRoutes &

@@ -5,7 +5,7 @@ export * from "./chronograph";
 export * from "./findCyclicIndex";
 export * from "./findNode";
 export * from "./findWinner";
-export { isSamePowder } from "./listRelatedTests";
+export { isLighterProjectile, isSamePowder } from "./listRelatedTests";
 export * from "./listSuggestedCharges";
 export type * from "./loadTestRecords";
 export * from "./measureGroup";

@@ -10,11 +10,14 @@ const normalisePowder = (powder: string): string => powder.toLowerCase().replace
 export const isSamePowder = (first: string, second: string): boolean =>
   normalisePowder(first) === normalisePowder(second);
 
+export const isLighterProjectile = (weight: Load["weight"], otherWeight: Load["weight"]): boolean =>
+  convertQuantity(weight, "gr") <
+  (1 - PROJECTILE_WEIGHT_TOLERANCE) * convertQuantity(otherWeight, "gr");
+
 /** A copy that was changed to a lighter projectile takes heavier charges, so it starts afresh. */
 const isLimitedBy = (load: Load, testedLoad: Load): boolean =>
   getOriginLoadId(load) === getOriginLoadId(testedLoad) &&
-  convertQuantity(load.weight, "gr") >=
-    (1 - PROJECTILE_WEIGHT_TOLERANCE) * convertQuantity(testedLoad.weight, "gr");
+  !isLighterProjectile(load.weight, testedLoad.weight);
 
 /** The other `tests` with the powder of `test`, and with its load or one of the same origin. */
 export const listRelatedTests = (

@@ -1,16 +1,10 @@
 import { mean, range } from "d3-array";
-import fc from "fast-check";
-import { normal } from "jstat";
 
+import { createNormalSamples } from "../../../test/factories/normalSamples";
 import { measureGroup } from "../load-development";
 import { estimateVarianceFromSize } from "./estimateVarianceFromSize";
 
 const GROUP_COUNT = 1500;
-
-const sampleStandardNormal = (count) =>
-  fc
-    .sample(fc.noBias(fc.integer({ min: 1, max: 999_999 })), { seed: 1, numRuns: count })
-    .map((value) => normal.inv(value / 1_000_000, 0, 1));
 
 it("is exact for two shots, whose size says all that their holes do", () => {
   expect(estimateVarianceFromSize(20, 2)).toEqual({ variance: 100, degreesOfFreedom: 2 });
@@ -19,7 +13,7 @@ it("is exact for two shots, whose size says all that their holes do", () => {
 it.each([3, 5, 7, 12])(
   "recovers a variance of 1 from simulated groups of %i shots",
   (shotCount) => {
-    const values = sampleStandardNormal(2 * shotCount * GROUP_COUNT);
+    const values = createNormalSamples(2 * shotCount * GROUP_COUNT);
     const meanVariance = mean(range(GROUP_COUNT), () => {
       const impacts = range(shotCount).map(() => ({ x: values.pop(), y: values.pop() }));
       return estimateVarianceFromSize(measureGroup(impacts).groupSizeMm, shotCount).variance;

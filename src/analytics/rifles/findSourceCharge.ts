@@ -1,10 +1,17 @@
-import type { ChargeResult, Load } from "../../validation";
+import type { ChargeResult, Load, LoadTest } from "../../validation";
+import { isSamePowder, type LoadTestHistory } from "../load-development";
 
-/** The charge from which `load` was created, unless either has since been given another weight. */
+/** The charge from which `load` was created, while the recipe has its powder and its weight. */
 export const findSourceCharge = (
   { sourceChargeId, recipe }: Load,
-  storedCharges: ReadonlyMap<string, ChargeResult>,
-): ChargeResult | undefined => {
+  { tests, storedCharges }: Pick<LoadTestHistory, "tests" | "storedCharges">,
+): { charge: ChargeResult; test: LoadTest } | undefined => {
   const charge = sourceChargeId === undefined ? undefined : storedCharges.get(sourceChargeId);
-  return Number(charge?.weight?.text) === Number(recipe?.charge?.text) ? charge : undefined;
+  const test = charge && tests.get(charge.testId);
+  if (!test) return undefined;
+
+  const isSameCartridge =
+    Number(charge.weight?.text) === Number(recipe?.charge?.text) &&
+    isSamePowder(test.powder, recipe?.powder ?? "");
+  return isSameCartridge ? { charge, test } : undefined;
 };

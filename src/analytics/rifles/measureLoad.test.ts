@@ -1,12 +1,13 @@
 import { createLoadTest, createWeight } from "../../../test/factories/loadTest";
 import { createSession, createSessionGroup } from "../../../test/factories/log";
+import { createVelocityString } from "../../../test/factories/velocityString";
 import { measureLoad } from "./measureLoad";
 
 const LOAD = { id: "load-1" };
 const CHARGE_LOAD = {
   id: "load-2",
   sourceChargeId: "test-1_1",
-  recipe: { charge: createWeight("41.3") },
+  recipe: { powder: "powder a", charge: createWeight("41.3") },
 };
 
 const indexById = (records) => new Map(records.map((record) => [record.id, record]));
@@ -29,8 +30,9 @@ const { test, charges } = createLoadTest({
   ],
 });
 
-const createRecords = ({ sessions = [] } = {}) => ({
+const createRecords = ({ sessions = [], strings = [] } = {}) => ({
   sessions: indexById(sessions),
+  strings: indexById(strings),
   tests: indexById([test]),
   storedCharges: indexById(charges),
 });
@@ -56,10 +58,29 @@ it("measures only the source charge, with its flyer in the velocities but not in
   });
 });
 
-it("ignores the source charge once the recipe has another charge", () => {
-  const load = { ...CHARGE_LOAD, recipe: { charge: createWeight("41.5") } };
+it.each([{ charge: createWeight("41.5") }, { powder: "Powder B" }])(
+  "ignores the source charge once the recipe has %j",
+  (changes) => {
+    const load = { ...CHARGE_LOAD, recipe: { ...CHARGE_LOAD.recipe, ...changes } };
 
-  expect(measureLoad(load, createRecords())).toEqual({});
+    expect(measureLoad(load, createRecords())).toEqual({});
+  },
+);
+
+it("pools each string about its own mean, and takes the mean of the newest", () => {
+  const strings = [
+    createVelocityString([849, 850, 851], { id: "older" }),
+    createVelocityString([823, 830, 837, 700], { id: "newer", date: "2026-12-01T12:00:00.000Z" }),
+    createVelocityString([700, 900], { id: "other", loadId: "load-2" }),
+  ];
+  strings[1].readings[3].isExcluded = true;
+
+  // The variances are 1 and 49.
+  expect(measureLoad(LOAD, createRecords({ strings })).velocity).toEqual({
+    latestMeanMps: 830,
+    standardDeviationMps: 5,
+    shotCount: 6,
+  });
 });
 
 it("pools groups at different distances as angles", () => {

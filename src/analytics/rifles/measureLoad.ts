@@ -1,4 +1,4 @@
-import { mean, sum, variance } from "d3-array";
+import { mean, sum } from "d3-array";
 
 import { convertQuantity, type Quantity } from "../../units";
 import type {
@@ -8,14 +8,19 @@ import type {
   LoadTest,
   SessionGroup,
   ShootingSession,
+  VelocityString,
 } from "../../validation";
 import { listGroupImpacts, listVelocitiesMps, measureGroup } from "../load-development";
 import { SIZE_ROUNDING_TOLERANCE_MM } from "../photo-measurement/sessionMeasurements";
+import { calculateMeanRadius } from "../statistics/calculateMeanRadius";
+import { poolVariance } from "../statistics/poolVariance";
+import { listCountedVelocitiesMps, listLoadStrings } from "../velocity-strings";
 import { estimateVarianceFromSize, type VarianceEstimate } from "./estimateVarianceFromSize";
 import { findSourceCharge } from "./findSourceCharge";
 
 export type LoadShotRecords = {
   sessions: ReadonlyMap<string, ShootingSession>;
+  strings: ReadonlyMap<string, VelocityString>;
   tests: ReadonlyMap<string, LoadTest>;
   storedCharges: ReadonlyMap<string, ChargeResult>;
 };
@@ -31,6 +36,7 @@ export type LoadMeasurement = {
   precision?: {
     /** The standard deviation of the impacts on one axis. */
     dispersionMil: number;
+    meanRadiusMil: number;
     shotCount: number;
     groupCount: number;
   };
@@ -41,16 +47,7 @@ type ShotSample = VarianceEstimate & { shotCount: number };
 /** `axes` holds the values of the same shots on each axis. None for fewer than two shots. */
 const createSamples = (...axes: number[][]): ShotSample[] => {
   const shotCount = axes[0].length;
-  if (shotCount < 2) return [];
-
-  const degreesOfFreedom = axes.length * (shotCount - 1);
-  return [
-    {
-      variance: sum(axes, (values) => variance(values)) / axes.length,
-      degreesOfFreedom,
-      shotCount,
-    },
-  ];
+  return shotCount < 2 ? [] : [{ ...poolVariance(axes), shotCount }];
 };
 
 /** Each sample counts about its own mean, so a difference between the means adds nothing. */
@@ -103,14 +100,18 @@ const measureVelocity = (seriesMps: number[][]): LoadMeasurement["velocity"] => 
   };
 };
 
-const measurePrecision = (samples: readonly ShotSample[]): LoadMeasurement["precision"] =>
-  samples.length === 0
-    ? undefined
-    : {
-        dispersionMil: poolStandardDeviation(samples),
-        shotCount: sum(samples, ({ shotCount }) => shotCount),
-        groupCount: samples.length,
-      };
+const measurePrecision = (samples: readonly ShotSample[]): LoadMeasurement["precision"] => {
+  if (samples.length === 0) return undefined;
+
+  const dispersionMil = poolStandardDeviation(samples);
+  const degreesOfFreedom = sum(samples, (sample) => sample.degreesOfFreedom);
+  return {
+    dispersionMil,
+    meanRadiusMil: calculateMeanRadius(dispersionMil, degreesOfFreedom),
+    shotCount: sum(samples, ({ shotCount }) => shotCount),
+    groupCount: samples.length,
+  };
+};
 
 /**
  * The velocity and precision of `load`, from its velocity strings, the groups of its sessions and
@@ -118,19 +119,21 @@ const measurePrecision = (samples: readonly ShotSample[]): LoadMeasurement["prec
  */
 export const measureLoad = (
   load: Load,
-  { sessions, tests, storedCharges }: LoadShotRecords,
+  { sessions, strings, tests, storedCharges }: LoadShotRecords,
 ): LoadMeasurement => {
-  const charge = findSourceCharge(load, storedCharges);
-  const test = charge && tests.get(charge.testId);
+  const source = findSourceCharge(load, { tests, storedCharges });
   const sessionGroups = [...sessions.values()]
     .filter(({ loadId }) => loadId === load.id)
     .flatMap(({ groups }) => groups);
 
   return {
-    velocity: measureVelocity([listVelocitiesMps(charge?.shots ?? [])]),
+    velocity: measureVelocity([
+      ...listLoadStrings(strings.values(), load.id).map(listCountedVelocitiesMps),
+      listVelocitiesMps(source?.charge.shots ?? []),
+    ]),
     precision: measurePrecision([
       ...sessionGroups.flatMap(sampleSessionGroup),
-      ...(test ? sampleImpacts(listGroupImpacts(charge.shots), test.distance) : []),
+      ...(source ? sampleImpacts(listGroupImpacts(source.charge.shots), source.test.distance) : []),
     ]),
   };
 };

@@ -55,6 +55,11 @@ export const NoProfileView = ({ noRifleMessage }: Props): ReactElement => {
           }}
         />
         <FirstRunUnits />
+        <Button
+          variant="subtle"
+          label={t("rifles.file.import.action")}
+          onPress={() => navigation.navigate("RifleImport")}
+        />
       </>
     );
   }

@@ -44,6 +44,7 @@ export const recipe = {
     title: "History",
     order: "newest first",
     empty: "Velocity strings, tests and sessions with this load are listed here.",
+    shotCount: "{{total}} shots",
     showMore: "Show older",
   },
   search: {

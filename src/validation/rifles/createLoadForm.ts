@@ -9,6 +9,7 @@ import {
 } from "../solver";
 import type { BcBand, Load, ProjectileType } from "./load";
 import type { LoadForm } from "./loadForm";
+import { createRecipeForm } from "./recipeForm";
 import {
   POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
@@ -50,6 +51,8 @@ export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource
 
   return {
     name: load?.name ?? "",
+    originLoadId: load?.originLoadId,
+    sourceChargeId: load?.sourceChargeId,
     projectile: load?.projectile ?? "bullet",
     // Bullet makers quote weight in grains and length in inches in metric countries too.
     weight: load?.weight ?? { text: "", unit: "gr" },
@@ -74,6 +77,8 @@ export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource
     powderSensitivity:
       load?.powderSensitivity ?? createFieldQuantity(POWDER_SENSITIVITY_RULE, units),
     powderTemperature: load?.powderTemperature ?? createFieldQuantity(TEMPERATURE_RULE, units),
+    recipe: createRecipeForm(load?.recipe ?? {}, units.length),
+    notes: load?.notes ?? "",
     confirmations: load?.confirmations,
   };
 };

@@ -10,6 +10,7 @@ import {
   createQuantityField,
   idSchema,
   nameField,
+  optionalNotesField,
   parseDecimalField,
   parseQuantityField,
 } from "../fields";
@@ -18,6 +19,7 @@ import { advertisedVelocitySchema } from "./advertisedVelocity";
 import { createZeroTrajectoryInput, getBandThresholdMps } from "./createTrajectoryInput";
 import { listLoadQuestions } from "./listQuestions";
 import { confirmationsSchema, createQuestionRefinement, type FieldQuestion } from "./plausibility";
+import { createRecipeForm, recipeField } from "./recipeForm";
 import type { CompleteRifle } from "./rifle";
 import {
   BAND_THRESHOLD_RULE,
@@ -62,8 +64,9 @@ const MISSING_BC_OPTIONS = {
 const loadFieldsSchema = z
   .object({
     name: nameField,
-    /** Has no field. "Use this charge" sets it. */
+    // These two have no field. "Use this charge" sets them.
     originLoadId: idSchema.optional(),
+    sourceChargeId: idSchema.optional(),
     projectile: z.enum(PROJECTILE_TYPES),
     weight: createQuantityField(PROJECTILE_WEIGHT_RULE),
     diameter: createOptionalQuantityField(PROJECTILE_DIAMETER_RULE),
@@ -84,6 +87,8 @@ const loadFieldsSchema = z
     }),
     powderSensitivity: createOptionalQuantityField(POWDER_SENSITIVITY_RULE),
     powderTemperature: createOptionalQuantityField(TEMPERATURE_RULE),
+    recipe: recipeField,
+    notes: optionalNotesField,
     confirmations: confirmationsSchema,
   })
   .refine((values) => !values.powderSensitivity || values.powderTemperature, {
@@ -110,6 +115,7 @@ const clearPelletPowderFields = (form: LoadForm): LoadForm =>
         ...form,
         powderSensitivity: { ...form.powderSensitivity, text: "" },
         powderTemperature: { ...form.powderTemperature, text: "" },
+        recipe: createRecipeForm({ projectileLot: form.recipe.projectileLot }, "mm"),
       };
 
 export const createLoadFormSchema = (rifle: CompleteRifle): z.ZodType<LoadValues, LoadForm> => {

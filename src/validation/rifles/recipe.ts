@@ -54,3 +54,7 @@ export const recipeSchema = z
   .partial();
 
 export type Recipe = z.infer<typeof recipeSchema>;
+
+/** Factory ammunition and pellets have no more than a lot and lengths. */
+export const isHandload = (recipe: Recipe = {}): boolean =>
+  [recipe.powder, recipe.charge, recipe.primer, recipe.case].some(Boolean);

@@ -6,6 +6,7 @@ import {
   createQuantitySchema,
   idSchema,
   nameSchema,
+  notesSchema,
   timestampSchema,
 } from "../fields";
 import { confirmationsSchema } from "./plausibility";
@@ -23,6 +24,7 @@ export const rifleSchema = z.object({
   /** The elevation of one full turn of the turret, in the unit of `clickValue`. */
   travelPerTurn: createDecimalSchema(TRAVEL_PER_TURN_RULE).optional(),
   reticle: reticleSchema.optional(),
+  notes: notesSchema.optional(),
   confirmations: confirmationsSchema,
   createdAt: timestampSchema,
 });

@@ -8,6 +8,7 @@ import {
   createOptionalQuantityField,
   createQuantityField,
   nameField,
+  optionalNotesField,
 } from "../fields";
 import { listRifleQuestions } from "./listQuestions";
 import { confirmationsSchema, createQuestionRefinement } from "./plausibility";
@@ -22,6 +23,7 @@ export const rifleFormSchema = z
     travelPerTurn: createOptionalDecimalField(TRAVEL_PER_TURN_RULE),
     twist: createOptionalQuantityField(TWIST_RULE),
     twistDirection: z.enum(TWIST_DIRECTIONS),
+    notes: optionalNotesField,
     confirmations: confirmationsSchema,
   })
   .superRefine(createQuestionRefinement(listRifleQuestions));
@@ -40,5 +42,6 @@ export const createRifleForm = (
   // Barrel makers quote twist in inches in metric countries too.
   twist: rifle?.twist ?? { text: "", unit: "in" },
   twistDirection: rifle?.twistDirection ?? "right",
+  notes: rifle?.notes ?? "",
   confirmations: rifle?.confirmations,
 });

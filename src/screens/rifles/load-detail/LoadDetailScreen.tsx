@@ -1,7 +1,11 @@
+import Copy from "lucide-react-native/icons/copy";
 import Crosshair from "lucide-react-native/icons/crosshair";
 import Pencil from "lucide-react-native/icons/pencil";
+import Share2 from "lucide-react-native/icons/share-2";
+import Tag from "lucide-react-native/icons/tag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { listZeros } from "../../../analytics";
 import {
@@ -9,10 +13,11 @@ import {
   DeletedRecordScreen,
   DeleteRecordButton,
   describeDeletion,
+  NotesSection,
   PrimaryAction,
   Screen,
+  TruedValues,
 } from "../../../components";
-import { TruedValues } from "../../../components/solver/TruedValues";
 import {
   useAppNavigation,
   useOverlays,
@@ -35,9 +40,10 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
   const { showToast } = useOverlays();
   const showSelectionChange = useSelectionChangeToast();
   const load = useRecord("loads", route.params.loadId);
+  const rifle = useRecord("rifles", load?.rifleId);
   const zeros = listZeros(useRecords("zeros").values(), route.params.loadId);
   const headerProps = { title: t("rifles.loadDetail.title"), helpArticleId: "loadDetail" } as const;
-  if (!load) return <DeletedRecordScreen {...headerProps} />;
+  if (!load || !rifle) return <DeletedRecordScreen {...headerProps} />;
 
   const openDuplicate = (): boolean =>
     runWrite(
@@ -61,7 +67,12 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
       {...headerProps}
       footer={
         <>
-          <Button className="min-w-[36%]" label={t("common.duplicate")} onPress={openDuplicate} />
+          <Button
+            className="flex-1"
+            icon={Tag}
+            label={t("rifles.recipe.label.title")}
+            onPress={() => navigation.navigate("BoxLabel", { loadId: load.id })}
+          />
           <PrimaryAction
             icon={Pencil}
             label={t("rifles.editLoad")}
@@ -72,7 +83,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
         </>
       }
     >
-      <LoadSummary load={load}>
+      <LoadSummary load={load} rifle={rifle}>
         {zeros.some(({ isLast }) => isLast) && (
           <Button icon={Crosshair} label={t("rifles.loadDetail.use")} onPress={openInSolver} />
         )}
@@ -80,6 +91,22 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
       </LoadSummary>
       <OffsetSection load={load} />
       <ZeroHistory zeros={zeros} />
+      <View className="mt-3 flex-row flex-wrap gap-2">
+        <Button
+          className="grow"
+          variant="subtle"
+          icon={Copy}
+          label={t("common.duplicate")}
+          onPress={openDuplicate}
+        />
+        <Button
+          className="grow"
+          variant="subtle"
+          icon={Share2}
+          label={t("rifles.file.share.titles.load")}
+          onPress={() => navigation.navigate("RifleShare", { rifleId: rifle.id, loadId: load.id })}
+        />
+      </View>
       <DeleteRecordButton
         collection="loads"
         id={load.id}

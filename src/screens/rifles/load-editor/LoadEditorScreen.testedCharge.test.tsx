@@ -61,6 +61,19 @@ it("adds a load with the measured velocity and leaves the tested load unchanged"
   });
 });
 
+it("shows the new load's recipe and measured SD, and links to its test", async () => {
+  await renderTestResult();
+
+  await openNodeCharge();
+  await fillFields({ "Zero height": "0" });
+  await pressButton("Save load");
+
+  expect(screen.getByLabelText("Charge: 41.3 gr")).toBeVisible();
+  expect(screen.getByLabelText("SD 2.1 m/s")).toBeVisible();
+  await pressButton(/^OCW, .*41\.3 gr$/);
+  expect(screen.getByRole("button", { name: /^Use this charge, 41\.3 gr/ })).toBeVisible();
+});
+
 it("copies no powder temperature values", async () => {
   await renderTestResult();
 

@@ -31,11 +31,14 @@ import {
   type Load,
 } from "../../../validation";
 import { InlineQuestion, QuestionFooter } from "../FormQuestions";
+import { NotesField } from "../NotesField";
 import { createChargeLoadForm } from "./createChargeLoadForm";
 import { DetailsSection } from "./DetailsSection";
 import { FindProjectileCard } from "./FindProjectileCard";
 import { ProjectileSection } from "./ProjectileSection";
+import { RecipeSection } from "./RecipeSection";
 import { TestedChargeCard } from "./TestedChargeCard";
+import { useChargeCheck } from "./useChargeCheck";
 import { useProjectileChoice } from "./useProjectileChoice";
 import { useProjectileSwitch } from "./useProjectileSwitch";
 import { useTestedCharge } from "./useTestedCharge";
@@ -53,6 +56,7 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const loadId = useRecordId(load?.id);
+  const identity = { id: loadId, rifleId: rifle.id };
   const zero = findLastZero(useRecords("zeros").values(), loadId);
   const units = useDisplayUnits();
   const currentAir = useSolverDraft().input;
@@ -62,12 +66,17 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
     defaultValues: testedCharge
       ? createChargeLoadForm(testedCharge, currentAir, units)
       : createLoadForm({ load, zero, currentAir, units }),
-    saveValues: (database, values) => saveLoad(database, { id: loadId, rifleId: rifle.id }, values),
+    saveValues: (database, values) => saveLoad(database, identity, values),
     onSaved: testedCharge ? () => navigation.replace("LoadDetail", { loadId }) : navigation.goBack,
   });
   const questions = useWatch({ control: form.control, compute: listLoadFormQuestions });
   const selectProjectileType = useProjectileSwitch(form, !zero && !testedCharge);
   useProjectileChoice(form, params.choice, selectProjectileType);
+  const { excessMessage, confirmCharge } = useChargeCheck(form, identity);
+
+  const saveCheckedLoad = async (): Promise<void> => {
+    if (await confirmCharge()) await submitForm();
+  };
 
   return (
     <FormProvider {...form}>
@@ -76,7 +85,7 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
         helpArticleId="loadEditor"
         footer={
           <QuestionFooter questions={questions}>
-            <PrimaryAction label={t("rifles.loadEditor.save")} onPress={submitForm} />
+            <PrimaryAction label={t("rifles.loadEditor.save")} onPress={saveCheckedLoad} />
           </QuestionFooter>
         }
       >
@@ -99,6 +108,8 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
         <View>
           <DetailsSection form={form} rifle={rifle} isRequested={params.expandsDetails ?? false} />
           <ZeroAirSection form={form} />
+          <RecipeSection form={form} excessMessage={excessMessage} />
+          <NotesField />
         </View>
       </Screen>
     </FormProvider>

@@ -1,3 +1,4 @@
+import { SAMPLE_RECIPE } from "../../../../dev/sample-data/sampleRecipe";
 import { MATCH_LOAD } from "../../../../dev/sample-data/sampleRifles";
 import { createLoadTest } from "../../../../test/factories/loadTest";
 import { getDisplayUnits } from "../../../units/unitSystem";
@@ -5,10 +6,15 @@ import { createChargeLoadForm } from "./createChargeLoadForm";
 
 const FIRED = { shots: [{ velocity: 800 }, { velocity: 803 }, { velocity: 9999 }] };
 
-const createForm = ({ unitSystem = "metric", loadName = MATCH_LOAD.name, ...testOptions } = {}) => {
+const createForm = ({
+  unitSystem = "metric",
+  loadName = MATCH_LOAD.name,
+  recipe,
+  ...testOptions
+} = {}) => {
   const { test, charges } = createLoadTest({ charges: [FIRED], ...testOptions });
   return createChargeLoadForm(
-    { charge: charges[0], test, load: { ...MATCH_LOAD, name: loadName } },
+    { charge: charges[0], test, load: { ...MATCH_LOAD, name: loadName, recipe } },
     undefined,
     getDisplayUnits({ unitSystem }),
   );
@@ -34,4 +40,16 @@ it.each([
 
 it("keeps a right-to-left powder name from reordering the figures", () => {
   expect(createForm({ powder: "אבקה" }).name).toBe("41.0 gr \u200eאבקה\u200e · 175 gr match");
+});
+
+it.each([
+  ["Powder A", "8124"],
+  ["Powder B", ""],
+])("copies the tested load's recipe with %s and the lot %j", (powder, powderLot) => {
+  expect(createForm({ powder, recipe: SAMPLE_RECIPE }).recipe).toMatchObject({
+    powder,
+    powderLot,
+    charge: { text: "41.0", unit: "gr" },
+    primer: "Large rifle match",
+  });
 });

@@ -1,4 +1,4 @@
-import { measureMuzzleVelocity, type TestedCharge } from "../../../analytics";
+import { isSamePowder, measureMuzzleVelocity, type TestedCharge } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { convertQuantity, formatQuantity, isolateDirection } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
@@ -8,6 +8,7 @@ import {
   getOriginLoadId,
   type Load,
   type LoadForm,
+  type Recipe,
   truncateName,
 } from "../../../validation";
 
@@ -21,6 +22,14 @@ const removeChargePrefix = (load: Load): string => {
     return load.name;
   return removeChargePrefix({ ...load, name: match[2] });
 };
+
+/** The recipe of the tested load with the tested powder and charge. Another powder has another lot. */
+const createChargeRecipe = ({ charge, test, load: { recipe } }: TestedCharge): Recipe => ({
+  ...recipe,
+  powder: test.powder,
+  powderLot: isSamePowder(test.powder, recipe?.powder ?? "") ? recipe?.powderLot : undefined,
+  charge: charge.weight,
+});
 
 /**
  * A new load with the tested projectile and the measured velocity. The zero height is blank, which
@@ -44,6 +53,8 @@ export const createChargeLoadForm = (
       muzzleVelocity: measureMuzzleVelocity(charge, units.velocity),
       powderSensitivity: undefined,
       powderTemperature: undefined,
+      recipe: createChargeRecipe({ charge, test, load }),
+      notes: undefined,
     },
     currentAir,
     units,
@@ -52,6 +63,7 @@ export const createChargeLoadForm = (
   return {
     ...form,
     originLoadId: getOriginLoadId(load),
+    sourceChargeId: charge.id,
     zero: { ...form.zero, distance, height: { ...form.zero.height, text: "" } },
   };
 };

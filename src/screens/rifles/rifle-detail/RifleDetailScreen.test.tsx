@@ -21,6 +21,17 @@ describe("rifle", () => {
     expect(screen.getByLabelText("Sight height 52.5 mm")).toBeVisible();
   });
 
+  it("shows its notes after saving", async () => {
+    await renderRifleDetail();
+
+    await pressButton("Edit rifle");
+    await pressButton(/^Notes/);
+    await fillFields({ "Your notes": "Action screws at 5 Nm" });
+    await pressButton("Save rifle");
+
+    expect(screen.getByText("Action screws at 5 Nm")).toBeVisible();
+  });
+
   it("shows the twist rate with its direction", async () => {
     await renderSolver({ rifle: { twist: { text: "8", unit: "in" }, twistDirection: "left" } });
 

@@ -1,4 +1,5 @@
 import Pencil from "lucide-react-native/icons/pencil";
+import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,6 +9,7 @@ import {
   DeletedRecordScreen,
   DeleteRecordButton,
   describeDeletion,
+  NotesSection,
   PrimaryAction,
   Readout,
   ReadoutRow,
@@ -91,11 +93,19 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
       </Card>
       <BarrelSection rifleId={rifle.id} />
       <RifleLoadList rifle={rifle} />
+      <NotesSection notes={rifle.notes ?? ""} />
       <SessionHistory
         filter={{ rifleId: rifle.id }}
         emptyMessage={t("log.history.noRifleSessions")}
       />
       <ScoreHistory filter={{ rifleId: rifle.id }} />
+      <Button
+        className="mt-3"
+        variant="subtle"
+        icon={Share2}
+        label={t("rifles.file.share.titles.rifle")}
+        onPress={() => navigation.navigate("RifleShare", { rifleId: rifle.id })}
+      />
       <DeleteRecordButton
         collection="rifles"
         id={rifle.id}

@@ -33,6 +33,7 @@ import {
   TWIST_RULE,
 } from "../../../validation";
 import { InlineQuestion, QuestionFooter } from "../FormQuestions";
+import { NotesField } from "../NotesField";
 import { SightHeightDiagram } from "./SightHeightDiagram";
 import { SightHeightPresets } from "./SightHeightPresets";
 
@@ -131,6 +132,7 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
             label: t(`rifles.twistDirections.${direction}`),
           }))}
         />
+        <NotesField />
       </Screen>
     </FormProvider>
   );

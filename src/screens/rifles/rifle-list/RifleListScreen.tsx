@@ -1,34 +1,33 @@
+import FileDown from "lucide-react-native/icons/file-down";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listRifleLoads, sortByName } from "../../../analytics";
-import { Badge, ListRow, NoProfileView, PrimaryAction, Screen } from "../../../components";
+import {
+  Badge,
+  Button,
+  ListRow,
+  NoProfileView,
+  PrimaryAction,
+  Screen,
+  SearchField,
+} from "../../../components";
 import { useAppNavigation, useRecords, useSelectedProfile } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
+import { isBlank } from "../../../validation";
+import { LoadSearchResults } from "./LoadSearchResults";
 
-export const RifleListScreen = (): ReactElement => {
+const RifleRows = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rifles = sortByName(useRecords("rifles").values());
   const loads = useRecords("loads");
   const selectedRifleId = useSelectedProfile()?.rifle.id;
+  if (rifles.length === 0) return <NoProfileView />;
 
   return (
-    <Screen
-      title={t("rifles.listTitle")}
-      helpArticleId="rifleList"
-      footer={
-        rifles.length > 0 && (
-          <PrimaryAction
-            icon={Plus}
-            label={t("rifles.addRifle")}
-            onPress={() => navigation.navigate("RifleEditor")}
-          />
-        )
-      }
-    >
-      {rifles.length === 0 && <NoProfileView />}
+    <>
       {rifles.map((rifle) => (
         <ListRow
           key={rifle.id}
@@ -41,6 +40,46 @@ export const RifleListScreen = (): ReactElement => {
           onPress={() => navigation.navigate("RifleDetail", { rifleId: rifle.id })}
         />
       ))}
+      <Button
+        variant="subtle"
+        icon={FileDown}
+        label={t("rifles.file.import.action")}
+        onPress={() => navigation.navigate("RifleImport")}
+      />
+    </>
+  );
+};
+
+export const RifleListScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const hasRifles = useRecords("rifles").size > 0;
+  const hasLoads = useRecords("loads").size > 0;
+  const [query, setQuery] = useState("");
+
+  return (
+    <Screen
+      title={t("rifles.listTitle")}
+      helpArticleId="rifleList"
+      footer={
+        hasRifles && (
+          <PrimaryAction
+            icon={Plus}
+            label={t("rifles.addRifle")}
+            onPress={() => navigation.navigate("RifleEditor")}
+          />
+        )
+      }
+    >
+      {hasLoads && (
+        <SearchField
+          label={t("rifles.recipe.search.label")}
+          placeholder={t("rifles.recipe.search.placeholder")}
+          value={query}
+          onChange={setQuery}
+        />
+      )}
+      {hasLoads && !isBlank(query) ? <LoadSearchResults query={query} /> : <RifleRows />}
     </Screen>
   );
 };

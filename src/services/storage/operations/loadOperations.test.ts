@@ -43,3 +43,13 @@ it("prefers the newer of two zeros marked as the last", () => {
 
   expect(findLastZero([olderZero, newerZero], "load-1")).toBe(newerZero);
 });
+
+it("keeps the stored values that the editor has no field for", () => {
+  const database = createTestDatabase();
+  const importSource = { rifleName: "Club rifle", hasRecipe: false };
+  addProfile(database, { load: { importSource } });
+
+  addProfile(database, { load: { name: "Renamed" } });
+
+  expect(listStoredRecords(database.services, "loads")).toMatchObject([{ importSource }]);
+});

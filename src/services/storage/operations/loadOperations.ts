@@ -54,17 +54,8 @@ export const saveLoad = defineTransaction(
       !getSelectedZero(database) &&
       !findLastZero(database.getRecords("zeros").values(), identity.id);
 
-    const { velocityTruing, bcTruing, tableSettings, offsets } = storedLoad ?? {};
-    const originLoadId = storedLoad?.originLoadId ?? loadValues.originLoadId;
-    const load = {
-      velocityTruing,
-      bcTruing,
-      tableSettings,
-      offsets,
-      ...loadValues,
-      ...identity,
-      originLoadId,
-    };
+    // Stored values that the form lacks, such as truing, stay. `advertisedVelocity` is in the form.
+    const load = { ...storedLoad, advertisedVelocity: undefined, ...loadValues, ...identity };
     saveRecord(database, "loads", load);
     saveZero(database, load, zero);
     if (!storedLoad || isZeroRepair) selectLoad(database, load.id);

@@ -20,7 +20,7 @@ export const duplicateRifle = defineTransaction((database, rifle: Rifle): string
   saveRecord(database, "rifles", { ...rifle, id, name: createCopyName(rifle.name), createdAt });
 
   for (const load of listRifleLoads(database.getRecords("loads").values(), rifle.id)) {
-    duplicateLoad(database, load, { rifleId: id });
+    duplicateLoad(database, load, { rifleId: id, sourceChargeId: undefined });
   }
   return id;
 });

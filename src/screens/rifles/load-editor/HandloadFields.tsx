@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  FieldRow,
+  FormNumberField,
+  FormQuantityField,
+  FormTextField,
+  Notice,
+} from "../../../components";
+import {
+  CARTRIDGE_LENGTH_RULE,
+  CHARGE_RULE,
+  FIRING_COUNT_RULE,
+  JUMP_RULE,
+  type RecipeForm,
+} from "../../../validation";
+import { ComponentNameField } from "./ComponentNameField";
+import type { LoadSectionProps } from "./loadSectionProps";
+
+type Props = LoadSectionProps & { excessMessage: string | undefined };
+
+export const HandloadFields = ({ form, excessMessage }: Props): ReactElement => {
+  const { t } = useTranslation();
+
+  const getFieldProps = <Name extends keyof RecipeForm>(
+    name: Name,
+  ): { control: typeof form.control; name: `recipe.${Name}`; label: string } => ({
+    control: form.control,
+    name: `recipe.${name}`,
+    label: t(`rifles.recipe.fields.${name as keyof RecipeForm}`),
+  });
+
+  return (
+    <>
+      <ComponentNameField form={form} component="powder" />
+      <FieldRow>
+        <FormQuantityField {...getFieldProps("charge")} rule={CHARGE_RULE} />
+        <FormTextField {...getFieldProps("powderLot")} autoCorrect={false} />
+      </FieldRow>
+      {excessMessage !== undefined && <Notice tone="danger" message={excessMessage} />}
+      <ComponentNameField form={form} component="primer" />
+      <FormTextField {...getFieldProps("primerLot")} autoCorrect={false} />
+      <ComponentNameField form={form} component="case" />
+      <FieldRow>
+        <FormNumberField {...getFieldProps("firingCount")} rule={FIRING_COUNT_RULE} />
+        <FormTextField {...getFieldProps("caseLot")} autoCorrect={false} />
+      </FieldRow>
+      <FieldRow>
+        <FormQuantityField {...getFieldProps("overallLength")} rule={CARTRIDGE_LENGTH_RULE} />
+        <FormQuantityField {...getFieldProps("baseToOgive")} rule={CARTRIDGE_LENGTH_RULE} />
+      </FieldRow>
+      <FieldRow>
+        <FormQuantityField {...getFieldProps("jump")} rule={JUMP_RULE} />
+        <FormTextField {...getFieldProps("projectileLot")} autoCorrect={false} />
+      </FieldRow>
+      <Notice message={t("rifles.recipe.lengthsHint")} />
+    </>
+  );
+};

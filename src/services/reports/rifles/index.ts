@@ -1,0 +1,3 @@
+export * from "./createBoxLabel";
+export * from "./createBoxLabelReport";
+export * from "./describeRecipe";

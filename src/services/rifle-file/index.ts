@@ -1,0 +1,3 @@
+export * from "./readRifleFile";
+export * from "./rifleFileFormat";
+export * from "./shareRifleFile";
