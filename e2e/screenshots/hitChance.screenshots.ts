@@ -19,6 +19,7 @@ defineScreenshots("hit chance", { data: "sample" }, async (page, capture) => {
   await capture("hit-chance-rectangle");
 
   await pressButtons(page, /^Selected load/, /^Field target/);
+  await fillFields(page, { "5-shot group": "1.5" });
   await capture("hit-chance-out-of-reach");
 });
 

@@ -1,3 +1,5 @@
+import { bisectLeft, sort } from "d3-array";
+
 import { convertValue } from "../units";
 import { integrateFlight } from "./integrateFlight";
 import type { TrajectoryInput, TrajectoryRow } from "./types";
@@ -48,7 +50,7 @@ const calculateMissCovariance = (
 };
 
 /**
- * The linearised effect of each error, from one extra flight per error. Returns an element for each
+ * The linearised effect of each error, from a change of one deviation. Returns an element for each
  * of `ascendingDistancesM`, which must be positive, that every flight reaches.
  */
 export const listImpactErrors = (
@@ -60,25 +62,30 @@ export const listImpactErrors = (
   const listRows = (flightInput: TrajectoryInput): TrajectoryRow[] =>
     integrateFlight(flightInput, boreAngleRad, ascendingDistancesM);
 
-  const rows = listRows(input);
+  const getRangedDistanceM = (distanceM: number): number =>
+    Math.max(distanceM - deviations.distanceM, distanceM * MINIMUM_RANGED_FRACTION);
+
+  // A range error changes no flight, so one flight serves the true and the ranged distances.
+  const allDistancesM = sort([
+    ...ascendingDistancesM,
+    ...ascendingDistancesM.map(getRangedDistanceM),
+  ]);
+  const allRows = integrateFlight(input, boreAngleRad, allDistancesM);
+  const getRow = (distanceM: number): TrajectoryRow =>
+    allRows[bisectLeft(allDistancesM, distanceM)];
+  const reachM = allRows.at(-1)?.distanceM ?? 0;
+  const rows = ascendingDistancesM.filter((distanceM) => distanceM <= reachM).map(getRow);
   const windRows = listRows(addCrosswind(input, deviations.crosswindMps));
   const velocityRows = listRows({
     ...input,
     muzzleVelocityMps: input.muzzleVelocityMps + deviations.muzzleVelocityMps,
   });
-  const rangedRows = integrateFlight(
-    input,
-    boreAngleRad,
-    rows.map(({ distanceM }) =>
-      Math.max(distanceM - deviations.distanceM, distanceM * MINIMUM_RANGED_FRACTION),
-    ),
-  );
 
   return rows.slice(0, Math.min(windRows.length, velocityRows.length)).map((row, index) => {
     const dispersionMm2 = (deviations.dispersionMil * row.distanceM) ** 2;
     return {
       crosswind: calculateMissCovariance(row, windRows[index]),
-      distance: calculateMissCovariance(row, rangedRows[index]),
+      distance: calculateMissCovariance(row, getRow(getRangedDistanceM(row.distanceM))),
       dispersion: { xx: dispersionMm2, yy: dispersionMm2, xy: 0 },
       muzzleVelocity: calculateMissCovariance(row, velocityRows[index]),
     };

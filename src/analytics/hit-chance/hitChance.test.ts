@@ -24,13 +24,27 @@ const createModel = (diameterMm, deviations) => {
   };
 };
 
+describe("calculateHitCurve", () => {
+  const model = createModel(40, { dispersionMil: 0.4 });
+
+  it("ends at its first point below 10%", () => {
+    const curve = calculateHitCurve(model, 10);
+
+    expect(curve.filter(({ probability }) => probability < 0.1)).toEqual([curve.at(-1)]);
+  });
+
+  it("extends to a target with a lower probability", () => {
+    expect(calculateHitCurve(model, 1500).at(-1).distanceM).toBeGreaterThan(1500);
+  });
+});
+
 describe("findReliableDistanceM", () => {
   // 90% of a circular normal distribution is within 2.146 standard deviations.
   it.each([
     [40, 0.4, 23.3],
     [200, 0.1, 466],
   ])("finds the limit for a %d mm circle at %d MIL", (diameterMm, dispersionMil, expectedM) => {
-    const curve = calculateHitCurve(createModel(diameterMm, { dispersionMil }));
+    const curve = calculateHitCurve(createModel(diameterMm, { dispersionMil }), 10);
 
     expect(findReliableDistanceM(curve)).toBeCloseTo(expectedM, 0);
   });

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import type { LoadMeasurement, ShotAssessment } from "../../../analytics";
 import type { ErrorSource } from "../../../ballistics";
 import { Notice, SectionHeader, Text } from "../../../components";
-import { joinSummary } from "../../../units";
+import { bindSummaryParts, joinSummary } from "../../../units";
 
 /** With fewer, the 90% interval of a velocity SD reaches past 1.6 times the estimate. */
 const SUFFICIENT_SHOT_COUNT = 10;
@@ -45,7 +45,7 @@ export const ErrorCostSection = ({ shot, measurement }: Props): ReactElement => 
           <View key={source} accessible aria-label={`${label}: ${gainText}`} className="gap-0.5">
             <View className="flex-row items-baseline justify-between gap-x-3">
               <Text variant="label" tone="muted" className="shrink">
-                {label}
+                {bindSummaryParts(label)}
               </Text>
               <Text variant="caption" className="shrink-0">
                 {gainText}

@@ -1,5 +1,5 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -37,7 +37,7 @@ export const HitChanceResult = ({ setup, model, measurement }: Props): ReactElem
   const { t } = useTranslation();
   const { distance } = setup.input;
   const distanceM = convertQuantity(distance, "m");
-  const curve = useMemo(() => calculateHitCurve(model), [model]);
+  const curve = calculateHitCurve(model, distanceM);
   const shot = assessShot(model, distanceM);
 
   return (

@@ -9,9 +9,6 @@ import { convertValue, formatDistance } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import { formatHitPercent } from "./formatHitPercent";
 
-/** Past the target, the chart ends where the probability falls below this. */
-const MINIMUM_CHARTED_PROBABILITY = 0.1;
-
 const PERCENT_DOMAIN = [
   { x: 0, y: 0 },
   { x: 0, y: 100 },
@@ -26,20 +23,13 @@ type Props = {
 
 export const HitCurveChart = ({ curve, targetPoint, distanceUnit }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const lastPoint =
-    curve.find(
-      ({ distanceM, probability }) =>
-        distanceM > (targetPoint?.distanceM ?? 0) && probability < MINIMUM_CHARTED_PROBABILITY,
-    ) ?? curve.at(-1);
+  const lastPoint = curve.at(-1);
   if (!lastPoint) return null;
 
   const convertPoint = ({ distanceM, probability }: HitCurvePoint): ChartPoint => ({
     x: convertValue(distanceM, "m", distanceUnit),
     y: 100 * probability,
   });
-  const points = curve
-    .filter(({ distanceM }) => distanceM <= lastPoint.distanceM)
-    .map(convertPoint);
 
   return (
     <View className="gap-1">
@@ -52,7 +42,7 @@ export const HitCurveChart = ({ curve, targetPoint, distanceUnit }: Props): Reac
           percent: formatHitPercent(lastPoint.probability),
           distance: formatDistance(lastPoint.distanceM, distanceUnit),
         })}
-        series={[{ points, tone: "accent" }]}
+        series={[{ points: curve.map(convertPoint), tone: "accent" }]}
         height={136}
         domainPoints={PERCENT_DOMAIN}
         cursor={targetPoint && convertPoint(targetPoint)}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ListRow, Notice, Sheet } from "../../../components";
 import type { SolverSetup } from "../../../hooks";
 import { i18n } from "../../../i18n";
-import { formatQuantity } from "../../../units";
+import { bindUnits, formatQuantity } from "../../../units";
 import { type HitScenario, parseHitScenario, type SolverInput } from "../../../validation";
 import { ScenarioFields } from "./ScenarioFields";
 
@@ -41,7 +41,7 @@ export const ScenarioRow = ({ setup: { input, profile }, scenario }: Props): Rea
   return (
     <>
       <ListRow
-        title={error ? name : target}
+        title={error ? name : bindUnits(target)}
         detail={error ? undefined : margins}
         accessibilityLabel={`${name}: ${error ?? `${target}, ${margins}`}`}
         trailingIcon={ChevronDown}
