@@ -45,10 +45,13 @@ export const DetailsStep = ({ sources, target, onBack }: Props): ReactElement =>
   const sameDaySessions = useSameDaySessions(sources);
   const facelessSources = sources.filter((source) => !findStringFace(source));
   const hasTargetSession = sessionDefaults.sessionId !== "";
+  const suggestedSession =
+    sameDaySessions.find(({ rifleId }) => rifleId === sessionDefaults.rifleId) ??
+    sameDaySessions.at(0);
   const savedSessionId = useRef("");
   const [defaultValues] = useState(() => ({
     ...sessionDefaults,
-    sessionId: sessionDefaults.sessionId || (sameDaySessions.at(0)?.id ?? ""),
+    sessionId: sessionDefaults.sessionId || (suggestedSession?.id ?? ""),
     isAlreadyCounted: true,
     face: createBlankFaceForm(units),
   }));
