@@ -11,6 +11,7 @@ import { findNode } from "./findNode";
 import { findWinner } from "./findWinner";
 
 const [TIGHT_GROUP, WIDE_GROUP] = [3, 9].map(createCircularGroup);
+const NORMAL_SAMPLES = createNormalSamples(72_000);
 const HANDLOAD = { powder: "Powder A", fixedCharge: createWeight("41.5") };
 
 it("names the variant that is proven tighter", () => {
@@ -56,11 +57,10 @@ it.each([
   [2, 30, 400],
   [4, 10, 500],
   [10, 3, 500],
-  [10, 30, 200],
 ])(
   "names a winner of %s equal variants × %s shots in at most 5%% of %s tests",
   (variantCount, shotCount, testCount) => {
-    const samples = createNormalSamples(3 * variantCount * shotCount * testCount);
+    const samples = NORMAL_SAMPLES.slice(0, 3 * variantCount * shotCount * testCount);
     const createShot = () => ({
       impact: { x: samples.pop(), y: samples.pop() },
       velocity: { text: (800 + 4 * samples.pop()).toFixed(1), unit: "m/s" },

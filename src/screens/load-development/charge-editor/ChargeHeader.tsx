@@ -36,7 +36,7 @@ const VariantTitle = ({ text, unit }: Variant): ReactElement =>
       tone="accent"
       maxFontSizeMultiplier={1}
       numberOfLines={2}
-      className="shrink py-2"
+      className="my-2 shrink"
     >
       {text}
     </Text>

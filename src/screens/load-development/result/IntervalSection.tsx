@@ -29,9 +29,12 @@ const stackHeadings = (
   firstColumnFlex: number,
 ): TableColumn[] => [
   { ...weight, flex: firstColumnFlex },
-  ...[deviation, meanRadius].map(({ title, unit }) => ({
-    title: `${title}\n${interval.title}`,
-    unit,
+  ...[
+    { ...deviation, flex: 0.9 },
+    { ...meanRadius, flex: 1.2 },
+  ].map((column) => ({
+    ...column,
+    title: `${column.title}\n${interval.title}`,
   })),
 ];
 

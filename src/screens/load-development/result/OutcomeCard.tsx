@@ -4,7 +4,7 @@ import { type TextStyle, View } from "react-native";
 
 import { Card, Notice, Text } from "../../../components";
 import type { TestOutcome } from "../../../services/reports";
-import { formatQuantity, type Quantity } from "../../../units";
+import { bindUnits, formatQuantity, type Quantity } from "../../../units";
 
 /** The longest range, "100.25–100.75", fits the narrowest screen at this size. */
 const LARGE_VALUE_STYLE: TextStyle = { fontSize: 32, lineHeight: 44 };
@@ -58,7 +58,7 @@ export const OutcomeCard = ({
         </Text>
       )}
       <View className="border-t border-border pt-2">
-        <Text variant="caption">{explanation}</Text>
+        <Text variant="caption">{bindUnits(explanation)}</Text>
       </View>
       {warnings.map((warning) => (
         <Notice key={warning} tone="danger" message={warning} />

@@ -13,7 +13,7 @@ export const LOAD_TEST_STYLE_SHEET = `
   dt { text-transform: uppercase; color: #444; }
   th, td { padding: 2.5pt 5pt; text-align: right; border-bottom: 0.5pt solid #999; }
   th:first-child, td:first-child, .shots th, .shots td { text-align: left; }
-  td + td:not(:last-child) { white-space: nowrap; }
+  td + td:not(:last-child), .shots td + td { white-space: nowrap; }
   thead th { border-bottom: 1.5pt solid #000; vertical-align: bottom; }
   h2 small { margin-left: 6pt; }
   th small, .shots small { display: block; }
@@ -23,6 +23,7 @@ export const LOAD_TEST_STYLE_SHEET = `
   .outcome { border: 1.5pt solid #000; padding: 8pt 10pt; }
   .outcome-value { font-size: 18pt; font-weight: bold; }
   .suggested { background: #e6e6e6; }
+  .finding { margin-top: 3pt; line-height: 1.15; }
   .ranking { display: flex; }
   .ranking div { flex: 1; min-width: 0; }
   .ranking small { display: flex; align-items: center; line-height: 1.1; overflow: hidden; }

@@ -40,7 +40,7 @@ export const renderRankingChart = ({
     </section>
     ${findings.map(
       ({ name, text }) =>
-        html`<p>
+        html`<p class="finding">
           <small><strong>${name}:</strong> ${text}</small>
         </p>`,
     )}`;
