@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, pressButton, pressSegment } from "../../../../test/actions";
+import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
 import { addSession, createSessionGroup } from "../../../../test/factories/log";
 import { addProfile } from "../../../../test/factories/profile";
-import { renderSolverTool } from "../../../../test/flows/solver";
+import { openLoadEditor, renderSolverTool } from "../../../../test/flows/solver";
 import { renderApp } from "../../../../test/renderApp";
 
 const renderWithTypedSpread = async () => {
@@ -59,4 +59,13 @@ it("uses the load's groups, and says how many shots they have", async () => {
   expect(screen.queryByLabelText("5-shot group")).toBeNull();
   expect(screen.getByLabelText(/^Rifle · from 8 shots/)).toBeVisible();
   expect(screen.getByText(/^Fewer than 10 shots/)).toBeVisible();
+});
+
+it("keeps the typed figures when the load is edited", async () => {
+  await renderWithTypedSpread();
+
+  await openLoadEditor();
+  await pressButton("Save load");
+
+  expect(getField("5-shot group")).toHaveDisplayValue("0.05");
 });
