@@ -8,7 +8,7 @@ export const velocityStrings = {
   list: {
     emptyTitle: "No strings yet",
     emptyMessage:
-      "Type or import a load's chronograph readings to get its true muzzle velocity and SD.",
+      "Type or import a load's chronograph readings to get its real muzzle velocity and SD.",
     import: "Import",
     figures: "{{total}} shots · SD {{deviation}} · ES {{spread}}",
   },

@@ -1,12 +1,12 @@
 import { i18n } from "../../../i18n";
-import { formatQuantity } from "../../../units";
+import { bindUnits, formatQuantity } from "../../../units";
 import { isVelocityAdvertised, type LoadVelocity } from "../../../validation";
 
 /** "841 m/s at 5 °C, trued, 0.32 m/s/°C" */
 export const describeLoadVelocity = (fields: LoadVelocity): string => {
   const { muzzleVelocity, powderTemperature, powderSensitivity, velocityTruing } = fields;
   const velocity = formatQuantity(muzzleVelocity);
-  return [
+  const parts = [
     powderTemperature
       ? i18n.t("velocityStrings.load.velocityAt", {
           velocity,
@@ -16,7 +16,6 @@ export const describeLoadVelocity = (fields: LoadVelocity): string => {
     velocityTruing && i18n.t("velocityStrings.load.trued"),
     isVelocityAdvertised(fields) && i18n.t("velocityStrings.load.advertised"),
     powderSensitivity && formatQuantity(powderSensitivity),
-  ]
-    .filter(Boolean)
-    .join(", ");
+  ];
+  return bindUnits(parts.filter(Boolean).join(", "));
 };

@@ -13,7 +13,7 @@ export const StringListActions = (): ReactElement => {
   return (
     <>
       <Button
-        className="flex-1"
+        className="min-w-28"
         icon={FileUp}
         label={t("velocityStrings.list.import")}
         onPress={() => navigation.navigate("VelocityStringImport")}
