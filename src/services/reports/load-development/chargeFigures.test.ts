@@ -77,6 +77,6 @@ it("converts to imperial units", () => {
   expect(formatShots(shots, getDisplayUnits({ unitSystem: "imperial" }))).toMatchObject({
     average: "1000.0",
     groupSize: "1.00",
-    centre: "0.00 D0.50",
+    centre: "0.50 low",
   });
 });
