@@ -15,6 +15,7 @@ import type { Profile } from "../../validation";
 import { Button } from "../button/Button";
 import { ListRow } from "../list-row/ListRow";
 import { Sheet } from "../overlays/Sheet";
+import { Text } from "../text/Text";
 import { OffsetSwitch } from "./OffsetSwitch";
 
 type Props = { profile: Profile };
@@ -32,6 +33,7 @@ export const ProfileSheet = ({
     loads: useRecords("loads"),
     zeros: useRecords("zeros"),
   });
+  const { offsets = [] } = profile.load;
 
   const closeAfter = (action: () => void) => (): void => {
     action();
@@ -61,7 +63,12 @@ export const ProfileSheet = ({
           onPress={closeAfter(() => navigation.navigate("RifleList"))}
         />
       </View>
-      {profile.load.offsets?.map((offset) => (
+      {offsets.length > 0 && (
+        <Text variant="caption" tone="muted">
+          {t("solver.offsets.ofLoad", { load: profile.load.name })}
+        </Text>
+      )}
+      {offsets.map((offset) => (
         <OffsetSwitch key={offset.id} load={profile.load} offset={offset} />
       ))}
       {profiles.map(({ rifle, load, zero }) => (

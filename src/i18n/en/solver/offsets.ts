@@ -14,6 +14,7 @@ export const offsets = {
   zeroLateral: "Zero sideways",
   zeroLateralHint: "How far right of your aim point they land. Minus is left.",
   title: "Offsets",
+  ofLoad: "Offsets of {{load}}",
   empty:
     "Does a suppressor or a cold bore move this load's shots? Add the shift, and switch it on when it applies.",
   full: "A load holds {{maximum}} offsets. Delete one on the load's page to add another.",

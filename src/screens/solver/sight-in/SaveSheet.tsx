@@ -7,7 +7,7 @@ import { StaleConditionPrompt } from "../../../components/solver/StaleConditionP
 import { useWriteOperation } from "../../../hooks";
 import { describeZero } from "../../../services/reports";
 import { saveZero } from "../../../services/storage";
-import { formatDirectedCorrection, joinSummary } from "../../../units";
+import { bindUnits, formatDirectedCorrection, joinSummary } from "../../../units";
 import { type ZeroSetting, zeroValuesSchema } from "../../../validation";
 import { describeAir } from "./describeSightIn";
 import { OffsetFields } from "./OffsetFields";
@@ -39,7 +39,7 @@ export const SaveSheet = ({ result, onSaved, onClose }: Props): ReactElement => 
   const renderChoice = (title: string, zero: ZeroSetting, savedMessage: string): ReactElement => (
     <ListRow
       title={title}
-      detail={t("solver.sightIn.save.stores", { zero: describeZero(zero) })}
+      detail={bindUnits(t("solver.sightIn.save.stores", { zero: describeZero(zero) }))}
       onPress={() =>
         runWrite(
           (database) => saveZero(database, setup.profile.load, zero),
