@@ -15,6 +15,8 @@ const LAYERS = [
     "src/services/backup",
     "src/services/reports",
     "src/services/chronograph",
+    "src/services/spreadsheet",
+    "src/services/incoming-file",
     "src/services/shot-marker",
   ],
   ["src/services/tables"],

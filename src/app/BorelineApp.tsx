@@ -1,6 +1,6 @@
 import "../theme/global.css";
 
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -17,6 +17,7 @@ import { AppLockGate } from "./app-lock/AppLockGate";
 import { createAppLock } from "./app-lock/createAppLock";
 import { ContentColumn } from "./ContentColumn";
 import { CrashView } from "./CrashView";
+import { createFileOpener } from "./incoming-files/createFileOpener";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { RecoveryGate } from "./recovery/RecoveryGate";
 import { ThemeProvider } from "./ThemeProvider";
@@ -31,6 +32,9 @@ export const BorelineApp = ({ services }: Props): ReactElement | null => {
     createAppLock(() => database.store.getState().preferences.isAppLockEnabled),
   );
   const [lockAwareServices] = useState(() => addLockSuspension(services, appLock));
+  const [fileOpener] = useState(() => createFileOpener(services, appLock, overlays));
+
+  useEffect(() => services.incomingFiles.subscribe(fileOpener.openFile), [services, fileOpener]);
 
   // The splash screen stays until the first view is drawn.
   if (!useAppFonts()) return null;
@@ -50,7 +54,10 @@ export const BorelineApp = ({ services }: Props): ReactElement | null => {
                         <ErrorBoundary FallbackComponent={CrashView}>
                           <OverlayHost>
                             <RecoveryGate>
-                              <AppNavigator />
+                              <AppNavigator
+                                navigationRef={fileOpener.navigationRef}
+                                onChange={fileOpener.handleNavigationChange}
+                              />
                             </RecoveryGate>
                           </OverlayHost>
                         </ErrorBoundary>

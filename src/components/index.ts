@@ -11,6 +11,7 @@ export * from "./delete-record-button/DeleteRecordButton";
 export * from "./delete-record-button/describeDeletion";
 export * from "./empty-view/BrandMark";
 export * from "./empty-view/EmptyView";
+export * from "./export-csv-button/ExportCsvButton";
 export * from "./fields/ClickValueField";
 export * from "./fields/DateTimeField";
 export * from "./fields/FieldFrame";

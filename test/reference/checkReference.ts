@@ -8,3 +8,5 @@ import "./groups";
 import "./hitProbability";
 import "./intervals";
 import "./scoreBook";
+import "./sessionLogs";
+import "./incomingFiles";

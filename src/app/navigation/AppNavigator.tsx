@@ -1,7 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ComponentType, type ReactElement, useMemo } from "react";
+import { type ComponentType, type ReactElement, type Ref, useMemo } from "react";
 
 import { useAppTheme } from "../../hooks";
 import type { RouteName, TabRoutes } from "../../types";
@@ -29,7 +33,13 @@ const TabStack = ({ initialRouteName }: { initialRouteName: RouteName }): ReactE
   </Stack.Navigator>
 );
 
-export const AppNavigator = (): ReactElement | null => {
+type Props = {
+  navigationRef: Ref<NavigationContainerRef<TabRoutes>>;
+  /** Called when the navigator is ready, and after each change of its state. */
+  onChange: () => void;
+};
+
+export const AppNavigator = ({ navigationRef, onChange }: Props): ReactElement | null => {
   const { isReady, initialState } = useInitialNavigationState();
   const { colors, colorScheme } = useAppTheme();
   const navigationTheme = useMemo(
@@ -44,6 +54,9 @@ export const AppNavigator = (): ReactElement | null => {
   if (!isReady) return null;
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={onChange}
+      onStateChange={onChange}
       initialState={initialState}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}

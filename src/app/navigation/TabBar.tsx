@@ -7,8 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useIsExportOverdue } from "../../hooks";
-import type { RouteName } from "../../types";
-import { ALL_SCREENS } from "./allScreens";
+import { listOpenTasks } from "./listOpenTasks";
 import { TabButton } from "./TabButton";
 import { TABS } from "./tabs";
 
@@ -17,8 +16,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isExportOverdue = useIsExportOverdue();
-  const stackRoutes = state.routes[state.index].state?.routes ?? [];
-  const isHidden = stackRoutes.some(({ name }) => ALL_SCREENS[name as RouteName].hidesTabBar);
+  const isHidden = listOpenTasks(state).length > 0;
 
   const selectTab = (index: number): void => {
     const { key, name } = state.routes[index];

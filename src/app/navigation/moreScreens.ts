@@ -1,3 +1,4 @@
+import { ChronographDestinationScreen } from "../../screens/load-development/chronograph-destination/ChronographDestinationScreen";
 import { AboutScreen } from "../../screens/more/about/AboutScreen";
 import { BackupScreen } from "../../screens/more/backup/BackupScreen";
 import { GuidanceScreen } from "../../screens/more/guidance/GuidanceScreen";
@@ -16,4 +17,5 @@ export const MORE_SCREENS: ScreenTable<MoreRoutes> = {
   Support: { getComponent: () => SupportScreen },
   About: { getComponent: () => AboutScreen },
   Backup: { getComponent: () => BackupScreen, hidesTabBar: true },
+  ChronographDestination: { getComponent: () => ChronographDestinationScreen, hidesTabBar: true },
 };

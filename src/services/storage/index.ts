@@ -17,6 +17,7 @@ export * from "./operations/loadTestOperations";
 export * from "./operations/logOperations";
 export * from "./operations/offsetOperations";
 export * from "./operations/rifleOperations";
+export * from "./operations/sessionImportOperations";
 export * from "./operations/stageOperations";
 export * from "./operations/truingOperations";
 export * from "./operations/velocityStringOperations";

@@ -22,6 +22,7 @@ import { correctTestDetails, saveAllCharges, saveCharge } from "./operations/loa
 import { saveFieldEntry, saveShootingSession } from "./operations/logOperations";
 import { duplicateRifle } from "./operations/rifleOperations";
 import { saveStage } from "./operations/stageOperations";
+import { saveImportedLog } from "./operations/sessionImportOperations";
 import { saveTruedLoad } from "./operations/truingOperations";
 import { undoLoadUpdate, updateLoadFromString } from "./operations/velocityStringOperations";
 import { updateSnapshot } from "./snapshot/updateSnapshot";
@@ -93,6 +94,12 @@ const OPERATIONS = {
     const { id, name, targets } = pickRecord("stages");
     saveStage(database, id, { name, targets, venue: { isNew: true, name: "New venue" } });
   },
+  "import sessions": (database) =>
+    saveImportedLog(database, {
+      rifles: [{ id: "new-rifle", name: "New rifle" }],
+      venues: [{ id: "new-venue", name: "New venue" }],
+      sessions: [createSession({ rifleId: "new-rifle" }), createSession({ venueId: "new-venue" })],
+    }),
   "delete all data": deleteAllData,
   ...Object.fromEntries(
     COLLECTION_NAMES.map((name) => [

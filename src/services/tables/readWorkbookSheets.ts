@@ -45,7 +45,7 @@ export const readWorkbookSheets = async (
   try {
     assertUnpackedSize(bytes, format.maximumUnpackedMb);
     const entries = unzipSync(bytes, { filter: isXmlEntry });
-    assertWorkbookSpan(entries);
+    assertWorkbookSpan(entries, format.maximumWorkbookRowCount);
 
     // read-excel-file inflates an entry of 512 kB or more in a Worker, which Hermes lacks.
     // An archive repacked without compression leaves it nothing to inflate.

@@ -18,4 +18,6 @@ export type TableFormat = {
   maximumTextMb: number;
   /** The limit of the XML in a workbook. */
   maximumUnpackedMb: number;
+  /** Counts the rows of all worksheets, up to the last value of each. */
+  maximumWorkbookRowCount?: number;
 };

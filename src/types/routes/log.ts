@@ -1,4 +1,5 @@
 import type { MeasurementChanges, PhotoMeasurement } from "../photoMeasurement";
+import type { PickedDocument } from "../pickedDocument";
 
 /** An absent id matches every session. */
 export type SessionFilter = { rifleId?: string; venueId?: string };
@@ -14,6 +15,8 @@ export type LogRoutes = {
   /** `section` is a parameter so that a recovered form returns to the list that opened it. */
   LogHome: { section: "sessions" | "fieldLog" | "venues" } | undefined;
   SessionList: SessionFilter;
+  /** With `document`, the import starts by reading that file. */
+  SessionImport: { document: PickedDocument } | undefined;
   SessionDetail: { sessionId: string };
   /** Without `sessionId`, the editor adds a session that starts from the filter. */
   SessionEditor:

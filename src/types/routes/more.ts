@@ -1,4 +1,5 @@
 import type { HelpArticleId } from "../../i18n";
+import type { PickedDocument } from "../pickedDocument";
 
 export type MoreRoutes = {
   MoreMenu: undefined;
@@ -8,5 +9,7 @@ export type MoreRoutes = {
   HelpArticle: { articleId: HelpArticleId; matchedTerms?: string[] };
   Support: undefined;
   About: undefined;
-  Backup: undefined;
+  /** With `document`, the screen starts by checking that file for an import. */
+  Backup: { document: PickedDocument } | undefined;
+  ChronographDestination: { document: PickedDocument };
 };

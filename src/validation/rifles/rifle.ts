@@ -16,7 +16,8 @@ import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TRAVEL_PER_TURN_RULE, TWIST_RULE }
 export const rifleSchema = z.object({
   id: idSchema,
   name: nameSchema,
-  sightHeight: createQuantitySchema(SIGHT_HEIGHT_RULE),
+  /** Absent from a rifle that a session import created from its name. */
+  sightHeight: createQuantitySchema(SIGHT_HEIGHT_RULE).optional(),
   /** Barrel length per turn of the rifling. */
   twist: createQuantitySchema(TWIST_RULE).optional(),
   twistDirection: z.enum(TWIST_DIRECTIONS).default("right"),

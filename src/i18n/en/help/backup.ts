@@ -1,4 +1,5 @@
 import type { HelpArticle } from "../../helpArticle";
+import { importExportArticles } from "./importExport";
 
 export const backupArticles = {
   backup: {
@@ -31,4 +32,5 @@ export const backupArticles = {
       },
     ],
   },
+  ...importExportArticles,
 } satisfies Record<string, HelpArticle>;

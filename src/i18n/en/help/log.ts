@@ -15,6 +15,7 @@ export const logArticles = {
         body: "Each row has the day, the venue, the rifle and the rounds fired, then the distances and the best group. A session without a venue is named after its rifle. Tap it for the whole session.",
       },
     ],
+    linkedIds: ["sessionImport", "csvExport"],
   },
   sessionHistory: {
     title: "The history of a rifle or venue",
@@ -84,7 +85,7 @@ export const logArticles = {
       },
       {
         heading: "Filter and report",
-        body: "Filter narrows the list and its totals to a species, a venue or an outcome. A new entry starts with that species and venue. Report makes a PDF of what is listed, without coordinates unless you ask.",
+        body: "Filter narrows the list and its totals to a species, a venue or an outcome. A new entry starts with that species and venue. Report makes a PDF or a CSV file of what is listed, without coordinates unless you ask.",
       },
     ],
   },

@@ -11,9 +11,10 @@ import { RecordingProgress } from "../shared/RecordingProgress";
 import { TestStatusBadge } from "../shared/TestStatusBadge";
 import { useLoadTestRecords } from "../shared/useLoadTestRecords";
 
-type Props = { testId: string };
+/** Without `onPress`, the row opens the test. */
+type Props = { testId: string; onPress?: () => void };
 
-export const LoadTestRow = ({ testId }: Props): ReactElement | null => {
+export const LoadTestRow = ({ testId, onPress }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const records = useLoadTestRecords(testId);
@@ -38,7 +39,7 @@ export const LoadTestRow = ({ testId }: Props): ReactElement | null => {
         detail={detail}
         badge={<TestStatusBadge status={test.status} />}
         accessibilityLabel={[title, status, subtitle, detail, progress].filter(Boolean).join(", ")}
-        onPress={() => navigation.navigate("LoadTestDetail", { testId })}
+        onPress={onPress ?? (() => navigation.navigate("LoadTestDetail", { testId }))}
       >
         {progress && <RecordingProgress charges={charges} />}
       </ListRow>

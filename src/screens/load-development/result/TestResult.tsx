@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
-import { Button, NotesSection, Screen } from "../../../components";
-import { useAppNavigation } from "../../../hooks";
+import { Button, ExportCsvButton, NotesSection, Screen } from "../../../components";
+import { useAppNavigation, useDisplayUnits } from "../../../hooks";
+import { createLoadTestCsv } from "../../../services/spreadsheet";
 import { getChargeNoun } from "../../../validation";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { ComparisonAnalysis } from "./ComparisonAnalysis";
@@ -19,6 +20,7 @@ const RESULT_VIEWS = {
 export const TestResult = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const units = useDisplayUnits();
   const { test } = records;
   const { Analysis, helpArticleId } = RESULT_VIEWS[getChargeNoun(records.charges[0])];
 
@@ -40,6 +42,7 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
       <Analysis {...records} />
       <NotesSection notes={test.notes ?? ""} />
       <PhotoSection {...records} />
+      <ExportCsvButton createTable={() => createLoadTestCsv(records, units)} />
       <DeleteTestButton testId={test.id} />
     </Screen>
   );

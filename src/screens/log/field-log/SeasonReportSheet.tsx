@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Sheet, SwitchRow, Text } from "../../../components";
+import { Button, ExportCsvButton, Sheet, SwitchRow, Text } from "../../../components";
 import { useDatabase, useDisplayUnits, usePdfExport } from "../../../hooks";
 import {
   createSeasonReport,
@@ -11,6 +11,7 @@ import {
   formatSeason,
   type SeasonSelection,
 } from "../../../services/reports/log";
+import { createFieldLogCsv } from "../../../services/spreadsheet";
 import { getReportDirectoryUri } from "../../../services/storage";
 import { bindSummaryParts } from "../../../units";
 import { FilterSummary } from "./FilterSummary";
@@ -55,6 +56,9 @@ export const SeasonReportSheet = ({ selection, onClose }: Props): ReactElement =
         label={t("log.report.export")}
         isBusy={isExporting}
         onPress={exportReport}
+      />
+      <ExportCsvButton
+        createTable={() => createFieldLogCsv(database, selection, { units, includesCoordinates })}
       />
     </Sheet>
   );

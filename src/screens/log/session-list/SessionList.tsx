@@ -1,15 +1,18 @@
+import FileDown from "lucide-react-native/icons/file-down";
 import FunnelX from "lucide-react-native/icons/funnel-x";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { sumRounds } from "../../../analytics";
 import { EmptyList, FieldRow, MonthList, SessionRow, SessionTotals } from "../../../components";
-import { useRecord, useRecords, useSessions } from "../../../hooks";
+import { useAppNavigation, useRecord, useRecords, useSessions } from "../../../hooks";
 import { i18n } from "../../../i18n";
 import type { SessionFilter } from "../../../types";
 import type { ShootingSession } from "../../../validation";
 import { useAddedRecordId } from "../useAddedRecordId";
+import { SessionFileButtons } from "./SessionFileButtons";
 import { SessionFilterField, type SetSessionFilter } from "./SessionFilterField";
 
 const renderSession = (session: ShootingSession): ReactElement => <SessionRow session={session} />;
@@ -21,6 +24,7 @@ type Props = { filter: SessionFilter; setFilter: SetSessionFilter };
 
 export const SessionList = ({ filter, setFilter }: Props): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   // A filter on a deleted record no longer applies.
   const rifleId = useRecord("rifles", filter.rifleId)?.id;
   const venueId = useRecord("venues", filter.venueId)?.id;
@@ -36,6 +40,12 @@ export const SessionList = ({ filter, setFilter }: Props): ReactElement => {
         icon={NotebookPen}
         title={t("log.sessions.empty.title")}
         message={t("log.sessions.empty.message")}
+        action={{
+          variant: "subtle",
+          icon: FileDown,
+          label: t("log.sessionImport.link"),
+          onPress: () => navigation.navigate("SessionImport"),
+        }}
       />
     );
   }
@@ -64,7 +74,12 @@ export const SessionList = ({ filter, setFilter }: Props): ReactElement => {
           renderRecord={renderSession}
           resetKey={`${rifleId}/${venueId}`}
           revealedId={addedId}
-          header={rifleId || venueId ? <SessionTotals sessions={sessions} /> : undefined}
+          header={
+            <View className="gap-3">
+              {(rifleId ?? venueId) !== undefined && <SessionTotals sessions={sessions} />}
+              <SessionFileButtons sessions={sessions} />
+            </View>
+          }
         />
       )}
     </>

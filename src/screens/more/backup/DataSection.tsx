@@ -1,4 +1,5 @@
 import DatabaseBackup from "lucide-react-native/icons/database-backup";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -44,6 +45,12 @@ export const DataSection = (): ReactElement => {
         detail={lastExportSummary}
         leading={<Icon icon={DatabaseBackup} size={24} />}
         onPress={() => navigation.navigate("Backup")}
+      />
+      <ListRow
+        title={t("log.sessionImport.link")}
+        detail={t("log.sessionImport.linkDetail")}
+        leading={<Icon icon={FileSpreadsheet} size={24} />}
+        onPress={() => navigation.navigate("SessionImport")}
       />
       <Button
         className="mt-3"

@@ -9,6 +9,7 @@ import {
   stageImport,
 } from "../../../services/backup";
 import { attemptCleanup } from "../../../services/storage";
+import type { PickedDocument } from "../../../types/pickedDocument";
 import type { RunTransfer } from "./useTransfer";
 
 export type PendingImport = StagedImport & { fileName: string };
@@ -17,6 +18,7 @@ type BackupImport = {
   /** The validated file, until the user confirms or cancels its import. */
   pendingImport: PendingImport | undefined;
   chooseFile: () => Promise<void>;
+  openDocument: (document: PickedDocument) => Promise<void>;
   confirmImport: (stagedImport: StagedImport) => Promise<void>;
   cancelImport: () => void;
 };
@@ -31,24 +33,25 @@ export const useBackupImport = (runTransfer: RunTransfer): BackupImport => {
 
   useEffect(() => () => discardStagedImport(database), [database]);
 
+  const stageFile = (getFile: () => Promise<PickedDocument | undefined>): Promise<void> =>
+    runTransfer("import", async (startStep) => {
+      const file = await getFile();
+      if (!file) return;
+
+      // Staging deletes the photos of an earlier pending import.
+      setPendingImport(undefined);
+      try {
+        const stagedImport = await stageImport(database, file.temporaryUri, startStep("checking"));
+        setPendingImport({ ...stagedImport, fileName: file.fileName });
+      } finally {
+        attemptCleanup(() => fileSystem.deleteFile(file.temporaryUri));
+      }
+    });
+
   return {
     pendingImport,
-    chooseFile: () =>
-      runTransfer("import", async (startStep) => {
-        const file = await documentPicker.pickDocument();
-        if (!file) return;
-
-        try {
-          const stagedImport = await stageImport(
-            database,
-            file.temporaryUri,
-            startStep("checking"),
-          );
-          setPendingImport({ ...stagedImport, fileName: file.fileName });
-        } finally {
-          attemptCleanup(() => fileSystem.deleteFile(file.temporaryUri));
-        }
-      }),
+    chooseFile: () => stageFile(() => documentPicker.pickDocument()),
+    openDocument: (document) => stageFile(async () => document),
     confirmImport: (stagedImport) =>
       runTransfer("import", async (startStep) => {
         setPendingImport(undefined);

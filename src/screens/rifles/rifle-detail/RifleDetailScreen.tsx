@@ -69,8 +69,8 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         <ReadoutRow>
           <Readout
             label={t("rifles.fields.sightHeight")}
-            value={rifle.sightHeight.text}
-            unit={rifle.sightHeight.unit}
+            value={rifle.sightHeight?.text ?? NO_VALUE}
+            unit={rifle.sightHeight?.unit}
           />
           <Readout
             label={t("rifles.rifleDetail.click")}

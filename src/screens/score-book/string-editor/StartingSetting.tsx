@@ -11,7 +11,12 @@ import {
 import { LastElevationRow, Notice, SectionHeader } from "../../../components";
 import { useRecord, useRecords, useSessions } from "../../../hooks";
 import { convertQuantity, formatQuantity } from "../../../units";
-import { faceFormSchema, type NewStringForm, type SightSetting } from "../../../validation";
+import {
+  faceFormSchema,
+  isRifleComplete,
+  type NewStringForm,
+  type SightSetting,
+} from "../../../validation";
 import { SolverSetting } from "./SolverSetting";
 
 type Props = { onSolved: (setting: SightSetting) => void };
@@ -40,7 +45,7 @@ export const StartingSetting = ({ onSolved }: Props): ReactElement | null => {
         title={t("log.scoreBook.editor.startingSetting")}
         detail={t("log.scoreBook.editor.solvedFor", { distance: formatQuantity(distance) })}
       />
-      {rifle && load && zero ? (
+      {rifle && isRifleComplete(rifle) && load && zero ? (
         <SolverSetting
           profile={{ rifle, load, zero }}
           distanceM={convertQuantity(distance, "m")}

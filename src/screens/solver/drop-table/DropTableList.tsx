@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
+  ExportCsvButton,
   RecyclingList,
   type TableColumn,
   TableHeader,
@@ -17,6 +18,7 @@ import {
   formatDropTableRow,
   listDropTableHeadings,
 } from "../../../services/reports";
+import { createDropTableCsv } from "../../../services/spreadsheet";
 import { type CorrectionUnit, formatDistance } from "../../../units";
 import type { TableRange } from "../../../validation";
 import { type DropTableItem, listDropTableItems } from "./listDropTableItems";
@@ -47,6 +49,7 @@ export const DropTableList = ({
   const units = useDisplayUnits();
   const limits = useFlightLimits(setup);
   const items = listDropTableItems(setup, tableRange, limits);
+  const rows = items.flatMap((item) => (item.type === "row" ? item.row : []));
   const listRef = useRef<FlashListRef<DropTableItem>>(null);
 
   const scrollToTarget = (): void => {
@@ -94,6 +97,7 @@ export const DropTableList = ({
           <View className="gap-3 py-3">
             <TargetPastRangeNotice target={setup.input.distance} maximum={tableRange.maximum} />
             {footer}
+            <ExportCsvButton createTable={() => createDropTableCsv(setup, rows, format)} />
           </View>
         }
       />

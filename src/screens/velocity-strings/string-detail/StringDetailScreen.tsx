@@ -7,10 +7,12 @@ import {
   Button,
   DeletedRecordScreen,
   DeleteRecordButton,
+  ExportCsvButton,
   NotesSection,
   Screen,
 } from "../../../components";
-import { useAppNavigation, useRecord } from "../../../hooks";
+import { useAppNavigation, useDisplayUnits, useRecord } from "../../../hooks";
+import { createVelocityStringCsv } from "../../../services/spreadsheet";
 import type { ScreenProps } from "../../../types";
 import { formatStringDay } from "../formatString";
 import { LoadRow } from "./LoadRow";
@@ -23,6 +25,7 @@ import { TemperatureSection } from "./TemperatureSection";
 export const StringDetailScreen = ({ route }: ScreenProps<"VelocityString">): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const units = useDisplayUnits();
   const { stringId } = route.params;
   const velocityString = useRecord("velocityStrings", stringId);
   const load = useRecord("loads", velocityString?.loadId);
@@ -45,6 +48,9 @@ export const StringDetailScreen = ({ route }: ScreenProps<"VelocityString">): Re
         icon={Pencil}
         label={t("velocityStrings.edit")}
         onPress={() => navigation.navigate("VelocityStringEditor", { stringId })}
+      />
+      <ExportCsvButton
+        createTable={() => createVelocityStringCsv(velocityString, load.name, units)}
       />
       <DeleteRecordButton
         collection="velocityStrings"

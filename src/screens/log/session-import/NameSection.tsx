@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Notice, SectionHeader, SelectField, Text } from "../../../components";
+import { useNameOptions } from "../../../hooks";
+import { type NamedCollection, NEW_RECORD_CHOICE } from "../../../services/spreadsheet";
+import { PagedList } from "./PagedList";
+import type { ImportPreview } from "./useImportPreview";
+
+type Props = { collection: NamedCollection; preview: ImportPreview };
+
+/** Maps each name of the file that no stored record has. */
+export const NameSection = ({ collection, preview }: Props): ReactElement | null => {
+  const { t } = useTranslation();
+  const options = [
+    { value: NEW_RECORD_CHOICE, label: t(`log.sessionImport.names.${collection}.create`) },
+    ...useNameOptions(collection, t(`log.sessionImport.names.${collection}.none`)),
+  ];
+  const names = preview.plan.unmatchedNames[collection];
+  const nameChoices = preview.choices[collection];
+  if (names.length === 0) return null;
+
+  const renderName = (name: string): ReactElement => (
+    <View className="gap-1">
+      <Text variant="strong" aria-hidden>
+        {name}
+      </Text>
+      <SelectField
+        label={name}
+        isLabelHidden
+        options={options}
+        value={nameChoices.get(name) ?? NEW_RECORD_CHOICE}
+        onChange={(choice) =>
+          preview.updateChoices({ [collection]: new Map(nameChoices).set(name, choice) })
+        }
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <SectionHeader
+        title={t(`log.sessionImport.names.${collection}.title`)}
+        detail={t("log.number", { value: names.length })}
+      />
+      <PagedList items={names} initialCount={10} renderItem={renderName} />
+      {preview.plan[collection].length > 0 && (
+        <Notice message={t(`log.sessionImport.names.${collection}.note`)} />
+      )}
+    </>
+  );
+};

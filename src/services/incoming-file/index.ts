@@ -1,0 +1,2 @@
+export type { FileKind } from "./identifyFile";
+export * from "./receiveFile";

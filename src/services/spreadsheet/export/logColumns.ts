@@ -1,0 +1,24 @@
+import { getLocalDateTime, type LogRecord } from "../../../analytics";
+import { i18n } from "../../../i18n";
+import type { Database } from "../../storage";
+import type { CsvColumn } from "./csvTable";
+
+/** The local date and time, the venue and the rifle of a session or a field entry. */
+export const listLogColumns = (database: Database): CsvColumn<LogRecord>[] => [
+  {
+    title: i18n.t("log.fields.date"),
+    getCell: (record) => ({ isoText: getLocalDateTime(record).split("T")[0] }),
+  },
+  {
+    title: i18n.t("log.fields.time"),
+    getCell: (record) => ({ isoText: getLocalDateTime(record).split("T")[1] }),
+  },
+  {
+    title: i18n.t("log.fields.venue"),
+    getCell: ({ venueId }) => venueId && database.getRecords("venues").get(venueId)?.name,
+  },
+  {
+    title: i18n.t("log.fields.rifle"),
+    getCell: ({ rifleId }) => rifleId && database.getRecords("rifles").get(rifleId)?.name,
+  },
+];

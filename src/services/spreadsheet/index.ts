@@ -1,0 +1,16 @@
+export * from "./export/createDropTableCsv";
+export * from "./export/createFieldLogCsv";
+export * from "./export/createLoadTestCsv";
+export * from "./export/createSessionCsv";
+export * from "./export/createVelocityStringCsv";
+export type { CsvTable } from "./export/csvTable";
+export * from "./export/shareCsv";
+export * from "./import/detectDateOrder";
+export * from "./import/getCellText";
+export * from "./import/parseSessionFile";
+export * from "./import/parseSessionRows";
+export * from "./import/planSessionImport";
+export * from "./import/readSessionTables";
+export { type NameChoices, NEW_RECORD_CHOICE } from "./import/resolveNames";
+export * from "./import/SessionFileError";
+export * from "./import/types";
