@@ -9,7 +9,7 @@ export const GROUP_PLOT_HOLE_RADIUS = 4.5;
 /** The position of the hole that is furthest from the centre of its group. */
 const MAXIMUM_HOLE_OFFSET = 42;
 
-export type GroupPlots = {
+type GroupPlots = {
   /** A round number, in the unit of `groups`. */
   ringDiameter: number;
   /** In the units of the view box, as are `holesByGroup`. */

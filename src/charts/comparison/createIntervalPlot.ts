@@ -11,7 +11,7 @@ const SIDE_MARGIN = 18;
 const WIDTH_PER_TICK = 64;
 const MARKER_SIZE = 11;
 
-export type IntervalPlot = {
+type IntervalPlot = {
   height: number;
   gridPath: string;
   tickLabels: { x: number; y: number; text: string }[];
