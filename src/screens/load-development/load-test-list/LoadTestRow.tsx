@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { listCharges } from "../../../analytics";
 import { ListRow } from "../../../components";
-import { useAppNavigation } from "../../../hooks";
+import { useAppNavigation, useRecord, useRecords } from "../../../hooks";
 import { formatChargeSummary, formatTestDay } from "../../../services/reports";
 import { formatQuantity, joinSummary } from "../../../units";
 import { describeProgress } from "../shared/describeProgress";
 import { RecordingProgress } from "../shared/RecordingProgress";
 import { TestStatusBadge } from "../shared/TestStatusBadge";
-import { useLoadTestRecords } from "../shared/useLoadTestRecords";
 
 /** Without `onPress`, the row opens the test. */
 type Props = { testId: string; onPress?: () => void };
@@ -17,10 +17,13 @@ type Props = { testId: string; onPress?: () => void };
 export const LoadTestRow = ({ testId, onPress }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const records = useLoadTestRecords(testId);
-  if (!records) return null;
+  const test = useRecord("loadTests", testId);
+  const load = useRecord("loads", test?.loadId);
+  const rifle = useRecord("rifles", load?.rifleId);
+  const storedCharges = useRecords("chargeResults");
+  if (!test || !load || !rifle) return null;
 
-  const { test, charges, load, rifle } = records;
+  const charges = listCharges(test, storedCharges);
   const title = joinSummary([t(`loadDevelopment.types.${test.type}`), test.powder]);
   const subtitle = joinSummary([rifle.name, load.name]);
   const detail = joinSummary([
