@@ -112,12 +112,13 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
         label={t("rifles.rifleDetail.delete")}
         question={t("rifles.rifleDetail.deleteQuestion")}
         onDeleted={showSelectionChange}
-        describeScope={({ loads, zeros, loadTests }) =>
+        describeScope={({ loads, zeros, loadTests, velocityStrings }) =>
           t("rifles.rifleDetail.deleteMessage", {
             deletion: describeDeletion(rifle.name, {
               loads: loads.size,
               zeros: zeros.size,
               tests: loadTests.size,
+              velocityStrings: velocityStrings.size,
             }),
           })
         }
