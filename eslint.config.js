@@ -15,6 +15,7 @@ const LAYERS = [
     "src/services/backup",
     "src/services/reports",
     "src/services/chronograph",
+    "src/services/rifle-file",
     "src/services/spreadsheet",
     "src/services/incoming-file",
     "src/services/shot-marker",

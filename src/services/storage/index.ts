@@ -12,6 +12,7 @@ export * from "./migrations/migrateValue";
 export * from "./migrations/migrations";
 export * from "./openDatabase";
 export * from "./operations/chronographOperations";
+export * from "./operations/importSharedRifle";
 export * from "./operations/loadOperations";
 export * from "./operations/loadTestOperations";
 export * from "./operations/logOperations";

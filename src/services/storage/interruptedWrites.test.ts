@@ -10,6 +10,7 @@ import {
 } from "../../../test/factories/backup";
 import { failWritesAfter, observeWrites } from "../../../test/factories/database";
 import { createFieldEntry, createSession } from "../../../test/factories/log";
+import { createRifleFile } from "../../../test/factories/rifleFile";
 import { setTruedBcs } from "../../analytics";
 import { COLLECTION_NAMES } from "./collections";
 import { Database } from "./database";
@@ -17,6 +18,7 @@ import { deleteAllData } from "./deleteAllData";
 import { deleteRecord } from "./deleteRecord";
 import { StorageError } from "./journal";
 import { saveImportedVelocities } from "./operations/chronographOperations";
+import { importSharedRifle } from "./operations/importSharedRifle";
 import { duplicateLoad, saveLoad, saveZero } from "./operations/loadOperations";
 import { correctTestDetails, saveAllCharges, saveCharge } from "./operations/loadTestOperations";
 import { saveFieldEntry, saveShootingSession } from "./operations/logOperations";
@@ -61,6 +63,7 @@ const OPERATIONS = {
   },
   "duplicate a load": (database, pickRecord) => duplicateLoad(database, pickRecord("loads"), {}),
   "duplicate a rifle": (database, pickRecord) => duplicateRifle(database, pickRecord("rifles")),
+  "import a rifle": (database) => importSharedRifle(database, createRifleFile()),
   "save a charge": (database) => saveCharge(database, { testId: "recording-ocw", index: 2 }),
   "finish a test": (database) => saveAllCharges(database, "recording-ocw"),
   "correct details": (database) =>

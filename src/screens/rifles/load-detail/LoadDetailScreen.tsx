@@ -13,7 +13,6 @@ import {
   DeletedRecordScreen,
   DeleteRecordButton,
   describeDeletion,
-  NotesSection,
   PrimaryAction,
   Screen,
   TruedValues,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, NotesSection } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
-import { clearImportSource } from "../../../services/storage/operations/importSharedRifle";
+import { clearImportSource } from "../../../services/storage";
 import type { Load, Rifle } from "../../../validation";
 import { ImportSourceCard } from "../ImportSourceCard";
 import { LoadHistory } from "./LoadHistory";

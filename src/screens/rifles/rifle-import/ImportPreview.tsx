@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { sortByName } from "../../../analytics";
 import { PrimaryAction, Screen, SelectField } from "../../../components";
 import { useAppNavigation, useOverlays, useRecords, useWriteOperation } from "../../../hooks";
-import { importSharedRifle } from "../../../services/storage/operations/importSharedRifle";
+import { importSharedRifle } from "../../../services/storage";
 import { isHandload, type SharedRifle } from "../../../validation";
 import { ImportSourceCard } from "../ImportSourceCard";
 import { SharedLoadList, SharedRifleCard } from "../SharedRifleView";
