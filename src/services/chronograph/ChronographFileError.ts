@@ -1,10 +1,10 @@
 import { i18n } from "../../i18n";
 import type { chronograph } from "../../i18n/en/chronograph";
+import { RefusedFileError } from "../tables/RefusedFileError";
 
 type ErrorCode = keyof typeof chronograph.errors;
 
-/** A file that cannot be imported. `message` is translated and can be shown as it is. */
-export class ChronographFileError extends Error {
+export class ChronographFileError extends RefusedFileError {
   readonly code: ErrorCode;
 
   constructor(code: ErrorCode, values: Record<string, string | number> = {}) {

@@ -6,7 +6,7 @@ import {
 } from "../rifle-file/rifleFileFormat";
 import { parseShotMarkerFile, ShotMarkerFileError } from "../shot-marker";
 import { parseSessionFile } from "../spreadsheet";
-import { assertTableFileSize, TableFileError } from "../tables";
+import { readTableBytes, TableFileError } from "../tables";
 
 export type FileKind = "backup" | "rifle" | "shotMarker" | "sessions" | "chronograph";
 
@@ -74,6 +74,5 @@ export const identifyFile = async (
   if (/^\s*\{\s*"/.test(leadingText))
     return RIFLE_FORMAT_PATTERN.test(leadingText) ? "rifle" : "backup";
 
-  assertTableFileSize(fileSystem.getByteCount(uri) ?? 0);
-  return identifyTableFile(await fileSystem.readBytes(uri));
+  return identifyTableFile(await readTableBytes(fileSystem, uri));
 };

@@ -1,8 +1,8 @@
 import { i18n } from "../../i18n";
 import type { shotMarker } from "../../i18n/en/shotMarker";
+import { RefusedFileError } from "../tables/RefusedFileError";
 
-/** A file that cannot be imported. `message` is translated and can be shown as it is. */
-export class ShotMarkerFileError extends Error {
+export class ShotMarkerFileError extends RefusedFileError {
   readonly code: keyof typeof shotMarker.errors;
 
   constructor(code: ShotMarkerFileError["code"], cell?: { rowNumber: number; text: string }) {

@@ -1,8 +1,9 @@
 import { i18n } from "../../i18n";
 import type { tables } from "../../i18n/en/tables";
+import { RefusedFileError } from "./RefusedFileError";
 
-/** A file that holds no readable table. `message` is translated and can be shown as it is. */
-export class TableFileError extends Error {
+/** A file that holds no readable table. */
+export class TableFileError extends RefusedFileError {
   readonly code: keyof typeof tables.errors;
 
   constructor(code: TableFileError["code"], limit?: number) {

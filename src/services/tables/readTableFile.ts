@@ -8,7 +8,6 @@ import type { Sheet, TableFormat } from "./types";
 const ZIP_SIGNATURE = { offset: 0, text: "PK\x03\x04" };
 const COMPOUND_FILE_SIGNATURE = { offset: 0, text: "\xd0\xcf\x11\xe0" };
 
-/** Lets a caller refuse a file by its size, before reading it into memory. */
 export const assertTableFileSize = (byteCount: number): void => {
   if (byteCount > MAXIMUM_TABLE_FILE_BYTES) {
     throw new TableFileError("fileTooLarge", MAXIMUM_TABLE_FILE_BYTES / BYTES_PER_MB);

@@ -1,12 +1,8 @@
 import { i18n } from "../../../i18n";
-import {
-  type ChronographFile,
-  ChronographFileError,
-  parseChronographFile,
-} from "../../../services/chronograph";
+import { type ChronographFile, parseChronographFile } from "../../../services/chronograph";
 import type { FileSystem } from "../../../services/device";
 import { attemptCleanup } from "../../../services/storage";
-import { assertTableFileSize, TableFileError } from "../../../services/tables";
+import { describeFileError, readTableBytes } from "../../../services/tables";
 import type { PickedDocument } from "../../../types/pickedDocument";
 
 const MAXIMUM_FILE_COUNT = 50;
@@ -23,14 +19,9 @@ const readFile = async (
   fileSystem: FileSystem,
   { temporaryUri, fileName }: PickedDocument,
 ): Promise<PickedFile> => {
-  assertTableFileSize(fileSystem.getByteCount(temporaryUri) ?? 0);
-  return { ...(await parseChronographFile(await fileSystem.readBytes(temporaryUri))), fileName };
+  const bytes = await readTableBytes(fileSystem, temporaryUri);
+  return { ...(await parseChronographFile(bytes)), fileName };
 };
-
-const describeError = (error: unknown): string =>
-  error instanceof TableFileError || error instanceof ChronographFileError
-    ? error.message
-    : i18n.t("chronograph.file.unreadable");
 
 const readFiles = async (
   fileSystem: FileSystem,
@@ -46,9 +37,10 @@ const readFiles = async (
     try {
       result.files.push(await readFile(fileSystem, document));
     } catch (error) {
-      const values = { fileName: document.fileName, message: describeError(error) };
+      const message = describeFileError(error, i18n.t("chronograph.file.unreadable"));
+      const values = { fileName: document.fileName, message };
       result.refusals.push(
-        documents.length > 1 ? i18n.t("chronograph.file.namedRefusal", values) : values.message,
+        documents.length > 1 ? i18n.t("chronograph.file.namedRefusal", values) : message,
       );
     }
   }

@@ -3,14 +3,9 @@ import { AccessibilityInfo } from "react-native";
 
 import { useServices } from "../../../hooks";
 import { i18n } from "../../../i18n";
-import type { Services } from "../../../services/device";
-import {
-  parseShotMarkerFile,
-  type ShotMarkerFile,
-  ShotMarkerFileError,
-} from "../../../services/shot-marker";
-import { attemptCleanup } from "../../../services/storage";
-import { assertTableFileSize, TableFileError } from "../../../services/tables";
+import type { FileSystem } from "../../../services/device";
+import { parseShotMarkerFile, type ShotMarkerFile } from "../../../services/shot-marker";
+import { describeFileError, parseTableDocument } from "../../../services/tables";
 import type { PickedDocument } from "../../../types/pickedDocument";
 
 export type NamedFile = ShotMarkerFile & { fileName: string };
@@ -18,25 +13,18 @@ export type NamedFile = ShotMarkerFile & { fileName: string };
 type FileState = { isBusy?: boolean; file?: NamedFile; errorMessage?: string };
 
 const reportFailure = (error: unknown): FileState => {
-  const isRefusal = error instanceof TableFileError || error instanceof ShotMarkerFileError;
-  const errorMessage = isRefusal ? error.message : i18n.t("log.shotMarker.file.unreadable");
+  const errorMessage = describeFileError(error, i18n.t("log.shotMarker.file.unreadable"));
   // iOS has no live regions.
   AccessibilityInfo.announceForAccessibility(errorMessage);
   return { errorMessage };
 };
 
-/** Deletes the temporary copy, also if it is refused. */
 const readDocument = async (
-  fileSystem: Services["fileSystem"],
-  { temporaryUri, fileName }: PickedDocument,
+  fileSystem: FileSystem,
+  document: PickedDocument,
 ): Promise<FileState> => {
-  try {
-    assertTableFileSize(fileSystem.getByteCount(temporaryUri) ?? 0);
-    const { strings } = await parseShotMarkerFile(await fileSystem.readBytes(temporaryUri));
-    return { file: { strings, fileName } };
-  } finally {
-    attemptCleanup(() => fileSystem.deleteFile(temporaryUri));
-  }
+  const { strings } = await parseTableDocument(fileSystem, document, parseShotMarkerFile);
+  return { file: { strings, fileName: document.fileName } };
 };
 
 /** Reads `initialDocument`, if there is one, and each document that the user picks. */

@@ -1,8 +1,9 @@
 import { i18n } from "../../../i18n";
 import type { sessionImport } from "../../../i18n/en/sessionImport";
+import { RefusedFileError } from "../../tables/RefusedFileError";
 
-/** A table that gives no sessions. `message` is translated and can be shown as it is. */
-export class SessionFileError extends Error {
+/** A table that gives no sessions. */
+export class SessionFileError extends RefusedFileError {
   readonly code: keyof typeof sessionImport.errors;
 
   constructor(code: SessionFileError["code"], text?: string) {
