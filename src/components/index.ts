@@ -26,6 +26,8 @@ export * from "./fields/TextField";
 export * from "./fields/ThemedTextInput";
 export * from "./fields/UnitButton";
 export * from "./fields/useQuantityInput";
+export * from "./file-import/ImportFileStep";
+export * from "./file-import/RefusalCard";
 export * from "./icon/Icon";
 export * from "./impact-canvas/AimCorrection";
 export * from "./impact-canvas/CentreReadout";

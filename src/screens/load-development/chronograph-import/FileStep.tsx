@@ -1,15 +1,12 @@
-import FileUp from "lucide-react-native/icons/file-up";
 import Gauge from "lucide-react-native/icons/gauge";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
+  type FileStepProps,
+  ImportFileStep,
   KeyValueRow,
-  MessageCard,
-  PrimaryAction,
-  Screen,
   SectionHeader,
 } from "../../../components";
 
@@ -22,40 +19,16 @@ const FORMAT_KEYS = [
   "plainList",
 ] as const;
 
-type Props = { isBusy: boolean; errorMessage: string | undefined; onChoose: () => void };
-
-export const FileStep = ({ isBusy, errorMessage, onChoose }: Props): ReactElement => {
+export const FileStep = (props: FileStepProps): ReactElement => {
   const { t } = useTranslation();
 
   return (
-    <Screen
-      title={t("chronograph.title")}
+    <ImportFileStep
+      {...props}
+      keyPrefix="chronograph"
       helpArticleId="chronographImport"
-      footer={
-        <PrimaryAction
-          icon={FileUp}
-          label={t(isBusy ? "chronograph.file.reading" : "chronograph.file.choose")}
-          isBusy={isBusy}
-          onPress={onChoose}
-        />
-      }
+      icon={Gauge}
     >
-      {errorMessage === undefined ? (
-        <MessageCard
-          icon={Gauge}
-          title={t("chronograph.file.title")}
-          message={t("chronograph.file.message")}
-        />
-      ) : (
-        <View role="alert">
-          <MessageCard
-            isWarning
-            icon={TriangleAlert}
-            title={t("chronograph.file.refused")}
-            message={errorMessage}
-          />
-        </View>
-      )}
       <View>
         <SectionHeader
           title={t("chronograph.file.formats")}
@@ -69,6 +42,6 @@ export const FileStep = ({ isBusy, errorMessage, onChoose }: Props): ReactElemen
           />
         ))}
       </View>
-    </Screen>
+    </ImportFileStep>
   );
 };

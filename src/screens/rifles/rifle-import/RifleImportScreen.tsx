@@ -1,18 +1,17 @@
 import FileDown from "lucide-react-native/icons/file-down";
 import FileUp from "lucide-react-native/icons/file-up";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
-import { EmptyView, MessageCard, PrimaryAction, Screen } from "../../../components";
+import { EmptyView, PrimaryAction, RefusalCard, Screen } from "../../../components";
 import { MAXIMUM_RIFLE_FILE_BYTE_COUNT, type RifleFileRefusal } from "../../../services/rifle-file";
 import type { ScreenProps } from "../../../types";
 import { formatByteCount } from "../../../units";
 import { ImportPreview } from "./ImportPreview";
 import { useRifleFile } from "./useRifleFile";
 
-const RefusalCard = ({ refusal }: { refusal: RifleFileRefusal }): ReactElement => {
+const RifleRefusalCard = ({ refusal }: { refusal: RifleFileRefusal }): ReactElement => {
   const { t } = useTranslation();
   const limit = formatByteCount(MAXIMUM_RIFLE_FILE_BYTE_COUNT);
   const message = t(`rifles.file.import.refusals.${refusal}`, { limit });
@@ -22,16 +21,7 @@ const RefusalCard = ({ refusal }: { refusal: RifleFileRefusal }): ReactElement =
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
-  return (
-    <View role="alert">
-      <MessageCard
-        isWarning
-        icon={TriangleAlert}
-        title={t("rifles.file.import.refused")}
-        message={message}
-      />
-    </View>
-  );
+  return <RefusalCard title={t("rifles.file.import.refused")} message={message} />;
 };
 
 export const RifleImportScreen = ({ route }: ScreenProps<"RifleImport">): ReactElement => {
@@ -53,7 +43,7 @@ export const RifleImportScreen = ({ route }: ScreenProps<"RifleImport">): ReactE
       }
     >
       {result ? (
-        <RefusalCard refusal={result.refusal} />
+        <RifleRefusalCard refusal={result.refusal} />
       ) : (
         <EmptyView
           icon={FileDown}
