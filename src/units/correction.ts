@@ -11,18 +11,22 @@ export type Correction = { offsetMm: number; distanceM: number; clickValue: Quan
 /** `sign` is that of the displayed figure: 0 if `magnitudeText` reads zero. */
 type FormattedCorrection = { magnitudeText: string; sign: -1 | 0 | 1 };
 
+/** The nearest whole number of clicks, with the sign of `offsetMm`. */
+export const countCorrectionClicks = ({ offsetMm, distanceM, clickValue }: Correction): number =>
+  calculateClickCount(calculateAngularSize(offsetMm, distanceM, "MIL"), clickValue);
+
 const formatMagnitude = (
   correction: Correction,
   unit: CorrectionUnit,
   angleFractionDigits: number,
 ): string => {
-  const { distanceM, clickValue } = correction;
+  const { distanceM } = correction;
   const sizeMm = Math.abs(correction.offsetMm);
 
   if (unit === "cm" || unit === "in") return formatOffset(sizeMm, unit);
   if (distanceM === 0) return NO_VALUE;
   if (unit === "clicks") {
-    return String(calculateClickCount(calculateAngularSize(sizeMm, distanceM, "MIL"), clickValue));
+    return String(countCorrectionClicks({ ...correction, offsetMm: sizeMm }));
   }
   return formatDecimal(calculateAngularSize(sizeMm, distanceM, unit), angleFractionDigits);
 };

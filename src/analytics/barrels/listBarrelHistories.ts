@@ -1,6 +1,7 @@
-import { bisectRight, sort, sum } from "d3-array";
+import { bisectRight, sort } from "d3-array";
 
 import { type Barrel, type Cleaning, createFirstBarrel } from "../../validation";
+import { sumRounds } from "../log/sumRounds";
 import { findDuplicateBatches } from "./findDuplicateBatches";
 import { SHOT_SOURCES, type ShotBatch, type ShotSource } from "./listShotBatches";
 
@@ -31,9 +32,6 @@ type MaintenanceRecords = {
   cleanings: ReadonlyMap<string, Cleaning>;
 };
 
-const sumRoundCounts = (items: readonly { roundCount: number }[]): number =>
-  sum(items, ({ roundCount }) => roundCount);
-
 /** One more group than `ascendingDates`. An item at one of those dates is in the later group. */
 const splitAtDates = <Item extends { date: string }>(
   items: readonly Item[],
@@ -50,7 +48,7 @@ const countBetweenCleanings = (
   ascendingCleanings: readonly Cleaning[],
 ): Pick<BarrelHistory, "cleaningIntervals" | "roundCountSinceCleaning"> => {
   const dates = ascendingCleanings.map(({ date }) => date);
-  const roundCounts = splitAtDates(batches, dates).map(sumRoundCounts);
+  const roundCounts = splitAtDates(batches, dates).map(sumRounds);
   roundCounts[0] += barrel.startingRoundCount;
 
   return {
@@ -69,10 +67,8 @@ const listParts = (
   { source: "startingCount", roundCount: barrel.startingRoundCount, duplicateRoundCount: 0 },
   ...SHOT_SOURCES.map((source) => ({
     source,
-    roundCount: sumRoundCounts(countedBatches.filter((batch) => batch.source === source)),
-    duplicateRoundCount: sumRoundCounts(
-      duplicateBatches.filter((batch) => batch.source === source),
-    ),
+    roundCount: sumRounds(countedBatches.filter((batch) => batch.source === source)),
+    duplicateRoundCount: sumRounds(duplicateBatches.filter((batch) => batch.source === source)),
   })),
 ];
 
@@ -110,7 +106,7 @@ export const listBarrelHistories = (
         barrel,
         ordinal: index + 1,
         successor: barrels.at(index + 1),
-        roundCount: sumRoundCounts(parts),
+        roundCount: sumRounds(parts),
         parts,
         ...countBetweenCleanings(barrel, countedBatches[index], cleanings[index]),
       };

@@ -1,6 +1,4 @@
 import { sum } from "d3-array";
 
-import type { ShootingSession } from "../../validation";
-
-export const sumRounds = (sessions: readonly ShootingSession[]): number =>
-  sum(sessions, (session) => session.roundCount);
+export const sumRounds = (records: readonly { roundCount: number }[]): number =>
+  sum(records, ({ roundCount }) => roundCount);

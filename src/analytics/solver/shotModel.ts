@@ -1,9 +1,4 @@
-import {
-  calculateAngularSize,
-  calculateClickCount,
-  convertQuantity,
-  type Correction,
-} from "../../units";
+import { convertQuantity, countCorrectionClicks } from "../../units";
 import type { SightCorrections } from "./calculateCorrections";
 import type { TargetPoint } from "./targetPoint";
 
@@ -17,9 +12,6 @@ export type ShotModel = {
   requiredClickCount: number;
 };
 
-const countClicks = ({ offsetMm, distanceM, clickValue }: Correction): number =>
-  calculateClickCount(calculateAngularSize(offsetMm, distanceM, "MIL"), clickValue);
-
 export const createShotModel = ({ elevation, windage }: SightCorrections): ShotModel => {
   const clickSizeMm = convertQuantity(windage.clickValue, "MIL") * windage.distanceM;
 
@@ -27,9 +19,9 @@ export const createShotModel = ({ elevation, windage }: SightCorrections): ShotM
     clickSizeMm,
     impactOffset: {
       xMm: -windage.offsetMm,
-      yMm: countClicks(elevation) * clickSizeMm - elevation.offsetMm,
+      yMm: countCorrectionClicks(elevation) * clickSizeMm - elevation.offsetMm,
     },
-    requiredClickCount: countClicks(windage),
+    requiredClickCount: countCorrectionClicks(windage),
   };
 };
 

@@ -1,21 +1,12 @@
-import {
-  calculateAngularSize,
-  calculateClickCount,
-  convertQuantity,
-  type Correction,
-} from "../../units";
+import { convertQuantity, type Correction, countCorrectionClicks } from "../../units";
 
 /** What remains of `elevation` with the turret at the click nearest to `dialledElevation`. */
 export const calculateHoldover = (
   elevation: Correction,
   dialledElevation: Correction,
 ): Correction => {
-  const { offsetMm, distanceM, clickValue } = dialledElevation;
-  const clickCount = calculateClickCount(
-    calculateAngularSize(offsetMm, distanceM, "MIL"),
-    clickValue,
-  );
-  const dialledMil = clickCount * convertQuantity(clickValue, "MIL");
+  const clickCount = countCorrectionClicks(dialledElevation);
+  const dialledMil = clickCount * convertQuantity(dialledElevation.clickValue, "MIL");
 
   return { ...elevation, offsetMm: elevation.offsetMm - dialledMil * elevation.distanceM };
 };

@@ -1,20 +1,16 @@
 import {
   calculateAngularSize,
-  calculateClickCount,
   convertQuantity,
-  type Correction,
   type CorrectionAxis,
+  countCorrectionClicks,
 } from "../../../units";
 import type { ScoredString, SightSetting } from "../../../validation";
 import type { SightCorrections } from "../../solver";
 import type { ShotResult } from "./scoreShots";
 
-const countClicks = ({ offsetMm, distanceM, clickValue }: Correction): number =>
-  calculateClickCount(calculateAngularSize(offsetMm, distanceM, "MIL"), clickValue);
-
 export const createSightSetting = ({ windage, elevation }: SightCorrections): SightSetting => ({
-  windage: countClicks(windage),
-  elevation: countClicks(elevation),
+  windage: countCorrectionClicks(windage),
+  elevation: countCorrectionClicks(elevation),
 });
 
 /** In the unit of `clickValue`. */
