@@ -1,10 +1,9 @@
-import { range } from "d3-array";
-
 import { i18n } from "../../../i18n";
 import { formatDay, joinSummary } from "../../../units";
 import type { PageLayout } from "../../device";
 import { html, type HtmlFragment } from "../html";
 import { A4_PAGE_LAYOUT, type ReportDocument } from "../renderDocument";
+import { splitPanelRows } from "../splitPanelRows";
 import { RANGE_CARD_PANEL_ROW_COUNT, type RangeCard, type RangeCardRow } from "./createRangeCard";
 
 const MARGIN_PT = 14;
@@ -82,17 +81,14 @@ const renderPanel = (card: RangeCard, rows: RangeCardRow[], createdAt: Date): Ht
 
 /** One page of up to four A6 panels, each complete with its headings. `card.rows` is not empty. */
 export const createRangeCardReport = (card: RangeCard, createdAt: Date): ReportDocument => {
-  const panelCount = Math.ceil(card.rows.length / RANGE_CARD_PANEL_ROW_COUNT);
-  const panelRowCount = Math.ceil(card.rows.length / panelCount);
-  const rowHeightPt = Math.min(MAXIMUM_ROW_HEIGHT_PT, TABLE_BODY_HEIGHT_PT / panelRowCount);
-  const panels = range(0, card.rows.length, panelRowCount).map((startIndex) =>
-    renderPanel(card, card.rows.slice(startIndex, startIndex + panelRowCount), createdAt),
-  );
+  const rowsByPanel = splitPanelRows(card.rows, RANGE_CARD_PANEL_ROW_COUNT);
+  const rowHeightPt = Math.min(MAXIMUM_ROW_HEIGHT_PT, TABLE_BODY_HEIGHT_PT / rowsByPanel[0].length);
+  const panels = rowsByPanel.map((rows) => renderPanel(card, rows, createdAt));
 
   return {
     title: joinSummary([i18n.t("solver.rangeCard.title"), card.title]),
     pageLayout: PAGE_LAYOUTS[card.pageSize],
-    styleSheet: createStyleSheet(panelCount, rowHeightPt, card.windGroups.length > 1),
+    styleSheet: createStyleSheet(panels.length, rowHeightPt, card.windGroups.length > 1),
     body: html`<main>${panels}</main>`,
   };
 };

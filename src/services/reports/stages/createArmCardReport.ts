@@ -1,5 +1,3 @@
-import { range } from "d3-array";
-
 import type { SolverSetup } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { bindSummaryParts, formatDay, joinSummary } from "../../../units";
@@ -10,6 +8,7 @@ import { describeLoad } from "../solver/describeLoad";
 import { describeActiveOffsets } from "../solver/describeOffsets";
 import { describeSolverInput } from "../solver/describeSolverInput";
 import type { ColumnHeading } from "../solver/dropTableFormat";
+import { splitPanelRows } from "../splitPanelRows";
 import { countFigureCharacters } from "./countFigureCharacters";
 import type { StageCard, StageCardRow } from "./createStageCard";
 
@@ -115,21 +114,19 @@ export const createArmCardReport = ({
   setup,
   createdAt,
 }: ArmCardSource): ReportDocument => {
-  const panelCount = Math.ceil(card.rows.length / MAXIMUM_PANEL_ROW_COUNT);
-  const panelRowCount = Math.ceil(card.rows.length / panelCount);
-  const panels = range(0, card.rows.length, panelRowCount).map(
-    (startIndex) =>
+  const rowsByPanel = splitPanelRows(card.rows, MAXIMUM_PANEL_ROW_COUNT);
+  const panels = rowsByPanel.map(
+    (rows) =>
       html`<section>
         <h1>${stageName}</h1>
-        ${renderTable({ ...card, rows: card.rows.slice(startIndex, startIndex + panelRowCount) })}
-        ${renderNotes(setup, createdAt)}
+        ${renderTable({ ...card, rows })} ${renderNotes(setup, createdAt)}
       </section>`,
   );
 
   return {
     title: joinSummary([i18n.t("solver.stages.armCard.title"), stageName]),
     pageLayout: A4_PAGE_LAYOUT,
-    styleSheet: createStyleSheet(calculateFigureSizePt(card, panelRowCount)),
+    styleSheet: createStyleSheet(calculateFigureSizePt(card, rowsByPanel[0].length)),
     body: html`<p>${i18n.t("solver.stages.armCard.instructions")}</p>
       ${panels}`,
   };
