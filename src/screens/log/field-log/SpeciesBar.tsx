@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { SpeciesTotals } from "../../../analytics";
-import { Text } from "../../../components";
+import { FractionBar, Text } from "../../../components";
 import { describeSexes } from "../../../services/reports/log";
 import { joinSummary } from "../../../units";
 
@@ -28,9 +28,7 @@ export const SpeciesBar = ({ totals, fraction }: Props): ReactElement => {
           {counts}
         </Text>
       </View>
-      <View className="h-1.5 bg-border/40">
-        <View className="h-full bg-accent" style={{ width: `${fraction * 100}%` }} />
-      </View>
+      <FractionBar fraction={fraction} />
     </View>
   );
 };

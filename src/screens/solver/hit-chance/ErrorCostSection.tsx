@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { LoadMeasurement, ShotAssessment } from "../../../analytics";
 import type { ErrorSource } from "../../../ballistics";
-import { Notice, SectionHeader, Text } from "../../../components";
+import { FractionBar, Notice, SectionHeader, Text } from "../../../components";
 import { bindSummaryParts, joinSummary } from "../../../units";
 
 /** With fewer, the 90% interval of a velocity SD reaches past 1.6 times the estimate. */
@@ -51,12 +51,10 @@ export const ErrorCostSection = ({ shot, measurement }: Props): ReactElement => 
                 {gainText}
               </Text>
             </View>
-            <View className="h-1.5 bg-border/40">
-              <View
-                className={`h-full ${index === 0 ? "bg-wind" : "bg-accent"}`}
-                style={{ width: `${(100 * gainPercent) / missPercent}%` }}
-              />
-            </View>
+            <FractionBar
+              fraction={gainPercent / missPercent}
+              tone={index === 0 ? "wind" : "accent"}
+            />
           </View>
         );
       })}

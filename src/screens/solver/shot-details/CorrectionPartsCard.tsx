@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { CorrectionPart } from "../../../analytics";
-import { Card, Readout, Text } from "../../../components";
+import { Card, FractionBar, Readout, Text } from "../../../components";
 import {
   type Correction,
   type CorrectionAxis,
@@ -18,10 +18,7 @@ import {
 /** The small parts read zero at the usual single decimal place. */
 const ANGLE_FRACTION_DIGITS = 2;
 
-const AXIS_STYLES = {
-  elevation: { tone: "accent", barClass: "bg-accent" },
-  windage: { tone: "wind", barClass: "bg-wind" },
-} as const;
+const AXIS_TONES = { elevation: "accent", windage: "wind" } as const;
 
 type RowProps = { part: CorrectionPart; valueText: string; barFraction: number };
 
@@ -54,12 +51,7 @@ const PartRow = ({ part, valueText, barFraction }: RowProps): ReactElement => {
           {valueText}
         </Text>
       </View>
-      <View className="h-1 bg-border/40">
-        <View
-          className={`h-1 ${isIncluded ? AXIS_STYLES[axis].barClass : "bg-muted"}`}
-          style={{ width: `${barFraction * 100}%` }}
-        />
-      </View>
+      <FractionBar isThin fraction={barFraction} tone={isIncluded ? AXIS_TONES[axis] : "muted"} />
     </View>
   );
 };
@@ -83,7 +75,7 @@ export const CorrectionPartsCard = ({
   unit,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { tone } = AXIS_STYLES[axis];
+  const tone = AXIS_TONES[axis];
   const getSizeMm = (part: CorrectionPart): number => Math.abs(part.offsetMm ?? 0);
   const fullBarMm = Math.max(1, max(parts, getSizeMm) ?? 0);
 
