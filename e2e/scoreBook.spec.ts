@@ -2,15 +2,17 @@ import { dragBy, getButton, getVisibleByLabel, openTab, pressButtons } from "./a
 import { expect, test } from "./fixtures";
 import { tapFace } from "./scoreBookActions";
 
-test("plots a shot on top of another, drags it, and keeps both over a reload", async ({ page }) => {
+test("plots a shot that overlaps another, drags it, and keeps both over a reload", async ({
+  page,
+}) => {
   await page.goto("/");
   await openTab(page, "Log");
   await pressButtons(page, "Score a string", "Start string");
 
   await tapFace(page, 0, 0);
-  await tapFace(page, 2, 0);
+  await tapFace(page, 14, 0);
   await expect(getButton(page, "Sighter B, scored V")).toBeVisible();
-  await dragBy(page, getVisibleByLabel(page, "Plot of shot B"), -70, 0);
+  await dragBy(page, getVisibleByLabel(page, "Plot of shot B"), 70, 0);
 
   await page.reload();
   await openTab(page, "Log");

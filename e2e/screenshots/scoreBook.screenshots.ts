@@ -25,7 +25,7 @@ defineScreenshots("score book", { data: "sample" }, async (page, capture) => {
   await capture("score-session");
   await pressButton(page, /Not finished/);
   await capture("score-plotting");
-  await pressButton(page, /^Sighter B/);
+  await pressButtons(page, /^Shot 1,/, "Previous shot");
   await capture("score-shot-sheet");
   await pressButtons(page, "Done", /^Wind R/);
   await fillFields(page, { Setting: "900" });
