@@ -62,7 +62,7 @@ defineScreenshots("session import", { data: "sample" }, async (page, capture) =>
 });
 
 defineScreenshots("CSV export", { data: "sample" }, async (page, capture) => {
-  await pressButton(page, /table/i);
+  await pressButton(page, "Table");
   await getButton(page, "Export CSV").scrollIntoViewIfNeeded();
   await capture("files-export-drop-table");
   await openTab(page, "Log");

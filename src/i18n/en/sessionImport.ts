@@ -39,7 +39,7 @@ export const sessionImport = {
     ambiguousDates: "Day and month could be swapped in every date, such as {{text}}.",
   },
   summary: {
-    newSessions: "New sessions",
+    newSessions: "Sessions",
     skipped: "Left out",
     period: "{{first}} to {{last}}",
     duplicates_one: "{{count}} row is already in your log, and isn't added again.",
