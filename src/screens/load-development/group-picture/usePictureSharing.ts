@@ -1,8 +1,8 @@
-import { type RefObject, useEffect, useState } from "react";
+import { type RefObject, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
-import { useOverlays, useServices } from "../../../hooks";
+import { useFileExport, useServices } from "../../../hooks";
 import { deleteSharedPictures, sharePicture } from "../../../services/reports";
 import { attemptCleanup } from "../../../services/storage";
 
@@ -16,20 +16,14 @@ type PictureSharing = {
 export const usePictureSharing = (viewRef: RefObject<View | null>): PictureSharing => {
   const { t } = useTranslation();
   const { fileSystem, sharing, viewCapture } = useServices();
-  const { showErrorToast } = useOverlays();
-  const [isSharing, setIsSharing] = useState(false);
+  const { isExporting, runExport } = useFileExport(t("photoMeasurement.picture.failed"));
 
   useEffect(() => () => attemptCleanup(() => deleteSharedPictures(fileSystem)), [fileSystem]);
 
-  const shareView = async (title: string): Promise<void> => {
-    setIsSharing(true);
-    try {
-      await sharePicture({ fileSystem, sharing }, await viewCapture.captureView(viewRef), title);
-    } catch {
-      showErrorToast(t("photoMeasurement.picture.failed"));
-    }
-    setIsSharing(false);
-  };
+  const shareView = (title: string): Promise<void> =>
+    runExport(async () =>
+      sharePicture({ fileSystem, sharing }, await viewCapture.captureView(viewRef), title),
+    );
 
-  return { isSharing, shareView };
+  return { isSharing: isExporting, shareView };
 };

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { createSharedRifle, listRifleLoads } from "../../../analytics";
 import { DeletedRecordScreen, Notice, PrimaryAction, Screen, SwitchRow } from "../../../components";
-import { useOverlays, useRecord, useRecords, useServices } from "../../../hooks";
+import { useFileExport, useRecord, useRecords, useServices } from "../../../hooks";
 import { shareRifleFile } from "../../../services/rifle-file";
 import type { ScreenProps } from "../../../types";
 import { SharedLoadList, SharedRifleCard } from "../SharedRifleView";
@@ -13,12 +13,11 @@ export const RifleShareScreen = ({ route }: ScreenProps<"RifleShare">): ReactEle
   const { t } = useTranslation();
   const { rifleId, loadId } = route.params;
   const services = useServices();
-  const { showErrorToast } = useOverlays();
+  const { isExporting, runExport } = useFileExport(t("rifles.file.share.failed"));
   const rifle = useRecord("rifles", rifleId);
   const rifleLoads = listRifleLoads(useRecords("loads").values(), rifleId);
   const zeros = [...useRecords("zeros").values()];
   const [includesRecipes, setIncludesRecipes] = useState(false);
-  const [isSharing, setIsSharing] = useState(false);
 
   const loads = loadId ? rifleLoads.filter(({ id }) => id === loadId) : rifleLoads;
   const title = t(loadId ? "rifles.file.share.titles.load" : "rifles.file.share.titles.rifle");
@@ -29,14 +28,6 @@ export const RifleShareScreen = ({ route }: ScreenProps<"RifleShare">): ReactEle
   const recipeCount = loads.filter(({ recipe }) => recipe).length;
   const fileTitle = (loadId && content.loads.at(0)?.name) || rifle.name;
 
-  const shareFile = async (): Promise<void> => {
-    setIsSharing(true);
-    await shareRifleFile(services, content, fileTitle).catch(() =>
-      showErrorToast(t("rifles.file.share.failed")),
-    );
-    setIsSharing(false);
-  };
-
   return (
     <Screen
       {...headerProps}
@@ -44,8 +35,8 @@ export const RifleShareScreen = ({ route }: ScreenProps<"RifleShare">): ReactEle
         <PrimaryAction
           icon={Share2}
           label={t("rifles.file.share.send")}
-          isBusy={isSharing}
-          onPress={shareFile}
+          isBusy={isExporting}
+          onPress={() => runExport(() => shareRifleFile(services, content, fileTitle))}
         />
       }
     >
