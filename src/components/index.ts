@@ -77,6 +77,7 @@ export * from "./screen/Screen";
 export * from "./screen/ScreenHeader";
 export * from "./section-header/SectionHeader";
 export * from "./segmented-control/SegmentedControl";
+export * from "./solver/axisTones";
 export * from "./solver/CorrectionNotices";
 export * from "./solver/CorrectionUnitControl";
 export * from "./solver/DirectedFigure";

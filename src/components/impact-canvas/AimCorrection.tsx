@@ -9,19 +9,17 @@ import { type CorrectionAxis, formatQuantity, type Quantity } from "../../units"
 import type { Impact, Rifle } from "../../validation";
 import { Icon } from "../icon/Icon";
 import { Notice } from "../notice/Notice";
+import { AXIS_TONES } from "../solver/axisTones";
 import { Text } from "../text/Text";
 import { formatAimClicks } from "./formatAimClicks";
 
-const AXIS_STYLES = {
-  elevation: { tone: "accent", icon: MoveVertical },
-  windage: { tone: "wind", icon: MoveHorizontal },
-} as const;
+const AXIS_ICONS = { elevation: MoveVertical, windage: MoveHorizontal };
 
 /** Zero has no direction letter, so an icon names its axis. */
 const AxisClicks = ({ axis, text }: { axis: CorrectionAxis; text: string }): ReactElement => (
   <View className="flex-row items-center gap-1">
-    {text === "0" && <Icon {...AXIS_STYLES[axis]} />}
-    <Text variant="value" tone={AXIS_STYLES[axis].tone}>
+    {text === "0" && <Icon icon={AXIS_ICONS[axis]} tone={AXIS_TONES[axis]} />}
+    <Text variant="value" tone={AXIS_TONES[axis]}>
       {text}
     </Text>
   </View>

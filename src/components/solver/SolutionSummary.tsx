@@ -14,6 +14,7 @@ import type { Profile } from "../../validation";
 import { Card } from "../card/Card";
 import { Readout, ReadoutRow } from "../readout/Readout";
 import { Text } from "../text/Text";
+import { AXIS_TONES } from "./axisTones";
 import { OffsetChips } from "./SolutionChips";
 
 type PairProps = { corrections?: SightCorrections; turnsText?: string };
@@ -30,7 +31,7 @@ const CorrectionPair = ({ corrections, turnsText }: PairProps): ReactElement => 
             <View key={axis}>
               <Readout
                 label={t(`solver.axes.${axis}`)}
-                tone={axis === "elevation" ? "accent" : "wind"}
+                tone={AXIS_TONES[axis]}
                 value={
                   correction
                     ? formatDirectedCorrection(

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { LineChart, SectionHeader } from "../../../components";
+import { AXIS_TONES, LineChart, SectionHeader } from "../../../components";
 import { createSettingGraph, formatSightAngle } from "../../../services/reports/score-book";
 import type { CorrectionAxis } from "../../../units";
 import type { ScoredString } from "../../../validation";
-import { AXIS_TONES } from "../shared/axisTones";
 
 const GRAPH_HEIGHT = 140;
 

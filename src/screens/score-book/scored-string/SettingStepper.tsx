@@ -4,10 +4,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IconButton, Pressable, Text } from "../../../components";
+import { AXIS_TONES, IconButton, Pressable, Text } from "../../../components";
 import { formatSightSetting } from "../../../services/reports/score-book";
 import { getCorrectionDirection } from "../../../units";
-import { AXIS_TONES } from "../shared/axisTones";
 import { type SettingProps, SettingSheet } from "./SettingSheet";
 
 /** A longer setting fits between the buttons only in a smaller size. */

@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { calculateCorrections, createSightSetting } from "../../../analytics";
 import { integrateFlight } from "../../../ballistics";
-import { Card, FieldRow, Notice, Readout, SolutionContext } from "../../../components";
+import { AXIS_TONES, Card, FieldRow, Notice, Readout, SolutionContext } from "../../../components";
 import { useSolverSetup } from "../../../hooks";
 import { formatSightSetting, SIGHT_AXES } from "../../../services/reports/score-book";
 import { type Profile, type SightSetting, ZERO_SIGHT_SETTING } from "../../../validation";
-import { AXIS_TONES } from "../shared/axisTones";
 
 type Props = { profile: Profile; distanceM: number; onSolved: (setting: SightSetting) => void };
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { CorrectionPart } from "../../../analytics";
-import { Card, FractionBar, Readout, Text } from "../../../components";
+import { AXIS_TONES, Card, FractionBar, Readout, Text } from "../../../components";
 import {
   type Correction,
   type CorrectionAxis,
@@ -17,8 +17,6 @@ import {
 
 /** The small parts read zero at the usual single decimal place. */
 const ANGLE_FRACTION_DIGITS = 2;
-
-const AXIS_TONES = { elevation: "accent", windage: "wind" } as const;
 
 type RowProps = { part: CorrectionPart; valueText: string; barFraction: number };
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { SightInCorrection } from "../../../analytics";
-import { DirectedFigure, Text } from "../../../components";
+import { AXIS_TONES, DirectedFigure, Text } from "../../../components";
 import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import {
   type CorrectionAxis,
@@ -12,8 +12,6 @@ import {
   getCorrectionDirection,
   NO_VALUE,
 } from "../../../units";
-
-const AXIS_TONES = { elevation: "accent", windage: "wind" } as const;
 
 type Props = { axis: CorrectionAxis; correction?: SightInCorrection; characterCount: number };
 

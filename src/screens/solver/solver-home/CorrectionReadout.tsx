@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DirectedFigure, Text } from "../../../components";
+import { AXIS_TONES, DirectedFigure, Text } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
 import { NARROW_COLUMN_FONT_SCALE } from "../../../theme";
 import {
@@ -31,7 +31,7 @@ export const CorrectionReadout = ({
   turnsText,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const tone = axis === "elevation" ? "accent" : "wind";
+  const tone = AXIS_TONES[axis];
   const scopeUnit = correction.clickValue.unit;
   const otherUnits = [scopeUnit === "MIL" ? "MOA" : "MIL", useDisplayUnits().offset] as const;
 

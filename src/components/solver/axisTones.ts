@@ -1,0 +1,1 @@
+export const AXIS_TONES = { elevation: "accent", windage: "wind" } as const;

@@ -1,1 +1,0 @@
-export const AXIS_TONES = { windage: "wind", elevation: "accent" } as const;
