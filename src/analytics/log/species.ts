@@ -1,10 +1,9 @@
 import { groups } from "d3-array";
 
-import type { FieldEntry } from "../../validation";
+import { type FieldEntry, normaliseName } from "../../validation";
 
 /** "Red deer" and "red  Deer" are one species. No species gives "". */
-export const getSpeciesKey = (species: string = ""): string =>
-  species.trim().replace(/\s+/g, " ").toLowerCase();
+export const getSpeciesKey = (species: string = ""): string => normaliseName(species);
 
 /** Each species once, in the order and the spelling of its first entry. */
 export const listSpecies = (entries: readonly FieldEntry[]): string[] =>

@@ -1,5 +1,6 @@
-import { studentt, sumsqerr } from "jstat";
+import { studentt } from "jstat";
 
+import { poolVariance, splitAxes } from "./poolVariance";
 import type { Point } from "./types";
 
 const UPPER_PROBABILITY = 0.975;
@@ -21,9 +22,8 @@ const calculateMargin = (sigma: number, shotCount: number): number =>
 export const calculateCentreMargin = (impacts: readonly Point[]): number | undefined => {
   if (impacts.length < 2) return undefined;
 
-  const sumOfSquares = sumsqerr(impacts.map(({ x }) => x)) + sumsqerr(impacts.map(({ y }) => y));
-  const sigma = Math.sqrt(sumOfSquares / countDegreesOfFreedom(impacts.length));
-  return calculateMargin(sigma, impacts.length);
+  const { variance } = poolVariance(splitAxes(impacts));
+  return calculateMargin(Math.sqrt(variance), impacts.length);
 };
 
 /** Approximates `calculateCentreMargin` for a group of 2 to 10 shots of which only the size is known. */

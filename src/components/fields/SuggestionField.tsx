@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
+import { normaliseName } from "../../validation";
 import { ChoiceChips } from "../choice-chips/ChoiceChips";
 import { TextField, type TextFieldProps } from "./TextField";
 
 const MAXIMUM_CHOICE_COUNT = 6;
-
-const normaliseName = (name: string): string => name.trim().replace(/\s+/g, " ").toLowerCase();
 
 type Props = TextFieldProps & { suggestions: readonly string[]; suggestionsLabel: string };
 

@@ -1,5 +1,6 @@
 export * from "./createCopyName";
 export * from "./formFields";
+export * from "./normaliseName";
 export * from "./numberRule";
 export * from "./parseField";
 export * from "./parseQuantity";
