@@ -1,3 +1,4 @@
+export * from "./calculateMuzzleEnergyJ";
 export * from "./estimatePowderSensitivity";
 export * from "./listCountedVelocitiesMps";
 export * from "./listLoadStrings";

@@ -1,5 +1,5 @@
 import { createVelocityString } from "../../../test/factories/velocityString";
-import { calculateMuzzleEnergyJ, measureString } from "./measureString";
+import { measureString } from "./measureString";
 
 const VELOCITIES_MPS = [798, 799, 800, 801, 802];
 
@@ -25,8 +25,4 @@ it("ignores an excluded reading", () => {
   velocityString.readings[0].isExcluded = true;
 
   expect(measureString(velocityString)).toMatchObject({ readingCount: 5, extremeSpreadMps: 4 });
-});
-
-it("gives 3200 J for 10 g at 800 m/s", () => {
-  expect(calculateMuzzleEnergyJ({ text: "10", unit: "g" }, 800)).toBeCloseTo(3200);
 });

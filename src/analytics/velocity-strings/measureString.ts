@@ -1,7 +1,6 @@
 import { sum } from "d3-array";
 import { studentt } from "jstat";
 
-import { convertQuantity, type Quantity } from "../../units";
 import type { VelocityString } from "../../validation";
 import { estimateStandardDeviation, type IntervalEstimate } from "../statistics";
 import { listCountedVelocitiesMps } from "./listCountedVelocitiesMps";
@@ -37,6 +36,3 @@ export const measureString = (
     extremeSpreadMps: Math.max(...velocitiesMps) - Math.min(...velocitiesMps),
   };
 };
-
-export const calculateMuzzleEnergyJ = (weight: Quantity, velocityMps: number): number =>
-  (convertQuantity(weight, "kg") * velocityMps ** 2) / 2;

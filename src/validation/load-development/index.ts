@@ -6,6 +6,7 @@ export * from "./formatChargeLimit";
 export * from "./loadTest";
 export * from "./photoAlignment";
 export * from "./planForm";
+export { findChargeLimitError } from "./planLimitIssues";
 export * from "./rules";
 export * from "./seatingDepths";
 export * from "./testDetailsForm";

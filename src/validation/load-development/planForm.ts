@@ -1,8 +1,6 @@
 import { range } from "d3-array";
 import { z } from "zod";
 
-import { i18n } from "../../i18n";
-import { formatQuantity } from "../../units";
 import type { DisplayUnits } from "../../units/unitSystem";
 import {
   createFieldQuantity,
@@ -14,23 +12,16 @@ import {
   notesField,
 } from "../fields";
 import { DISTANCE_RULE } from "../solver";
-import { type ChargeLimits, listExceededLimits } from "./chargeLimits";
-import {
-  BLANK_WEIGHT,
-  calculateLastChargeWeight,
-  type ChargeSeries,
-  type ChargeWeight,
-  createChargeWeightField,
-  getWeightGr,
-} from "./chargeWeights";
+import type { ChargeLimits } from "./chargeLimits";
+import { BLANK_WEIGHT, createChargeWeightField } from "./chargeWeights";
 import {
   checkFixedChargePowder,
   depthSeriesFormSchema,
   fixedChargeShape,
   namedVariantsField,
 } from "./comparisonFields";
-import { formatChargeLimit } from "./formatChargeLimit";
 import { CHARGE_TEST_TYPES, type LoadTest, type LoadTestType } from "./loadTest";
+import { findFixedChargeIssue, findSeriesIssue } from "./planLimitIssues";
 import {
   CHARGE_COUNT_RULE,
   CHARGE_RULE,
@@ -103,52 +94,6 @@ export type PlanForm = FieldsOf<typeof chargePlanSchema> &
     variable: Exclude<TestVariable, "charge">;
   };
 export type PlanValues = z.output<typeof planSchema>;
-
-/** The message for a series whose last charge exceeds `limits` or `CHARGE_RULE`. */
-export const findChargeLimitError = (
-  series: ChargeSeries,
-  limits: ChargeLimits,
-): string | undefined => {
-  const lastWeight = calculateLastChargeWeight(series);
-  const charge = formatQuantity(lastWeight);
-  const limit = listExceededLimits(lastWeight, limits).at(0);
-  if (limit) {
-    return i18n.t(`loadDevelopment.limits.${limit.kind}.planError`, {
-      charge,
-      limit: formatChargeLimit(limit),
-    });
-  }
-  return getWeightGr(lastWeight) > CHARGE_RULE.maximum
-    ? i18n.t("loadDevelopment.errors.aboveLimit", { charge, limitGr: CHARGE_RULE.maximum })
-    : undefined;
-};
-
-type LimitIssue = { path: [keyof PlanForm]; message: string };
-
-const findSeriesIssue = (
-  series: ChargeSeries,
-  { pressure, maximum }: ChargeLimits,
-): LimitIssue | undefined => {
-  if (pressure && findChargeLimitError(series, { pressure })) {
-    const limit = formatQuantity(pressure.weight);
-    return {
-      path: ["chargeCount"],
-      message: i18n.t("loadDevelopment.errors.reachesPressure", { limit }),
-    };
-  }
-  const message = findChargeLimitError(series, { maximum });
-  return message ? { path: ["maximumCharge"], message } : undefined;
-};
-
-const findFixedChargeIssue = (
-  fixedCharge: ChargeWeight | undefined,
-  limits: ChargeLimits,
-): LimitIssue | undefined => {
-  const limit = listExceededLimits(fixedCharge, limits).at(0);
-  if (!limit) return undefined;
-  const message = i18n.t(`comparison.errors.${limit.kind}`, { limit: formatChargeLimit(limit) });
-  return { path: ["fixedCharge"], message };
-};
 
 /** The identity function only widens the input type from the fields of one type to `PlanForm`. */
 export const createPlanFormSchema = (
