@@ -1,13 +1,13 @@
 import { ScoredStringScreen } from "../../screens/score-book/scored-string/ScoredStringScreen";
 import { ShotMarkerImportScreen } from "../../screens/score-book/shot-marker-import/ShotMarkerImportScreen";
 import { NewStringScreen } from "../../screens/score-book/string-editor/NewStringScreen";
-import { StringEditorScreen } from "../../screens/score-book/string-editor/StringEditorScreen";
+import { ScoredStringEditorScreen } from "../../screens/score-book/string-editor/ScoredStringEditorScreen";
 import type { ScoreBookRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 
 export const SCORE_BOOK_SCREENS: ScreenTable<ScoreBookRoutes> = {
   NewScoredString: { getComponent: () => NewStringScreen, hidesTabBar: true },
   ScoredString: { getComponent: () => ScoredStringScreen, hidesTabBar: true },
-  ScoredStringEditor: { getComponent: () => StringEditorScreen, hidesTabBar: true },
+  ScoredStringEditor: { getComponent: () => ScoredStringEditorScreen, hidesTabBar: true },
   ShotMarkerImport: { getComponent: () => ShotMarkerImportScreen, hidesTabBar: true },
 };

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { DeletedRecordScreen, NoProfileView, Screen } from "../../../components";
 import { useRecord, useSelectedProfile } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
-import { StringEditor } from "./StringEditor";
+import { VelocityStringEditor } from "./VelocityStringEditor";
 
-export const StringEditorScreen = ({
+export const VelocityStringEditorScreen = ({
   route,
 }: ScreenProps<"VelocityStringEditor">): ReactElement => {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export const StringEditorScreen = ({
     );
   }
   return (
-    <StringEditor
+    <VelocityStringEditor
       header={header}
       velocityString={velocityString}
       loadId={load.id}

@@ -17,7 +17,7 @@ import { createFaceField } from "../shared/createFaceField";
 import { CourseFields } from "./CourseFields";
 import { createCourseForm } from "./createCourseForm";
 
-const StringEditor = ({ string }: { string: ScoredString }): ReactElement => {
+const ScoredStringEditor = ({ string }: { string: ScoredString }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const minimum = Math.max(COUNTING_SHOT_COUNT_RULE.minimum, countScoringShots(string));
@@ -46,12 +46,14 @@ const StringEditor = ({ string }: { string: ScoredString }): ReactElement => {
   );
 };
 
-export const StringEditorScreen = ({ route }: ScreenProps<"ScoredStringEditor">): ReactElement => {
+export const ScoredStringEditorScreen = ({
+  route,
+}: ScreenProps<"ScoredStringEditor">): ReactElement => {
   const { t } = useTranslation();
   const string = useRecord("scoredStrings", route.params.stringId);
 
   return string ? (
-    <StringEditor string={string} />
+    <ScoredStringEditor string={string} />
   ) : (
     <DeletedRecordScreen
       title={t("log.scoreBook.editor.editTitle")}

@@ -39,7 +39,12 @@ type Props = {
   imported?: ImportedReadings;
 };
 
-export const StringEditor = ({ header, velocityString, loadId, imported }: Props): ReactElement => {
+export const VelocityStringEditor = ({
+  header,
+  velocityString,
+  loadId,
+  imported,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const units = useDisplayUnits();
