@@ -1,7 +1,7 @@
 import { removeInvisibleCharacters } from "./parseDecimal";
 import { listCompatibleUnits, type Unit } from "./unitTable";
 
-/** Spellings other than the symbol, as `normalizeSpelling` returns them. */
+/** Spellings other than the symbol, as `normaliseSpelling` returns them. */
 const UNIT_SPELLINGS: Partial<Record<Unit, RegExp>> = {
   m: /^met(re|er)s?$/,
   yd: /^(y|yds|yards?)$/,
@@ -21,7 +21,7 @@ const UNIT_SPELLINGS: Partial<Record<Unit, RegExp>> = {
   "°": /^deg(rees?)?$/,
 };
 
-const normalizeSpelling = (text: string): string => text.toLowerCase().replace(/[\s.]/g, "");
+const normaliseSpelling = (text: string): string => text.toLowerCase().replace(/[\s.]/g, "");
 
 /** Splits "850 m/s". Text that ends in no unit of the dimension of `defaultUnit` stays whole. */
 export const splitUnitSuffix = (
@@ -33,10 +33,10 @@ export const splitUnitSuffix = (
   const unsplitText = { numberText: visibleText, unit: defaultUnit };
   if (suffixIndex === 0) return unsplitText;
 
-  const suffix = normalizeSpelling(visibleText.slice(suffixIndex));
+  const suffix = normaliseSpelling(visibleText.slice(suffixIndex));
   const unit = listCompatibleUnits(defaultUnit).find(
     (candidate) =>
-      normalizeSpelling(candidate) === suffix || UNIT_SPELLINGS[candidate]?.test(suffix),
+      normaliseSpelling(candidate) === suffix || UNIT_SPELLINGS[candidate]?.test(suffix),
   );
   return unit ? { numberText: visibleText.slice(0, suffixIndex), unit } : unsplitText;
 };

@@ -1,5 +1,5 @@
 import { getInitialUnitSettings } from "./regionalUnits";
-import { findUnitSystem, getDisplayUnits, summarizeUnits } from "./unitSystem";
+import { findUnitSystem, getDisplayUnits, summariseUnits } from "./unitSystem";
 
 it.each([
   ["metric", "celsius", "m · mm · m/s · J · °C · hPa"],
@@ -11,7 +11,7 @@ it.each([
 ])("starts a phone set to %s and %s with %s", (measurementSystem, temperatureUnit, expected) => {
   const settings = getInitialUnitSettings({ measurementSystem, temperatureUnit });
 
-  expect(summarizeUnits(getDisplayUnits(settings))).toBe(expected);
+  expect(summariseUnits(getDisplayUnits(settings))).toBe(expected);
 });
 
 it("derives the units of a drop and of powder sensitivity from the overrides", () => {

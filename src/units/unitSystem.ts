@@ -81,5 +81,5 @@ export const findUnitSystem = (units: DisplayUnits): UnitSystem | undefined =>
   );
 
 /** Each distinct unit once: "m · mm · m/s · J · °C · hPa". */
-export const summarizeUnits = (units: DisplayUnits): string =>
+export const summariseUnits = (units: DisplayUnits): string =>
   [...new Set(UNIT_KINDS.map((kind) => units[kind]))].join(" · ");

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useDisplayUnits } from "../../hooks";
-import { summarizeUnits } from "../../units/unitSystem";
+import { summariseUnits } from "../../units/unitSystem";
 import { Icon } from "../icon/Icon";
 import { ListRow } from "../list-row/ListRow";
 import { Sheet } from "../overlays/Sheet";
@@ -21,7 +21,7 @@ export const FirstRunUnits = (): ReactElement => {
     <View className="gap-2">
       <ListRow
         title={t("common.units.title")}
-        detail={summarizeUnits(units)}
+        detail={summariseUnits(units)}
         leading={<Icon icon={Ruler} size={24} />}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -9,7 +9,7 @@ import {
   isKeyLabel,
   isPowderLabel,
   isReadingLabel,
-  normalizeLabel,
+  normaliseLabel,
   scoreChargeLabel,
 } from "./labels";
 
@@ -42,7 +42,7 @@ export const parseCharge = (text: string): number | undefined => {
 
 const listColumns = (headerCells: string[], matchesLabel: (label: string) => boolean): Column[] =>
   headerCells
-    .map((cell, index) => ({ index, label: normalizeLabel(cell) }))
+    .map((cell, index) => ({ index, label: normaliseLabel(cell) }))
     .filter(({ label }) => matchesLabel(label));
 
 /** A row with a velocity in it is data, whatever its notes say. */
@@ -55,7 +55,7 @@ export const isChargeTableHeader = (cells: string[]): boolean =>
 export const hasReading = (row: Row, header: Row): boolean =>
   row.cells.some(
     (cell, index) =>
-      isTypicalVelocity(cell) && isReadingLabel(normalizeLabel(header.cells[index] ?? "")),
+      isTypicalVelocity(cell) && isReadingLabel(normaliseLabel(header.cells[index] ?? "")),
   );
 
 const getShotNumber = ({ label }: Column): number => Number(/\d+/.exec(label)?.[0] ?? 0);

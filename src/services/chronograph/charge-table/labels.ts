@@ -1,6 +1,6 @@
 import { hasVelocityUnit } from "../velocityUnit";
 
-// The patterns match the result of `normalizeLabel`, in English and Western European languages.
+// The patterns match the result of `normaliseLabel`, in English and Western European languages.
 
 const createWordPattern = (...alternatives: string[]): RegExp =>
   new RegExp(`\\b(${alternatives.join("|")})\\b`);
@@ -38,7 +38,7 @@ const OTHER_VELOCITY_PATTERN = createWordPattern(
 );
 
 /** Lower-case words and numbers, separated by spaces: "MuzzleVel_1 (m/s)" is "muzzle vel 1 m/s". */
-export const normalizeLabel = (label: string): string =>
+export const normaliseLabel = (label: string): string =>
   label
     .replace(/[Δ∆]/g, " delta ")
     .replace(/[Øø⌀]/g, " mean ")

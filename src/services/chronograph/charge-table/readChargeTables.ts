@@ -12,7 +12,7 @@ import {
   parseCharge,
   type TableColumns,
 } from "./findColumns";
-import { isExtremeLabel, isStatisticLabel, normalizeLabel } from "./labels";
+import { isExtremeLabel, isStatisticLabel, normaliseLabel } from "./labels";
 
 type Table = { header: Row; body: Row[] };
 
@@ -43,7 +43,7 @@ const listReadingTexts = (row: Row, { readings }: TableColumns): string[] => {
 
 /** Whether `row` is neither a summary, a note nor a row of units. */
 const isShotRow = (row: Row, columns: TableColumns): boolean => {
-  const labels = row.cells.slice(0, columns.readings[0].index).map(normalizeLabel);
+  const labels = row.cells.slice(0, columns.readings[0].index).map(normaliseLabel);
   if (labels.some(isStatisticLabel)) return false;
 
   const keyText = getCell(row, columns.key);

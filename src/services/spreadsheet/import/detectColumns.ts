@@ -37,7 +37,7 @@ const HEADING_PATTERNS: Record<SessionField, RegExp[]> = {
 const DISTANCE_PATTERN = /^\d[\d\s.,/&–-]*(m|met(re|er)s?|y|yds?|yards?|x)?\.?$/i;
 
 /** "Session_Date (UTC)" becomes "sessiondate". */
-const normalizeHeading = (heading: string): string =>
+const normaliseHeading = (heading: string): string =>
   heading
     .normalize("NFD")
     .toLowerCase()
@@ -51,7 +51,7 @@ const listMatchingIndexes = (normalizedHeadings: string[], field: SessionField):
 
 /** A header names the date and at least one other field. */
 export const isSessionHeader = (cells: string[]): boolean => {
-  const headings = cells.map(normalizeHeading);
+  const headings = cells.map(normaliseHeading);
   const fields = SESSION_FIELDS.filter((field) => listMatchingIndexes(headings, field).length > 0);
   return fields.includes("date") && fields.some((field) => field !== "date" && field !== "time");
 };
@@ -62,7 +62,7 @@ const hasMostlyDistances = (rows: SourceRow[], columnIndex: number): boolean => 
 };
 
 export const detectColumns = (headings: string[], rows: SourceRow[]): ColumnIndexes => {
-  const normalizedHeadings = headings.map(normalizeHeading);
+  const normalizedHeadings = headings.map(normaliseHeading);
   const columns: ColumnIndexes = {};
   for (const field of SESSION_FIELDS) {
     // "Range" is the heading of a venue in some logs, and of a distance in others.
