@@ -90,6 +90,9 @@ const checkBackupExclusion = async (mainDirectory: string): Promise<void> => {
   }
 };
 
+const readMainActivity = (mainDirectory: string): string =>
+  readFileSync(path.join(mainDirectory, "java/app/boreline/MainActivity.kt"), "utf8");
+
 const checkIncomingFiles = async (mainDirectory: string): Promise<void> => {
   const manifest = await readAndroidManifestAsync(path.join(mainDirectory, "AndroidManifest.xml"));
   const activity = getMainActivityOrThrow(manifest);
@@ -121,6 +124,16 @@ const checkIncomingFiles = async (mainDirectory: string): Promise<void> => {
     /name="share_into_scheme"/,
     "android: expo-sharing has no scheme under which to report a SEND intent",
   );
+  assert.match(
+    readMainActivity(mainDirectory),
+    /super\.onNewIntent\(intent\)\s+setIntent\(intent\)/,
+    "android: MainActivity drops an intent that arrives before JavaScript runs",
+  );
+  assert.match(
+    readMainActivity(mainDirectory),
+    /fun onCreate\(.*makeMainActivity.*super\.onCreate\(/s,
+    "android: a recreated MainActivity repeats its launch intent",
+  );
 };
 
 /** `sourceDirectory` is the generated `android/app/src`. */
@@ -130,7 +143,7 @@ export const checkAndroidProject = async (sourceDirectory: string): Promise<void
   await checkBackupExclusion(mainDirectory);
   await checkIncomingFiles(mainDirectory);
   assert.match(
-    readFileSync(path.join(mainDirectory, "java/app/boreline/MainActivity.kt"), "utf8"),
+    readMainActivity(mainDirectory),
     /import android\.os\.Build\b.*setRecentsScreenshotEnabled\(false\)/s,
     "android: MainActivity does not disable the Recents screenshot",
   );

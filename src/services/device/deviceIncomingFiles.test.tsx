@@ -59,7 +59,10 @@ describe("on iOS", () => {
 });
 
 describe("on Android", () => {
-  beforeEach(() => void jest.replaceProperty(Platform, "OS", "android"));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, "OS", "android");
+    getSharedPayloads.mockReturnValue([]);
+  });
 
   it("reports the content URI of a VIEW intent, but no file URI", async () => {
     expect(await listReportedUris(CONTENT_URI, [INBOX_FILE_URI])).toEqual([CONTENT_URI]);
@@ -74,10 +77,27 @@ describe("on Android", () => {
     expect(clearSharedPayloads).toHaveBeenCalled();
   });
 
+  it("reports a SEND intent that arrived before JavaScript ran, without a URL", async () => {
+    getSharedPayloads.mockReturnValue([{ value: CONTENT_URI }]);
+
+    expect(await listReportedUris(null)).toEqual([CONTENT_URI]);
+  });
+
   it("ignores a shared link", async () => {
     getSharedPayloads.mockReturnValue([{ value: "https://example.com/log.csv", shareType: "url" }]);
 
     expect(await listReportedUris(null, ["app.boreline://expo-sharing"])).toEqual([]);
+  });
+
+  it("reads the stream of a pipe, for which `copy` writes an empty file", async () => {
+    fileSystem.writeBase64(INBOX_FILE_URI, "AQID");
+    jest
+      .spyOn(File.prototype, "copy")
+      .mockImplementationOnce(async (destination) => destination.create());
+
+    await deviceIncomingFiles.copyFile(INBOX_FILE_URI, DESTINATION_URI);
+
+    expect(await fileSystem.readBase64(DESTINATION_URI)).toBe("AQID");
   });
 
   it("leaves the source of a copy in place", async () => {

@@ -17,11 +17,12 @@ const takeSharedUris = (): string[] => {
   return payloads.map(({ value }) => value);
 };
 
-const listFileUris = (url: string): string[] => {
-  if (Platform.OS === "ios") return url.startsWith("file:") ? [url] : [];
+const listFileUris = (url: string | null): string[] => {
+  if (Platform.OS === "ios") return url?.startsWith("file:") ? [url] : [];
 
+  // A SEND intent that restarts a killed process has a payload, but no initial URL.
+  const uris = !url || SEND_INTENT_URL_PATTERN.test(url) ? takeSharedUris() : [url];
   // A shared link or text is no file, and a `file:` URI could name one of this app's private files.
-  const uris = SEND_INTENT_URL_PATTERN.test(url) ? takeSharedUris() : [url];
   return uris.filter((uri) => uri.startsWith("content:"));
 };
 
@@ -41,7 +42,7 @@ export const deviceIncomingFiles: IncomingFiles = {
   subscribe: (onFile) => {
     const reportedUris: string[] = [];
     const reportUrl = (url: string | null): void => {
-      for (const uri of url ? listFileUris(url) : []) {
+      for (const uri of listFileUris(url)) {
         reportedUris.push(uri);
         onFile(uri);
       }
@@ -56,10 +57,13 @@ export const deviceIncomingFiles: IncomingFiles = {
     return () => subscription.remove();
   },
   copyFile: async (uri, destinationUri) => {
+    const source = new File(uri);
     const destination = new File(destinationUri);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
     // `move` would delete the sender's file on Android, and `open` refuses a `content:` URI.
-    await new File(uri).copy(destination);
+    await source.copy(destination);
+    // On Android, `copy` transfers the size of the file descriptor, which is 0 for a provider's pipe.
+    if (destination.size === 0) destination.write(await source.bytes());
     if (Platform.OS === "ios") deleteInboxFile(Paths.basename(uri));
   },
 };
