@@ -1,5 +1,6 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import useLatestCallback from "use-latest-callback";
 
 import type { LocationFailure, LocationResult } from "../services/device";
 import { attachCoordinates, type LocatedCollectionName } from "../services/storage";
@@ -18,6 +19,8 @@ const FRACTION_DIGITS = { located: 5, approximate: 2 };
 type RequestOutcome =
   | { status: "located" | "approximate"; coordinates: Coordinates }
   | { status: LocationFailure; coordinates?: undefined };
+
+type PendingRequest = { outcome: Promise<RequestOutcome>; abortController: AbortController };
 
 export type LocationStatus = "idle" | "pending" | RequestOutcome["status"];
 
@@ -47,6 +50,7 @@ const convertResult = (result: LocationResult): RequestOutcome => {
   return { status, coordinates };
 };
 
+/** Unmounting cancels a pending request, unless `attachPendingFix` has redirected it. */
 export const useLocationRequest = (): LocationRequest => {
   const { t } = useTranslation();
   const { location } = useServices();
@@ -54,7 +58,15 @@ export const useLocationRequest = (): LocationRequest => {
   const runWrite = useWriteOperation();
   const { showErrorToast } = useOverlays();
   const [status, setStatus] = useState<LocationStatus>("idle");
-  const pendingRequest = useRef<Promise<RequestOutcome>>(undefined);
+  const pendingRequest = useRef<PendingRequest>(undefined);
+
+  const replaceRequest = (request: PendingRequest | undefined): void => {
+    pendingRequest.current?.abortController.abort();
+    pendingRequest.current = request;
+    setStatus(request ? "pending" : "idle");
+  };
+  const cancelRequest = useLatestCallback(() => replaceRequest(undefined));
+  useEffect(() => cancelRequest, [cancelRequest]);
 
   const reportFailure = (failure: LocationFailure): void =>
     showErrorToast(
@@ -64,20 +76,20 @@ export const useLocationRequest = (): LocationRequest => {
   return {
     status,
     requestCoordinates: async () => {
-      const request = location.getCurrentFix().then(convertResult);
-      pendingRequest.current = request;
-      setStatus("pending");
+      const abortController = new AbortController();
+      const request = {
+        outcome: location.getCurrentFix(abortController.signal).then(convertResult),
+        abortController,
+      };
+      replaceRequest(request);
 
-      const outcome = await request;
+      const outcome = await request.outcome;
       if (pendingRequest.current !== request) return undefined;
       pendingRequest.current = undefined;
       setStatus(outcome.status);
       return outcome.coordinates;
     },
-    cancelRequest: () => {
-      pendingRequest.current = undefined;
-      setStatus("idle");
-    },
+    cancelRequest,
     attachPendingFix: async (collection, id) => {
       const request = pendingRequest.current;
       const savedRecord = database.getRecords(collection).get(id);
@@ -85,7 +97,7 @@ export const useLocationRequest = (): LocationRequest => {
       if (!request || !savedRecord) return;
       pendingRequest.current = undefined;
 
-      const outcome = await request;
+      const outcome = await request.outcome;
       if (outcome.coordinates) {
         runWrite(() => attachCoordinates(database, collection, savedRecord, outcome.coordinates));
       } else {

@@ -10,7 +10,8 @@ it.each([
   ["compass", "requestPermission", []],
   ["documentPicker", "pickDocument", []],
   ["documentPicker", "pickDocuments", []],
-  ["location", "getCurrentFix", []],
+  ["fileSaver", "saveFile", ["file:///backup.json"]],
+  ["location", "getCurrentFix", [new AbortController().signal]],
   ["sharing", "shareFile", ["file:///report.pdf", "application/pdf"]],
 ])("does not lock after 90 s in %s.%s", async (serviceName, methodName, parameters) => {
   const services = createFakeServices();

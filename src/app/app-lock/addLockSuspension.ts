@@ -37,7 +37,8 @@ export const addLockSuspension = (services: Services, { runSuspended }: AppLock)
     saveFile: (uri) => runSuspended(PICKER_TIMEOUT_MS, () => services.fileSaver.saveFile(uri)),
   },
   location: {
-    getCurrentFix: () => runSuspended(DIALOG_TIMEOUT_MS, () => services.location.getCurrentFix()),
+    getCurrentFix: (signal) =>
+      runSuspended(DIALOG_TIMEOUT_MS, () => services.location.getCurrentFix(signal)),
   },
   sharing: {
     shareFile: (uri, mimeType) =>

@@ -1,5 +1,5 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import useLatestCallback from "use-latest-callback";
 
@@ -13,12 +13,10 @@ type Props = { onRead: (latitudeText: string) => void };
 /** Reads the latitude to 0.1°, which suffices for Coriolis and does not locate the user. */
 export const LatitudeButton = ({ onRead }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { status, requestCoordinates, cancelRequest } = useLocationRequest();
+  const { status, requestCoordinates } = useLocationRequest();
   const hasFailed =
     status !== "idle" && status !== "pending" && status !== "located" && status !== "approximate";
   const reportLatitude = useLatestCallback(onRead);
-  const cancelLatestRequest = useLatestCallback(cancelRequest);
-  useEffect(() => cancelLatestRequest, [cancelLatestRequest]);
 
   const readLatitude = async (): Promise<void> => {
     const coordinates = await requestCoordinates();

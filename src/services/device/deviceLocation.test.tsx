@@ -3,6 +3,7 @@ import {
   requestForegroundPermissionsAsync,
   watchPositionAsync,
 } from "expo-location";
+import { Platform } from "react-native";
 
 import { deviceLocation } from "./deviceLocation";
 
@@ -13,7 +14,10 @@ jest.mock("expo-location", () => ({
   watchPositionAsync: jest.fn(),
 }));
 
-const POSITION = { coords: { latitude: 51.3105, longitude: -0.6572, accuracy: 12 } };
+const createPosition = (ageMs = 0) => ({
+  coords: { latitude: 51.3105, longitude: -0.6572, accuracy: 12 },
+  timestamp: Date.now() - ageMs,
+});
 
 /** `emitEvents(onPosition, onError)` runs before the returned subscription is delivered. */
 const mockWatch = (emitEvents) => {
@@ -26,8 +30,8 @@ const mockWatch = (emitEvents) => {
   return subscription;
 };
 
-const requestFix = async () => {
-  const request = deviceLocation.getCurrentFix();
+const requestFix = async ({ signal } = new AbortController()) => {
+  const request = deviceLocation.getCurrentFix(signal);
   await jest.advanceTimersByTimeAsync(45_000);
   return request;
 };
@@ -35,7 +39,7 @@ const requestFix = async () => {
 beforeEach(() => {
   hasServicesEnabledAsync.mockResolvedValue(true);
   requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-  mockWatch((onPosition) => onPosition(POSITION));
+  mockWatch((onPosition) => onPosition(createPosition()));
 });
 
 it("returns a fix with its accuracy", async () => {
@@ -71,8 +75,12 @@ it("reports disabled services instead of the denial that they cause", async () =
 });
 
 it.each([
-  ["an immediate fix", "located", (onPosition) => onPosition(POSITION)],
-  ["a cold fix at 44 s", "located", (onPosition) => setTimeout(onPosition, 44_000, POSITION)],
+  ["an immediate fix", "located", (onPosition) => onPosition(createPosition())],
+  [
+    "a cold fix at 44 s",
+    "located",
+    (onPosition) => setTimeout(() => onPosition(createPosition()), 44_000),
+  ],
   ["45 s without a fix", "timeout", () => undefined],
   ["an error event", "unavailable", (_onPosition, onError) => onError("Location is unavailable")],
 ])("stops watching after %s, with the status %s", async (_title, expectedStatus, emitEvents) => {
@@ -80,6 +88,37 @@ it.each([
 
   expect((await requestFix()).status).toBe(expectedStatus);
   expect(subscription.remove).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ["ios", "timeout"],
+  ["android", "located"],
+])("on %s, a timestamp from an hour ago gives the status %s", async (platform, expectedStatus) => {
+  jest.replaceProperty(Platform, "OS", platform);
+  mockWatch((onPosition) => onPosition(createPosition(3_600_000)));
+
+  expect((await requestFix()).status).toBe(expectedStatus);
+});
+
+it("stops watching when the signal is aborted", async () => {
+  const subscription = mockWatch(() => undefined);
+  const abortController = new AbortController();
+  setTimeout(() => abortController.abort(), 1000);
+
+  expect(await requestFix(abortController)).toEqual({ status: "unavailable" });
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
+});
+
+it("starts no watch if the signal was aborted during the permission request", async () => {
+  const abortController = new AbortController();
+  requestForegroundPermissionsAsync.mockImplementation(async () => {
+    abortController.abort();
+    return { granted: true };
+  });
+
+  await requestFix(abortController);
+
+  expect(watchPositionAsync).not.toHaveBeenCalled();
 });
 
 it("converts a rejection to a result", async () => {

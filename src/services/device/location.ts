@@ -11,6 +11,9 @@ export type LocationFailure = "denied" | "services-off" | "timeout" | "unavailab
 export type LocationResult = ({ status: "located" } & LocationFix) | { status: LocationFailure };
 
 export type LocationProvider = {
-  /** Requests the foreground permission if needed, then one fix. Never rejects. */
-  getCurrentFix: () => Promise<LocationResult>;
+  /**
+   * Requests the foreground permission if needed, then one fix. Never rejects. Aborting `signal`
+   * stops the receiver and resolves to `unavailable`.
+   */
+  getCurrentFix: (signal: AbortSignal) => Promise<LocationResult>;
 };

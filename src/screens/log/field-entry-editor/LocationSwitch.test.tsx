@@ -64,6 +64,21 @@ it.each([
   expect(screen.getByText(`Saved without your location. ${reason}`)).toBeVisible();
 });
 
+it.each([
+  ["is aborted by the switch", () => pressSwitch("Attach my location"), true],
+  ["is aborted when the editor closes", () => pressButton("Back"), true],
+  ["continues after a save", () => pressButton("Save entry"), false],
+])("a pending request %s", async (_title, performAction, isAbortExpected) => {
+  const { services } = await renderWithLocationEnabled();
+  deferLocation(services);
+  const getCurrentFix = jest.spyOn(services.location, "getCurrentFix");
+  await pressButton("Record a hit");
+
+  await performAction();
+
+  expect(getCurrentFix.mock.lastCall[0].aborted).toBe(isAbortExpected);
+});
+
 describe("a back-dated entry", () => {
   it("drops the fix that it had", async () => {
     const { services } = await renderWithLocationEnabled();
