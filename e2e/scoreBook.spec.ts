@@ -10,9 +10,9 @@ test("plots a shot that overlaps another, drags it, and keeps both over a reload
   await pressButtons(page, "Score a string", "Start string");
 
   await tapFace(page, 0, 0);
-  await tapFace(page, 14, 0);
+  await tapFace(page, 2, 0);
   await expect(getButton(page, "Sighter B, scored V")).toBeVisible();
-  await dragBy(page, getVisibleByLabel(page, "Plot of shot B"), 70, 0);
+  await dragBy(page, getVisibleByLabel(page, "Plot of shot B"), 82, 0);
 
   await page.reload();
   await openTab(page, "Log");

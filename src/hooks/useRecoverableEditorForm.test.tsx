@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createFakeBiometrics } from "../../dev/fakes/fakeBiometrics";
-import { fillFields, getField, openTab, pressButton } from "../../test/actions";
+import { fillFields, getField, pressButton } from "../../test/actions";
 import { listStoredRecords } from "../../test/factories/database";
 import { changeAppState } from "../../test/flows/appState";
 import { addThreeSessions, renderLog } from "../../test/flows/log";

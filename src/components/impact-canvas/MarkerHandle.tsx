@@ -14,7 +14,7 @@ import {
   MARKER_TOUCH_RADIUS,
   type MarkerMove,
 } from "./markers";
-import { useStopwatch } from "./useStopwatch";
+import { useTouchStart } from "./useTouchStart";
 import { normaliseImpact, type Projection } from "./viewport";
 
 /** Below the distance at which a scroll view takes a touch: 8 points on Android, 10 on iOS. */
@@ -60,7 +60,7 @@ export const MarkerHandle = ({
   onMove,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { startTiming, getElapsedMs } = useStopwatch();
+  const { recordTouchStart, getStartPoint, getElapsedMs } = useTouchStart();
   const centre = projection.projectImpact(marker.impact);
   const left = centre.x - MARKER_TOUCH_RADIUS;
   const top = centre.y - MARKER_TOUCH_RADIUS;
@@ -71,13 +71,8 @@ export const MarkerHandle = ({
     return { id, impact: normaliseImpact(projection.unprojectPoint(point)) };
   };
 
-  const getStartPoint = (event: PanGestureHandlerEventPayload): CanvasPoint => ({
-    x: left + event.x - event.translationX,
-    y: top + event.y - event.translationY,
-  });
-
   const calculateMove = (event: PanGestureHandlerEventPayload): MarkerMove => {
-    const draggedMarker = findNearestMarker(candidates, projection, getStartPoint(event)) ?? marker;
+    const draggedMarker = findNearestMarker(candidates, projection, getStartPoint()) ?? marker;
     return translateMarker(draggedMarker, { x: event.translationX, y: event.translationY });
   };
 
@@ -85,7 +80,7 @@ export const MarkerHandle = ({
     const isTap =
       Math.hypot(event.translationX, event.translationY) <= TAP_LIMITS.distance &&
       getElapsedMs() <= TAP_LIMITS.durationMs;
-    if (onTap && isTap) onTap(getStartPoint(event));
+    if (onTap && isTap) onTap(getStartPoint());
     else onMove(calculateMove(event));
   };
 
@@ -100,7 +95,9 @@ export const MarkerHandle = ({
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(DRAG_ACTIVATION_DISTANCE)
-    .onBegin(startTiming)
+    .onBegin(({ x, y, translationX, translationY }) =>
+      recordTouchStart({ x: left + x - translationX, y: top + y - translationY }),
+    )
     .onUpdate((event) => onDragChange(calculateMove(event)))
     .onEnd((event, isCompleted) => isCompleted && finishDrag(event))
     .onFinalize(() => onDragChange(undefined));

@@ -25,6 +25,11 @@ import { saveFieldEntry, saveShootingSession } from "./operations/logOperations"
 import { duplicateRifle } from "./operations/rifleOperations";
 import { saveStage } from "./operations/stageOperations";
 import { saveImportedLog } from "./operations/sessionImportOperations";
+import {
+  addScoredStrings,
+  deleteScoredString,
+  saveScoredString,
+} from "./operations/scoreBookOperations";
 import { saveTruedLoad } from "./operations/truingOperations";
 import { undoLoadUpdate, updateLoadFromString } from "./operations/velocityStringOperations";
 import { updateSnapshot } from "./snapshot/updateSnapshot";
@@ -103,6 +108,16 @@ const OPERATIONS = {
       venues: [{ id: "new-venue", name: "New venue" }],
       sessions: [createSession({ rifleId: "new-rifle" }), createSession({ venueId: "new-venue" })],
     }),
+  "add a scored string with its session": (database, pickRecord) =>
+    addScoredStrings(
+      database,
+      { ...createSession(), sessionId: "", venue: { isNew: true, name: "New venue" } },
+      [{ ...pickRecord("scoredStrings"), id: "new-string" }],
+    ),
+  "add a scored string's rounds": (database, pickRecord) =>
+    saveScoredString(database, { ...pickRecord("scoredStrings"), isAlreadyCounted: false }),
+  "delete a scored string with its rounds": (database, pickRecord) =>
+    deleteScoredString(database, pickRecord("scoredStrings")),
   "delete all data": deleteAllData,
   ...Object.fromEntries(
     COLLECTION_NAMES.map((name) => [

@@ -1,6 +1,7 @@
 export * from "./createCopyName";
 export * from "./formFields";
 export * from "./normaliseName";
+export * from "./normaliseSearchText";
 export * from "./numberRule";
 export * from "./parseField";
 export * from "./parseQuantity";

@@ -117,6 +117,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
             deletion: describeDeletion(load.name, {
               zeros: scope.zeros.size,
               tests: scope.loadTests.size,
+              velocityStrings: scope.velocityStrings.size,
             }),
           })
         }

@@ -91,8 +91,8 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
           />
         </ReadoutRow>
       </Card>
-      <BarrelSection rifleId={rifle.id} />
       <RifleLoadList rifle={rifle} />
+      <BarrelSection rifleId={rifle.id} />
       <NotesSection notes={rifle.notes ?? ""} />
       <SessionHistory
         filter={{ rifleId: rifle.id }}

@@ -15,7 +15,7 @@ import {
 import { StageRow } from "../../../components/stages/StageRow";
 import { useAppNavigation, useRecords, useStages } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
-import type { Stage } from "../../../validation";
+import { normaliseSearchText, type Stage } from "../../../validation";
 
 /** A shorter list fits the screen. */
 const MINIMUM_SEARCHABLE_STAGE_COUNT = 7;
@@ -27,7 +27,7 @@ const StageList = ({ stages }: { stages: Stage[] }): ReactElement => {
   const items = stages
     .map((stage) => ({ stage, venueName: stage.venueId && venues.get(stage.venueId)?.name }))
     .filter(({ stage, venueName = "" }) =>
-      `${stage.name} ${venueName}`.toLowerCase().includes(query.trim().toLowerCase()),
+      normaliseSearchText(`${stage.name} ${venueName}`).includes(normaliseSearchText(query)),
     );
 
   return (

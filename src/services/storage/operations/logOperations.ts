@@ -1,4 +1,10 @@
-import type { Coordinates, FieldEntryValues, SessionValues, Venue } from "../../../validation";
+import {
+  type Coordinates,
+  type FieldEntryValues,
+  normaliseName,
+  type SessionValues,
+  type Venue,
+} from "../../../validation";
 import type { RecordTypes } from "../collections";
 import { type Database, defineTransaction } from "../database";
 import { saveRecord } from "../saveRecords";
@@ -14,7 +20,7 @@ export const resolveVenueId = (
   if (!isNew) return id;
 
   const existingVenue = [...database.getRecords("venues").values()].find(
-    (venue) => venue.name.toLowerCase() === name.toLowerCase(),
+    (venue) => normaliseName(venue.name) === normaliseName(name),
   );
   if (existingVenue) return existingVenue.id;
 
