@@ -1,4 +1,4 @@
-import { fillFields, pressButton, pressSegment, selectOption } from "./actions";
+import { fillFields, pressButton, selectOption } from "./actions";
 import { addRifle } from "./solverActions";
 
 /** From the empty Solver, adds a rifle with the load "175 gr". */
@@ -20,11 +20,4 @@ export const startSession = async (page, venueName, roundCount) => {
   await pressButton(page, "Log a session");
   await pressButton(page, "Add a new venue");
   await fillFields(page, { "New venue": venueName, "Rounds fired": String(roundCount) });
-};
-
-export const addVenue = async (page, textsByLabel, type = "Range") => {
-  await pressButton(page, "Add venue");
-  await fillFields(page, textsByLabel);
-  await pressSegment(page, type);
-  await pressButton(page, "Save venue");
 };

@@ -7,7 +7,7 @@ export const addRifle = async (page, name, sightHeight) => {
   await pressButton(page, "Save and add a load");
 };
 
-export const fillSheet = async (page, buttonName, textsByLabel) => {
+const fillSheet = async (page, buttonName, textsByLabel) => {
   await pressButton(page, buttonName);
   await fillFields(page, textsByLabel);
   await pressButton(page, "Done");

@@ -19,7 +19,7 @@ export type ErrorSource = (typeof ERROR_SOURCES)[number];
 /** Of the impact position, in mm², with x to the right and y up. */
 export type ImpactCovariance = { xx: number; yy: number; xy: number };
 
-export type ImpactErrors = Record<ErrorSource, ImpactCovariance>;
+type ImpactErrors = Record<ErrorSource, ImpactCovariance>;
 
 /** (0.01 mm)². It keeps a sum positive definite without dispersion. */
 const MINIMUM_VARIANCE_MM2 = 1e-4;

@@ -9,7 +9,7 @@ export const createSessionGroup = (sizeMm, distanceM, shotCount = 5) => ({
   shotCount,
 });
 
-export const createVenue = (overrides) => ({
+const createVenue = (overrides) => ({
   id: "venue-1",
   name: "Heath Range",
   type: "range",

@@ -14,7 +14,7 @@ import { listGroupImpacts, listVelocitiesMps, measureGroup } from "../load-devel
 import { SIZE_ROUNDING_TOLERANCE_MM } from "../photo-measurement/sessionMeasurements";
 import { calculateMeanRadius } from "../statistics/calculateMeanRadius";
 import { poolVariance } from "../statistics/poolVariance";
-import { listCountedVelocitiesMps, listLoadStrings } from "../velocity-strings";
+import { listCountedVelocitiesMps, listLoadStrings } from "../load-development/velocity-strings";
 import { estimateVarianceFromSize, type VarianceEstimate } from "./estimateVarianceFromSize";
 import { findSourceCharge } from "./findSourceCharge";
 

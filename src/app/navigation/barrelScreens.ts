@@ -1,6 +1,6 @@
-import { BarrelDetailScreen } from "../../screens/barrels/barrel-detail/BarrelDetailScreen";
-import { BarrelEditorScreen } from "../../screens/barrels/barrel-editor/BarrelEditorScreen";
-import { CleaningEditorScreen } from "../../screens/barrels/cleaning-editor/CleaningEditorScreen";
+import { BarrelDetailScreen } from "../../screens/rifles/barrels/barrel-detail/BarrelDetailScreen";
+import { BarrelEditorScreen } from "../../screens/rifles/barrels/barrel-editor/BarrelEditorScreen";
+import { CleaningEditorScreen } from "../../screens/rifles/barrels/cleaning-editor/CleaningEditorScreen";
 import type { BarrelRoutes } from "../../types/routes/barrels";
 import type { ScreenTable } from "./screenTable";
 

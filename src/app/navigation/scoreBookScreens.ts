@@ -1,7 +1,7 @@
-import { ScoredStringScreen } from "../../screens/score-book/scored-string/ScoredStringScreen";
-import { ShotMarkerImportScreen } from "../../screens/score-book/shot-marker-import/ShotMarkerImportScreen";
-import { NewStringScreen } from "../../screens/score-book/string-editor/NewStringScreen";
-import { ScoredStringEditorScreen } from "../../screens/score-book/string-editor/ScoredStringEditorScreen";
+import { ScoredStringScreen } from "../../screens/log/score-book/scored-string/ScoredStringScreen";
+import { ShotMarkerImportScreen } from "../../screens/log/score-book/shot-marker-import/ShotMarkerImportScreen";
+import { NewStringScreen } from "../../screens/log/score-book/string-editor/NewStringScreen";
+import { ScoredStringEditorScreen } from "../../screens/log/score-book/string-editor/ScoredStringEditorScreen";
 import type { ScoreBookRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 

@@ -1,6 +1,6 @@
-import { StageCardScreen } from "../../screens/stages/stage-card/StageCardScreen";
-import { StageEditorScreen } from "../../screens/stages/stage-editor/StageEditorScreen";
-import { StageListScreen } from "../../screens/stages/stage-list/StageListScreen";
+import { StageCardScreen } from "../../screens/solver/stages/stage-card/StageCardScreen";
+import { StageEditorScreen } from "../../screens/solver/stages/stage-editor/StageEditorScreen";
+import { StageListScreen } from "../../screens/solver/stages/stage-list/StageListScreen";
 import type { StageRoutes } from "../../types";
 import type { ScreenTable } from "./screenTable";
 

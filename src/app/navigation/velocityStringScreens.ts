@@ -1,6 +1,6 @@
-import { StringDetailScreen } from "../../screens/velocity-strings/string-detail/StringDetailScreen";
-import { VelocityStringEditorScreen } from "../../screens/velocity-strings/string-editor/VelocityStringEditorScreen";
-import { StringImportScreen } from "../../screens/velocity-strings/string-import/StringImportScreen";
+import { StringDetailScreen } from "../../screens/load-development/velocity-strings/string-detail/StringDetailScreen";
+import { VelocityStringEditorScreen } from "../../screens/load-development/velocity-strings/string-editor/VelocityStringEditorScreen";
+import { StringImportScreen } from "../../screens/load-development/velocity-strings/string-import/StringImportScreen";
 import type { VelocityStringRoutes } from "../../types/routes/velocityStrings";
 import type { ScreenTable } from "./screenTable";
 

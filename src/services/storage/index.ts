@@ -18,6 +18,7 @@ export * from "./operations/loadTestOperations";
 export * from "./operations/logOperations";
 export * from "./operations/offsetOperations";
 export * from "./operations/rifleOperations";
+export * from "./operations/scoreBookOperations";
 export * from "./operations/sessionImportOperations";
 export * from "./operations/stageOperations";
 export * from "./operations/truingOperations";

@@ -29,7 +29,7 @@ export const confirmationsSchema = z
   .partialRecord(z.enum(QUESTIONED_FIELDS), z.string())
   .optional();
 
-export type Confirmations = z.infer<typeof confirmationsSchema>;
+type Confirmations = z.infer<typeof confirmationsSchema>;
 
 export const addConfirmation = (
   confirmations: Confirmations,

@@ -3,8 +3,7 @@ import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Notice, PrimaryAction, Screen } from "../../../components";
-import { GroupImage } from "../../../components/impact-canvas/GroupImage";
+import { GroupImage, Notice, PrimaryAction, Screen } from "../../../components";
 import type { ScreenProps } from "../../../types";
 import { formatQuantity } from "../../../units";
 import { PictureFigures } from "./PictureFigures";

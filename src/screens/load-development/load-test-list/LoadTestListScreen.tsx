@@ -13,8 +13,8 @@ import {
 } from "../../../components";
 import { useAppNavigation, useRecords } from "../../../hooks";
 import type { LoadTest } from "../../../validation";
-import { StringList } from "../../velocity-strings/string-list/StringList";
-import { StringListActions } from "../../velocity-strings/string-list/StringListActions";
+import { StringList } from "../velocity-strings/string-list/StringList";
+import { StringListActions } from "../velocity-strings/string-list/StringListActions";
 import { LoadTestRow } from "./LoadTestRow";
 
 const SECTIONS = ["tests", "strings"] as const;

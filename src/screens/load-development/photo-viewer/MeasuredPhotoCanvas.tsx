@@ -3,11 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { listPhotoMarks } from "../../../charts/marks";
-import { Text } from "../../../components";
-import { MarkDrawing } from "../../../components/impact-canvas/MarkDrawing";
-import { MarkerCanvas } from "../../../components/impact-canvas/MarkerCanvas";
-import { PhotoLayer } from "../../../components/impact-canvas/PhotoLayer";
-import { usePhotoViewport } from "../../../components/impact-canvas/usePhotoViewport";
+import { MarkDrawing, MarkerCanvas, PhotoLayer, Text, usePhotoViewport } from "../../../components";
 import type { MarkedGroup } from "../../../types";
 
 /** `groups` are on one photo, and must not be empty. */

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { listSpecies } from "../../../analytics";
-import { SuggestionField } from "../../../components/fields/SuggestionField";
+import { SuggestionField } from "../../../components";
 import { useFieldEntries } from "../../../hooks";
 import type { FieldEntryForm } from "../../../validation";
 

@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, SectionHeader, Text } from "../../../components";
-import { StageRow } from "../../../components/stages/StageRow";
+import { Button, SectionHeader, StageRow, Text } from "../../../components";
 import { useAppNavigation, useStages } from "../../../hooks";
 
 const LISTED_STAGE_COUNT = 5;

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SectionHeader } from "../../../components";
-import { UnitKindControls } from "../../../components/unit-settings/UnitKindControls";
-import { UnitPresetControl } from "../../../components/unit-settings/UnitPresetControl";
+import { SectionHeader, UnitKindControls, UnitPresetControl } from "../../../components";
 
 export const UnitSection = (): ReactElement => {
   const { t } = useTranslation();

@@ -6,7 +6,10 @@ import { measureString } from "../../../analytics";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
 import type { VelocityString } from "../../../validation";
-import { formatStringConditions, formatStringVelocity } from "../../velocity-strings/formatString";
+import {
+  formatStringConditions,
+  formatStringVelocity,
+} from "../../load-development/velocity-strings/formatString";
 import { HistoryRow } from "./HistoryRow";
 
 type Props = { velocityString: VelocityString };

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { listComponentNames, type NamedComponent } from "../../../analytics";
-import { SuggestionField } from "../../../components/fields/SuggestionField";
+import { SuggestionField } from "../../../components";
 import { useRecords } from "../../../hooks";
 import type { LoadSectionProps } from "./loadSectionProps";
 

@@ -2,8 +2,13 @@ import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, CollapsibleSection, FieldRow, FormQuantityField } from "../../../components";
-import { BarometerButton } from "../../../components/sensors/BarometerButton";
+import {
+  BarometerButton,
+  Button,
+  CollapsibleSection,
+  FieldRow,
+  FormQuantityField,
+} from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
 import {

@@ -22,7 +22,7 @@ import { useAppNavigation, useOverlays, useRecord, useWriteOperation } from "../
 import { duplicateRifle } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { NO_VALUE } from "../../../units";
-import { BarrelSection } from "../../barrels/BarrelSection";
+import { BarrelSection } from "../barrels/BarrelSection";
 import { useSelectionChangeToast } from "../useSelectionChangeToast";
 import { RifleLoadList } from "./RifleLoadList";
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FieldRow, Notice, NumberField } from "../../../components";
-import { CompassButton } from "../../../components/sensors/CompassButton";
-import { LatitudeButton } from "../../../components/sensors/LatitudeButton";
+import { CompassButton, FieldRow, LatitudeButton, Notice, NumberField } from "../../../components";
 import {
   type CorrectionSettings,
   DIRECTION_RULE,

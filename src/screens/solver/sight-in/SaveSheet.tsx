@@ -2,8 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createIntendedZero, createUndialledZero, isAdjustmentNeeded } from "../../../analytics";
-import { CollapsibleSection, ListRow, Notice, Sheet, Text } from "../../../components";
-import { StaleConditionPrompt } from "../../../components/solver/StaleConditionPrompt";
+import {
+  CollapsibleSection,
+  ListRow,
+  Notice,
+  Sheet,
+  StaleConditionPrompt,
+  Text,
+} from "../../../components";
 import { useWriteOperation } from "../../../hooks";
 import { describeZero } from "../../../services/reports";
 import { saveZero } from "../../../services/storage";

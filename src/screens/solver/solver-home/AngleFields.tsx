@@ -4,8 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, QuantityField, RulerDial } from "../../../components";
-import { AngleMeter } from "../../../components/sensors/AngleMeter";
+import { AngleMeter, Button, QuantityField, RulerDial } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { formatQuantity } from "../../../units";
 import {

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Sheet, SolutionSummary } from "../../../components";
-import { StaleConditionPrompt } from "../../../components/solver/StaleConditionPrompt";
+import { Sheet, SolutionSummary, StaleConditionPrompt } from "../../../components";
 import type { Profile } from "../../../validation";
 import { AirFields } from "./AirFields";
 import { AirTile } from "./AirTile";

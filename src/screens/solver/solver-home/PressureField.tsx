@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, QuantityField } from "../../../components";
-import { BarometerButton } from "../../../components/sensors/BarometerButton";
+import { BarometerButton, Button, QuantityField } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { formatQuantity } from "../../../units";
 import {

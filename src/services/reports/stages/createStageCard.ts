@@ -2,7 +2,7 @@ import {
   calculateHoldover,
   type TargetSolution,
   type WindBracket,
-} from "../../../analytics/stages";
+} from "../../../analytics/solver/stages";
 import { i18n } from "../../../i18n";
 import {
   convertQuantity,

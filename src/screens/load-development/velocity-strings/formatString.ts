@@ -1,0 +1,17 @@
+import { convertToLocalDateTime, MEAN_VELOCITY_FRACTION_DIGITS } from "../../../analytics";
+import { formatDay, formatQuantity, formatVelocityFigure, joinSummary } from "../../../units";
+import type { DisplayUnits } from "../../../units/unitSystem";
+import type { VelocityString } from "../../../validation";
+
+export const formatStringDay = ({ date, utcOffsetMinutes }: VelocityString): string =>
+  formatDay(convertToLocalDateTime(date, utcOffsetMinutes));
+
+/** "8 Jan 2027 · 41 °F" */
+export const formatStringConditions = (velocityString: VelocityString): string =>
+  joinSummary([
+    formatStringDay(velocityString),
+    velocityString.temperature && formatQuantity(velocityString.temperature),
+  ]);
+
+export const formatStringVelocity = (velocityMps: number, unit: DisplayUnits["velocity"]): string =>
+  formatVelocityFigure(velocityMps, unit, MEAN_VELOCITY_FRACTION_DIGITS[unit]);

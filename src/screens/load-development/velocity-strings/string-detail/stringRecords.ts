@@ -1,0 +1,3 @@
+import type { Load, VelocityString } from "../../../../validation";
+
+export type StringRecords = { velocityString: VelocityString; load: Load };

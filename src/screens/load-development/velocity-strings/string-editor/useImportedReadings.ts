@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+import type { UseFormReturn } from "react-hook-form";
+
+import type { ImportedReadings } from "../../../../types/routes/velocityStrings";
+import { getDeviceUtcOffsetMinutes, type VelocityStringForm } from "../../../../validation";
+
+/** Fills the form with the readings and the date of an import. */
+export const useImportedReadings = (
+  { setValue }: Pick<UseFormReturn<VelocityStringForm>, "setValue">,
+  imported: ImportedReadings | undefined,
+): void => {
+  useEffect(() => {
+    if (!imported) return;
+
+    const { unit, texts, date } = imported;
+    const readings = texts.map((text) => ({ text, isExcluded: false }));
+    setValue(
+      "entry",
+      { unit, readings, pendingText: "" },
+      { shouldDirty: true, shouldValidate: true },
+    );
+    if (!date) return;
+    setValue("date", date);
+    setValue("utcOffsetMinutes", getDeviceUtcOffsetMinutes(date));
+  }, [imported, setValue]);
+};

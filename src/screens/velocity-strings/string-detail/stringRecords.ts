@@ -1,3 +1,0 @@
-import type { Load, VelocityString } from "../../../validation";
-
-export type StringRecords = { velocityString: VelocityString; load: Load };
