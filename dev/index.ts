@@ -1,3 +1,5 @@
+import "./browser/coveredScreens.css";
+
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 

@@ -88,6 +88,8 @@ export const DropTableList = ({
       <TableHeader columns={columns} />
 
       <RecyclingList
+        // A new range opens at the target's row again, or at the top if it lacks that row.
+        key={`${tableRange.step}/${tableRange.maximum}`}
         ref={listRef}
         data={items}
         renderItem={renderItem}
