@@ -1,5 +1,6 @@
 import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import {
   CorrectionNotices,
@@ -35,7 +36,7 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
   );
 
   return (
-    <>
+    <View className="flex-1 gap-2">
       {isCompact ? <SolutionChips setup={setup} /> : context}
       <CorrectionUnitControl
         value={correctionUnit}
@@ -52,7 +53,7 @@ const DropTable = ({ setup }: { setup: SolverSetup }): ReactElement => {
       ) : (
         <InvalidRangeCard />
       )}
-    </>
+    </View>
   );
 };
 
