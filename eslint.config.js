@@ -164,7 +164,12 @@ module.exports = defineConfig([
   },
   {
     files: JEST_FILES,
-    extends: [jestPlugin.configs["flat/recommended"], testingLibraryPlugin.configs["flat/react"]],
-    rules: { "jest/expect-expect": ["error", { assertFunctionNames: ["expect", "expect*"] }] },
+    extends: [jestPlugin.configs["flat/recommended"]],
+    rules: {
+      // Nothing imports a test file, and the rule would traverse the whole app for each one.
+      "import/no-cycle": "off",
+      "jest/expect-expect": ["error", { assertFunctionNames: ["expect", "expect*"] }],
+    },
   },
+  { files: ["**/*.test.tsx"], extends: [testingLibraryPlugin.configs["flat/react"]] },
 ]);

@@ -3,7 +3,6 @@
 import { Database } from "../src/services/storage";
 import { readUserData, runAppLifeCycle } from "./factories/backup";
 import backup from "./fixtures/schema-version-1/backup.json";
-import store from "./fixtures/schema-version-1/store.json";
 import { createVersion1Services, VERSION_1_OPENERS } from "./factories/schemaVersion1";
 
 const VERSION_1_COLLECTIONS = [
