@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { convertToLocalDateTime } from "../../../analytics";
 import {
+  VenueField,
+  LogTimeField,
   DeleteRecordButton,
   FormQuantityField,
   FormSelectField,
@@ -29,8 +31,6 @@ import {
   type FieldEntry,
   fieldEntryFormSchema,
 } from "../../../validation";
-import { LogTimeField } from "../LogTimeField";
-import { VenueField } from "../VenueField";
 import { AnimalSection } from "./AnimalSection";
 import { EntryPhotos } from "./EntryPhotos";
 import { LocationSwitch } from "./LocationSwitch";

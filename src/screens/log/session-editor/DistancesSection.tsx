@@ -4,10 +4,9 @@ import type { ReactElement } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, FormQuantityField, SectionHeader } from "../../../components";
+import { FieldWithAction, Button, FormQuantityField, SectionHeader } from "../../../components";
 import { useDisplayUnits } from "../../../hooks";
 import { DISTANCE_RULE, MAXIMUM_SESSION_DISTANCE_COUNT } from "../../../validation";
-import { FieldWithAction } from "../FieldWithAction";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
 export const DistancesSection = ({ form }: SessionSectionProps): ReactElement => {

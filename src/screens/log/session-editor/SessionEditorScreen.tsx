@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { countSessionShots } from "../../../analytics";
 import {
+  VenueField,
+  LogTimeField,
   DeletedRecordScreen,
   FormNumberField,
   FormTextField,
@@ -28,8 +30,6 @@ import {
   sessionFormSchema,
   type ShootingSession,
 } from "../../../validation";
-import { LogTimeField } from "../LogTimeField";
-import { VenueField } from "../VenueField";
 import { ConditionsSection } from "./ConditionsSection";
 import { DistancesSection } from "./DistancesSection";
 import { GroupsSection } from "./GroupsSection";

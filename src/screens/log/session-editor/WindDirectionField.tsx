@@ -4,10 +4,9 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { QuantityField, Sheet, Text, WindClockDial } from "../../../components";
+import { FieldWithAction, QuantityField, Sheet, Text, WindClockDial } from "../../../components";
 import { formatClockDirection } from "../../../units";
 import { DIRECTION_RULE, windDirectionField } from "../../../validation";
-import { FieldWithAction } from "../FieldWithAction";
 import type { SessionSectionProps } from "./sessionSectionProps";
 
 /** Degrees or a clock time, typed or set on the solver's wind clock. */

@@ -4,9 +4,14 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, NumberField, type NumberFieldProps, UnitButton } from "../../../../components";
+import {
+  FieldWithAction,
+  Button,
+  NumberField,
+  type NumberFieldProps,
+  UnitButton,
+} from "../../../../components";
 import { type ReadingEntry, removeSelectedReading, VELOCITY_RULE } from "../../../../validation";
-import { FieldWithAction } from "../../../log/FieldWithAction";
 
 type Props = Pick<NumberFieldProps, "ref" | "error"> & {
   entry: ReadingEntry;

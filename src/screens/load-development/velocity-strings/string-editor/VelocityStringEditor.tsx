@@ -3,6 +3,7 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
+  LogTimeField,
   FormQuantityField,
   FormSelectField,
   FormTextField,
@@ -27,7 +28,6 @@ import {
   type VelocityString,
   velocityStringFormSchema,
 } from "../../../../validation";
-import { LogTimeField } from "../../../log/LogTimeField";
 import { ReadingsField } from "./ReadingsField";
 import { useImportedReadings } from "./useImportedReadings";
 

@@ -3,11 +3,10 @@ import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { countTypedRounds } from "../../../../analytics";
-import { SwitchRow } from "../../../../components";
+import { VenueField, SwitchRow } from "../../../../components";
 import { useRecord, useRecords } from "../../../../hooks";
 import type { StringSessionForm } from "../../../../validation";
 import { RifleFields } from "../../session-editor/RifleFields";
-import { VenueField } from "../../VenueField";
 
 /** The venue and rifle of a new session or, for a stored one, whether its rounds hold the shots. */
 export const SessionFields = (): ReactElement | null => {

@@ -3,7 +3,14 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { getLocalDateTime } from "../../../../analytics";
-import { Button, Notice, PrimaryAction, Screen, SectionHeader } from "../../../../components";
+import {
+  LogTimeField,
+  Button,
+  Notice,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../../components";
 import {
   useAppNavigation,
   useDisplayUnits,
@@ -17,7 +24,6 @@ import {
   type ShotMarkerString,
 } from "../../../../services/shot-marker";
 import type { ShootingSession } from "../../../../validation";
-import { LogTimeField } from "../../LogTimeField";
 import { SessionFields } from "../shared/SessionFields";
 import { type SessionTarget, useSessionDefaults } from "../shared/useSessionDefaults";
 import { createBlankFaceForm, createImportSchema } from "./importForm";

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { resolveStringFace } from "../../../../analytics";
 import {
+  LogTimeField,
   ImportShotMarkerButton,
   PrimaryAction,
   Screen,
@@ -14,7 +15,6 @@ import { useAppNavigation, useEditorForm, useRecordId } from "../../../../hooks"
 import { addScoredStrings } from "../../../../services/storage";
 import type { ScreenProps } from "../../../../types";
 import { newStringFormSchema, ZERO_SIGHT_SETTING } from "../../../../validation";
-import { LogTimeField } from "../../LogTimeField";
 import { SessionFields } from "../shared/SessionFields";
 import { useSessionDefaults } from "../shared/useSessionDefaults";
 import { CourseFields } from "./CourseFields";

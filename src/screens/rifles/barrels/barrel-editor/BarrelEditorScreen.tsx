@@ -3,6 +3,7 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
+  LogTimeField,
   DeleteRecordButton,
   FormNumberField,
   FormTextField,
@@ -21,7 +22,6 @@ import {
   getDeviceUtcOffsetMinutes,
   STARTING_ROUND_COUNT_RULE,
 } from "../../../../validation";
-import { LogTimeField } from "../../../log/LogTimeField";
 
 const createBarrel = (id: string, rifleId: string): Barrel => {
   const firstBarrel = createFirstBarrel(rifleId);

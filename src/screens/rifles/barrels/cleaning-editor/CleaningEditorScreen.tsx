@@ -3,6 +3,7 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
+  LogTimeField,
   DeletedRecordScreen,
   DeleteRecordButton,
   FormTextField,
@@ -15,7 +16,6 @@ import { useAppNavigation, useEditorForm, useRecord } from "../../../../hooks";
 import { saveRecord } from "../../../../services/storage";
 import type { ScreenProps } from "../../../../types";
 import { type Cleaning, cleaningFormSchema } from "../../../../validation";
-import { LogTimeField } from "../../../log/LogTimeField";
 
 type Props = ScreenHeaderProps & { cleaning: Cleaning };
 

@@ -2,7 +2,13 @@ import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { DeletedRecordScreen, FormTextField, PrimaryAction, Screen } from "../../../../components";
+import {
+  VenueField,
+  DeletedRecordScreen,
+  FormTextField,
+  PrimaryAction,
+  Screen,
+} from "../../../../components";
 import {
   useAppNavigation,
   useDisplayUnits,
@@ -13,7 +19,6 @@ import {
 import { saveStage } from "../../../../services/storage";
 import type { ScreenProps } from "../../../../types";
 import { createStageForm, type Stage, stageFormSchema } from "../../../../validation";
-import { VenueField } from "../../../log/VenueField";
 import { createStageName } from "./createStageName";
 import { TargetsSection } from "./TargetsSection";
 

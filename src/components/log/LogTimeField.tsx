@@ -3,7 +3,8 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { applyPickedDate, convertToLocalDateTime } from "../../analytics";
-import { DateTimeField, Notice } from "../../components";
+import { DateTimeField } from "../fields/DateTimeField";
+import { Notice } from "../notice/Notice";
 import { getDeviceUtcOffsetMinutes } from "../../validation";
 
 type TimeForm = { date: string; time: string; utcOffsetMinutes?: number };

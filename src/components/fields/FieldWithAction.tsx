@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { IconButton, Text } from "../../components";
+import { IconButton } from "../button/IconButton";
+import { Text } from "../text/Text";
 
 /** It gives the button the offset of the field's label at any text size. */
 const BLANK_LABEL = "\u00a0";
