@@ -29,7 +29,6 @@ export * from "./fields/ThemedTextInput";
 export * from "./fields/UnitButton";
 export * from "./fields/useQuantityInput";
 export * from "./file-import/ImportFileStep";
-export * from "./file-import/RefusalCard";
 export * from "./fraction-bar/FractionBar";
 export * from "./icon/Icon";
 export * from "./impact-canvas/AimCorrection";

@@ -7,6 +7,7 @@ export * from "./useDatabase";
 export * from "./useDiscardGuard";
 export * from "./useEditorForm";
 export * from "./useFileExport";
+export * from "./useFileImport";
 export * from "./useFlightLimits";
 export * from "./useIsCompactLayout";
 export * from "./useIsExportOverdue";

@@ -5,11 +5,7 @@ export const chronograph = {
     title: "Import velocities",
     message:
       "Save your chronograph's export to this phone, then choose it here. You can choose several files at once. You check every reading before anything changes.",
-    choose: "Choose file",
     chooseAnother: "Choose another file",
-    reading: "Reading file",
-    refused: "Nothing was imported",
-    unreadable: "This file couldn't be opened. Save it to this phone and choose it again.",
     tooMany: "Choose at most {{maximum}} files at a time.",
     namedRefusal: "“{{fileName}}” was skipped. {{message}}",
     count: "{{total}} files",

@@ -14,12 +14,11 @@ export const rifleFile = {
   import: {
     action: "Import a rifle or load",
     title: "Import",
-    introTitle: "A shared rifle or load",
-    introMessage:
-      "Choose a file that was shared from Boreline. You see what it holds first, and nothing of yours is replaced.",
-    choose: "Choose file",
-    reading: "Reading",
-    refused: "That file can't be used",
+    file: {
+      title: "A shared rifle or load",
+      message:
+        "Choose a file that was shared from Boreline. You see what it holds first, and nothing of yours is replaced.",
+    },
     refusals: {
       backup: "That is a backup of a whole logbook. It opens under More, Backup.",
       damaged: "The file is damaged or incomplete. Ask for it to be shared again.",
@@ -28,7 +27,6 @@ export const rifleFile = {
         "That isn't a rifle or load from Boreline. Its name would end in .boreline.json.",
       tooLarge:
         "The file is over {{limit}}, too large for a shared rifle. If it is a backup, it opens under More, Backup.",
-      unreadable: "The file couldn't be opened. Save it to this phone and try again.",
     },
     target: "Add to",
     newRifle: "A new rifle",

@@ -16,10 +16,6 @@ export const sessionImport = {
     title: "Bring your old log",
     message:
       "Choose a spreadsheet, or another app's export, with one session in each row. You check it before anything is added, and nothing is replaced.",
-    choose: "Choose file",
-    reading: "Reading the file",
-    refused: "This file can't be used",
-    unreadable: "The file couldn't be opened. Save it on this phone and try again.",
     columns: "What is read",
     example: "for example",
     examples: {

@@ -8,10 +8,6 @@ export const shotMarker = {
     message: `${EXPORT_ADVICE} Choose that file here, and every shot is plotted and scored.`,
     limits:
       "A CSV file of up to 1 MB, also one that a spreadsheet saved again. The .tar export can't be read.",
-    choose: "Choose file",
-    reading: "Reading file",
-    refused: "That file can't be imported",
-    unreadable: "The file couldn't be opened. Check that it is downloaded, and try again.",
   },
   strings: {
     title: "Pick your strings",

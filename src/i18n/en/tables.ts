@@ -1,4 +1,10 @@
 export const tables = {
+  file: {
+    choose: "Choose file",
+    reading: "Reading file",
+    refused: "Nothing was imported",
+    unreadable: "This file couldn't be opened. Save it to this phone and choose it again.",
+  },
   errors: {
     fileTooLarge: "This file is over the {{limit}} MB limit. Export fewer sessions at a time.",
     workbookTooLarge:

@@ -1,51 +1,54 @@
 import { z } from "zod";
 
+import { i18n } from "../../i18n";
 import type { PickedDocument } from "../../types/pickedDocument";
+import { formatByteCount } from "../../units";
 import { type SharedRifle, sharedRifleSchema } from "../../validation";
 import { BACKUP_FORMAT_NAME } from "../backup/backupFormat";
 import type { FileSystem } from "../device";
-import { attemptCleanup } from "../storage";
 import { parseStoredValue } from "../storage/readStoredValue";
+import { RefusedFileError } from "../tables";
 import {
   MAXIMUM_RIFLE_FILE_BYTE_COUNT,
   RIFLE_FILE_FORMAT_NAME,
   RIFLE_FILE_VERSION,
 } from "./rifleFileFormat";
 
-export type RifleFileRefusal =
-  "backup" | "damaged" | "newer" | "otherFormat" | "tooLarge" | "unreadable";
+class RifleFileError extends RefusedFileError {
+  readonly code: "backup" | "damaged" | "newer" | "otherFormat" | "tooLarge";
 
-export type RifleFileResult =
-  | { content: SharedRifle; refusal?: undefined }
-  | { content?: undefined; refusal: RifleFileRefusal };
+  constructor(code: RifleFileError["code"]) {
+    const limit = formatByteCount(MAXIMUM_RIFLE_FILE_BYTE_COUNT);
+    super(i18n.t(`rifles.file.import.refusals.${code}`, { limit }));
+    this.name = "RifleFileError";
+    this.code = code;
+  }
+}
 
 const headerSchema = z.looseObject({ format: z.string(), version: z.int().positive().optional() });
 
-export const parseRifleFile = (bytes: Uint8Array): RifleFileResult => {
+/** Throws a `RefusedFileError` for anything but a whole rifle file of a known version. */
+export const parseRifleFile = (bytes: Uint8Array): SharedRifle => {
   const text = new TextDecoder().decode(bytes);
   const file = parseStoredValue(text, headerSchema);
-  if (!file) return { refusal: text.includes(RIFLE_FILE_FORMAT_NAME) ? "damaged" : "otherFormat" };
-  if (file.format === BACKUP_FORMAT_NAME) return { refusal: "backup" };
-  if (file.format !== RIFLE_FILE_FORMAT_NAME) return { refusal: "otherFormat" };
-  if (file.version === undefined) return { refusal: "damaged" };
-  if (file.version > RIFLE_FILE_VERSION) return { refusal: "newer" };
+  if (!file)
+    throw new RifleFileError(text.includes(RIFLE_FILE_FORMAT_NAME) ? "damaged" : "otherFormat");
+  if (file.format === BACKUP_FORMAT_NAME) throw new RifleFileError("backup");
+  if (file.format !== RIFLE_FILE_FORMAT_NAME) throw new RifleFileError("otherFormat");
+  if (file.version === undefined) throw new RifleFileError("damaged");
+  if (file.version > RIFLE_FILE_VERSION) throw new RifleFileError("newer");
 
   const { data: content } = sharedRifleSchema.safeParse(file);
-  return content ? { content } : { refusal: "damaged" };
+  if (!content) throw new RifleFileError("damaged");
+  return content;
 };
 
-/** Does not reject. Deletes the temporary file, also if it is refused. */
+/** Refuses a file by its size before reading it into memory. */
 export const readRifleFile = async (
   fileSystem: FileSystem,
   { temporaryUri }: PickedDocument,
-): Promise<RifleFileResult> => {
-  try {
-    const byteCount = fileSystem.getByteCount(temporaryUri) ?? 0;
-    if (byteCount > MAXIMUM_RIFLE_FILE_BYTE_COUNT) return { refusal: "tooLarge" };
-    return parseRifleFile(await fileSystem.readBytes(temporaryUri));
-  } catch {
-    return { refusal: "unreadable" };
-  } finally {
-    attemptCleanup(() => fileSystem.deleteFile(temporaryUri));
-  }
+): Promise<SharedRifle> => {
+  const byteCount = fileSystem.getByteCount(temporaryUri) ?? 0;
+  if (byteCount > MAXIMUM_RIFLE_FILE_BYTE_COUNT) throw new RifleFileError("tooLarge");
+  return parseRifleFile(await fileSystem.readBytes(temporaryUri));
 };

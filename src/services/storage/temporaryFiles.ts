@@ -1,4 +1,6 @@
+import type { PickedDocument } from "../../types/pickedDocument";
 import type { FileSystem } from "../device";
+import { attemptCleanup } from "./attemptCleanup";
 
 export const EXPORT_DIRECTORY_NAME = "exports";
 export const INCOMING_DIRECTORY_NAME = "incoming";
@@ -22,3 +24,14 @@ export const deleteTemporaryFiles = (fileSystem: FileSystem): void => {
   }
   for (const uri of listImagePickerUris(fileSystem)) fileSystem.deleteFile(uri);
 };
+
+/** Deletes `documents` once `readDocuments` settles, also if it rejects. */
+export const consumeDocuments = <Content>(
+  fileSystem: FileSystem,
+  documents: readonly PickedDocument[],
+  readDocuments: () => Promise<Content>,
+): Promise<Content> =>
+  readDocuments().finally(() => {
+    for (const { temporaryUri } of documents)
+      attemptCleanup(() => fileSystem.deleteFile(temporaryUri));
+  });

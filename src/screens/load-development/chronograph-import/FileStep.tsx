@@ -3,12 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  type FileStepProps,
-  ImportFileStep,
-  KeyValueRow,
-  SectionHeader,
-} from "../../../components";
+import { ImportFileStep, KeyValueRow, SectionHeader } from "../../../components";
+import type { FileStepProps } from "../../../hooks";
 
 const FORMAT_KEYS = [
   "garmin",

@@ -1,18 +1,15 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
+import type { ReactElement } from "react";
 
-import { useServices } from "../../../hooks";
+import { useFileImport } from "../../../hooks";
 import type { PickedDocument } from "../../../types/pickedDocument";
 import { FileStep } from "./FileStep";
 import {
   createImportSource,
-  type ImportSource,
   listSelectedSeries,
   type NamedSeries,
   needsSeriesStep,
 } from "./importSource";
-import { readChronographFiles, type ReadResult } from "./readChronographFiles";
+import { readChronographFiles } from "./readChronographFiles";
 import { SeriesStep } from "./SeriesStep";
 import type { PreviewCallbacks } from "./usePreviewActions";
 
@@ -36,41 +33,17 @@ export const ImportSteps = ({
   findSelectionError,
   children,
 }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const { documentPicker, fileSystem } = useServices();
-  const [isBusy, setIsBusy] = useState(document !== undefined);
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const [source, setSource] = useState<ImportSource>();
-
-  const showResult = (result: ReadResult): void => {
-    const message = result.refusals.join("\n\n");
-    const hasFiles = result.files.length > 0;
-    setIsBusy(false);
-    setSource(hasFiles ? createImportSource(result) : undefined);
-    setErrorMessage(message && !hasFiles ? message : undefined);
-    // iOS has no live regions.
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  };
-
-  const showDocumentResult = useEffectEvent(showResult);
-  useEffect(() => {
-    if (!document) return;
-    void readChronographFiles(fileSystem, [document]).then((result) => showDocumentResult(result));
-  }, [document, fileSystem]);
-
-  const chooseFiles = async (): Promise<void> => {
-    // Parsing blocks the thread, so the busy state is drawn while the picker is still open.
-    setIsBusy(true);
-    setErrorMessage(undefined);
-    const result = await documentPicker.pickDocuments().then(
-      (documents) => readChronographFiles(fileSystem, documents),
-      () => ({ files: [], refusals: [t("chronograph.file.unreadable")] }),
-    );
-    showResult(result);
-  };
-
-  if (!source)
-    return <FileStep isBusy={isBusy} errorMessage={errorMessage} onChoose={chooseFiles} />;
+  const {
+    content: source,
+    setContent: setSource,
+    fileStep,
+  } = useFileImport({
+    initialDocument: document,
+    allowsMultiple: true,
+    readDocuments: async (fileSystem, ...documents) =>
+      createImportSource(await readChronographFiles(fileSystem, documents)),
+  });
+  if (!source) return <FileStep {...fileStep} />;
 
   const series = listSelectedSeries(source);
   const error = series && findSelectionError?.(series);

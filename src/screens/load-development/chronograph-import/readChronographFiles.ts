@@ -1,8 +1,7 @@
 import { i18n } from "../../../i18n";
 import { type ChronographFile, parseChronographFile } from "../../../services/chronograph";
 import type { FileSystem } from "../../../services/device";
-import { attemptCleanup } from "../../../services/storage";
-import { describeFileError, readTableBytes } from "../../../services/tables";
+import { describeFileError, readTableBytes, RefusedFileError } from "../../../services/tables";
 import type { PickedDocument } from "../../../types/pickedDocument";
 
 const MAXIMUM_FILE_COUNT = 50;
@@ -23,13 +22,14 @@ const readFile = async (
   return { ...(await parseChronographFile(bytes)), fileName };
 };
 
-const readFiles = async (
+/** Rejects with a `RefusedFileError` unless at least one of `documents` is readable. */
+export const readChronographFiles = async (
   fileSystem: FileSystem,
   documents: readonly PickedDocument[],
 ): Promise<ReadResult> => {
   if (documents.length > MAXIMUM_FILE_COUNT) {
     const refusal = i18n.t("chronograph.file.tooMany", { maximum: MAXIMUM_FILE_COUNT });
-    return { files: [], refusals: [refusal] };
+    throw new RefusedFileError(refusal);
   }
 
   const result: ReadResult = { files: [], refusals: [] };
@@ -37,23 +37,13 @@ const readFiles = async (
     try {
       result.files.push(await readFile(fileSystem, document));
     } catch (error) {
-      const message = describeFileError(error, i18n.t("chronograph.file.unreadable"));
+      const message = describeFileError(error);
       const values = { fileName: document.fileName, message };
       result.refusals.push(
         documents.length > 1 ? i18n.t("chronograph.file.namedRefusal", values) : message,
       );
     }
   }
-  return result;
-};
-
-/** Deletes each of `documents`, also if it is refused. */
-export const readChronographFiles = async (
-  fileSystem: FileSystem,
-  documents: readonly PickedDocument[],
-): Promise<ReadResult> => {
-  const result = await readFiles(fileSystem, documents);
-  for (const { temporaryUri } of documents)
-    attemptCleanup(() => fileSystem.deleteFile(temporaryUri));
+  if (result.files.length === 0) throw new RefusedFileError(result.refusals.join("\n\n"));
   return result;
 };

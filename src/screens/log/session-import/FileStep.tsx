@@ -3,13 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  type FileStepProps,
-  ImportFileStep,
-  KeyValueRow,
-  Notice,
-  SectionHeader,
-} from "../../../components";
+import { ImportFileStep, KeyValueRow, Notice, SectionHeader } from "../../../components";
+import type { FileStepProps } from "../../../hooks";
 import { SESSION_FIELDS } from "../../../services/spreadsheet";
 import { MAXIMUM_CSV_ROW_COUNT } from "../../../services/tables";
 

@@ -3,10 +3,15 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Icon, ListRow, SelectField } from "../../../components";
+import { useFileImport, useServices } from "../../../hooks";
+import { readSessionTables, type SessionTable } from "../../../services/spreadsheet";
+import { readTableBytes } from "../../../services/tables";
 import type { ScreenProps } from "../../../types";
 import { FileStep } from "./FileStep";
 import { PreviewStep } from "./PreviewStep";
-import { type SessionFile, useSessionFile } from "./useSessionFile";
+
+/** `id` differs for each picked file. */
+type SessionFile = { id: string; fileName: string; tables: SessionTable[] };
 
 type Props = { file: SessionFile; onChooseFile: () => void };
 
@@ -39,11 +44,15 @@ const FilePreview = ({ file: { fileName, tables }, onChooseFile }: Props): React
 };
 
 export const SessionImportScreen = ({ route }: ScreenProps<"SessionImport">): ReactElement => {
-  const { file, isBusy = false, errorMessage, chooseFile } = useSessionFile(route.params?.document);
+  const { createId } = useServices();
+  const { content: file, fileStep } = useFileImport({
+    initialDocument: route.params?.document,
+    readDocuments: async (fileSystem, { temporaryUri, fileName }) => {
+      const bytes = await readTableBytes(fileSystem, temporaryUri);
+      return { id: createId(), fileName, tables: await readSessionTables(bytes) };
+    },
+  });
+  if (!file) return <FileStep {...fileStep} />;
 
-  return file ? (
-    <FilePreview key={file.id} file={file} onChooseFile={chooseFile} />
-  ) : (
-    <FileStep isBusy={isBusy} errorMessage={errorMessage} onChoose={chooseFile} />
-  );
+  return <FilePreview key={file.id} file={file} onChooseFile={fileStep.onChoose} />;
 };

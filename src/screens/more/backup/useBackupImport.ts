@@ -8,7 +8,7 @@ import {
   type StagedImport,
   stageImport,
 } from "../../../services/backup";
-import { attemptCleanup } from "../../../services/storage";
+import { consumeDocuments } from "../../../services/storage";
 import type { PickedDocument } from "../../../types/pickedDocument";
 import type { RunTransfer } from "./useTransfer";
 
@@ -40,12 +40,10 @@ export const useBackupImport = (runTransfer: RunTransfer): BackupImport => {
 
       // Staging deletes the photos of an earlier pending import.
       setPendingImport(undefined);
-      try {
-        const stagedImport = await stageImport(database, file.temporaryUri, startStep("checking"));
-        setPendingImport({ ...stagedImport, fileName: file.fileName });
-      } finally {
-        attemptCleanup(() => fileSystem.deleteFile(file.temporaryUri));
-      }
+      const stagedImport = await consumeDocuments(fileSystem, [file], () =>
+        stageImport(database, file.temporaryUri, startStep("checking")),
+      );
+      setPendingImport({ ...stagedImport, fileName: file.fileName });
     });
 
   return {

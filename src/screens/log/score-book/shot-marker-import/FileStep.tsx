@@ -2,7 +2,8 @@ import Target from "lucide-react-native/icons/target";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type FileStepProps, ImportFileStep, Notice } from "../../../../components";
+import { ImportFileStep, Notice } from "../../../../components";
+import type { FileStepProps } from "../../../../hooks";
 
 export const FileStep = (props: FileStepProps): ReactElement => {
   const { t } = useTranslation();

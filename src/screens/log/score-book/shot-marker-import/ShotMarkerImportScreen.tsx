@@ -1,19 +1,26 @@
 import { type ReactElement, useState } from "react";
 
-import type { ShotMarkerString } from "../../../../services/shot-marker";
+import { useFileImport } from "../../../../hooks";
+import { parseShotMarkerFile, type ShotMarkerString } from "../../../../services/shot-marker";
+import { readTableBytes } from "../../../../services/tables";
 import type { ScreenProps } from "../../../../types";
 import { DetailsStep } from "./DetailsStep";
 import { FileStep } from "./FileStep";
 import { StringsStep } from "./StringsStep";
-import { useShotMarkerFile } from "./useShotMarkerFile";
 
 export const ShotMarkerImportScreen = ({
   route,
 }: ScreenProps<"ShotMarkerImport">): ReactElement => {
-  const { file, isBusy, errorMessage, chooseFile } = useShotMarkerFile(route.params?.document);
+  const { content: file, fileStep } = useFileImport({
+    initialDocument: route.params?.document,
+    readDocuments: async (fileSystem, { temporaryUri, fileName }) => {
+      const bytes = await readTableBytes(fileSystem, temporaryUri);
+      return { ...(await parseShotMarkerFile(bytes)), fileName };
+    },
+  });
   const [selection, setSelection] = useState<ShotMarkerString[]>([]);
   const [isConfirmed, setIsConfirmed] = useState(false);
-  if (!file) return <FileStep isBusy={isBusy} errorMessage={errorMessage} onChoose={chooseFile} />;
+  if (!file) return <FileStep {...fileStep} />;
 
   // The selection of an earlier file no longer applies.
   const sources = file.strings.filter((source) => selection.includes(source));
@@ -28,7 +35,7 @@ export const ShotMarkerImportScreen = ({
       file={file}
       selection={sources}
       onChange={setSelection}
-      onChooseFile={chooseFile}
+      onChooseFile={fileStep.onChoose}
       onConfirm={() => setIsConfirmed(true)}
     />
   );

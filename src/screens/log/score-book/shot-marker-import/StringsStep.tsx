@@ -10,12 +10,11 @@ import {
   SectionHeader,
   Text,
 } from "../../../../components";
-import type { ShotMarkerString } from "../../../../services/shot-marker";
+import type { ShotMarkerFile, ShotMarkerString } from "../../../../services/shot-marker";
 import { SourceRow } from "./SourceRow";
-import type { NamedFile } from "./useShotMarkerFile";
 
 type Props = {
-  file: NamedFile;
+  file: ShotMarkerFile & { fileName: string };
   selection: ShotMarkerString[];
   onChange: (selection: ShotMarkerString[]) => void;
   onChooseFile: () => void;
