@@ -13,9 +13,12 @@ import type {
 import { listGroupImpacts, listVelocitiesMps, measureGroup } from "../load-development";
 import { SIZE_ROUNDING_TOLERANCE_MM } from "../photo-measurement/sessionMeasurements";
 import { calculateMeanRadius } from "../statistics/calculateMeanRadius";
+import {
+  estimateVarianceFromSize,
+  type VarianceEstimate,
+} from "../statistics/estimateVarianceFromSize";
 import { poolVariance } from "../statistics/poolVariance";
 import { listCountedVelocitiesMps, listLoadStrings } from "../load-development/velocity-strings";
-import { estimateVarianceFromSize, type VarianceEstimate } from "./estimateVarianceFromSize";
 import { findSourceCharge } from "./findSourceCharge";
 
 export type LoadShotRecords = {
@@ -66,6 +69,9 @@ const sampleImpacts = (impacts: readonly Impact[], distance: Quantity): ShotSamp
   );
 };
 
+const hasGroupSize = (impacts: readonly Impact[], sizeMm: number): boolean =>
+  Math.abs(sizeMm - (measureGroup(impacts).groupSizeMm ?? Infinity)) <= SIZE_ROUNDING_TOLERANCE_MM;
+
 /** In MIL. The holes of a photo count unless the user has changed the size or the shot count. */
 const sampleSessionGroup = ({
   size,
@@ -73,13 +79,9 @@ const sampleSessionGroup = ({
   shotCount,
   photoMeasurement,
 }: SessionGroup): ShotSample[] => {
-  const impacts = photoMeasurement?.impacts ?? [];
+  const impacts = photoMeasurement?.impacts;
   const sizeMm = convertQuantity(size, "mm");
-  const { groupSizeMm = Infinity } = measureGroup(impacts);
-  if (
-    impacts.length === shotCount &&
-    Math.abs(sizeMm - groupSizeMm) <= SIZE_ROUNDING_TOLERANCE_MM
-  ) {
+  if (impacts?.length === shotCount && hasGroupSize(impacts, sizeMm)) {
     return sampleImpacts(impacts, distance);
   }
 

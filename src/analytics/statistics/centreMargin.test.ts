@@ -1,3 +1,7 @@
+import { mean, range } from "d3-array";
+
+import { createNormalSamples } from "../../../test/factories/normalSamples";
+import { measureGroup } from "../load-development";
 import { calculateCentreMargin, estimateCentreMargin } from "./centreMargin";
 
 // The squares sum to 200 + 600 on 4 degrees of freedom, so sigma is √200. The t table gives 2.776.
@@ -15,7 +19,19 @@ it("has no margin for one shot", () => {
   expect(calculateCentreMargin([{ x: 5, y: 5 }])).toBeUndefined();
 });
 
-// Five shots spread over 3.07 sigma on average. The t table gives 2.306 on 8 degrees of freedom.
-it("estimates the margin from the size of a group", () => {
-  expect(estimateCentreMargin(30.7, 5)).toBeCloseTo((2.306 * 10) / Math.sqrt(5), 2);
-});
+it.each([2, 3, 10])(
+  "covers the true centre 19 times in 20 from the size of %i shots",
+  (shotCount) => {
+    const groupCount = 3000;
+    const values = createNormalSamples(2 * shotCount * groupCount);
+
+    const coverage = mean(range(groupCount), () => {
+      const impacts = range(shotCount).map(() => ({ x: values.pop(), y: values.pop() }));
+      const { groupSizeMm, centreXMm } = measureGroup(impacts);
+      return Number(Math.abs(centreXMm) <= estimateCentreMargin(groupSizeMm, shotCount));
+    });
+
+    // Three standard errors of a proportion of 0.95.
+    expect(Math.abs(coverage - 0.95)).toBeLessThan(0.012);
+  },
+);

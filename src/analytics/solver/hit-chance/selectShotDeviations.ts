@@ -6,7 +6,7 @@ import {
   type TypedSpread,
 } from "../../../validation";
 import type { LoadMeasurement } from "../../rifles";
-import { estimateVarianceFromSize } from "../../rifles/estimateVarianceFromSize";
+import { estimateVarianceFromSize } from "../../statistics/estimateVarianceFromSize";
 
 /** A normal error is within this many standard deviations 19 times in 20. */
 const MARGIN_Z_SCORE = 1.96;
