@@ -1,6 +1,3 @@
-import { group, range } from "d3-array";
-import SearchableMap from "minisearch/SearchableMap";
-
 import { convertValue, formatTrimmedDecimal } from "../../units";
 import { getCalibre } from "./calibres";
 import { listNameVariants } from "./nameVariants";
@@ -30,7 +27,7 @@ export type IndexField = keyof typeof FIELD_SCORES;
 export type Posting = { field: IndexField; score: number; rowIndexes: readonly number[] };
 
 export type SearchIndex = {
-  terms: SearchableMap<Posting[]>;
+  terms: ReadonlyMap<string, Posting[]>;
   productNumbers: ReadonlyMap<string, Posting[]>;
 };
 
@@ -39,6 +36,12 @@ const KIND_TERMS: Record<Projectile["kind"], string[]> = {
   cartridge: ["cartridges", "factory", "ammo", "ammunition"],
   rimfire: ["rimfire", "cartridges", "factory", "ammo", "ammunition"],
   pellet: ["pellets", "airgun"],
+};
+
+const appendValue = <Key, Value>(valuesByKey: Map<Key, Value[]>, key: Key, value: Value): void => {
+  const values = valuesByKey.get(key);
+  if (values) values.push(value);
+  else valuesByKey.set(key, [value]);
 };
 
 /** Lapua's "4 PL/HL 7401" stands for two pack sizes of bullet 7401. */
@@ -57,7 +60,7 @@ const indexProductNumbers = (projectiles: readonly Projectile[]): Map<string, Po
       rowIndexes: [rowIndex],
     };
     for (const key of listProductNumberVariants(productNumber).map(normaliseProductNumber)) {
-      postingsByNumber.set(key, [...(postingsByNumber.get(key) ?? []), posting]);
+      appendValue(postingsByNumber, key, posting);
     }
   });
   return postingsByNumber;
@@ -65,14 +68,17 @@ const indexProductNumbers = (projectiles: readonly Projectile[]): Map<string, Po
 
 /** Rows share few distinct names and sizes, so each is tokenised once for all of its rows. */
 export const createSearchIndex = (projectiles: readonly Projectile[]): SearchIndex => {
-  const terms = new SearchableMap<Posting[]>();
+  const terms = new Map<string, Posting[]>();
 
-  const groupRows = <Key>(getKey: (projectile: Projectile) => Key): Map<Key, number[]> =>
-    group(range(projectiles.length), (rowIndex) => getKey(projectiles[rowIndex]));
+  const groupRows = <Key>(getKey: (projectile: Projectile) => Key): Map<Key, number[]> => {
+    const rowIndexesByKey = new Map<Key, number[]>();
+    projectiles.forEach((row, rowIndex) => appendValue(rowIndexesByKey, getKey(row), rowIndex));
+    return rowIndexesByKey;
+  };
 
   const addTerms = (field: IndexField, texts: string[], rowIndexes: number[], bonus = 0): void => {
     const posting = { field, score: FIELD_SCORES[field] + bonus, rowIndexes };
-    for (const text of new Set(texts)) terms.fetch(text, () => []).push(posting);
+    for (const text of new Set(texts)) appendValue(terms, text, posting);
   };
 
   /** Of two product lines with the same term, the shorter is the closer match. */

@@ -1,4 +1,5 @@
 import { range } from "d3-array";
+import SearchableMap from "minisearch/SearchableMap";
 
 import type { Posting, IndexField, SearchIndex } from "./createSearchIndex";
 import {
@@ -29,19 +30,37 @@ const scaleScores = (postings: Posting[], factor: number): Posting[] =>
 const findNamePostings = ({ terms }: SearchIndex, text: string): Posting[] =>
   (terms.get(text) ?? []).filter(({ field }) => NAME_FIELDS.includes(field));
 
-const findMisspeltPostings = ({ terms }: SearchIndex, word: string): Posting[] => {
+const filterTerms = (
+  { terms }: SearchIndex,
+  isMatch: (term: string) => boolean,
+): Map<string, Posting[]> => {
+  const matches = new Map<string, Posting[]>();
+  terms.forEach((postings, term) => {
+    if (isMatch(term)) matches.set(term, postings);
+  });
+  return matches;
+};
+
+const findMisspeltPostings = (index: SearchIndex, word: string): Posting[] => {
   if (word.length < MINIMUM_WORD_LENGTH.oneEdit) return [];
 
   const editCount = word.length < MINIMUM_WORD_LENGTH.twoEdits ? 1 : 2;
+  // A tree of all terms is slow to build, and one edit cannot change both ends of a word.
+  const candidates = filterTerms(
+    index,
+    (term) =>
+      Math.abs(term.length - word.length) <= editCount &&
+      (term[0] === word[0] || term.at(-1) === word.at(-1)),
+  );
   // `fuzzyGet` counts two swapped letters as two edits.
   const transpositions = range(word.length - 1).map(
-    (index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
+    (offset) => word.slice(0, offset) + word[offset + 1] + word[offset] + word.slice(offset + 2),
   );
   return [
-    ...[...terms.fuzzyGet(word, editCount).values()].flatMap(([postings, distance]) =>
-      scaleScores(postings, 1 / distance),
+    ...[...SearchableMap.from(candidates).fuzzyGet(word, editCount).values()].flatMap(
+      ([postings, distance]) => scaleScores(postings, 1 / distance),
     ),
-    ...transpositions.flatMap((text) => terms.get(text) ?? []),
+    ...transpositions.flatMap((text) => index.terms.get(text) ?? []),
   ];
 };
 
@@ -52,7 +71,9 @@ const findTokenPostings = (
 ): Posting[] => {
   const isWord = /^[a-z]/.test(text);
   const prefixPostings =
-    isWord || allowsNumberPrefix ? [...index.terms.atPrefix(text).values()].flat() : [];
+    isWord || allowsNumberPrefix
+      ? [...filterTerms(index, (term) => term.startsWith(text)).values()].flat()
+      : [];
   const postings = [
     ...(index.terms.get(text) ?? []),
     ...scaleScores(prefixPostings, MATCH_FACTORS.prefix),
