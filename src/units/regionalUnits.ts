@@ -1,3 +1,4 @@
+import type { Quantity } from "./quantity";
 import { getDisplayUnits, type UnitSettings } from "./unitSystem";
 
 /** The phone's settings. `null` is a setting that the phone does not report. */
@@ -6,16 +7,28 @@ export type RegionalUnits = {
   temperatureUnit: "celsius" | "fahrenheit" | null;
 };
 
-const REGIONAL_SETTINGS: Record<NonNullable<RegionalUnits["measurementSystem"]>, UnitSettings> = {
+export type InitialUnitSettings = UnitSettings & { defaultClickValue?: Quantity<"MOA"> };
+
+/** The click of most hunting and air rifle scopes sold where distances are in yards. */
+const QUARTER_MOA = { text: "0.25", unit: "MOA" } as const;
+
+const REGIONAL_SETTINGS: Record<
+  NonNullable<RegionalUnits["measurementSystem"]>,
+  InitialUnitSettings
+> = {
   metric: { unitSystem: "metric" },
-  us: { unitSystem: "imperial" },
-  uk: { unitSystem: "imperial", unitOverrides: { temperature: "°C", pressure: "hPa" } },
+  us: { unitSystem: "imperial", defaultClickValue: QUARTER_MOA },
+  uk: {
+    unitSystem: "imperial",
+    unitOverrides: { temperature: "°C", pressure: "hPa" },
+    defaultClickValue: QUARTER_MOA,
+  },
 };
 
 export const getInitialUnitSettings = ({
   measurementSystem,
   temperatureUnit,
-}: RegionalUnits): UnitSettings => {
+}: RegionalUnits): InitialUnitSettings => {
   const settings = REGIONAL_SETTINGS[measurementSystem ?? "metric"];
   if (!temperatureUnit) return settings;
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { UnitSettings } from "../../units/unitSystem";
+import type { InitialUnitSettings } from "../../units/regionalUnits";
 import { type UserPreferences, userPreferencesSchema } from "../../validation";
 import { parseStoredValue } from "./readStoredValue";
 
@@ -13,7 +13,7 @@ const storedFieldsSchema = z.looseObject({ isAppLockEnabled: z.boolean().optiona
  */
 export const parsePreferences = (
   json: string,
-  initialUnitSettings?: UnitSettings,
+  initialUnitSettings?: InitialUnitSettings,
 ): UserPreferences => {
   const storedFields = parseStoredValue(json, storedFieldsSchema) ?? { isAppLockEnabled: true };
   const result = userPreferencesSchema.safeParse(
