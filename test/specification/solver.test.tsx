@@ -163,7 +163,7 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
       await fillReferenceLoad(unitSystem);
       await pressButton(/^Size, multi-BC, powder/);
       await fillFields({
-        Length: "3.001",
+        Length: "3.001 in",
         "Muzzle velocity": selectValue("49", "164"),
         "Ballistic coefficient": ".009",
         "Zero distance": selectValue("0.9", "1"),

@@ -80,6 +80,7 @@ export const rifles = {
   questions: {
     sightHeight:
       "A sight height of {{height}} would put the sight inside the barrel. That looks like another unit.",
+    weight: "No bullet is as light as {{weight}}. That looks like a mix-up of grams and grains.",
     pelletVelocity: "Air rifles don't reach {{velocity}}. That looks like a mix-up of m/s and fps.",
     dragModel: "No {{size}} bullet has a G7 BC near {{bc}}. That looks like a G1 figure.",
     correct: "Use {{value}}",

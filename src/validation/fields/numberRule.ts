@@ -25,6 +25,8 @@ export type QuantityRule<U extends Unit = Unit> = NumberRule & {
   kind?: keyof DisplayUnits;
   /** Accepted besides a decimal: the ratio "1:10" is 10, and the fraction "1/4" is 0.25. */
   notation?: "ratio" | "fraction";
+  /** A bare number that matches a pattern has that unit. It must be out of range in the others. */
+  unitPatterns?: Partial<Record<Unit, RegExp>>;
 };
 
 type ThousandsPolicy = "always" | "if-in-range";

@@ -1,6 +1,13 @@
 import { range } from "d3-array";
 
-import { CLICK_VALUE_RULE, SIGHT_HEIGHT_RULE, TWIST_RULE, VELOCITY_RULE } from "../rifles";
+import {
+  CLICK_VALUE_RULE,
+  PROJECTILE_DIAMETER_RULE,
+  PROJECTILE_LENGTH_RULE,
+  SIGHT_HEIGHT_RULE,
+  TWIST_RULE,
+  VELOCITY_RULE,
+} from "../rifles";
 import {
   ALTITUDE_RULE,
   DISTANCE_RULE,
@@ -109,4 +116,18 @@ describe("changeQuantityUnit", () => {
       unit: "fps",
     });
   });
+});
+
+it.each([
+  ["0.730", "mm", "in", PROJECTILE_LENGTH_RULE],
+  ["1,240", "mm", "in", PROJECTILE_LENGTH_RULE],
+  ["18.5", "mm", "mm", PROJECTILE_LENGTH_RULE],
+  ["3.001", "in", "in", PROJECTILE_LENGTH_RULE],
+  [".177", "mm", "in", PROJECTILE_DIAMETER_RULE],
+  ["4,5", "in", "mm", PROJECTILE_DIAMETER_RULE],
+  ["0.5 mm", "in", "mm", PROJECTILE_DIAMETER_RULE],
+  ["1:254", "in", "mm", TWIST_RULE],
+  ["11.25", "in", "in", TWIST_RULE],
+])("reads %j, typed as %s, in %s", (text, unit, expectedUnit, rule) => {
+  expect(parseQuantity({ text, unit }, rule).unit).toBe(expectedUnit);
 });

@@ -62,7 +62,11 @@ export const parseQuantity = <U extends Unit>(
   quantity: Quantity<U>,
   rule: QuantityRule<U>,
 ): DecimalParseResult & { unit: U } => {
-  const { numberText, unit: typedUnit } = splitUnitSuffix(quantity.text, quantity.unit);
+  const impliedUnit = rule.units.find((unit) => rule.unitPatterns?.[unit]?.test(quantity.text));
+  const { numberText, unit: typedUnit } = splitUnitSuffix(
+    quantity.text,
+    impliedUnit ?? quantity.unit,
+  );
   const unit = rule.units.find((candidate) => candidate === typedUnit) ?? quantity.unit;
   const result = parseNumberText(numberText, typedUnit, rule);
 

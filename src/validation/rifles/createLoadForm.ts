@@ -13,6 +13,8 @@ import { createRecipeForm } from "./recipeForm";
 import {
   POWDER_SENSITIVITY_RULE,
   PROJECTILE_DIAMETER_RULE,
+  PROJECTILE_LENGTH_RULE,
+  PROJECTILE_WEIGHT_RULE,
   VELOCITY_RULE,
   ZERO_HEIGHT_RULE,
 } from "./rules";
@@ -54,9 +56,8 @@ export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource
     originLoadId: load?.originLoadId,
     sourceChargeId: load?.sourceChargeId,
     projectile: load?.projectile ?? "bullet",
-    // Bullet makers quote weight in grains and length in inches in metric countries too.
-    weight: load?.weight ?? { text: "", unit: "gr" },
-    bulletLength: load?.bulletLength ?? { text: "", unit: "in" },
+    weight: load?.weight ?? createFieldQuantity(PROJECTILE_WEIGHT_RULE, units),
+    bulletLength: load?.bulletLength ?? createFieldQuantity(PROJECTILE_LENGTH_RULE, units),
     diameter: load?.diameter ?? createFieldQuantity(PROJECTILE_DIAMETER_RULE, units),
     dragModel: load?.dragModel ?? "",
     muzzleVelocity,

@@ -34,6 +34,28 @@ it.each([
   expect(listLikelyValues(questions)).toEqual(expected.map(createQuantity));
 });
 
+it.each([
+  ["9.7 gr", "850 m/s", "9.7 g"],
+  ["9.7 g", "850 m/s", undefined],
+  ["17 gr", "2550 fps", undefined],
+  ["8.44 gr", "780 fps", undefined],
+])("suggests for a bullet of %s at %s: %s", (weight, velocity, expected) => {
+  const questions = listLoadQuestions({
+    ...MATCH_LOAD,
+    dragModel: "G1",
+    weight: createQuantity(weight),
+    muzzleVelocity: createQuantity(velocity),
+  });
+
+  expect(questions[0]?.likelyValue).toEqual(expected && createQuantity(expected));
+});
+
+it("questions grams typed as grains before the G7 BC that they make implausible", () => {
+  const questions = listLoadQuestions({ ...MATCH_LOAD, weight: createQuantity("11.3 gr") });
+
+  expect(questions.map(({ field }) => field)).toEqual(["weight", "dragModel"]);
+});
+
 // 140 gr at .264 in has a sectional density of 0.287, so a form factor of 0.75 is a BC of .3826.
 it.each([
   ["140 gr", ".264 in", ".382", []],

@@ -3,7 +3,7 @@ import { greatest } from "d3-array";
 import { listActiveBcBands, type Load } from "./load";
 import { type FieldQuestion, listOpenQuestions } from "./plausibility";
 import type { Rifle } from "./rifle";
-import { BC_RULE, MUZZLE_VELOCITY_RULE, SIGHT_HEIGHT_RULE } from "./rules";
+import { BC_RULE, MUZZLE_VELOCITY_RULE, PROJECTILE_WEIGHT_RULE, SIGHT_HEIGHT_RULE } from "./rules";
 
 // Each function takes a record, or those values of a form that are valid.
 
@@ -25,6 +25,10 @@ export const listLoadQuestions = (
 
   return listOpenQuestions(
     {
+      weight:
+        weight &&
+        muzzleVelocity &&
+        PROJECTILE_WEIGHT_RULE.findQuestion({ isPellet, muzzleVelocity, weight }),
       muzzleVelocity:
         muzzleVelocity && MUZZLE_VELOCITY_RULE.findQuestion({ isPellet, muzzleVelocity }),
       dragModel:

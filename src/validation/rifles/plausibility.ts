@@ -18,7 +18,8 @@ export type PlausibilityRule<Input> = {
   findQuestion: (input: Input) => PlausibilityQuestion | undefined;
 };
 
-const QUESTIONED_FIELDS = ["sightHeight", "muzzleVelocity", "dragModel"] as const;
+/** In the order of asking: a weight in the wrong unit also makes a true G7 BC look too high. */
+const QUESTIONED_FIELDS = ["sightHeight", "weight", "muzzleVelocity", "dragModel"] as const;
 type QuestionedField = (typeof QUESTIONED_FIELDS)[number];
 
 /** `field` is the field of the record or form that takes `likelyValue`. */

@@ -54,6 +54,29 @@ export const findVelocityQuestion = ({
   };
 };
 
+/** The lightest bullet in the projectile library, for the .17 HMR, has 15.5 gr. */
+const MINIMUM_BULLET_WEIGHT_GR = 15;
+
+export type WeightCheckInput = VelocityCheckInput & { weight: Quantity };
+
+/** A light, slow "bullet" is more likely a pellet of that weight. */
+export const findWeightQuestion = ({
+  isPellet,
+  muzzleVelocity,
+  weight,
+}: WeightCheckInput): PlausibilityQuestion | undefined => {
+  const weightGr = convertQuantity(weight, "gr");
+  const isSlow = convertQuantity(muzzleVelocity, "m/s") <= MAXIMUM_PELLET_VELOCITY["m/s"];
+  if (isPellet || isSlow || weightGr >= MINIMUM_BULLET_WEIGHT_GR) return undefined;
+
+  return {
+    message: i18n.t("rifles.questions.weight", { weight: formatQuantity(weight) }),
+    enteredValue: weight,
+    likelyValue: { text: formatTrimmedDecimal(weightGr, 2), unit: "g" },
+    fingerprint: formatQuantity(weight),
+  };
+};
+
 const GRAINS_PER_POUND = 7000;
 
 /** The lowest in the projectile library is 0.79. */

@@ -39,8 +39,7 @@ export const createRifleForm = (
   sightHeight: rifle?.sightHeight ?? createFieldQuantity(SIGHT_HEIGHT_RULE, preferences.units),
   clickValue: rifle?.clickValue ?? preferences.defaultClickValue,
   travelPerTurn: rifle?.travelPerTurn ?? "",
-  // Barrel makers quote twist in inches in metric countries too.
-  twist: rifle?.twist ?? { text: "", unit: "in" },
+  twist: rifle?.twist ?? createFieldQuantity(TWIST_RULE, preferences.units),
   twistDirection: rifle?.twistDirection ?? "right",
   notes: rifle?.notes ?? "",
   confirmations: rifle?.confirmations,

@@ -7,7 +7,9 @@ import {
   findDragModelQuestion,
   findSightHeightQuestion,
   findVelocityQuestion,
+  findWeightQuestion,
   type VelocityCheckInput,
+  type WeightCheckInput,
 } from "./plausibilityChecks";
 
 export const PROJECTILE_TYPES = ["bullet", "pellet"] as const;
@@ -22,13 +24,15 @@ export const SIGHT_HEIGHT_RULE: QuantityRule<"mm" | "in"> & PlausibilityRule<Qua
   findQuestion: findSightHeightQuestion,
 };
 
+/** Barrels are marked in inches in metric countries too, so it follows no unit setting. */
 export const TWIST_RULE: QuantityRule<"mm" | "in"> = {
   subjectKey: "rifles.subjects.twist",
   minimum: 3,
   maximum: 80,
   limitUnit: "in",
-  units: ["mm", "in"],
+  units: ["in", "mm"],
   notation: "ratio",
+  unitPatterns: { mm: /^(1:)?[1-9]\d{2}/ },
 };
 
 export const CLICK_VALUE_RULE: QuantityRule<AngularUnit> = {
@@ -47,13 +51,18 @@ export const TRAVEL_PER_TURN_RULE: NumberRule = {
   maximum: 50,
 };
 
-export const PROJECTILE_WEIGHT_RULE: QuantityRule<"g" | "gr"> = {
-  subjectKey: "rifles.subjects.weight",
-  minimum: 1,
-  maximum: 2000,
-  limitUnit: "gr",
-  units: ["g", "gr"],
-};
+/** Makers quote grains in metric countries too, so it follows no unit setting. */
+export const PROJECTILE_WEIGHT_RULE: QuantityRule<"g" | "gr"> & PlausibilityRule<WeightCheckInput> =
+  {
+    subjectKey: "rifles.subjects.weight",
+    minimum: 1,
+    maximum: 2000,
+    limitUnit: "gr",
+    units: ["gr", "g"],
+    findQuestion: findWeightQuestion,
+  };
+
+const DECIMAL_BELOW_TWO = /^[01]?[.,]\d/;
 
 export const PROJECTILE_DIAMETER_RULE: QuantityRule<"mm" | "in"> = {
   subjectKey: "rifles.subjects.diameter",
@@ -62,6 +71,7 @@ export const PROJECTILE_DIAMETER_RULE: QuantityRule<"mm" | "in"> = {
   limitUnit: "mm",
   units: ["mm", "in"],
   kind: "length",
+  unitPatterns: { in: DECIMAL_BELOW_TWO, mm: /^[2-9]([.,]|$)/ },
 };
 
 export const PROJECTILE_LENGTH_RULE: QuantityRule<"mm" | "in"> = {
@@ -71,6 +81,8 @@ export const PROJECTILE_LENGTH_RULE: QuantityRule<"mm" | "in"> = {
   fractionDigits: 3,
   limitUnit: "in",
   units: ["mm", "in"],
+  kind: "length",
+  unitPatterns: { in: DECIMAL_BELOW_TWO },
 };
 
 export const BC_RULE: NumberRule & PlausibilityRule<DragCheckInput> = {
