@@ -21,8 +21,6 @@ export const barrels = {
     fieldShots: "field {{total, number}}",
   },
   duplicates: "{{total, number}} more, already in sessions",
-  countingRule:
-    "No shot counts twice. A session with enough rounds is taken to include that day's tests and strings, and the field shots at its venue.",
   cleanedToday: "Cleaned today",
   cleaningSaved: "Cleaning saved.",
   cleanedOn: "Cleaned {{day}}",

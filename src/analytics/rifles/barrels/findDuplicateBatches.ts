@@ -5,6 +5,8 @@ import type { ShotBatch } from "./listShotBatches";
 
 const listDuplicatesOfDay = (batches: readonly ShotBatch[]): ShotBatch[] => {
   const sessions = batches.filter(({ source }) => source === "sessions");
+  if (sessions.length === 0) return [];
+
   const isAtSessionVenue = ({ venueId }: ShotBatch): boolean =>
     venueId !== undefined && sessions.some((session) => session.venueId === venueId);
   const candidates = batches.filter((batch) =>

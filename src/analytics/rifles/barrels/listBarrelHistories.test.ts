@@ -6,6 +6,7 @@ import {
   createLocalTimestamp,
   createSession,
 } from "../../../../test/factories/log";
+import { createPlottedString } from "../../../../test/factories/scoredString";
 import { listBarrelHistories, listShotBatches } from ".";
 
 const RIFLE_ID = "rifle-1";
@@ -33,12 +34,13 @@ const createString = (readingCount) => ({
 const createOcw = (charges = range(3).map(() => ({ recordedAt: RANGE_DAY }))) =>
   createLoadTest({ startedAt: RANGE_DAY, charges });
 
-const listHistories = ({ sessions, ocw, strings, fieldEntries, barrels, cleanings }) =>
+const listHistories = ({ sessions, scoredStrings, ocw, strings, fieldEntries, barrels, cleanings }) =>
   listBarrelHistories(
     RIFLE_ID,
     listShotBatches(RIFLE_ID, {
       loads: indexRecords([{ id: "load-1" }, { id: "load-2", rifleId: "rifle-2" }]),
       sessions: indexRecords(sessions),
+      scoredStrings: indexRecords(scoredStrings),
       tests: indexRecords(ocw && [ocw.test]),
       storedCharges: indexRecords(ocw?.charges),
       velocityStrings: indexRecords(strings),
@@ -151,6 +153,26 @@ describe("maintenance", () => {
     expect(history.cleaningIntervals.map(({ roundCount }) => roundCount)).toEqual([20, 10]);
     expect(history.roundCountSinceCleaning).toBe(40);
   });
+
+  it.each([
+    ["scored after it", "2024-03-08T14:00", false, 12],
+    ["scored before it", "2024-03-08T11:00", false, 0],
+    ["copied from paper that evening", "2024-03-08T20:00", true, 0],
+    ["copied from paper the next day", "2024-03-09T09:00", false, 0],
+  ])(
+    "counts since a cleaning within a session, for a string %s",
+    (_, localDateTime, isAlreadyCounted, expectedCount) => {
+      const startedAt = createLocalTimestamp(localDateTime);
+
+      const [history] = listHistories({
+        sessions: [createRounds(30, "2024-03-08T10:00", { id: "session-1" })],
+        scoredStrings: [createPlottedString(Array(12).fill([0, 0]), { startedAt, isAlreadyCounted })],
+        cleanings,
+      });
+
+      expect(history).toMatchObject({ roundCount: 30, roundCountSinceCleaning: expectedCount });
+    },
+  );
 
   it("leaves earlier rounds and cleanings with the replaced barrel", () => {
     const barrels = [{ date: createLocalTimestamp("2024-03-08T13:00"), startingRoundCount: 2 }];

@@ -1,4 +1,4 @@
-import { rollup, sum } from "d3-array";
+import { group, rollup, sum } from "d3-array";
 
 import {
   type ChargeResult,
@@ -6,15 +6,18 @@ import {
   getTestTimestamp,
   type Load,
   type LoadTest,
+  type ScoredString,
   type ShootingSession,
   type VelocityString,
 } from "../../../validation";
 import { isChargeSaved, isShotEntered } from "../../load-development";
+import { getLocalDayIndex } from "../../log/logRecord";
+import { sumRounds } from "../../log/sumRounds";
 
 export const SHOT_SOURCES = ["sessions", "tests", "strings", "fieldShots"] as const;
 export type ShotSource = (typeof SHOT_SOURCES)[number];
 
-/** The rounds of one record. */
+/** Rounds that were fired at one time. */
 export type ShotBatch = {
   source: ShotSource;
   date: string;
@@ -26,6 +29,7 @@ export type ShotBatch = {
 type ShotRecords = {
   loads: ReadonlyMap<string, Load>;
   sessions: ReadonlyMap<string, ShootingSession>;
+  scoredStrings: ReadonlyMap<string, ScoredString>;
   tests: ReadonlyMap<string, LoadTest>;
   storedCharges: ReadonlyMap<string, ChargeResult>;
   velocityStrings: ReadonlyMap<string, VelocityString>;
@@ -42,6 +46,22 @@ const createBatch = (
   roundCount: number,
 ): ShotBatch => ({ source, date, utcOffsetMinutes, venueId, roundCount });
 
+/** A string that was scored as it was shot has its own time, because a cleaning can precede it. */
+const splitSession = (
+  session: ShootingSession,
+  strings: readonly ScoredString[] = [],
+): ShotBatch[] => {
+  const getDayIndex = (date: string): number => getLocalDayIndex(date, session.utcOffsetMinutes);
+  const stringBatches = strings
+    .filter(({ isAlreadyCounted }) => !isAlreadyCounted)
+    .filter(({ startedAt }) => getDayIndex(startedAt) === getDayIndex(session.date))
+    .map(({ startedAt, shots }) =>
+      createBatch("sessions", { ...session, date: startedAt }, shots.length),
+    );
+  const otherRoundCount = session.roundCount - sumRounds(stringBatches);
+  return [createBatch("sessions", session, otherRoundCount), ...stringBatches];
+};
+
 /** Every record of shots from the rifle. A session can hold the same shots as another batch. */
 export const listShotBatches = (rifleId: string, records: ShotRecords): ShotBatch[] => {
   const hasRifleLoad = ({ loadId }: { loadId: string }): boolean =>
@@ -51,11 +71,12 @@ export const listShotBatches = (rifleId: string, records: ShotRecords): ShotBatc
     (charges) => sum(charges, countFiredShots),
     ({ testId }) => testId,
   );
+  const stringsBySessionId = group(records.scoredStrings.values(), ({ sessionId }) => sessionId);
 
   return [
     ...[...records.sessions.values()]
       .filter((session) => session.rifleId === rifleId)
-      .map((session) => createBatch("sessions", session, session.roundCount)),
+      .flatMap((session) => splitSession(session, stringsBySessionId.get(session.id))),
     ...[...records.tests.values()]
       .filter(hasRifleLoad)
       .map((test) =>

@@ -6,6 +6,7 @@ export const useBarrelHistories = (rifleId: string): BarrelHistory[] => {
   const shotRecords = {
     loads: useRecords("loads"),
     sessions: useRecords("shootingSessions"),
+    scoredStrings: useRecords("scoredStrings"),
     tests: useRecords("loadTests"),
     storedCharges: useRecords("chargeResults"),
     velocityStrings: useRecords("velocityStrings"),

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { BarrelHistory } from "../../../../analytics";
-import { Button, Card, MainReadout, Notice, SectionHeader, Text } from "../../../../components";
+import { Button, Card, MainReadout, SectionHeader, Text } from "../../../../components";
 import { useAppNavigation } from "../../../../hooks";
 import { joinSummary } from "../../../../units";
 import type { Rifle } from "../../../../validation";
@@ -19,6 +19,9 @@ export const BarrelOverview = ({ rifle, history }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { barrel, ordinal, roundCount, roundCountSinceCleaning, parts } = history;
+  const shownParts = parts.filter(
+    (part) => part.source === "startingCount" || part.roundCount + part.duplicateRoundCount > 0,
+  );
 
   return (
     <View className="gap-3">
@@ -39,11 +42,10 @@ export const BarrelOverview = ({ rifle, history }: Props): ReactElement => {
         {barrel.notes !== "" && <Text variant="caption">{barrel.notes}</Text>}
       </Card>
       <View>
-        {parts.map((part) => (
+        {shownParts.map((part) => (
           <RoundCountRow key={part.source} part={part} />
         ))}
       </View>
-      <Notice message={t("barrels.countingRule")} />
       <Button
         variant="subtle"
         icon={Pencil}
