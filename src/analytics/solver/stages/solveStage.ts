@@ -1,4 +1,5 @@
 import { flatGroup, sort } from "d3-array";
+import { scaleLinear } from "d3-scale";
 
 import { integrateFlight, type TrajectoryInput, type TrajectoryRow } from "../../../ballistics";
 import { convertQuantity, type Correction, MM_PER_M } from "../../../units";
@@ -60,23 +61,29 @@ export const solveStage = (
   windBracket: WindBracket,
 ): (TargetSolution | undefined)[] => {
   const { rifle } = setup.profile;
-  const rowsByWind = [setup.input.windSpeed, ...windBracket].map((windSpeed) =>
-    integrateTargets(setup, targets, convertQuantity(windSpeed, "m/s")),
-  );
+  const windSpeedsMps = windBracket.map((windSpeed) => convertQuantity(windSpeed, "m/s"));
+  const rowsByWind = windSpeedsMps.map((speedMps) => integrateTargets(setup, targets, speedMps));
+  // The elevation and the flight time are so nearly linear in the wind speed that the solver's
+  // wind needs no third flight. The windage is not, so each bound has its own.
+  const interpolateAtSolverWind = (values: number[]): number =>
+    scaleLinear(windSpeedsMps, values)(setup.trajectoryInput.windSpeedMps);
 
   return targets.map((target) => {
-    const [row, lowWindRow, highWindRow] = rowsByWind.map((rows) => rows.get(target));
-    if (!row || !lowWindRow || !highWindRow) return undefined;
+    const rows = rowsByWind.flatMap((rowsByTarget) => rowsByTarget.get(target) ?? []);
+    if (rows.length < windBracket.length) return undefined;
 
-    const { elevation } = calculateCorrections(row, rifle);
+    const corrections = rows.map((row) => calculateCorrections(row, rifle));
+    const elevation = {
+      ...corrections[0].elevation,
+      offsetMm: interpolateAtSolverWind(corrections.map((entry) => entry.elevation.offsetMm)),
+    };
+    const timeOfFlightS = interpolateAtSolverWind(rows.map((row) => row.timeOfFlightS));
     return {
       elevation,
-      windages: [lowWindRow, highWindRow].map(
-        (windRow) => calculateCorrections(windRow, rifle).windage,
-      ),
+      windages: corrections.map(({ windage }) => windage),
       lead: target.crossingSpeed && {
         ...elevation,
-        offsetMm: convertQuantity(target.crossingSpeed, "m/s") * row.timeOfFlightS * MM_PER_M,
+        offsetMm: convertQuantity(target.crossingSpeed, "m/s") * timeOfFlightS * MM_PER_M,
       },
     };
   });

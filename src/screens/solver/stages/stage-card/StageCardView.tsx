@@ -1,5 +1,5 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createWindBracket, solveStage } from "../../../../analytics/solver/stages";
@@ -41,8 +41,11 @@ export const StageCardView = ({ stage, setup, headerProps, onEdit }: Props): Rea
   const [pressedIndex, setPressedIndex] = useState(0);
   useKeepScreenAwake();
 
-  const windBracket = createWindBracket(setup.input.windSpeed, windMarginMps);
-  const solutions = solveStage(setup, stage.targets, windBracket);
+  // The React Compiler would solve the stage again for each tap on a row.
+  const { windBracket, solutions } = useMemo(() => {
+    const bracket = createWindBracket(setup.input.windSpeed, windMarginMps);
+    return { windBracket: bracket, solutions: solveStage(setup, stage.targets, bracket) };
+  }, [setup, stage.targets, windMarginMps]);
   // It is -1 if no target is within reach.
   const selectedIndex = solutions[pressedIndex] ? pressedIndex : solutions.findIndex(Boolean);
   const canHold = solutions.filter(Boolean).length > 1;

@@ -92,7 +92,9 @@ export const StageTableRow = ({
           tone={getTone("text")}
           className="max-w-full grow"
         >
-          {`${number} ${bindSummaryParts(description)}`}
+          {description
+            ? `${number} ${bindSummaryParts(description)}`
+            : `${headings.distance.title} ${number}`}
         </Text>
       </View>
       {figures?.lead !== undefined && (
