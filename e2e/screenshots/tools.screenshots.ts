@@ -17,11 +17,14 @@ defineScreenshots("tools target", { data: "sample" }, async (page, capture) => {
   await dragBy(page, page.getByRole("img", { name: /^Target face/ }), 12, -10);
   await dragBy(page, page.getByRole("slider", { name: "Windage dial" }), -76, 0);
   await capture("target-dialled");
+  await pressButton(page, /^Wind:/);
+  await capture("target-wind");
+  await pressButton(page, "Done");
   await pressButton(page, /^Target Rifle 600 m face/);
-  await pressSegment(page, "F-Class");
+  await selectOption(page, "Discipline", "F-Class");
   await selectOption(page, "ICFRA face", "1000 yd");
   await capture("target-faces");
-  await pressButton(page, "Shoot from 1000 yd");
+  await pressButton(page, "Shoot from this distance");
   await capture("target-miss");
   await pressButton(page, "Back");
   await pressButton(page, /^Selected load/);

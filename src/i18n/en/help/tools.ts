@@ -33,7 +33,7 @@ export const toolsArticles = {
       },
       {
         heading: "Elevation",
-        body: "Elevation is taken as dialled to the nearest click, so the shot can land up to half a click high or low. Distance, wind and air come from the solver.",
+        body: "Elevation is taken as dialled to the nearest click, so the shot can land up to half a click high or low. Distance, wind and air come from the solver. Tap the wind clock to try another wind.",
       },
       {
         heading: "Scoring",
@@ -41,7 +41,7 @@ export const toolsArticles = {
       },
       {
         heading: "Faces",
-        body: "The ICFRA Target Rifle and F-Class faces, and those of NRA UK, NRA US and ISSF, are drawn to scale. You start on the face nearest to the solver's distance. Tap its name to choose another. That changes only the face, unless you also press Shoot from. Your discipline is remembered.",
+        body: "The ICFRA Target Rifle and F-Class faces, and those of NRA UK, NRA US and ISSF, are drawn to scale. You start on the face nearest to the solver's distance. Tap its name to choose another. That changes only the face, unless you also press Shoot from this distance. Your discipline is remembered.",
       },
     ],
   },

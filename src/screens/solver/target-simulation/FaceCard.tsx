@@ -3,10 +3,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components";
-import { convertQuantity, formatClockDirection, formatQuantity } from "../../../units";
+import { formatQuantity } from "../../../units";
 import { type FaceProps, FaceSheet } from "./FaceSheet";
 
-/** Names the face and the solver's conditions, and opens a sheet that selects another face. */
+/** Names the face and the solver's distance, and opens a sheet that selects another face. */
 export const FaceCard = (props: FaceProps): ReactElement => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -19,11 +19,7 @@ export const FaceCard = (props: FaceProps): ReactElement => {
           discipline: t(`tools.target.disciplines.${selection.discipline}`),
           distance: formatQuantity(face.distance),
         })}
-        detail={t("tools.conditions", {
-          distance: formatQuantity(input.distance),
-          speed: formatQuantity(input.windSpeed),
-          direction: formatClockDirection(convertQuantity(input.windDirection, "°")),
-        })}
+        detail={t("tools.target.shotFrom", { distance: formatQuantity(input.distance) })}
         trailingIcon={ChevronDown}
         onPress={() => setIsSheetOpen(true)}
       />

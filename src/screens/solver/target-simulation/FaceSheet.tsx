@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { TargetFace } from "../../../analytics";
 import {
   Button,
+  listDisciplineOptions,
   listFaceOptions,
   Readout,
   ReadoutRow,
@@ -19,7 +20,6 @@ import {
   formatTrimmedDecimal,
 } from "../../../units";
 import type { SolverInput } from "../../../validation";
-import { DisciplineChips } from "./DisciplineChips";
 import { findRingName } from "./scoreNames";
 import type { FaceSelection } from "./useFaceSelection";
 
@@ -52,7 +52,9 @@ export const FaceSheet = ({
 
   return (
     <Sheet title={t("tools.target.face")} onClose={onClose}>
-      <DisciplineChips
+      <SelectField
+        label={t("tools.target.discipline")}
+        options={listDisciplineOptions()}
         value={selection.discipline}
         onChange={(discipline) => onChange({ ...selection, discipline })}
       />
@@ -64,10 +66,7 @@ export const FaceSheet = ({
         hint={t("tools.target.faceHint", { distance: formatQuantity(input.distance) })}
       />
       {getDistanceM(face) !== getDistanceM(input) && (
-        <Button
-          label={t("tools.target.applyFaceDistance", { distance: formatQuantity(face.distance) })}
-          onPress={applyFaceDistance}
-        />
+        <Button label={t("tools.target.applyFaceDistance")} onPress={applyFaceDistance} />
       )}
       <SectionHeader title={t("tools.target.ringDiameters")} detail={sizeUnit} />
       <ReadoutRow>

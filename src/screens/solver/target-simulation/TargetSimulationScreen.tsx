@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { findNearestFace } from "../../../analytics";
 import {
@@ -14,6 +15,7 @@ import { formatQuantity } from "../../../units";
 import { FaceCard } from "./FaceCard";
 import { TargetSimulation } from "./TargetSimulation";
 import { useFaceSelection } from "./useFaceSelection";
+import { WindButton } from "./WindButton";
 
 type Props = { setup: SolverSetup };
 
@@ -29,7 +31,12 @@ const TargetContent = ({ setup }: Props): ReactElement => {
 
   return (
     <>
-      <FaceCard input={input} face={face} selection={selection} onChange={selectFace} />
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <FaceCard input={input} face={face} selection={selection} onChange={selectFace} />
+        </View>
+        <WindButton input={input} />
+      </View>
       <SolutionChips setup={setup} />
       <TargetSimulation key={simulationKey} profile={profile} row={row} face={face} />
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
