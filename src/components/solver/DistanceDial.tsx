@@ -3,34 +3,38 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSolverDraft } from "../../hooks";
 import { formatQuantity } from "../../units";
 import {
   DISTANCE_RULE,
   getRangeInUnit,
   parseQuantity,
   type ProjectileType,
+  type SolverInput,
 } from "../../validation";
 import { RulerDial } from "../ruler-dial/RulerDial";
 
 const DIAL_STEPS: Record<ProjectileType, number> = { bullet: 5, pellet: 1 };
 
-type Props = { projectile: ProjectileType };
+type Distance = SolverInput["distance"];
+type Props = {
+  projectile: ProjectileType;
+  distance: Distance;
+  onChange: (distance: Distance) => void;
+};
 
-/** Sets the solver's target distance, always to a valid value. */
-export const DistanceDial = ({ projectile }: Props): ReactElement => {
+/** `onChange` receives only valid distances, even while `distance` is invalid. */
+export const DistanceDial = ({ projectile, distance, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { draft, updateDraft } = useSolverDraft();
-  const { unit } = draft.distance;
+  const { unit } = distance;
   const range = getRangeInUnit(DISTANCE_RULE, unit);
   const minimum = Math.ceil(range.minimum);
 
   return (
     <RulerDial
       accessibilityLabel={t("solver.distance.dial")}
-      valueText={formatQuantity(draft.distance)}
-      value={parseQuantity(draft.distance, DISTANCE_RULE).value ?? minimum}
-      onChange={(value) => updateDraft({ distance: { text: String(value), unit } })}
+      valueText={formatQuantity(distance)}
+      value={parseQuantity(distance, DISTANCE_RULE).value ?? minimum}
+      onChange={(value) => onChange({ text: String(value), unit })}
       minimum={minimum}
       maximum={Math.floor(range.maximum)}
       step={DIAL_STEPS[projectile]}

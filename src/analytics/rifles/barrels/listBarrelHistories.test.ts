@@ -34,7 +34,15 @@ const createString = (readingCount) => ({
 const createOcw = (charges = range(3).map(() => ({ recordedAt: RANGE_DAY }))) =>
   createLoadTest({ startedAt: RANGE_DAY, charges });
 
-const listHistories = ({ sessions, scoredStrings, ocw, strings, fieldEntries, barrels, cleanings }) =>
+const listHistories = ({
+  sessions,
+  scoredStrings,
+  ocw,
+  strings,
+  fieldEntries,
+  barrels,
+  cleanings,
+}) =>
   listBarrelHistories(
     RIFLE_ID,
     listShotBatches(RIFLE_ID, {
@@ -166,7 +174,9 @@ describe("maintenance", () => {
 
       const [history] = listHistories({
         sessions: [createRounds(30, "2024-03-08T10:00", { id: "session-1" })],
-        scoredStrings: [createPlottedString(Array(12).fill([0, 0]), { startedAt, isAlreadyCounted })],
+        scoredStrings: [
+          createPlottedString(Array(12).fill([0, 0]), { startedAt, isAlreadyCounted }),
+        ],
         cleanings,
       });
 

@@ -24,18 +24,10 @@ const createModel = (diameterMm, deviations) => {
   };
 };
 
-describe("calculateHitCurve", () => {
-  const model = createModel(40, { dispersionMil: 0.4 });
+it("ends the curve at its first point below 10%", () => {
+  const curve = calculateHitCurve(createModel(40, { dispersionMil: 0.4 }));
 
-  it("ends at its first point below 10%", () => {
-    const curve = calculateHitCurve(model, 10);
-
-    expect(curve.filter(({ probability }) => probability < 0.1)).toEqual([curve.at(-1)]);
-  });
-
-  it("extends to a target with a lower probability", () => {
-    expect(calculateHitCurve(model, 1500).at(-1).distanceM).toBeGreaterThan(1500);
-  });
+  expect(curve.filter(({ probability }) => probability < 0.1)).toEqual([curve.at(-1)]);
 });
 
 describe("findReliableDistanceM", () => {
@@ -44,7 +36,7 @@ describe("findReliableDistanceM", () => {
     [40, 0.4, 23.3],
     [200, 0.1, 466],
   ])("finds the limit for a %d mm circle at %d MIL", (diameterMm, dispersionMil, expectedM) => {
-    const curve = calculateHitCurve(createModel(diameterMm, { dispersionMil }), 10);
+    const curve = calculateHitCurve(createModel(diameterMm, { dispersionMil }));
 
     expect(findReliableDistanceM(curve)).toBeCloseTo(expectedM, 0);
   });

@@ -33,14 +33,11 @@ const listCurvePoints = (
     probability: integrateOverTarget(sumImpactErrors(errors), target),
   }));
 
-/**
- * The hit probability by ascending distance. It ends once it is past `targetDistanceM` and below
- * `MINIMUM_CURVE_PROBABILITY`, or with the flight.
- */
-export const calculateHitCurve = (model: HitModel, targetDistanceM: number): HitCurvePoint[] => {
-  const isRelevant = ({ distanceM, probability }: HitCurvePoint): boolean =>
-    distanceM <= targetDistanceM || probability >= MINIMUM_CURVE_PROBABILITY;
+const isRelevant = ({ probability }: HitCurvePoint): boolean =>
+  probability >= MINIMUM_CURVE_PROBABILITY;
 
+/** By ascending distance. It ends below `MINIMUM_CURVE_PROBABILITY`, or with the flight. */
+export const calculateHitCurve = (model: HitModel): HitCurvePoint[] => {
   const curve: HitCurvePoint[] = [];
   for (const endM of SEGMENT_ENDS_M) {
     const distancesM = CURVE_DISTANCES_M.slice(curve.length).filter(

@@ -7,7 +7,7 @@ export const hitChanceArticles = {
     sections: [
       {
         heading: "The figure",
-        body: 'It is the probability that the centre of your first shot lands on the target, at the solver\'s distance and in its conditions. The picture shows 200 likely shots: filled dots hit and hollow ones miss. "90% out to" is the longest distance at which 9 shots in 10 hit.',
+        body: "It is the probability that the centre of your first shot lands on the target, in the solver's conditions. The range starts at the solver's; the dial tries another without changing it. The picture shows 200 likely shots: filled dots hit and hollow ones miss. \"90% out to\" is the longest distance at which 9 shots in 10 hit.",
       },
       {
         heading: "Target and errors",

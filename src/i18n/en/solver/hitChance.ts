@@ -14,11 +14,12 @@ export const hitChance = {
   },
   shapes: { circle: "Circle", rectangle: "Rectangle" },
   targets: {
-    circle: "{{diameter}} circle at {{distance}}",
-    rectangle: "{{width}} × {{height}} at {{distance}}",
+    circle: "{{diameter}} circle",
+    rectangle: "{{width}} × {{height}}",
   },
   margins: "wind {{wind}} ±{{windMargin}} · range ±{{distanceMargin}}",
   marginNote: "± is how close your crosswind call and your range are to the truth, 19 times in 20.",
+  estimates: "Your estimates",
   groupSizeHint: "Your average, not your best",
   velocityDeviationHint: "From a chronograph, or your estimate",
   empty: {
@@ -27,6 +28,7 @@ export const hitChance = {
       "Type what is missing above. Once you log groups and a velocity string for this load, Boreline uses those instead.",
   },
   firstShot: "First shot",
+  percentAt: "% at {{distance}}",
   reliableDistance: "90% out to",
   scatterSummaries: {
     wide: "Picture of likely shots on the target. They spread most from side to side.",

@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import type { ShotAssessment } from "../../../analytics";
 import type { HitTarget } from "../../../ballistics";
-import { Card, MainReadout, Readout } from "../../../components";
-import { NO_VALUE } from "../../../units";
+import { Card, MainReadout, Notice, Readout, Text } from "../../../components";
+import { formatQuantity, type Quantity } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import { formatRangeLimit } from "../hunting-range/formatRangeLimit";
 import { formatHitPercent } from "./formatHitPercent";
@@ -14,15 +14,15 @@ import { ScatterDrawing } from "./ScatterDrawing";
 type Props = {
   shot: ShotAssessment;
   target: HitTarget;
+  distance: Quantity<DistanceUnit>;
   reliableDistanceM: number | undefined;
-  distanceUnit: DistanceUnit;
 };
 
 export const HitChanceCard = ({
   shot,
   target,
+  distance,
   reliableDistanceM,
-  distanceUnit,
 }: Props): ReactElement => {
   const { t } = useTranslation();
 
@@ -32,19 +32,22 @@ export const HitChanceCard = ({
         <MainReadout
           label={t("solver.hitChance.firstShot")}
           value={formatHitPercent(shot.probability)}
-          unit="%"
+          unit={t("solver.hitChance.percentAt", { distance: formatQuantity(distance) })}
         />
-        <Readout
-          label={t("solver.hitChance.reliableDistance")}
-          value={
-            reliableDistanceM === undefined
-              ? NO_VALUE
-              : formatRangeLimit(reliableDistanceM, distanceUnit)
-          }
-          unit={reliableDistanceM === undefined ? undefined : distanceUnit}
-        />
+        {reliableDistanceM !== undefined && (
+          <View accessible>
+            <Text variant="caption" tone="muted">
+              {t("solver.hitChance.reliableDistance")}
+            </Text>
+            <Readout
+              value={formatRangeLimit(reliableDistanceM, distance.unit)}
+              unit={distance.unit}
+            />
+          </View>
+        )}
       </View>
       <ScatterDrawing covariance={shot.covariance} target={target} />
+      <Notice message={t("solver.hitChance.assumptions")} />
     </Card>
   );
 };

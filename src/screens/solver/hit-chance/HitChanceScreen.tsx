@@ -2,7 +2,7 @@ import Percent from "lucide-react-native/icons/percent";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { selectShotDeviations } from "../../../analytics";
+import { calculateHitCurve, selectShotDeviations } from "../../../analytics";
 import {
   MessageCard,
   ProfileCard,
@@ -28,6 +28,7 @@ const HitChanceView = ({ setup }: { setup: SolverSetup }): ReactElement => {
   const typedSpread = load.typedSpread ?? createTypedSpread(units);
   const { values } = parseHitScenario(scenario);
   const deviations = values && selectShotDeviations(measurement, typedSpread, values);
+  const model = deviations && { trajectoryInput, boreAngleRad, target: values.target, deviations };
 
   return (
     <>
@@ -35,17 +36,18 @@ const HitChanceView = ({ setup }: { setup: SolverSetup }): ReactElement => {
       <SolutionChips setup={setup} />
       <ScenarioRow setup={setup} scenario={scenario} />
       <SpreadFields key={load.id} load={load} measurement={measurement} typedSpread={typedSpread} />
-      {values && !deviations && (
+      {values && !model && (
         <MessageCard
           icon={Percent}
           title={t("solver.hitChance.empty.title")}
           message={t("solver.hitChance.empty.message")}
         />
       )}
-      {values && deviations && (
+      {model && (
         <HitChanceResult
           setup={setup}
-          model={{ trajectoryInput, boreAngleRad, target: values.target, deviations }}
+          model={model}
+          curve={calculateHitCurve(model)}
           measurement={measurement}
         />
       )}

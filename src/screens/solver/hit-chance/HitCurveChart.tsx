@@ -30,6 +30,8 @@ export const HitCurveChart = ({ curve, targetPoint, distanceUnit }: Props): Reac
     x: convertValue(distanceM, "m", distanceUnit),
     y: 100 * probability,
   });
+  const isPastCurve = targetPoint && targetPoint.distanceM > lastPoint.distanceM;
+  const points = (isPastCurve ? [...curve, targetPoint] : curve).map(convertPoint);
 
   return (
     <View className="gap-1">
@@ -42,7 +44,7 @@ export const HitCurveChart = ({ curve, targetPoint, distanceUnit }: Props): Reac
           percent: formatHitPercent(lastPoint.probability),
           distance: formatDistance(lastPoint.distanceM, distanceUnit),
         })}
-        series={[{ points: curve.map(convertPoint), tone: "accent" }]}
+        series={[{ points, tone: "accent" }]}
         height={136}
         domainPoints={PERCENT_DOMAIN}
         cursor={targetPoint && convertPoint(targetPoint)}

@@ -9,12 +9,11 @@ import { bindUnits, formatQuantity } from "../../../units";
 import { type HitScenario, parseHitScenario, type SolverInput } from "../../../validation";
 import { ScenarioFields } from "./ScenarioFields";
 
-const describeTarget = (scenario: HitScenario, input: SolverInput): string =>
+const describeTarget = (scenario: HitScenario): string =>
   i18n.t(`solver.hitChance.targets.${scenario.shape}`, {
     diameter: formatQuantity(scenario.diameter),
     width: formatQuantity(scenario.width),
     height: formatQuantity(scenario.height),
-    distance: formatQuantity(input.distance),
   });
 
 const describeMargins = (scenario: HitScenario, input: SolverInput): string =>
@@ -35,7 +34,7 @@ export const ScenarioRow = ({ setup: { input, profile }, scenario }: Props): Rea
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const error = Object.values(parseHitScenario(scenario).errors).find(Boolean);
   const name = t("solver.hitChance.scenario");
-  const target = describeTarget(scenario, input);
+  const target = describeTarget(scenario);
   const margins = describeMargins(scenario, input);
 
   return (

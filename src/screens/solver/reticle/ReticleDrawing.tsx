@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 
 import { useAppTheme, useMeasuredWidth } from "../../../hooks";
@@ -7,7 +7,9 @@ import { FONT_FAMILIES } from "../../../theme";
 import { formatTrimmedDecimal } from "../../../units";
 import { listReticleMarks } from "./listReticleMarks";
 
-const MAXIMUM_SIZE = 400;
+/** Leaves the distance dial in view under the drawing. */
+const WINDOW_HEIGHT_FRACTION = 0.38;
+const MINIMUM_SIZE = 280;
 const FONT_SIZE = 12;
 const MARK_LABEL_OFFSET = 20;
 const DISTANCE_LABEL_OFFSET = 50;
@@ -35,7 +37,8 @@ export const ReticleDrawing = ({
 }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const { width, onLayout } = useMeasuredWidth();
-  const size = Math.min(width, MAXIMUM_SIZE);
+  const availableHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const size = Math.min(width, Math.max(availableHeight, MINIMUM_SIZE));
   const radius = size / 2 - 2;
   const pointsPerUnit = radius / visibleRadius;
   const marks = listReticleMarks(visibleRadius, radius);

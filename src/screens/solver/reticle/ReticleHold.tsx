@@ -107,7 +107,9 @@ export const ReticleHold = ({ setup, row, reticle, magnification }: Props): Reac
         formatMarkDistance={formatMarkDistance}
       />
       {isTargetVisible ? (
-        <Notice message={t("solver.reticle.legend", { unit: input.distance.unit })} />
+        <Text variant="caption" tone="muted" className="text-center">
+          {t("solver.reticle.legend", { unit: input.distance.unit })}
+        </Text>
       ) : (
         <Notice tone="wind" message={t("solver.reticle.outsideView")} />
       )}

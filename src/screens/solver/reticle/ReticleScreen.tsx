@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { selectMagnification } from "../../../analytics";
 import {
   CorrectionNotices,
-  DialCard,
-  DistanceDial,
-  OutOfReachView,
+  OutOfReachMessage,
+  RangeDialCard,
   Screen,
   SolutionContext,
   SolverSetupGate,
@@ -15,18 +14,18 @@ import {
   type SolverSetup,
   useKeepScreenAwake,
   usePreference,
+  useSolverDraft,
   useTargetRow,
   useWriteOperation,
 } from "../../../hooks";
 import { saveReticle } from "../../../services/storage";
-import { formatQuantity } from "../../../units";
 import { createDefaultReticle } from "../../../validation";
 import { MagnificationCard } from "./MagnificationCard";
 import { ReticleCard } from "./ReticleCard";
 import { ReticleHold } from "./ReticleHold";
 
 const ScopeView = ({ setup }: { setup: SolverSetup }): ReactElement => {
-  const { t } = useTranslation();
+  const { updateDraft } = useSolverDraft();
   const runWrite = useWriteOperation();
   const row = useTargetRow(setup);
   const { rifle, load } = setup.profile;
@@ -40,14 +39,16 @@ const ScopeView = ({ setup }: { setup: SolverSetup }): ReactElement => {
     <>
       <SolutionContext setup={setup} />
       <ReticleCard rifle={rifle} reticle={reticle} />
-      <DialCard label={t("solver.range")} valueText={formatQuantity(setup.input.distance)}>
-        <DistanceDial projectile={load.projectile} />
-      </DialCard>
       {row ? (
         <ReticleHold setup={setup} row={row} reticle={reticle} magnification={magnification} />
       ) : (
-        <OutOfReachView setup={setup} />
+        <OutOfReachMessage setup={setup} />
       )}
+      <RangeDialCard
+        projectile={load.projectile}
+        distance={setup.input.distance}
+        onChange={(distance) => updateDraft({ distance })}
+      />
       <MagnificationCard magnification={magnification} onChange={saveMagnification} />
       <CorrectionNotices trajectoryInput={setup.trajectoryInput} />
     </>

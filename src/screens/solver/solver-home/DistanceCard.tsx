@@ -46,7 +46,11 @@ export const DistanceCard = ({ projectile }: Props): ReactElement => {
         <UnitButton fieldLabel={label} unit={unit} onPress={selectNextUnit} />
       </View>
       {errors.distance && <Notice tone="danger" message={errors.distance} />}
-      <DistanceDial projectile={projectile} />
+      <DistanceDial
+        projectile={projectile}
+        distance={draft.distance}
+        onChange={(distance) => updateDraft({ distance })}
+      />
     </Card>
   );
 };

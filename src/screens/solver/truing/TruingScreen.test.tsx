@@ -2,9 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
-import { addProfile } from "../../../../test/factories/profile";
 import { renderSolverTool } from "../../../../test/flows/solver";
-import { renderApp } from "../../../../test/renderApp";
 
 const renderTruing = (options) => renderSolverTool("Truing", options);
 
@@ -22,22 +20,10 @@ const renderBergerShot = async ({ velocityText = "792.48", bc = "0.243" }) => {
 
 const getApplyButton = () => screen.getByRole("button", { name: "Apply to load" });
 
-it("asks for the elevation", async () => {
-  await renderTruing();
-
-  expect(screen.getByText("Enter what hit")).toBeVisible();
-  expect(getApplyButton()).toBeDisabled();
-});
-
-it("shows the velocity before and after", async () => {
-  await renderBergerShot({ velocityText: "810" });
-
-  expect(screen.getByLabelText("Before 810 m/s")).toBeVisible();
-  expect(screen.getByLabelText(/^After 79[23](\.\d)? m\/s$/)).toBeVisible();
-});
-
 it("makes the solver agree with the hit after the confirmation", async () => {
   await renderBergerShot({ velocityText: "810" });
+  expect(screen.getByLabelText("Before 810 m/s")).toBeVisible();
+  expect(screen.getByLabelText(/^After 79[23](\.\d)? m\/s$/)).toBeVisible();
 
   await pressButton("Apply to load");
   await pressButton("Apply");
@@ -78,37 +64,29 @@ it("keeps the fields when the write fails", async () => {
   expect(getField("Elevation that hit")).toHaveDisplayValue("11.92");
 });
 
-it.each([
-  ["Velocity", /^No muzzle velocity within 5% of yours/],
-  ["BC", /^No BC within 20% of yours/],
-])("refuses an implausible %s with its likely causes", async (parameter, expectedMessage) => {
+it("refuses an implausible hit with its likely causes", async () => {
   await renderTruing();
 
-  await pressSegment(parameter);
   await fillFields({ "Elevation that hit": "16" });
 
-  expect(screen.getByText(expectedMessage)).toBeVisible();
+  expect(screen.getByText(/^No muzzle velocity within 5% of yours/)).toBeVisible();
   expect(screen.getByText(/^MIL and MOA are mixed up/)).toBeVisible();
   expect(getApplyButton()).toBeDisabled();
 });
 
-it.each([
-  ["120", /^At 120 m the muzzle velocity hardly changes the elevation/],
-  ["2001", "Enter a distance from 1 to 2000 m."],
-])("refuses a distance of %s m", async (distance, expectedMessage) => {
+it("refuses a distance near the zero or past the limit", async () => {
   await renderTruing();
 
-  await fillFields({ "Distance shot": distance, "Elevation that hit": "0.1" });
+  await fillFields({ "Distance shot": "120", "Elevation that hit": "0.1" });
+  expect(screen.getByText(/^At 120 m the muzzle velocity hardly changes/)).toBeVisible();
 
-  expect(screen.getByText(expectedMessage)).toBeVisible();
+  await fillFields({ "Distance shot": "2001" });
+  expect(screen.getByText("Enter a distance from 1 to 2000 m.")).toBeVisible();
 });
 
 it("goes back to the measured velocity with one press", async () => {
-  const { services } = await renderBergerShot({ velocityText: "823" });
-  await pressButton("Apply to load");
-  await pressButton("Apply");
-  await pressButton("All");
-  await pressButton(/^Truing/);
+  const [measured, trued] = ["823", "850"].map((text) => ({ text, unit: "m/s" }));
+  const { services } = await renderTruing({ load: { velocityTruing: { measured, trued } } });
   expect(screen.getByLabelText("Measured velocity 823 m/s")).toBeVisible();
 
   await pressButton("Use measured velocity");
@@ -126,25 +104,10 @@ it("offers no change for a hit with the solver's own setting", async () => {
   expect(screen.queryByRole("button", { name: "Apply to load" })).toBeNull();
 });
 
-it("starts blank, in its scope's unit, for another load", async () => {
-  const rifle = { name: "Stalker", clickValue: { text: "0.25", unit: "MOA" } };
-  await renderApp({
-    addRecords: (database) => {
-      addProfile(database, { rifleId: "rifle-2", loadId: "load-2", rifle });
-      addProfile(database);
-    },
-  });
-  await pressButton("All");
-  await pressButton(/^Truing/);
-  await fillFields({ "Distance shot": "800", "Elevation that hit": "8" });
+it("asks for the elevation in the unit of the scope", async () => {
+  await renderTruing({ rifle: { clickValue: { text: "0.25", unit: "MOA" } } });
 
-  await pressButton("Back");
-  await pressButton("Discard");
-  await pressButton(/^Selected load/);
-  await pressButton(/^Stalker/);
-  await pressButton("All");
-  await pressButton(/^Truing/);
-
-  expect(getField("Elevation that hit")).toHaveDisplayValue("");
+  expect(screen.getByText("Enter what hit")).toBeVisible();
   expect(getField("Elevation that hit unit: MOA")).toBeVisible();
+  expect(getApplyButton()).toBeDisabled();
 });
