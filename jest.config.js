@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   "standard-navigation",
   "nativewind",
   "@shopify/flash-list",
-  "lucide-react-native",
   "d3-",
   "internmap",
 ];
@@ -50,11 +49,14 @@ const createPlatformProject = (platform, testMatch) => ({
       { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
     ],
   },
-  moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/emptyModule.ts" },
+  moduleNameMapper: {
+    "\\.css$": "<rootDir>/test/setup/emptyModule.ts",
+    "^lucide-react-native/icons/": "<rootDir>/test/setup/emptyIcon.ts",
+  },
   setupFilesAfterEnv: [
     "<rootDir>/test/setup/mockNativeModules.ts",
     "<rootDir>/test/setup/failOnConsoleOutput.ts",
-    "<rootDir>/test/setup/limitStackTraces.ts",
+    "<rootDir>/test/setup/reduceRenderOverhead.ts",
     "<rootDir>/test/setup/restrictTypedArrays.ts",
   ],
 });
