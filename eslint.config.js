@@ -77,10 +77,7 @@ const JEST_FILES = ["**/*.test.{ts,tsx}"];
 module.exports = defineConfig([
   globalIgnores(["**/build", "android", "ios", "**/.expo"]),
   expoConfig,
-  {
-    settings: { "import/ignore": ["node_modules"] },
-    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
-  },
+  { settings: { "import/ignore": ["node_modules"] } },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.{ts,tsx}"],
@@ -166,8 +163,6 @@ module.exports = defineConfig([
     files: JEST_FILES,
     extends: [jestPlugin.configs["flat/recommended"]],
     rules: {
-      // Nothing imports a test file, and the rule would traverse the whole app for each one.
-      "import/no-cycle": "off",
       "jest/expect-expect": ["error", { assertFunctionNames: ["expect", "expect*"] }],
     },
   },

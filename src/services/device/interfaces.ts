@@ -16,7 +16,7 @@ export type KeyValueStore = {
   clearAll: () => void;
 };
 
-export type ChunkReader = {
+type ChunkReader = {
   /** Returns the next bytes; none at the end of the file. */
   readBytes: (maximumByteCount: number) => Uint8Array;
   close: () => void;
@@ -80,7 +80,7 @@ export type FileSaver = {
   saveFile: (uri: string) => Promise<boolean>;
 };
 
-export type Linking = {
+type Linking = {
   /** Rejects if no installed app handles `url`. */
   openUrl: (url: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
@@ -91,10 +91,10 @@ export type Locale = {
   getDecimalSeparator: () => "." | ",";
 };
 
-export type Haptics = { playTick: () => void };
+type Haptics = { playTick: () => void };
 
 /** The display stays on while any `tag` is active. */
-export type KeepAwake = { activate: (tag: string) => void; deactivate: (tag: string) => void };
+type KeepAwake = { activate: (tag: string) => void; deactivate: (tag: string) => void };
 
 /** Every native capability of the app. An entry point builds it for `BorelineApp`. */
 export type Services = Sensors & {

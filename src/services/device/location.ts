@@ -1,4 +1,4 @@
-export type LocationFix = {
+type LocationFix = {
   latitudeDeg: number;
   longitudeDeg: number;
   /** The radius of uncertainty. It is kilometres wide under an approximate-location permission. */
