@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import {
   type Barrel,
@@ -62,6 +62,13 @@ type CollectionDefinitions = {
   };
 };
 
+/**
+ * For a collection that can hold thousands of records. The compiled schema parses about five times
+ * faster, but compiling costs as much as parsing a hundred records.
+ */
+const compileOnFirstUse = <Value>(schema: z.ZodType<Value>): z.ZodType<Value> =>
+  z.lazy(() => z.compile(schema));
+
 /** A collection is listed after the collections that it references. */
 export const COLLECTIONS: CollectionDefinitions = {
   rifles: { schema: rifleSchema, hasPhotos: false, references: [] },
@@ -94,12 +101,12 @@ export const COLLECTIONS: CollectionDefinitions = {
     ],
   },
   chargeResults: {
-    schema: chargeResultSchema,
+    schema: compileOnFirstUse(chargeResultSchema),
     hasPhotos: true,
     references: [{ field: "testId", target: "loadTests", onDelete: "cascade" }],
   },
   velocityStrings: {
-    schema: velocityStringSchema,
+    schema: compileOnFirstUse(velocityStringSchema),
     hasPhotos: false,
     references: [{ field: "loadId", target: "loads", onDelete: "cascade" }],
   },
@@ -110,7 +117,7 @@ export const COLLECTIONS: CollectionDefinitions = {
     references: [{ field: "venueId", target: "venues", onDelete: "clear" }],
   },
   shootingSessions: {
-    schema: shootingSessionSchema,
+    schema: compileOnFirstUse(shootingSessionSchema),
     hasPhotos: true,
     references: [
       { field: "venueId", target: "venues", onDelete: "clear" },
@@ -119,12 +126,12 @@ export const COLLECTIONS: CollectionDefinitions = {
     ],
   },
   scoredStrings: {
-    schema: scoredStringSchema,
+    schema: compileOnFirstUse(scoredStringSchema),
     hasPhotos: false,
     references: [{ field: "sessionId", target: "shootingSessions", onDelete: "cascade" }],
   },
   fieldEntries: {
-    schema: fieldEntrySchema,
+    schema: compileOnFirstUse(fieldEntrySchema),
     hasPhotos: true,
     references: [
       { field: "venueId", target: "venues", onDelete: "clear" },

@@ -35,10 +35,12 @@ export class Journal {
   }
 
   listKeys(prefix: string = ""): string[] {
-    const keys = new Set([...this.keyValueStore.getAllKeys(), ...this.pendingChanges.keys()]);
-    return [...keys].filter(
-      (key) => key.startsWith(prefix) && this.pendingChanges.get(key) !== null,
-    );
+    const hasPrefix = (key: string): boolean => key.startsWith(prefix);
+    const storedKeys = this.keyValueStore.getAllKeys().filter(hasPrefix);
+    if (this.pendingChanges.size === 0) return storedKeys;
+
+    const keys = new Set([...storedKeys, ...[...this.pendingChanges.keys()].filter(hasPrefix)]);
+    return [...keys].filter((key) => this.pendingChanges.get(key) !== null);
   }
 
   /** Stores all of `changes`, or none of them and throws a `StorageError`. */
