@@ -27,7 +27,7 @@ export const SuggestionField = ({
   return (
     <>
       <TextField autoCorrect={false} {...fieldProps} />
-      {choices.length > 0 && (
+      {choices.some((name) => name !== selectedName) && (
         <ChoiceChips
           label={suggestionsLabel}
           isLabelHidden

@@ -17,8 +17,6 @@ export type TextFieldProps = FieldFrameProps &
     | "onSubmitEditing"
     | "autoFocus"
     | "returnKeyType"
-    | "submitBehavior"
-    | "onSubmitEditing"
   > & {
     value: string;
     onChange: (text: string) => void;

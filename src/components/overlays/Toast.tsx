@@ -11,9 +11,11 @@ import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
 
 const DURATIONS_MS = { accent: 3000, danger: 6000 };
-const HEADER_HEIGHT = 52;
 
-/** Shows the message of `useOverlays().showToast` under the header, clear of the keyboard. */
+/**
+ * Shows the message of `useOverlays().showToast` over the screen's title, which leaves the back
+ * button, the main figure and the keyboard uncovered.
+ */
 export const Toast = (): ReactElement | null => {
   const { store } = useOverlays();
   const toast = useStore(store, (state) => state.toast);
@@ -30,10 +32,10 @@ export const Toast = (): ReactElement | null => {
   return (
     <View
       role="alert"
-      className="pointer-events-none absolute inset-x-4"
-      style={{ top: insets.top + HEADER_HEIGHT }}
+      className="pointer-events-none absolute left-14 right-2"
+      style={{ top: insets.top }}
     >
-      <Card tone={toast.tone} className="flex-row items-center gap-3">
+      <Card tone={toast.tone} className="mt-0.5 min-h-12 flex-row items-center gap-2 py-0.5">
         <Icon icon={toast.tone === "danger" ? TriangleAlert : CircleCheck} tone={toast.tone} />
         <Text className="flex-1">{toast.message}</Text>
       </Card>
