@@ -66,9 +66,10 @@ test("a search after scrolling shows its best match at the top", async ({ page }
   await page.goto("/");
   await openTab(page, "More");
   await pressButton(page, /^Guidance/);
-  await getVisibleByText(page, "Getting started").hover();
+  await fillFields(page, { "Search the guidance": "load" });
+  await getVisibleByText(page, "Results", { exact: true }).hover();
   await page.mouse.wheel(0, 1500);
-  await expect(getVisibleByText(page, "Getting started")).not.toBeInViewport();
+  await expect(page.getByRole("heading", { name: "Results" })).not.toBeInViewport();
 
   await fillFields(page, { "Search the guidance": "pressure" });
 

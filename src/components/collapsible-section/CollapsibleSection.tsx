@@ -8,6 +8,8 @@ import { Icon } from "../icon/Icon";
 import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 
+const EXPANDED_CLASSES = { form: "gap-3 border-b pb-3", list: "" } as const;
+
 type Props = {
   title: string;
   /** What the collapsed section holds. */
@@ -15,22 +17,25 @@ type Props = {
   /** Keeps the section expanded. */
   hasError?: boolean;
   isInitiallyExpanded?: boolean;
+  /** `list` is for hairline rows, which bring their own spacing and last border. */
+  variant?: keyof typeof EXPANDED_CLASSES;
   children: ReactNode;
 };
 
-/** An optional group of a form. */
+/** An optional group of fields or rows. */
 export const CollapsibleSection = ({
   title,
   summary,
   hasError = false,
   isInitiallyExpanded = false,
+  variant = "form",
   children,
 }: Props): ReactElement => {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (hasError && !isExpanded) setIsExpanded(true);
 
   return (
-    <View className={`border-b border-border ${isExpanded ? "gap-3 pb-3" : ""}`}>
+    <View className={`border-border ${isExpanded ? EXPANDED_CLASSES[variant] : "border-b"}`}>
       <Pressable
         role="button"
         aria-label={isExpanded ? title : `${title}, ${summary}`}

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
 import { EmptyView, SearchField } from "../../../components";
-import { ArticleList } from "./ArticleList";
 import { searchArticles } from "./searchArticles";
+import { SearchResults } from "./SearchResults";
+import { TopicList } from "./TopicList";
 
 export const ArticleBrowser = (): ReactElement => {
   const { t } = useTranslation();
@@ -21,7 +22,9 @@ export const ArticleBrowser = (): ReactElement => {
         value={query}
         onChange={setQuery}
       />
-      {matches?.length === 0 ? (
+      {!matches && <TopicList />}
+      {matches && matches.length > 0 && <SearchResults matches={matches} />}
+      {matches?.length === 0 && (
         <ScrollView keyboardShouldPersistTaps="handled">
           <EmptyView
             icon={SearchX}
@@ -30,8 +33,6 @@ export const ArticleBrowser = (): ReactElement => {
             action={{ label: t("more.guidance.showAll"), onPress: clearQuery }}
           />
         </ScrollView>
-      ) : (
-        <ArticleList matches={matches} />
       )}
     </>
   );

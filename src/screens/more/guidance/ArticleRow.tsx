@@ -16,6 +16,7 @@ export const ArticleRow = ({ articleId, matchedTerms }: Props): ReactElement => 
 
   return (
     <ListRow
+      variant="hairline"
       title={article.title}
       accessibilityLabel={`${article.title}, ${excerpt}`}
       onPress={() => navigation.navigate("HelpArticle", { articleId, matchedTerms })}

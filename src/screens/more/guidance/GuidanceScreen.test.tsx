@@ -18,6 +18,14 @@ it("opens an article from the list of topics", async () => {
   expect(screen.getByLabelText("At 100 yd: 1.047 in")).toBeVisible();
 });
 
+it("lists the articles of a further topic once it is expanded", async () => {
+  await renderMoreScreen(/^Guidance/);
+
+  await pressButton(/^App and data, \d+ articles$/);
+
+  expect(screen.getByRole("button", { name: /^Privacy,/ })).toBeVisible();
+});
+
 it("lists only matching articles, each with the sentence that matched", async () => {
   await searchGuidance("moderator");
 
@@ -26,11 +34,11 @@ it("lists only matching articles, each with the sentence that matched", async ()
 });
 
 it("ignores a late layout event of a row that a search has removed", async () => {
-  await renderMoreScreen(/^Guidance/);
-  let cell = screen.getByText("Reading the wind");
+  await searchGuidance("pressure");
+  let cell = screen.getAllByText("pressure").at(-1);
   while (!cell.props.onLayout) cell = cell.parent;
   const { onLayout } = cell.props;
-  await fillFields({ [SEARCH_LABEL]: "moderator" });
+  await fillFields({ [SEARCH_LABEL]: "scanlines" });
 
   const deliverEvent = () =>
     act(() => onLayout({ nativeEvent: { layout: { width: 390, height: 40 } } }));

@@ -11,20 +11,20 @@ export const FaqItem = ({ question, answer }: Props): ReactElement => {
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
-    <View className={`border-2 bg-surface ${isExpanded ? "border-accent" : "border-border"}`}>
+    <View className="border-b border-border">
       <Pressable
         role="button"
         aria-label={question}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-12 flex-row items-center gap-3 px-3 py-2 active:bg-accent/20"
+        className="min-h-12 flex-row items-center gap-3 py-2 active:bg-accent/20"
       >
         <Text variant="strong" tone={isExpanded ? "accent" : "text"} className="flex-1">
           {question}
         </Text>
         <Icon icon={isExpanded ? Minus : Plus} tone={isExpanded ? "accent" : "muted"} />
       </Pressable>
-      {isExpanded && <Text className="px-3 pb-3">{answer}</Text>}
+      {isExpanded && <Text className="pb-3">{answer}</Text>}
     </View>
   );
 };

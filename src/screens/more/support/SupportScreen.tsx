@@ -14,8 +14,8 @@ export const SupportScreen = (): ReactElement => {
 
   return (
     <Screen title={t("more.support.title")} helpArticleId="support" footer={<FeedbackButton />}>
-      <SectionHeader title={faq.title} />
-      <View className="gap-2">
+      <View>
+        <SectionHeader title={faq.title} />
         {faq.sections.map(({ heading, body }) => (
           <FaqItem key={heading} question={heading} answer={body} />
         ))}
