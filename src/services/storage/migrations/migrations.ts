@@ -18,9 +18,12 @@ export type Migration = {
 const VERSION_2_MIGRATION: Migration = {
   addedCollections: ["barrels", "cleanings", "velocityStrings", "scoredStrings", "stages"],
   converters: {
+    fieldEntries: padThreeDecimalQuantities,
+    loadTests: padThreeDecimalQuantities,
     preferences: padThreeDecimalQuantities,
     shootingSessions: padThreeDecimalQuantities,
     solverDraft: padThreeDecimalQuantities,
+    venues: padThreeDecimalQuantities,
     zeros: padThreeDecimalQuantities,
   },
 };
