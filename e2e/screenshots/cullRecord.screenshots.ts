@@ -1,7 +1,7 @@
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
 import { addLogRecords } from "../../dev/sample-data/sampleLog";
 import { addSampleRifles } from "../../dev/sample-data/sampleRifles";
-import { getSeasonYear, sortNewestFirst } from "../../src/analytics";
+import { selectSeason } from "../../src/analytics";
 import { renderDocument } from "../../src/services/reports";
 import { createSeasonReport } from "../../src/services/reports/log";
 import { Database } from "../../src/services/storage";
@@ -54,9 +54,7 @@ test("season report", async ({ page }) => {
   const database = new Database(createFakeServices());
   addSampleRifles(database, "sample");
   addLogRecords(database, { venueCount: 3, sessionCount: 4, fieldEntryCount: 400 });
-  const allEntries = sortNewestFirst(database.getRecords("fieldEntries").values());
-  const year = getSeasonYear(allEntries[0], 4);
-  const entries = allEntries.filter((entry) => getSeasonYear(entry, 4) === year);
+  const { year, entries } = selectSeason([...database.getRecords("fieldEntries").values()], 4);
   entries[1] = { ...entries[1], species: LONG_SPECIES };
 
   const report = createSeasonReport(

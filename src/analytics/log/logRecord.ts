@@ -1,5 +1,4 @@
-import { addMinutes } from "date-fns/addMinutes";
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 import { type FieldEntry, getDeviceUtcOffsetMinutes, type ShootingSession } from "../../validation";
 
@@ -10,7 +9,10 @@ export const getLogTimestamp = (record: LogRecord): string =>
 
 /** The UTC fields of the result are the local date and time. */
 const addUtcOffset = (timestamp: string, utcOffsetMinutes: number | undefined): Date =>
-  addMinutes(timestamp, utcOffsetMinutes ?? getDeviceUtcOffsetMinutes(timestamp));
+  new Date(
+    Date.parse(timestamp) +
+      (utcOffsetMinutes ?? getDeviceUtcOffsetMinutes(timestamp)) * millisecondsInMinute,
+  );
 
 /** "2026-09-30T17:30". It names no zone, so date-fns formats it unchanged on any device. */
 export const convertToLocalDateTime = (timestamp: string, utcOffsetMinutes?: number): string =>

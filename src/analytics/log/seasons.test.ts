@@ -1,5 +1,5 @@
 import { createFieldEntry, createLocalTimestamp } from "../../../test/factories/log";
-import { getSeasonYear } from "./seasons";
+import { selectSeason, getSeasonYear } from "./seasons";
 
 it.each([
   ["2027-03-31T23:59", 4, 2026],
@@ -17,4 +17,17 @@ it("uses the date where the entry happened", () => {
   const entry = createFieldEntry({ time: "2026-10-01T01:30:00.000Z", utcOffsetMinutes: -480 });
 
   expect(getSeasonYear(entry, 10)).toBe(2025);
+});
+
+it.each([
+  [undefined, ["2027-01-08", "2026-11-01"]],
+  [2024, ["2024-05-01"]],
+  [2025, ["2027-01-08", "2026-11-01"]],
+  ["all", ["2027-01-08", "2026-11-01", "2024-05-01"]],
+])("lists the requested season %s, or else the latest, newest first", (year, expectedDays) => {
+  const entries = ["2026-11-01", "2024-05-01", "2027-01-08"].map((day) =>
+    createFieldEntry({ id: day, time: createLocalTimestamp(`${day}T12:00`) }),
+  );
+
+  expect(selectSeason(entries, 4, year).entries.map(({ id }) => id)).toEqual(expectedDays);
 });

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { listSpecies } from "../../../analytics";
 import { SuggestionField } from "../../../components";
-import { useFieldEntries } from "../../../hooks";
+import { useRecords } from "../../../hooks";
 import type { FieldEntryForm } from "../../../validation";
 
 export const SpeciesField = (): ReactElement => {
   const { t } = useTranslation();
   const { field, fieldState } = useController<FieldEntryForm, "species">({ name: "species" });
-  const speciesNames = listSpecies(useFieldEntries());
+  const speciesNames = listSpecies(useRecords("fieldEntries").values());
 
   return (
     <SuggestionField

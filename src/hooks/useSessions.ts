@@ -1,12 +1,10 @@
 import { filterSessions, sortNewestFirst } from "../analytics";
 import type { SessionFilter } from "../types";
-import type { FieldEntry, ShootingSession } from "../validation";
+import type { ShootingSession } from "../validation";
 import { useRecords } from "./useDatabase";
 
 /** The sessions that match the filter, newest first. */
 export const useSessions = ({ rifleId, venueId }: SessionFilter = {}): ShootingSession[] =>
-  filterSessions(sortNewestFirst(useRecords("shootingSessions").values()), { rifleId, venueId });
-
-/** Newest first. */
-export const useFieldEntries = (): readonly FieldEntry[] =>
-  sortNewestFirst(useRecords("fieldEntries").values());
+  sortNewestFirst(
+    filterSessions([...useRecords("shootingSessions").values()], { rifleId, venueId }),
+  );
