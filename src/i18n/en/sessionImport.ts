@@ -52,6 +52,7 @@ export const sessionImport = {
   },
   columns: {
     title: "Columns",
+    summary: "{{readCount}} of {{totalCount}} are read",
     none: "None",
     unnamed: "Column {{number}}",
     keepOthers: "Keep other columns in the notes",

@@ -7,6 +7,7 @@ export type { CsvTable } from "./export/csvTable";
 export * from "./export/shareCsv";
 export * from "./import/detectDateOrder";
 export * from "./import/getCellText";
+export { listDetailReaders } from "./import/listDetailReaders";
 export * from "./import/parseSessionFile";
 export * from "./import/parseSessionRows";
 export * from "./import/planSessionImport";

@@ -1,3 +1,5 @@
-/** "Red deer" and " red  Deer" give the same text. */
+import { removeInvisibleCharacters } from "../../units";
+
+/** Equal for names that differ only in case, spacing or Unicode composition. */
 export const normaliseName = (name: string): string =>
-  name.trim().replace(/\s+/g, " ").toLowerCase();
+  removeInvisibleCharacters(name).normalize("NFC").replace(/\s+/g, " ").trim().toLowerCase();

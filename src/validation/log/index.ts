@@ -3,6 +3,7 @@ export * from "./coordinatesField";
 export * from "./fieldEntry";
 export * from "./fieldEntryForm";
 export * from "./rules";
+export { SESSION_CONDITION_FIELDS } from "./sessionConditionsForm";
 export * from "./sessionForm";
 export * from "./shootingSession";
 export { splitCoordinatePair } from "./splitCoordinatePair";

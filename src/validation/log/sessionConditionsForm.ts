@@ -14,6 +14,17 @@ import {
 import type { SessionConditions } from "./shootingSession";
 import { windDirectionField } from "./windDirectionField";
 
+/** In the order of the editor, the detail screen and the CSV export. */
+export const SESSION_CONDITION_FIELDS = [
+  { name: "windSpeed", labelKey: "solver.wind.speed", rule: WIND_SPEED_RULE },
+  { name: "windDirection", labelKey: "solver.wind.direction", rule: DIRECTION_RULE },
+  { name: "temperature", labelKey: "solver.air.temperature", rule: TEMPERATURE_RULE },
+  { name: "humidity", labelKey: "solver.air.humidity", rule: HUMIDITY_RULE },
+  { name: "altitude", labelKey: "solver.air.altitude", rule: ALTITUDE_RULE },
+  { name: "shotAngle", labelKey: "solver.air.shotAngle", rule: SHOT_ANGLE_RULE },
+  { name: "pressure", labelKey: "solver.air.pressure", rule: PRESSURE_RULE },
+] as const;
+
 export const sessionConditionsFormSchema = z.object({
   windSpeed: createOptionalQuantityField(WIND_SPEED_RULE),
   windDirection: windDirectionField,

@@ -4,15 +4,14 @@ import { View } from "react-native";
 
 import { KeyValueRow, SectionHeader } from "../../../components";
 import { formatClockDirection, formatQuantity } from "../../../units";
-import type { SessionConditions } from "../../../validation";
-import { CONDITION_FIELDS } from "../conditionFields";
+import { SESSION_CONDITION_FIELDS, type SessionConditions } from "../../../validation";
 
 type Props = { conditions: SessionConditions };
 
 /** The conditions that were entered. Without any, the section is left out. */
 export const SessionConditionRows = ({ conditions }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const rows = CONDITION_FIELDS.flatMap(({ name, labelKey }) => {
+  const rows = SESSION_CONDITION_FIELDS.flatMap(({ name, labelKey }) => {
     const quantity = conditions[name];
     if (!quantity) return [];
     const value =

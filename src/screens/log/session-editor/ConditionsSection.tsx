@@ -5,15 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import { Button, FieldRow, FormQuantityField, SectionHeader } from "../../../components";
 import { useOverlays, useSolverDraft } from "../../../hooks";
-import { isBlank } from "../../../validation";
-import { CONDITION_FIELDS } from "../conditionFields";
+import { SESSION_CONDITION_FIELDS, isBlank } from "../../../validation";
 import type { SessionSectionProps } from "./sessionSectionProps";
 import { WindDirectionField } from "./WindDirectionField";
 
 /** The label of the pressure is too long to share a row. */
 const QUANTITY_ROWS = [
-  CONDITION_FIELDS.filter(({ name }) => name !== "windDirection" && name !== "pressure"),
-  CONDITION_FIELDS.filter(({ name }) => name === "pressure"),
+  SESSION_CONDITION_FIELDS.filter(({ name }) => name !== "windDirection" && name !== "pressure"),
+  SESSION_CONDITION_FIELDS.filter(({ name }) => name === "pressure"),
 ];
 
 export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement => {
@@ -27,7 +26,7 @@ export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement =
 
   /** Copies what was typed, so an estimated pressure is not logged as a measured one. */
   const copySolverConditions = async (): Promise<void> => {
-    const replacesText = CONDITION_FIELDS.some(({ name }) => {
+    const replacesText = SESSION_CONDITION_FIELDS.some(({ name }) => {
       const { text, unit } = getValues(`conditions.${name}`);
       return !isBlank(text) && (text !== draft[name].text || unit !== draft[name].unit);
     });
@@ -42,7 +41,7 @@ export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement =
       }));
     if (!isConfirmed) return;
 
-    for (const { name } of CONDITION_FIELDS) {
+    for (const { name } of SESSION_CONDITION_FIELDS) {
       setValue(`conditions.${name}`, draft[name], { shouldDirty: true });
     }
     setIsExpanded(true);

@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Notice, SectionHeader, SelectField, Text } from "../../../components";
+import { Notice, SectionHeader, Text } from "../../../components";
 import { useNameOptions } from "../../../hooks";
 import { type NamedCollection, NEW_RECORD_CHOICE } from "../../../services/spreadsheet";
 import { PagedList } from "./PagedList";
+import { SelectRow } from "./SelectRow";
 import type { ImportPreview } from "./useImportPreview";
 
 type Props = { collection: NamedCollection; preview: ImportPreview };
@@ -21,30 +22,34 @@ export const NameSection = ({ collection, preview }: Props): ReactElement | null
   const nameChoices = preview.choices[collection];
   if (names.length === 0) return null;
 
-  const renderName = (name: string): ReactElement => (
-    <View className="gap-1">
-      <Text variant="strong" aria-hidden>
-        {name}
-      </Text>
-      <SelectField
+  const renderName = (name: string): ReactElement => {
+    const choice = nameChoices.get(name) ?? NEW_RECORD_CHOICE;
+    return (
+      <SelectRow
         label={name}
-        isLabelHidden
         options={options}
-        value={nameChoices.get(name) ?? NEW_RECORD_CHOICE}
-        onChange={(choice) =>
-          preview.updateChoices({ [collection]: new Map(nameChoices).set(name, choice) })
+        value={choice}
+        onChange={(newChoice) =>
+          preview.updateChoices({ [collection]: new Map(nameChoices).set(name, newChoice) })
         }
-      />
-    </View>
-  );
+      >
+        <Text variant="strong">{name}</Text>
+        <Text variant="caption" tone="accent">
+          {options.find(({ value }) => value === choice)?.label}
+        </Text>
+      </SelectRow>
+    );
+  };
 
   return (
     <>
-      <SectionHeader
-        title={t(`log.sessionImport.names.${collection}.title`)}
-        detail={t("log.number", { value: names.length })}
-      />
-      <PagedList items={names} initialCount={10} renderItem={renderName} />
+      <View>
+        <SectionHeader
+          title={t(`log.sessionImport.names.${collection}.title`)}
+          detail={t("log.number", { value: names.length })}
+        />
+        <PagedList items={names} initialCount={10} renderItem={renderName} />
+      </View>
       {preview.plan[collection].length > 0 && (
         <Notice message={t(`log.sessionImport.names.${collection}.note`)} />
       )}

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button } from "../../../components";
 
@@ -22,17 +23,18 @@ export const PagedList = <Item,>({
   const remainingCount = items.length - visibleCount;
 
   return (
-    <>
+    <View>
       {items.slice(0, visibleCount).map((item, index) => (
         <Fragment key={index}>{renderItem(item)}</Fragment>
       ))}
       {remainingCount > 0 && (
         <Button
+          className="mt-3"
           variant="subtle"
           label={t("log.sessionImport.showMore", { remainingCount })}
           onPress={() => setVisibleCount(visibleCount + PAGE_ITEM_COUNT)}
         />
       )}
-    </>
+    </View>
   );
 };

@@ -15,7 +15,7 @@ export const ParsedSessionList = ({ sessions }: Props): ReactElement => {
   const renderSession = (session: ParsedSession): ReactElement => {
     const summary = joinSummary([session.rifle, session.venue, session.ammunition]);
     return (
-      <View accessible className="border-b border-border/50 pb-3">
+      <View accessible className="border-b border-border/50 py-2">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="strong">{formatDay(addDefaultTime(session.date))}</Text>
           <Text tone="accent">{t("log.roundCount", { count: session.roundCount })}</Text>
@@ -31,12 +31,12 @@ export const ParsedSessionList = ({ sessions }: Props): ReactElement => {
   };
 
   return (
-    <>
+    <View>
       <SectionHeader
         title={t("log.sessionImport.sessions")}
         detail={t("log.number", { value: sessions.length })}
       />
       <PagedList items={sessions} initialCount={5} renderItem={renderSession} />
-    </>
+    </View>
   );
 };

@@ -20,7 +20,7 @@ export const RowErrorCard = ({ rowErrors }: Props): ReactElement => {
     text = "",
     limit = 0,
   }: RowError): ReactElement => (
-    <View accessible className="border-t border-border/50 pt-2">
+    <View accessible className="border-t border-border/50 py-2">
       <Text variant="strong">
         {t(`log.sessionImport.rowErrors.${sheetName ? "sheetRow" : "row"}`, {
           sheetName,

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useRecords, useServices } from "../../../hooks";
 import {
+  listDetailReaders,
   type ColumnIndexes,
   type DateOrder,
   type DateReadings,
@@ -53,7 +54,7 @@ export const useImportPreview = (table: SessionTable): ImportPreview => {
   const [changedChoices, setChangedChoices] = useState<Partial<ImportChoices>>();
   const choices: ImportChoices = {
     columns: table.detectedColumns,
-    keepsOtherColumns: false,
+    keepsOtherColumns: true,
     rifles: NO_NAME_CHOICES,
     venues: NO_NAME_CHOICES,
     ...changedChoices,
@@ -61,8 +62,12 @@ export const useImportPreview = (table: SessionTable): ImportPreview => {
   const { columns, keepsOtherColumns } = choices;
 
   const sourceColumns = listSourceColumns(table);
+  const readIndexes = [
+    ...Object.values(columns),
+    ...listDetailReaders(table.headings).flatMap(({ columnIndexes }) => columnIndexes),
+  ];
   const otherColumns = sourceColumns.filter(
-    ({ index, example }) => example && !Object.values(columns).includes(index),
+    ({ index, example }) => example && !readIndexes.includes(index),
   );
   const noteColumns = keepsOtherColumns ? otherColumns : undefined;
 

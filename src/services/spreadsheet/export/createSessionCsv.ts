@@ -1,8 +1,16 @@
 import { findBestSessionGroup, getSessionGroupAngle } from "../../../analytics";
 import { i18n, type TranslationKey } from "../../../i18n";
-import { convertQuantity, type Unit } from "../../../units";
+import { convertQuantity, type Quantity } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { SessionConditions, SessionGroup, ShootingSession } from "../../../validation";
+import {
+  DISTANCE_RULE,
+  getDefaultUnit,
+  getThousandsPolicy,
+  type QuantityRule,
+  SESSION_CONDITION_FIELDS,
+  SESSION_GROUP_SIZE_RULE,
+  type ShootingSession,
+} from "../../../validation";
 import type { Database } from "../../storage";
 import {
   createCsvTable,
@@ -13,68 +21,58 @@ import {
 } from "./csvTable";
 import { listLogColumns } from "./logColumns";
 
-type SessionItem = ShootingSession & { bestGroup: SessionGroup | undefined };
-type Column = CsvColumn<SessionItem>;
-
-const createDistancesColumn = (unit: Unit): Column => ({
-  title: i18n.t("log.fields.distances"),
-  unit,
-  getCell: ({ distances }) => {
-    const figures = distances.map((distance) => roundFigure(convertQuantity(distance, unit), 1));
-    return figures.length === 1 ? figures[0] : figures.join(" | ");
-  },
-});
-
-const listGroupColumns = (units: DisplayUnits): Column[] => [
-  { title: i18n.t("log.fields.groups"), getCell: ({ groups }) => groups.length },
-  createQuantityColumn(
-    i18n.t("log.fields.bestGroup"),
-    units.length,
-    ({ bestGroup }) => bestGroup?.size,
-  ),
-  createQuantityColumn(
-    i18n.t("log.fields.bestGroup"),
-    "MOA",
-    ({ bestGroup }) => bestGroup && getSessionGroupAngle(bestGroup, "MOA"),
-  ),
-  createQuantityColumn(
-    i18n.t("tables.csv.bestGroupDistance"),
-    units.distance,
-    ({ bestGroup }) => bestGroup?.distance,
-  ),
-  { title: i18n.t("tables.csv.bestGroupShots"), getCell: ({ bestGroup }) => bestGroup?.shotCount },
-];
-
-const createConditionColumn = (
-  name: keyof SessionConditions,
-  labelKey: TranslationKey,
-  unit: Unit,
-): Column => createQuantityColumn(i18n.t(labelKey), unit, ({ conditions }) => conditions[name]);
-
+/** `listDetailReaders` reads the columns after the notes back. */
 export const createSessionCsv = (
   database: Database,
   sessions: readonly ShootingSession[],
   units: DisplayUnits,
-): CsvTable =>
-  createCsvTable<SessionItem>(
-    i18n.t("tables.csv.sessionsTitle"),
-    sessions.map((session) => ({ ...session, bestGroup: findBestSessionGroup([session])?.group })),
-    [
-      ...listLogColumns(database),
-      {
-        title: i18n.t("log.fields.load"),
-        getCell: ({ loadId }) => loadId && database.getRecords("loads").get(loadId)?.name,
-      },
-      { title: i18n.t("log.fields.rounds"), getCell: ({ roundCount }) => roundCount },
-      { title: i18n.t("log.fields.notes"), getCell: ({ notes }) => notes },
-      createDistancesColumn(units.distance),
-      ...listGroupColumns(units),
-      createConditionColumn("windSpeed", "solver.wind.speed", units.wind),
-      createConditionColumn("windDirection", "solver.wind.direction", "°"),
-      createConditionColumn("temperature", "solver.air.temperature", units.temperature),
-      createConditionColumn("humidity", "solver.air.humidity", "%"),
-      createConditionColumn("altitude", "solver.air.altitude", units.altitude),
-      createConditionColumn("shotAngle", "solver.air.shotAngle", "°"),
-      createConditionColumn("pressure", "solver.air.pressure", units.pressure),
-    ],
-  );
+): CsvTable => {
+  const createListColumn = (
+    labelKey: TranslationKey,
+    rule: QuantityRule,
+    listQuantities: (session: ShootingSession) => Quantity[],
+  ): CsvColumn<ShootingSession> => {
+    const unit = getDefaultUnit(rule, units);
+    // The import would read an altitude of 3.048 m as 3048 m.
+    const fractionDigits = getThousandsPolicy(rule) === "always" ? 2 : undefined;
+    return {
+      title: i18n.t(labelKey),
+      unit,
+      getCell: (session) =>
+        listQuantities(session).map((quantity) =>
+          roundFigure(convertQuantity(quantity, unit), fractionDigits),
+        ),
+    };
+  };
+
+  return createCsvTable<ShootingSession>(i18n.t("tables.csv.sessionsTitle"), sessions, [
+    ...listLogColumns(database),
+    {
+      title: i18n.t("log.fields.load"),
+      getCell: ({ loadId }) => loadId && database.getRecords("loads").get(loadId)?.name,
+    },
+    { title: i18n.t("log.fields.rounds"), getCell: ({ roundCount }) => roundCount },
+    { title: i18n.t("log.fields.notes"), getCell: ({ notes }) => notes },
+    createListColumn("log.fields.distances", DISTANCE_RULE, ({ distances }) => distances),
+    createListColumn("tables.csv.groupDistances", DISTANCE_RULE, ({ groups }) =>
+      groups.map(({ distance }) => distance),
+    ),
+    {
+      title: i18n.t("tables.csv.groupShots"),
+      getCell: ({ groups }) => groups.map(({ shotCount }) => shotCount),
+    },
+    createListColumn("tables.csv.groupSizes", SESSION_GROUP_SIZE_RULE, ({ groups }) =>
+      groups.map(({ size }) => size),
+    ),
+    createQuantityColumn(i18n.t("log.fields.bestGroup"), "MOA", (session) => {
+      const bestGroup = findBestSessionGroup([session])?.group;
+      return bestGroup && getSessionGroupAngle(bestGroup, "MOA");
+    }),
+    ...SESSION_CONDITION_FIELDS.map(({ name, labelKey, rule }) =>
+      createListColumn(labelKey, rule, ({ conditions }) => {
+        const quantity = conditions[name];
+        return quantity ? [quantity] : [];
+      }),
+    ),
+  ]);
+};

@@ -2,7 +2,7 @@ import { i18n } from "../../../i18n";
 import { convertQuantity, type Quantity, type Unit } from "../../../units";
 
 /** A string stays text in a spreadsheet. `isoText` is a date or a time, which it should convert. */
-export type CsvCell = string | number | { isoText: string } | undefined;
+export type CsvCell = string | number | number[] | { isoText: string } | undefined;
 
 /** `title` names the file. */
 export type CsvTable = { title: string; headings: string[]; rows: CsvCell[][] };

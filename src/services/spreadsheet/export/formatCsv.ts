@@ -12,6 +12,8 @@ const DELIMITER_PATTERN = /[,;\t]/;
 const formatCell = (cell: CsvCell, decimalSeparator: string): string => {
   if (typeof cell === "string") return escapeCellText(cell);
   if (typeof cell === "number") return String(cell).replace(".", decimalSeparator);
+  if (Array.isArray(cell))
+    return cell.map((figure) => formatCell(figure, decimalSeparator)).join(" | ");
   return cell?.isoText ?? "";
 };
 

@@ -1,8 +1,8 @@
+import { normaliseName } from "../../../validation";
 import { group } from "d3-array";
 
 import { getLocalDateTime } from "../../../analytics";
 import type { RecordMap } from "../../storage";
-import { getNameKey } from "./resolveNames";
 import type { ParsedSession } from "./types";
 
 export type LogRecords = {
@@ -15,7 +15,7 @@ export type LogRecords = {
 type SessionIdentity = Pick<ParsedSession, "date" | "rifle" | "venue" | "roundCount">;
 
 export const createSessionKey = ({ date, rifle, venue, roundCount }: SessionIdentity): string =>
-  [date, getNameKey(rifle), getNameKey(venue), roundCount].join("\t");
+  [date, normaliseName(rifle), normaliseName(venue), roundCount].join("\t");
 
 /**
  * The returned `consumeDuplicate(key)` tells whether a stored session has `key`, by its current

@@ -37,16 +37,16 @@ const HEADING_PATTERNS: Record<SessionField, RegExp[]> = {
 const DISTANCE_PATTERN = /^\d[\d\s.,/&–-]*(m|met(re|er)s?|y|yds?|yards?|x)?\.?$/i;
 
 /** "Session_Date (UTC)" becomes "sessiondate". */
-const normaliseHeading = (heading: string): string =>
+export const normaliseHeading = (heading: string): string =>
   heading
     .normalize("NFD")
     .toLowerCase()
     .replaceAll("ß", "ss")
     .replace(/[([].*|[^a-z]/g, "");
 
-const listMatchingIndexes = (normalizedHeadings: string[], field: SessionField): number[] =>
+const listMatchingIndexes = (normalisedHeadings: string[], field: SessionField): number[] =>
   HEADING_PATTERNS[field].flatMap((pattern) =>
-    normalizedHeadings.flatMap((heading, index) => (pattern.test(heading) ? index : [])),
+    normalisedHeadings.flatMap((heading, index) => (pattern.test(heading) ? index : [])),
   );
 
 /** A header names the date and at least one other field. */
@@ -62,12 +62,12 @@ const hasMostlyDistances = (rows: SourceRow[], columnIndex: number): boolean => 
 };
 
 export const detectColumns = (headings: string[], rows: SourceRow[]): ColumnIndexes => {
-  const normalizedHeadings = headings.map(normaliseHeading);
+  const normalisedHeadings = headings.map(normaliseHeading);
   const columns: ColumnIndexes = {};
   for (const field of SESSION_FIELDS) {
     // "Range" is the heading of a venue in some logs, and of a distance in others.
-    columns[field] = listMatchingIndexes(normalizedHeadings, field).find(
-      (index) => normalizedHeadings[index] !== "range" || !hasMostlyDistances(rows, index),
+    columns[field] = listMatchingIndexes(normalisedHeadings, field).find(
+      (index) => normalisedHeadings[index] !== "range" || !hasMostlyDistances(rows, index),
     );
   }
   return columns;

@@ -82,6 +82,34 @@ it("reads every sheet of a workbook, and names the sheet of an unreadable row", 
   expect(rowErrors).toMatchObject([{ sheetName: "Autumn", rowNumber: 3 }]);
 });
 
+describe("details", () => {
+  const parseCells = async (headings, cells) =>
+    (await parseLines(`Date;Rounds;${headings}`, `2025-03-08;20;${cells}`)).sessions[0];
+
+  it.each([
+    ["DISTANCE (YD)", "1,000", { text: "1000", unit: "yd" }],
+    ["Distances (yd)", "300 m", { text: "300", unit: "m" }],
+  ])("read %s with the cell %s", async (heading, cell, expectedDistance) => {
+    expect((await parseCells(heading, cell)).details.distances).toEqual([expectedDistance]);
+  });
+
+  it("are not read under a heading without a unit", async () => {
+    expect((await parseCells("Distance", "300")).details).toBeUndefined();
+  });
+
+  it.each([
+    ["Distance (m)", "300 and 600", "Distance (m): 300 and 600"],
+    ["Temperature (°C)", "mild", "Temperature (°C): mild"],
+    [
+      "Group distances (m);Group shots;Group sizes (mm)",
+      "100;5;20 | 25",
+      "Group distances (m): 100\nGroup shots: 5\nGroup sizes (mm): 20 | 25",
+    ],
+  ])("move to the notes if %s holds %s", async (headings, cells, notes) => {
+    expect(await parseCells(headings, cells)).toMatchObject({ notes, details: undefined });
+  });
+});
+
 describe("date order", () => {
   it("follows the one date that has no other reading", async () => {
     expect(await parseDates(["03/08/2025", "04/27/2025"])).toEqual(["2025-03-08", "2025-04-27"]);

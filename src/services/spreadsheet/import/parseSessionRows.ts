@@ -1,6 +1,8 @@
 import { parseDecimal, removeThousandsSeparator } from "../../../units";
 import { MAXIMUM_NAME_LENGTH, MAXIMUM_NOTES_LENGTH, ROUND_COUNT_RULE } from "../../../validation";
 import { getCellText } from "./getCellText";
+import { type DetailReader, listDetailReaders } from "./listDetailReaders";
+import { readSessionDetails } from "./readSessionDetails";
 import { parseDateCell, parseTimeCell } from "./parseDateCell";
 import { appendAmmunitionNote, type NoteColumn, readNotes } from "./sessionNotes";
 import type {
@@ -44,6 +46,8 @@ const findLengthFailure = (session: ParsedSession): RowFailure | undefined => {
 const parseRow = (
   row: SourceRow,
   { columns, dateOrder, noteColumns = [] }: RowOptions,
+  headings: string[],
+  detailReaders: DetailReader[],
 ): ParsedSession | RowFailure => {
   const dateText = getCellText(row, columns.date);
   const date = parseDateCell(dateText, dateOrder);
@@ -57,6 +61,8 @@ const parseRow = (
   }
 
   const time = parseTimeCell(getCellText(row, columns.time)) ?? date.time;
+  const { details, invalidIndexes } = readSessionDetails(row, detailReaders);
+  const invalidColumns = invalidIndexes.map((index) => ({ index, name: headings[index] }));
   const session = {
     date: time ? `${date.day}T${time}` : date.day,
     utcOffsetMinutes: date.utcOffsetMinutes,
@@ -64,7 +70,8 @@ const parseRow = (
     rifle: parseName(getCellText(row, columns.rifle)),
     venue: parseName(getCellText(row, columns.venue)),
     ammunition: parseName(getCellText(row, columns.ammunition)),
-    notes: readNotes(row, columns.notes, noteColumns),
+    notes: readNotes(row, columns.notes, [...invalidColumns, ...noteColumns]),
+    details,
   };
   return findLengthFailure(session) ?? session;
 };
@@ -74,12 +81,15 @@ export const parseSessionRows = (
   { headings, rows }: SessionTable,
   options: RowOptions,
 ): { sessions: ParsedSession[]; rowErrors: RowError[] } => {
+  const detailReaders = listDetailReaders(headings);
   const sessions: ParsedSession[] = [];
   const rowErrors: RowError[] = [];
   for (const row of rows) {
     // In CSV text, an unquoted delimiter shifts the cells after it into other columns.
     const isMisaligned = !row.sheetName && row.cells.slice(headings.length).some(Boolean);
-    const result = isMisaligned ? ({ code: "extraCells" } as const) : parseRow(row, options);
+    const result = isMisaligned
+      ? ({ code: "extraCells" } as const)
+      : parseRow(row, options, headings, detailReaders);
     if ("code" in result) {
       rowErrors.push({ ...result, rowNumber: row.rowNumber, sheetName: row.sheetName });
     } else {

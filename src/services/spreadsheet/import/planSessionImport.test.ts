@@ -1,5 +1,10 @@
 import { createTestDatabase } from "../../../../test/factories/database";
-import { addSession, addVenue, createSession } from "../../../../test/factories/log";
+import {
+  createSessionGroup,
+  addSession,
+  addVenue,
+  createSession,
+} from "../../../../test/factories/log";
 import { addProfile } from "../../../../test/factories/profile";
 import { getLocalDateTime } from "../../../analytics";
 import { getDisplayUnits } from "../../../units/unitSystem";
@@ -123,11 +128,19 @@ it("does not repeat a session that was logged by hand, under a mapped name", asy
 
 describe.each([".", ","])("an export with the decimal separator %s", (decimalSeparator) => {
   const NOTES = '=1+1; 2" low,\nthen calm';
+  const DETAILS = {
+    distances: ["91.44", "1000"].map((text) => ({ text, unit: "m" })),
+    groups: [createSessionGroup(54.5, 300), createSessionGroup(168, 600, 10)],
+    conditions: {
+      temperature: { text: "-2.5", unit: "°C" },
+      pressure: { text: "1004.125", unit: "hPa" },
+    },
+  };
   let text;
 
   beforeEach(() => {
     addVenue(database, { name: "30-06" });
-    addSession(database, { rifleId: "rifle-1", venueId: "venue-1", notes: NOTES });
+    addSession(database, { ...DETAILS, rifleId: "rifle-1", venueId: "venue-1", notes: NOTES });
     const units = getDisplayUnits({ unitSystem: "metric" });
     text = formatCsv(createSessionCsv(database, listSessions(database), units), decimalSeparator);
   });
@@ -138,11 +151,22 @@ describe.each([".", ","])("an export with the decimal separator %s", (decimalSep
     const { rifles, venues } = await importText(otherDatabase, text);
 
     expect([rifles[0].name, venues[0].name]).toEqual(["Match rifle .308", "30-06"]);
-    expect(listSessions(otherDatabase)).toMatchObject([{ roundCount: 40, notes: NOTES }]);
+    expect(listSessions(otherDatabase)).toMatchObject([
+      { ...DETAILS, roundCount: 40, notes: NOTES },
+    ]);
     expect(listSessions(otherDatabase).map(getLocalDateTime)).toEqual(["2024-03-16T10:30"]);
   });
 
   it("adds nothing on the same phone", async () => {
     expect(await importText(database, text)).toMatchObject({ sessions: [], duplicateCount: 1 });
   });
+});
+
+it("does not read an exported altitude of 10 ft as 3048 m", async () => {
+  const session = createSession({ conditions: { altitude: { text: "10", unit: "ft" } } });
+  const table = createSessionCsv(database, [session], getDisplayUnits({ unitSystem: "metric" }));
+
+  const { sessions } = await importText(database, formatCsv(table, "."));
+
+  expect(sessions[0].conditions).toEqual({ altitude: { text: "3.05", unit: "m" } });
 });

@@ -1,13 +1,17 @@
 import { subMinutes } from "date-fns/subMinutes";
 
-import { getDeviceUtcOffsetMinutes, type ShootingSession } from "../../../validation";
+import {
+  normaliseName,
+  getDeviceUtcOffsetMinutes,
+  type ShootingSession,
+} from "../../../validation";
 import type { ImportedLog } from "../../storage";
 import {
   createDuplicateDetector,
   createSessionKey,
   type LogRecords,
 } from "./createDuplicateDetector";
-import { getNameKey, type NameChoices, resolveNames } from "./resolveNames";
+import { type NameChoices, resolveNames } from "./resolveNames";
 import { appendAmmunitionNote } from "./sessionNotes";
 import type { ParsedSession } from "./types";
 
@@ -18,6 +22,8 @@ export type SessionImportPlan = ImportedLog & {
   duplicateCount: number;
   unmatchedNames: Record<NamedCollection, string[]>;
 };
+
+const EMPTY_DETAILS = { distances: [], groups: [], conditions: {}, photoNames: [] };
 
 /** Completes the `date` of a row without a time to a local date and time, at noon. */
 export const addDefaultTime = (date: string): string =>
@@ -37,7 +43,7 @@ const convertLocalDate = ({
 };
 
 const createLoadKey = (rifleId: string | undefined, loadName: string): string =>
-  `${rifleId}/${getNameKey(loadName)}`;
+  `${rifleId}/${normaliseName(loadName)}`;
 
 /** The records that importing `rows` adds. It stores nothing. */
 export const planSessionImport = (
@@ -74,6 +80,8 @@ export const planSessionImport = (
       const rifleId = rifles.getId(row.rifle);
       const loadId = loadIdsByKey.get(createLoadKey(rifleId, row.ammunition));
       return {
+        ...EMPTY_DETAILS,
+        ...row.details,
         ...convertLocalDate(row),
         rifleId,
         loadId,

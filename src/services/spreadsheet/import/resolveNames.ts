@@ -1,6 +1,5 @@
+import { normaliseName } from "../../../validation";
 import { rollup } from "d3-array";
-
-import { removeInvisibleCharacters } from "../../../units";
 
 type NamedRecord = { id: string; name: string };
 
@@ -17,18 +16,14 @@ type NameResolution = {
   getId: (name: string) => string | undefined;
 };
 
-/** Equal for names that differ only in case, spacing or Unicode composition. */
-export const getNameKey = (name: string): string =>
-  removeInvisibleCharacters(name).normalize("NFC").replace(/\s+/g, " ").trim().toLowerCase();
-
 export const resolveNames = (
   names: string[],
   storedRecords: Iterable<NamedRecord>,
   choices: NameChoices,
   createId: () => string,
 ): NameResolution => {
-  const idsByKey = new Map(Array.from(storedRecords, ({ id, name }) => [getNameKey(name), id]));
-  const namesByKey = rollup(new Set(names), ([firstName]) => firstName, getNameKey);
+  const idsByKey = new Map(Array.from(storedRecords, ({ id, name }) => [normaliseName(name), id]));
+  const namesByKey = rollup(new Set(names), ([firstName]) => firstName, normaliseName);
   const unmatchedNames: string[] = [];
   const newRecords: NamedRecord[] = [];
 
@@ -41,5 +36,5 @@ export const resolveNames = (
     if (choice === NEW_RECORD_CHOICE) newRecords.push({ id, name });
     if (id) idsByKey.set(key, id);
   }
-  return { unmatchedNames, newRecords, getId: (name) => idsByKey.get(getNameKey(name)) };
+  return { unmatchedNames, newRecords, getId: (name) => idsByKey.get(normaliseName(name)) };
 };

@@ -1,3 +1,4 @@
+import type { ShootingSession } from "../../../validation";
 import type { Row } from "../../tables";
 
 export const SESSION_FIELDS = [
@@ -29,6 +30,8 @@ export type SessionTable = {
   detectedColumns: ColumnIndexes;
 };
 
+export type SessionDetails = Partial<Pick<ShootingSession, "distances" | "groups" | "conditions">>;
+
 /** A text field that the row lacks is "". */
 export type ParsedSession = {
   /** Local, as written: "2025-03-08", or "2025-03-08T10:30" if the row has a time. */
@@ -40,6 +43,7 @@ export type ParsedSession = {
   venue: string;
   ammunition: string;
   notes: string;
+  details?: SessionDetails;
 };
 
 export type RowError = Omit<SourceRow, "cells"> & {

@@ -2,13 +2,11 @@ import type { Rifle, ShootingSession, Venue } from "../../../validation";
 import { defineTransaction } from "../database";
 import { saveRecords } from "../saveRecords";
 
-const EMPTY_SESSION_DETAILS = { distances: [], groups: [], conditions: {}, photoNames: [] };
-
 /** New sessions, and the new rifles and venues that they reference. */
 export type ImportedLog = {
   rifles: Pick<Rifle, "id" | "name">[];
   venues: Pick<Venue, "id" | "name">[];
-  sessions: Omit<ShootingSession, "id" | keyof typeof EMPTY_SESSION_DETAILS>[];
+  sessions: Omit<ShootingSession, "id">[];
 };
 
 export const saveImportedLog = defineTransaction(
@@ -33,7 +31,7 @@ export const saveImportedLog = defineTransaction(
     saveRecords(
       database,
       "shootingSessions",
-      sessions.map((session) => ({ ...session, ...EMPTY_SESSION_DETAILS, id: createId() })),
+      sessions.map((session) => ({ ...session, id: createId() })),
     );
   },
 );
