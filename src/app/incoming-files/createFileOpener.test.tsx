@@ -1,3 +1,5 @@
+import { SHOT_MARKER_LINES } from "../../../test/factories/shotMarkerFile";
+import { createRifleFile } from "../../../test/factories/rifleFile";
 import { act, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
@@ -83,6 +85,30 @@ it("hands a chronograph file to the chosen test", async () => {
   await pressButton(/^(Ladder|OCW) · /);
 
   expect(screen.getByRole("button", { name: "Import 3 velocities" })).toBeVisible();
+});
+
+it("hands a chronograph file to a new velocity string", async () => {
+  const { services } = await renderApp({ addRecords: addProfile });
+
+  await sendText(services, VELOCITY_TEXT);
+  await pressButton(/^A new velocity string/);
+  await pressButton("Save string");
+
+  expect(listStoredRecords(services, "velocityStrings")).toMatchObject([
+    { readings: ["851", "848", "853"].map((text) => ({ velocity: { text, unit: "m/s" } })) },
+  ]);
+});
+
+it.each([
+  ["a shared rifle", JSON.stringify(createRifleFile()), "Charge: 41.6 gr"],
+  ["a ShotMarker export", SHOT_MARKER_LINES.join("\n"), /Right shooter/],
+])("previews %s and deletes its copy", async (_title, text, expectedLabel) => {
+  const { services } = await renderApp();
+
+  await sendText(services, text);
+
+  expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+  expect(services.fileSystem.listEntryNames("file:///cache/incoming")).toEqual([]);
 });
 
 it("refuses an unknown file and deletes its copy", async () => {

@@ -28,3 +28,9 @@ it("names the cause for an XLS workbook", async () => {
     code: "legacyWorkbook",
   });
 });
+
+it("names the row limit for a long log, not the size limit of a chronograph file", async () => {
+  const text = `Date,Rounds,Notes\n${`2025-03-08,20,${"x".repeat(50)}\n`.repeat(20_001)}`;
+
+  await expect(identifyContent(text)).rejects.toMatchObject({ code: "tooManyRows" });
+});

@@ -54,7 +54,9 @@ const identifyTableFile = async (bytes: Uint8Array): Promise<FileKind | undefine
       return kind;
     } catch (error) {
       if (isContentError?.(error)) return kind;
-      if (error instanceof TableFileError) tableError = error;
+      // The session import has the highest limits, so its refusal holds for every import.
+      if (error instanceof TableFileError && (kind === "sessions" || !tableError))
+        tableError = error;
     }
   }
   if (tableError) throw tableError;
