@@ -1,27 +1,13 @@
+import { listWarnings } from "./listWarnings";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { findHuntingLimit, type HuntingRange } from "../../../analytics";
-import { Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
+import { MainReadout, Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
 import { NO_VALUE } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
-
-type WarningName = "neverInZone" | "noMargin" | "lowMuzzleEnergy";
-
-const listWarnings = ({
-  vitalRadiusMm,
-  pointBlankRange,
-  leavesZoneInSeason,
-  energyLimitM,
-}: HuntingRange): WarningName[] => {
-  const warnings: WarningName[] = [];
-  if (vitalRadiusMm !== undefined && !pointBlankRange) warnings.push("neverInZone");
-  if (leavesZoneInSeason && !pointBlankRange?.endsAboveZone) warnings.push("noMargin");
-  if (energyLimitM === 0) warnings.push("lowMuzzleEnergy");
-  return warnings;
-};
 
 type Props = { range: HuntingRange; distanceUnit: DistanceUnit };
 
@@ -38,9 +24,8 @@ export const HuntingRangeCard = ({ range, distanceUnit }: Props): ReactElement =
     <Card tone="accent" className="gap-2">
       {limit && (
         <View className="border-b border-border/50 pb-2">
-          <Readout
+          <MainReadout
             label={t("solver.huntingRange.limit")}
-            tone="accent"
             value={formatRangeLimit(limit.distanceM, distanceUnit)}
             unit={distanceUnit}
           />
