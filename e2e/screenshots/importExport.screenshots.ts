@@ -43,7 +43,8 @@ defineScreenshots("session import", { data: "sample" }, async (page, capture) =>
   await capture("files-import-date-order");
   await pressSegment(page, "8 Mar 2025");
   await capture("files-import-summary");
-  await scrollToHeading(page, "Columns");
+  await pressButton(page, /^Columns/);
+  await getButton(page, "Columns").evaluate((element) => element.scrollIntoView());
   await capture("files-import-columns");
   await scrollToHeading(page, "New rifle names");
   await capture("files-import-names");

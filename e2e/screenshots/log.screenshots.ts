@@ -21,6 +21,7 @@ defineScreenshots("log first run", { location: "pending" }, async (page, capture
   await pressSegment(page, "Field log");
   await capture("log-field-none");
   await pressButton(page, "Record an observation");
+  await pressButton(page, /^Location/);
   await page.getByRole("switch", { name: "Attach my location" }).click();
   await getField(page, "Latitude").scrollIntoViewIfNeeded();
   await capture("log-field-editor-locating");
@@ -70,6 +71,7 @@ defineScreenshots("log sessions", { data: "sample" }, async (page, capture) => {
   await capture("log-session-editor-groups");
   await pressButton(page, "Take photo");
   await capture("log-session-editor-conditions");
+  await pressButton(page, /^Conditions/);
   await pressButton(page, "Set the wind on the clock");
   await capture("log-session-editor-wind-clock");
   await pressButton(page, "Done");
@@ -106,8 +108,9 @@ defineScreenshots("log imperial with long names", { units: "imperial" }, async (
   await pressButton(page, "Add a group");
   await fillFields(page, { "Group 1 size": "12.375" });
   await capture("log-imperial-editor-group");
+  await pressButton(page, /^Conditions/);
   await pressButton(page, "Copy from the solver");
-  await scrollToHeading(page, "Conditions");
+  await getField(page, "Altitude").scrollIntoViewIfNeeded();
   await capture("log-imperial-editor-conditions");
   await pressButton(page, "Save session");
   await capture("log-imperial-sessions");
@@ -136,7 +139,8 @@ defineScreenshots("log denial", { data: "sample", location: "denied" }, async (p
   await capture("log-venues-denied");
   await pressSegment(page, "Field log");
   await pressButton(page, "Record a hit");
+  await pressButton(page, /^Location/);
   await page.getByRole("switch", { name: "Attach my location" }).click();
-  await scrollToHeading(page, "Location");
+  await scrollToButton(page, "Open Settings");
   await capture("log-field-editor-denied");
 });

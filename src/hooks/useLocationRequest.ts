@@ -36,7 +36,7 @@ export type LocationRequest = {
   attachPendingFix: (collection: LocatedCollectionName, id: string) => Promise<void>;
 };
 
-const isFailure = (status: LocationStatus): status is LocationFailure =>
+export const isLocationFailure = (status: LocationStatus): status is LocationFailure =>
   !["idle", "pending", "located", "approximate"].includes(status);
 
 const convertResult = (result: LocationResult): RequestOutcome => {
@@ -93,7 +93,7 @@ export const useLocationRequest = (): LocationRequest => {
     attachPendingFix: async (collection, id) => {
       const request = pendingRequest.current;
       const savedRecord = database.getRecords(collection).get(id);
-      if (isFailure(status) && !savedRecord?.coordinates) reportFailure(status);
+      if (isLocationFailure(status) && !savedRecord?.coordinates) reportFailure(status);
       if (!request || !savedRecord) return;
       pendingRequest.current = undefined;
 

@@ -10,6 +10,8 @@ import { windSpeedRangeSchema } from "./tools";
 
 export const THEME_PREFERENCES = [...THEME_NAMES, "system"] as const;
 
+export const LOG_SECTIONS = ["sessions", "fieldLog", "venues"] as const;
+
 /** Every field is optional or has a default, so `{}` parses to the settings of a fresh install. */
 export const userPreferencesSchema = z.object({
   ...unitSettingsSchema.shape,
@@ -19,6 +21,8 @@ export const userPreferencesSchema = z.object({
   lastZeroId: idSchema.optional(),
   hasScanlines: z.boolean().default(false),
   isAppLockEnabled: z.boolean().default(false),
+  /** The list at which the Log tab opens. */
+  logSection: z.enum(LOG_SECTIONS).optional(),
   isFieldLocationEnabled: z.boolean().default(false),
   venueSortOrder: z.enum(VENUE_SORT_ORDERS).default("name"),
   /** The month in which a season of the field log starts. January is 1. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceFrame, openTab, pressButton, pressSegment } from "../actions";
+import { advanceFrame, openTab, pressButton } from "../actions";
 import { addSession, addVenue, createLocalTimestamp, createSessionGroup } from "../factories/log";
 import { addProfile, setSolverFields } from "../factories/profile";
 import { renderApp } from "../renderApp";
@@ -44,16 +44,18 @@ export const addThreeSessions = (database) => {
   });
 };
 
+const SECTIONS_BY_TITLE = { "Field log": "fieldLog", Venues: "venues" };
+
 export const renderLog = async ({ section, addRecords, failures } = {}) => {
   const view = await renderApp({
     failures,
     addRecords: (database) => {
       addLogProfiles(database);
+      database.updatePreferences({ logSection: SECTIONS_BY_TITLE[section] });
       addRecords?.(database);
     },
   });
   await openTab("Log");
-  if (section) await pressSegment(section);
   return view;
 };
 

@@ -16,7 +16,7 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
     await pressButton("Log a session");
     await fillFields({ "Rounds fired": "30", "Distance 1": "300" });
     await pressButton("Add a group");
-    await pressButton("Enter by hand");
+    await pressButton(/^Conditions/);
     await fillFields({
       "Group 1 distance": "100",
       "Group 1 size": selectValue("20,0", "1.8"),
@@ -40,6 +40,7 @@ describe.each(UNIT_SYSTEM_CASES)("$unitSystem", ({ unitSystem, selectValue }) =>
     await renderLog({ addRecords, section: "Field log" });
     await pressButton("Record a miss");
     await fillFields({ Distance: "140", Note: "Low" });
+    await pressButton(/^Location/);
     await pressSwitch("Attach my location");
 
     await pressButton("Save entry");

@@ -2,6 +2,7 @@ export * from "./applyPickedDate";
 export * from "./calculateCullTotals";
 export * from "./filterFieldEntries";
 export * from "./filterSessions";
+export * from "./findOutingVenueId";
 export * from "./listMonthItems";
 export { convertToLocalDateTime, getLocalDateTime, type LogRecord } from "./logRecord";
 export * from "./score-book";

@@ -9,7 +9,7 @@ import type { ShootingSession } from "../../validation";
  * More than `maximumCount` of them are shortened to "10 to 50 m".
  */
 export const describeDistances = (
-  { distances, groups }: Pick<ShootingSession, "distances" | "groups">,
+  { distances = [], groups = [] }: Partial<Pick<ShootingSession, "distances" | "groups">>,
   maximumCount: number = Infinity,
 ): string | undefined => {
   const allDistances: Quantity[] = [...distances, ...groups.map((group) => group.distance)];

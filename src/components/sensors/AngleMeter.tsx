@@ -48,7 +48,9 @@ export const AngleMeter = ({ onRead }: Props): ReactElement | null => {
         />
         {status !== "idle" && (
           <SensorFailureNotice
-            reason={t(`common.sensors.inclinometer.${status}`)}
+            message={t("common.sensors.failed", {
+              reason: t(`common.sensors.inclinometer.${status}`),
+            })}
             isDenied={status === "denied"}
           />
         )}

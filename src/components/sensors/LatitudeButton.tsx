@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import useLatestCallback from "use-latest-callback";
 
-import { useLocationRequest } from "../../hooks";
+import { isLocationFailure, useLocationRequest } from "../../hooks";
 import { formatDecimal } from "../../units";
 import { Button } from "../button/Button";
 import { SensorFailureNotice } from "./SensorFailureNotice";
@@ -14,8 +14,6 @@ type Props = { onRead: (latitudeText: string) => void };
 export const LatitudeButton = ({ onRead }: Props): ReactElement => {
   const { t } = useTranslation();
   const { status, requestCoordinates } = useLocationRequest();
-  const hasFailed =
-    status !== "idle" && status !== "pending" && status !== "located" && status !== "approximate";
   const reportLatitude = useLatestCallback(onRead);
 
   const readLatitude = async (): Promise<void> => {
@@ -32,9 +30,9 @@ export const LatitudeButton = ({ onRead }: Props): ReactElement => {
         isBusy={status === "pending"}
         onPress={readLatitude}
       />
-      {hasFailed && (
+      {isLocationFailure(status) && (
         <SensorFailureNotice
-          reason={t(`log.location.failures.${status}`)}
+          message={t("common.sensors.failed", { reason: t(`log.location.failures.${status}`) })}
           isDenied={status === "denied"}
         />
       )}

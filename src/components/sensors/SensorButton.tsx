@@ -38,7 +38,9 @@ export const SensorButton = ({ sensorName, icon, hint, onRead }: Props): ReactEl
       />
       {status === "denied" || status === "timeout" ? (
         <SensorFailureNotice
-          reason={t(`common.sensors.${sensorName}.${status}`)}
+          message={t("common.sensors.failed", {
+            reason: t(`common.sensors.${sensorName}.${status}`),
+          })}
           isDenied={status === "denied"}
         />
       ) : (

@@ -5,15 +5,15 @@ import { useServices } from "../../hooks";
 import { Button } from "../button/Button";
 import { Notice } from "../notice/Notice";
 
-type Props = { reason: string; isDenied: boolean };
+type Props = { message: string; isDenied: boolean };
 
-export const SensorFailureNotice = ({ reason, isDenied }: Props): ReactElement => {
+export const SensorFailureNotice = ({ message, isDenied }: Props): ReactElement => {
   const { t } = useTranslation();
   const { linking } = useServices();
 
   return (
     <>
-      <Notice tone="wind" message={t("common.sensors.failed", { reason })} />
+      <Notice tone="wind" message={message} />
       {isDenied && (
         <Button
           variant="subtle"

@@ -68,7 +68,6 @@ export const sessionImport = {
       title: "New venue names",
       create: "Add as a new venue",
       none: "No venue",
-      note: "You can add a new venue's details later, under Venues.",
     },
   },
   rowErrors: {

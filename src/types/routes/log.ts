@@ -12,8 +12,7 @@ export type SessionGroupSummary = {
 };
 
 export type LogRoutes = {
-  /** `section` is a parameter so that a recovered form returns to the list that opened it. */
-  LogHome: { section: "sessions" | "fieldLog" | "venues" } | undefined;
+  LogHome: undefined;
   SessionList: SessionFilter;
   /** With `document`, the import starts by reading that file. */
   SessionImport: { document: PickedDocument } | undefined;

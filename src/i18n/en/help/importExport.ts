@@ -11,7 +11,7 @@ export const importExportArticles = {
       },
       {
         heading: "Columns and dates",
-        body: "Boreline picks each column by its heading, and you can change every choice. Switch on Keep other columns in the notes to bring scores, weather and the like along.\n\nIf every date could be read two ways, such as 03/08/2025, you are asked which is meant. A session without a time gets 12:00.",
+        body: "Boreline picks each column by its heading, and you can change every choice under Columns. A distance needs its unit in the heading, as in Distance (yd). Scores and any other columns go into the notes, unless you switch that off.\n\nIf every date could be read two ways, such as 03/08/2025, you are asked which is meant. A session without a time gets 12:00.",
       },
       {
         heading: "Rifles, venues and ammunition",
@@ -45,7 +45,7 @@ export const importExportArticles = {
       },
       {
         heading: "Reading it back",
-        body: "Exported sessions import again with their date, time, rifle, venue, load, rounds and notes. Groups, conditions and photos come back only from a backup.",
+        body: "Exported sessions import again with their distances, groups, conditions and notes. Photos and scored strings come back only from a backup.",
       },
     ],
     linkedIds: ["sessionImport", "backup"],

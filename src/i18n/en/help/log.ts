@@ -59,11 +59,11 @@ export const logArticles = {
       },
       {
         heading: "Distances and groups",
-        body: "Measure a group between the centres of its two widest holes, or across their outside edges less one bullet diameter. Its size in MOA and MIL shows as you type. A session holds up to 20 distances and 30 groups.",
+        body: "Press plus beside the distance for another. Measure a group between the centres of its two widest holes, or across their outside edges less one bullet diameter. Its size in MOA and MIL shows as you type. A session holds up to 20 distances and 30 groups.",
       },
       {
         heading: "Conditions",
-        body: "Copy from the solver takes the wind, air and shot angle set there, and asks before it replaces any that you entered. A pressure that the solver only estimated is left blank.\n\nType the wind direction in degrees or as a clock time, such as 3:00, or press the clock beside it. The target is at 12.",
+        body: "Open Conditions to type them. Copy from the solver takes the wind, air and shot angle set there, and asks before it replaces any that you entered. A pressure that the solver only estimated is left blank.\n\nType the wind direction in degrees or as a clock time, such as 3:00, or press the clock beside it. The target is at 12.",
       },
       {
         heading: "Photos",
@@ -109,7 +109,7 @@ export const logArticles = {
     sections: [
       {
         heading: "What is filled in",
-        body: "A new entry has the time now. A hit or a miss also has the rifle and distance set in the Solver. Everything else is optional.",
+        body: "A new entry has the time now. A hit or a miss also has the rifle and distance set in the Solver. Within six hours of your last entry, it has that venue too. Open Time and rifle to change those two.",
       },
       {
         heading: "The animal",
@@ -121,7 +121,7 @@ export const logArticles = {
       },
       {
         heading: "Location",
-        body: "Nothing is attached until you switch on Attach my location. It then stays on for new entries until you switch it off.\n\nSaving never waits. If the position arrives after you save, it is added to the entry, so keep Boreline open for a moment. If location is off, or no position is found within 45 seconds, the entry is kept without coordinates and a message says so. An entry dated more than 15 minutes ago does not get the place where you are now.",
+        body: "Nothing is attached until you open Location and switch on Attach my location. It then stays on for new entries until you switch it off.\n\nSaving never waits. If the position arrives after you save, it is added to the entry, so keep Boreline open for a moment. If location is off, or no position is found within 45 seconds, the entry is kept without coordinates and a message says so. An entry dated more than 15 minutes ago does not get the place where you are now.",
       },
     ],
   },

@@ -1,25 +1,26 @@
+import { FormPhotoStrip } from "../FormPhotoStrip";
+import { CollapsibleLocation } from "./CollapsibleLocation";
+import { TimeAndRifleSection } from "./TimeAndRifleSection";
+import { useLateFix } from "../location/useLateFix";
+import { LocationFields } from "../location/LocationFields";
 import { type ReactElement, useState } from "react";
-import { FormProvider } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { convertToLocalDateTime } from "../../../analytics";
 import {
   VenueField,
-  LogTimeField,
   DeleteRecordButton,
   FormQuantityField,
-  FormSelectField,
   FormTextField,
-  LocationSection,
   PrimaryAction,
   Screen,
-  SectionHeader,
 } from "../../../components";
 import {
   useAppNavigation,
   useDisplayUnits,
   useLocationRequest,
-  useNameOptions,
   useRecordId,
   useRecoverableEditorForm,
 } from "../../../hooks";
@@ -32,7 +33,6 @@ import {
   fieldEntryFormSchema,
 } from "../../../validation";
 import { AnimalSection } from "./AnimalSection";
-import { EntryPhotos } from "./EntryPhotos";
 import { LocationSwitch } from "./LocationSwitch";
 import { OutcomeField } from "./OutcomeField";
 import { SpeciesField } from "./SpeciesField";
@@ -43,7 +43,6 @@ type Props = { entry: Partial<FieldEntry> };
 export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
-  const rifleOptions = useNameOptions("rifles", t("log.noRifle"));
   const [defaultValues] = useState(() => createFieldEntryForm(entry, units));
   const navigation = useAppNavigation();
   const locationRequest = useLocationRequest();
@@ -59,7 +58,13 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
       navigation.goBack();
     },
   });
+  useLateFix(form, entry.coordinates);
   const { control } = form;
+  const hasSolverDistance = useWatch({
+    control,
+    name: "distance",
+    compute: ({ text }) => isNew && text === entry.distance?.text,
+  });
 
   return (
     <Screen
@@ -73,29 +78,24 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
           control={control}
           name="distance"
           label={t("log.fields.distance")}
+          hint={hasSolverDistance ? t("log.fieldEntryEditor.solverDistance") : undefined}
           rule={DISTANCE_RULE}
         />
         <SpeciesField />
-        <AnimalSection />
         <VenueField />
-        <FormSelectField
-          control={control}
-          name="rifleId"
-          label={t("log.fields.rifle")}
-          options={rifleOptions}
-        />
+        <View>
+          <AnimalSection />
+          <TimeAndRifleSection />
+          {isNew ? (
+            <LocationSwitch locationRequest={locationRequest} />
+          ) : (
+            <CollapsibleLocation status={locationRequest.status}>
+              <LocationFields locationRequest={locationRequest} />
+            </CollapsibleLocation>
+          )}
+        </View>
         <FormTextField control={control} name="note" label={t("log.fields.note")} multiline />
-        <EntryPhotos />
-        <SectionHeader title={t("log.fieldEntryEditor.when")} />
-        <LogTimeField name="time" />
-        {isNew ? (
-          <LocationSwitch locationRequest={locationRequest} />
-        ) : (
-          <LocationSection
-            locationRequest={locationRequest}
-            storedCoordinates={entry.coordinates}
-          />
-        )}
+        <FormPhotoStrip />
       </FormProvider>
       {!isNew && (
         <DeleteRecordButton

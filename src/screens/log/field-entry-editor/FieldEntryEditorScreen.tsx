@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { findOutingVenueId } from "../../../analytics";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DeletedRecordScreen } from "../../../components";
-import { useRecord } from "../../../hooks";
+import { useRecords, useRecord } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { FieldEntryEditor } from "./FieldEntryEditor";
 import { useShotDefaults } from "./useShotDefaults";
@@ -12,7 +13,9 @@ export const FieldEntryEditorScreen = ({
 }: ScreenProps<"FieldEntryEditor">): ReactElement => {
   const { t } = useTranslation();
   const entry = useRecord("fieldEntries", params.entryId);
-  const venueId = useRecord("venues", params.outcome && params.venueId)?.id;
+  const entries = useRecords("fieldEntries");
+  const [outingVenueId] = useState(() => findOutingVenueId(entries.values(), new Date()));
+  const venueId = useRecord("venues", params.outcome && params.venueId)?.id ?? outingVenueId;
   const shotDefaults = useShotDefaults();
 
   if (params.outcome) {

@@ -3,16 +3,12 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import {
-  CoordinateFields,
-  type CoordinatesForm,
-  LocationNotice,
-  Notice,
-  SectionHeader,
-  SwitchRow,
-} from "../../../components";
+import { Notice, SwitchRow } from "../../../components";
 import { type LocationRequest, usePreference, useWriteOperation } from "../../../hooks";
 import { BLANK_COORDINATES, isBlank } from "../../../validation";
+import { CoordinateFields, type CoordinatesForm } from "../location/CoordinateFields";
+import { LocationNotice } from "../location/LocationNotice";
+import { CollapsibleLocation } from "./CollapsibleLocation";
 
 type Props = { locationRequest: LocationRequest };
 
@@ -60,8 +56,7 @@ export const LocationSwitch = ({ locationRequest }: Props): ReactElement => {
   };
 
   return (
-    <>
-      <SectionHeader title={t("log.location.title")} detail={t("common.optional")} />
+    <CollapsibleLocation status={status}>
       <SwitchRow
         label={t("log.location.attach")}
         detail={t("log.location.attachDetail")}
@@ -71,6 +66,6 @@ export const LocationSwitch = ({ locationRequest }: Props): ReactElement => {
       <LocationNotice status={status} purpose="form" />
       {isEnabled && isBackdated && <Notice message={t("log.location.backdated")} />}
       {isEnabled && <CoordinateFields onEdit={keepTypedCoordinates} />}
-    </>
+    </CollapsibleLocation>
   );
 };

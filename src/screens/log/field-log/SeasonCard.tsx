@@ -56,13 +56,14 @@ export const SeasonCard = ({ fieldLog, onChange }: Props): ReactElement => {
         />
         <Readout label={t("log.season.medianRange")} {...medianDistance} />
       </ReadoutRow>
-      {speciesTotals.map((totals) => (
-        <SpeciesBar
-          key={totals.species ?? ""}
-          totals={totals}
-          fraction={totals.takenCount / takenCount}
-        />
-      ))}
+      {speciesTotals.some(({ species }) => species) &&
+        speciesTotals.map((totals) => (
+          <SpeciesBar
+            key={totals.species ?? ""}
+            totals={totals}
+            fraction={totals.takenCount / takenCount}
+          />
+        ))}
     </Card>
   );
 };

@@ -1,10 +1,11 @@
+import { LOG_SECTIONS } from "../../../validation";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PrimaryAction, Screen, SegmentedControl } from "../../../components";
-import { useAppNavigation } from "../../../hooks";
-import type { ScreenProps, SessionFilter } from "../../../types";
+import { useWriteOperation, usePreference, useAppNavigation } from "../../../hooks";
+import type { SessionFilter } from "../../../types";
 import { FieldEntryList } from "../field-log/FieldEntryList";
 import { OutcomeButtons } from "../field-log/OutcomeButtons";
 import type { FieldLogQuery } from "../field-log/useFieldLog";
@@ -13,14 +14,19 @@ import { ScoreStringButton } from "../session-list/ScoreStringButton";
 import { SessionList } from "../session-list/SessionList";
 import { VenueList } from "./VenueList";
 
-const SECTIONS = ["sessions", "fieldLog", "venues"] as const;
-
-export const LogHomeScreen = ({ route }: ScreenProps<"LogHome">): ReactElement => {
+export const LogHomeScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const section = route.params?.section ?? "sessions";
+  const runWrite = useWriteOperation();
+  // It is also state, so that each list opens while the store is full.
+  const [section, setSection] = useState(usePreference("logSection") ?? "sessions");
   const [filter, setFilter] = useState<SessionFilter>({});
   const [query, setQuery] = useState<FieldLogQuery>({});
+  const changeSection = (logSection: typeof section): void => {
+    setSection(logSection);
+    runWrite((database) => database.updatePreferences({ logSection }));
+  };
+
   const footers = {
     sessions: (
       <>
@@ -47,9 +53,9 @@ export const LogHomeScreen = ({ route }: ScreenProps<"LogHome">): ReactElement =
     >
       <SegmentedControl
         accessibilityLabel={t("log.title")}
-        options={SECTIONS.map((value) => ({ value, label: t(`log.sections.${value}`) }))}
+        options={LOG_SECTIONS.map((value) => ({ value, label: t(`log.sections.${value}`) }))}
         value={section}
-        onChange={(newSection) => navigation.setParams({ section: newSection })}
+        onChange={changeSection}
       />
       {section === "sessions" && <SessionList filter={filter} setFilter={setFilter} />}
       {section === "fieldLog" && <FieldEntryList query={query} setQuery={setQuery} />}

@@ -1,16 +1,11 @@
+import { LocationNotice } from "../location/LocationNotice";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type ListedVenue, sortVenues } from "../../../analytics";
-import {
-  EmptyList,
-  LocationNotice,
-  RecyclingList,
-  SegmentedControl,
-  Text,
-} from "../../../components";
+import { EmptyList, RecyclingList, SegmentedControl, Text } from "../../../components";
 import { useLocationRequest, usePreference, useRecords, useWriteOperation } from "../../../hooks";
 import { type Coordinates, VENUE_SORT_ORDERS } from "../../../validation";
 import { VenueRow } from "./VenueRow";
@@ -62,6 +57,7 @@ export const VenueList = (): ReactElement => {
         </Text>
         <View className="flex-1">
           <SegmentedControl
+            variant="tinted"
             accessibilityLabel={t("log.venues.sortBy")}
             options={VENUE_SORT_ORDERS.map((value) => ({
               value,

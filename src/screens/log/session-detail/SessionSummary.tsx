@@ -24,6 +24,7 @@ export const SessionSummary = ({ session }: Props): ReactElement => {
   const rifle = useRecord("rifles", session.rifleId);
   const load = useRecord("loads", session.loadId);
   const localDateTime = getLocalDateTime(session);
+  const distances = describeDistances(session);
   const bestGroup = findBestSessionGroup([session])?.group;
   const bestAngle = bestGroup && getSessionGroupAngle(bestGroup, "MOA");
 
@@ -52,9 +53,11 @@ export const SessionSummary = ({ session }: Props): ReactElement => {
           />
         </ReadoutRow>
       </Card>
-      <KeyValueRow label={t("log.fields.rifle")} value={rifle?.name} />
-      <KeyValueRow label={t("log.fields.load")} value={load?.name} />
-      <KeyValueRow label={t("log.fields.distances")} value={describeDistances(session)} />
+      {rifle && <KeyValueRow label={t("log.fields.rifle")} value={rifle.name} />}
+      {load && <KeyValueRow label={t("log.fields.load")} value={load.name} />}
+      {distances !== undefined && (
+        <KeyValueRow label={t("log.fields.distances")} value={distances} />
+      )}
     </View>
   );
 };

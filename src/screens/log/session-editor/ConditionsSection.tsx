@@ -1,9 +1,10 @@
+import { formatQuantity, joinSummary } from "../../../units";
 import Copy from "lucide-react-native/icons/copy";
-import Pencil from "lucide-react-native/icons/pencil";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, FieldRow, FormQuantityField, SectionHeader } from "../../../components";
+import { CollapsibleSection, Button, FieldRow, FormQuantityField } from "../../../components";
 import { useOverlays, useSolverDraft } from "../../../hooks";
 import { SESSION_CONDITION_FIELDS, isBlank } from "../../../validation";
 import type { SessionSectionProps } from "./sessionSectionProps";
@@ -17,17 +18,21 @@ const QUANTITY_ROWS = [
 
 export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement => {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = form;
+  const { control, setValue } = form;
   const { draft } = useSolverDraft();
   const { showDialog } = useOverlays();
-  const [isExpanded, setIsExpanded] = useState(() =>
-    Object.values(getValues("conditions")).some(({ text }) => !isBlank(text)),
+  const conditions = useWatch({ control, name: "conditions" });
+  const { errors } = useFormState({ control });
+  const summary = joinSummary(
+    SESSION_CONDITION_FIELDS.map(
+      ({ name }) => !isBlank(conditions[name].text) && formatQuantity(conditions[name]),
+    ),
   );
 
   /** Copies what was typed, so an estimated pressure is not logged as a measured one. */
   const copySolverConditions = async (): Promise<void> => {
     const replacesText = SESSION_CONDITION_FIELDS.some(({ name }) => {
-      const { text, unit } = getValues(`conditions.${name}`);
+      const { text, unit } = conditions[name];
       return !isBlank(text) && (text !== draft[name].text || unit !== draft[name].unit);
     });
     const isConfirmed =
@@ -44,43 +49,34 @@ export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement =
     for (const { name } of SESSION_CONDITION_FIELDS) {
       setValue(`conditions.${name}`, draft[name], { shouldDirty: true });
     }
-    setIsExpanded(true);
   };
 
   return (
-    <>
-      <SectionHeader title={t("log.fields.conditions")} detail={t("common.optional")} />
+    <CollapsibleSection
+      title={t("log.fields.conditions")}
+      summary={summary || t("log.sessionEditor.blankConditions")}
+      hasError={errors.conditions !== undefined}
+    >
       <Button
         variant="subtle"
         icon={Copy}
         label={t("log.sessionEditor.copyConditions")}
         onPress={copySolverConditions}
       />
-      {isExpanded ? (
-        <>
-          <WindDirectionField form={form} />
-          {QUANTITY_ROWS.map((fields, index) => (
-            <FieldRow key={index}>
-              {fields.map(({ name, labelKey, rule }) => (
-                <FormQuantityField
-                  key={name}
-                  control={control}
-                  name={`conditions.${name}`}
-                  label={t(labelKey)}
-                  rule={rule}
-                />
-              ))}
-            </FieldRow>
+      <WindDirectionField form={form} />
+      {QUANTITY_ROWS.map((fields, index) => (
+        <FieldRow key={index}>
+          {fields.map(({ name, labelKey, rule }) => (
+            <FormQuantityField
+              key={name}
+              control={control}
+              name={`conditions.${name}`}
+              label={t(labelKey)}
+              rule={rule}
+            />
           ))}
-        </>
-      ) : (
-        <Button
-          variant="subtle"
-          icon={Pencil}
-          label={t("log.sessionEditor.enterConditions")}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </>
+        </FieldRow>
+      ))}
+    </CollapsibleSection>
   );
 };

@@ -68,6 +68,7 @@ it("replaces the load when the rifle changes", async () => {
 it("copies the solver's conditions without its estimated pressure", async () => {
   const { saveSession } = await renderNewSession();
 
+  await pressButton(/^Conditions/);
   await pressButton("Copy from the solver");
 
   expect((await saveSession()).conditions).toEqual({
@@ -100,7 +101,7 @@ it.each([
   ["Replace", "15"],
 ])("asks before the solver's conditions replace typed ones: %s", async (answer, expected) => {
   await renderNewSession();
-  await pressButton("Enter by hand");
+  await pressButton(/^Conditions/);
   await fillFields({ Temperature: "-5" });
 
   await pressButton("Copy from the solver");
@@ -109,9 +110,20 @@ it.each([
   expect(getField("Temperature")).toHaveDisplayValue(expected);
 });
 
+it("reopens collapsed conditions at an error", async () => {
+  const { saveSession } = await renderNewSession();
+  await pressButton(/^Conditions/);
+  await fillFields({ Humidity: "150" });
+  await pressButton("Conditions");
+
+  await saveSession();
+
+  expect(screen.getByText(/^Enter a humidity from 0 to 100/)).toBeVisible();
+});
+
 it("takes the wind direction from the clock", async () => {
   const { saveSession } = await renderNewSession();
-  await pressButton("Enter by hand");
+  await pressButton(/^Conditions/);
 
   await pressButton("Set the wind on the clock");
   await performGesture("wind-clock", [{ x: 0, y: 84 }]);

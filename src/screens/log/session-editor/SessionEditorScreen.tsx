@@ -1,8 +1,9 @@
+import { FormPhotoStrip } from "../FormPhotoStrip";
 import { type ReactElement, useState } from "react";
-import { FormProvider } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { countSessionShots } from "../../../analytics";
+import { listMarkedSessionGroups, countSessionShots } from "../../../analytics";
 import {
   VenueField,
   LogTimeField,
@@ -31,10 +32,9 @@ import {
   type ShootingSession,
 } from "../../../validation";
 import { ConditionsSection } from "./ConditionsSection";
-import { DistancesSection } from "./DistancesSection";
+import { DistanceFields } from "./DistanceFields";
 import { GroupsSection } from "./GroupsSection";
 import { RifleFields } from "./RifleFields";
-import { SessionPhotos } from "./SessionPhotos";
 import { useNewSession } from "./useNewSession";
 
 /** A `session` without an id holds the values that a new one starts from. */
@@ -54,6 +54,7 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
     onSaved: navigation.goBack,
   });
   const { control } = form;
+  const markedGroups = useWatch({ control, name: "groups", compute: listMarkedSessionGroups });
 
   return (
     <Screen
@@ -66,27 +67,30 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
         <VenueField />
         <SectionHeader title={t("log.sessionEditor.rifleAndRounds")} />
         <RifleFields />
+        <FormNumberField
+          control={control}
+          name="roundCount"
+          label={t("log.sessionEditor.roundCount")}
+          keyboardType="number-pad"
+          rule={roundCountRule}
+          hint={
+            scoredShotCount > 0
+              ? t("log.scoreBook.session.roundCountHint", { count: scoredShotCount })
+              : undefined
+          }
+        />
+
+        <DistanceFields form={form} />
+        <GroupsSection form={form} />
+        <ConditionsSection form={form} />
+
+        <SectionHeader
+          title={t("log.sessionEditor.photosAndNotes")}
+          detail={t("common.optional")}
+        />
+        <FormPhotoStrip markedGroups={markedGroups} />
+        <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
       </FormProvider>
-      <FormNumberField
-        control={control}
-        name="roundCount"
-        label={t("log.sessionEditor.roundCount")}
-        keyboardType="number-pad"
-        rule={roundCountRule}
-        hint={
-          scoredShotCount > 0
-            ? t("log.scoreBook.session.roundCountHint", { count: scoredShotCount })
-            : undefined
-        }
-      />
-
-      <DistancesSection form={form} />
-      <GroupsSection form={form} />
-      <ConditionsSection form={form} />
-
-      <SectionHeader title={t("log.sessionEditor.photosAndNotes")} detail={t("common.optional")} />
-      <SessionPhotos form={form} />
-      <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
     </Screen>
   );
 };

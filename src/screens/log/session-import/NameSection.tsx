@@ -50,8 +50,8 @@ export const NameSection = ({ collection, preview }: Props): ReactElement | null
         />
         <PagedList items={names} initialCount={10} renderItem={renderName} />
       </View>
-      {preview.plan[collection].length > 0 && (
-        <Notice message={t(`log.sessionImport.names.${collection}.note`)} />
+      {collection === "rifles" && preview.plan.rifles.length > 0 && (
+        <Notice message={t("log.sessionImport.names.rifles.note")} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { SectionHeader, Text } from "../../../components";
+import { describeDistances, SectionHeader, Text } from "../../../components";
 import { addDefaultTime, type ParsedSession } from "../../../services/spreadsheet";
 import { bindSummaryParts, formatDay, joinSummary } from "../../../units";
 import { PagedList } from "./PagedList";
@@ -13,7 +13,12 @@ export const ParsedSessionList = ({ sessions }: Props): ReactElement => {
   const { t } = useTranslation();
 
   const renderSession = (session: ParsedSession): ReactElement => {
-    const summary = joinSummary([session.rifle, session.venue, session.ammunition]);
+    const summary = joinSummary([
+      session.rifle,
+      session.venue,
+      session.ammunition,
+      session.details && describeDistances(session.details),
+    ]);
     return (
       <View accessible className="border-b border-border/50 py-2">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">

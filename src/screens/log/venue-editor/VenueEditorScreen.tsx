@@ -1,11 +1,13 @@
+import { useLateFix } from "../location/useLateFix";
+import { LocationFields } from "../location/LocationFields";
 import type { ReactElement } from "react";
 import { Controller, FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
+  SectionHeader,
   FormQuantityField,
   FormTextField,
-  LocationSection,
   PrimaryAction,
   Screen,
   SegmentedControl,
@@ -37,6 +39,7 @@ export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactE
       navigation.goBack();
     },
   });
+  useLateFix(form, venue?.coordinates);
   const { control } = form;
 
   return (
@@ -72,7 +75,8 @@ export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactE
         rule={DISTANCE_RULE}
       />
       <FormProvider {...form}>
-        <LocationSection locationRequest={locationRequest} storedCoordinates={venue?.coordinates} />
+        <SectionHeader title={t("log.location.title")} detail={t("common.optional")} />
+        <LocationFields locationRequest={locationRequest} />
       </FormProvider>
       <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
     </Screen>

@@ -1,10 +1,9 @@
+import { TextField, FieldRow } from "../../../components";
 import type { ReactElement } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { type Coordinates, splitCoordinatePair } from "../../validation";
-import { FieldRow } from "../fields/FieldRow";
-import { TextField } from "../fields/TextField";
+import { type Coordinates, splitCoordinatePair } from "../../../validation";
 
 export type CoordinatesForm = { coordinates: Coordinates };
 

@@ -1,9 +1,8 @@
+import { SensorFailureNotice, Notice } from "../../../components";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type LocationStatus, useServices } from "../../hooks";
-import { Button } from "../button/Button";
-import { Notice } from "../notice/Notice";
+import { type LocationStatus } from "../../../hooks";
 
 type Props = {
   status: LocationStatus;
@@ -14,7 +13,6 @@ type Props = {
 /** The progress or failure of a location request. A precise fix needs no notice. */
 export const LocationNotice = ({ status, purpose }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const { linking } = useServices();
 
   if (status === "idle" || status === "located") return null;
   if (status === "pending") return <Notice message={t(`log.location.${purpose}.pending`)} />;
@@ -24,15 +22,9 @@ export const LocationNotice = ({ status, purpose }: Props): ReactElement | null 
 
   const reason = t(`log.location.failures.${status}`);
   return (
-    <>
-      <Notice tone="wind" message={t(`log.location.${purpose}.failed`, { reason })} />
-      {status === "denied" && (
-        <Button
-          variant="subtle"
-          label={t("common.openSettings")}
-          onPress={linking.openSystemSettings}
-        />
-      )}
-    </>
+    <SensorFailureNotice
+      message={t(`log.location.${purpose}.failed`, { reason })}
+      isDenied={status === "denied"}
+    />
   );
 };
