@@ -32,10 +32,10 @@ export const Toast = (): ReactElement | null => {
   return (
     <View
       role="alert"
-      className="pointer-events-none absolute left-14 right-2"
+      className="pointer-events-none absolute left-14 right-4"
       style={{ top: insets.top }}
     >
-      <Card tone={toast.tone} className="mt-0.5 min-h-12 flex-row items-center gap-2 py-0.5">
+      <Card tone={toast.tone} className="min-h-12 flex-row items-center gap-2 py-1">
         <Icon icon={toast.tone === "danger" ? TriangleAlert : CircleCheck} tone={toast.tone} />
         <Text className="flex-1">{toast.message}</Text>
       </Card>
