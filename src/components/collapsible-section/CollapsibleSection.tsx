@@ -41,7 +41,7 @@ export const CollapsibleSection = ({
         aria-label={isExpanded ? title : `${title}, ${summary}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-12 flex-row items-center gap-2 active:bg-accent/20"
+        className="min-h-12 flex-row items-center gap-2 py-1.5 active:bg-accent/20"
       >
         <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="heading" tone="accent" className="shrink">
