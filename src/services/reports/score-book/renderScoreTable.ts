@@ -1,3 +1,5 @@
+import { cross } from "d3-array";
+
 import { calculateShotAngles, scoreShots, type ShotResult } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { type CorrectionAxis, NO_VALUE } from "../../../units";
@@ -8,43 +10,41 @@ import { formatSightAngle } from "./describeString";
 
 const CENTRED_FRACTION_DIGITS = { MOA: 1, MIL: 2 };
 
-const renderAngleCells = (
+type AngleColumn = [axis: CorrectionAxis, series: "used" | "centred" | "change"];
+
+const formatAngleCell = (
   string: ScoredString,
   shot: ShotResult,
-  axis: CorrectionAxis,
-): HtmlFragment => {
+  [axis, series]: AngleColumn,
+): string => {
   const { used, centred } = calculateShotAngles(string, shot, axis);
-  const fractionDigits = CENTRED_FRACTION_DIGITS[string.clickValue.unit];
-  return html`<td>${used === undefined ? NO_VALUE : formatSightAngle(used, axis)}</td>
-    <td>${centred === undefined ? NO_VALUE : formatSightAngle(centred, axis, fractionDigits)}</td>`;
+  if (series === "used") return used === undefined ? NO_VALUE : formatSightAngle(used, axis);
+  // Without a setting, `centred` is a change, which does not belong among true settings.
+  if (centred === undefined || (series === "centred" && used === undefined)) return NO_VALUE;
+  return formatSightAngle(centred, axis, CENTRED_FRACTION_DIGITS[string.clickValue.unit]);
 };
 
 export const renderScoreTable = (string: ScoredString): HtmlFragment => {
   const shots = scoreShots(string);
-  const { unit } = string.clickValue;
-  const centredKey = shots.some(({ setting }) => setting) ? "centred" : "change";
-  const angleHeaders = SIGHT_AXES.flatMap((axis) =>
-    (["used", centredKey] as const).map(
-      (key) =>
-        html`<th>
-          ${i18n.t(`log.scoreBook.axes.${axis}`)}<br />
-          <small>${i18n.t(`log.scoreBook.graph.series.${key}`)}, ${unit}</small>
-        </th>`,
-    ),
+  const seriesNames: AngleColumn[1][] = shots.some(({ setting }) => setting)
+    ? ["used", "centred"]
+    : ["change"];
+  const columns = cross(SIGHT_AXES, seriesNames);
+  const angleHeaders = columns.map(
+    ([axis, series]) =>
+      html`<th>
+        ${i18n.t(`log.scoreBook.axes.${axis}`)}<br />
+        <small>${i18n.t(`log.scoreBook.graph.series.${series}`)}, ${string.clickValue.unit}</small>
+      </th>`,
   );
-  const rows = shots.map(
-    (shot) =>
-      html`<tr class="${shot.role}">
-        <td>
-          ${shot.label}
-          <small
-            >${shot.role !== "counting" && i18n.t(`log.scoreBook.card.roles.${shot.role}`)}</small
-          >
-        </td>
-        ${SIGHT_AXES.map((axis) => renderAngleCells(string, shot, axis))}
-        <td><strong>${shot.score}</strong></td>
-      </tr>`,
-  );
+  const rows = shots.map((shot) => {
+    const role = shot.role !== "counting" && i18n.t(`log.scoreBook.card.roles.${shot.role}`);
+    return html`<tr class="${shot.role}">
+      <td>${shot.label} <small>${role}</small></td>
+      ${columns.map((column) => html`<td>${formatAngleCell(string, shot, column)}</td>`)}
+      <td><strong>${shot.score}</strong></td>
+    </tr>`;
+  });
 
   return html`<table>
     <thead>
