@@ -31,6 +31,20 @@ it.each([
   },
 );
 
+it.each([
+  [0, ["500"]],
+  [40, ["600", "500"]],
+])(
+  "after a correction from 600 to 500 m with %d typed rounds, lists %j",
+  (typedCount, expectedTexts) => {
+    const { database, string } = createFixture(typedCount);
+
+    saveScoredString(database, { ...string, distance: { text: "500", unit: "m" } });
+
+    expect(getSession(database).distances.map(({ text }) => text)).toEqual(expectedTexts);
+  },
+);
+
 it("adds the shots and the distance once, however often the string is saved", () => {
   const { database, string } = createFixture(40);
 

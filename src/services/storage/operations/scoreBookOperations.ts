@@ -1,3 +1,5 @@
+import { difference, filter } from "d3-array";
+
 import { countSessionShots, countTypedRounds } from "../../../analytics";
 import { convertQuantity } from "../../../units";
 import {
@@ -22,39 +24,52 @@ const getSession = (database: Database, sessionId: string): ShootingSession => {
 const countAddedRounds = (string: ScoredString | undefined): number =>
   string && !string.isAlreadyCounted ? string.shots.length : 0;
 
-/** `session` with `change` more rounds, and never fewer than its stored strings have shots. */
-const changeRoundCount = (
+const getDistanceM = (distance: ScoredString["distance"]): number => convertQuantity(distance, "m");
+
+const listFiredDistances = (
+  strings: readonly (ScoredString | undefined)[],
+): ShootingSession["distances"] =>
+  strings.flatMap((string) => (string?.shots.length ? string.distance : []));
+
+/** Updates a session's round count and distances after one of its strings was stored or deleted. */
+const updateSession = (
   database: Database,
-  session: ShootingSession,
-  change: number,
-): ShootingSession => {
-  const shotCount = countSessionShots(database.getRecords("scoredStrings").values(), session.id);
-  const roundCount = Math.max(session.roundCount + change, shotCount);
-  return { ...session, roundCount: Math.min(roundCount, ROUND_COUNT_RULE.maximum) };
-};
-
-const includeDistance = (session: ShootingSession, { distance }: ScoredString): ShootingSession => {
-  const { distances } = session;
-  const distanceM = convertQuantity(distance, "m");
-  const isListed = distances.some((listed) => convertQuantity(listed, "m") === distanceM);
-  return isListed || distances.length === MAXIMUM_SESSION_DISTANCE_COUNT
-    ? session
-    : { ...session, distances: [...distances, distance] };
-};
-
-/** Adds or replaces `string`, and updates the round count and the distances of its session. */
-export const saveScoredString = defineTransaction((database, string: ScoredString): void => {
-  const previousString = database.getRecords("scoredStrings").get(string.id);
-  const roundCountChange = countAddedRounds(string) - countAddedRounds(previousString);
-  saveRecord(database, "scoredStrings", string);
-
-  const session = changeRoundCount(
-    database,
-    getSession(database, string.sessionId),
-    roundCountChange,
+  sessionId: string,
+  { previous, current }: { previous?: ScoredString; current?: ScoredString },
+): void => {
+  const session = getSession(database, sessionId);
+  const strings = filter(
+    database.getRecords("scoredStrings").values(),
+    (string) => string.sessionId === sessionId,
   );
-  const hasShots = string.shots.length > 0;
-  saveRecord(database, "shootingSessions", hasShots ? includeDistance(session, string) : session);
+  const shotCount = countSessionShots(strings, sessionId);
+  const roundCountChange = countAddedRounds(current) - countAddedRounds(previous);
+  const roundCount = Math.max(session.roundCount + roundCountChange, shotCount);
+
+  // Typed rounds can have been fired at any distance.
+  const unusedDistancesM = difference(
+    roundCount > shotCount ? [] : listFiredDistances([previous]).map(getDistanceM),
+    listFiredDistances(strings).map(getDistanceM),
+  );
+  const keptDistances = session.distances.filter(
+    (distance) => !unusedDistancesM.has(getDistanceM(distance)),
+  );
+  const newDistances = listFiredDistances([current]).filter(
+    (distance) => !keptDistances.map(getDistanceM).includes(getDistanceM(distance)),
+  );
+
+  saveRecord(database, "shootingSessions", {
+    ...session,
+    roundCount: Math.min(roundCount, ROUND_COUNT_RULE.maximum),
+    distances: [...keptDistances, ...newDistances].slice(0, MAXIMUM_SESSION_DISTANCE_COUNT),
+  });
+};
+
+/** Adds or replaces `string`. */
+export const saveScoredString = defineTransaction((database, string: ScoredString): void => {
+  const previous = database.getRecords("scoredStrings").get(string.id);
+  saveRecord(database, "scoredStrings", string);
+  updateSession(database, string.sessionId, { previous, current: string });
 });
 
 const addEmptySession = (database: Database, values: StringSessionValues): string => {
@@ -99,10 +114,5 @@ export const addScoredStrings = defineTransaction(
 /** Deletes `string` and the rounds that it added to its session. */
 export const deleteScoredString = defineTransaction((database, string: ScoredString): void => {
   deleteRecord(database, "scoredStrings", string.id);
-  const session = getSession(database, string.sessionId);
-  saveRecord(
-    database,
-    "shootingSessions",
-    changeRoundCount(database, session, -countAddedRounds(string)),
-  );
+  updateSession(database, string.sessionId, { previous: string });
 });
