@@ -57,6 +57,11 @@ defineScreenshots("new scored string", {}, async (page, capture) => {
   await tapFace(page, -60, 20);
   await tapFace(page, 10, -15);
   await capture("score-convert");
+  await pressButtons(page, "Back", "Score a string");
+  await capture("score-new-same-day");
+  await pressButton(page, /^Session, /);
+  await selectOption(page, "Add to", "A new session");
+  await capture("score-new-session");
 });
 
 defineScreenshots("ShotMarker import", { data: "sample" }, async (page, capture) => {

@@ -16,13 +16,13 @@ type Props = {
 };
 
 export const LastElevationRow = ({ elevation, title, namedRecord }: Props): ReactElement => {
-  const { string, session, clickCount } = elevation;
+  const { string, session, setting } = elevation;
   const records = {
     rifle: useRecord("rifles", session.rifleId),
     venue: useRecord("venues", session.venueId),
   };
   const { unit } = string.clickValue;
-  const value = formatSightSetting(clickCount, string.clickValue, "elevation");
+  const value = formatSightSetting(setting.elevation, string.clickValue, "elevation");
   const detail = joinSummary([formatDay(getLocalDateTime(session)), records[namedRecord]?.name]);
 
   return (

@@ -8,9 +8,20 @@ import type { ScoredString } from "../../validation";
 import { ListRow } from "../list-row/ListRow";
 import { Text } from "../text/Text";
 
-type Props = { string: ScoredString; day?: string };
+type Props = {
+  string: ScoredString;
+  day?: string;
+  variant?: "box" | "hairline";
+  /** Replaces pushing the screen of the string. */
+  onOpen?: (stringId: string) => void;
+};
 
-export const ScoredStringRow = ({ string, day }: Props): ReactElement => {
+export const ScoredStringRow = ({
+  string,
+  day,
+  variant = "hairline",
+  onOpen,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const title = describeCourse(string);
@@ -23,7 +34,7 @@ export const ScoredStringRow = ({ string, day }: Props): ReactElement => {
 
   return (
     <ListRow
-      variant="hairline"
+      variant={variant}
       title={title}
       detail={detail}
       badge={
@@ -32,7 +43,9 @@ export const ScoredStringRow = ({ string, day }: Props): ReactElement => {
         </Text>
       }
       accessibilityLabel={joinSummary([title, total, detail])}
-      onPress={() => navigation.push("ScoredString", { stringId: string.id })}
+      onPress={() =>
+        onOpen ? onOpen(string.id) : navigation.push("ScoredString", { stringId: string.id })
+      }
     />
   );
 };

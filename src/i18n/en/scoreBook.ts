@@ -43,13 +43,15 @@ export const scoreBook = {
     details: "Name and distance",
     namePlaceholder: "Club championship",
     session: "Session",
+    addTo: "Add to",
+    newSession: "A new session",
     alreadyCounted: "Rounds already logged",
     alreadyCountedDetail: {
       on: "These shots are among the {{rounds}} that you typed for this session.",
       off: "These shots are added to the {{rounds}} that you typed for this session.",
     },
     startingSetting: "Starting setting",
-    solvedFor: "solver, {{distance}}",
+    carriedOver: "As on your last shot at this distance.",
     noLoad: "Without a load, wind and elevation start at 0.",
     noSolution:
       "The solver has no solution for this load and distance, so wind and elevation start at 0.",

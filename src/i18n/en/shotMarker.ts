@@ -20,16 +20,12 @@ export const shotMarker = {
     otherFile: "Other file",
   },
   details: {
-    strings: "Strings",
     missingFace: "The file doesn't name the face or the distance. Choose what you shot.",
     unknownFace:
       "Boreline doesn't have the face “{{face}}” with these scores. Choose the closest one. ShotMarker's scores are kept.",
     sharedFace:
       "This applies to {{stringCount}} strings. Import those of another distance separately.",
     missingDate: "The file has no clear date. Set the day you shot.",
-    session: "Add to",
-    sessionHint: "You already logged a session on that day.",
-    newSession: "A new session",
     import: "Import",
     imported_one: "{{count}} string imported",
     imported_other: "{{count}} strings imported",

@@ -2,7 +2,7 @@ import type { PickedDocument } from "../pickedDocument";
 import type { SessionFilter } from "./log";
 
 export type ScoreBookRoutes = {
-  /** Without `sessionId`, the string gets a new session that starts from the filter. */
+  /** Without `sessionId`, the string joins today's session, or a new one that starts from the filter. */
   NewScoredString: (SessionFilter & { sessionId?: string }) | undefined;
   ScoredString: { stringId: string };
   ScoredStringEditor: { stringId: string };

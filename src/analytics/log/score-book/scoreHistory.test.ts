@@ -16,7 +16,7 @@ const createString = (sessionId, elevation, unit = "m") =>
   });
 
 const listClickCounts = (strings) =>
-  listLastElevations(listSessionStrings(strings, SESSIONS)).map(({ clickCount }) => clickCount);
+  listLastElevations(listSessionStrings(strings, SESSIONS)).map(({ setting }) => setting.elevation);
 
 it("lists the newest elevation of each rifle at each distance, shortest first", () => {
   const strings = [

@@ -1,7 +1,7 @@
 import { descending, rollup, sort, sum } from "d3-array";
 
 import { convertQuantity } from "../../../units";
-import type { ScoredString, ShootingSession } from "../../../validation";
+import type { ScoredString, ShootingSession, SightSetting } from "../../../validation";
 import { calculatePossibleTotal, calculateScoreTotal } from "./scoreTotal";
 
 export type SessionString = { string: ScoredString; session: ShootingSession };
@@ -38,15 +38,15 @@ export const countTypedRounds = (
 export const calculateScorePercent = (string: ScoredString): number =>
   (100 * calculateScoreTotal(string).points) / calculatePossibleTotal(string).points;
 
-export type LastElevation = SessionString & { clickCount: number };
+export type LastElevation = SessionString & { setting: SightSetting };
 
 const getDistanceM = ({ string }: SessionString): number => convertQuantity(string.distance, "m");
 
-/** The elevation of the last shot of each rifle at each distance. `entries` are newest first. */
+/** The setting of the last shot of each rifle at each distance. `entries` are newest first. */
 export const listLastElevations = (entries: readonly SessionString[]): LastElevation[] => {
   const elevations = entries.flatMap((entry) => {
     const setting = entry.string.shots.findLast((shot) => shot.setting)?.setting;
-    return setting ? { ...entry, clickCount: setting.elevation } : [];
+    return setting ? { ...entry, setting } : [];
   });
   const lastElevations = rollup(
     elevations,

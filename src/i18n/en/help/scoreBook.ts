@@ -11,7 +11,7 @@ export const scoreBookArticles = {
       },
       {
         heading: "Its session",
-        body: "Score on the Log makes a new session. To add a string to a session you have, start from that session, or press Next string under a finished one.",
+        body: "The first string of a day makes a session, and later ones join it. Open Session to change the venue or the rifle, or to start another. To add a string to an earlier day, start from that day's session.",
       },
       {
         heading: "Counted once",
@@ -19,7 +19,7 @@ export const scoreBookArticles = {
       },
       {
         heading: "Starting setting",
-        body: "Wind and elevation start from the solver, for this load at this distance in the solver's conditions. The elevation you last used at this distance is shown under them.",
+        body: "Wind and elevation start from the solver, for this load at this distance in the solver's conditions. The elevation you last used at this distance is shown under them. A session's second string at a distance starts where the first ended.",
       },
     ],
     linkedIds: ["scoreBook"],
@@ -46,7 +46,7 @@ export const scoreBookArticles = {
       },
       {
         heading: "Coming back",
-        body: "You can leave at any time. Open the session in the Log, and tap the string marked Not finished.",
+        body: "You can leave at any time. Press Score on the Log, and tap the string marked Not finished. After that day it is in its session.",
       },
     ],
     linkedIds: ["scoredStringResult"],
@@ -87,8 +87,8 @@ export const scoreBookArticles = {
         body: "Shooters who shared a target each have their own string. Tick yours by its scores and firing position. A string that you imported before can't be ticked again.",
       },
       {
-        heading: "What is missing",
-        body: "A file saved again by a spreadsheet may have lost the face, distance and date, so you are asked for them. If your range scores 6 and X, choose F-Class 6-X.",
+        heading: "Session and face",
+        body: "A string joins the session of the day it was shot, or a new one. A file saved again by a spreadsheet may have lost the face, distance and date, so you are asked for them. If your range scores 6 and X, choose F-Class 6-X.",
       },
       {
         heading: "Scores and settings",

@@ -37,5 +37,3 @@ export const courseFormSchema = z.object({
 export type CourseForm = z.input<typeof courseFormSchema>;
 
 export const newStringFormSchema = courseFormSchema.extend(stringSessionFormSchema.shape);
-
-export type NewStringForm = z.input<typeof newStringFormSchema>;

@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import type { SessionString } from "../../../../analytics";
 import { Button, PrimaryAction } from "../../../../components";
-import { useDatabase, usePdfExport } from "../../../../hooks";
+import { useAppNavigation, useDatabase, useIsCompactLayout, usePdfExport } from "../../../../hooks";
 import { createScoreCard } from "../../../../services/reports/score-book";
 import { getReportDirectoryUri } from "../../../../services/storage";
-import { useStringUpdate } from "./useStringUpdate";
 
 export const FinishedFooter = ({ string, session }: SessionString): ReactElement => {
   const { t } = useTranslation();
   const database = useDatabase();
-  const updateString = useStringUpdate(string.id);
+  const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const { isExporting, exportPdf } = usePdfExport();
 
   const printScoreCard = (): Promise<void> =>
@@ -24,12 +24,12 @@ export const FinishedFooter = ({ string, session }: SessionString): ReactElement
   return (
     <>
       <Button
-        className="min-w-[36%]"
-        label={t("log.scoreBook.finished.reopen")}
-        onPress={() => updateString(() => ({ isFinished: false }))}
+        className="flex-1"
+        label={t("log.scoreBook.finished.next")}
+        onPress={() => navigation.replace("NewScoredString", { sessionId: session.id })}
       />
       <PrimaryAction
-        icon={Printer}
+        icon={isCompact ? undefined : Printer}
         label={t("log.scoreBook.card.title")}
         isBusy={isExporting}
         onPress={printScoreCard}

@@ -64,15 +64,33 @@ it("starts from the Log with the solver's elevation, and keeps each shot over a 
   await tapFaceCentre();
 
   await restartApp(services);
-  await openSession();
+  await openTab("Log");
+  await pressButton("Score a string");
+  await pressButton(/^600 m · 2 and 10 · 10\.2 · Not finished/);
 
-  expect(screen.getByLabelText("Rounds 3")).toBeVisible();
-  expect(
-    screen.getByRole("button", { name: /^600 m · 2 and 10 · 10\.2 · Not finished/ }),
-  ).toBeVisible();
+  expect(screen.getByText("Tap to plot shot 3")).toBeVisible();
+  expect(listStoredRecords(services, "shootingSessions")).toMatchObject([{ roundCount: 3 }]);
   const [{ shots }] = listStoredRecords(services, "scoredStrings");
   // Solver home shows U 4.7 MIL for this load at 600 m.
   expect(shots.map(({ setting }) => setting.elevation)).toEqual([47, 48, 48]);
+});
+
+it("adds the next string of a day to its session, with the last setting at that distance", async () => {
+  const { services } = await renderApp({
+    addRecords: (database) => {
+      const date = new Date().toISOString();
+      saveRecord(database, "shootingSessions", createSession({ ...addProfile(database), date }));
+      saveScoredString(database, createPlottedString([[0, 0]], { isFinished: true }));
+    },
+  });
+  await openTab("Log");
+
+  await pressButton("Score a string");
+  await pressButton("Start string");
+
+  expect(listStoredRecords(services, "shootingSessions")).toHaveLength(1);
+  expect(screen.getByLabelText("Wind R 1 MIL")).toBeVisible();
+  expect(screen.getByLabelText("Elevation 4.8 MIL")).toBeVisible();
 });
 
 it("scores a dragged shot again, and removes it on undo", async () => {

@@ -1,5 +1,5 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import Plus from "lucide-react-native/icons/plus";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,13 +7,15 @@ import { Button, DeleteRecordButton, FieldRow } from "../../../../components";
 import { useAppNavigation } from "../../../../hooks";
 import { deleteScoredString } from "../../../../services/storage";
 import type { ScoredString } from "../../../../validation";
+import { useStringUpdate } from "./useStringUpdate";
 
 type Props = { string: ScoredString };
 
 export const StringActions = ({ string }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, sessionId, shots } = string;
+  const { id, shots } = string;
+  const updateString = useStringUpdate(id);
 
   return (
     <>
@@ -27,9 +29,9 @@ export const StringActions = ({ string }: Props): ReactElement => {
         {string.isFinished && (
           <Button
             variant="subtle"
-            icon={Plus}
-            label={t("log.scoreBook.finished.next")}
-            onPress={() => navigation.replace("NewScoredString", { sessionId })}
+            icon={RotateCcw}
+            label={t("log.scoreBook.finished.reopen")}
+            onPress={() => updateString(() => ({ isFinished: false }))}
           />
         )}
       </FieldRow>

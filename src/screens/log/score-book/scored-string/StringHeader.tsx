@@ -18,35 +18,43 @@ export const StringHeader = ({ string, session }: SessionString): ReactElement =
   const venue = useRecord("venues", session.venueId);
   const total = formatStringTotal(string);
   const possibleTotal = describePossibleTotal(string);
-  const detail = joinSummary([
-    string.isFinished && string.name,
-    describeFace(string),
+  const { isFinished } = string;
+  const face = describeFace(string);
+  const eventSummary = joinSummary([
+    string.name,
     venue?.name,
-    string.isFinished && formatDay(getLocalDateTime(session)),
+    formatDay(getLocalDateTime(session)),
   ]);
 
   // The total has a fixed width, so that a longer one cannot rewrap the text and move the face.
   return (
-    <View className="flex-row items-center">
-      <View className="flex-1">
-        <Text variant="strong">{bindSummaryParts(describeCourse(string))}</Text>
-        <Text variant="caption" tone="muted">
-          {bindSummaryParts(detail)}
-        </Text>
+    <View>
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <Text variant="strong">{bindSummaryParts(describeCourse(string))}</Text>
+          <Text variant="caption" tone="muted">
+            {bindSummaryParts(joinSummary([face, !isFinished && venue?.name]))}
+          </Text>
+        </View>
+        <View
+          accessible
+          aria-label={`${t("log.scoreBook.score")} ${total} ${possibleTotal}`}
+          aria-live="polite"
+          className="w-28 items-end"
+        >
+          <Text variant="value" tone="accent" maxFontSizeMultiplier={1}>
+            {total}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {possibleTotal}
+          </Text>
+        </View>
       </View>
-      <View
-        accessible
-        aria-label={`${t("log.scoreBook.score")} ${total} ${possibleTotal}`}
-        aria-live="polite"
-        className="w-28 items-end"
-      >
-        <Text variant="value" tone="accent" maxFontSizeMultiplier={1}>
-          {total}
-        </Text>
+      {isFinished && (
         <Text variant="caption" tone="muted">
-          {possibleTotal}
+          {bindSummaryParts(eventSummary)}
         </Text>
-      </View>
+      )}
     </View>
   );
 };

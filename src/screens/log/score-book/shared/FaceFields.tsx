@@ -3,7 +3,12 @@ import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { findNearestFace } from "../../../../analytics";
-import { listFaceOptions, type Option, SelectField } from "../../../../components";
+import {
+  listDisciplineOptions,
+  listFaceOptions,
+  type Option,
+  SelectField,
+} from "../../../../components";
 import { convertQuantity } from "../../../../units";
 import { FACE_DISCIPLINES, type FaceDiscipline, type FaceForm } from "../../../../validation";
 
@@ -35,13 +40,7 @@ export const FaceFields = (): ReactElement => {
     <>
       <SelectField
         label={t("tools.target.discipline")}
-        options={addPrompt(
-          FACE_DISCIPLINES.map((value) => ({
-            value,
-            label: t(`tools.target.disciplines.${value}`),
-          })),
-          disciplineInput.field.value,
-        )}
+        options={addPrompt(listDisciplineOptions(), disciplineInput.field.value)}
         value={disciplineInput.field.value}
         onChange={changeDiscipline}
         error={disciplineInput.fieldState.error?.message}

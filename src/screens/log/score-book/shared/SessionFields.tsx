@@ -1,42 +1,47 @@
-import type { ReactElement } from "react";
-import { useController, useWatch } from "react-hook-form";
+import type { ReactElement, ReactNode } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { countTypedRounds } from "../../../../analytics";
-import { VenueField, SwitchRow } from "../../../../components";
-import { useRecord, useRecords } from "../../../../hooks";
-import type { StringSessionForm } from "../../../../validation";
+import { getLocalDateTime } from "../../../../analytics";
+import { FormSelectField, VenueField } from "../../../../components";
+import { useRecords } from "../../../../hooks";
+import { formatDayAndTime, joinSummary } from "../../../../units";
+import type { ShootingSession, StringSessionForm } from "../../../../validation";
 import { RifleFields } from "../../session-editor/RifleFields";
 
-/** The venue and rifle of a new session or, for a stored one, whether its rounds hold the shots. */
-export const SessionFields = (): ReactElement | null => {
+type Props = { sessions: readonly ShootingSession[]; dateField: ReactNode };
+
+/** Offers `sessions` and a new session, which has its own date, venue and rifle. */
+export const SessionFields = ({ sessions, dateField }: Props): ReactElement => {
   const { t } = useTranslation();
-  const strings = useRecords("scoredStrings");
-  const sessionId = useWatch<StringSessionForm, "sessionId">({ name: "sessionId" });
-  const session = useRecord("shootingSessions", sessionId);
-  const { value, onChange } = useController<StringSessionForm, "isAlreadyCounted">({
-    name: "isAlreadyCounted",
-  }).field;
+  const { control } = useFormContext<StringSessionForm>();
+  const sessionId = useWatch({ control, name: "sessionId" });
+  const rifles = useRecords("rifles");
+  const options = sessions.map((session) => ({
+    value: session.id,
+    label: joinSummary([
+      formatDayAndTime(getLocalDateTime(session)),
+      rifles.get(session.rifleId ?? "")?.name,
+    ]),
+  }));
 
-  if (!session) {
-    return (
-      <>
-        <VenueField />
-        <RifleFields />
-      </>
-    );
-  }
-
-  const typedRoundCount = countTypedRounds(strings.values(), session);
-  if (typedRoundCount <= 0) return null;
   return (
-    <SwitchRow
-      label={t("log.scoreBook.editor.alreadyCounted")}
-      detail={t(`log.scoreBook.editor.alreadyCountedDetail.${value ? "on" : "off"}`, {
-        rounds: t("log.roundCount", { count: typedRoundCount }),
-      })}
-      value={value}
-      onChange={onChange}
-    />
+    <>
+      {sessions.length > 0 && (
+        <FormSelectField
+          control={control}
+          name="sessionId"
+          label={t("log.scoreBook.editor.addTo")}
+          options={[...options, { value: "", label: t("log.scoreBook.editor.newSession") }]}
+        />
+      )}
+      {sessionId === "" && (
+        <>
+          {dateField}
+          <VenueField />
+          <RifleFields />
+        </>
+      )}
+    </>
   );
 };

@@ -2,10 +2,9 @@ import { type ReactElement, useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { getLocalDateTime } from "../../../../analytics";
 import {
-  LogTimeField,
   Button,
+  LogTimeField,
   Notice,
   PrimaryAction,
   Screen,
@@ -16,28 +15,24 @@ import {
   useDisplayUnits,
   useEditorForm,
   useOverlays,
-  useSessions,
+  useRecord,
 } from "../../../../hooks";
 import {
   findStringFace,
   importStrings,
   type ShotMarkerString,
 } from "../../../../services/shot-marker";
-import type { ShootingSession } from "../../../../validation";
+import { AlreadyCountedSwitch } from "../shared/AlreadyCountedSwitch";
 import { SessionFields } from "../shared/SessionFields";
+import { useDaySessions } from "../shared/useDaySessions";
 import { type SessionTarget, useSessionDefaults } from "../shared/useSessionDefaults";
 import { createBlankFaceForm, createImportSchema } from "./importForm";
 import { ImportSummary } from "./ImportSummary";
 import { MissingFaceFields } from "./MissingFaceFields";
-import { SessionSelect } from "./SessionSelect";
 
-/** The stored sessions of the day on which all of `sources` were shot. */
-const useSameDaySessions = (sources: readonly ShotMarkerString[]): ShootingSession[] => {
-  const sessions = useSessions();
-  const { date } = sources[0];
-  if (!date || sources.some((source) => source.date !== date)) return [];
-  return sessions.filter((session) => getLocalDateTime(session).startsWith(date));
-};
+/** `undefined` unless all of `sources` have the same date. */
+const findSharedDay = (sources: readonly ShotMarkerString[]): string | undefined =>
+  sources.every(({ date }) => date === sources[0].date) ? sources[0].date : undefined;
 
 type Props = { sources: readonly ShotMarkerString[]; target: SessionTarget; onBack: () => void };
 
@@ -48,16 +43,20 @@ export const DetailsStep = ({ sources, target, onBack }: Props): ReactElement =>
   const { showToast } = useOverlays();
   const units = useDisplayUnits();
   const sessionDefaults = useSessionDefaults(target);
-  const sameDaySessions = useSameDaySessions(sources);
   const facelessSources = sources.filter((source) => !findStringFace(source));
-  const hasTargetSession = sessionDefaults.sessionId !== "";
+  const daySessions = useDaySessions(findSharedDay(sources));
+  const targetSession = useRecord("shootingSessions", target.sessionId);
+  const sessions = targetSession ? [...new Set([targetSession, ...daySessions])] : daySessions;
+  // A session of another day than the file's is offered, but not suggested.
+  const candidates = sources.some(({ date }) => date)
+    ? sessions.filter((session) => daySessions.includes(session))
+    : sessions;
   const suggestedSession =
-    sameDaySessions.find(({ rifleId }) => rifleId === sessionDefaults.rifleId) ??
-    sameDaySessions.at(0);
+    candidates.find(({ rifleId }) => rifleId === sessionDefaults.rifleId) ?? candidates.at(0);
   const savedSessionId = useRef("");
   const [defaultValues] = useState(() => ({
     ...sessionDefaults,
-    sessionId: sessionDefaults.sessionId || (suggestedSession?.id ?? ""),
+    sessionId: suggestedSession?.id ?? "",
     isAlreadyCounted: true,
     face: createBlankFaceForm(units),
   }));
@@ -69,7 +68,7 @@ export const DetailsStep = ({ sources, target, onBack }: Props): ReactElement =>
       savedSessionId.current = importStrings(database, sources, values)[0].sessionId;
     },
     onSaved: () => {
-      if (hasTargetSession) navigation.goBack();
+      if (savedSessionId.current === target.sessionId) navigation.goBack();
       else navigation.replace("SessionDetail", { sessionId: savedSessionId.current });
       showToast(t("log.shotMarker.details.imported", { count: sources.length }));
     },
@@ -89,19 +88,19 @@ export const DetailsStep = ({ sources, target, onBack }: Props): ReactElement =>
       <ImportSummary sources={sources} />
       <FormProvider {...form}>
         {facelessSources.length > 0 && <MissingFaceFields sources={facelessSources} />}
-        {!hasTargetSession && (
-          <>
-            <SectionHeader title={t("log.scoreBook.editor.session")} />
-            {sameDaySessions.length > 0 && <SessionSelect sessions={sameDaySessions} />}
-            {sources.some(({ date }) => !date) && (
+        <SectionHeader title={t("log.scoreBook.editor.session")} />
+        <SessionFields
+          sessions={sessions}
+          dateField={
+            sources.some(({ date }) => !date) && (
               <>
                 <Notice message={t("log.shotMarker.details.missingDate")} />
                 <LogTimeField name="date" />
               </>
-            )}
-          </>
-        )}
-        <SessionFields />
+            )
+          }
+        />
+        <AlreadyCountedSwitch />
       </FormProvider>
     </Screen>
   );

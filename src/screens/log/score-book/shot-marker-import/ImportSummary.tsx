@@ -1,30 +1,24 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { Card, Readout, ReadoutRow } from "../../../../components";
+import { Card, Text } from "../../../../components";
 import type { ShotMarkerString } from "../../../../services/shot-marker";
+import { bindSummaryParts } from "../../../../units";
+import { describeSource } from "./describeSource";
 
 type Props = { sources: readonly ShotMarkerString[] };
 
-export const ImportSummary = ({ sources }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const shots = sources.flatMap((source) => source.shots);
-  const sighterCount = shots.filter(({ isSighter }) => isSighter).length;
-
-  return (
-    <Card tone="accent">
-      <ReadoutRow>
-        <Readout
-          label={t("log.shotMarker.details.strings")}
-          value={String(sources.length)}
-          tone="accent"
-        />
-        <Readout label={t("log.scoreBook.editor.sighters")} value={String(sighterCount)} />
-        <Readout
-          label={t("log.scoreBook.editor.countingShots")}
-          value={String(shots.length - sighterCount)}
-        />
-      </ReadoutRow>
-    </Card>
-  );
-};
+export const ImportSummary = ({ sources }: Props): ReactElement => (
+  <Card tone="accent" className="gap-2">
+    {sources.map(describeSource).map(({ total, scores, detail }, index) => (
+      <View key={index} accessible>
+        <Text variant={total ? "value" : "strong"} tone="accent">
+          {total ?? scores}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {bindSummaryParts(detail)}
+        </Text>
+      </View>
+    ))}
+  </Card>
+);

@@ -3,7 +3,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { openTab, pressButton, selectOption } from "../../../../../test/actions";
 import { writePickedFile } from "../../../../../test/factories/backup";
 import { listStoredRecords } from "../../../../../test/factories/database";
-import { createSession } from "../../../../../test/factories/log";
+import { createLocalTimestamp, createSession } from "../../../../../test/factories/log";
 import {
   RESAVED_SHOT_MARKER_LINES,
   SHOT_MARKER_LINES,
@@ -24,13 +24,17 @@ const pickFile = async (services, lines) => {
   await pressButton("Choose file");
 };
 
+const pickString = async () => {
+  await userEvent.press(screen.getByRole("checkbox", { name: /Right shooter/ }));
+  await pressButton("Next");
+};
+
 const renderDetails = async (lines, addRecords) => {
   const { services } = await renderApp({ addRecords });
   await openTab("Log");
   await pressButton("Score a string");
   await pickFile(services, lines);
-  await userEvent.press(screen.getByRole("checkbox", { name: /Right shooter/ }));
-  await pressButton("Next");
+  await pickString();
   return { services };
 };
 
@@ -54,6 +58,21 @@ it("adds to the session of that day without counting its rounds twice", async ()
 
   expect(listStoredRecords(services, "scoredStrings")).toMatchObject([{ sessionId: "session-1" }]);
   expect(listStoredRecords(services, "shootingSessions")).toMatchObject([{ roundCount: 40 }]);
+});
+
+it("keeps the file's day when it is opened from a session of another", async () => {
+  const session = createSession({ date: createLocalTimestamp("2024-04-01T10:00") });
+  const { services } = await renderApp({
+    addRecords: (database) => saveRecord(database, "shootingSessions", session),
+  });
+  await openTab("Log");
+  await pressButton(/40 rounds/);
+  await pickFile(services, SHOT_MARKER_LINES);
+  await pickString();
+
+  await pressButton("Import");
+
+  expect(screen.getByText(/16 March 2024, 13:53/)).toBeVisible();
 });
 
 it("asks for a face that has the scores of a re-saved file", async () => {

@@ -38,7 +38,9 @@ type Props = {
 };
 
 export const SourceRow = ({ source, sourceIndex, isSelected, onPress }: Props): ReactElement => {
-  const { title, total, scores, detail } = describeSource(source, sourceIndex);
+  const { t } = useTranslation();
+  const title = source.name ?? t("log.shotMarker.strings.untitled", { number: sourceIndex + 1 });
+  const { total, scores, detail } = describeSource(source);
   const refusalMessage = useRefusalMessage(source);
   const isDisabled = refusalMessage !== undefined;
 

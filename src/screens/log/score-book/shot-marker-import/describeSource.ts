@@ -10,15 +10,14 @@ import {
 import { formatDay, joinSummary } from "../../../../units";
 
 /** `total` is `undefined` while the face is unknown. */
-type SourceTexts = { title: string; total?: string; scores: string; detail: string };
+type SourceTexts = { total?: string; scores: string; detail: string };
 
-export const describeSource = (source: ShotMarkerString, sourceIndex: number): SourceTexts => {
-  const { name, shooter, date, time, distance, shots } = source;
+export const describeSource = (source: ShotMarkerString): SourceTexts => {
+  const { shooter, date, time, distance, shots } = source;
   const course = convertCourse(source);
   const face = findStringFace(source);
 
   return {
-    title: name ?? i18n.t("log.shotMarker.strings.untitled", { number: sourceIndex + 1 }),
     total: face && formatStringTotal({ ...course, ...face }),
     scores: shots.flatMap(({ isSighter, score }) => (isSighter ? [] : score)).join(" "),
     detail: joinSummary([

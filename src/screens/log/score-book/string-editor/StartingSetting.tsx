@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useFormContext, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -9,47 +9,75 @@ import {
   resolveStringFace,
 } from "../../../../analytics";
 import { LastElevationRow, Notice, SectionHeader } from "../../../../components";
-import { useRecord, useRecords, useSessions } from "../../../../hooks";
+import { usePreference, useRecord, useRecords } from "../../../../hooks";
 import { convertQuantity, formatQuantity } from "../../../../units";
 import {
+  type CourseForm,
   faceFormSchema,
   isRifleComplete,
-  type NewStringForm,
   type SightSetting,
 } from "../../../../validation";
 import { SolverSetting } from "./SolverSetting";
+import { StartingSettingCard } from "./StartingSettingCard";
+import { useFormSession } from "./useFormSession";
 
-type Props = { onSolved: (setting: SightSetting) => void };
+type Props = { onChange: (setting: SightSetting) => void };
 
-/** The solver's setting and the last elevation, for the form's rifle and distance. */
-export const StartingSetting = ({ onSolved }: Props): ReactElement | null => {
+/** The setting of the session's last shot at the form's distance, or else the solver's. */
+export const StartingSetting = ({ onChange }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const { control } = useFormContext<NewStringForm>();
-  const [faceForm, rifleId, loadId] = useWatch({ control, name: ["face", "rifleId", "loadId"] });
-  const rifle = useRecord("rifles", rifleId);
-  const load = useRecord("loads", loadId);
+  const faceForm = useWatch<CourseForm, "face">({ name: "face" });
+  const session = useFormSession();
+  const rifle = useRecord("rifles", session.rifleId);
+  const load = useRecord("loads", session.loadId);
   const zeros = useRecords("zeros");
   const strings = useRecords("scoredStrings");
-  const sessions = useSessions({ rifleId });
+  const sessions = useRecords("shootingSessions");
+  const defaultClickValue = usePreference("defaultClickValue");
   const face = faceFormSchema.safeParse(faceForm).data;
   if (!face) return null;
 
   const { distance } = resolveStringFace(face);
-  const zero = findLastZero(zeros.values(), loadId);
-  const lastElevation =
-    rifle && findLastElevation(listSessionStrings(strings.values(), sessions), distance);
+  const zero = load && findLastZero(zeros.values(), load.id);
+  const clickValue = rifle?.clickValue ?? defaultClickValue;
+  const rifleSessions = [...sessions.values()].filter(({ rifleId }) => rifleId === rifle?.id);
+  const lastElevation = findLastElevation(
+    listSessionStrings(strings.values(), rifleSessions),
+    distance,
+  );
+  const header = (
+    <SectionHeader
+      title={t("log.scoreBook.editor.startingSetting")}
+      detail={formatQuantity(distance)}
+    />
+  );
 
+  if (
+    lastElevation &&
+    lastElevation.session.id === session.id &&
+    formatQuantity(lastElevation.string.clickValue) === formatQuantity(clickValue)
+  ) {
+    return (
+      <>
+        {header}
+        <StartingSettingCard
+          setting={lastElevation.setting}
+          clickValue={clickValue}
+          onChange={onChange}
+        >
+          <Notice message={t("log.scoreBook.editor.carriedOver")} />
+        </StartingSettingCard>
+      </>
+    );
+  }
   return (
     <>
-      <SectionHeader
-        title={t("log.scoreBook.editor.startingSetting")}
-        detail={t("log.scoreBook.editor.solvedFor", { distance: formatQuantity(distance) })}
-      />
-      {rifle && isRifleComplete(rifle) && load && zero ? (
+      {header}
+      {rifle && isRifleComplete(rifle) && zero ? (
         <SolverSetting
           profile={{ rifle, load, zero }}
           distanceM={convertQuantity(distance, "m")}
-          onSolved={onSolved}
+          onChange={onChange}
         />
       ) : (
         <Notice message={t("log.scoreBook.editor.noLoad")} />

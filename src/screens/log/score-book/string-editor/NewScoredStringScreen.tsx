@@ -1,40 +1,52 @@
+import { format } from "date-fns/format";
 import { isToday } from "date-fns/isToday";
 import { type ReactElement, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { resolveStringFace } from "../../../../analytics";
+import { filterSessions, listSessionStrings, resolveStringFace } from "../../../../analytics";
 import {
-  LogTimeField,
   ImportShotMarkerButton,
   PrimaryAction,
+  ScoredStringRow,
   Screen,
-  SectionHeader,
 } from "../../../../components";
-import { useAppNavigation, useEditorForm, useRecordId } from "../../../../hooks";
+import { useAppNavigation, useEditorForm, useRecordId, useRecords } from "../../../../hooks";
 import { addScoredStrings } from "../../../../services/storage";
 import type { ScreenProps } from "../../../../types";
 import { newStringFormSchema, ZERO_SIGHT_SETTING } from "../../../../validation";
-import { SessionFields } from "../shared/SessionFields";
+import { AlreadyCountedSwitch } from "../shared/AlreadyCountedSwitch";
+import { useDaySessions } from "../shared/useDaySessions";
 import { useSessionDefaults } from "../shared/useSessionDefaults";
 import { CourseFields } from "./CourseFields";
+import { SessionSection } from "./SessionSection";
 import { StartingSetting } from "./StartingSetting";
 import { useCourseDefaults } from "./useCourseDefaults";
 
-export const NewStringScreen = ({ route }: ScreenProps<"NewScoredString">): ReactElement => {
+export const NewScoredStringScreen = ({ route }: ScreenProps<"NewScoredString">): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const id = useRecordId(undefined);
-  const sessionDefaults = useSessionDefaults(route.params ?? {});
+  const target = route.params ?? {};
+  const sessionDefaults = useSessionDefaults(target);
   const courseDefaults = useCourseDefaults();
+  const daySessions = filterSessions(
+    useDaySessions(format(sessionDefaults.date, "yyyy-MM-dd")),
+    target,
+  );
+  const latestEntry = listSessionStrings(useRecords("scoredStrings").values(), daySessions).at(0);
+  const suggestedSession =
+    latestEntry?.session ?? daySessions.find(({ rifleId }) => rifleId === sessionDefaults.rifleId);
   const [nextSetting, setNextSetting] = useState(ZERO_SIGHT_SETTING);
   const [defaultValues] = useState(() => ({
     ...sessionDefaults,
     ...courseDefaults,
+    sessionId: sessionDefaults.sessionId || (suggestedSession?.id ?? ""),
     // A string of an earlier day is copied from paper, after its rounds were logged.
     isAlreadyCounted: !isToday(sessionDefaults.date),
   }));
 
+  const openString = (stringId: string): void => navigation.replace("ScoredString", { stringId });
   const { form, submitForm } = useEditorForm({
     schema: newStringFormSchema,
     defaultValues,
@@ -45,9 +57,9 @@ export const NewStringScreen = ({ route }: ScreenProps<"NewScoredString">): Reac
         { ...course, id, startedAt, shots: [], nextSetting, isFinished: false },
       ]);
     },
-    onSaved: () => navigation.replace("ScoredString", { stringId: id }),
+    onSaved: () => openString(id),
   });
-  const isNewSession = defaultValues.sessionId === "";
+  const isOpenedFromLog = sessionDefaults.sessionId === "";
 
   return (
     <Screen
@@ -55,22 +67,18 @@ export const NewStringScreen = ({ route }: ScreenProps<"NewScoredString">): Reac
       helpArticleId="scoredStringEditor"
       footer={<PrimaryAction label={t("log.scoreBook.editor.start")} onPress={submitForm} />}
     >
-      {isNewSession && (
-        <ImportShotMarkerButton
-          onPress={() => navigation.replace("ShotMarkerImport", route.params)}
-        />
+      {isOpenedFromLog && latestEntry?.string.isFinished === false && (
+        <ScoredStringRow string={latestEntry.string} variant="box" onOpen={openString} />
       )}
       <FormProvider {...form}>
         <CourseFields />
-        {isNewSession && (
-          <>
-            <SectionHeader title={t("log.scoreBook.editor.session")} />
-            <LogTimeField name="date" />
-          </>
-        )}
-        <SessionFields />
-        <StartingSetting onSolved={setNextSetting} />
+        {isOpenedFromLog && <SessionSection sessions={daySessions} />}
+        <AlreadyCountedSwitch />
+        <StartingSetting onChange={setNextSetting} />
       </FormProvider>
+      {isOpenedFromLog && (
+        <ImportShotMarkerButton onPress={() => navigation.replace("ShotMarkerImport", target)} />
+      )}
     </Screen>
   );
 };
