@@ -68,7 +68,6 @@ export * from "./plausibility/ProfileQuestionCard";
 export * from "./plausibility/QuestionCard";
 export * from "./pressable/DoubleTapOverlay";
 export * from "./pressable/Pressable";
-export * from "./readout/MainReadout";
 export * from "./readout/Readout";
 export * from "./recycling-list/RecyclingList";
 export * from "./ruler-dial/DialCard";

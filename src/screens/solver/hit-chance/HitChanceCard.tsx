@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { ShotAssessment } from "../../../analytics";
 import type { HitTarget } from "../../../ballistics";
-import { Card, MainReadout, Notice, Readout, Text } from "../../../components";
+import { Card, Notice, Readout, Text } from "../../../components";
 import { formatQuantity, type Quantity } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import { formatRangeLimit } from "../hunting-range/formatRangeLimit";
@@ -29,7 +29,8 @@ export const HitChanceCard = ({
   return (
     <Card tone="accent" className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <MainReadout
+        <Readout
+          isMain
           label={t("solver.hitChance.firstShot")}
           value={formatHitPercent(shot.probability)}
           unit={t("solver.hitChance.percentAt", { distance: formatQuantity(distance) })}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { findHuntingLimit, type HuntingRange } from "../../../analytics";
-import { MainReadout, Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
+import { Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
 import { NO_VALUE } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
@@ -24,7 +24,8 @@ export const HuntingRangeCard = ({ range, distanceUnit }: Props): ReactElement =
     <Card tone="accent" className="gap-2">
       {limit && (
         <View className="border-b border-border/50 pb-2">
-          <MainReadout
+          <Readout
+            isMain
             label={t("solver.huntingRange.limit")}
             value={formatRangeLimit(limit.distanceM, distanceUnit)}
             unit={distanceUnit}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { BarrelHistory } from "../../../../analytics";
-import { Button, Card, MainReadout, SectionHeader, Text } from "../../../../components";
+import { Button, Card, Readout, SectionHeader, Text } from "../../../../components";
 import { useAppNavigation } from "../../../../hooks";
 import { joinSummary } from "../../../../units";
 import type { Rifle } from "../../../../validation";
@@ -33,7 +33,8 @@ export const BarrelOverview = ({ rifle, history }: Props): ReactElement => {
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <MainReadout
+          <Readout
+            isMain
             label={t("barrels.roundCount")}
             value={t("log.number", { value: roundCount })}
           />
