@@ -1,6 +1,6 @@
 export const rangeCard = {
   title: "Range card",
-  summary: "A pocket PDF of the drop table",
+  summary: "The drop table, to print for your pocket",
   windSides: {
     either: "Wind from either side, {{unit}}",
     left: "From left, {{unit}}",
@@ -9,10 +9,11 @@ export const rangeCard = {
   },
   previewTitles: { left: "Wind from the left", right: "Wind from the right" },
   notes: {
-    drop: "Drop: what to dial in no wind.",
-    dropWithCoriolis: "Drop: what to dial in no wind, with Coriolis.",
-    drift: "Wind columns: full-value drift in {{unit}}. Hold into the wind.",
-    windage: "Wind columns: {{unit}} to dial L or R in a full-value wind, with {{corrections}}.",
+    drop: "Drop: dial U (up) or D (down). It is for no wind.",
+    dropWithCoriolis: "Drop: dial U (up) or D (down). It is for no wind, with Coriolis.",
+    drift: "Wind columns ({{unit}}): how far to aim into a wind that blows straight across.",
+    windage:
+      "Wind columns ({{unit}}): dial L or R in a wind straight across, with {{corrections}}.",
     jump: "Jump is not in Drop: per {{speed}}, add {{fromLeft}} {{unit}} from the left, {{fromRight}} from the right.",
     coriolis: "Coriolis: latitude {{latitudeDeg}}°, firing towards {{azimuthDeg}}°.",
     velocity: "Velocity in use: {{velocity}} at {{temperature}}.",

@@ -4,6 +4,12 @@ import type { PageLayout } from "../../device";
 import { html, type HtmlFragment } from "../html";
 import { A4_PAGE_LAYOUT, type ReportDocument } from "../renderDocument";
 import { splitPanelRows } from "../splitPanelRows";
+import {
+  calculatePanelLayout,
+  EMPHASISED_COLUMN_COUNT,
+  FONT_SCALES,
+  type PanelLayout,
+} from "./calculatePanelLayout";
 import { RANGE_CARD_PANEL_ROW_COUNT, type RangeCard, type RangeCardRow } from "./createRangeCard";
 
 const MARGIN_PT = 14;
@@ -14,11 +20,7 @@ const PAGE_LAYOUTS: Record<RangeCard["pageSize"], PageLayout> = {
   A4: { ...A4_PAGE_LAYOUT, marginPt: MARGIN_PT },
 };
 
-/** The rest of a panel's 392 points holds the headings, the notes and names of maximum length. */
-const TABLE_BODY_HEIGHT_PT = 225;
-const MAXIMUM_ROW_HEIGHT_PT = 25;
-
-const createStyleSheet = (panelCount: number, rowHeightPt: number, isDense: boolean): string => `
+const createStyleSheet = (panelCount: number, { fontSizePt, rowHeightPt }: PanelLayout): string => `
   body { font-size: 7pt; line-height: 1.2; }
   main { display: flex; flex-wrap: wrap; justify-content: space-between; padding: 0 1pt; }
   section { width: ${panelCount === 1 ? "100%" : `calc(50% - ${MARGIN_PT}pt)`}; }
@@ -26,11 +28,11 @@ const createStyleSheet = (panelCount: number, rowHeightPt: number, isDense: bool
   h1 { font-size: 10pt; line-height: 1.1; }
   table { margin: 3pt 0; border: 1pt solid #000; text-align: right; white-space: nowrap; }
   th, td { padding: 0 1.5pt 0 0.5pt; }
-  thead { color: #fff; background: #000; }
-  th[colspan] { text-align: center; border-left: 0.5pt solid #fff; }
+  thead { font-size: ${Math.min(7, fontSizePt * FONT_SCALES.heading)}pt; color: #fff; background: #000; }
+  th[colspan] { text-align: center; white-space: normal; border-left: 0.5pt solid #fff; }
   tr + tr th { font-weight: normal; }
-  td { font-size: ${isDense ? 7 : 8}pt; line-height: ${rowHeightPt}pt; border-left: 0.5pt solid #bbb; }
-  td:nth-child(-n + 2) { font-weight: bold; font-size: ${Math.min(isDense ? 9 : 11, rowHeightPt - 1)}pt; }
+  td { font-size: ${fontSizePt}pt; line-height: ${rowHeightPt}pt; border-left: 0.5pt solid #bbb; }
+  td:nth-child(-n + ${EMPHASISED_COLUMN_COUNT}) { font-weight: bold; font-size: ${fontSizePt * FONT_SCALES.emphasis}pt; }
   td:nth-child(3), .group-start { border-left: 1pt solid #000; }
   tbody tr:nth-child(even) { background: #e8e8e8; }
 `;
@@ -39,13 +41,15 @@ const createStyleSheet = (panelCount: number, rowHeightPt: number, isDense: bool
 const insertTurns = <Cell>(cells: Cell[], turnsCell: Cell | undefined): Cell[] =>
   turnsCell === undefined ? cells : [...cells.slice(0, 2), turnsCell, ...cells.slice(2)];
 
-const renderRow = (
+const listFlightCells = (
   { turnsHeading }: RangeCard,
-  { flightCells, windCells, turnsCell = "" }: RangeCardRow,
-): HtmlFragment =>
+  { flightCells, turnsCell = "" }: RangeCardRow,
+): string[] => insertTurns(flightCells, turnsHeading && turnsCell);
+
+const renderRow = (card: RangeCard, row: RangeCardRow): HtmlFragment =>
   html`<tr>
-    ${insertTurns(flightCells, turnsHeading && turnsCell).map((cell) => html`<td>${cell}</td>`)}
-    ${windCells.flatMap((cells) =>
+    ${listFlightCells(card, row).map((cell) => html`<td>${cell}</td>`)}
+    ${row.windCells.flatMap((cells) =>
       cells.map(
         (cell, index) => html`<td class="${index === 0 ? "group-start" : ""}">${cell}</td>`,
       ),
@@ -64,7 +68,7 @@ const renderTableHead = ({ flightHeadings, turnsHeading, windGroups }: RangeCard
     </tr>
   </thead>`;
 
-const renderPanel = (card: RangeCard, rows: RangeCardRow[], createdAt: Date): HtmlFragment =>
+const renderPanel = (card: RangeCard, rows: RangeCardRow[], footerText: string): HtmlFragment =>
   html`<section>
     <h1>${card.title}</h1>
     <p><b>${card.loadSummary}</b></p>
@@ -76,19 +80,25 @@ const renderPanel = (card: RangeCard, rows: RangeCardRow[], createdAt: Date): Ht
       </tbody>
     </table>
     ${card.notes.map((note) => html`<p>${note}</p>`)}
-    <p>${joinSummary([i18n.t("common.appName"), formatDay(createdAt)])}</p>
+    <p>${footerText}</p>
   </section>`;
 
 /** One page of up to four A6 panels, each complete with its headings. `card.rows` is not empty. */
 export const createRangeCardReport = (card: RangeCard, createdAt: Date): ReportDocument => {
   const rowsByPanel = splitPanelRows(card.rows, RANGE_CARD_PANEL_ROW_COUNT);
-  const rowHeightPt = Math.min(MAXIMUM_ROW_HEIGHT_PT, TABLE_BODY_HEIGHT_PT / rowsByPanel[0].length);
-  const panels = rowsByPanel.map((rows) => renderPanel(card, rows, createdAt));
+  const footerText = joinSummary([i18n.t("common.appName"), formatDay(createdAt)]);
+  const panels = rowsByPanel.map((rows) => renderPanel(card, rows, footerText));
+  const layout = calculatePanelLayout({
+    headings: insertTurns(card.flightHeadings, card.turnsHeading).map(({ title }) => title),
+    cellsByRow: card.rows.map((row) => [...listFlightCells(card, row), ...row.windCells.flat()]),
+    paragraphs: [card.loadSummary, card.conditionsSummary, ...card.notes, footerText],
+    panelRowCount: rowsByPanel[0].length,
+  });
 
   return {
     title: joinSummary([i18n.t("solver.rangeCard.title"), card.title]),
     pageLayout: PAGE_LAYOUTS[card.pageSize],
-    styleSheet: createStyleSheet(panels.length, rowHeightPt, card.windGroups.length > 1),
+    styleSheet: createStyleSheet(panels.length, layout),
     body: html`<main>${panels}</main>`,
   };
 };
