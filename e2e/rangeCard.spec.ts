@@ -5,11 +5,15 @@ import { expect, test } from "./fixtures";
 
 const LONGEST_NAME = "CUSTOM LONG-RANGE COMPETITION MAGNUM WITH A HEAVY BARREL 338";
 
-/** The longest headings and notes: two 60-character names, a shot angle, a correction and an offset. */
+/** An A6 page less its margins. */
+const PANEL_WIDTH_PX = 360;
+
+/** The longest headings and notes: two 60-character names, turns, a shot angle, a correction and an offset. */
 const openLongestCard = async (page) => {
   await page.goto("/");
   await pressButton(page, "Add rifle");
-  await fillFields(page, { Name: LONGEST_NAME, "Sight height": "45" });
+  await pressButtons(page, /^1\/4 in/, /^Turret and twist/);
+  await fillFields(page, { Name: LONGEST_NAME, "Sight height": "45", "Travel per turn": "12" });
   await pressButton(page, "Save and add a load");
   await fillFields(page, {
     Weight: "55",
@@ -37,7 +41,7 @@ const openLongestCard = async (page) => {
   await pressButtons(page, "Save as zero", /^Save as an offset/);
   await fillFields(page, { "Offset name": LONGEST_NAME.slice(0, 24) });
   await pressButtons(page, "Save offset", "All", /^Range card/);
-  await pressSegment(page, "clicks");
+  await pressSegment(page, "cm");
 };
 
 test("the fullest card of each size prints on one page", async ({ page, context }, testInfo) => {
@@ -59,5 +63,14 @@ test("the fullest card of each size prints on one page", async ({ page, context 
     });
 
     expect(pdf.toString("latin1").match(/\/Type \/Page\b/g)).toHaveLength(1);
+    // Chromium shrinks a page that is too wide, so the page count alone misses an overflow.
+    const tableWidth = await printPage
+      .locator("table")
+      .first()
+      .evaluate((table) => {
+        table.style.width = "0";
+        return table.offsetWidth;
+      });
+    expect(tableWidth).toBeLessThanOrEqual(PANEL_WIDTH_PX);
   }
 });

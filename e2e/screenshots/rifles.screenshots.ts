@@ -7,6 +7,8 @@ defineScreenshots("rifles first run", {}, async (page, capture) => {
   await capture("rifles-none");
   await pressButton(page, "Add rifle");
   await capture("rifles-editor");
+  await pressButton(page, /^Turret and twist/);
+  await capture("rifles-editor-clicks");
   await fillFields(page, {
     Name: LONGEST_RIFLE_NAME,
     "Sight height": "1.5",
@@ -21,6 +23,9 @@ defineScreenshots("rifles first run", {}, async (page, capture) => {
   await pressSegment(page, "Pellet");
   await getField(page, "Pellet BC").scrollIntoViewIfNeeded();
   await capture("rifles-load-editor-pellet");
+  await pressButton(page, "Find your pellet");
+  await capture("rifles-pellet-library");
+  await pressButton(page, "Back");
   await pressButton(page, "Back");
   await capture("rifles-discard");
   await pressButton(page, "Discard");

@@ -40,7 +40,7 @@ defineScreenshots("sight in", SAMPLE, async (page, capture) => {
   await capture("sight-in-save");
   await pressButtons(page, /^Save as an offset/, "Save offset");
   await capture("sight-in-save-offset");
-  await pressButton(page, "Done");
+  await pressButton(page, "Cancel");
   await pressSegment(page, "Type");
   await pressSegment(page, "Low");
   await fillFields(page, { Height: "45", Sideways: "4", "Group size": "12", Shots: "3" });
@@ -73,6 +73,7 @@ defineScreenshots("offsets", SAMPLE, async (page, capture) => {
   await getVisibleByText(page, "Both figures are for").scrollIntoViewIfNeeded();
   await capture("offsets-hunting-range");
   await pressButtons(page, "Back", /^Selected load/, "Edit load");
+  await pressButton(page, /^Zero off centre/);
   await fillFields(page, { "Zero sideways": "-8" });
   await capture("offsets-load-editor");
   await pressButtons(page, "Save load", /^Selected load/, "All rifles", /^Match rifle/);

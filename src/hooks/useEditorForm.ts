@@ -13,7 +13,7 @@ type EditorOptions<Form extends FieldValues, Values> = {
   /** Runs as one transaction. After a storage failure, the form stays filled. */
   saveValues: (database: Database, values: Values) => void;
   /** Leaves the editor. */
-  onSaved: () => void;
+  onSaved: (values: Values) => void;
   /** Replaces the default message of the question that precedes leaving with unsaved changes. */
   discardMessage?: string;
 };
@@ -59,7 +59,7 @@ export const useEditorForm = <Form extends FieldValues, Values>({
     if (isSaved.current || !runWrite((database) => saveValues(database, values))) return;
     isSaved.current = true;
     releaseGuard();
-    onSaved();
+    onSaved(values);
   };
 
   return { form, submitForm: () => form.handleSubmit(saveAndLeave)(), releaseGuard };

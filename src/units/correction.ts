@@ -53,7 +53,8 @@ export const formatScopeAngle = (correction: Correction): FormattedCorrection =>
   return formatCorrection(correction, clickValue.unit, countClickFractionDigits(clickValue));
 };
 
-export type CorrectionAxis = "elevation" | "windage";
+export const CORRECTION_AXES = ["elevation", "windage"] as const;
+export type CorrectionAxis = (typeof CORRECTION_AXES)[number];
 type CorrectionDirection = "up" | "down" | "left" | "right";
 
 export const getCorrectionDirection = (axis: CorrectionAxis, sign: number): CorrectionDirection => {

@@ -12,8 +12,8 @@ type PartName = "drop" | "wind" | "lateralZero" | "offset" | OptionalCorrection;
 export type CorrectionPart = {
   name: PartName;
   axis: CorrectionAxis;
-  /** The sight correction, positive up or right. `undefined` if the part lacks an input. */
-  offsetMm: number | undefined;
+  /** The sight correction, positive up or right. */
+  offsetMm: number;
   isIncluded: boolean;
 };
 
@@ -39,7 +39,7 @@ const OFFSET_PART_FIELDS: PartField<"lateralZero" | "offset">[] = [
   { name: "offset", axis: "windage", field: "offsetHorizontalMm" },
 ];
 
-/** Every part of the correction, disabled ones too; none if `distanceM` is out of reach. */
+/** Every part that has its inputs, disabled ones too; none if `distanceM` is out of reach. */
 export const listCorrectionParts = (
   input: TrajectoryInput,
   boreAngleRad: number,
@@ -53,13 +53,13 @@ export const listCorrectionParts = (
   const row = integrateFlight(allEnabledInput, boreAngleRad, [distanceM]).at(0);
   if (!row) return [];
 
-  const flightParts = FLIGHT_PART_FIELDS.map(({ name, axis, field }) => {
+  const flightParts = FLIGHT_PART_FIELDS.flatMap(({ name, axis, field }) => {
     const isMandatory = name === "drop" || name === "wind";
-    const isAvailable = isMandatory || isCorrectionIncluded(allEnabledInput, name);
+    if (!isMandatory && !isCorrectionIncluded(allEnabledInput, name)) return [];
     return {
       name,
       axis,
-      offsetMm: isAvailable ? -row[field] : undefined,
+      offsetMm: -row[field],
       isIncluded: isMandatory || isCorrectionIncluded(input, name),
     };
   });

@@ -5,7 +5,7 @@ import { convertValue } from "../../units";
 import type { DistanceUnit } from "../../units/unitSystem";
 import type { ProjectileType, TableRange } from "../../validation";
 
-const PELLET_RANGE: TableRange = { step: 5, maximum: 100 };
+const PELLET_RANGE: TableRange = { step: 5, maximum: 60 };
 const SHORTER_BULLET_RANGES: TableRange[] = [
   { step: 10, maximum: 200 },
   { step: 25, maximum: 300 },

@@ -8,7 +8,7 @@ import { NumberField } from "./NumberField";
 import type { QuantityFieldProps } from "./QuantityField";
 import { SelectField } from "./SelectField";
 
-const STANDARD_CLICK_TEXTS: Record<AngularUnit, string> = { MIL: "0.1", MOA: "0.25" };
+export const STANDARD_CLICK_TEXTS: Record<AngularUnit, string> = { MIL: "0.1", MOA: "0.25" };
 const UNIT_OPTIONS = ANGULAR_UNITS.map((unit) => ({ value: unit, label: unit }));
 
 type Props = Omit<QuantityFieldProps<AngularUnit>, "rule" | "label">;

@@ -10,13 +10,19 @@ import { Text } from "../text/Text";
 import { Backdrop } from "./Backdrop";
 import { SheetScrollView } from "./SheetScrollView";
 
-type Props = { title: string; onClose: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  /** Replaces "Done" where closing could be mistaken for saving. */
+  closeLabel?: string;
+  onClose: () => void;
+  children: ReactNode;
+};
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
 });
 
-const SheetPanel = ({ title, onClose, children }: Props): ReactElement => {
+const SheetPanel = ({ title, closeLabel, onClose, children }: Props): ReactElement => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -42,7 +48,7 @@ const SheetPanel = ({ title, onClose, children }: Props): ReactElement => {
             >
               {title}
             </Text>
-            <Button className="min-w-16" label={t("common.done")} onPress={onClose} />
+            <Button className="min-w-16" label={closeLabel ?? t("common.done")} onPress={onClose} />
           </View>
           <SheetScrollView>{children}</SheetScrollView>
         </View>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { calculateCorrections, type SightCorrections } from "../../analytics";
 import { type SolverSetup, useSolverSetup, useTargetRow } from "../../hooks";
 import {
+  CORRECTION_AXES,
   countClickFractionDigits,
   formatDirectedCorrection,
   formatTurretTurns,
@@ -25,7 +26,7 @@ const CorrectionPair = ({ corrections, turnsText }: PairProps): ReactElement => 
   return (
     <Card tone={corrections ? "accent" : "danger"} className="py-1.5">
       <ReadoutRow>
-        {(["elevation", "windage"] as const).map((axis) => {
+        {CORRECTION_AXES.map((axis) => {
           const correction = corrections?.[axis];
           return (
             <View key={axis}>

@@ -12,13 +12,13 @@ export const SOLVER_TOOL_GROUPS = ["shooting", "analysis", "calibration"] as con
 
 /** Listed under "All" and on the Tools tab, with `solver.<name>.title` and `.summary`. */
 export const SOLVER_TOOLS = [
-  { group: "shooting", name: "stages", routeName: "StageList", icon: ListOrdered },
-  { group: "shooting", name: "reticle", routeName: "Reticle", icon: LocateFixed },
+  { group: "shooting", name: "sightIn", routeName: "SightIn", icon: Crosshair },
   { group: "shooting", name: "rangeCard", routeName: "RangeCard", icon: IdCard },
+  { group: "shooting", name: "reticle", routeName: "Reticle", icon: LocateFixed },
+  { group: "shooting", name: "stages", routeName: "StageList", icon: ListOrdered },
   { group: "analysis", name: "shotDetails", routeName: "ShotDetails", icon: ListTree },
   { group: "analysis", name: "hitChance", routeName: "HitChance", icon: Percent },
   { group: "analysis", name: "huntingRange", routeName: "HuntingRange", icon: PawPrint },
-  { group: "calibration", name: "sightIn", routeName: "SightIn", icon: Crosshair },
   { group: "calibration", name: "truing", routeName: "Truing", icon: Focus },
   { group: "calibration", name: "corrections", routeName: "OptionalCorrections", icon: Orbit },
 ] as const;

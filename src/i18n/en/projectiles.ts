@@ -1,8 +1,18 @@
 export const projectiles = {
-  find: { title: "Find your bullet", detail: "Fills in weight, diameter and BC" },
-  title: "Bullets",
-  search: "Search bullets",
-  searchPlaceholder: "e.g. 6.5 140 ELD",
+  bullet: {
+    find: "Find your bullet",
+    findDetail: "Search the name on the box",
+    title: "Bullets",
+    search: "Search bullets",
+    searchPlaceholder: "e.g. Federal 308 150",
+  },
+  pellet: {
+    find: "Find your pellet",
+    findDetail: "Fills in weight, diameter and BC",
+    title: "Pellets",
+    search: "Search pellets",
+    searchPlaceholder: "e.g. .177 Baracuda",
+  },
   filters: { title: "Filters", none: "none", calibre: "Calibre", maker: "Maker", kind: "Kind" },
   allCalibres: "All calibres",
   allMakers: "All makers",
@@ -16,7 +26,7 @@ export const projectiles = {
   noMatch: {
     title: "No match",
     message:
-      "Try just the calibre and weight. If it isn't listed, the velocities on the box give its BC.",
+      "Try just the calibre and weight. For unlisted ammunition, use the box. For an unlisted pellet, choose one of the same weight and shape.",
     filteredMessage: "Nothing matches with these filters.",
     clearFilters: "Clear filters",
   },

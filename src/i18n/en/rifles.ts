@@ -117,8 +117,7 @@ export const rifles = {
   testCount_other: "{{count}} tests",
   noRifle: {
     title: "Add a rifle to start",
-    message:
-      "Enter your rifle, load and zero once. Then get drop and windage for any distance. Everything stays on this phone.",
+    message: "Then see how to set its scope for any distance. It all stays on this phone.",
   },
   unreadableLoad: {
     title: "This load can't be read",
@@ -132,13 +131,15 @@ export const rifles = {
   },
   noLoad: {
     title: "Now add a load",
-    message: "{{rifle}} needs a load and its zero before the solver can give you a correction.",
+    message: "A load is the ammunition or pellet that you shoot. {{rifle}} has none yet.",
   },
   rifleEditor: {
     namePlaceholder: "e.g. Match .308",
     scope: "Scope",
-    barrel: "Barrel",
-    sightHeightHint: "From the centre of the bore to the centre of the scope.",
+    details: "Turret and twist",
+    perTurn: "{{travel}} a turn",
+    sightHeightHint:
+      "From the centre of the bore to the centre of the scope. Not sure? Tap the nearest.",
     sightHeightPresets: {
       low: "Low mounts",
       medium: "Medium mounts",
@@ -146,7 +147,10 @@ export const rifles = {
       flatTop: "AR or chassis",
     },
     bore: "Bore",
-    travelPerTurnHint: "Optional. The {{unit}} in one full turn of the elevation turret.",
+    clickHint:
+      "How far one click of a turret, the scope's dial, moves the shot. It is printed on the turret or under its cap.",
+    clickPresets: { MOA: "1/4 in at 100 yd", MIL: "1 cm at 100 m" },
+    travelPerTurnHint: "The {{unit}} in one full turn of the elevation turret.",
     twistHint: "Barrel length for one turn: 10 for a 1:10 twist.",
     save: "Save rifle",
     saveAndContinue: "Save and add a load",
@@ -162,8 +166,15 @@ export const rifles = {
     deleteMessage: "{{deletion}} Its sessions and field entries stay in the log.",
   },
   loadEditor: {
-    namePlaceholder: "e.g. 175 gr match",
-    nameHint: "A load for {{rifle}}.",
+    namePlaceholders: { bullet: "e.g. 175 gr match", pellet: "e.g. 8.44 gr domed" },
+    nameHint: "A load is what you shoot in {{rifle}}.",
+    muzzleEnergy: "That is {{energy}} at the muzzle.",
+    bcHints: {
+      bullet:
+        "How well the bullet keeps its speed, from the box or the maker. It is G1 unless marked G7.",
+      pellet:
+        "How well the pellet keeps its speed. If unknown, try 0.02 for a domed .177 and 0.03 for a .22.",
+    },
     noDragModel: "Choose",
     dragModelRequired: "Choose G1 or G7. A BC that names neither is G1.",
     details: { bullet: "Size, multi-BC, powder", pellet: "Size, bullet BC" },
@@ -181,14 +192,16 @@ export const rifles = {
     bandThreshold: "Band {{number}} from",
     removeBand: "Remove band {{number}}",
     duplicateThreshold: "Another band starts at this velocity.",
-    zeroHeightHint:
-      "Zero height is how far above your aim point the shots land at the zero distance. Minus is low.",
+    zeroHint:
+      "The zero is the distance that you set the scope for. Its height is how far above your aim the shots land there; minus is low.",
+    offCentreZero: "Zero off centre",
     zeroUnreachable: "This load can't reach {{distance}}. Choose a shorter zero.",
     powderHint:
       "How much muzzle velocity rises for each degree warmer, and the temperature on the day you measured it.",
     powderTemperatureRequired: "Enter the temperature at which you measured the velocity.",
     copyAir: "Copy the solver's air",
     save: "Save load",
+    saveAndSightIn: "Save & sight in",
   },
   loadDetail: {
     title: "Load",

@@ -35,7 +35,7 @@ export const InlineQuestion = ({ questions: [question] }: Props): ReactElement |
   return question && !isInFooter ? <FormQuestionCard question={question} /> : null;
 };
 
-/** `children` is the save button. */
+/** `children` are the save buttons. */
 export const QuestionFooter = ({
   questions: [question],
   children,
@@ -58,7 +58,7 @@ export const QuestionFooter = ({
           <FormQuestionCard question={question} />
         </>
       )}
-      <View className="flex-row">{children}</View>
+      <View className="flex-row gap-2">{children}</View>
     </View>
   );
 };

@@ -10,6 +10,6 @@ export type ProjectileChoice =
 
 /** `rifleId` is that of the load editor below these screens in the stack. */
 export type ProjectileRoutes = {
-  ProjectileLibrary: { rifleId: string };
+  ProjectileLibrary: { rifleId: string; projectile: "bullet" | "pellet" };
   BoxBc: { rifleId: string };
 };

@@ -26,8 +26,16 @@ export const DEFAULT_ZERO_DISTANCES: Record<ProjectileType, string> = {
   pellet: "25",
 };
 
+/** A bullet has none, because G1 and G7 figures are both common and easily confused. */
+export const DEFAULT_DRAG_MODELS: Record<ProjectileType, LoadForm["dragModel"]> = {
+  bullet: "",
+  pellet: "G1",
+};
+
 type LoadFormSource = {
   load?: Load;
+  /** For a new load. */
+  defaultProjectile?: ProjectileType;
   zero?: Zero;
   /** The air for a load without a zero. Defaults to the solver's initial air. */
   currentAir?: AirConditions;
@@ -47,7 +55,14 @@ export const createBcBandForm = (
   threshold: band?.threshold ?? { text: "", unit: velocityUnit },
 });
 
-export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource): LoadForm => {
+export const createLoadForm = ({
+  load,
+  defaultProjectile = "bullet",
+  zero,
+  currentAir,
+  units,
+}: LoadFormSource): LoadForm => {
+  const projectile = load?.projectile ?? defaultProjectile;
   const { temperature, pressure, humidity } = zero ?? currentAir ?? createInitialAir(units);
   const muzzleVelocity = load?.muzzleVelocity ?? createFieldQuantity(VELOCITY_RULE, units);
 
@@ -55,11 +70,11 @@ export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource
     name: load?.name ?? "",
     originLoadId: load?.originLoadId,
     sourceChargeId: load?.sourceChargeId,
-    projectile: load?.projectile ?? "bullet",
+    projectile,
     weight: load?.weight ?? createFieldQuantity(PROJECTILE_WEIGHT_RULE, units),
     bulletLength: load?.bulletLength ?? createFieldQuantity(PROJECTILE_LENGTH_RULE, units),
     diameter: load?.diameter ?? createFieldQuantity(PROJECTILE_DIAMETER_RULE, units),
-    dragModel: load?.dragModel ?? "",
+    dragModel: load?.dragModel ?? DEFAULT_DRAG_MODELS[projectile],
     muzzleVelocity,
     advertisedVelocity: load?.advertisedVelocity,
     bc: load?.bc ?? "",
@@ -68,7 +83,8 @@ export const createLoadForm = ({ load, zero, currentAir, units }: LoadFormSource
     bcBands: load?.bcBands.map((band) => createBcBandForm(muzzleVelocity.unit, band)) ?? [],
     zero: {
       distance:
-        zero?.distance ?? createFieldQuantity(DISTANCE_RULE, units, DEFAULT_ZERO_DISTANCES.bullet),
+        zero?.distance ??
+        createFieldQuantity(DISTANCE_RULE, units, DEFAULT_ZERO_DISTANCES[projectile]),
       height: zero?.height ?? createFieldQuantity(ZERO_HEIGHT_RULE, units, "0"),
       lateralOffset: zero?.lateralOffset ?? createFieldQuantity(ZERO_LATERAL_RULE, units),
       temperature,

@@ -28,7 +28,7 @@ export const rifleFormSchema = z
   })
   .superRefine(createQuestionRefinement(listRifleQuestions));
 
-type RifleForm = z.input<typeof rifleFormSchema>;
+export type RifleForm = z.input<typeof rifleFormSchema>;
 export type RifleValues = z.output<typeof rifleFormSchema>;
 
 export const createRifleForm = (

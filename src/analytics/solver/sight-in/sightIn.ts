@@ -4,6 +4,7 @@ import {
   calculateClickCount,
   convertQuantity,
   type Correction,
+  CORRECTION_AXES,
   type CorrectionAxis,
   formatTargetLength,
   formatTrimmedDecimal,
@@ -85,9 +86,10 @@ export const calculateSightInCorrections = (
   };
 };
 
-export const isAdjustmentNeeded = (corrections: SightInCorrections): boolean =>
-  Object.values(corrections).some(
-    ({ clickCount, isWithinScatter }) => clickCount !== 0 && !isWithinScatter,
+/** The axes with clicks that the scatter does not explain. */
+export const listAxesToDial = (corrections: SightInCorrections): CorrectionAxis[] =>
+  CORRECTION_AXES.filter(
+    (axis) => corrections[axis].clickCount !== 0 && !corrections[axis].isWithinScatter,
   );
 
 /** The zero that the rifle has without `corrections`, whose angles it misses `intendedZero` by. */

@@ -4,19 +4,19 @@ export const basicsArticles = {
   gettingStarted: {
     title: "Getting started",
     summary: "From an empty app to a correction you can dial.",
-    linkedIds: ["rifleEditor", "loadEditor", "solver"],
+    linkedIds: ["rifleEditor", "loadEditor", "sightIn", "solver"],
     sections: [
       {
         heading: "1. Add your rifle",
-        body: "On the Solver tab, check the units. Then press Add rifle and enter the sight height and the scope's click value.",
+        body: "On the Solver tab, check the units and press Add rifle. Name it, tap the height of your mounts, and tap the click that is printed on the scope's turrets.",
       },
       {
-        heading: "2. Add a load and its zero",
-        body: "Press Find your bullet, or type its weight and its BC with the drag model. Then check the muzzle velocity and the distance you zeroed at.",
+        heading: "2. Add your ammunition and sight in",
+        body: "Press Find your bullet and search the name on the box. Then press Save & sight in, fire a group and dial the clicks that it shows. If the rifle is zeroed already, enter that distance and press Save load.",
       },
       {
         heading: "3. Read the correction",
-        body: "Set the distance, wind and air. The big figures are what to dial or hold. Confirm them on a target before you rely on them.",
+        body: "Set the distance, wind and air. The big figures are what to dial or hold. Confirm them on a target before you rely on them. Table lists every distance, and prints a range card.",
       },
       {
         heading: "4. Keep a record",
@@ -68,7 +68,7 @@ export const basicsArticles = {
       },
       {
         heading: "Move the group",
-        body: "From a steady rest, fire at least five shots at one aim point. Dial the centre of the group onto it, and don't chase single shots. A group 3 cm low at 100 m needs 3 clicks up on a 0.1 MIL scope.\n\nFire another group to confirm, then set the turrets to 0.",
+        body: "From a steady rest, fire at least five shots at one aim point. Dial the centre of the group onto it, and don't chase single shots. A group 3 cm low at 100 m needs 3 clicks up on a 0.1 MIL scope.\n\nFire another group to confirm, and leave the turrets there. If their scales can be loosened, slip them to 0 without clicking.",
       },
       {
         heading: "Save it",

@@ -48,7 +48,7 @@ export const rifleArticles = {
       },
       {
         heading: "Click value",
-        body: "It is printed on the turret. 1/4 MOA is 0.25 and 1/8 MOA is 0.125. A turret marked 1 cm at 100 m is 0.1 MIL.",
+        body: "It is printed on the turret, the dial on top of the scope, or under its cap. Tap the one that matches, or type another: 1/8 MOA is 0.125, and 0.5 cm at 100 m is 0.05 MIL. With the wrong one, every count of clicks is wrong.",
       },
       {
         heading: "Travel per turn",
@@ -56,7 +56,7 @@ export const rifleArticles = {
       },
       {
         heading: "Twist rate",
-        body: "The barrel length in which the rifling turns once: enter 8 for a 1:8 barrel. Drop and wind drift do not need it. Stability, spin drift and crosswind jump do.",
+        body: "The barrel length in which the rifling turns once: enter 8 for a 1:8 barrel, or 203 for one marked in millimetres. Drop and wind drift do not need it. Stability, spin drift and crosswind jump do.",
       },
       {
         heading: "Twist direction",
@@ -79,7 +79,7 @@ export const rifleArticles = {
       },
       {
         heading: "When a value is questioned",
-        body: "A value that looks like a slip, such as a G1 figure under G7 or a pellet at 780 m/s, must be answered before you save. Take the likely reading or keep yours. The Solver asks the same about a load you saved earlier.",
+        body: "A value that looks like a slip, such as grams typed as grains, a G1 figure under G7 or a pellet at 780 m/s, must be answered before you save. Take the likely reading or keep yours. The Solver asks the same about a load you saved earlier.",
       },
       {
         heading: "Which BC is used",
@@ -91,11 +91,11 @@ export const rifleArticles = {
       },
       {
         heading: "Muzzle velocity",
-        body: "Use a chronograph if you can. The figure on the box comes from a test barrel and can be well off in yours.",
+        body: "Use a chronograph if you can. The figure on the box comes from a test barrel and can be well off in yours. If you know only an air rifle's power, change the velocity until the energy under it matches.",
       },
       {
         heading: "Zero",
-        body: "Enter the distance you zeroed at and the air on that day. If the group sits above or below the aim point there, enter that as the zero height; if it sits to one side, use Zero sideways. Saving keeps this as the last zero, exactly as you typed it.",
+        body: "Enter the distance you zeroed at and the air on that day. If the group sits above or below the aim point there, enter that as the zero height; if it sits to one side, open Zero off centre. Saving keeps this as the last zero, exactly as you typed it. Not zeroed yet? Enter the distance you want and press Save & sight in.",
       },
       {
         heading: "Stability",

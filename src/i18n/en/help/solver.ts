@@ -23,15 +23,15 @@ export const solverArticles = {
       },
       {
         heading: "Shot angle",
-        body: "Tap Angle. It is positive uphill and negative downhill, and Set level clears it. After six hours without solver input it returns to level by itself.",
+        body: "Tap Angle. It is positive uphill and negative downhill, and Set level clears it. After six hours without solver input it returns to level by itself. To measure it, press Measure the angle, lay the phone's long edge along the barrel or sight along it, and tap when it says Steady.",
       },
       {
         heading: "Tags under the correction",
-        body: "A tag names anything unusual in the solution, such as a shot angle, or air or wind that is over six hours old. Open Air or Wind and change it, or press Still right. To measure it, tap the Angle card and Measure the angle, lay the phone's long edge along the barrel or sight along it, and tap when it says Steady.",
+        body: "A tag names anything unusual in the solution, such as a shot angle, or air or wind that is over six hours old. Open Air or Wind and change it, or press Still right.",
       },
       {
         heading: "More tools",
-        body: "Press Stages for several targets on one card. Press All for shot details, corrections, truing, the reticle, your hunting range and a range card. When spin drift, crosswind jump or Coriolis is included, a line under the correction says so.",
+        body: "Press Stages for several targets on one card. Press All to sight in, print a range card or open any other tool. When spin drift, crosswind jump or Coriolis is included, a line under the correction says so.",
       },
       {
         heading: "Confirm on paper",
@@ -49,7 +49,7 @@ export const solverArticles = {
       },
       {
         heading: "Step and length",
-        body: "The step is 10 to 100 in the unit of the solver's distance, and goes down to 1 for pellets, .22 rimfire and other slow loads. Out to sets the last row, up to 2000 m or as far as the load flies. Each load starts with a range that suits it, and remembers your step, range and unit. The chart and the range card use them too.",
+        body: "The step is 10 to 100 in the unit of the solver's distance, and goes down to 1 for pellets, .22 rimfire and other slow loads. Out to sets the last row, up to 2000 m or as far as the load flies. Each load starts with a range that suits it, and remembers your step, range and unit. The chart uses them too, and so does Print a range card, under the last row.",
       },
       {
         heading: "Transonic",

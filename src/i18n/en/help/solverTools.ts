@@ -7,7 +7,7 @@ export const solverToolsArticles = {
     sections: [
       {
         heading: "The parts",
-        body: "Each part is shown as what you would dial for it: U, D, L or R. The large figure is the sum of the included parts, and is what the solver shows. A part marked not included shows what switching it on would add. One marked not available lacks an input.",
+        body: "Each part is shown as what you would dial for it: U, D, L or R. The large figure is the sum of the included parts, and is what the solver shows. A part marked not included shows what switching it on would add. One that lacks an input, such as the twist rate, isn't listed.",
       },
       {
         heading: "Flight",
@@ -121,7 +121,7 @@ export const solverToolsArticles = {
       },
       {
         heading: "Wind columns",
-        body: "The wind columns are for a full-value wind, from 3 or 9 o'clock. Hold into the wind, and use the column for half the speed if it blows from 1, 5, 7 or 11 o'clock. With spin drift, Coriolis or a sideways offset, the two sides differ, so each has its own columns with L or R to dial. With crosswind jump on, a note gives the elevation to add for each side.",
+        body: "The wind columns are for a full-value wind: one straight across, from 3 or 9 o'clock. Hold into the wind, and use the column for half the speed if it blows from 1, 5, 7 or 11 o'clock. With spin drift, Coriolis or a sideways offset, the two sides differ, so each has its own columns with L or R to dial. With crosswind jump on, a note gives the elevation to add for each side.",
       },
       {
         heading: "Size",

@@ -107,6 +107,7 @@ export const solver = {
     step: "Step",
     maximum: "Out to",
     velocity: "Vel.",
+    printCard: "Print a range card",
     invalidRange: { title: "No table yet", message: "Correct the field above and it comes back." },
     targetPastRange: "The target at {{distance}} is past the end of the drop table.",
     markers: {
@@ -134,7 +135,7 @@ export const solver = {
   tools: {
     button: "All",
     title: "All tools",
-    groups: { shooting: "Take the shot", analysis: "Judge the shot", calibration: "Fine-tune" },
+    groups: { shooting: "Get on target", analysis: "Judge the shot", calibration: "Fine-tune" },
   },
   parts: {
     drop: "Drop",

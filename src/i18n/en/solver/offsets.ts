@@ -12,7 +12,7 @@ export const offsets = {
   printLine: "Includes {{names}}: {{position}}.",
   lateralInSentence: "the sideways offset",
   zeroLateral: "Zero sideways",
-  zeroLateralHint: "How far right of your aim point they land. Minus is left.",
+  zeroLateralHint: "How far right of your aim the shots land at the zero distance. Minus is left.",
   title: "Offsets",
   ofLoad: "Offsets of {{load}}",
   empty:

@@ -4,7 +4,6 @@ export const shotDetails = {
   axes: { elevation: "Elevation", windage: "Windage" },
   atDistance: "{{unit}} at {{distance}}",
   notIncluded: "not included",
-  noInput: "not available",
   chooseCorrections: "Choose corrections",
   flight: "Flight",
   mach: "Mach at the target",

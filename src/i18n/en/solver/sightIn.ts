@@ -1,6 +1,6 @@
 export const sightIn = {
   title: "Sight in",
-  summary: "From a group to the clicks and a saved zero",
+  summary: "Set the scope to hit where you aim",
   plan: {
     title: "Set-up",
     label: "Set-up: {{rifle}}, {{load}}, {{plan}}",
@@ -18,7 +18,7 @@ export const sightIn = {
   dial: { up: "Dial up", down: "Dial down", left: "Dial left", right: "Dial right" },
   clicks_one: "click",
   clicks_other: "clicks",
-  noGroup: "no group yet",
+  clickValue: "of {{clickValue}}",
   withinScatter: "within scatter",
   mode: "How to give the group",
   modes: { tap: "Tap", photo: "Photo", type: "Type" },
@@ -28,7 +28,7 @@ export const sightIn = {
   editMarks: "Edit marks",
   typed: { size: "Group size", shotCount: "Shots", optional: "optional" },
   prompts: {
-    tap: "Tap each hole. The diamond is your aim point.",
+    tap: "Fire three shots or more at one point, shown as the diamond, and tap where each hit. Missed the paper? Move closer and set the distance in the top card.",
     photo: "Photograph the whole target, then mark its scale, the aim point and the holes.",
     type: "Measure from the aim point to the centre of the group.",
   },
@@ -41,6 +41,7 @@ export const sightIn = {
     clicks_other: "{{shotCount}} shots place the centre to about {{count}} clicks.",
   },
   verdicts: {
+    dial: "Turn the scope's turrets by these clicks. Then fire the next group to confirm.",
     onZero: "The group is on zero. There is nothing to dial.",
     both: "The offset is within the scatter, so don't chase it. More shots would tell.",
     elevation:
@@ -50,10 +51,16 @@ export const sightIn = {
   nextGroup: "Next group",
   save: {
     button: "Save as zero",
-    question: "Did you dial the clicks ({{clicks}})?",
-    dialled: "Yes, I dialled them",
-    notNeeded: "No need: it is on zero",
-    undialled: "No, I left the turrets",
+    question: "Did you dial {{clicks}}?",
+    clicks: {
+      up: "up {{clicks}}",
+      down: "down {{clicks}}",
+      left: "left {{clicks}}",
+      right: "right {{clicks}}",
+    },
+    clickSeparator: " and ",
+    offZero: { intended: "Yes, I dialled them", measured: "No, I left the turrets" },
+    onZero: { intended: "Save it as on zero", measured: "Save exactly where it hit" },
     stores: "Stores {{zero}}.",
     air: "With today's air: {{air}}.",
     zeroOutOfRange: "The group is too far off to store without dialling the clicks.",
@@ -63,7 +70,7 @@ export const sightIn = {
     offsetName: "Offset name",
     newOffset: "Stores {{position}} from the load's zero, switched on.",
     replacedOffset: "Replaces {{name}} with {{position}}, switched on.",
-    dialledSaved: "Zero saved. Set the turrets to 0.",
+    dialledSaved: "Zero saved. Count all clicks from where the turrets are now.",
     undialledSaved: "Zero saved. Solutions allow for its offset.",
     offsetSaved: "{{name}} is saved and switched on.",
   },

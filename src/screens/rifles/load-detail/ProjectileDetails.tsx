@@ -13,20 +13,22 @@ type Props = { load: Load };
 export const ProjectileDetails = ({ load }: Props): ReactElement => {
   const { t } = useTranslation();
   const bands = sort(load.bcBands, (band) => -getBandThresholdMps(band));
+  const bcSourceCount = [load.bc, load.pelletBc, bands.at(0)].filter(Boolean).length;
 
   return (
     <>
       <View>
         <SectionHeader title={t(`rifles.projectileTypes.${load.projectile}`)} />
         <KeyValueRow label={t("rifles.fields.weight")} value={formatQuantity(load.weight)} />
-        <KeyValueRow
-          label={t("rifles.fields.diameter")}
-          value={load.diameter && formatQuantity(load.diameter)}
-        />
-        <KeyValueRow
-          label={t("rifles.fields.length")}
-          value={load.bulletLength && formatQuantity(load.bulletLength)}
-        />
+        {load.diameter && (
+          <KeyValueRow label={t("rifles.fields.diameter")} value={formatQuantity(load.diameter)} />
+        )}
+        {load.bulletLength && (
+          <KeyValueRow
+            label={t("rifles.fields.length")}
+            value={formatQuantity(load.bulletLength)}
+          />
+        )}
         <KeyValueRow label={t("rifles.fields.dragModel")} value={load.dragModel} />
         {load.bc && <KeyValueRow label={t("rifles.fields.bc")} value={load.bc} />}
         {load.pelletBc && <KeyValueRow label={t("rifles.fields.pelletBc")} value={load.pelletBc} />}
@@ -38,9 +40,11 @@ export const ProjectileDetails = ({ load }: Props): ReactElement => {
           />
         ))}
       </View>
-      <Notice
-        message={t(`rifles.bcInUse.${selectBcSource(load)}`, { dragModel: load.dragModel })}
-      />
+      {bcSourceCount > 1 && (
+        <Notice
+          message={t(`rifles.bcInUse.${selectBcSource(load)}`, { dragModel: load.dragModel })}
+        />
+      )}
       {load.powderSensitivity && (
         <View>
           <SectionHeader title={t("rifles.powder")} />

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Notice, SectionHeader, Text } from "../../../components";
-import { describePosition } from "../../../services/reports";
+import { describeAir, describePosition } from "../../../services/reports";
 import { bindSummaryParts, formatDayAndTime, formatQuantity, joinSummary } from "../../../units";
 import type { Zero } from "../../../validation";
 
 const ZeroCard = ({ zero }: { zero: Zero }): ReactElement => {
   const { t } = useTranslation();
-  const { distance, height, temperature, pressure, humidity, bc, pelletBc, bcBands, bulletLength } =
-    zero;
+  const { distance, height, bc, pelletBc, bcBands, bulletLength } = zero;
   const title = t("rifles.loadDetail.zeroTitle", {
     distance: formatQuantity(distance),
     height: formatQuantity(height),
@@ -35,9 +34,7 @@ const ZeroCard = ({ zero }: { zero: Zero }): ReactElement => {
           {formatDayAndTime(zero.savedAt)}
         </Text>
       </View>
-      <Text variant="caption">
-        {joinSummary([temperature, pressure, humidity].map(formatQuantity))}
-      </Text>
+      <Text variant="caption">{describeAir(zero)}</Text>
       <Text variant="caption" tone="muted">
         {bindSummaryParts(loadSummary)}
       </Text>

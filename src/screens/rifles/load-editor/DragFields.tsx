@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { DRAG_MODELS } from "../../../ballistics";
-import { FieldRow, FormSelectField, Notice } from "../../../components";
+import { FieldRow, FormSelectField, Notice, Text } from "../../../components";
 import { selectBcSource } from "../../../validation";
 import { BcField } from "./BcField";
 import type { LoadSectionProps } from "./loadSectionProps";
@@ -27,8 +27,12 @@ export const DragFields = ({ form }: LoadSectionProps): ReactElement => {
           ]}
         />
       </FieldRow>
-      {selectBcSource({ projectile, bcBands }) === "bcBands" && (
+      {selectBcSource({ projectile, bcBands }) === "bcBands" ? (
         <Notice message={t("rifles.loadEditor.bandsReplaceBc")} />
+      ) : (
+        <Text variant="caption" tone="muted" className="-mt-2">
+          {t(`rifles.loadEditor.bcHints.${projectile}`)}
+        </Text>
       )}
     </>
   );

@@ -6,25 +6,27 @@ import { View } from "react-native";
 
 import { Card, Icon, Text } from "../../../components";
 import { useAppNavigation } from "../../../hooks";
+import type { ProjectileType } from "../../../validation";
 
-type Props = { rifleId: string };
+type Props = { rifleId: string; projectile: ProjectileType };
 
-export const FindProjectileCard = ({ rifleId }: Props): ReactElement => {
+export const FindProjectileCard = ({ rifleId, projectile }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const title = t(`projectiles.${projectile}.find`);
 
   return (
     <Card
       tone="accent"
       className="flex-row items-center gap-3 py-2"
-      accessibilityLabel={t("projectiles.find.title")}
-      onPress={() => navigation.navigate("ProjectileLibrary", { rifleId })}
+      accessibilityLabel={title}
+      onPress={() => navigation.navigate("ProjectileLibrary", { rifleId, projectile })}
     >
       <Icon icon={Search} size={24} />
       <View className="flex-1">
-        <Text variant="strong">{t("projectiles.find.title")}</Text>
+        <Text variant="strong">{title}</Text>
         <Text variant="caption" tone="muted">
-          {t("projectiles.find.detail")}
+          {t(`projectiles.${projectile}.findDetail`)}
         </Text>
       </View>
       <Icon icon={ChevronRight} tone="muted" />

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { findLastZero, type TestedCharge } from "../../../analytics";
+import { findLastZero, listRifleLoads, type TestedCharge } from "../../../analytics";
 import {
+  Button,
   DeletedRecordScreen,
   FormTextField,
   MissingSightHeightView,
@@ -35,6 +36,7 @@ import { NotesField } from "../NotesField";
 import { createChargeLoadForm } from "./createChargeLoadForm";
 import { DetailsSection } from "./DetailsSection";
 import { FindProjectileCard } from "./FindProjectileCard";
+import { LateralZeroSection } from "./LateralZeroSection";
 import { ProjectileSection } from "./ProjectileSection";
 import { RecipeSection } from "./RecipeSection";
 import { TestedChargeCard } from "./TestedChargeCard";
@@ -59,22 +61,35 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
   const identity = { id: loadId, rifleId: rifle.id };
   const zero = findLastZero(useRecords("zeros").values(), loadId);
   const units = useDisplayUnits();
-  const currentAir = useSolverDraft().input;
+  const { input: currentAir, updateDraft } = useSolverDraft();
+  const defaultProjectile = listRifleLoads(useRecords("loads").values(), rifle.id).at(
+    0,
+  )?.projectile;
+  const opensSightIn = useRef(false);
 
   const { form, submitForm } = useEditorForm({
     schema: createLoadFormSchema(rifle),
     defaultValues: testedCharge
       ? createChargeLoadForm(testedCharge, currentAir, units)
-      : createLoadForm({ load, zero, currentAir, units }),
+      : createLoadForm({ load, defaultProjectile, zero, currentAir, units }),
     saveValues: (database, values) => saveLoad(database, identity, values),
-    onSaved: testedCharge ? () => navigation.replace("LoadDetail", { loadId }) : navigation.goBack,
+    onSaved: (values) => {
+      // The solver's distance so far suits a bullet, and is far past an air rifle's range.
+      if (!load && values.projectile === "pellet") updateDraft({ distance: values.zero.distance });
+
+      if (testedCharge) navigation.replace("LoadDetail", { loadId });
+      else if (opensSightIn.current) navigation.replace("SightIn");
+      else navigation.goBack();
+    },
   });
   const questions = useWatch({ control: form.control, compute: listLoadFormQuestions });
+  const projectile = useWatch({ control: form.control, name: "projectile" });
   const selectProjectileType = useProjectileSwitch(form, !zero && !testedCharge);
   useProjectileChoice(form, params.choice, selectProjectileType);
   const { excessMessage, confirmCharge } = useChargeCheck(form, identity);
 
-  const saveCheckedLoad = async (): Promise<void> => {
+  const saveCheckedLoad = async (isSightInNext: boolean): Promise<void> => {
+    opensSightIn.current = isSightInNext;
     if (await confirmCharge()) await submitForm();
   };
 
@@ -85,20 +100,30 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
         helpArticleId="loadEditor"
         footer={
           <QuestionFooter questions={questions}>
-            <PrimaryAction label={t("rifles.loadEditor.save")} onPress={saveCheckedLoad} />
+            {!load && !testedCharge && (
+              <Button
+                className="flex-1"
+                label={t("rifles.loadEditor.saveAndSightIn")}
+                onPress={() => saveCheckedLoad(true)}
+              />
+            )}
+            <PrimaryAction
+              label={t("rifles.loadEditor.save")}
+              onPress={() => saveCheckedLoad(false)}
+            />
           </QuestionFooter>
         }
       >
         {testedCharge ? (
           <TestedChargeCard {...testedCharge} />
         ) : (
-          <FindProjectileCard rifleId={rifle.id} />
+          <FindProjectileCard rifleId={rifle.id} projectile={projectile} />
         )}
         <FormTextField
           control={form.control}
           name="name"
           label={t("common.name")}
-          placeholder={t("rifles.loadEditor.namePlaceholder")}
+          placeholder={t(`rifles.loadEditor.namePlaceholders.${projectile}`)}
           hint={t("rifles.loadEditor.nameHint", { rifle: rifle.name })}
         />
         {testedCharge && <ZeroSection form={form} testedCharge={testedCharge} />}
@@ -107,6 +132,7 @@ const LoadEditor = ({ rifle, load, testedCharge, params }: Props): ReactElement 
         {!testedCharge && <ZeroSection form={form} />}
         <View>
           <DetailsSection form={form} rifle={rifle} isRequested={params.expandsDetails ?? false} />
+          <LateralZeroSection form={form} />
           <ZeroAirSection form={form} />
           <RecipeSection form={form} excessMessage={excessMessage} />
           <NotesField />

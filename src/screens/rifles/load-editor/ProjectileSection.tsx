@@ -12,6 +12,7 @@ import {
 import { AdvertisedVelocityNotice } from "../AdvertisedVelocityNotice";
 import { DragFields } from "./DragFields";
 import type { LoadSectionProps } from "./loadSectionProps";
+import { MuzzleEnergyCaption } from "./MuzzleEnergyCaption";
 
 type Props = LoadSectionProps & { onTypeChange: (type: ProjectileType) => void };
 
@@ -49,6 +50,7 @@ export const ProjectileSection = ({ form, onTypeChange }: Props): ReactElement =
           rule={MUZZLE_VELOCITY_RULE}
         />
       </FieldRow>
+      <MuzzleEnergyCaption form={form} />
       <AdvertisedVelocityNotice
         muzzleVelocity={muzzleVelocity}
         advertisedVelocity={advertisedVelocity}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { TestedCharge } from "../../../analytics";
 import { FieldRow, FormQuantityField, SectionHeader, Text } from "../../../components";
-import { DISTANCE_RULE, ZERO_HEIGHT_RULE, ZERO_LATERAL_RULE } from "../../../validation";
+import { DISTANCE_RULE, ZERO_HEIGHT_RULE } from "../../../validation";
 import type { LoadSectionProps } from "./loadSectionProps";
 import { TestImpactRow } from "./TestImpactRow";
 
@@ -30,17 +30,9 @@ export const ZeroSection = ({ form, testedCharge }: Props): ReactElement => {
           rule={ZERO_HEIGHT_RULE}
         />
       </FieldRow>
-      <Text variant="caption" tone="muted">
-        {t("rifles.loadEditor.zeroHeightHint")}
+      <Text variant="caption" tone="muted" className="-mt-2">
+        {t("rifles.loadEditor.zeroHint")}
       </Text>
-      <FormQuantityField
-        control={control}
-        name="zero.lateralOffset"
-        label={t("solver.offsets.zeroLateral")}
-        placeholder="0"
-        hint={t("solver.offsets.zeroLateralHint")}
-        rule={ZERO_LATERAL_RULE}
-      />
       {testedCharge && <TestImpactRow form={form} testedCharge={testedCharge} />}
     </>
   );

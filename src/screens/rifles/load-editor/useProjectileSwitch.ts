@@ -1,20 +1,21 @@
 import { useRef } from "react";
 
-import { DEFAULT_ZERO_DISTANCES, type LoadForm, type ProjectileType } from "../../../validation";
+import {
+  DEFAULT_DRAG_MODELS,
+  DEFAULT_ZERO_DISTANCES,
+  type ProjectileType,
+} from "../../../validation";
 import type { LoadSectionProps } from "./loadSectionProps";
 
 /**
  * Returns the function that changes the projectile type. Each type has its own BC field, so each
- * keeps its own drag model: G1 for a pellet, and none for a bullet until the user has chosen one.
+ * keeps its own drag model.
  */
 export const useProjectileSwitch = (
   { getValues, setValue }: LoadSectionProps["form"],
   hasDefaultZero: boolean,
 ): ((type: ProjectileType) => void) => {
-  const dragModels = useRef<Record<ProjectileType, LoadForm["dragModel"]>>({
-    bullet: "",
-    pellet: "G1",
-  });
+  const dragModels = useRef({ ...DEFAULT_DRAG_MODELS });
 
   return (type) => {
     const { projectile: previousType, dragModel, zero } = getValues();

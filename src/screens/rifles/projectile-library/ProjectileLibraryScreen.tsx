@@ -13,13 +13,14 @@ export const ProjectileLibraryScreen = ({
 }: ScreenProps<"ProjectileLibrary">): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const returnChoice = useReturnToLoadEditor(route.params.rifleId);
+  const { rifleId, projectile } = route.params;
+  const returnChoice = useReturnToLoadEditor(rifleId);
   const isCompact = useIsCompactLayout();
   const [query, setQuery] = useState("");
 
   return (
     <Screen
-      title={t("projectiles.title")}
+      title={t(`projectiles.${projectile}.title`)}
       helpArticleId="projectileLibrary"
       isScrollable={false}
       footer={
@@ -27,19 +28,20 @@ export const ProjectileLibraryScreen = ({
           className="flex-1"
           icon={isCompact ? undefined : Package}
           label={t("projectiles.box.open")}
-          onPress={() => navigation.navigate("BoxBc", route.params)}
+          onPress={() => navigation.navigate("BoxBc", { rifleId })}
         />
       }
     >
       <SearchField
-        label={t("projectiles.search")}
+        label={t(`projectiles.${projectile}.search`)}
         isLabelHidden
-        placeholder={t("projectiles.searchPlaceholder")}
+        placeholder={t(`projectiles.${projectile}.searchPlaceholder`)}
         value={query}
         onChange={setQuery}
       />
       <ProjectileResults
         query={query}
+        initialKind={projectile === "pellet" ? "pellet" : ""}
         onSelect={(projectileId) => returnChoice({ source: "library", projectileId })}
       />
     </Screen>

@@ -9,18 +9,23 @@ import {
   EMPTY_PROJECTILE_FILTER,
   filterProjectiles,
   type Projectile,
+  type ProjectileFilter,
   searchProjectiles,
 } from "../../../services/projectile-library";
 import { ProjectileFilters } from "./ProjectileFilters";
 import { ProjectileRow } from "./ProjectileRow";
 
-type Props = { query: string; onSelect: (projectileId: string) => void };
+type Props = {
+  query: string;
+  initialKind: ProjectileFilter["kind"];
+  onSelect: (projectileId: string) => void;
+};
 
 /** The filters scroll with the rows, so that a small phone has room for rows above its keyboard. */
-export const ProjectileResults = ({ query, onSelect }: Props): ReactElement => {
+export const ProjectileResults = ({ query, initialKind, onSelect }: Props): ReactElement => {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Projectile>>(null);
-  const [filter, setFilter] = useState(EMPTY_PROJECTILE_FILTER);
+  const [filter, setFilter] = useState({ ...EMPTY_PROJECTILE_FILTER, kind: initialKind });
   const matches = searchProjectiles(query);
   const projectiles = filterProjectiles(matches, filter);
 

@@ -84,11 +84,13 @@ export const RifleDetailScreen = ({ route }: ScreenProps<"RifleDetail">): ReactE
               unit={rifle.clickValue.unit}
             />
           )}
-          <Readout
-            label={t(`rifles.rifleDetail.twists.${rifle.twistDirection}`)}
-            value={rifle.twist ? `1:${rifle.twist.text}` : NO_VALUE}
-            unit={rifle.twist?.unit}
-          />
+          {rifle.twist && (
+            <Readout
+              label={t(`rifles.rifleDetail.twists.${rifle.twistDirection}`)}
+              value={`1:${rifle.twist.text}`}
+              unit={rifle.twist.unit}
+            />
+          )}
         </ReadoutRow>
       </Card>
       <RifleLoadList rifle={rifle} />

@@ -1,18 +1,9 @@
 import type { ReactElement } from "react";
-import { Controller, FormProvider, useFormState, useWatch } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { TWIST_DIRECTIONS } from "../../../ballistics";
-import {
-  ClickValueField,
-  FormNumberField,
-  FormQuantityField,
-  FormSelectField,
-  FormTextField,
-  PrimaryAction,
-  Screen,
-  SectionHeader,
-} from "../../../components";
+import { FormTextField, PrimaryAction, Screen, SectionHeader } from "../../../components";
 import {
   useAppNavigation,
   useDisplayUnits,
@@ -29,13 +20,12 @@ import {
   parseQuantityField,
   rifleFormSchema,
   SIGHT_HEIGHT_RULE,
-  TRAVEL_PER_TURN_RULE,
-  TWIST_RULE,
 } from "../../../validation";
-import { InlineQuestion, QuestionFooter } from "../FormQuestions";
+import { QuestionFooter } from "../FormQuestions";
 import { NotesField } from "../NotesField";
-import { SightHeightDiagram } from "./SightHeightDiagram";
-import { SightHeightPresets } from "./SightHeightPresets";
+import { ClickFields } from "./ClickFields";
+import { RifleDetailsSection } from "./RifleDetailsSection";
+import { SightHeightFields } from "./SightHeightFields";
 
 export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactElement => {
   const { t } = useTranslation();
@@ -51,18 +41,15 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
     saveValues: (database, values) => saveRifle(database, rifleId, values),
     onSaved: () => (rifle ? navigation.goBack() : navigation.replace("LoadEditor", { rifleId })),
   });
-  const { control, setValue } = form;
-  const { dirtyFields, touchedFields } = useFormState({ control });
-  const [sightHeight, clickValue, confirmations] = useWatch({
+  const { control } = form;
+  const [sightHeight, confirmations] = useWatch({
     control,
-    name: ["sightHeight", "clickValue", "confirmations"],
+    name: ["sightHeight", "confirmations"],
   });
   const questions = listRifleQuestions({
     sightHeight: parseQuantityField(sightHeight, SIGHT_HEIGHT_RULE).value,
     confirmations,
   });
-  // The first digit of a plausible sight height is an implausible one.
-  const isTypingSightHeight = dirtyFields.sightHeight && !touchedFields.sightHeight;
 
   return (
     <FormProvider {...form}>
@@ -86,53 +73,12 @@ export const RifleEditorScreen = ({ route }: ScreenProps<"RifleEditor">): ReactE
         />
 
         <SectionHeader title={t("rifles.rifleEditor.scope")} />
-        <SightHeightDiagram />
-        <FormQuantityField
-          control={control}
-          name="sightHeight"
-          label={t("rifles.fields.sightHeight")}
-          hint={t("rifles.rifleEditor.sightHeightHint")}
-          rule={SIGHT_HEIGHT_RULE}
-        />
-        {!isTypingSightHeight && <InlineQuestion questions={questions} />}
-        <SightHeightPresets
-          value={sightHeight}
-          onChange={(height) => setValue("sightHeight", height, { shouldDirty: true })}
-        />
-        <Controller
-          control={control}
-          name="clickValue"
-          render={({ field, fieldState }) => (
-            <ClickValueField {...field} error={fieldState.error?.message} />
-          )}
-        />
-        <FormNumberField
-          control={control}
-          name="travelPerTurn"
-          label={t("rifles.fields.travelPerTurn")}
-          hint={t("rifles.rifleEditor.travelPerTurnHint", { unit: clickValue.unit })}
-          unit={clickValue.unit}
-          rule={TRAVEL_PER_TURN_RULE}
-        />
-
-        <SectionHeader title={t("rifles.rifleEditor.barrel")} detail={t("common.optional")} />
-        <FormQuantityField
-          control={control}
-          name="twist"
-          label={t("rifles.fields.twist")}
-          hint={t("rifles.rifleEditor.twistHint")}
-          rule={TWIST_RULE}
-        />
-        <FormSelectField
-          control={control}
-          name="twistDirection"
-          label={t("rifles.fields.twistDirection")}
-          options={TWIST_DIRECTIONS.map((direction) => ({
-            value: direction,
-            label: t(`rifles.twistDirections.${direction}`),
-          }))}
-        />
-        <NotesField />
+        <SightHeightFields form={form} questions={questions} />
+        <ClickFields form={form} />
+        <View>
+          <RifleDetailsSection form={form} isInitiallyExpanded={rifle !== undefined} />
+          <NotesField />
+        </View>
       </Screen>
     </FormProvider>
   );

@@ -1,9 +1,11 @@
 import type { FlashListRef } from "@shopify/flash-list";
+import IdCard from "lucide-react-native/icons/id-card";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
+  Button,
   ExportCsvButton,
   RecyclingList,
   type TableColumn,
@@ -12,7 +14,12 @@ import {
   TargetPastRangeNotice,
   Text,
 } from "../../../components";
-import { type SolverSetup, useDisplayUnits, useFlightLimits } from "../../../hooks";
+import {
+  type SolverSetup,
+  useAppNavigation,
+  useDisplayUnits,
+  useFlightLimits,
+} from "../../../hooks";
 import {
   describeRowTurns,
   formatDropTableRow,
@@ -46,6 +53,7 @@ export const DropTableList = ({
   footer,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const units = useDisplayUnits();
   const limits = useFlightLimits(setup);
   const items = listDropTableItems(setup, tableRange, limits);
@@ -99,6 +107,11 @@ export const DropTableList = ({
           <View className="gap-3 py-3">
             <TargetPastRangeNotice target={setup.input.distance} maximum={tableRange.maximum} />
             {footer}
+            <Button
+              icon={IdCard}
+              label={t("solver.table.printCard")}
+              onPress={() => navigation.navigate("RangeCard")}
+            />
             <ExportCsvButton createTable={() => createDropTableCsv(setup, rows, format)} />
           </View>
         }

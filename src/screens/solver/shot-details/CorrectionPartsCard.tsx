@@ -11,7 +11,6 @@ import {
   type CorrectionUnit,
   formatDirectedCorrection,
   formatQuantity,
-  NO_VALUE,
   type Quantity,
 } from "../../../units";
 
@@ -22,11 +21,10 @@ type RowProps = { part: CorrectionPart; valueText: string; barFraction: number }
 
 const PartRow = ({ part, valueText, barFraction }: RowProps): ReactElement => {
   const { t } = useTranslation();
-  const { name, axis, offsetMm, isIncluded } = part;
+  const { name, axis, isIncluded } = part;
   const label = t(`solver.parts.${name}`);
   const tone = isIncluded ? "text" : "muted";
-  const status =
-    !isIncluded && t(`solver.shotDetails.${offsetMm === undefined ? "noInput" : "notIncluded"}`);
+  const status = !isIncluded && t("solver.shotDetails.notIncluded");
 
   return (
     <View
@@ -74,13 +72,11 @@ export const CorrectionPartsCard = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const tone = AXIS_TONES[axis];
-  const getSizeMm = (part: CorrectionPart): number => Math.abs(part.offsetMm ?? 0);
+  const getSizeMm = (part: CorrectionPart): number => Math.abs(part.offsetMm);
   const fullBarMm = Math.max(1, max(parts, getSizeMm) ?? 0);
 
-  const formatValue = (offsetMm: number | undefined): string =>
-    offsetMm === undefined
-      ? NO_VALUE
-      : formatDirectedCorrection({ ...total, offsetMm }, axis, unit, ANGLE_FRACTION_DIGITS);
+  const formatValue = (offsetMm: number): string =>
+    formatDirectedCorrection({ ...total, offsetMm }, axis, unit, ANGLE_FRACTION_DIGITS);
 
   return (
     <Card tone={tone} className="gap-2">

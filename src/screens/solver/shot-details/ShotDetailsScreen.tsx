@@ -6,6 +6,7 @@ import { calculateCorrections, listCorrectionParts } from "../../../analytics";
 import { calculateStabilityFactor, type TrajectoryRow } from "../../../ballistics";
 import {
   Button,
+  CorrectionNotices,
   CorrectionUnitControl,
   MissingSpinCard,
   OutOfReachView,
@@ -23,6 +24,7 @@ import {
   useTargetRow,
 } from "../../../hooks";
 import { describeRowTurns } from "../../../services/reports";
+import { CORRECTION_AXES } from "../../../units";
 import { CorrectionPartsCard } from "./CorrectionPartsCard";
 import { FlightSection } from "./FlightSection";
 
@@ -45,7 +47,7 @@ const CorrectionBreakdown = ({
   return (
     <>
       <CorrectionUnitControl value={unit} onChange={setUnit} />
-      {(["elevation", "windage"] as const).map((axis) => (
+      {CORRECTION_AXES.map((axis) => (
         <CorrectionPartsCard
           key={axis}
           axis={axis}
@@ -70,6 +72,7 @@ const ShotDetails = ({ setup }: { setup: SolverSetup }): ReactElement => {
   return (
     <>
       <CorrectionBreakdown setup={setup} row={row} />
+      <CorrectionNotices trajectoryInput={trajectoryInput} />
       <Button
         variant="subtle"
         icon={Orbit}

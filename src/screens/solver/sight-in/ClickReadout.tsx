@@ -13,9 +13,19 @@ import {
   NO_VALUE,
 } from "../../../units";
 
-type Props = { axis: CorrectionAxis; correction?: SightInCorrection; characterCount: number };
+type Props = {
+  axis: CorrectionAxis;
+  correction?: SightInCorrection;
+  clickValue: SightInCorrection["clickValue"];
+  characterCount: number;
+};
 
-export const ClickReadout = ({ axis, correction, characterCount }: Props): ReactElement => {
+export const ClickReadout = ({
+  axis,
+  correction,
+  clickValue,
+  characterCount,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { clickCount = 0, isWithinScatter = false } = correction ?? {};
   const direction = clickCount === 0 ? undefined : getCorrectionDirection(axis, clickCount);
@@ -25,8 +35,8 @@ export const ClickReadout = ({ axis, correction, characterCount }: Props): React
   const value = correction ? String(Math.abs(clickCount)) : NO_VALUE;
   const unit = t("solver.sightIn.clicks", { count: Math.abs(clickCount) });
   const angleText = correction
-    ? formatQuantity({ ...correction.clickValue, text: formatScopeAngle(correction).magnitudeText })
-    : t("solver.sightIn.noGroup");
+    ? formatQuantity({ ...clickValue, text: formatScopeAngle(correction).magnitudeText })
+    : t("solver.sightIn.clickValue", { clickValue: formatQuantity(clickValue) });
   const caption = isWithinScatter ? t("solver.sightIn.withinScatter") : angleText;
 
   return (

@@ -12,7 +12,6 @@ type Props = { mode: SightInForm["mode"]; target: SightInTarget; result?: SightI
 export const GroupNotes = ({ mode, target, result }: Props): ReactElement => {
   const { t } = useTranslation();
   const unit = useDisplayUnits().length;
-  const verdict = result && describeVerdict(result.corrections);
   const sentences = [
     describeExpectedImpact(target, unit),
     result ? describeMargin(result) : t(`solver.sightIn.prompts.${mode}`),
@@ -20,9 +19,9 @@ export const GroupNotes = ({ mode, target, result }: Props): ReactElement => {
 
   return (
     <>
-      {verdict !== undefined && (
+      {result && (
         <Text variant="strongCaption" aria-live="polite">
-          {verdict}
+          {describeVerdict(result.corrections)}
         </Text>
       )}
       <Notice message={sentences.filter(Boolean).join(" ")} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createIntendedZero, createUndialledZero, isAdjustmentNeeded } from "../../../analytics";
+import { createIntendedZero, createUndialledZero } from "../../../analytics";
 import {
   CollapsibleSection,
   ListRow,
@@ -11,11 +11,11 @@ import {
   Text,
 } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
-import { describeZero } from "../../../services/reports";
+import { describeAir, describeZero } from "../../../services/reports";
 import { saveZero } from "../../../services/storage";
-import { bindUnits, formatDirectedCorrection, joinSummary } from "../../../units";
+import { bindUnits } from "../../../units";
 import { type ZeroSetting, zeroValuesSchema } from "../../../validation";
-import { describeAir } from "./describeSightIn";
+import { describeClicksToDial } from "./describeSightIn";
 import { OffsetFields } from "./OffsetFields";
 import type { SightInResult } from "./sightInProps";
 
@@ -34,13 +34,8 @@ export const SaveSheet = ({ result, onSaved, onClose }: Props): ReactElement => 
   const { setup, target, corrections } = result;
   const intendedZero = createIntendedZero(setup, target.plan);
   const undialledZero = createUndialledZero(intendedZero, corrections);
-  const clicksText = joinSummary(
-    (["elevation", "windage"] as const).map(
-      (axis) =>
-        corrections[axis].clickCount !== 0 &&
-        formatDirectedCorrection(corrections[axis], axis, "clicks"),
-    ),
-  );
+  const clicksText = describeClicksToDial(corrections);
+  const answerKey = `solver.sightIn.save.${clicksText ? "offZero" : "onZero"}` as const;
 
   const renderChoice = (title: string, zero: ZeroSetting, savedMessage: string): ReactElement => (
     <ListRow
@@ -56,20 +51,24 @@ export const SaveSheet = ({ result, onSaved, onClose }: Props): ReactElement => 
   );
 
   return (
-    <Sheet title={t("solver.sightIn.save.button")} onClose={onClose}>
+    <Sheet
+      title={t("solver.sightIn.save.button")}
+      closeLabel={t("common.cancel")}
+      onClose={onClose}
+    >
       <Text variant="strong">
         {clicksText
           ? t("solver.sightIn.save.question", { clicks: clicksText })
           : t("solver.sightIn.verdicts.onZero")}
       </Text>
       {renderChoice(
-        t(`solver.sightIn.save.${isAdjustmentNeeded(corrections) ? "dialled" : "notNeeded"}`),
+        t(`${answerKey}.intended`),
         intendedZero,
         t("solver.sightIn.save.dialledSaved"),
       )}
       {zeroPositionSchema.safeParse(undialledZero).success ? (
         renderChoice(
-          t("solver.sightIn.save.undialled"),
+          t(`${answerKey}.measured`),
           undialledZero,
           t("solver.sightIn.save.undialledSaved"),
         )

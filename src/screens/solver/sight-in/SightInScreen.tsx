@@ -92,7 +92,7 @@ const SightIn = ({ profile, ...headerProps }: Props): ReactElement => {
       )}
       {target && (
         <>
-          <ClickCard load={profile.load} corrections={result?.corrections} />
+          <ClickCard profile={profile} corrections={result?.corrections} />
           <SegmentedControl
             accessibilityLabel={t("solver.sightIn.mode")}
             options={GROUP_ENTRY_MODES.map((value) => ({

@@ -1,9 +1,14 @@
-import { isAdjustmentNeeded, type SightInCorrections } from "../../../analytics";
+import { listAxesToDial, type SightInCorrections } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { describePosition, roundImpactPosition } from "../../../services/reports";
-import { formatCorrection, formatQuantity, joinSummary } from "../../../units";
+import {
+  CORRECTION_AXES,
+  formatCorrection,
+  formatQuantity,
+  getCorrectionDirection,
+} from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import type { AirConditions, SightInPlan } from "../../../validation";
+import type { SightInPlan } from "../../../validation";
 import type { SightInResult, SightInTarget } from "./sightInProps";
 
 /** "Shooting at 25 m for a 100 m zero", then the height of that zero unless it is 0. */
@@ -14,9 +19,6 @@ export const describePlan = ({ distance, zeroDistance, zeroHeight }: SightInPlan
   });
   return [summary, describePosition({ vertical: zeroHeight })].filter(Boolean).join(", ");
 };
-
-export const describeAir = ({ temperature, pressure, humidity }: AirConditions): string =>
-  joinSummary([temperature, pressure, humidity].map(formatQuantity));
 
 /** `undefined` if the group should land on the aim point. */
 export const describeExpectedImpact = (
@@ -44,13 +46,22 @@ export const describeMargin = ({ group, corrections }: SightInResult): string =>
     : i18n.t("solver.sightIn.margin.clicks", { shotCount, count });
 };
 
-/** What not to dial. `undefined` if every click is worth dialling. */
-export const describeVerdict = (corrections: SightInCorrections): string | undefined => {
-  const scatteredAxis = (["elevation", "windage"] as const).find(
-    (axis) => corrections[axis].isWithinScatter,
-  );
-  if (!isAdjustmentNeeded(corrections)) {
+/** What to dial, and what to leave. */
+export const describeVerdict = (corrections: SightInCorrections): string => {
+  const scatteredAxis = CORRECTION_AXES.find((axis) => corrections[axis].isWithinScatter);
+  if (listAxesToDial(corrections).length === 0) {
     return i18n.t(`solver.sightIn.verdicts.${scatteredAxis ? "both" : "onZero"}`);
   }
-  return scatteredAxis && i18n.t(`solver.sightIn.verdicts.${scatteredAxis}`);
+  return i18n.t(`solver.sightIn.verdicts.${scatteredAxis ?? "dial"}`);
 };
+
+/** "down 5 clicks and left 7 clicks", without those within the scatter. Empty if none remain. */
+export const describeClicksToDial = (corrections: SightInCorrections): string =>
+  listAxesToDial(corrections)
+    .map((axis) => {
+      const { clickCount } = corrections[axis];
+      return i18n.t(`solver.sightIn.save.clicks.${getCorrectionDirection(axis, clickCount)}`, {
+        clicks: i18n.t("solver.clickCount", { count: Math.abs(clickCount) }),
+      });
+    })
+    .join(i18n.t("solver.sightIn.save.clickSeparator"));

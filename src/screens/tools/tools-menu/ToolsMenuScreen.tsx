@@ -47,9 +47,9 @@ export const ToolsMenuScreen = (): ReactElement => {
         }
         onPress={() => navigation.navigate("TargetSimulation")}
       />
-      <SolverToolList onSelect={(routeName) => navigation.navigate(routeName)} />
       <SectionHeader title={t("tools.converters.title")} />
       <ConverterTiles />
+      <SolverToolList onSelect={(routeName) => navigation.navigate(routeName)} />
     </Screen>
   );
 };

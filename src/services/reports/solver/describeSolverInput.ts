@@ -1,6 +1,6 @@
 import { i18n } from "../../../i18n";
 import { formatClockDirection, formatQuantity, joinSummary } from "../../../units";
-import type { SolverInput } from "../../../validation";
+import type { AirConditions, SolverInput } from "../../../validation";
 
 /** The magnitude and direction of a shot angle: "25°" and "uphill". */
 export const describeSlope = (angleDeg: number): { angle: string; direction: string } => {
@@ -19,12 +19,16 @@ export const describeShotAngle = (shotAngle: SolverInput["shotAngle"]): string |
     : i18n.t("solver.conditions.shotAngle", describeSlope(angleDeg));
 };
 
+/** "15 °C · 1013 hPa · 50%". */
+export const describeAir = ({ temperature, pressure, humidity }: AirConditions): string =>
+  joinSummary([temperature, pressure, humidity].map(formatQuantity));
+
 /** "15 °C · 1013 hPa · 50% · wind 4 m/s from 3 o'clock", then the shot angle unless it is 0. */
 export const describeSolverInput = (input: SolverInput): string => {
-  const { temperature, pressure, humidity, windSpeed, windDirection, shotAngle } = input;
+  const { windSpeed, windDirection, shotAngle } = input;
 
   return joinSummary([
-    ...[temperature, pressure, humidity].map(formatQuantity),
+    describeAir(input),
     Number(windSpeed.text) === 0
       ? i18n.t("solver.conditions.noWind")
       : i18n.t("solver.conditions.wind", {
