@@ -78,7 +78,7 @@ it("shows the age of each old condition until it is confirmed", async () => {
   expect(screen.getByText("Wind is 3 days old")).toBeVisible();
 });
 
-it("does not offer to convert a converted pressure in the reopened sheet", async () => {
+it("converts a sea-level pressure once", async () => {
   await renderSolver({ fields: { altitude: "600", pressure: "1020" } });
   await pressButton(/^Air:/);
   await pressButton("Convert from sea level");

@@ -3,17 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { performGesture, pressButton } from "../../../../test/actions";
 import { renderSolver, selectUnitSystem } from "../../../../test/flows/solver";
 
-it("starts with the cursor at the target distance", async () => {
+it("moves the cursor from the target distance with a drag", async () => {
   await renderSolver();
-
   await pressButton("Chart");
-
   expect(screen.getByLabelText("Path -280 cm")).toBeVisible();
-});
-
-it("moves the cursor with a drag", async () => {
-  await renderSolver();
-  await pressButton("Chart");
 
   await performGesture("path-chart", [{ x: 0 }]);
 

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 
-import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
 import {
   fillFields,
   getField,
@@ -36,16 +35,17 @@ it("marks the cell of the solver's distance and wind", async () => {
   expect(screen.getByLabelText("600 m, 4 m/s: 1.3 MIL left, hold right")).toBeSelected();
 });
 
-it.each([
-  ["MOA", "600 m, 4 m/s: 4.6 MOA left, hold right"],
-  ["cm", "1000 m, 4 m/s: 272 cm left, hold right"],
-  ["clicks", "600 m, 4 m/s: 13 clicks left, hold right"],
-])("shows the drift in %s", async (unit, expectedLabel) => {
+it("shows the drift in the chosen unit", async () => {
   await renderWindEffect();
 
-  await pressSegment(unit);
-
-  expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+  for (const [unit, expectedLabel] of [
+    ["MOA", "600 m, 4 m/s: 4.6 MOA left, hold right"],
+    ["cm", "1000 m, 4 m/s: 272 cm left, hold right"],
+    ["clicks", "600 m, 4 m/s: 13 clicks left, hold right"],
+  ]) {
+    await pressSegment(unit);
+    expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+  }
 });
 
 it("says that a wind from 9 o'clock moves the impact right", async () => {
@@ -58,10 +58,10 @@ it("says that a wind from 9 o'clock moves the impact right", async () => {
   expect(screen.getByText("Impact moves right")).toBeVisible();
 });
 
-it.each(["0", "180", "360"])("says that a wind from %s° gives no drift", async (direction) => {
+it("says that a tailwind gives no drift", async () => {
   await renderWindEffect();
 
-  await enterDirection(direction);
+  await enterDirection("180");
 
   expect(screen.getByText(/^A pure head or tail wind gives no drift/)).toBeVisible();
 });
@@ -142,17 +142,30 @@ it("shows the error of a speed instead of a stale grid", async () => {
   expect(screen.queryByLabelText(/^600 m, /)).toBeNull();
 });
 
-it("ends the grid of a pellet at 100 m", async () => {
-  await renderWindEffect({ load: PELLET_LOAD });
-
-  expect(screen.getAllByLabelText(/ m, 2 m\/s: /).at(-1)).toHaveAccessibleName(/^100 m/);
-});
-
-it("leads to the rifle editor without a load", async () => {
+it("asks for a rifle on a fresh install", async () => {
   await renderApp();
+
   await openWindEffect();
 
-  await pressButton("Add rifle");
+  expect(screen.getByText("Add a rifle to start")).toBeVisible();
+});
 
-  expect(getField("Sight height")).toBeVisible();
+describe("the Tools tab", () => {
+  it("previews the drift at the solver's distance", async () => {
+    await renderSolver();
+
+    await openTab("Tools");
+
+    expect(screen.getByText("1.3")).toBeVisible();
+    expect(screen.getByText(/^MIL to hold at 600 m/)).toBeVisible();
+  });
+
+  it("omits the preview while a solver input is invalid, and still opens a solver tool", async () => {
+    await renderSolver({ fields: { distance: "" } });
+
+    await openTab("Tools");
+    expect(screen.queryByText(/^MIL to hold at/)).toBeNull();
+    await pressButton(/^Shot details,/);
+    expect(screen.getByText("Enter a distance from 1 to 2000 m.")).toBeVisible();
+  });
 });

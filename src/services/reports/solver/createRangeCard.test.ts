@@ -2,26 +2,20 @@ import * as fc from "fast-check";
 
 import { SUPPRESSOR_OFFSET } from "../../../../dev/sample-data/sampleOffsets";
 import { MATCH_LOAD, MATCH_RIFLE, PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
-import { findBoreAngleRad, findFlightLimits } from "../../../ballistics";
+import { createSolverSetup } from "../../../../test/factories/solverSetup";
+import { findFlightLimits } from "../../../ballistics";
 import { getDisplayUnits } from "../../../units/unitSystem";
-import { createSolverDraft, createTrajectoryInput, parseSolverDraft } from "../../../validation";
 import { createRangeCard } from "./createRangeCard";
+import { createRangeCardReport } from "./createRangeCardReport";
 
-const createCard = (tableRange, { load = MATCH_LOAD, unitSystem = "metric", corrections } = {}) => {
-  const profile = { rifle: MATCH_RIFLE, load, zero: load.zero };
-  const { input } = parseSolverDraft(createSolverDraft({ unitSystem }));
-  const trajectoryInput = { ...createTrajectoryInput(profile, input), ...corrections };
-  const boreAngleRad = findBoreAngleRad(trajectoryInput);
+const createCard = (tableRange, { unitSystem = "metric", ...options } = {}) => {
+  const setup = createSolverSetup({ unitSystem, ...options });
 
-  return createRangeCard(
-    { profile, input, trajectoryInput, boreAngleRad },
-    findFlightLimits(trajectoryInput, boreAngleRad),
-    {
-      ...tableRange,
-      correctionUnit: "MIL",
-      units: getDisplayUnits({ unitSystem }),
-    },
-  );
+  return createRangeCard(setup, findFlightLimits(setup.trajectoryInput, setup.boreAngleRad), {
+    ...tableRange,
+    correctionUnit: "MIL",
+    units: getDisplayUnits({ unitSystem }),
+  });
 };
 
 it("ends on the maximum of any table range, in at most 100 rows", () => {
@@ -122,5 +116,20 @@ describe("with an offset that is 0.3 MIL low and 0.2 right", () => {
     const [{ flightCells, windCells }] = card.rows;
 
     expect([flightCells[1], windCells[1]]).toEqual(["U 0.3", ["L 0.2"]]);
+  });
+});
+
+describe("the printed card", () => {
+  const renderMarkup = (rifle) => {
+    const card = createCard({ step: 100, maximum: 600 }, { rifle: { ...MATCH_RIFLE, ...rifle } });
+    return createRangeCardReport(card, new Date()).body.markup;
+  };
+
+  it("keeps markup in a name as text", () => {
+    expect(renderMarkup({ name: "<i>Rifle" })).toContain("<h1>&#60;i&#62;Rifle</h1>");
+  });
+
+  it("has the turns beside the drop", () => {
+    expect(renderMarkup({ travelPerTurn: "4" })).toContain("<td>U 4.7</td><td>1+0.7</td>");
   });
 });
