@@ -49,7 +49,7 @@ export const createArticleSearch = (): ((query: string) => ArticleMatch[]) => {
   const searchIndex = new MiniSearch({
     fields: Object.keys(FIELD_WEIGHTS),
     tokenize: listTerms,
-    processTerm: (term) => stem(term),
+    processTerm: (term) => vocabulary.stemsByWord.get(term),
     // The vocabulary has already stemmed the terms of a query.
     searchOptions: { boost: FIELD_WEIGHTS, processTerm: (term) => term },
   });

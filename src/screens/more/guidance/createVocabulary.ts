@@ -11,6 +11,7 @@ const isFuzzyTerm = ({ length }: string): boolean =>
   length >= FUZZY_TERM_LENGTH.minimum && length <= FUZZY_TERM_LENGTH.maximum;
 
 type Vocabulary = {
+  stemsByWord: ReadonlyMap<string, string>;
   /** The stem of `term` or, if that is unknown, of the word that it starts or misspells. */
   findStem: (term: string) => string | undefined;
   listWords: (wordStem: string) => string[];
@@ -18,11 +19,13 @@ type Vocabulary = {
 
 export const createVocabulary = (text: string): Vocabulary => {
   const words = [...new Set(listTerms(text))];
-  const wordsByStem = group(words, (word) => stem(word));
+  const stemsByWord = new Map(words.map((word) => [word, stem(word)]));
+  const wordsByStem = group(words, (word) => stemsByWord.get(word));
   const wordIndex = new MiniSearch({ idField: "word", fields: ["word"] });
   wordIndex.addAll(words.map((word) => ({ word })));
 
   return {
+    stemsByWord,
     findStem: (term) => {
       if (wordsByStem.has(stem(term))) return stem(term);
 
