@@ -2,15 +2,19 @@ import CameraOff from "lucide-react-native/icons/camera-off";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { storePhotos } from "../services/storage";
+import { deleteFormDraft, type PhotoOwner, saveFormDraft, storePhotos } from "../services/storage";
 import { useDatabase } from "./useDatabase";
 import { useOverlays } from "./useOverlays";
 import { useServices } from "./useServices";
+import { createTestPhotoDraft } from "./createTestPhotoDraft";
 
 export type PhotoSource = "camera" | "library";
 
-/** Resolves to the names of the stored photos: none after a cancel, or a failure that it has shown. */
-type CapturePhotos = (source: PhotoSource) => Promise<string[]>;
+/**
+ * Resolves to the names of the stored photos: none after a cancel, or a failure that it has shown.
+ * If Android ends the app behind the camera, the next launch adds the photo to `photoOwner`.
+ */
+type CapturePhotos = (source: PhotoSource, photoOwner?: PhotoOwner) => Promise<string[]>;
 
 export const usePhotoCapture = (): CapturePhotos => {
   const { t } = useTranslation();
@@ -38,9 +42,10 @@ export const usePhotoCapture = (): CapturePhotos => {
     return photoNames;
   };
 
-  return async (source) => {
+  return async (source, photoOwner) => {
     if (isCapturing.current) return [];
     isCapturing.current = true;
+ if (photoOwner) saveFormDraft(database, createTestPhotoDraft(database, photoOwner));
     try {
       const result = await (source === "camera" ? camera.takePhoto() : camera.pickPhotos());
       if (result.status === "captured") return await storeCapturedPhotos(result.temporaryUris);
@@ -50,7 +55,8 @@ export const usePhotoCapture = (): CapturePhotos => {
     } catch {
       showErrorToast(t("common.photos.failed"));
     } finally {
-      isCapturing.current = false;
+      if (photoOwner) deleteFormDraft(database);
+ isCapturing.current = false;
     }
     return [];
   };

@@ -13,6 +13,7 @@ import { AddPhotoButtons } from "../photos/AddPhotoButtons";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
+import type { PhotoOwner } from "../../services/storage";
 
 type PhotoOption = { photoName: string; caption?: string; isMeasured: boolean };
 
@@ -20,6 +21,7 @@ type Props = {
   photos: readonly PhotoOption[];
   markedGroups: readonly MarkedGroup[];
   accessibilityLabel?: string;
+ photoOwner?: PhotoOwner;
   /** Receives new photos, and returns whether it kept them. If so, the first is selected. */
   onAdd: (photoNames: string[]) => boolean;
   onSelect: (photoName: string) => void;
@@ -29,8 +31,7 @@ type Props = {
 export const MeasurePhotoButton = ({
   photos,
   markedGroups,
-  accessibilityLabel,
-  onAdd,
+  accessibilityLabel, photoOwner, onAdd,
   onSelect,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -89,7 +90,7 @@ export const MeasurePhotoButton = ({
             </ScrollView>
           )}
           <Notice message={t("photoMeasurement.chooser.advice")} />
-          <AddPhotoButtons onAdd={addPhotos} />
+          <AddPhotoButtons onAdd={addPhotos} photoOwner={photoOwner} />
         </Sheet>
       )}
     </>

@@ -6,16 +6,21 @@ import { View } from "react-native";
 
 import { type PhotoSource, usePhotoCapture } from "../../hooks";
 import { Button } from "../button/Button";
+import type { PhotoOwner } from "../../services/storage";
 
-/** `onAdd` receives the names of the stored photos, of which there is at least one. */
-type Props = { onAdd: (photoNames: string[]) => void };
+type Props = {
+  /** Receives the names of the stored photos, of which there is at least one. */
+  onAdd: (photoNames: string[]) => void;
+  /** The load test or charge for which the photos are. Absent in a form. */
+  photoOwner?: PhotoOwner;
+};
 
-export const AddPhotoButtons = ({ onAdd }: Props): ReactElement => {
+export const AddPhotoButtons = ({ onAdd, photoOwner }: Props): ReactElement => {
   const { t } = useTranslation();
   const capturePhotos = usePhotoCapture();
 
   const addPhotos = async (source: PhotoSource): Promise<void> => {
-    const addedNames = await capturePhotos(source);
+    const addedNames = await capturePhotos(source, photoOwner);
     if (addedNames.length > 0) onAdd(addedNames);
   };
 

@@ -10,6 +10,7 @@ import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 import { AddPhotoButtons } from "./AddPhotoButtons";
 import { PhotoThumbnail } from "./PhotoThumbnail";
+import type { PhotoOwner } from "../../services/storage";
 
 type Props = {
   photoNames: readonly string[];
@@ -19,6 +20,7 @@ type Props = {
   markedGroups?: readonly MarkedGroup[];
   /** Shows the camera and library buttons, and receives the names of the stored photos. */
   onAdd?: (photoNames: string[]) => void;
+  photoOwner?: PhotoOwner;
   /** Shows a remove button on each photo, and is called after a confirmation. */
   onRemove?: (photoName: string) => void;
 };
@@ -28,8 +30,7 @@ export const PhotoStrip = ({
   photoNames,
   captions,
   markedGroups = [],
-  onAdd,
-  onRemove,
+  onAdd, photoOwner, onRemove,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -85,7 +86,7 @@ export const PhotoStrip = ({
           ))}
         </ScrollView>
       )}
-      {onAdd && <AddPhotoButtons onAdd={onAdd} />}
+      {onAdd && <AddPhotoButtons onAdd={onAdd} photoOwner={photoOwner} />}
     </View>
   );
 };

@@ -5,6 +5,7 @@ import type { Database } from "./database";
 import { storedObjectSchema } from "./readStoredValue";
 import { getFormDraftUri, storePhotos } from "./recordFiles";
 import { deleteTemporaryFiles, listImagePickerUris } from "./temporaryFiles";
+import { addTestPhotos } from "./operations/loadTestOperations";
 
 const formDraftSchema = z.object({
   tabName: z.string(),
@@ -12,6 +13,8 @@ const formDraftSchema = z.object({
   routes: z.array(z.object({ name: z.string(), params: storedObjectSchema.optional() })).min(1),
   values: z.looseObject({ photoNames: z.array(z.string()) }),
   isDirty: z.boolean(),
+  /** A load test has no form for its photos, so the recovery adds the photo to this record. */
+  photoOwner: z.object({ testId: z.string(), index: z.int().optional() }).optional(),
 });
 
 /** An open form, stored while the app is in the background. */
@@ -47,8 +50,11 @@ export const recoverFormDraft = async (database: Database): Promise<FormDraft | 
 
     draft.values.photoNames.forEach((name) => database.newPhotoNames.add(name));
     const addedNames = await storeUndeliveredPhotos(database);
-    draft.values.photoNames.push(...addedNames);
-    return draft.isDirty || addedNames.length > 0 ? draft : undefined;
+    if (!draft.isDirty && addedNames.length === 0) return undefined;
+
+    if (draft.photoOwner) addTestPhotos(database, draft.photoOwner, addedNames);
+    else draft.values.photoNames.push(...addedNames);
+    return draft;
   } catch {
     return undefined;
   } finally {

@@ -3,12 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import {
-  type ChargeLimits,
-  formatChargeName,
-  type Rifle,
-  TEST_PROCEDURES,
-} from "../../../validation";
+import { type ChargeLimits, type Rifle, TEST_PROCEDURES } from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import type { ChargeEditorProps } from "./chargeEditorProps";
@@ -42,15 +37,9 @@ export const ChargeEditor = ({
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   // A new scale or aim point invalidates the viewport and the undo history of the impacts.
   const alignmentKey = JSON.stringify(charges.map(({ photoAlignment }) => photoAlignment));
-  const photoProps = TEST_PROCEDURES[test.type].hasSharedTarget
-    ? { photoNames: test.photoNames, detail: t("loadDevelopment.wholeTarget") }
-    : {
-        photoNames: charge.photoNames,
-        detail: formatChargeName(charge),
-        index: charge.index,
-      };
+  const { hasSharedTarget } = TEST_PROCEDURES[test.type];
 
-  // A key would also reset the position, but it would close the keyboard.
+// A key would also reset the position, but it would close the keyboard.
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [charge.id]);
@@ -68,7 +57,7 @@ export const ChargeEditor = ({
             <VelocitySection {...editorProps} />
             <ImpactSection key={alignmentKey} {...editorProps} clickValue={clickValue} />
             <MeasureOrImportSection test={test} charges={charges} chargeIndex={charge.index} />
-            <EditablePhotoSection testId={test.id} {...photoProps} />
+            <EditablePhotoSection {...editorProps} charge={hasSharedTarget ? undefined : charge} />
             <PressureSection
               testId={test.id}
               index={charge.index}

@@ -5,7 +5,7 @@ import { findInitialChargeIndex } from "../../../analytics";
 import { MeasurePhotoButton, SectionHeader } from "../../../components";
 import { useAppNavigation, useWriteOperation } from "../../../hooks";
 import { listMarkedCharges, listTestPhotos } from "../../../services/reports";
-import { updateTestPhotos } from "../../../services/storage";
+import { addTestPhotos } from "../../../services/storage";
 import { type ChargeResult, type LoadTest, TEST_PROCEDURES } from "../../../validation";
 import { ImportChronographButton } from "../chronograph-import/ImportChronographButton";
 
@@ -22,21 +22,9 @@ export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): R
   const navigation = useAppNavigation();
   const runWrite = useWriteOperation();
   const testId = test.id;
+  const owner = { testId, index: TEST_PROCEDURES[test.type].hasSharedTarget ? undefined : chargeIndex };
 
-  const findMeasuredCharge = (photoName: string): ChargeResult | undefined =>
-    charges.find(({ photoAlignment }) => photoAlignment?.photoName === photoName);
-
-  const addPhotos = (addedNames: string[]): boolean => {
-    const owner = {
-      testId,
-      index: TEST_PROCEDURES[test.type].hasSharedTarget ? undefined : chargeIndex,
-    };
-    return runWrite((database) =>
-      updateTestPhotos(database, owner, (names) => [...names, ...addedNames]),
-    );
-  };
-
-  const openPhoto = (photoName: string): void => {
+const openPhoto = (photoName: string): void => {
     const initialChargeIndex = findInitialChargeIndex(test, charges, photoName, chargeIndex);
     navigation.navigate("MeasureCharges", { testId, photoName, initialChargeIndex });
   };
@@ -48,10 +36,11 @@ export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): R
       <MeasurePhotoButton
         photos={listTestPhotos(test, charges).map((photo) => ({
           ...photo,
-          isMeasured: findMeasuredCharge(photo.photoName) !== undefined,
+          isMeasured: photo.groups.length > 0,
         }))}
         markedGroups={listMarkedCharges(test, charges)}
-        onAdd={addPhotos}
+        photoOwner={owner}
+ onAdd={(names) => runWrite((database) => addTestPhotos(database, owner, names))}
         onSelect={openPhoto}
       />
       <ImportChronographButton testId={testId} />

@@ -4,14 +4,7 @@ import { ScrollView } from "react-native";
 import { fillFields, getField, openTab, pressButton, pressSwitch } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
 import { addLoadTest } from "../../../../test/factories/loadTest";
-import {
-  openLoadTest,
-  PHOTO_PROMPT,
-  renderLoadTestList,
-  renderRecording,
-  saveChargeWithVelocities,
-  tapTarget,
-} from "../../../../test/flows/loadDevelopment";
+import { openLoadTest, PHOTO_PROMPT, renderLoadTestList, renderRecording, saveChargeWithVelocities, tapTarget } from "../../../../test/flows/loadDevelopment";
 import { restartApp } from "../../../../test/renderApp";
 
 const SAVED = { recordedAt: "2027-01-02T12:00:00.000Z" };
@@ -128,6 +121,19 @@ describe("saving", () => {
       expect(screen.getByLabelText("Charge 2 of 3: 41.3 gr")).toBeVisible();
     },
   );
+
+  it("keeps the photo, and reopens the test, if Android ends the app behind the camera", async () => {
+    const { services } = await renderRecording();
+    services.camera.takePhoto = () => new Promise(() => undefined);
+    await saveChargeWithVelocities(["801", "804", "799"]);
+    await pressButton("Yes");
+
+    services.fileSystem.writeBase64("file:///cache/rn_image_picker_lib_temp_1.jpg", "AAAA");
+    await restartApp(services);
+
+    expect(listStoredRecords(services, "chargeResults")[0].photoNames).toHaveLength(1);
+    expect(screen.getByLabelText("Charge 2 of 3: 41.3 gr")).toBeVisible();
+  });
 
   it("shows the photo of the final prompt on the result", async () => {
     await renderRecording({ type: "ladder", charges: [{}, SAVED, SAVED] });

@@ -2,7 +2,7 @@ import Camera from "lucide-react-native/icons/camera";
 import { useTranslation } from "react-i18next";
 
 import { useOverlays, usePhotoCapture, useWriteOperation } from "../../../hooks";
-import { updateTestPhotos } from "../../../services/storage";
+import { addTestPhotos } from "../../../services/storage";
 import { type ChargeResult, formatChargeName } from "../../../validation";
 
 /** The photo belongs to `charge` or, without one, to the test. It outlives the calling screen. */
@@ -24,10 +24,10 @@ export const usePhotoPrompt = (testId: string): OfferPhoto => {
       confirmLabel: t("loadDevelopment.photoPrompt.yes"),
       cancelLabel: t("loadDevelopment.photoPrompt.no"),
     });
-    const addedNames = isConfirmed ? await capturePhotos("camera") : [];
-    if (addedNames.length === 0) return;
+    if (!isConfirmed) return;
 
     const owner = { testId, index: charge?.index };
-    runWrite((database) => updateTestPhotos(database, owner, (names) => [...names, ...addedNames]));
+    const addedNames = await capturePhotos("camera", owner);
+    if (addedNames.length > 0) runWrite((database) => addTestPhotos(database, owner, addedNames));
   };
 };

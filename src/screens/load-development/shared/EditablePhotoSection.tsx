@@ -4,28 +4,29 @@ import { useTranslation } from "react-i18next";
 import { PhotoStrip, SectionHeader } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
 import { listMarkedCharges } from "../../../services/reports";
-import { type PhotoOwner, updateTestPhotos } from "../../../services/storage";
-import { useLoadTestRecords } from "./useLoadTestRecords";
+import { addTestPhotos, removeTestPhoto } from "../../../services/storage";
+import { type ChargeResult, formatChargeName, type LoadTest } from "../../../validation";
 
-type Props = PhotoOwner & { photoNames: readonly string[]; detail: string };
+type Props = { test: LoadTest; charges: readonly ChargeResult[]; charge?: ChargeResult };
 
-export const EditablePhotoSection = ({ photoNames, detail, ...owner }: Props): ReactElement => {
+/** The photos of `charge` or, without one, of the whole target. */
+export const EditablePhotoSection = ({ test, charges, charge }: Props): ReactElement => {
   const { t } = useTranslation();
   const runWrite = useWriteOperation();
-  const records = useLoadTestRecords(owner.testId);
-  const updatePhotos = (updateNames: (names: string[]) => string[]): boolean =>
-    runWrite((database) => updateTestPhotos(database, owner, updateNames));
+  const owner = { testId: test.id, index: charge?.index };
 
   return (
     <>
-      <SectionHeader title={t("common.photos.title")} detail={detail} />
+      <SectionHeader
+        title={t("common.photos.title")}
+        detail={charge ? formatChargeName(charge) : t("loadDevelopment.wholeTarget")}
+      />
       <PhotoStrip
-        photoNames={photoNames}
-        markedGroups={records ? listMarkedCharges(records.test, records.charges) : []}
-        onAdd={(addedNames) => updatePhotos((names) => [...names, ...addedNames])}
-        onRemove={(removedName) =>
-          updatePhotos((names) => names.filter((name) => name !== removedName))
-        }
+        photoNames={(charge ?? test).photoNames}
+        markedGroups={listMarkedCharges(test, charges)}
+        photoOwner={owner}
+        onAdd={(names) => runWrite((database) => addTestPhotos(database, owner, names))}
+        onRemove={(name) => runWrite((database) => removeTestPhoto(database, owner, name))}
       />
     </>
   );

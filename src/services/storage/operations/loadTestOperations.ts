@@ -1,20 +1,6 @@
-import {
-  applyChargeMeasurement,
-  findCyclicIndex,
-  isChargeSaved,
-  listCharges,
-  replaceShotValues,
-} from "../../../analytics";
+import { applyChargeMeasurement, findCyclicIndex, isChargeSaved, listCharges, replaceShotValues } from "../../../analytics";
 import type { MeasurementChanges } from "../../../types";
-import {
-  type ChargeResult,
-  getVariant,
-  type LoadTest,
-  type PlanValues,
-  replaceVariant,
-  type Shot,
-  type TestDetails,
-} from "../../../validation";
+import { type ChargeResult, getVariant, type LoadTest, type PlanValues, replaceVariant, type Shot, type TestDetails } from "../../../validation";
 import { type Database, defineTransaction } from "../database";
 import { saveRecord, saveRecords } from "../saveRecords";
 
@@ -130,7 +116,7 @@ export const correctTestDetails = defineTransaction(
   },
 );
 
-export const updateTestPhotos = (
+const updateTestPhotos = (
   database: Database,
   { testId, index }: PhotoOwner,
   updateNames: (photoNames: string[]) => string[],
@@ -143,6 +129,12 @@ export const updateTestPhotos = (
     updateCharge(database, { testId, index }, { photoNames: updateNames(photoNames) });
   }
 };
+
+export const addTestPhotos = (database: Database, owner: PhotoOwner, addedNames: string[]): void =>
+  updateTestPhotos(database, owner, (names) => [...names, ...addedNames]);
+
+export const removeTestPhoto = (database: Database, owner: PhotoOwner, photoName: string): void =>
+  updateTestPhotos(database, owner, (names) => names.filter((name) => name !== photoName));
 
 /** Rewrites every measured charge, which also stores the result of `reconcileAlignments`. */
 export const saveChargeMeasurements = (
