@@ -1,13 +1,8 @@
 import { MATCH_LOAD } from "../../../dev/sample-data/sampleRifles";
 import { createTestDatabase } from "../../../test/factories/database";
-import {
-  addLoadTest,
-  createComparisonOptions,
-  createLoadTest,
-  createWeight,
-} from "../../../test/factories/loadTest";
+import { addLoadTest, createComparisonOptions, createLoadTest, createWeight } from "../../../test/factories/loadTest";
 import { addProfile } from "../../../test/factories/profile";
-import { duplicateLoad, saveLoad } from "../../services/storage";
+import { Database, deleteRecord, duplicateLoad, removeRetainedLimit, saveLoad } from "../../services/storage";
 import { findChargeLimits, listEligibleCharges } from "./chargeLimits";
 
 /** Its Ladder of "N 140" has pressure signs at 41.3 gr and a maximum of 42.8 gr. */
@@ -90,6 +85,55 @@ it("suggests nothing while a charge of a related test is unreadable", () => {
   expect(listEligibleCharges(createLaterTest(createLadderDatabase(), {}, ["ladder_0"]))).toEqual(
     [],
   );
+});
+
+describe("after a deletion", () => {
+  it("keeps both limits of the deleted test", () => {
+    const database = createLadderDatabase();
+
+    deleteRecord(database, "loadTests", "ladder");
+
+    expect(findLimitTexts(new Database(database.services))).toEqual(["41.3", "42.8"]);
+  });
+
+  it("keeps them for a copy when the tested load is deleted", () => {
+    const database = createLadderDatabase();
+    const loadId = duplicateLoad(database, getLoad(database), {});
+
+    deleteRecord(database, "loads", "load-1");
+
+    expect(findLimitTexts(database, { loadId })).toEqual(["41.3", "42.8"]);
+  });
+
+  it("passes retained limits on to a load that was made after the test was deleted", () => {
+    const database = createLadderDatabase();
+    deleteRecord(database, "loadTests", "ladder");
+    const identity = { id: "load-2", rifleId: getLoad(database).rifleId };
+    saveLoad(database, identity, { ...MATCH_LOAD, originLoadId: "load-1" });
+
+    deleteRecord(database, "loads", "load-1");
+
+    expect(findLimitTexts(database, { loadId: "load-2" })).toEqual(["41.3", "42.8"]);
+  });
+
+  it("gives none to a copy with a lighter bullet", () => {
+    const database = createLadderDatabase();
+    const loadId = duplicateLoad(database, getLoad(database), { weight: createWeight("155") });
+
+    deleteRecord(database, "loadTests", "ladder");
+
+    expect(findLimitTexts(database, { loadId })).toEqual([undefined, undefined]);
+  });
+
+  it("removes one retained limit from every load, and keeps the other", () => {
+    const database = createLadderDatabase();
+    duplicateLoad(database, getLoad(database), {});
+    deleteRecord(database, "loadTests", "ladder");
+
+    removeRetainedLimit(database, "ladder", "pressure");
+
+    expect(findLimitTexts(database)).toEqual([undefined, "42.8"]);
+  });
 });
 
 describe("with a comparison", () => {

@@ -1,52 +1,27 @@
 import { least } from "d3-array";
 
-import {
-  type ChargeLimit,
-  type ChargeLimits,
-  type ChargeResult,
-  type ChargeWeight,
-  getWeightGr,
-  isWithinLimits,
-  type Load,
-  type LoadTest,
-  type WeighedCharge,
-} from "../../validation";
-import { findPressureCharge, listCharges, sortChargesByWeight } from "./charges";
-import { listRelatedTests } from "./listRelatedTests";
-
-/** The stored records in which other tests of a load and powder are found. */
-export type LoadTestHistory = {
-  loads: ReadonlyMap<string, Load>;
-  tests: ReadonlyMap<string, LoadTest>;
-  storedCharges: ReadonlyMap<string, ChargeResult>;
-  unreadableChargeIds: readonly string[];
-};
+import { type ChargeLimit, type ChargeLimits, type ChargeResult, getWeightGr, isWithinLimits, type LoadTest, type WeighedCharge } from "../../validation";
+import { sortChargesByWeight } from "./charges";
+import { isLimitedBy } from "./limitScope";
+import { findLimitWeights, listTestLimits, type LoadTestHistory } from "./listTestLimits";
 
 export type LimitedCharges = { charges: readonly ChargeResult[]; limits: ChargeLimits };
 
 type LimitedTest = Pick<LoadTest, "id" | "loadId" | "powder" | "maximumCharge">;
 
-const findLimitWeights = (
-  test: LimitedTest,
-  charges: readonly ChargeResult[],
-): Record<keyof ChargeLimits, ChargeWeight | undefined> => ({
-  pressure: findPressureCharge(charges)?.weight,
-  maximum: test.maximumCharge,
-  unreadable: charges.find(({ isUnreadable }) => isUnreadable)?.weight,
-});
-
-/** The lowest limits of `test`, which can be an unsaved draft, and of its related tests. */
+/** The lowest limits of `test`, which can be an unsaved draft, and of the other tests of its powder. */
 export const findChargeLimits = (
   test: LimitedTest,
   charges: readonly ChargeResult[],
-  { loads, tests, storedCharges, unreadableChargeIds }: LoadTestHistory,
+  history: LoadTestHistory,
 ): ChargeLimits => {
+  const load = history.loads.get(test.loadId);
+  const testedLoads = [...history.loads.values()].filter((other) => load && isLimitedBy(load, other));
   const sources = [
     { sourceTest: undefined, weights: findLimitWeights(test, charges) },
-    ...listRelatedTests(test, tests.values(), loads).map((sourceTest) => {
-      const sourceCharges = listCharges(sourceTest, storedCharges, unreadableChargeIds);
-      return { sourceTest, weights: findLimitWeights(sourceTest, sourceCharges) };
-    }),
+    ...listTestLimits(testedLoads, history, test.powder)
+      .filter(({ testId }) => testId !== test.id)
+      .map((sourceTest) => ({ sourceTest, weights: sourceTest })),
   ];
 
   const findLowestLimit = (kind: keyof ChargeLimits): ChargeLimit | undefined =>

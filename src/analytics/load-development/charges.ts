@@ -1,16 +1,6 @@
 import { range, sort } from "d3-array";
 
-import {
-  type ChargeResult,
-  createVariantFields,
-  getFixedCharge,
-  getWeightGr,
-  hasWeight,
-  listPlannedVariants,
-  type LoadTest,
-  type Variant,
-  type WeighedCharge,
-} from "../../validation";
+import { type ChargeResult, createVariantFields, getFixedCharge, getWeightGr, hasWeight, listPlannedVariants, type LoadTest, type Variant, type WeighedCharge } from "../../validation";
 import { reconcileAlignments } from "../photo-measurement/reconcileAlignments";
 import { hasInvalidVelocity, isShotEntered } from "./shots";
 
@@ -74,4 +64,4 @@ export const sortChargesByWeight = (charges: readonly ChargeResult[]): WeighedCh
 
 /** The lightest charge that is flagged for pressure signs. */
 export const findPressureCharge = (charges: readonly ChargeResult[]): WeighedCharge | undefined =>
-  sortChargesByWeight(charges).find((charge) => charge.hasPressureSigns);
+  sortChargesByWeight(charges.filter((charge) => charge.hasPressureSigns)).at(0);

@@ -35,7 +35,7 @@ it("flags the charge that showed pressure signs, and names its test", () => {
 
   expect(findExceededRecipeLimit(load, createHistory({ maximumCharge: undefined }))).toMatchObject({
     kind: "pressure",
-    sourceTest: { id: "test-1" },
+    sourceTest: { testId: "test-1" },
   });
 });
 

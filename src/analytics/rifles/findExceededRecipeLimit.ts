@@ -1,13 +1,7 @@
 import { least } from "d3-array";
 
-import {
-  type ExceededLimit,
-  getOriginLoadId,
-  getWeightGr,
-  listExceededLimits,
-  type Load,
-} from "../../validation";
-import { findChargeLimits, isLighterProjectile, type LoadTestHistory } from "../load-development";
+import { type ExceededLimit, getOriginLoadId, getWeightGr, listExceededLimits, type Load } from "../../validation";
+import { isLighterProjectile, listTestLimits, type LoadTestHistory } from "../load-development";
 
 /** A stored load, or the valid values of one that is being edited or imported. */
 export type RecipeDraft = Partial<
@@ -15,7 +9,7 @@ export type RecipeDraft = Partial<
 >;
 
 /** A lighter projectile takes heavier charges, so the tests of a heavier one do not limit it. */
-const isLimitedBy = (draft: RecipeDraft, testedLoad: Load): boolean =>
+const isRecipeLimitedBy = (draft: RecipeDraft, testedLoad: Load): boolean =>
   (testedLoad.rifleId === draft.rifleId ||
     getOriginLoadId(testedLoad) === (draft.originLoadId ?? draft.id)) &&
   !(draft.weight && isLighterProjectile(draft.weight, testedLoad.weight));
@@ -31,14 +25,12 @@ export const findExceededRecipeLimit = (
   const { powder, charge } = draft.recipe ?? {};
   if (!charge) return undefined;
 
-  const tests = [...history.tests.values()].filter(({ loadId }) => {
-    const testedLoad = history.loads.get(loadId);
-    return testedLoad && isLimitedBy(draft, testedLoad);
-  });
-  const exceededLimits = tests.flatMap((test) => {
-    const recipeTest = { id: "", loadId: test.loadId, powder: powder ?? test.powder };
-    const testHistory = { ...history, tests: new Map([[test.id, test]]) };
-    return listExceededLimits(charge, findChargeLimits(recipeTest, [], testHistory));
-  });
+  const testedLoads = [...history.loads.values()].filter((load) => isRecipeLimitedBy(draft, load));
+  const exceededLimits = listTestLimits(testedLoads, history, powder).flatMap((sourceTest) =>
+    listExceededLimits(charge, {
+      pressure: sourceTest.pressure && { weight: sourceTest.pressure, sourceTest },
+      maximum: sourceTest.maximum && { weight: sourceTest.maximum, sourceTest },
+    }),
+  );
   return least(exceededLimits, ({ weight }) => getWeightGr(weight));
 };

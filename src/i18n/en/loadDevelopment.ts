@@ -24,11 +24,18 @@ export const loadDevelopment = {
   },
   limits: {
     inherited: "{{charge}} ({{type}} of {{day}})",
+    retained: "{{charge}} (deleted {{type}} of {{day}})",
+    removal: {
+      label: "Remove the limit of {{limit}}",
+      question: "Remove this limit?",
+      message: "Remove it only if it was entered by mistake. Heavier charges then get no warning.",
+    },
     excessCharges: "{{charges}}: {{excess}}.",
     pressure: {
       planError:
         "The last charge, {{charge}}, is at or above the pressure signs at {{limit}}. Lower the start, the step or the number of charges.",
-      note: "Pressure signs at {{limit}}. Nothing at or above it is suggested.",
+      planNote: "This load and powder showed pressure signs at {{limit}}. Stay below it.",
+ note: "Pressure signs at {{limit}}. Nothing at or above it is suggested.",
       warning: "Pressure signs at {{limit}}. Don't fire that charge again, or a heavier one.",
       excess: "At or above the pressure signs at {{limit}}",
       remark: "At or above pressure signs",
@@ -36,7 +43,8 @@ export const loadDevelopment = {
     maximum: {
       planError:
         "The last charge, {{charge}}, is above your maximum of {{limit}}. Lower the start, the step or the number of charges.",
-      note: "Your maximum is {{limit}}. Nothing above it is suggested.",
+      planNote: "Your maximum of {{limit}} applies here too.",
+ note: "Your maximum is {{limit}}. Nothing above it is suggested.",
       warning: "This charge is above your maximum of {{limit}}. Don't fire it.",
       excess: "Above your maximum of {{limit}}",
       remark: "Above maximum",
@@ -91,9 +99,7 @@ export const loadDevelopment = {
     maximumHint: "Optional. Boreline supplies no load data: work from your manual.",
     preview: "To load",
     previewEmpty: "Enter the start charge, the step and the number of charges to list them here.",
-    knownPressure: "This load and powder showed pressure signs at {{limit}}. Stay below it.",
-    knownMaximum: "Your maximum of {{limit}} applies here too.",
-  },
+    },
   overview: {
     fromLadder: "from the Ladder of {{day}}",
     maximum: "max {{charge}}",
@@ -103,7 +109,7 @@ export const loadDevelopment = {
     resume: "Resume recording",
     delete: "Delete test",
     deleteQuestion: "Delete this test?",
-    deleteMessage: "Its shots, photos and PDF are deleted with it. This can't be undone.",
+    deleteMessage: "Its shots, photos and PDF are deleted with it. This can't be undone. Any pressure signs and maximum still limit this load and powder.",
   },
   recording: {
     position: "Charge {{number}} of {{total}}",

@@ -1,16 +1,8 @@
-import {
-  COLLECTION_NAMES,
-  type CollectionName,
-  COLLECTIONS,
-  getReferencedId,
-  listPhotoNames,
-  mapCollections,
-  type Reference,
-  type StoredRecord,
-} from "./collections";
+import { COLLECTION_NAMES, type CollectionName, COLLECTIONS, getReferencedId, listPhotoNames, mapCollections, type Reference, type StoredRecord } from "./collections";
 import { type Database, defineTransaction } from "./database";
 import { getSelectedZero, selectReplacementLoad } from "./loadSelection";
 import { releasePhotos, releaseReports } from "./recordFiles";
+import { retainChargeLimits } from "./operations/retainChargeLimits";
 
 /** The ids that one deletion removes from each collection. */
 export type DeletionScope = Record<CollectionName, Set<string>>;
@@ -72,6 +64,8 @@ const clearReferences = (
 export const deleteRecord = defineTransaction(
   (database, collection: CollectionName, id: string): void => {
     const scope = findDeletionScope(database, collection, id);
+ retainChargeLimits(database, scope);
+
     // A collection that is first read after a deletion would hide its references to the deleted ids.
     const clearedRecords = mapCollections((name) => clearReferences(database, name, scope));
     const photoNames = COLLECTION_NAMES.flatMap((name) =>

@@ -1,8 +1,8 @@
 import { type ChargeWeight, getWeightGr } from "./chargeWeights";
-import type { LoadTest } from "./loadTest";
+import type { TestLimits } from "./testLimits";
 
 /** `sourceTest` is absent if the limit comes from the test to which it is applied. */
-export type ChargeLimit = { weight: ChargeWeight; sourceTest?: LoadTest };
+export type ChargeLimit = { weight: ChargeWeight; sourceTest?: TestLimits };
 
 export type ChargeLimits = {
   /** The lightest charge with pressure signs. */

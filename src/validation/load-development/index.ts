@@ -10,5 +10,6 @@ export { findChargeLimitError } from "./planLimitIssues";
 export * from "./rules";
 export * from "./seatingDepths";
 export * from "./testDetailsForm";
+export { hasLimit, type TestLimits } from "./testLimits";
 export * from "./testProcedures";
 export * from "./variants";

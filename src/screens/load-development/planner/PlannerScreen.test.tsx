@@ -102,3 +102,17 @@ it("blocks an OCW that is extended to its Ladder's pressure signs", async () => 
   ).toBeVisible();
   expect(listStoredRecords(services, "loadTests")).toHaveLength(1);
 });
+
+it("applies the pressure signs of a deleted test until they are removed", async () => {
+  await renderLoadTest({ charges: [{ hasPressureSigns: true }] });
+  await pressButton("Delete test");
+  await pressButton("Delete");
+  await pressButton("New test");
+  await fillFields({ Powder: "Powder A" });
+  expect(screen.getByText(/pressure signs at 41\.0 gr \(deleted OCW of/)).toBeVisible();
+
+  await pressButton("Remove the limit of 41.0 gr");
+  await pressButton("Remove");
+
+  expect(screen.queryByText(/pressure signs/)).toBeNull();
+});

@@ -1,6 +1,6 @@
 import { applyChargeMeasurement, findCyclicIndex, isChargeSaved, listCharges, replaceShotValues } from "../../../analytics";
 import type { MeasurementChanges } from "../../../types";
-import { type ChargeResult, getVariant, type LoadTest, type PlanValues, replaceVariant, type Shot, type TestDetails } from "../../../validation";
+import { type ChargeResult, type ExceededLimit, getVariant, hasLimit, type LoadTest, type PlanValues, replaceVariant, type Shot, type TestDetails } from "../../../validation";
 import { type Database, defineTransaction } from "../database";
 import { saveRecord, saveRecords } from "../saveRecords";
 
@@ -153,4 +153,20 @@ export const saveChargeMeasurements = (
       })
       .filter((charge) => charge.photoAlignment),
   );
+};
+
+export const removeRetainedLimit = (
+  database: Database,
+  testId: string,
+  kind: ExceededLimit["kind"],
+): void => {
+  const changedLoads = [...database.getRecords("loads").values()]
+    .filter((load) => load.retainedLimits?.some((limits) => limits.testId === testId))
+    .map((load) => ({
+      ...load,
+      retainedLimits: load.retainedLimits
+        ?.map((limits) => (limits.testId === testId ? { ...limits, [kind]: undefined } : limits))
+        .filter(hasLimit),
+    }));
+  saveRecords(database, "loads", changedLoads);
 };
