@@ -22,6 +22,7 @@ export * from "./usePdfExport";
 export * from "./usePhotoCapture";
 export * from "./useRecordId";
 export * from "./useRecoverableEditorForm";
+export * from "./useRegionalPaper";
 export * from "./useScreenBlurListener";
 export * from "./useSelectedProfile";
 export * from "./useServices";

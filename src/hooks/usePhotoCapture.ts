@@ -45,7 +45,7 @@ export const usePhotoCapture = (): CapturePhotos => {
   return async (source, photoOwner) => {
     if (isCapturing.current) return [];
     isCapturing.current = true;
- if (photoOwner) saveFormDraft(database, createTestPhotoDraft(database, photoOwner));
+    if (photoOwner) saveFormDraft(database, createTestPhotoDraft(database, photoOwner));
     try {
       const result = await (source === "camera" ? camera.takePhoto() : camera.pickPhotos());
       if (result.status === "captured") return await storeCapturedPhotos(result.temporaryUris);
@@ -56,7 +56,7 @@ export const usePhotoCapture = (): CapturePhotos => {
       showErrorToast(t("common.photos.failed"));
     } finally {
       if (photoOwner) deleteFormDraft(database);
- isCapturing.current = false;
+      isCapturing.current = false;
     }
     return [];
   };

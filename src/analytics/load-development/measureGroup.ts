@@ -1,4 +1,4 @@
-import { cross, extent, greatest, sum } from "d3-array";
+import { extent, greatest, sum } from "d3-array";
 
 import type { Impact } from "../../validation";
 
@@ -23,9 +23,12 @@ export const findGroupCentre = (impacts: readonly Impact[]): Impact | undefined 
       };
 
 export const findWidestPair = (impacts: readonly Impact[]): [Impact, Impact] | undefined =>
-  impacts.length < 2
-    ? undefined
-    : greatest(cross(impacts, impacts), (pair) => measureSeparationMm(...pair));
+  greatest(
+    impacts.flatMap((first, index) =>
+      impacts.slice(index + 1).map((second): [Impact, Impact] => [first, second]),
+    ),
+    (pair) => measureSeparationMm(pair[0], pair[1]),
+  );
 
 export const measureGroup = (impacts: readonly Impact[]): GroupMeasurement => {
   const centre = findGroupCentre(impacts);

@@ -44,10 +44,11 @@ const findStandardSheet = ({ sheetSides }: SheetScale): ScaleMethod | undefined 
 const createScaleMarks = (points: readonly PhotoPoint[]): PhotoMark[] =>
   points.map((point, index) => ({ step: "scale", groupIndex: 0, index, point }));
 
-/** Restores `scale`. Without one, the draft starts at the usual sheet of the user's length unit. */
+/** Restores `scale`. Without one, the draft starts at `defaultMethod`. */
 export const createDraftScale = (
   scale: PhotoScale | undefined,
   units: DisplayUnits,
+  defaultMethod: ScaleMethod,
 ): DraftScale => {
   const emptyLength = createFieldQuantity(KNOWN_LENGTH_RULE, units);
   const typedLengths = {
@@ -55,9 +56,8 @@ export const createDraftScale = (
     sheetWidth: emptyLength,
     sheetHeight: emptyLength,
   };
-  if (!scale) {
-    return { scaleMethod: units.length === "in" ? "letter" : "a4", typedLengths, marks: [] };
-  }
+  if (!scale) return { scaleMethod: defaultMethod, typedLengths, marks: [] };
+
   if ("scalePoints" in scale) {
     return {
       scaleMethod: "twoPoints",

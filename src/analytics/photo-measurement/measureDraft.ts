@@ -1,7 +1,7 @@
 import type { MeasurementChanges, PhotoMeasurement } from "../../types";
 import { photoAlignmentSchema } from "../../validation";
 import { parseDraftScale } from "./draftScale";
-import { convertPointToImpact } from "./photoGeometry";
+import { createPhotoConverter } from "./photoGeometry";
 import { listLayerMarks } from "./photoMarks";
 import type {
   MeasurableGroup,
@@ -28,8 +28,9 @@ export const measureDraftGroup = (
   });
   if (!alignment) return undefined;
 
+  const { convertPointToImpact } = createPhotoConverter(alignment);
   const impactsByIndex = new Map(
-    listMarks("holes").map(({ index, point }) => [index, convertPointToImpact(point, alignment)]),
+    listMarks("holes").map(({ index, point }) => [index, convertPointToImpact(point)]),
   );
   const impacts = setup.groups[groupIndex].shots.map((_shot, index) => impactsByIndex.get(index));
   return { alignment, impacts };

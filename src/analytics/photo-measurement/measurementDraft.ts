@@ -1,8 +1,8 @@
 import type { PhotoMeasurement } from "../../types";
 import type { DisplayUnits } from "../../units/unitSystem";
 import { createDraftScale } from "./draftScale";
-import { convertImpactToPoint, rotatePoint } from "./photoGeometry";
-import type { MeasurementDraft, MeasurementSetup, PhotoMark } from "./types";
+import { createPhotoConverter, rotatePoint } from "./photoGeometry";
+import type { MeasurementDraft, MeasurementSetup, PhotoMark, ScaleMethod } from "./types";
 
 type IndexedMeasurement = PhotoMeasurement & { groupIndex: number };
 
@@ -13,23 +13,24 @@ const createAimMark = ({ alignment, groupIndex }: IndexedMeasurement): PhotoMark
   point: alignment.aimPoint,
 });
 
-const listHoleMarks = ({ alignment, impacts, groupIndex }: IndexedMeasurement): PhotoMark[] =>
-  impacts.flatMap((impact, index) =>
-    impact
-      ? { step: "holes", groupIndex, index, point: convertImpactToPoint(impact, alignment) }
-      : [],
+const listHoleMarks = ({ alignment, impacts, groupIndex }: IndexedMeasurement): PhotoMark[] => {
+  const { convertImpactToPoint } = createPhotoConverter(alignment);
+  return impacts.flatMap((impact, index) =>
+    impact ? { step: "holes", groupIndex, index, point: convertImpactToPoint(impact) } : [],
   );
+};
 
 /** Restores the marks of the stored measurements. What the groups share comes from the first. */
 export const createMeasurementDraft = (
   { groups, hasSharedAimPoint }: MeasurementSetup,
   units: DisplayUnits,
+  defaultMethod: ScaleMethod,
 ): MeasurementDraft => {
   const measurements = groups.flatMap(({ measurement }, groupIndex) =>
     measurement ? { ...measurement, groupIndex } : [],
   );
   const alignment = measurements.at(0)?.alignment;
-  const scale = createDraftScale(alignment, units);
+  const scale = createDraftScale(alignment, units, defaultMethod);
   const marks = [
     ...scale.marks,
     ...(hasSharedAimPoint ? measurements.slice(0, 1) : measurements).map(createAimMark),

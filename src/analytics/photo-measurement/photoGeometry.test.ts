@@ -1,7 +1,7 @@
 import { assert, double, integer, property, record } from "fast-check";
 
 import { createAlignment } from "../../../test/factories/photoMeasurement";
-import { calculatePhotoSize, convertImpactToPoint, convertPointToImpact } from "./photoGeometry";
+import { calculatePhotoSize, createPhotoConverter } from "./photoGeometry";
 
 it("measures from the aim point with a diagonal scale in inches", () => {
   const alignment = createAlignment({
@@ -13,7 +13,10 @@ it("measures from the aim point with a diagonal scale in inches", () => {
     aimPoint: { x: 50, y: -50 },
   });
 
-  expect(convertPointToImpact({ x: -50, y: 150 }, alignment)).toEqual({ x: -25.4, y: 50.8 });
+  expect(createPhotoConverter(alignment).convertPointToImpact({ x: -50, y: 150 })).toEqual({
+    x: -25.4,
+    y: 50.8,
+  });
 });
 
 it("restores a hole from its impact to 0.01 units at every allowed known length", () => {
@@ -24,7 +27,8 @@ it("restores a hole from its impact to 0.01 units at every allowed known length"
     property(point, point, integer({ min: 5, max: 2000 }), (hole, aimPoint, lengthMm) => {
       const alignment = createAlignment({ aimPoint, lengthMm });
 
-      const { x, y } = convertImpactToPoint(convertPointToImpact(hole, alignment), alignment);
+      const converter = createPhotoConverter(alignment);
+      const { x, y } = converter.convertImpactToPoint(converter.convertPointToImpact(hole));
 
       expect(Math.hypot(x - hole.x, y - hole.y)).toBeLessThan(0.01);
     }),

@@ -22,19 +22,26 @@ const createPaperHomography = (scale: PhotoScale): Homography => {
   return [unitsPerMm, 0, 0, 0, unitsPerMm, 0, 0, 0, 1];
 };
 
-export const convertPointToImpact = (point: PhotoPoint, alignment: PhotoAlignment): Impact => {
-  const photoToPaper = invertHomography(createPaperHomography(alignment));
-  const hole = applyHomography(photoToPaper, point);
-  const aim = applyHomography(photoToPaper, alignment.aimPoint);
-  const measureOffset = (axis: "x" | "y"): number =>
-    Number((hole[axis] - aim[axis]).toFixed(MEASURED_FRACTION_DIGITS));
-  return { x: measureOffset("x"), y: measureOffset("y") };
+type PhotoConverter = {
+  convertPointToImpact: (point: PhotoPoint) => Impact;
+  convertImpactToPoint: (impact: Impact) => PhotoPoint;
 };
 
-export const convertImpactToPoint = ({ x, y }: Impact, alignment: PhotoAlignment): PhotoPoint => {
+export const createPhotoConverter = (alignment: PhotoAlignment): PhotoConverter => {
   const paperToPhoto = createPaperHomography(alignment);
-  const aim = applyHomography(invertHomography(paperToPhoto), alignment.aimPoint);
-  return applyHomography(paperToPhoto, { x: aim.x + x, y: aim.y + y });
+  const photoToPaper = invertHomography(paperToPhoto);
+  const aim = applyHomography(photoToPaper, alignment.aimPoint);
+  const roundOffset = (offsetMm: number): number =>
+    Number(offsetMm.toFixed(MEASURED_FRACTION_DIGITS));
+
+  return {
+    convertPointToImpact: (point) => {
+      const { x, y } = applyHomography(photoToPaper, point);
+      return { x: roundOffset(x - aim.x), y: roundOffset(y - aim.y) };
+    },
+    convertImpactToPoint: ({ x, y }) =>
+      applyHomography(paperToPhoto, { x: aim.x + x, y: aim.y + y }),
+  };
 };
 
 /** A quarter turn clockwise about the centre of the photo. */

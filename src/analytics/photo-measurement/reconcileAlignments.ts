@@ -2,7 +2,7 @@ import { range } from "d3-array";
 
 import type { PhotoAlignment, PhotoPoint } from "../../types";
 import { type ChargeResult, type LoadTest, TEST_PROCEDURES } from "../../validation";
-import { convertImpactToPoint, convertPointToImpact, rotatePoint } from "./photoGeometry";
+import { createPhotoConverter, rotatePoint } from "./photoGeometry";
 
 const applyAlignment = (
   charge: ChargeResult,
@@ -16,9 +16,11 @@ const applyAlignment = (
   const photoAlignment = { ...newestAlignment, aimPoint };
   if (JSON.stringify(photoAlignment) === JSON.stringify(ownAlignment)) return charge;
 
+  const { convertImpactToPoint } = createPhotoConverter(ownAlignment);
+  const { convertPointToImpact } = createPhotoConverter(photoAlignment);
   const shots = charge.shots.map((shot) => {
-    const hole = shot.impact && applyTurns(convertImpactToPoint(shot.impact, ownAlignment));
-    return { ...shot, impact: hole && convertPointToImpact(hole, photoAlignment) };
+    const hole = shot.impact && applyTurns(convertImpactToPoint(shot.impact));
+    return { ...shot, impact: hole && convertPointToImpact(hole) };
   });
   return { ...charge, photoAlignment, shots };
 };

@@ -2,7 +2,7 @@ import { assert, integer, property, record, shuffledSubarray } from "fast-check"
 
 import { listSheetCorners, projectSheetPoint } from "../../../test/factories/pinholeCamera";
 import { impactSchema, photoAlignmentSchema } from "../../validation";
-import { convertImpactToPoint, convertPointToImpact } from "./photoGeometry";
+import { createPhotoConverter } from "./photoGeometry";
 
 const AIM_POINT = [30, -40];
 /** 25 mm from the aim point. */
@@ -32,7 +32,9 @@ it.each([
 ])("measures a hole on %s", (_title, sidesMm, camera) => {
   const alignment = createSheetAlignment(camera, sidesMm);
 
-  expect(convertPointToImpact(projectSheetPoint(HOLE, camera), alignment)).toEqual(EXPECTED_IMPACT);
+  expect(
+    createPhotoConverter(alignment).convertPointToImpact(projectSheetPoint(HOLE, camera)),
+  ).toEqual(EXPECTED_IMPACT);
 });
 
 it("converts both ways for any order of the corners and any tilt up to 25°", () => {
@@ -45,8 +47,9 @@ it("converts both ways for any order of the corners and any tilt up to 25°", ()
       const alignment = createSheetAlignment(camera, [297, 210], corners);
       const { x, y } = projectSheetPoint(HOLE, camera);
 
-      expect(convertPointToImpact({ x, y }, alignment)).toEqual(EXPECTED_IMPACT);
-      expect(convertImpactToPoint({ x: 15, y: 20 }, alignment)).toEqual({
+      const converter = createPhotoConverter(alignment);
+      expect(converter.convertPointToImpact({ x, y })).toEqual(EXPECTED_IMPACT);
+      expect(converter.convertImpactToPoint({ x: 15, y: 20 })).toEqual({
         x: expect.closeTo(x, 3),
         y: expect.closeTo(y, 3),
       });
@@ -55,7 +58,8 @@ it("converts both ways for any order of the corners and any tilt up to 25°", ()
 });
 
 it("puts a point beyond the horizon of the sheet out of range", () => {
-  const impact = convertPointToImpact({ x: 0, y: 2000 }, createSheetAlignment({ pitchDeg: 45 }));
+  const converter = createPhotoConverter(createSheetAlignment({ pitchDeg: 45 }));
+  const impact = converter.convertPointToImpact({ x: 0, y: 2000 });
 
   expect(impactSchema.safeParse(impact).success).toBe(false);
 });

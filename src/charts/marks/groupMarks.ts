@@ -1,6 +1,6 @@
 import {
   calculateMmPerUnit,
-  convertImpactToPoint,
+  createPhotoConverter,
   findGroupCentre,
   findWidestPair,
   listGroupImpacts,
@@ -104,15 +104,12 @@ export const listPhotoMarks = (
   });
 
   return groups.flatMap(({ alignment, holes, name }): TargetMark[] => {
+    const { convertImpactToPoint } = createPhotoConverter(alignment);
     const holeRadius = calculateHoleRadius(alignment, pointsPerUnit);
     const radius = Math.min(holeRadius, MAXIMUM_AIM_RADIUS);
     return [
       { kind: "aim", ...projectPoint(alignment.aimPoint), radius, tone: "wind", label: name },
-      ...listGroupMarks(
-        holes,
-        (impact) => projectPoint(convertImpactToPoint(impact, alignment)),
-        holeRadius,
-      ),
+      ...listGroupMarks(holes, (impact) => projectPoint(convertImpactToPoint(impact)), holeRadius),
     ];
   });
 };

@@ -1,4 +1,4 @@
-import { range } from "d3-array";
+import { bisect, range, sort } from "d3-array";
 
 import { findGroupCentre } from "../../analytics";
 import type { CanvasPoint, CanvasSize, PointMark, TagLayout } from "./types";
@@ -55,6 +55,24 @@ const overlapsMark = ({ x, y }: CanvasPoint, width: number, mark: PointMark): bo
   return gapX ** 2 + gapY ** 2 < (mark.radius + TAG_GAP) ** 2;
 };
 
+/** Checks only the marks near the height of a tag, because a large group has many candidates. */
+const createMarkOverlapTest = (
+  marks: readonly PointMark[],
+): ((position: CanvasPoint, width: number) => boolean) => {
+  const sortedMarks = sort(marks, ({ y }) => y);
+  const sortedYs = sortedMarks.map(({ y }) => y);
+  const maximumOffsetY =
+    TAG_HEIGHT / 2 + TAG_GAP + Math.max(0, ...marks.map(({ radius }) => radius));
+
+  return (position, width) =>
+    sortedMarks
+      .slice(
+        bisect(sortedYs, position.y - maximumOffsetY),
+        bisect(sortedYs, position.y + maximumOffsetY),
+      )
+      .some((mark) => overlapsMark(position, width, mark));
+};
+
 const overlapsTag = ({ x, y }: CanvasPoint, width: number, tag: Tag): boolean =>
   Math.abs(tag.x - x) < (tag.width + width) / 2 + TAG_GAP && Math.abs(tag.y - y) <= TAG_HEIGHT;
 
@@ -67,6 +85,7 @@ export const positionTags = (
   size: CanvasSize,
   layout: TagLayout,
 ): Tag[] => {
+  const overlapsAnyMark = createMarkOverlapTest(marks);
   const tags: Tag[] = [];
 
   for (const mark of marks) {
@@ -81,8 +100,8 @@ export const positionTags = (
     const position = candidates.find(
       (candidate) =>
         isWithinCanvas(candidate, size, width / 2, TAG_HEIGHT / 2) &&
-        !tags.some((tag) => overlapsTag(candidate, width, tag)) &&
-        !marks.some((other) => overlapsMark(candidate, width, other)),
+        !overlapsAnyMark(candidate, width) &&
+        !tags.some((tag) => overlapsTag(candidate, width, tag)),
     );
     if (position) tags.push({ ...position, mark, label, width });
   }

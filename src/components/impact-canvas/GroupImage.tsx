@@ -13,7 +13,7 @@ import { GridCaption } from "./GridCaption";
 import { MarkDrawing } from "./MarkDrawing";
 import { MARKER_RADIUS } from "./markers";
 import { PhotoLayer } from "./PhotoLayer";
-import { calculateApparentImpact, calculatePhotoTransform } from "./photoPerspective";
+import { calculatePhotoTransform, createApparentImpactMapper } from "./photoPerspective";
 import { createProjection, fitGroup } from "./viewport";
 
 const ASPECT_RATIO = 6 / 5;
@@ -28,7 +28,9 @@ export const GroupImage = ({ holes, alignment, ...photoProps }: Props): ReactEle
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredWidth();
   const size = { width, height: Math.round(width / ASPECT_RATIO) };
-  const viewport = fitGroup(holes.map(({ impact }) => calculateApparentImpact(impact, alignment)));
+  const viewport = fitGroup(
+    holes.map(({ impact }) => impact).map(createApparentImpactMapper(alignment)),
+  );
   const projection = createProjection(viewport, size);
   const grid = createGrid(projection, useDisplayUnits().length);
   const photo = alignment && calculatePhotoTransform(projection, alignment);

@@ -20,8 +20,8 @@ import { type ImpactMarker, MARKER_RADIUS } from "./markers";
 import { PhotoLayer } from "./PhotoLayer";
 import {
   applyPhotoPerspective,
-  calculateApparentImpact,
   calculatePhotoTransform,
+  createApparentImpactMapper,
 } from "./photoPerspective";
 import { useCanvasViewport } from "./useCanvasViewport";
 
@@ -56,9 +56,9 @@ export const ImpactCanvas = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const unit = useDisplayUnits().length;
-  const impacts = [...editingProps.markers, ...contextMarkers].map(({ impact }) =>
-    calculateApparentImpact(impact, photoAlignment),
-  );
+  const impacts = [...editingProps.markers, ...contextMarkers]
+    .map(({ impact }) => impact)
+    .map(createApparentImpactMapper(photoAlignment));
   const canvasViewport = useCanvasViewport({
     testId: "impact",
     isInScrollView: true,

@@ -1,4 +1,4 @@
-import { calculateMmPerUnit, convertImpactToPoint, convertPointToImpact } from "../../analytics";
+import { calculateMmPerUnit, createPhotoConverter } from "../../analytics";
 import type { PhotoAlignment } from "../../types";
 import type { Impact } from "../../validation";
 import type { PhotoTransform } from "./PhotoLayer";
@@ -7,16 +7,18 @@ import type { Projection } from "./viewport";
 // Android cannot apply a general projective transform to a view. A slanted photo is therefore shown
 // as it was taken, and the grid and the marks take its perspective.
 
-/** Where `impact` appears on the photo, in average millimetres from the aim point. */
-export const calculateApparentImpact = (
-  impact: Impact,
+/** Maps an impact to where it appears on the photo, in average millimetres from the aim point. */
+export const createApparentImpactMapper = (
   alignment: PhotoAlignment | undefined,
-): Impact => {
-  if (!alignment) return impact;
+): ((impact: Impact) => Impact) => {
+  if (!alignment) return (impact) => impact;
 
-  const { x, y } = convertImpactToPoint(impact, alignment);
+  const { convertImpactToPoint } = createPhotoConverter(alignment);
   const mmPerUnit = calculateMmPerUnit(alignment);
-  return { x: (x - alignment.aimPoint.x) * mmPerUnit, y: (y - alignment.aimPoint.y) * mmPerUnit };
+  return (impact) => {
+    const { x, y } = convertImpactToPoint(impact);
+    return { x: (x - alignment.aimPoint.x) * mmPerUnit, y: (y - alignment.aimPoint.y) * mmPerUnit };
+  };
 };
 
 /** Turns a projection of apparent impacts into one of true impacts. */
@@ -27,14 +29,16 @@ export const applyPhotoPerspective = (
   if (!alignment) return projection;
 
   const { aimPoint } = alignment;
+  const { convertPointToImpact } = createPhotoConverter(alignment);
+  const getApparentImpact = createApparentImpactMapper(alignment);
   const mmPerUnit = calculateMmPerUnit(alignment);
   return {
     ...projection,
-    projectImpact: (impact) => projection.projectImpact(calculateApparentImpact(impact, alignment)),
+    projectImpact: (impact) => projection.projectImpact(getApparentImpact(impact)),
     unprojectPoint: (point) => {
       const { x, y } = projection.unprojectPoint(point);
       const photoPoint = { x: aimPoint.x + x / mmPerUnit, y: aimPoint.y + y / mmPerUnit };
-      return convertPointToImpact(photoPoint, alignment);
+      return convertPointToImpact(photoPoint);
     },
   };
 };

@@ -21,7 +21,7 @@ type Props = {
   photos: readonly PhotoOption[];
   markedGroups: readonly MarkedGroup[];
   accessibilityLabel?: string;
- photoOwner?: PhotoOwner;
+  photoOwner?: PhotoOwner;
   /** Receives new photos, and returns whether it kept them. If so, the first is selected. */
   onAdd: (photoNames: string[]) => boolean;
   onSelect: (photoName: string) => void;
@@ -31,7 +31,9 @@ type Props = {
 export const MeasurePhotoButton = ({
   photos,
   markedGroups,
-  accessibilityLabel, photoOwner, onAdd,
+  accessibilityLabel,
+  photoOwner,
+  onAdd,
   onSelect,
 }: Props): ReactElement => {
   const { t } = useTranslation();

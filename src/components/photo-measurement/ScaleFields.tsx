@@ -50,6 +50,7 @@ export const ScaleFields = (props: Props): ReactElement => {
   return (
     <>
       <SegmentedControl
+        variant="tinted"
         accessibilityLabel={t("photoMeasurement.scaleMethod")}
         options={SCALE_METHODS.map((value) => ({
           value,

@@ -15,7 +15,7 @@ import {
   setScaleMethod,
   type TypedLengths,
 } from "../../analytics";
-import { useDisplayUnits, useServices } from "../../hooks";
+import { useDisplayUnits, useRegionalPaper, useServices } from "../../hooks";
 import type { PaperLength } from "../../types";
 
 /** The layer that is being edited, and its selected mark. */
@@ -40,7 +40,8 @@ export type MarkEditing = UndoEntry & {
 export const useMarkEditing = (setup: MeasurementSetup, initialGroupIndex: number): MarkEditing => {
   const { haptics } = useServices();
   const units = useDisplayUnits();
-  const [initialDraft] = useState(() => createMeasurementDraft(setup, units));
+  const paper = useRegionalPaper();
+  const [initialDraft] = useState(() => createMeasurementDraft(setup, units, paper));
   const [draft, setDraft] = useState(initialDraft);
   const [undoEntries, setUndoEntries] = useState<UndoEntry[]>([]);
   const [selection, setSelection] = useState<MarkSelection>(() =>

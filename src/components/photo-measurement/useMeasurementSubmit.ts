@@ -58,16 +58,22 @@ export const useMeasurementSubmit = (
     else setSelection(nextLayer);
   };
 
+  /** A refusal opens the first group that has no hole. */
   const confirmMissingHoles = async (): Promise<boolean> => {
-    const names = listGroupsWithoutHole(setup, draft).map(({ name }) => name);
-    if (names.length === 0) return true;
+    const groups = listGroupsWithoutHole(setup, draft);
+    if (groups.length === 0) return true;
 
-    return showDialog({
+    const names = groups.map(({ name }) => name).join(", ");
+    const isConfirmed = await showDialog({
       icon: TriangleAlert,
       title: t("photoMeasurement.missingHoles.question"),
-      message: t("photoMeasurement.missingHoles.message", { names: names.join(", ") }),
+      message: t("photoMeasurement.missingHoles.message", { names }),
       confirmLabel: t("loadDevelopment.recording.saveAnyway"),
+      cancelLabel: t("photoMeasurement.missingHoles.cancel"),
     });
+    if (!isConfirmed)
+      setSelection(findGroupLayer(setup, draft.marks, setup.groups.indexOf(groups[0])));
+    return isConfirmed;
   };
 
   const confirmReplacement = async (changes: MeasurementChanges): Promise<boolean> => {

@@ -76,6 +76,7 @@ export const photoMeasurement = {
   missingHoles: {
     question: "Save with holes missing?",
     message: "No hole is marked for {{names}}.",
+    cancel: "Keep marking",
   },
   replace: {
     question: "Replace the earlier figures?",

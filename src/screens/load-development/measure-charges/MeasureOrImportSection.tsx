@@ -22,9 +22,12 @@ export const MeasureOrImportSection = ({ test, charges, chargeIndex }: Props): R
   const navigation = useAppNavigation();
   const runWrite = useWriteOperation();
   const testId = test.id;
-  const owner = { testId, index: TEST_PROCEDURES[test.type].hasSharedTarget ? undefined : chargeIndex };
+  const owner = {
+    testId,
+    index: TEST_PROCEDURES[test.type].hasSharedTarget ? undefined : chargeIndex,
+  };
 
-const openPhoto = (photoName: string): void => {
+  const openPhoto = (photoName: string): void => {
     const initialChargeIndex = findInitialChargeIndex(test, charges, photoName, chargeIndex);
     navigation.navigate("MeasureCharges", { testId, photoName, initialChargeIndex });
   };
@@ -40,7 +43,7 @@ const openPhoto = (photoName: string): void => {
         }))}
         markedGroups={listMarkedCharges(test, charges)}
         photoOwner={owner}
- onAdd={(names) => runWrite((database) => addTestPhotos(database, owner, names))}
+        onAdd={(names) => runWrite((database) => addTestPhotos(database, owner, names))}
         onSelect={openPhoto}
       />
       <ImportChronographButton testId={testId} />
