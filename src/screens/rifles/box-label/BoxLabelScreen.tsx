@@ -7,10 +7,11 @@ import {
   Notice,
   PrimaryAction,
   Screen,
+  SectionHeader,
   SegmentedControl,
   SwitchRow,
 } from "../../../components";
-import { useDatabase, usePdfExport, useRecord, useServices } from "../../../hooks";
+import { useDatabase, usePdfExport, useRecord, useRegionalPaper } from "../../../hooks";
 import {
   createBoxLabel,
   createBoxLabelReport,
@@ -24,7 +25,7 @@ import { BoxLabelPreview } from "./BoxLabelPreview";
 
 export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactElement => {
   const { t } = useTranslation();
-  const { locale } = useServices();
+
   const load = useRecord("loads", route.params.loadId);
   const rifle = useRecord("rifles", load?.rifleId);
   const exceededLimit = useExceededRecipeLimit(load ?? {});
@@ -32,9 +33,7 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactElement
   const { isExporting, exportPdf } = usePdfExport();
   const [today] = useState(() => new Date());
   const [isLoadedToday, setIsLoadedToday] = useState(true);
-  const [paper, setPaper] = useState<LabelPaper>(() =>
-    locale.getRegionalUnits().measurementSystem === "us" ? "letter" : "a4",
-  );
+  const [paper, setPaper] = useState<LabelPaper>(useRegionalPaper());
   const headerProps = { title: t("rifles.recipe.label.title"), helpArticleId: "boxLabel" } as const;
   if (!load || !rifle) return <DeletedRecordScreen {...headerProps} />;
 
@@ -57,7 +56,17 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactElement
         />
       }
     >
+      <BoxLabelPreview label={label} />
+      <SwitchRow
+        label={t("rifles.recipe.label.loadedToday")}
+        detail={t("rifles.recipe.label.loadedTodayHint")}
+        value={isLoadedToday}
+        onChange={setIsLoadedToday}
+      />
+
+      <SectionHeader title={t("rifles.recipe.label.paper")} />
       <SegmentedControl
+        variant="tinted"
         accessibilityLabel={t("rifles.recipe.label.paper")}
         options={LABEL_PAPERS.map((value) => ({
           value,
@@ -67,13 +76,6 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactElement
         onChange={setPaper}
       />
       <Notice message={t(`rifles.recipe.label.sheets.${paper}`)} />
-      <SwitchRow
-        label={t("rifles.recipe.label.loadedToday")}
-        detail={t("rifles.recipe.label.loadedTodayHint")}
-        value={isLoadedToday}
-        onChange={setIsLoadedToday}
-      />
-      <BoxLabelPreview label={label} />
     </Screen>
   );
 };

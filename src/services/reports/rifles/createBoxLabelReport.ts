@@ -26,7 +26,10 @@ type LabelSheet = {
   columnGapPt: number;
 };
 
-/** Avery L7173 and Avery 5163: two centred columns of five labels. */
+/**
+ * Two centred columns of five labels, as in the gLabels templates of Avery 5163 and of the A4 sheet
+ * of 99.1 × 57 mm (Endisch 6409957x).
+ */
 const LABEL_SHEETS: Record<LabelPaper, LabelSheet> = {
   a4: {
     pageWidthPt: 595,
@@ -34,7 +37,7 @@ const LABEL_SHEETS: Record<LabelPaper, LabelSheet> = {
     labelWidthPt: 280.9,
     labelHeightPt: 161.6,
     topMarginPt: 17,
-    columnGapPt: 7.1,
+    columnGapPt: 7.2,
   },
   letter: {
     pageWidthPt: 612,
