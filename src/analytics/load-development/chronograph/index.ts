@@ -1,3 +1,4 @@
+export * from "./calculateMedian";
 export * from "./importDefaults";
 export * from "./planImport";
 export * from "./readings";

@@ -63,6 +63,23 @@ it("shifts no later reading when one that was marked missed is restored", () => 
   ]);
 });
 
+it.each([
+  ["dropped", [800, 410, 801, 805, 20, 806], ["800 801", "805 806"]],
+  ["missed", [800, 410, 20, 806, 810, 811], ["800 -", "- 806", "810 811"]],
+])("marks every suspect reading as %s", (status, velocities, expected) => {
+  const readings = excludeSuspectReadings(createMetricReadings(velocities), status);
+
+  expect(listTexts(createPlan(readings))).toEqual(expected);
+});
+
+it("inserts no missed shot for a suspect reading that is already dropped", () => {
+  const readings = createMetricReadings([20, 800, 410, 805, 806]);
+
+  const editedReadings = excludeSuspectReadings(toggleReading(readings, readings[0]), "missed");
+
+  expect(listTexts(createPlan(editedReadings))).toEqual(["800 -", "805 806"]);
+});
+
 describe("with stored velocities", () => {
   const charges = [{ shots: [{ velocity: "800.0", impact: [3, 4] }, { velocity: 799 }] }];
 

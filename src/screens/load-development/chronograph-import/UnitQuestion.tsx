@@ -9,7 +9,6 @@ import { VELOCITY_RULE } from "../../../validation";
 type VelocityUnit = VelocitySeries["unit"];
 type Props = { unit: VelocityUnit | undefined; onChange: (unit: VelocityUnit) => void };
 
-/** No unit is preselected: 850 is a plausible velocity in both. */
 export const UnitQuestion = ({ unit, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
 

@@ -1,8 +1,10 @@
 import { sort } from "d3-array";
 
-import type { VelocitySeries } from "../../../analytics";
+import { calculateMedian, type VelocitySeries } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import type { PickedFile, ReadResult } from "./readChronographFiles";
+import { getRangeInUnit, VELOCITY_RULE } from "../../../validation";
+import { isInRange } from "../../../units";
 
 export type ImportSource = {
   /** Several picked files are merged into one. */
@@ -44,6 +46,16 @@ const mergeFiles = (files: readonly PickedFile[]): PickedFile => ({
   ),
 });
 
+/** 2700 is a velocity only in fps, whereas 850 is one in either unit. */
+const findOnlyValidUnit = (series: PickedFile["series"]): VelocitySeries["unit"] | undefined => {
+  const velocities = series.flatMap((entry) => (entry.unit ? [] : entry.velocities));
+  const median = calculateMedian(velocities.filter((velocity) => velocity !== null));
+  const units = VELOCITY_RULE.units.filter((unit) =>
+    isInRange(median, getRangeInUnit(VELOCITY_RULE, unit)),
+  );
+  return units.length === 1 ? units[0] : undefined;
+};
+
 /** `files` is not empty. */
 export const createImportSource = ({ files, refusals }: ReadResult): ImportSource => {
   const { fileName, series } = files.length === 1 ? files[0] : mergeFiles(files);
@@ -52,6 +64,7 @@ export const createImportSource = ({ files, refusals }: ReadResult): ImportSourc
     file,
     refusals,
     seriesIndexes: series.length === 1 ? [0] : [],
+    fallbackUnit: findOnlyValidUnit(series),
     isConfirmed: !needsSeriesStep({ file, refusals }),
   };
 };
