@@ -63,6 +63,12 @@ defineScreenshots("velocity string editor", { data: "sample" }, async (page, cap
   await capture("string-import-series");
   await pressButtons(page, "All", "Preview");
   await capture("string-import-preview");
+
+  await fillFields(page, { "Shot 5": "84.5" });
+  await pressButton(page, "Save string");
+  await capture("string-suspect");
+  await pressButton(page, "Use as muzzle velocity");
+  await capture("string-suspect-question");
 });
 
 defineScreenshots("no velocity strings", {}, async (page, capture) => {

@@ -67,3 +67,9 @@ export const exportReportHtml = async (services) => {
   await pressButton("Export PDF");
   return printToFile.mock.lastCall[0];
 };
+
+export const exportCsvText = async ({ fileSystem, sharing }) => {
+  const shareFile = jest.spyOn(sharing, "shareFile");
+  await pressButton("Export CSV");
+  return new TextDecoder().decode(await fileSystem.readBytes(shareFile.mock.lastCall[0]));
+};

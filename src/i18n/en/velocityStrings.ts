@@ -41,10 +41,18 @@ export const velocityStrings = {
     velocityAt: "{{velocity}} at {{temperature}}",
     trued: "trued",
     advertised: "advertised",
-    updated: "The load now uses {{velocity}}.",
-    restored: "The load is back to {{velocity}}.",
     undoHint: "Set from this string. Undo restores {{velocity}}.",
     truedBc: "This load has a trued BC. If you trued it with the earlier velocity, true it again.",
+  },
+  warnings: {
+    suspect_one:
+      "This average includes a reading that looks wrong. Tap it under Readings to leave it out.",
+    suspect_other:
+      "This average includes {{count}} readings that look wrong. Tap them under Readings to leave them out.",
+    farFromLoad:
+      "This average is far from the load's {{velocity}}. Check the string's unit and load.",
+    question: "Use this average?",
+    confirm: "Use anyway",
   },
   missingTemperature: {
     title: "What was the temperature?",

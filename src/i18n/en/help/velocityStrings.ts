@@ -54,7 +54,7 @@ export const velocityStringArticles = {
       },
       {
         heading: "Updating the load",
-        body: "Use as muzzle velocity gives the load this average and its temperature, in place of a typed, advertised or trued figure. Undo brings all of that back. It stays on this string until the load's velocity or powder figures are changed some other way.",
+        body: "Use as muzzle velocity gives the load this average and its temperature, in place of a typed, advertised or trued figure. It asks first if a reading looks wrong, or the average is far from the load's velocity. Undo brings all of that back. It stays on this string until the load's velocity or powder figures are changed some other way.",
       },
       {
         heading: "Warm and cold days",

@@ -5,15 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import { findRestorableVelocity } from "../../../../analytics";
 import { Button, PrimaryAction } from "../../../../components";
-import { useOverlays, useWriteOperation } from "../../../../hooks";
+import { useWriteOperation } from "../../../../hooks";
 import { undoLoadUpdate } from "../../../../services/storage";
-import { describeLoadVelocity } from "./describeLoadVelocity";
 import type { StringRecords } from "./stringRecords";
 import { useLoadUpdate } from "./useLoadUpdate";
 
 export const LoadUpdateActions = ({ velocityString, load }: StringRecords): ReactElement => {
   const { t } = useTranslation();
-  const { showToast } = useOverlays();
+
   const runWrite = useWriteOperation();
   const { isVelocityInUse, applyVelocity } = useLoadUpdate({ velocityString, load });
   const previous = findRestorableVelocity(load, velocityString);
@@ -25,15 +24,7 @@ export const LoadUpdateActions = ({ velocityString, load }: StringRecords): Reac
           className="min-w-28"
           icon={Undo2}
           label={t("velocityStrings.load.undo")}
-          onPress={() =>
-            runWrite(
-              (database) => undoLoadUpdate(database, load, velocityString),
-              () =>
-                showToast(
-                  t("velocityStrings.load.restored", { velocity: describeLoadVelocity(previous) }),
-                ),
-            )
-          }
+          onPress={() => runWrite((database) => undoLoadUpdate(database, load, velocityString))}
         />
       )}
       <PrimaryAction

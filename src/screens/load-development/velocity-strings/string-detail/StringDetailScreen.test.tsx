@@ -4,6 +4,7 @@ import { pressButton } from "../../../../../test/actions";
 import { listStoredRecords } from "../../../../../test/factories/database";
 import { createVelocityString } from "../../../../../test/factories/velocityString";
 import { renderStringList } from "../../../../../test/flows/velocityStrings";
+import { exportCsvText } from "../../../../../test/flows/loadDevelopment";
 
 const COLD_STRING = createVelocityString([798, 799, 800, 801, 802], { temperatureC: 5 });
 
@@ -96,4 +97,20 @@ it("offers no sensitivity that the scatter explains", async () => {
 
   expect(screen.getByText(/^The scatter of these strings/)).toBeVisible();
   expect(screen.queryByRole("button", { name: /per °C/ })).toBeNull();
+});
+
+it("asks before a mistyped reading changes the load", async () => {
+  const { services } = await renderStringList({ strings: [createVelocityString([800, 80, 801])] });
+  await pressButton(/^175 gr match/);
+
+  await pressButton("Use as muzzle velocity");
+
+  expect(screen.getByText("Use this average?")).toBeVisible();
+  expect(listStoredRecords(services, "loads")[0].muzzleVelocity.text).toBe("850");
+});
+
+it("exports the readings as CSV", async () => {
+  const { services } = await renderString();
+
+  expect(await exportCsvText(services)).toMatch(/^5,802,/m);
 });

@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { calculateMuzzleEnergyJ, type StringMeasurement } from "../../../../analytics";
-import { Card, Readout, ReadoutRow, Text } from "../../../../components";
+import { Card, Notice, Readout, ReadoutRow, Text } from "../../../../components";
 import { useDisplayUnits } from "../../../../hooks";
 import { formatEnergy, formatVelocityFigure } from "../../../../units";
 import { formatStringConditions, formatStringVelocity } from "../formatString";
 import type { StringRecords } from "./stringRecords";
+import { listStringWarnings } from "./listStringWarnings";
 
 type Props = StringRecords & { measurement: StringMeasurement };
 
@@ -62,6 +63,9 @@ export const StringSummary = ({ velocityString, load, measurement }: Props): Rea
           unit={energyUnit}
         />
       </ReadoutRow>
+      {listStringWarnings({ velocityString, load }).map((warning) => (
+        <Notice key={warning} tone="wind" message={warning} />
+      ))}
     </Card>
   );
 };

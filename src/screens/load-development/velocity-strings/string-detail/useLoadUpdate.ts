@@ -1,4 +1,5 @@
 import Thermometer from "lucide-react-native/icons/thermometer";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
 import { createMeasuredVelocity, isSameLoadVelocity } from "../../../../analytics";
@@ -12,26 +13,34 @@ import { updateLoadFromString } from "../../../../services/storage";
 import type { LoadVelocity } from "../../../../validation";
 import { describeLoadVelocity } from "./describeLoadVelocity";
 import type { StringRecords } from "./stringRecords";
+import { listStringWarnings } from "./listStringWarnings";
 
 type LoadUpdate = {
   isVelocityInUse: boolean;
-  applyVelocity: () => void;
+  applyVelocity: () => Promise<void>;
   applySensitivity: (powderSensitivity: LoadVelocity["powderSensitivity"]) => Promise<void>;
 };
 
 export const useLoadUpdate = ({ velocityString, load }: StringRecords): LoadUpdate => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { showDialog, showToast } = useOverlays();
+  const { showDialog } = useOverlays();
   const runWrite = useWriteOperation();
   const measured = createMeasuredVelocity(load, velocityString, useDisplayUnits().velocity);
 
-  const updateLoad = (fields: LoadVelocity): void => {
-    runWrite(
-      (database) => updateLoadFromString(database, load, velocityString, fields),
-      () =>
-        showToast(t("velocityStrings.load.updated", { velocity: describeLoadVelocity(fields) })),
-    );
+  const updateLoad = async (fields: LoadVelocity): Promise<void> => {
+    const warnings = listStringWarnings({ velocityString, load });
+    const isConfirmed =
+      warnings.length === 0 ||
+      (await showDialog({
+        icon: TriangleAlert,
+        title: t("velocityStrings.warnings.question"),
+        message: warnings.join("\n"),
+        confirmLabel: t("velocityStrings.warnings.confirm"),
+        isDestructive: true,
+      }));
+    if (isConfirmed)
+      runWrite((database) => updateLoadFromString(database, load, velocityString, fields));
   };
 
   const requestTemperature = async (): Promise<void> => {
@@ -46,7 +55,7 @@ export const useLoadUpdate = ({ velocityString, load }: StringRecords): LoadUpda
 
   return {
     isVelocityInUse: measured !== undefined && isSameLoadVelocity(load, measured),
-    applyVelocity: () => (measured ? updateLoad(measured) : void requestTemperature()),
+    applyVelocity: () => (measured ? updateLoad(measured) : requestTemperature()),
     applySensitivity: async (powderSensitivity) => {
       if (load.powderTemperature) return updateLoad({ ...load, powderSensitivity });
       if (!measured?.powderTemperature) return requestTemperature();
