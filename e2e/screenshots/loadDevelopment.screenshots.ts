@@ -5,6 +5,7 @@ import {
   getButton,
   openTab,
   pressButton,
+  pressButtons,
   pressSegment,
   scrollToHeading,
 } from "../actions";
@@ -132,6 +133,35 @@ defineScreenshots("load development Ladder result", { data: "sample" }, async (p
   await pressButton(page, "Save plan");
   await scrollToHeading(page, "To load");
   await capture("load-plan-over-pressure");
+});
+
+defineScreenshots("load development deleted test", { data: "sample" }, async (page, capture) => {
+  await openTab(page, "Load Dev");
+  await pressButtons(page, /^Ladder · Powder A/, "Delete test");
+  await capture("load-delete-test");
+
+  await pressButtons(page, "Delete", "New test");
+  await pressSegment(page, "Powder A");
+  await getButton(page, "Remove the limit of 42.8 gr").scrollIntoViewIfNeeded();
+  await capture("load-plan-retained-limit");
+  await pressButton(page, "Remove the limit of 42.8 gr");
+  await capture("load-plan-remove-limit");
+  await pressButton(page, "Cancel");
+
+  await fillFields(page, { "Start charge": "41", Step: "0.3", Charges: "5" });
+  await pressButton(page, "Save plan");
+  await scrollToHeading(page, "To load");
+  await capture("load-plan-ladder");
+
+  await pressButton(page, "Start recording");
+  for (const velocity of ["790", "797", "80"]) {
+    await fillFields(page, { "Shot 1 velocity": velocity });
+    await pressButton(page, "Save charge");
+  }
+  await capture("load-recording-suspect");
+  await pressButtons(page, "Cancel", "Back");
+  await scrollToHeading(page, "Shots");
+  await capture("load-recording-ladder-overview");
 });
 
 defineScreenshots(

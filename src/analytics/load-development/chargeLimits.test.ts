@@ -1,8 +1,19 @@
 import { MATCH_LOAD } from "../../../dev/sample-data/sampleRifles";
 import { createTestDatabase } from "../../../test/factories/database";
-import { addLoadTest, createComparisonOptions, createLoadTest, createWeight } from "../../../test/factories/loadTest";
+import {
+  addLoadTest,
+  createComparisonOptions,
+  createLoadTest,
+  createWeight,
+} from "../../../test/factories/loadTest";
 import { addProfile } from "../../../test/factories/profile";
-import { Database, deleteRecord, duplicateLoad, removeRetainedLimit, saveLoad } from "../../services/storage";
+import {
+  Database,
+  deleteRecord,
+  duplicateLoad,
+  removeRetainedLimit,
+  saveLoad,
+} from "../../services/storage";
 import { findChargeLimits, listEligibleCharges } from "./chargeLimits";
 
 /** Its Ladder of "N 140" has pressure signs at 41.3 gr and a maximum of 42.8 gr. */

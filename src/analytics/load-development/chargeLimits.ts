@@ -1,6 +1,14 @@
 import { least } from "d3-array";
 
-import { type ChargeLimit, type ChargeLimits, type ChargeResult, getWeightGr, isWithinLimits, type LoadTest, type WeighedCharge } from "../../validation";
+import {
+  type ChargeLimit,
+  type ChargeLimits,
+  type ChargeResult,
+  getWeightGr,
+  isWithinLimits,
+  type LoadTest,
+  type WeighedCharge,
+} from "../../validation";
 import { sortChargesByWeight } from "./charges";
 import { isLimitedBy } from "./limitScope";
 import { findLimitWeights, listTestLimits, type LoadTestHistory } from "./listTestLimits";
@@ -16,7 +24,9 @@ export const findChargeLimits = (
   history: LoadTestHistory,
 ): ChargeLimits => {
   const load = history.loads.get(test.loadId);
-  const testedLoads = [...history.loads.values()].filter((other) => load && isLimitedBy(load, other));
+  const testedLoads = [...history.loads.values()].filter(
+    (other) => load && isLimitedBy(load, other),
+  );
   const sources = [
     { sourceTest: undefined, weights: findLimitWeights(test, charges) },
     ...listTestLimits(testedLoads, history, test.powder)

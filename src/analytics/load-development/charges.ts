@@ -1,6 +1,16 @@
 import { range, sort } from "d3-array";
 
-import { type ChargeResult, createVariantFields, getFixedCharge, getWeightGr, hasWeight, listPlannedVariants, type LoadTest, type Variant, type WeighedCharge } from "../../validation";
+import {
+  type ChargeResult,
+  createVariantFields,
+  getFixedCharge,
+  getWeightGr,
+  hasWeight,
+  listPlannedVariants,
+  type LoadTest,
+  type Variant,
+  type WeighedCharge,
+} from "../../validation";
 import { reconcileAlignments } from "../photo-measurement/reconcileAlignments";
 import { hasInvalidVelocity, isShotEntered } from "./shots";
 

@@ -7,6 +7,7 @@ export * from "./findNode";
 export * from "./findWinner";
 export * from "./limitScope";
 export * from "./listSuggestedCharges";
+export * from "./listSuspectCharges";
 export { listTestLimits, type LoadTestHistory } from "./listTestLimits";
 export type * from "./loadTestRecords";
 export * from "./measureGroup";

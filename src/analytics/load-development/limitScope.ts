@@ -18,4 +18,3 @@ export const isLighterProjectile = (weight: Load["weight"], otherWeight: Load["w
 export const isLimitedBy = (load: Load, testedLoad: Load): boolean =>
   getOriginLoadId(load) === getOriginLoadId(testedLoad) &&
   !isLighterProjectile(load.weight, testedLoad.weight);
-

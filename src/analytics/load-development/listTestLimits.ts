@@ -1,4 +1,12 @@
-import { type ChargeLimits, type ChargeResult, type ChargeWeight, getTestTimestamp, type Load, type LoadTest, type TestLimits } from "../../validation";
+import {
+  type ChargeLimits,
+  type ChargeResult,
+  type ChargeWeight,
+  getTestTimestamp,
+  type Load,
+  type LoadTest,
+  type TestLimits,
+} from "../../validation";
 import { findPressureCharge, listCharges } from "./charges";
 import { isSamePowder } from "./limitScope";
 

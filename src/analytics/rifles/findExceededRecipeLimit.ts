@@ -1,6 +1,12 @@
 import { least } from "d3-array";
 
-import { type ExceededLimit, getOriginLoadId, getWeightGr, listExceededLimits, type Load } from "../../validation";
+import {
+  type ExceededLimit,
+  getOriginLoadId,
+  getWeightGr,
+  listExceededLimits,
+  type Load,
+} from "../../validation";
 import { isLighterProjectile, listTestLimits, type LoadTestHistory } from "../load-development";
 
 /** A stored load, or the valid values of one that is being edited or imported. */

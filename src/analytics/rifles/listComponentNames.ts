@@ -7,12 +7,15 @@ export type NamedComponent = "powder" | "primer" | "case";
 /** Each name of `component` in a recipe or a test, once whatever its case, from the most used. */
 export const listComponentNames = (
   component: NamedComponent,
-  loads: Iterable<Load>,
+  loads: readonly Load[],
   tests: Iterable<LoadTest>,
 ): string[] => {
+  const testedPowders = [...tests, ...loads.flatMap((load) => load.retainedLimits ?? [])].map(
+    ({ powder }) => powder,
+  );
   const names = [
-    ...[...loads].map(({ recipe }) => recipe?.[component] ?? ""),
-    ...(component === "powder" ? [...tests].map(({ powder }) => powder) : []),
+    ...loads.map(({ recipe }) => recipe?.[component] ?? ""),
+    ...(component === "powder" ? testedPowders : []),
   ].filter((name) => name !== "");
 
   const spellings = groups(names, (name) => name.toLowerCase()).map(([, uses]) => uses);

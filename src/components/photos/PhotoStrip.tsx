@@ -30,7 +30,9 @@ export const PhotoStrip = ({
   photoNames,
   captions,
   markedGroups = [],
-  onAdd, photoOwner, onRemove,
+  onAdd,
+  photoOwner,
+  onRemove,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -11,7 +11,7 @@ export const comparison = {
   planner: {
     variants: "Variants",
     variable: "What varies",
-    shotsPerVariant: "Shots each",
+
     startDepth: "Start",
     depthCount: "Depths",
     previewEmpty: "Enter the start, the step and the number of depths to list them here.",

@@ -13,12 +13,13 @@ export const loadDevelopment = {
     step: "Step",
     chargeCount: "Charges",
     shotsPerCharge: "Shots per charge",
+    shotsPerCharge_variant: "Shots each",
     maximumCharge: "Maximum charge from your manual",
     distance: "Distance shot",
   },
   errors: {
     tooPrecise: "Use at most {{count}} decimal places.",
-    reachesPressure: "Stay below {{limit}}.",
+
     aboveLimit:
       "The last charge, {{charge}}, is above the {{limitGr}} gr that Boreline can record.",
   },
@@ -34,8 +35,9 @@ export const loadDevelopment = {
     pressure: {
       planError:
         "The last charge, {{charge}}, is at or above the pressure signs at {{limit}}. Lower the start, the step or the number of charges.",
+      fieldError: "Stay below {{limit}}.",
       planNote: "This load and powder showed pressure signs at {{limit}}. Stay below it.",
- note: "Pressure signs at {{limit}}. Nothing at or above it is suggested.",
+      note: "Pressure signs at {{limit}}. Nothing at or above it is suggested.",
       warning: "Pressure signs at {{limit}}. Don't fire that charge again, or a heavier one.",
       excess: "At or above the pressure signs at {{limit}}",
       remark: "At or above pressure signs",
@@ -43,8 +45,9 @@ export const loadDevelopment = {
     maximum: {
       planError:
         "The last charge, {{charge}}, is above your maximum of {{limit}}. Lower the start, the step or the number of charges.",
+      fieldError: "End at or below {{limit}}.",
       planNote: "Your maximum of {{limit}} applies here too.",
- note: "Your maximum is {{limit}}. Nothing above it is suggested.",
+      note: "Your maximum is {{limit}}. Nothing above it is suggested.",
       warning: "This charge is above your maximum of {{limit}}. Don't fire it.",
       excess: "Above your maximum of {{limit}}",
       remark: "Above maximum",
@@ -54,6 +57,7 @@ export const loadDevelopment = {
     weight: "Charge",
     variant: "Variant",
     number: "No.",
+    roundCount: "Rounds",
     velocities: "Velocities",
     average: "Avg",
     standardDeviation: "SD",
@@ -99,17 +103,18 @@ export const loadDevelopment = {
     maximumHint: "Optional. Boreline supplies no load data: work from your manual.",
     preview: "To load",
     previewEmpty: "Enter the start charge, the step and the number of charges to list them here.",
-    },
+  },
   overview: {
     fromLadder: "from the Ladder of {{day}}",
     maximum: "max {{charge}}",
     shotsEach: "Shots each",
-    rounds: "Rounds",
+    rowHint: "tap to record",
     start: "Start recording",
     resume: "Resume recording",
     delete: "Delete test",
     deleteQuestion: "Delete this test?",
-    deleteMessage: "Its shots, photos and PDF are deleted with it. This can't be undone. Any pressure signs and maximum still limit this load and powder.",
+    deleteMessage:
+      "Its shots, photos and PDF are deleted with it. This can't be undone. Any pressure signs and maximum still limit this load and powder.",
   },
   recording: {
     position: "Charge {{number}} of {{total}}",
@@ -118,7 +123,7 @@ export const loadDevelopment = {
     velocityLabel: "Shot {{number}} velocity",
     velocityCount: "{{entered}} of {{total}} entered",
     impacts: "Impacts",
-    tapToMark: "tap to mark {{label}}",
+    tapToMark: "tap to mark hole {{label}}",
     dragToAdjust: "drag to adjust",
     undo: "Undo",
     removeImpact: "Remove {{label}}",
@@ -126,7 +131,7 @@ export const loadDevelopment = {
     noImpact: "no impact",
     flyer: "Called flyer",
     flyerDetail: "Leaves shot {{number}} out of the group figures.",
-    pressure: "Pressure",
+
     pressureSigns: "Pressure signs",
     pressureDetail: "Heavy bolt lift, ejector marks or flattened primers.",
     previous: "Previous charge",
@@ -138,7 +143,7 @@ export const loadDevelopment = {
     missingQuestion: "Save with shots missing?",
     missingMessage_one: "{{count}} shot of {{charge}} has no velocity and no impact.",
     missingMessage_other: "{{count}} shots of {{charge}} have no velocity and no impact.",
-    invalidQuestion: "Save without that velocity?",
+    velocityQuestion: "Is that velocity right?",
     saveAnyway: "Save anyway",
     finish: "Finish test",
     stop: "Stop here",
@@ -172,7 +177,7 @@ export const loadDevelopment = {
     shift: "The centre moves {{shift}} across these charges.",
     tooFewCharges: "A node needs three charges below any pressure signs and within your maximum.",
     missingImpacts:
-      "A node needs three charges in a row, each with an impact that isn't a flyer. There is none for {{charges}}.",
+      "A node needs holes from three charges in a row, flyers aside. There is none for {{charges}}. Mark them, or measure a photo, in Correct details.",
   },
   notes: {
     unreadable:
@@ -180,6 +185,7 @@ export const loadDevelopment = {
     unreadable_variant:
       "What you recorded for {{charges}} can't be read, so no variant is suggested. Enter it again, with any pressure signs.",
     invalidVelocity: "A velocity isn't valid and is left out: check {{charges}}.",
+    suspectVelocity: "A velocity is far from the others: check {{charges}}.",
     unfired: "Not fired: {{charges}}.",
     flyer: "shot {{number}} of {{charge}}",
     flyers: "Called flyers, left out of the group figures: {{shots}}.",
@@ -207,7 +213,7 @@ export const loadDevelopment = {
   },
   useCharge: {
     action: "Use this charge",
-    nodeHint: "Mid-node. Or tap any charge below.",
+    nodeHint: "The middle of the node.",
     restrictions: {
       unreadable: "No load can be made while a charge of this load and powder can't be read.",
       pressure: "A charge at or above one with pressure signs can't become a load.",

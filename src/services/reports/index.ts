@@ -2,6 +2,7 @@ export * from "./createFileName";
 export * from "./html";
 export * from "./load-development/chargeFigures";
 export * from "./load-development/chargeMarkers";
+export * from "./load-development/chargeNotes";
 export * from "./load-development/comparison";
 export * from "./load-development/createIntervalTable";
 export * from "./load-development/createLoadTestReport";

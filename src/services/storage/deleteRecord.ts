@@ -1,4 +1,13 @@
-import { COLLECTION_NAMES, type CollectionName, COLLECTIONS, getReferencedId, listPhotoNames, mapCollections, type Reference, type StoredRecord } from "./collections";
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  COLLECTIONS,
+  getReferencedId,
+  listPhotoNames,
+  mapCollections,
+  type Reference,
+  type StoredRecord,
+} from "./collections";
 import { type Database, defineTransaction } from "./database";
 import { getSelectedZero, selectReplacementLoad } from "./loadSelection";
 import { releasePhotos, releaseReports } from "./recordFiles";
@@ -64,7 +73,7 @@ const clearReferences = (
 export const deleteRecord = defineTransaction(
   (database, collection: CollectionName, id: string): void => {
     const scope = findDeletionScope(database, collection, id);
- retainChargeLimits(database, scope);
+    retainChargeLimits(database, scope);
 
     // A collection that is first read after a deletion would hide its references to the deleted ids.
     const clearedRecords = mapCollections((name) => clearReferences(database, name, scope));

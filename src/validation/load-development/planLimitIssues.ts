@@ -29,21 +29,21 @@ export const findChargeLimitError = (
     : undefined;
 };
 
-type LimitIssue = { path: ["chargeCount" | "maximumCharge" | "fixedCharge"]; message: string };
+type LimitIssue = { path: ["chargeCount" | "fixedCharge"]; message: string };
 
+/** The issue is on the count, because a focused maximum would invite the user to raise it. */
 export const findSeriesIssue = (
   series: ChargeSeries,
-  { pressure, maximum }: ChargeLimits,
+  limits: ChargeLimits,
 ): LimitIssue | undefined => {
-  if (pressure && findChargeLimitError(series, { pressure })) {
-    const limit = formatQuantity(pressure.weight);
-    return {
-      path: ["chargeCount"],
-      message: i18n.t("loadDevelopment.errors.reachesPressure", { limit }),
-    };
-  }
-  const message = findChargeLimitError(series, { maximum });
-  return message ? { path: ["maximumCharge"], message } : undefined;
+  if (!findChargeLimitError(series, limits)) return undefined;
+
+  const limit = listExceededLimits(calculateLastChargeWeight(series), limits).at(0);
+  const weight = limit?.weight ?? { text: String(CHARGE_RULE.maximum), unit: "gr" };
+  const message = i18n.t(`loadDevelopment.limits.${limit?.kind ?? "maximum"}.fieldError`, {
+    limit: formatQuantity(weight),
+  });
+  return { path: ["chargeCount"], message };
 };
 
 export const findFixedChargeIssue = (

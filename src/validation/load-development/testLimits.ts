@@ -16,4 +16,5 @@ export const testLimitsSchema = z.object({
 
 export type TestLimits = z.infer<typeof testLimitsSchema> & { isDeleted?: boolean };
 
-export const hasLimit = ({ pressure, maximum }: TestLimits): boolean => Boolean(pressure ?? maximum);
+export const hasLimit = ({ pressure, maximum }: TestLimits): boolean =>
+  Boolean(pressure ?? maximum);

@@ -2,13 +2,29 @@ import { typedSpreadSchema } from "./typedSpread";
 import { z } from "zod";
 
 import { DRAG_MODELS } from "../../ballistics";
-import { createDecimalSchema, createQuantitySchema, idSchema, nameSchema, notesSchema } from "../fields";
+import {
+  createDecimalSchema,
+  createQuantitySchema,
+  idSchema,
+  nameSchema,
+  notesSchema,
+} from "../fields";
 import { TEMPERATURE_RULE } from "../solver";
 import { advertisedVelocitySchema } from "./advertisedVelocity";
 import { namedOffsetsSchema } from "./namedOffset";
 import { confirmationsSchema } from "./plausibility";
 import { recipeSchema } from "./recipe";
-import { BAND_THRESHOLD_RULE, BC_RULE, MAXIMUM_BAND_COUNT, POWDER_SENSITIVITY_RULE, PROJECTILE_DIAMETER_RULE, PROJECTILE_LENGTH_RULE, PROJECTILE_TYPES, PROJECTILE_WEIGHT_RULE, VELOCITY_RULE } from "./rules";
+import {
+  BAND_THRESHOLD_RULE,
+  BC_RULE,
+  MAXIMUM_BAND_COUNT,
+  POWDER_SENSITIVITY_RULE,
+  PROJECTILE_DIAMETER_RULE,
+  PROJECTILE_LENGTH_RULE,
+  PROJECTILE_TYPES,
+  PROJECTILE_WEIGHT_RULE,
+  VELOCITY_RULE,
+} from "./rules";
 import { tableSettingsSchema } from "./tableSettings";
 import { bcTruingSchema, removeOutdatedTruing, velocityTruingSchema } from "./truing";
 import { testLimitsSchema } from "../load-development/testLimits";
@@ -54,8 +70,8 @@ export const loadSchema = z
     typedSpread: typedSpreadSchema.optional(),
     offsets: namedOffsetsSchema.optional(),
     recipe: recipeSchema.optional(),
- /** The charge limits of deleted tests that applied to this load. */
- retainedLimits: z.array(testLimitsSchema).optional(),
+    /** The charge limits of deleted tests that applied to this load. */
+    retainedLimits: z.array(testLimitsSchema).optional(),
     /** Present from the import of a shared file until the user has checked the load. */
     importSource: z.object({ rifleName: nameSchema, hasRecipe: z.boolean() }).optional(),
     notes: notesSchema.optional(),

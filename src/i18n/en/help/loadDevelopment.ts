@@ -15,7 +15,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Deleting a test",
-        body: "Open the test and scroll to Delete test. Its shots, photos and PDF go with it, and its pressure signs and maximum no longer limit other tests. Deleting a rifle or a load also deletes its tests.",
+        body: "Open the test and scroll to Delete test. Its shots, photos and PDF go with it, but its pressure signs and maximum still limit that load and powder. Deleting a rifle or a load also deletes its tests.",
       },
     ],
   },
@@ -37,7 +37,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Limits follow the load and powder",
-        body: "The lowest maximum and the lightest charge with pressure signs apply to every test of that load and powder. They follow a duplicate and a load made by Use this charge, unless you give it a lighter bullet. A plan that reaches the signs can't be saved. If a limit was entered by mistake, correct it in the test that the message names.",
+        body: "The lowest maximum and the lightest charge with pressure signs apply to every test of that load and powder. They follow a duplicate and a load made by Use this charge, unless you give it a lighter bullet. A plan that reaches the signs can't be saved. If a limit was entered by mistake, correct it in the test that the message names. If that test is deleted, tap the bin beside the limit.",
       },
       {
         heading: "Plan OCW from Ladder",
@@ -51,7 +51,7 @@ export const loadDevelopmentArticles = {
     sections: [
       {
         heading: "At the bench",
-        body: "The table lists every charge or variant, and Rounds is how many to load in all. Mark each case or box row with its charge so that they cannot be mixed up.",
+        body: "To load lists every charge or variant with its rounds. Mark each case or box row so that they cannot be mixed up. A Ladder's holes take the numbers of its charges.",
       },
       {
         heading: "At the range",
@@ -77,7 +77,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "Velocities",
-        body: "If your chronograph reads in the other unit, tap the unit in the first field and the empty fields follow. A velocity that isn't valid stays as you typed it, but is left out of the figures until you correct it.",
+        body: "If your chronograph reads in the other unit, tap the unit in the first field and the empty fields follow. A velocity that isn't valid stays as you typed it, but is left out of the figures until you correct it. One that is far from the others still counts, and Boreline asks about it.",
       },
       {
         heading: "Marking impacts",
@@ -107,7 +107,7 @@ export const loadDevelopmentArticles = {
     sections: [
       {
         heading: "Getting the file",
-        body: "Export the session from your chronograph's app, or copy it from its card, to the files on this phone. Boreline reads Garmin Xero, LabRadar, MagnetoSpeed and Athlon exports, FIT files straight from a Xero, and any list with one velocity on each line. A CSV can be up to 1 MB and an XLSX up to 10 MB. If the file names no unit, you are asked for it.",
+        body: "Export the session from your chronograph's app, or copy it from its card, to the files on this phone. Boreline reads Garmin Xero, LabRadar, MagnetoSpeed and Athlon exports, FIT files straight from a Xero, and any list with one velocity on each line. A CSV can be up to 1 MB and an XLSX up to 10 MB. If the file names no unit, you choose it.",
       },
       {
         heading: "Your own table",

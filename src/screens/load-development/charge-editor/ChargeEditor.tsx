@@ -1,24 +1,23 @@
 import { type ComponentRef, type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { type ChargeLimits, type Rifle, TEST_PROCEDURES } from "../../../validation";
+import { type ChargeLimits, TEST_PROCEDURES } from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { ChargeHeader } from "./ChargeHeader";
 import { ImpactSection } from "./ImpactSection";
-import { PressureSection } from "./PressureSection";
 import { VelocitySection } from "./VelocitySection";
+import { PressureSwitch } from "./PressureSwitch";
 
 /** Space between the keyboard and the focused field, for the footer. */
 const KEYBOARD_CLEARANCE = 90;
 
 type Props = ChargeEditorProps & {
   limits: ChargeLimits;
-  clickValue: Rifle["clickValue"];
-  /** Follows the pressure switch. */
+
+  /** Follows the photos. */
   children?: ReactNode;
 };
 
@@ -26,20 +25,14 @@ type Props = ChargeEditorProps & {
  * The content of a `Screen` that does not scroll. The header stays in view, so that the weight of
  * the charge is never out of sight. Every change is stored at once.
  */
-export const ChargeEditor = ({
-  limits,
-  clickValue,
-  children,
-  ...editorProps
-}: Props): ReactElement => {
-  const { t } = useTranslation();
+export const ChargeEditor = ({ limits, children, ...editorProps }: Props): ReactElement => {
   const { test, charges, charge } = editorProps;
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   // A new scale or aim point invalidates the viewport and the undo history of the impacts.
   const alignmentKey = JSON.stringify(charges.map(({ photoAlignment }) => photoAlignment));
   const { hasSharedTarget } = TEST_PROCEDURES[test.type];
 
-// A key would also reset the position, but it would close the keyboard.
+  // A key would also reset the position, but it would close the keyboard.
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [charge.id]);
@@ -55,14 +48,14 @@ export const ChargeEditor = ({
         >
           <View className="gap-3 px-4 pb-4">
             <VelocitySection {...editorProps} />
-            <ImpactSection key={alignmentKey} {...editorProps} clickValue={clickValue} />
-            <MeasureOrImportSection test={test} charges={charges} chargeIndex={charge.index} />
-            <EditablePhotoSection {...editorProps} charge={hasSharedTarget ? undefined : charge} />
-            <PressureSection
+            <ImpactSection key={alignmentKey} {...editorProps} />
+            <PressureSwitch
               testId={test.id}
               index={charge.index}
               hasPressureSigns={charge.hasPressureSigns}
             />
+            <MeasureOrImportSection test={test} charges={charges} chargeIndex={charge.index} />
+            <EditablePhotoSection {...editorProps} charge={hasSharedTarget ? undefined : charge} />
             {children}
           </View>
         </KeyboardAwareScrollView>

@@ -6,7 +6,6 @@ import { View } from "react-native";
 
 import { getChargeAlignment, listGroupImpacts, replaceShotValues } from "../../../analytics";
 import {
-  AimCorrection,
   Button,
   GroupReadouts,
   ImpactCanvas,
@@ -14,15 +13,13 @@ import {
   SectionHeader,
 } from "../../../components";
 import { formatMarkerLabel, listChargeMarkers } from "../../../services/reports";
-import { type Rifle, TEST_PROCEDURES } from "../../../validation";
+import { TEST_PROCEDURES } from "../../../validation";
 import { calculateInitialSpanMm, listLadderMarkers } from "../shared/targetMarkers";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { SelectedShotSection } from "./SelectedShotSection";
 import { useImpactEditing } from "./useImpactEditing";
 
-type Props = ChargeEditorProps & Pick<Rifle, "clickValue">;
-
-export const ImpactSection = ({ test, charges, charge, clickValue }: Props): ReactElement => {
+export const ImpactSection = ({ test, charges, charge }: ChargeEditorProps): ReactElement => {
   const { t } = useTranslation();
   const { selectedIndex, unmarkedIndex, canUndo, selectShot, changeImpact, undoChange } =
     useImpactEditing(charge);
@@ -30,7 +27,7 @@ export const ImpactSection = ({ test, charges, charge, clickValue }: Props): Rea
   const shots = drag
     ? replaceShotValues(charge.shots, drag.id, { impact: drag.impact })
     : charge.shots;
-  const groupImpacts = listGroupImpacts(shots);
+
   const otherCharges = TEST_PROCEDURES[test.type].hasSharedTarget
     ? charges.filter(({ id }) => id !== charge.id)
     : [];
@@ -60,8 +57,10 @@ export const ImpactSection = ({ test, charges, charge, clickValue }: Props): Rea
         onDragChange={setDrag}
         onMove={({ id, impact }) => changeImpact(id, impact)}
       />
-      <GroupReadouts impacts={groupImpacts} distance={test.distance} />
-      <AimCorrection impacts={groupImpacts} distance={test.distance} clickValue={clickValue} />
+      {shots.length > 1 && (
+        <GroupReadouts impacts={listGroupImpacts(shots)} distance={test.distance} />
+      )}
+
       <View className="flex-row gap-2">
         <Button
           className="shrink grow"

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { hasInvalidVelocity, listVelocitiesMps } from "../../../analytics";
 import { CollapsibleSection, Notice, SectionHeader } from "../../../components";
 import { useContentWidth, useDisplayUnits, useLimitedFontScale } from "../../../hooks";
-import { describeInvalidVelocities } from "../../../services/reports";
+import { listVelocityNotes } from "../../../services/reports";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { VelocityField } from "./VelocityField";
 
@@ -40,7 +40,7 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
   const columnCount = Math.ceil(charge.shots.length / rowCount);
   // One chronograph serves the whole test, so empty fields take the unit that is already in use.
   const emptyVelocity = { text: "", unit: velocities.at(0)?.unit ?? displayUnit };
-  const invalidNote = describeInvalidVelocities(charges.filter(({ id }) => id !== charge.id));
+  const otherCharges = charges.filter(({ id }) => id !== charge.id);
   const title = t("loadDevelopment.figures.velocities");
 
   const fields = (
@@ -81,7 +81,9 @@ export const VelocitySection = ({ charges, charge }: ChargeEditorProps): ReactEl
           {fields}
         </>
       )}
-      {invalidNote && <Notice tone="wind" message={invalidNote} />}
+      {listVelocityNotes(otherCharges).map((note) => (
+        <Notice key={note} tone="wind" message={note} />
+      ))}
     </>
   );
 };

@@ -3,11 +3,25 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
-import { FormQuantityField, FormTextField, Notice, PrimaryAction, Screen, SectionHeader } from "../../../components";
+import {
+  FormQuantityField,
+  FormTextField,
+  Notice,
+  PrimaryAction,
+  Screen,
+  SectionHeader,
+} from "../../../components";
 import { useAppNavigation, useEditorForm, useOverlays } from "../../../hooks";
 import { correctTestDetails } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
-import { CHARGE_RULE, createTestDetailsForm, DISTANCE_RULE, getChargeNoun, getTestVariable, TEST_DETAILS_FORM_SCHEMAS } from "../../../validation";
+import {
+  CHARGE_RULE,
+  createTestDetailsForm,
+  DISTANCE_RULE,
+  getChargeNoun,
+  getTestVariable,
+  TEST_DETAILS_FORM_SCHEMAS,
+} from "../../../validation";
 import { MeasureOrImportSection } from "../measure-charges/MeasureOrImportSection";
 import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import { LoadTestGate } from "../shared/LoadTestGate";
@@ -99,7 +113,7 @@ const DetailsEditor = (records: LoadTestRecords): ReactElement => {
       ))}
 
       <EditablePhotoSection test={test} charges={charges} />
-<FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
+      <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
     </Screen>
   );
 };

@@ -15,7 +15,7 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
 
   return (
     <LoadTestGate testId={route.params.testId}>
-      {({ test, charges, limits, rifle }) => (
+      {({ test, charges, limits }) => (
         <Screen
           title={t("loadDevelopment.correction.shotsTitle")}
           helpArticleId="correctShots"
@@ -35,7 +35,6 @@ export const CorrectShotsScreen = ({ route }: ScreenProps<"CorrectShots">): Reac
             charges={charges}
             charge={charges[chargeIndex]}
             limits={limits}
-            clickValue={rifle.clickValue}
           />
         </Screen>
       )}

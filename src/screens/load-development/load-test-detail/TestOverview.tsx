@@ -11,21 +11,35 @@ import {
   Readout,
   ReadoutRow,
   Screen,
+  SectionHeader,
 } from "../../../components";
 import { useAppNavigation, useIsCompactLayout, useWriteOperation } from "../../../hooks";
-import { describeUnreadableCharges, listExcessNotes } from "../../../services/reports";
+import {
+  type ChargeFigureName,
+  describeUnreadableCharges,
+  getIdentityFigure,
+  listExcessNotes,
+} from "../../../services/reports";
 import { selectCharge, startRecording } from "../../../services/storage";
-import { getChargeNoun, getPlannedStep } from "../../../validation";
+import { getChargeNoun, getPlannedStep, TEST_PROCEDURES } from "../../../validation";
 import { ChargeTable } from "../shared/ChargeTable";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
 import { DistanceShot } from "../shared/DistanceShot";
 import { ReadoutGrid } from "../shared/ReadoutGrid";
 import { TestIdentityCard } from "../shared/TestIdentityCard";
 
-const FIGURE_NAMES = {
-  charge: ["weight", "velocities", "groupSize"],
-  variant: ["variant", "average", "groupSize"],
-} as const;
+/** A Ladder's holes are numbered by charge, so its table has those numbers. */
+const listFigureNames = ({ test, charges }: LoadTestRecords): ChargeFigureName[] => {
+  const names = [getIdentityFigure(charges)];
+  if (TEST_PROCEDURES[test.type].hasSharedTarget) names.push("number");
+  if (test.status === "planned") return [...names, "roundCount"];
+
+  return [
+    ...names,
+    charges[0].variant ? "average" : "velocities",
+    test.shotsPerCharge === 1 ? "height" : "groupSize",
+  ];
+};
 
 /** A test that is planned or in recording. */
 export const TestOverview = (records: LoadTestRecords): ReactElement => {
@@ -79,15 +93,19 @@ export const TestOverview = (records: LoadTestRecords): ReactElement => {
           value={String(test.shotsPerCharge)}
         />
         <Readout
-          label={t("loadDevelopment.overview.rounds")}
+          label={t("loadDevelopment.figures.roundCount")}
           value={String(test.chargeCount * test.shotsPerCharge)}
         />
       </ReadoutLayout>
+      <SectionHeader
+        title={isPlanned ? t("loadDevelopment.planner.preview") : t("loadDevelopment.shots")}
+        detail={isPlanned ? undefined : t("loadDevelopment.overview.rowHint")}
+      />
       <ChargeTable
         charges={charges}
         limits={limits}
         distance={test.distance}
-        figureNames={FIGURE_NAMES[noun]}
+        figureNames={listFigureNames(records)}
         isHighlighted={isChargeSaved}
         onPress={isPlanned ? undefined : ({ index }) => openRecording(index)}
       />

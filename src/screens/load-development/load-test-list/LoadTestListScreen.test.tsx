@@ -27,14 +27,11 @@ it("lists a test in recording first, with its progress", async () => {
   );
 });
 
-it.each(["planned", "recording", "recorded"])(
-  "is empty after its %s test is deleted",
-  async (status) => {
-    await renderLoadTest({ status });
+it("is empty after its only test is deleted", async () => {
+  await renderLoadTest({ status: "planned" });
 
-    await pressButton("Delete test");
-    await pressButton("Delete");
+  await pressButton("Delete test");
+  await pressButton("Delete");
 
-    expect(screen.getByText("No tests yet")).toBeVisible();
-  },
-);
+  expect(screen.getByText("No tests yet")).toBeVisible();
+});

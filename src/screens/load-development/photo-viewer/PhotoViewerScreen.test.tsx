@@ -20,18 +20,20 @@ it("steps to the last photo and shows its caption", async () => {
   expect(screen.getByRole("button", { name: "Next" })).toBeDisabled();
 });
 
-it.each([
-  [2, 2],
-  [20, 8],
-  [0.5, 1],
-])("turns a pinch by %d into a scale of %d", async (scale, expected) => {
+it("follows a pinch between the scales 1 and 8", async () => {
   await renderPhotoViewer();
 
-  await performGesture("photo-pinch", [{ scale: 1 }, { scale }]);
+  for (const [scale, expected] of [
+    [2, 2],
+    [20, 8],
+    [0.01, 1],
+  ]) {
+    await performGesture("photo-pinch", [{ scale: 1 }, { scale }]);
 
-  expect(getAnimatedStyle(screen.getByTestId("zoomable-photo")).transform).toContainEqual({
-    scale: expected,
-  });
+    expect(getAnimatedStyle(screen.getByTestId("zoomable-photo")).transform).toContainEqual({
+      scale: expected,
+    });
+  }
 });
 
 it("keeps the double-tapped point of the photo under the finger", async () => {

@@ -2,14 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FieldRow, FormNumberField, FormQuantityField } from "../../../components";
-import {
-  CHARGE_COUNT_RULE,
-  CHARGE_RULE,
-  CHARGE_STEP_RULE,
-  SHOTS_PER_CHARGE_RULE,
-} from "../../../validation";
+import { CHARGE_COUNT_RULE, CHARGE_RULE, CHARGE_STEP_RULE } from "../../../validation";
 import type { PlanControlProps } from "./planControlProps";
-import { MaximumChargeField } from "./SharedPlanFields";
 
 export const ChargeFields = ({ control }: PlanControlProps): ReactElement => {
   const { t } = useTranslation();
@@ -30,22 +24,13 @@ export const ChargeFields = ({ control }: PlanControlProps): ReactElement => {
           rule={CHARGE_STEP_RULE}
         />
       </FieldRow>
-      <FieldRow>
-        <FormNumberField
-          control={control}
-          name="chargeCount"
-          label={t("loadDevelopment.fields.chargeCount")}
-          placeholder={`${CHARGE_COUNT_RULE.minimum}–${CHARGE_COUNT_RULE.maximum}`}
-          rule={CHARGE_COUNT_RULE}
-        />
-        <FormNumberField
-          control={control}
-          name="shotsPerCharge"
-          label={t("loadDevelopment.fields.shotsPerCharge")}
-          rule={SHOTS_PER_CHARGE_RULE}
-        />
-      </FieldRow>
-      <MaximumChargeField control={control} />
+      <FormNumberField
+        control={control}
+        name="chargeCount"
+        label={t("loadDevelopment.fields.chargeCount")}
+        placeholder={`${CHARGE_COUNT_RULE.minimum}–${CHARGE_COUNT_RULE.maximum}`}
+        rule={CHARGE_COUNT_RULE}
+      />
     </>
   );
 };

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "../../../components";
@@ -21,7 +21,7 @@ export const ChargePreview = ({ control, testId }: PlanLimitsProps): ReactElemen
     control,
     name: ["startCharge", "step", "chargeCount", "shotsPerCharge"],
   });
-  const { errors } = useFormState({ control, name: "maximumCharge" });
+
   const series = chargeSeriesFormSchema.safeParse({ startCharge, step, chargeCount }).data;
   const shotCount = parseIntegerField(shotsPerCharge, SHOTS_PER_CHARGE_RULE).value;
   const limits = usePlanLimits({ control, testId });
@@ -40,7 +40,7 @@ export const ChargePreview = ({ control, testId }: PlanLimitsProps): ReactElemen
         shotCount={shotCount}
         emptyMessage={t("loadDevelopment.planner.previewEmpty")}
       />
-      {!errors.maximumCharge && limitError && <Notice tone="danger" message={limitError} />}
+      {limitError && <Notice tone="danger" message={limitError} />}
     </>
   );
 };

@@ -2,19 +2,12 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import {
-  FieldRow,
-  FormNumberField,
-  SectionHeader,
-  SegmentedControl,
-  Text,
-} from "../../../components";
-import { SHOTS_PER_VARIANT_RULE } from "../../../validation";
+import { FormQuantityField, SectionHeader, SegmentedControl, Text } from "../../../components";
+import { CHARGE_RULE } from "../../../validation";
 import { DepthFields } from "./DepthFields";
-import { FixedChargeFields } from "./FixedChargeFields";
 import { NamedVariantFields } from "./NamedVariantFields";
-import { DistanceField } from "./SharedPlanFields";
 import type { PlanLimitsProps } from "./usePlanLimits";
+import { PowderFields } from "./PowderFields";
 
 const VARIABLES = ["seatingDepth", "name"] as const;
 
@@ -24,16 +17,6 @@ export const ComparisonPlanSections = ({ control, testId }: PlanLimitsProps): Re
 
   return (
     <>
-      <FieldRow>
-        <FormNumberField
-          control={control}
-          name="shotsPerCharge"
-          label={t("comparison.planner.shotsPerVariant")}
-          rule={SHOTS_PER_VARIANT_RULE}
-        />
-        <DistanceField control={control} />
-      </FieldRow>
-
       <SectionHeader title={t("comparison.planner.variants")} />
       <SegmentedControl
         variant="tinted"
@@ -54,7 +37,15 @@ export const ComparisonPlanSections = ({ control, testId }: PlanLimitsProps): Re
         <DepthFields control={control} />
       )}
 
-      <FixedChargeFields control={control} testId={testId} />
+      <SectionHeader title={t("comparison.planner.handload")} detail={t("common.optional")} />
+      <PowderFields control={control} testId={testId} />
+      <FormQuantityField
+        control={control}
+        name="fixedCharge"
+        label={t("loadDevelopment.figures.weight")}
+        hint={t("comparison.planner.chargeHint")}
+        rule={CHARGE_RULE}
+      />
     </>
   );
 };

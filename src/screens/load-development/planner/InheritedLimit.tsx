@@ -37,7 +37,9 @@ export const InheritedLimit = (limit: ExceededLimit): ReactElement => {
       {sourceTest?.isDeleted && (
         <IconButton
           icon={Trash}
-          accessibilityLabel={t("loadDevelopment.limits.removal.label", { limit: formatQuantity(weight) })}
+          accessibilityLabel={t("loadDevelopment.limits.removal.label", {
+            limit: formatQuantity(weight),
+          })}
           onPress={() => confirmRemoval(sourceTest.testId)}
         />
       )}

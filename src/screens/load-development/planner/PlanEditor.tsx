@@ -3,16 +3,34 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { findChargeLimits } from "../../../analytics";
-import { FormTextField, PrimaryAction, Screen } from "../../../components";
-import { useAppNavigation, useEditorForm, useRecordId } from "../../../hooks";
+import {
+  FieldRow,
+  FormNumberField,
+  FormQuantityField,
+  FormSelectField,
+  FormTextField,
+  PrimaryAction,
+  Screen,
+} from "../../../components";
+import { useAppNavigation, useEditorForm, useLoadOptions, useRecordId } from "../../../hooks";
 import { saveTestPlan } from "../../../services/storage";
-import { createPlanFormSchema, type PlanForm } from "../../../validation";
+import {
+  createPlanFormSchema,
+  DISTANCE_RULE,
+  type PlanForm,
+  SHOTS_PER_CHARGE_RULE,
+  SHOTS_PER_VARIANT_RULE,
+} from "../../../validation";
 import { useLoadTestHistory } from "../shared/useLoadTestHistory";
 import { ChargePlanSections } from "./ChargePlanSections";
 import { ComparisonPlanSections } from "./ComparisonPlanSections";
-import { LoadField } from "./LoadField";
 import { TestTypeField } from "./TestTypeField";
 import { useRecipeFields } from "./useRecipeFields";
+
+const PLAN_VIEWS = {
+  charge: { PlanSections: ChargePlanSections, shotCountRule: SHOTS_PER_CHARGE_RULE },
+  variant: { PlanSections: ComparisonPlanSections, shotCountRule: SHOTS_PER_VARIANT_RULE },
+};
 
 type Props = {
   existingTestId: string | undefined;
@@ -28,6 +46,7 @@ export const PlanEditor = ({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const testId = useRecordId(existingTestId);
+  const loadOptions = useLoadOptions();
   const history = useLoadTestHistory();
 
   const { form, submitForm } = useEditorForm({
@@ -42,8 +61,8 @@ export const PlanEditor = ({
   });
   useRecipeFields(form, !existingTestId && !sourceLadderId);
   const { control } = form;
-  const type = useWatch({ control, name: "type" });
-  const PlanSections = type === "comparison" ? ComparisonPlanSections : ChargePlanSections;
+  const noun = useWatch({ control, name: "type" }) === "comparison" ? "variant" : "charge";
+  const { PlanSections, shotCountRule } = PLAN_VIEWS[noun];
 
   return (
     <Screen
@@ -54,7 +73,26 @@ export const PlanEditor = ({
       footer={<PrimaryAction label={t("loadDevelopment.planner.save")} onPress={submitForm} />}
     >
       <TestTypeField form={form} />
-      <LoadField control={control} />
+      <FormSelectField
+        control={control}
+        name="loadId"
+        label={t("loadDevelopment.fields.load")}
+        options={loadOptions}
+      />
+      <FieldRow>
+        <FormQuantityField
+          control={control}
+          name="distance"
+          label={t("loadDevelopment.fields.distance")}
+          rule={DISTANCE_RULE}
+        />
+        <FormNumberField
+          control={control}
+          name="shotsPerCharge"
+          label={t("loadDevelopment.fields.shotsPerCharge", { context: noun })}
+          rule={shotCountRule}
+        />
+      </FieldRow>
       <PlanSections control={control} testId={testId} />
       <FormTextField control={control} name="notes" label={t("log.fields.notes")} multiline />
     </Screen>

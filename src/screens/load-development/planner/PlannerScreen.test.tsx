@@ -1,8 +1,20 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
+import {
+  fillFields,
+  getField,
+  pressButton,
+  pressSegment,
+  selectOption,
+} from "../../../../test/actions";
 import { listStoredRecords } from "../../../../test/factories/database";
-import { renderLoadTest, renderLoadTestList } from "../../../../test/flows/loadDevelopment";
+import {
+  renderLoadTest,
+  renderLoadTestList,
+  tapTarget,
+} from "../../../../test/flows/loadDevelopment";
+import { createWeight } from "../../../../test/factories/loadTest";
+import { saveRecord } from "../../../services/storage";
 
 const renderFilledPlanner = async (textsByLabel) => {
   const view = await renderLoadTestList();
@@ -11,24 +23,18 @@ const renderFilledPlanner = async (textsByLabel) => {
     Powder: "Powder A",
     "Start charge": "40,1",
     Step: ".3",
-    Charges: "5",
+    Charges: " 5",
     ...textsByLabel,
   });
   return view;
 };
 
-it("lists the charges and one round for each charge of a Ladder", async () => {
+it("lists the charges, with one round each for a Ladder and three for an OCW", async () => {
   await renderFilledPlanner();
 
   expect(screen.getByText("41.3")).toBeVisible();
   expect(screen.getByText("5 rounds")).toBeVisible();
-});
-
-it("defaults to three shots per charge for an OCW", async () => {
-  await renderFilledPlanner();
-
   await pressSegment("OCW");
-
   expect(screen.getByText("15 rounds")).toBeVisible();
 });
 
@@ -40,23 +46,15 @@ it("keeps a typed number of shots when the type changes", async () => {
   expect(getField("Shots per charge")).toHaveDisplayValue("2");
 });
 
-it("blocks a plan above the maximum", async () => {
+it("blocks a plan above the maximum until another field resolves that", async () => {
   const { services } = await renderFilledPlanner({ "Maximum charge from your manual": "41" });
-
   await pressButton("Save plan");
-
   expect(screen.getByText(/41\.3 gr, is above your maximum of 41 gr/)).toBeVisible();
   expect(listStoredRecords(services, "loadTests")).toEqual([]);
-});
 
-it("clears the error of the maximum when another field resolves it", async () => {
-  await renderFilledPlanner({ "Maximum charge from your manual": "41" });
-  await pressButton("Save plan");
-  expect(screen.getByText(/is above your maximum/)).toBeVisible();
+  await fillFields({ Step: "0.2" });
 
-  await fillFields({ Charges: "4" });
-
-  expect(screen.queryByText(/is above your maximum/)).toBeNull();
+  expect(screen.queryByText(/41 gr/)).toBeNull();
 });
 
 it("leads from a saved plan to its first charge", async () => {
@@ -108,11 +106,122 @@ it("applies the pressure signs of a deleted test until they are removed", async 
   await pressButton("Delete test");
   await pressButton("Delete");
   await pressButton("New test");
-  await fillFields({ Powder: "Powder A" });
+  await pressSegment("Powder A");
   expect(screen.getByText(/pressure signs at 41\.0 gr \(deleted OCW of/)).toBeVisible();
 
   await pressButton("Remove the limit of 41.0 gr");
   await pressButton("Remove");
 
   expect(screen.queryByText(/pressure signs/)).toBeNull();
+});
+
+describe("a comparison", () => {
+  const renderComparisonPlanner = async () => {
+    const view = await renderLoadTestList({ unitSystem: "imperial" });
+    await pressButton("New test");
+    await pressSegment("Comparison");
+    return view;
+  };
+
+  it("plans seating depths and records the first", async () => {
+    const { services } = await renderComparisonPlanner();
+    await fillFields({ Start: "2.2", Step: "-0.003", Depths: "3" });
+    expect(screen.getByText("2.194")).toBeVisible();
+
+    await pressButton("Save plan");
+    await pressButton("Start recording");
+    await tapTarget(0, 0);
+
+    expect(screen.getByLabelText("Variant 1 of 3: 2.200 in")).toBeVisible();
+    expect(listStoredRecords(services, "chargeResults")).toMatchObject([
+      { variant: { text: "2.200", unit: "in" } },
+    ]);
+  });
+
+  it("adds, removes and reopens named variants, with the notes", async () => {
+    await renderComparisonPlanner();
+    await pressSegment("Named");
+    await pressButton("Add variant");
+    await fillFields({
+      "Variant 1": "Lot 1",
+      "Variant 2": "Lot 2",
+      "Variant 3": "Lot 3",
+      Notes: "Indoors",
+    });
+    await pressButton("Remove variant 2");
+
+    await pressButton("Save plan");
+    expect(screen.getByText("Indoors")).toBeVisible();
+    await pressButton("Edit plan");
+
+    expect(getField("Variant 2")).toHaveDisplayValue("Lot 3");
+  });
+
+  it("shows the error of a repeated name", async () => {
+    await renderComparisonPlanner();
+    await pressSegment("Named");
+    await fillFields({ "Variant 1": "Lot 1", "Variant 2": "LOT 1" });
+
+    await pressButton("Save plan");
+
+    expect(screen.getByText("Another variant has this name.")).toBeVisible();
+  });
+});
+
+describe("a load with a recipe", () => {
+  const RECIPE = {
+    powder: "N140",
+    charge: createWeight("41.5"),
+    baseToOgive: { text: "2.197", unit: "in" },
+  };
+
+  const renderPlanner = async () => {
+    await renderLoadTestList({
+      addRecords: (database) => {
+        const load = database.getRecords("loads").get("load-1");
+        saveRecord(database, "loads", { ...load, recipe: RECIPE });
+        saveRecord(database, "loads", {
+          ...load,
+          id: "load-2",
+          name: "Heavy",
+          recipe: { powder: "N150", charge: createWeight("39") },
+        });
+      },
+    });
+    await pressButton("New test");
+  };
+
+  const readFields = (...labels) => labels.map((label) => getField(label).props.value);
+
+  it("starts a comparison from the load's recipe", async () => {
+    await renderPlanner();
+
+    await pressSegment("Comparison");
+
+    expect(readFields("Powder", "Charge", "Start")).toEqual(["N140", "41.5", "2.197"]);
+  });
+
+  it("follows the recipe of another load", async () => {
+    await renderPlanner();
+
+    await selectOption("Rifle and load", "Match rifle .308 · Heavy");
+
+    expect(readFields("Powder", "Start charge")).toEqual(["N150", "39"]);
+  });
+
+  it("clears the recipe's charge for another powder", async () => {
+    await renderPlanner();
+
+    await fillFields({ Powder: "N110" });
+
+    expect(readFields("Powder", "Start charge")).toEqual(["N110", ""]);
+  });
+
+  it("keeps a typed charge when the powder changes", async () => {
+    await renderPlanner();
+
+    await fillFields({ "Start charge": "20", Powder: "N110" });
+
+    expect(getField("Start charge")).toHaveDisplayValue("20");
+  });
 });

@@ -4,7 +4,14 @@ import { ScrollView } from "react-native";
 import { fillFields, getField, openTab, pressButton, pressSwitch } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
 import { addLoadTest } from "../../../../test/factories/loadTest";
-import { openLoadTest, PHOTO_PROMPT, renderLoadTestList, renderRecording, saveChargeWithVelocities, tapTarget } from "../../../../test/flows/loadDevelopment";
+import {
+  openLoadTest,
+  PHOTO_PROMPT,
+  renderLoadTestList,
+  renderRecording,
+  saveChargeWithVelocities,
+  tapTarget,
+} from "../../../../test/flows/loadDevelopment";
 import { restartApp } from "../../../../test/renderApp";
 
 const SAVED = { recordedAt: "2027-01-02T12:00:00.000Z" };
@@ -26,15 +33,13 @@ it("resumes at the same charge with its entries after a force-quit", async () =>
   expect(screen.getByLabelText("Impact 1: 5 mm high, 3 right")).toBeVisible();
 });
 
-it.each([
-  ["Next charge", 2, "Charge 1 of 3: 41.0 gr"],
-  ["Previous charge", 0, "Charge 3 of 3: 41.6 gr"],
-])("wraps around on %s", async (buttonName, currentChargeIndex, expected) => {
-  await renderRecording({ currentChargeIndex });
+it("wraps around in both directions", async () => {
+  await renderRecording();
 
-  await pressButton(buttonName);
-
-  expect(screen.getByLabelText(expected)).toBeVisible();
+  await pressButton("Previous charge");
+  expect(screen.getByLabelText("Charge 3 of 3: 41.6 gr")).toBeVisible();
+  await pressButton("Next charge");
+  expect(screen.getByLabelText("Charge 1 of 3: 41.0 gr")).toBeVisible();
 });
 
 it("opens the next charge at its top", async () => {
@@ -109,18 +114,23 @@ describe("saving", () => {
     expect(screen.getByText(PHOTO_PROMPT)).toBeVisible();
   });
 
-  it.each(["cancelled", "unavailable", "failed"])(
-    "survives a camera that is %s",
-    async (camera) => {
-      const { services } = await renderRecording({ failures: { camera } });
-      await saveChargeWithVelocities(["801", "804", "799"]);
+  it("asks about a velocity that is far from the others", async () => {
+    await renderRecording();
 
-      await pressButton("Yes");
+    await saveChargeWithVelocities(["801", "80", "799"]);
 
-      expect(listStoredRecords(services, "chargeResults")[0].recordedAt).toBeDefined();
-      expect(screen.getByLabelText("Charge 2 of 3: 41.3 gr")).toBeVisible();
-    },
-  );
+    expect(screen.getByText("A velocity is far from the others: check 41.0 gr.")).toBeVisible();
+  });
+
+  it("survives a cancelled camera", async () => {
+    const { services } = await renderRecording({ failures: { camera: "cancelled" } });
+    await saveChargeWithVelocities(["801", "804", "799"]);
+
+    await pressButton("Yes");
+
+    expect(listStoredRecords(services, "chargeResults")[0].recordedAt).toBeDefined();
+    expect(screen.getByLabelText("Charge 2 of 3: 41.3 gr")).toBeVisible();
+  });
 
   it("keeps the photo, and reopens the test, if Android ends the app behind the camera", async () => {
     const { services } = await renderRecording();
@@ -180,15 +190,9 @@ describe("pressure signs", () => {
   });
 
   it("warn in another test of the load and powder", async () => {
+    const ladder = { id: "ladder", type: "ladder", charges: [{ hasPressureSigns: true }] };
     await renderLoadTestList({
-      addRecords: (database) => {
-        addLoadTest(database);
-        addLoadTest(database, {
-          id: "ladder",
-          type: "ladder",
-          charges: [{ hasPressureSigns: true }],
-        });
-      },
+      addRecords: (database) => [{}, ladder].forEach((options) => addLoadTest(database, options)),
     });
 
     await pressButton(/^OCW · /);

@@ -11,7 +11,7 @@ import { LoadTestGate } from "../shared/LoadTestGate";
 import { RecordingFooter } from "./RecordingFooter";
 import { useRecordingActions } from "./useRecordingActions";
 
-const Recording = ({ test, charges, limits, rifle }: LoadTestRecords): ReactElement => {
+const Recording = ({ test, charges, limits }: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const editorProps = { test, charges, charge: charges[test.currentChargeIndex] };
   const { saveCurrentCharge, finishTest, stopTest } = useRecordingActions(editorProps);
@@ -24,7 +24,7 @@ const Recording = ({ test, charges, limits, rifle }: LoadTestRecords): ReactElem
       isScrollable={false}
       footer={<RecordingFooter {...editorProps} onSave={saveCurrentCharge} onFinish={finishTest} />}
     >
-      <ChargeEditor {...editorProps} limits={limits} clickValue={rifle.clickValue}>
+      <ChargeEditor {...editorProps} limits={limits}>
         <Button
           variant="destructive"
           icon={OctagonX}

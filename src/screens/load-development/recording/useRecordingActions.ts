@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { hasImpact, isChargeSaved, isShotEntered } from "../../../analytics";
 import { useAppNavigation, useOverlays, useWriteOperation } from "../../../hooks";
-import { describeInvalidVelocities, describeUnfiredCharges } from "../../../services/reports";
+import { describeUnfiredCharges, listVelocityNotes } from "../../../services/reports";
 import { finishRecording, saveAllCharges, saveCharge } from "../../../services/storage";
 import { formatChargeName, TEST_PROCEDURES } from "../../../validation";
 import type { ChargeEditorProps } from "../charge-editor/chargeEditorProps";
@@ -16,9 +16,6 @@ type RecordingActions = {
   stopTest: () => Promise<void>;
 };
 
-const joinLines = (lines: (string | false | undefined)[]): string =>
-  lines.filter(Boolean).join("\n");
-
 /** Each action writes before it offers the photo: Android can end the app behind the camera. */
 export const useRecordingActions = ({
   test,
@@ -27,7 +24,7 @@ export const useRecordingActions = ({
 }: ChargeEditorProps): RecordingActions => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { showDialog, showToast } = useOverlays();
+  const { showDialog, showErrorToast } = useOverlays();
   const runWrite = useWriteOperation();
   const offerPhoto = usePhotoPrompt(test.id);
 
@@ -37,32 +34,30 @@ export const useRecordingActions = ({
   const reportMissingHoles = (savedCharges: typeof charges): void => {
     const names = savedCharges.filter((other) => !hasImpact(other)).map(formatChargeName);
     if (names.length > 0 && charges.some(hasImpact)) {
-      showToast(t("photoMeasurement.missingHoles.message", { names: names.join(", ") }));
+      showErrorToast(t("photoMeasurement.missingHoles.message", { names: names.join(", ") }));
     }
   };
 
-  const confirmIncompleteCharge = async (): Promise<boolean> => {
+  const confirmCharge = async (): Promise<boolean> => {
     const missingCount = charge.shots.filter((shot) => !isShotEntered(shot)).length;
-    const invalidNote = describeInvalidVelocities([charge]);
-    if (missingCount === 0 && !invalidNote) return true;
+    const notes = listVelocityNotes(charges, [charge]);
+    const question = notes.length > 0 ? "velocityQuestion" : "missingQuestion";
+    if (missingCount > 0) {
+      const values = { count: missingCount, charge: formatChargeName(charge) };
+      notes.push(t("loadDevelopment.recording.missingMessage", values));
+    }
+    if (notes.length === 0) return true;
 
     return showDialog({
       icon: TriangleAlert,
-      title: t(`loadDevelopment.recording.${invalidNote ? "invalidQuestion" : "missingQuestion"}`),
-      message: joinLines([
-        invalidNote,
-        missingCount > 0 &&
-          t("loadDevelopment.recording.missingMessage", {
-            count: missingCount,
-            charge: formatChargeName(charge),
-          }),
-      ]),
+      title: t(`loadDevelopment.recording.${question}`),
+      message: notes.join("\n"),
       confirmLabel: t("loadDevelopment.recording.saveAnyway"),
     });
   };
 
   const saveCurrentCharge = async (): Promise<void> => {
-    if (!(await confirmIncompleteCharge())) return;
+    if (!(await confirmCharge())) return;
     if (!runWrite((database) => saveCharge(database, charge))) return;
 
     const isRecorded = charges.every((other) => other.id === charge.id || isChargeSaved(other));
@@ -84,10 +79,10 @@ export const useRecordingActions = ({
     const isConfirmed = await showDialog({
       icon: OctagonX,
       title: t("loadDevelopment.recording.stopQuestion"),
-      message: joinLines([
+      message: [
         t("loadDevelopment.recording.stopMessage"),
-        describeUnfiredCharges(charges),
-      ]),
+        ...describeUnfiredCharges(charges),
+      ].join("\n"),
       confirmLabel: t("loadDevelopment.recording.stopConfirm"),
     });
     if (!isConfirmed || !runWrite((database) => finishRecording(database, test.id))) return;

@@ -3,10 +3,8 @@ import type { ReactElement } from "react";
 import type { LoadTestRecords } from "../../../analytics";
 import { useDisplayUnits } from "../../../hooks";
 import { createRankingChart, describeWinner } from "../../../services/reports";
-import { TestIdentityCard } from "../shared/TestIdentityCard";
 import { ChargeTableSection } from "./ChargeTableSection";
 import { GroupSection } from "./GroupSection";
-import { IntervalSection } from "./IntervalSection";
 import { OutcomeCard } from "./OutcomeCard";
 import { RankingFindings } from "./RankingFindings";
 import { RankingSection } from "./RankingSection";
@@ -18,7 +16,7 @@ export const ComparisonAnalysis = (records: LoadTestRecords): ReactElement => {
 
   return (
     <>
-      <OutcomeCard {...describeWinner(records)} distance={records.test.distance} />
+      <OutcomeCard {...describeWinner(records)} records={records} />
       {radiusChart && <RankingSection {...radiusChart} />}
       <GroupSection {...records} />
       {radiusChart && <RankingFindings findings={radiusChart.findings} />}
@@ -29,8 +27,6 @@ export const ComparisonAnalysis = (records: LoadTestRecords): ReactElement => {
         </>
       )}
       <ChargeTableSection {...records} />
-      <IntervalSection {...records} />
-      <TestIdentityCard {...records} />
     </>
   );
 };

@@ -24,11 +24,8 @@ const stackIntervals = ([weight, ...texts]: readonly string[]): string[] => [
   texts.slice(2).join("\n"),
 ];
 
-const stackHeadings = (
-  [weight, deviation, interval, meanRadius]: TableColumn[],
-  firstColumnFlex: number,
-): TableColumn[] => [
-  { ...weight, flex: firstColumnFlex },
+const stackHeadings = ([weight, deviation, interval, meanRadius]: TableColumn[]): TableColumn[] => [
+  { ...weight, flex: 0.6 },
   ...[
     { ...deviation, flex: 0.9 },
     { ...meanRadius, flex: 1.2 },
@@ -44,13 +41,11 @@ export const IntervalSection = (records: LoadTestRecords): ReactElement | null =
   const { headings, rows, note } = createIntervalTable(records, useDisplayUnits());
   if (rows.length === 0) return null;
 
-  const hasVariants = records.charges.some(({ variant }) => variant);
   const isStacked =
-    hasVariants ||
     isCompact ||
     rows.some(({ cells }) => cells.some(({ length }) => length > MAXIMUM_INLINE_CHARACTER_COUNT));
   const columns = isStacked
-    ? stackHeadings(headings, hasVariants ? 1 : 0.6)
+    ? stackHeadings(headings)
     : headings.map((heading, index) => ({ ...heading, flex: COLUMN_FLEXES[index] }));
   return (
     <>

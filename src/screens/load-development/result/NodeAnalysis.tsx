@@ -6,7 +6,6 @@ import type { LoadTestRecords } from "../../../analytics";
 import { Button, Notice } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { describeCentreMovement, describeNode, listResultCharts } from "../../../services/reports";
-import { TestIdentityCard } from "../shared/TestIdentityCard";
 import { ChargeTableSection } from "./ChargeTableSection";
 import { ChartSection } from "./ChartSection";
 import { IntervalSection } from "./IntervalSection";
@@ -26,9 +25,9 @@ export const NodeAnalysis = (records: LoadTestRecords): ReactElement => {
 
   return (
     <>
-      <OutcomeCard {...describeNode(records, units)} distance={test.distance} />
+      <OutcomeCard {...describeNode(records, units)} records={records} />
       {movementNote && <Notice message={movementNote} />}
-      <TestIdentityCard {...records} />
+
       <NodeChargeRow {...records} />
       {isLadder && (
         <Button
@@ -39,11 +38,12 @@ export const NodeAnalysis = (records: LoadTestRecords): ReactElement => {
       )}
       {mainChart && <ChartSection chart={mainChart} />}
       <ChargeTableSection {...records} />
-      <IntervalSection {...records} />
+
       {otherCharts.map((chart) => (
         <ChartSection key={chart.title} chart={chart} />
       ))}
       {isLadder && <LadderTargetSection {...records} />}
+      <IntervalSection {...records} />
     </>
   );
 };

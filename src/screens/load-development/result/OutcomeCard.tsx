@@ -3,14 +3,15 @@ import { useTranslation } from "react-i18next";
 import { type TextStyle, View } from "react-native";
 
 import { Card, Notice, Text } from "../../../components";
-import type { TestOutcome } from "../../../services/reports";
-import { bindUnits, formatQuantity, type Quantity } from "../../../units";
+import { formatTestDay, type TestOutcome } from "../../../services/reports";
+import { bindSummaryParts, bindUnits, formatQuantity, joinSummary } from "../../../units";
+import type { LoadTestRecords } from "../../../analytics";
 
 /** The longest range, "100.25–100.75", fits the narrowest screen at this size. */
 const LARGE_VALUE_STYLE: TextStyle = { fontSize: 32, lineHeight: 44 };
 const MAXIMUM_LARGE_CHARACTER_COUNT = 13;
 
-type Props = TestOutcome & { distance: Quantity };
+type Props = TestOutcome & { records: LoadTestRecords };
 
 export const OutcomeCard = ({
   title,
@@ -18,7 +19,7 @@ export const OutcomeCard = ({
   emptyText,
   explanation,
   warnings,
-  distance,
+  records: { test, rifle },
 }: Props): ReactElement => {
   const { t } = useTranslation();
 
@@ -30,7 +31,7 @@ export const OutcomeCard = ({
         </Text>
         <Text variant="caption" tone="muted">
           {t("loadDevelopment.result.shotAt")}{" "}
-          <Text variant="strong">{formatQuantity(distance)}</Text>
+          <Text variant="strong">{formatQuantity(test.distance)}</Text>
         </Text>
       </View>
       {value ? (
@@ -57,6 +58,9 @@ export const OutcomeCard = ({
           {emptyText}
         </Text>
       )}
+      <Text variant="caption" tone="muted" className="pb-1">
+        {bindSummaryParts(joinSummary([test.powder, rifle.name, formatTestDay(test)]))}
+      </Text>
       <View className="border-t border-border pt-2">
         <Text variant="caption">{bindUnits(explanation)}</Text>
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
-import { Button, ExportCsvButton, NotesSection, Screen } from "../../../components";
+import { Button, ExportCsvButton, NotesSection, Screen, SectionHeader } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { createLoadTestCsv } from "../../../services/spreadsheet";
 import { getChargeNoun } from "../../../validation";
@@ -11,6 +11,7 @@ import { ComparisonAnalysis } from "./ComparisonAnalysis";
 import { ExportPdfButton } from "./ExportPdfButton";
 import { NodeAnalysis } from "./NodeAnalysis";
 import { PhotoSection } from "./PhotoSection";
+import { TestIdentityCard } from "../shared/TestIdentityCard";
 
 const RESULT_VIEWS = {
   charge: { Analysis: NodeAnalysis, helpArticleId: "loadTestResult" },
@@ -42,6 +43,8 @@ export const TestResult = (records: LoadTestRecords): ReactElement => {
       <Analysis {...records} />
       <NotesSection notes={test.notes ?? ""} />
       <PhotoSection {...records} />
+      <SectionHeader title={t("loadDevelopment.fields.load")} />
+      <TestIdentityCard {...records} />
       <ExportCsvButton createTable={() => createLoadTestCsv(records, units)} />
       <DeleteTestButton testId={test.id} />
     </Screen>

@@ -15,8 +15,9 @@ import {
   JUMP_RULE,
   type RecipeForm,
 } from "../../../validation";
-import { ComponentNameField } from "./ComponentNameField";
+
 import type { LoadSectionProps } from "./loadSectionProps";
+import { ComponentNameField } from "../../load-development/shared/ComponentNameField";
 
 type Props = LoadSectionProps & { excessMessage: string | undefined };
 
@@ -33,15 +34,15 @@ export const HandloadFields = ({ form, excessMessage }: Props): ReactElement => 
 
   return (
     <>
-      <ComponentNameField form={form} component="powder" />
+      <ComponentNameField control={form.control} name="recipe.powder" component="powder" />
       <FieldRow>
         <FormQuantityField {...getFieldProps("charge")} rule={CHARGE_RULE} />
         <FormTextField {...getFieldProps("powderLot")} autoCorrect={false} />
       </FieldRow>
       {excessMessage !== undefined && <Notice tone="danger" message={excessMessage} />}
-      <ComponentNameField form={form} component="primer" />
+      <ComponentNameField control={form.control} name="recipe.primer" component="primer" />
       <FormTextField {...getFieldProps("primerLot")} autoCorrect={false} />
-      <ComponentNameField form={form} component="case" />
+      <ComponentNameField control={form.control} name="recipe.case" component="case" />
       <FieldRow>
         <FormNumberField {...getFieldProps("firingCount")} rule={FIRING_COUNT_RULE} />
         <FormTextField {...getFieldProps("caseLot")} autoCorrect={false} />

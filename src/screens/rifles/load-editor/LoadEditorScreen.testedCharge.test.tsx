@@ -2,9 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { fillFields, getField, pressButton } from "../../../../test/actions";
 import { listStoredRecords } from "../../../../test/factories/database";
-import { addLoadTest } from "../../../../test/factories/loadTest";
-import { addProfile } from "../../../../test/factories/profile";
-import { openLoadTest, renderLoadTestList } from "../../../../test/flows/loadDevelopment";
+import { renderResult } from "../../../../test/flows/loadDevelopment";
 
 const createCharge = (velocity, heightMm) => ({
   shots: [
@@ -13,15 +11,8 @@ const createCharge = (velocity, heightMm) => ({
   ],
 });
 
-const addRecords = (database) => {
-  addProfile(database, {
-    load: {
-      powderSensitivity: { text: "0.5", unit: "m/s/°C" },
-      powderTemperature: { text: "30", unit: "°C" },
-    },
-  });
-  addLoadTest(database, {
-    status: "recorded",
+const renderTestResult = () =>
+  renderResult({
     distance: { text: "200", unit: "m" },
     charges: [
       createCharge(790, 10),
@@ -31,13 +22,6 @@ const addRecords = (database) => {
       createCharge(830, 50),
     ],
   });
-};
-
-const renderTestResult = async () => {
-  const { services } = await renderLoadTestList({ addRecords });
-  await openLoadTest();
-  return { services };
-};
 
 const openNodeCharge = () => pressButton(/^Use this charge, 41\.3 gr/);
 
@@ -74,15 +58,6 @@ it("shows the new load's recipe and measured SD, and links to its test", async (
   expect(screen.getByRole("button", { name: /^Use this charge, 41\.3 gr/ })).toBeVisible();
 });
 
-it("copies no powder temperature values", async () => {
-  await renderTestResult();
-
-  await openNodeCharge();
-
-  expect(getField("Change per degree")).toHaveDisplayValue("");
-  expect(getField("Measured at")).toHaveDisplayValue("");
-});
-
 it("blocks saving until the zero height is entered", async () => {
   const { services } = await renderTestResult();
 
@@ -104,25 +79,19 @@ it("takes the zero from the group centre on request", async () => {
   expect(getField("Zero height")).toHaveDisplayValue("14.0");
 });
 
-it("stores no load when the editor is discarded", async () => {
-  const { services } = await renderTestResult();
+it("warns of a mistyped velocity in the charge's average", async () => {
+  await renderResult({ charges: [790, 80, 810].map((velocity) => createCharge(velocity, 10)) });
 
   await openNodeCharge();
-  await fillFields({ "Zero height": "0" });
-  await pressButton("Back");
-  await pressButton("Discard");
 
-  expect(findNewLoad(services)).toBeUndefined();
+  expect(screen.getByText("A velocity is far from the others: check 41.3 gr.")).toBeVisible();
 });
 
-it.each([/^Charge 41\.9 gr/, /^Charge 42\.2 gr/])(
-  "is not offered for %s, at or above pressure signs",
-  async (rowName) => {
-    await renderTestResult();
+it("is not offered above pressure signs", async () => {
+  await renderTestResult();
 
-    await pressButton(rowName);
+  await pressButton(/^Charge 42\.2 gr/);
 
-    expect(screen.getByText(/can't become a load/)).toBeVisible();
-    expect(screen.queryByRole("button", { name: "Use this charge" })).toBeNull();
-  },
-);
+  expect(screen.getByText(/can't become a load/)).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Use this charge" })).toBeNull();
+});

@@ -10,11 +10,12 @@ const createForm = ({
   unitSystem = "metric",
   loadName = MATCH_LOAD.name,
   recipe,
+  loadChanges,
   ...testOptions
 } = {}) => {
   const { test, charges } = createLoadTest({ charges: [FIRED], ...testOptions });
   return createChargeLoadForm(
-    { charge: charges[0], test, load: { ...MATCH_LOAD, name: loadName, recipe } },
+    { charge: charges[0], test, load: { ...MATCH_LOAD, name: loadName, recipe, ...loadChanges } },
     undefined,
     getDisplayUnits({ unitSystem }),
   );
@@ -51,5 +52,17 @@ it.each([
     powderLot,
     charge: { text: "41.0", unit: "gr" },
     primer: "Large rifle match",
+  });
+});
+
+it("copies no powder temperature values", () => {
+  const loadChanges = {
+    powderSensitivity: { text: "0.5", unit: "m/s/°C" },
+    powderTemperature: { text: "30", unit: "°C" },
+  };
+
+  expect(createForm({ loadChanges })).toMatchObject({
+    powderSensitivity: { text: "" },
+    powderTemperature: { text: "" },
   });
 });

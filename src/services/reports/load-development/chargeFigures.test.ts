@@ -23,6 +23,16 @@ it("keeps the typed decimal places of velocities", () => {
   });
 });
 
+it("leaves a missed reading out of the velocities but not out of the group", () => {
+  const shots = [{ velocity: 806, impact: [0, 0] }, { impact: [0, 30] }, { velocity: 810 }];
+
+  expect(formatShots(shots)).toMatchObject({
+    velocities: "806 — 810",
+    average: "808",
+    groupSize: "30.0",
+  });
+});
+
 it("gives a dash for each spread of a single shot", () => {
   expect(formatShots([{ velocity: 800, impact: [-3, 5] }])).toMatchObject({
     average: "800",

@@ -22,6 +22,7 @@ const getFigureUnits = ({ velocity, length }: DisplayUnits) => ({
   weight: "gr",
   variant: "",
   number: "",
+  roundCount: "",
   velocities: velocity,
   average: velocity,
   standardDeviation: velocity,
@@ -67,6 +68,7 @@ export const formatChargeFigures = (
     weight: weight?.text ?? NO_VALUE,
     variant: formatChargeName(charge),
     number: String(index + 1),
+    roundCount: String(shots.length),
     velocities: range(0, shots.length, shotsPerLine)
       .map((startIndex) => velocityTexts.slice(startIndex, startIndex + shotsPerLine).join(" "))
       .join("\n"),

@@ -21,14 +21,19 @@ const createReportHtml = async (options, storedPhotoNames = []) => {
   return body.markup;
 };
 
-it.each(["Match rifle .308", "175 gr match", "Powder A", "Jan 2027", "41.0–41.6 gr", "<svg"])(
-  "contains %s",
-  async (expected) => {
-    expect(await createReportHtml({ charges: createChargesAtHeights([0, 1, 2]) })).toContain(
-      expected,
-    );
-  },
-);
+it.each([
+  "Match rifle .308",
+  "175 gr match",
+  "Powder A",
+  "Jan 2027",
+  "41.0–41.6 gr",
+  "One shot per charge cannot tell",
+  "<svg",
+])("contains %s", async (expected) => {
+  expect(await createReportHtml({ charges: createChargesAtHeights([0, 1, 2]) })).toContain(
+    expected,
+  );
+});
 
 it("keeps the markup characters of a powder name as text", async () => {
   const html = await createReportHtml({ powder: '<b>N140 & "co"' });

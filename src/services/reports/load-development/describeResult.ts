@@ -1,8 +1,6 @@
 import {
   assessCentreMovement,
   findNode,
-  hasInvalidVelocity,
-  isChargeUnfired,
   type LimitedCharges,
   listEligibleCharges,
   listGroupImpacts,
@@ -11,14 +9,8 @@ import {
 import { i18n } from "../../../i18n";
 import { formatDay, formatQuantity, formatTargetLength } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import {
-  type ChargeResult,
-  formatChargeName,
-  getTestTimestamp,
-  type LoadTest,
-  type Variant,
-} from "../../../validation";
-import { describeUnreadableCharges, listExcessNotes, listLimitNotes } from "./describeLimits";
+import { getTestTimestamp, type LoadTest, type Variant } from "../../../validation";
+import { describeUnreadableCharges, listLimitNotes } from "./describeLimits";
 import { formatChargeList, formatChargeRange } from "./formatCharges";
 
 /** The main card of a result, for the screen and the report alike. */
@@ -70,43 +62,3 @@ export const describeCentreMovement = (records: LimitedCharges): string | undefi
   const groups = listEligibleCharges(records).map(({ shots }) => listGroupImpacts(shots));
   return i18n.t(`statistics.centreMovement.${assessCentreMovement(groups)}`);
 };
-
-export const describeInvalidVelocities = (charges: readonly ChargeResult[]): string | undefined => {
-  const invalidCharges = charges.filter(({ shots }) => shots.some(hasInvalidVelocity));
-  return invalidCharges.length === 0
-    ? undefined
-    : i18n.t("loadDevelopment.notes.invalidVelocity", {
-        charges: formatChargeList(invalidCharges),
-      });
-};
-
-export const describeUnfiredCharges = (charges: readonly ChargeResult[]): string | undefined => {
-  const unfiredCharges = charges.filter(isChargeUnfired);
-  return unfiredCharges.length === 0
-    ? undefined
-    : i18n.t("loadDevelopment.notes.unfired", { charges: formatChargeList(unfiredCharges) });
-};
-
-const describeFlyers = (charges: readonly ChargeResult[]): string | undefined => {
-  const flyerNames = charges.flatMap((charge) =>
-    charge.shots.flatMap(({ isFlyer }, index) =>
-      isFlyer
-        ? i18n.t("loadDevelopment.notes.flyer", {
-            number: index + 1,
-            charge: formatChargeName(charge),
-          })
-        : [],
-    ),
-  );
-  return flyerNames.length === 0
-    ? undefined
-    : i18n.t("loadDevelopment.notes.flyers", { shots: flyerNames.join(", ") });
-};
-
-/** Which rows of the charge table exceed a limit, and what its figures leave out. */
-export const listChargeTableNotes = (records: LimitedCharges): string[] => [
-  ...listExcessNotes(records),
-  ...[describeFlyers, describeInvalidVelocities, describeUnfiredCharges].flatMap(
-    (describeCharges) => describeCharges(records.charges) ?? [],
-  ),
-];

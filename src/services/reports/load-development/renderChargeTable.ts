@@ -10,7 +10,7 @@ import {
 } from "../../../validation";
 import { html, type HtmlFragment } from "../html";
 import { formatChargeFigures, getChargeFigureHeading, getIdentityFigure } from "./chargeFigures";
-import { listChargeTableNotes } from "./describeResult";
+import { listChargeTableNotes } from "./chargeNotes";
 
 const SINGLE_SHOT_FIGURES = ["number", "average", "height", "centre"] as const;
 const GROUP_FIGURES = [

@@ -1,6 +1,22 @@
-import { applyChargeMeasurement, findCyclicIndex, isChargeSaved, listCharges, replaceShotValues } from "../../../analytics";
+import {
+  applyChargeMeasurement,
+  findCyclicIndex,
+  isChargeSaved,
+  listCharges,
+  replaceShotValues,
+} from "../../../analytics";
 import type { MeasurementChanges } from "../../../types";
-import { type ChargeResult, type ExceededLimit, getVariant, hasLimit, type LoadTest, type PlanValues, replaceVariant, type Shot, type TestDetails } from "../../../validation";
+import {
+  type ChargeResult,
+  type ExceededLimit,
+  getVariant,
+  hasLimit,
+  type LoadTest,
+  type PlanValues,
+  replaceVariant,
+  type Shot,
+  type TestDetails,
+} from "../../../validation";
 import { type Database, defineTransaction } from "../database";
 import { saveRecord, saveRecords } from "../saveRecords";
 

@@ -33,16 +33,19 @@ export const retainChargeLimits = (database: Database, deletedIds: DeletedIds): 
     .map((testedLoad) => ({
       testedLoad,
       limits: listTestLimits([testedLoad], history)
-        .filter(({ testId }) => deletedIds.loads.has(testedLoad.id) || deletedIds.loadTests.has(testId))
+        .filter(
+          ({ testId }) => deletedIds.loads.has(testedLoad.id) || deletedIds.loadTests.has(testId),
+        )
         .filter(hasLimit),
     }));
 
   const changedLoads = loads
     .filter(({ id }) => !deletedIds.loads.has(id))
     .flatMap((load) => {
-      const limits = sources.flatMap((source) => (isLimitedBy(load, source.testedLoad) ? source.limits : []));
+      const limits = sources.flatMap((source) =>
+        isLimitedBy(load, source.testedLoad) ? source.limits : [],
+      );
       return limits.length > 0 ? addRetainedLimits(load, limits) : [];
     });
   saveRecords(database, "loads", changedLoads);
 };
-
