@@ -60,7 +60,7 @@ export const importExportArticles = {
       },
       {
         heading: "Velocities",
-        body: "For a chronograph file, choose where the velocities go: into a test that you are recording or have finished, or to a load as a string.",
+        body: "For a chronograph file, choose where the velocities go: into a test, or to a load as a string.",
       },
       {
         heading: "If you were in the middle of something",

@@ -27,9 +27,7 @@ export const ChronographDestinationScreen = ({
   const { fileSystem } = useServices();
   const { document } = route.params;
   const hasLoads = useRecords("loads").size > 0;
-  const tests = sortLoadTests(useRecords("loadTests").values()).filter(
-    ({ status }) => status !== "planned",
-  );
+  const tests = sortLoadTests(useRecords("loadTests").values());
   const isImportOpen = useRef(false);
 
   // An opened import deletes the file itself, after reading it.

@@ -1,6 +1,12 @@
 import type { ImportPlan } from "../../../analytics";
-import type { Database } from "../database";
+import { defineTransaction } from "../database";
 import { saveRecords } from "../saveRecords";
+import { startRecording } from "./loadTestOperations";
 
-export const saveImportedVelocities = (database: Database, plan: ImportPlan): void =>
-  saveRecords(database, "chargeResults", plan.updatedCharges);
+/** An import into a planned test starts its recording. */
+export const saveImportedVelocities = defineTransaction(
+  (database, { updatedCharges }: ImportPlan): void => {
+    for (const { testId } of updatedCharges) startRecording(database, testId);
+    saveRecords(database, "chargeResults", updatedCharges);
+  },
+);

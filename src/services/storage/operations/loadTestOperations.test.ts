@@ -2,6 +2,7 @@ import { createTestDatabase, listStoredRecords } from "../../../../test/factorie
 import { addLoadTest } from "../../../../test/factories/loadTest";
 import { addProfile } from "../../../../test/factories/profile";
 import { saveCharge, saveTestPlan } from "./loadTestOperations";
+import { saveImportedVelocities } from "./chronographOperations";
 
 const SAVED = { recordedAt: "2027-01-02T12:00:00.000Z" };
 
@@ -35,4 +36,14 @@ it("refuses a new plan for a test that has started", () => {
   expect(() => saveTestPlan(database, { id: test.id }, { ...test, chargeCount: 5 })).toThrow(
     "expected status planned, got recording",
   );
+});
+
+it("starts a planned test that receives imported velocities", () => {
+  const database = createTestDatabase();
+  addProfile(database);
+  const { test, charges } = addLoadTest(database, { status: "planned" });
+
+  saveImportedVelocities(database, { updatedCharges: charges });
+
+  expect(database.getRecords("loadTests").get(test.id).status).toBe("recording");
 });
