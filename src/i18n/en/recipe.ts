@@ -20,8 +20,10 @@ export const recipe = {
   lotNumber: "Lot number",
   coal: "COAL",
   usedNames: "{{field}}, used before",
-  lengthsHint:
-    "Jump is the bullet's travel to the lands; minus is into them. For factory ammunition, enter the lot on the box as the bullet lot.",
+  seating: "Seating",
+  jumpHint: "The bullet's travel to the lands. Minus is into them.",
+  lots: "Lots",
+  lotsHint: "For factory ammunition, the lot on the box is the bullet lot.",
   details: { lot: "lot {{lot}}", fired: "fired {{count}}×", unfired: "new", jump: "jump {{jump}}" },
   limit: {
     message: "{{charge}}: {{excess}}.",

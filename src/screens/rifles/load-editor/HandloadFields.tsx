@@ -7,6 +7,7 @@ import {
   FormQuantityField,
   FormTextField,
   Notice,
+  SectionHeader,
 } from "../../../components";
 import {
   CARTRIDGE_LENGTH_RULE,
@@ -35,27 +36,33 @@ export const HandloadFields = ({ form, excessMessage }: Props): ReactElement => 
   return (
     <>
       <ComponentNameField control={form.control} name="recipe.powder" component="powder" />
-      <FieldRow>
-        <FormQuantityField {...getFieldProps("charge")} rule={CHARGE_RULE} />
-        <FormTextField {...getFieldProps("powderLot")} autoCorrect={false} />
-      </FieldRow>
+      <FormQuantityField {...getFieldProps("charge")} rule={CHARGE_RULE} />
       {excessMessage !== undefined && <Notice tone="danger" message={excessMessage} />}
       <ComponentNameField control={form.control} name="recipe.primer" component="primer" />
-      <FormTextField {...getFieldProps("primerLot")} autoCorrect={false} />
       <ComponentNameField control={form.control} name="recipe.case" component="case" />
-      <FieldRow>
-        <FormNumberField {...getFieldProps("firingCount")} rule={FIRING_COUNT_RULE} />
-        <FormTextField {...getFieldProps("caseLot")} autoCorrect={false} />
-      </FieldRow>
+      <FormNumberField {...getFieldProps("firingCount")} rule={FIRING_COUNT_RULE} />
+
+      <SectionHeader title={t("rifles.recipe.seating")} tone="muted" />
       <FieldRow>
         <FormQuantityField {...getFieldProps("overallLength")} rule={CARTRIDGE_LENGTH_RULE} />
         <FormQuantityField {...getFieldProps("baseToOgive")} rule={CARTRIDGE_LENGTH_RULE} />
       </FieldRow>
+      <FormQuantityField
+        {...getFieldProps("jump")}
+        hint={t("rifles.recipe.jumpHint")}
+        rule={JUMP_RULE}
+      />
+
+      <SectionHeader title={t("rifles.recipe.lots")} tone="muted" />
       <FieldRow>
-        <FormQuantityField {...getFieldProps("jump")} rule={JUMP_RULE} />
         <FormTextField {...getFieldProps("projectileLot")} autoCorrect={false} />
+        <FormTextField {...getFieldProps("powderLot")} autoCorrect={false} />
       </FieldRow>
-      <Notice message={t("rifles.recipe.lengthsHint")} />
+      <FieldRow>
+        <FormTextField {...getFieldProps("primerLot")} autoCorrect={false} />
+        <FormTextField {...getFieldProps("caseLot")} autoCorrect={false} />
+      </FieldRow>
+      <Notice message={t("rifles.recipe.lotsHint")} />
     </>
   );
 };
