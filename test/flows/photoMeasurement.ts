@@ -30,10 +30,10 @@ export const openFirstPhoto = async (buttonName = /^Measure on photo/) => {
   await pressButton(/^Use photo 1/);
 };
 
-export const markScale = async (lengthText = "100") => {
+export const markScale = async () => {
   await pressSegment("2 points");
   await tapPhoto([-50, -50], [50, -50]);
-  await fillFields({ "Length A to B": lengthText });
+  await fillFields({ "Length A to B": "100" });
   await pressButton("Next");
 };
 

@@ -15,12 +15,16 @@ type Props = {
   groupKind: "charge" | "variant" | "group";
 };
 
-export const GroupSwitcher = ({ setup, editing, groupKind }: Props): ReactElement => {
+export const GroupSwitcher = ({ setup, editing, groupKind: context }: Props): ReactElement => {
   const { t } = useTranslation();
   const { groupIndex } = editing.selection;
   const total = setup.groups.length;
   const { name } = setup.groups[groupIndex];
-  const position = t(`photoMeasurement.${groupKind}.position`, { number: groupIndex + 1, total });
+  const position = t("loadDevelopment.recording.position", {
+    number: groupIndex + 1,
+    total,
+    context,
+  });
 
   const moveSelection = (offset: number): void =>
     editing.setSelection(
@@ -31,7 +35,7 @@ export const GroupSwitcher = ({ setup, editing, groupKind }: Props): ReactElemen
     <View className="flex-row items-center gap-2">
       <IconButton
         icon={ChevronLeft}
-        accessibilityLabel={t(`photoMeasurement.${groupKind}.previous`)}
+        accessibilityLabel={t("loadDevelopment.recording.previous", { context })}
         isDisabled={total === 1}
         isRepeatable
         onPress={() => moveSelection(-1)}
@@ -46,7 +50,7 @@ export const GroupSwitcher = ({ setup, editing, groupKind }: Props): ReactElemen
       </View>
       <IconButton
         icon={ChevronRight}
-        accessibilityLabel={t(`photoMeasurement.${groupKind}.next`)}
+        accessibilityLabel={t("loadDevelopment.recording.next", { context })}
         isDisabled={total === 1}
         isRepeatable
         onPress={() => moveSelection(1)}

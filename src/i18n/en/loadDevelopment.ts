@@ -119,6 +119,7 @@ export const loadDevelopment = {
   recording: {
     position: "Charge {{number}} of {{total}}",
     position_variant: "Variant {{number}} of {{total}}",
+    position_group: "{{number}} of {{total}}",
     saved: "Saved",
     velocityLabel: "Shot {{number}} velocity",
     velocityCount: "{{entered}} of {{total}} entered",
@@ -136,8 +137,10 @@ export const loadDevelopment = {
     pressureDetail: "Heavy bolt lift, ejector marks or flattened primers.",
     previous: "Previous charge",
     previous_variant: "Previous variant",
+    previous_group: "Previous group",
     next: "Next charge",
     next_variant: "Next variant",
+    next_group: "Next group",
     save: "Save charge",
     save_variant: "Save variant",
     missingQuestion: "Save with shots missing?",

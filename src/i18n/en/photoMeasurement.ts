@@ -32,17 +32,6 @@ export const photoMeasurement = {
     shortHeight: "H",
   },
   lengthSubject: "a length",
-  charge: {
-    position: "Charge {{number}} of {{total}}",
-    previous: "Previous charge",
-    next: "Next charge",
-  },
-  variant: {
-    position: "Variant {{number}} of {{total}}",
-    previous: "Previous variant",
-    next: "Next variant",
-  },
-  group: { position: "{{number}} of {{total}}", previous: "Previous group", next: "Next group" },
   canvas: {
     summary: "Target photo",
     tap: {

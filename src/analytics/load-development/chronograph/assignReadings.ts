@@ -1,42 +1,25 @@
 /** "sequential" fires each charge's shots together; "round-robin" fires one of each in turn. */
 export type FiringOrder = "sequential" | "round-robin";
 
-type ReadingAssignment<Reading> = {
-  /** The charge index of each planned shot, in firing order, and so of the reading at that index. */
-  chargeIndexes: number[];
-  readingsByCharge: Reading[][];
-  /** The readings after the last planned shot. */
-  surplusReadings: Reading[];
-  /** The number of planned shots after the last reading. */
-  missingCount: number;
-};
-
-const listChargeIndexes = (shotCounts: readonly number[], order: FiringOrder): number[] => {
+/**
+ * The readings of each charge, which has one entry in `shotCounts`. Every reading takes one shot,
+ * a missed one too, and those after the last shot are omitted.
+ */
+export const assignReadings = <Reading>(
+  readings: readonly Reading[],
+  shotCounts: readonly number[],
+  order: FiringOrder,
+): Reading[][] => {
   const shots = shotCounts.flatMap((shotCount, chargeIndex) =>
     Array.from({ length: shotCount }, (_, shotIndex) => ({ chargeIndex, shotIndex })),
   );
   if (order === "round-robin") {
     shots.sort((a, b) => a.shotIndex - b.shotIndex || a.chargeIndex - b.chargeIndex);
   }
-  return shots.map((shot) => shot.chargeIndex);
-};
 
-/** `shotCounts` has one entry per charge. Every reading takes one shot, a missed (`null`) one too. */
-export const assignReadings = <Reading>(
-  readings: readonly Reading[],
-  shotCounts: readonly number[],
-  order: FiringOrder,
-): ReadingAssignment<Reading> => {
-  const chargeIndexes = listChargeIndexes(shotCounts, order);
   const readingsByCharge = shotCounts.map((): Reading[] => []);
-  readings.slice(0, chargeIndexes.length).forEach((reading, index) => {
-    readingsByCharge[chargeIndexes[index]].push(reading);
+  readings.slice(0, shots.length).forEach((reading, index) => {
+    readingsByCharge[shots[index].chargeIndex].push(reading);
   });
-
-  return {
-    chargeIndexes,
-    readingsByCharge,
-    surplusReadings: readings.slice(chargeIndexes.length),
-    missingCount: Math.max(0, chargeIndexes.length - readings.length),
-  };
+  return readingsByCharge;
 };

@@ -1,7 +1,7 @@
 import { array, assert, constantFrom, integer, property } from "fast-check";
 
-import { assignReadings } from "./assignReadings";
 import { markSuspectReadings } from "./markSuspectReadings";
+import { range } from "d3-array";
 
 const LADDER_FPS = Array.from({ length: 20 }, (_, index) => 2500 + 25 * index);
 
@@ -48,7 +48,9 @@ describe("markSuspectReadings", () => {
         constantFrom("sequential", "round-robin"),
         array(integer({ min: -15, max: 15 }), { minLength: 100, maxLength: 100 }),
         (chargeCount, shotCount, stepFps, order, noiseFps) => {
-          const { chargeIndexes } = assignReadings([], Array(chargeCount).fill(shotCount), order);
+          const chargeIndexes = range(chargeCount * shotCount).map((index) =>
+            order === "sequential" ? Math.floor(index / shotCount) : index % chargeCount,
+          );
           const velocities = chargeIndexes.map(
             (chargeIndex, index) => 2600 + stepFps * chargeIndex + noiseFps[index],
           );

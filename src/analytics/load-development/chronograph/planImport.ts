@@ -58,7 +58,7 @@ const groupReadingsByCharge = (
   { mode, namedChargeIndexes }: ImportMapping,
 ): ChronographReading[][] => {
   const shotCounts = charges.map(({ shots }) => shots.length);
-  if (mode !== "per-series") return assignReadings(readings, shotCounts, mode).readingsByCharge;
+  if (mode !== "per-series") return assignReadings(readings, shotCounts, mode);
 
   const assignedIndexes = assignSeries(
     namedChargeIndexes,

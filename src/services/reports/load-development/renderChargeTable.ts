@@ -11,6 +11,7 @@ import {
 import { html, type HtmlFragment } from "../html";
 import { formatChargeFigures, getChargeFigureHeading, getIdentityFigure } from "./chargeFigures";
 import { listChargeTableNotes } from "./chargeNotes";
+import { renderTableSection } from "./renderTableSection";
 
 const SINGLE_SHOT_FIGURES = ["number", "average", "height", "centre"] as const;
 const GROUP_FIGURES = [
@@ -37,10 +38,8 @@ export const renderChargeTable = (records: LoadTestRecords, units: DisplayUnits)
     getIdentityFigure(charges),
     ...(test.shotsPerCharge === 1 ? SINGLE_SHOT_FIGURES : GROUP_FIGURES),
   ];
-  const headings = figureNames.map((name) => {
-    const { title, unit } = getChargeFigureHeading(name, units);
-    return html`<th>${title}<small>${unit}</small></th>`;
-  });
+  const headings = figureNames.map((name) => getChargeFigureHeading(name, units));
+
   const rows = charges.map((charge) => {
     const figures = formatChargeFigures(charge, test.distance, units);
     const isSuggested = suggestedCharges.includes(charge);
@@ -49,25 +48,16 @@ export const renderChargeTable = (records: LoadTestRecords, units: DisplayUnits)
       charge.hasPressureSigns && i18n.t("loadDevelopment.recording.pressureSigns"),
       ...listLimitRemarks(charge, limits),
     ]);
-    return html`<tr class="${isSuggested && "suggested"}">
-      ${figureNames.map((name) => html`<td>${figures[name]}</td>`)}
-      <td><small>${remark}</small></td>
-    </tr>`;
+    return {
+      cells: [...figureNames.map((name) => figures[name]), html`<small>${remark}</small>`],
+      isSuggested,
+    };
   });
 
-  return html`<section>
-    <h2>${i18n.t("loadDevelopment.charges", { context })}</h2>
-    <table>
-      <thead>
-        <tr>
-          ${headings}
-          <th></th>
-        </tr>
-      </thead>
-      <tbody>
-        ${rows}
-      </tbody>
-    </table>
-    ${listChargeTableNotes(records).map((note) => html`<p><small>${note}</small></p>`)}
-  </section>`;
+  return renderTableSection({
+    title: i18n.t("loadDevelopment.charges", { context }),
+    headings: [...headings, { title: "" }],
+    rows,
+    notes: listChargeTableNotes(records),
+  });
 };

@@ -1,8 +1,9 @@
 import type { LimitedCharges } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import type { DisplayUnits } from "../../../units/unitSystem";
-import { html, type HtmlFragment } from "../html";
+import type { HtmlFragment } from "../html";
 import { createIntervalTable } from "./createIntervalTable";
+import { renderTableSection } from "./renderTableSection";
 
 export const renderIntervalTable = (
   records: LimitedCharges,
@@ -11,25 +12,5 @@ export const renderIntervalTable = (
   const { headings, rows, note } = createIntervalTable(records, units);
   if (rows.length === 0) return undefined;
 
-  const rowFragments = rows.map(
-    ({ cells, isSuggested }) =>
-      html`<tr class="${isSuggested && "suggested"}">
-        ${cells.map((cell) => html`<td>${cell}</td>`)}
-      </tr>`,
-  );
-
-  return html`<section>
-    <h2>${i18n.t("statistics.title")}</h2>
-    <table>
-      <thead>
-        <tr>
-          ${headings.map(({ title, unit }) => html`<th>${title}<small>${unit}</small></th>`)}
-        </tr>
-      </thead>
-      <tbody>
-        ${rowFragments}
-      </tbody>
-    </table>
-    <p><small>${note}</small></p>
-  </section>`;
+  return renderTableSection({ title: i18n.t("statistics.title"), headings, rows, notes: [note] });
 };

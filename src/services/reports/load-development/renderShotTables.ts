@@ -9,6 +9,7 @@ import { html, type HtmlFragment } from "../html";
 import { getChargeFigureHeading, getIdentityFigure } from "./chargeFigures";
 import { formatImpactPosition } from "./formatImpactPosition";
 import { formatShotVelocity } from "./formatShotVelocity";
+import { renderTableSection } from "./renderTableSection";
 
 const SHOTS_PER_TABLE = 5;
 
@@ -19,44 +20,32 @@ const renderShotCell = (shot: Shot, units: DisplayUnits): HtmlFragment => {
     shot.isFlyer && i18n.t("loadDevelopment.flyer"),
   ]);
   const position = shot.impact && formatImpactPosition(shot.impact, units.length);
-  return html`<td>${velocityText}<small>${position}</small></td>`;
+  return html`${velocityText}<small>${position}</small>`;
 };
 
 const renderShotColumns = (
   charges: readonly ChargeResult[],
   shotIndexes: readonly number[],
   units: DisplayUnits,
-): HtmlFragment => {
-  const legend = i18n.t("loadDevelopment.report.shotsLegend", {
-    velocity: units.velocity,
-    size: units.length,
+): HtmlFragment =>
+  renderTableSection({
+    title: i18n.t("loadDevelopment.shots"),
+    legend: i18n.t("loadDevelopment.report.shotsLegend", {
+      velocity: units.velocity,
+      size: units.length,
+    }),
+    className: "shots",
+    headings: [
+      getChargeFigureHeading(getIdentityFigure(charges), units).title,
+      ...shotIndexes.map((index) => i18n.t("loadDevelopment.shotNumber", { number: index + 1 })),
+    ].map((title) => ({ title })),
+    rows: charges.map((charge) => ({
+      cells: [
+        formatChargeName(charge),
+        ...shotIndexes.map((index) => renderShotCell(charge.shots[index], units)),
+      ],
+    })),
   });
-  const headings = shotIndexes.map(
-    (index) => html`<th>${i18n.t("loadDevelopment.shotNumber", { number: index + 1 })}</th>`,
-  );
-  const rows = charges.map(
-    (charge) =>
-      html`<tr>
-        <td>${formatChargeName(charge)}</td>
-        ${shotIndexes.map((index) => renderShotCell(charge.shots[index], units))}
-      </tr>`,
-  );
-
-  return html`<section>
-    <h2>${i18n.t("loadDevelopment.shots")} <small>${legend}</small></h2>
-    <table class="shots">
-      <thead>
-        <tr>
-          <th>${getChargeFigureHeading(getIdentityFigure(charges), units).title}</th>
-          ${headings}
-        </tr>
-      </thead>
-      <tbody>
-        ${rows}
-      </tbody>
-    </table>
-  </section>`;
-};
 
 export const renderShotTables = (
   { test, charges }: LoadTestRecords,
