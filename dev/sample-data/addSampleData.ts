@@ -6,12 +6,14 @@ import { addSampleLoadTests } from "./sampleLoadTests";
 import { addSampleOffsets } from "./sampleOffsets";
 import { addSampleRifles } from "./sampleRifles";
 import { addSampleStages } from "./sampleStages";
+import { addSampleTruingAndReticle } from "./sampleTruingAndReticle";
 import { addSampleVelocityStrings } from "./sampleVelocityStrings";
 
 export const addSampleData = (database: Database, dataSet: DataSet): void => {
   addSampleRifles(database, dataSet);
   addSampleBarrels(database, dataSet);
   addSampleOffsets(database);
+  addSampleTruingAndReticle(database);
   addSampleLoadTests(database, dataSet);
   addSampleVelocityStrings(database, dataSet);
   addSampleLog(database, dataSet);

@@ -56,6 +56,19 @@ const createString = (session: ShootingSession, courseIndex: number): ScoredStri
   };
 };
 
+/** As from a ShotMarker file, which has no sight settings. */
+const createImportedString = (session: ShootingSession): ScoredString => {
+  const string = createString(session, 1);
+  return {
+    ...string,
+    id: "imported-string",
+    startedAt: addMinutes(session.date, 20).toISOString(),
+    name: "ShotMarker, lane 7",
+    discipline: "fClass",
+    shots: string.shots.map(({ role, impact }) => ({ role, impact })),
+  };
+};
+
 /** Needs the sample log. Its first session gets each course, and each generated copy of it two. */
 export const addSampleScoredStrings = (database: Database): void => {
   const [matchSession] = SAMPLE_SESSIONS;
@@ -66,5 +79,5 @@ export const addSampleScoredStrings = (database: Database): void => {
         createString(session, courseIndex),
       ),
     );
-  saveRecords(database, "scoredStrings", strings);
+  saveRecords(database, "scoredStrings", [...strings, createImportedString(matchSession)]);
 };
