@@ -20,11 +20,11 @@ defineScreenshots("tools target", { data: "sample" }, async (page, capture) => {
   await pressButton(page, /^Wind:/);
   await capture("target-wind");
   await pressButton(page, "Done");
-  await pressButton(page, /^Target Rifle 600 m face/);
+  await pressButton(page, "Target Rifle, 600 m face");
   await selectOption(page, "Discipline", "F-Class");
   await selectOption(page, "ICFRA face", "1000 yd");
   await capture("target-faces");
-  await pressButton(page, "Shoot from this distance");
+  await pressButton(page, "Use the face's distance");
   await capture("target-miss");
   await pressButton(page, "Back");
   await pressButton(page, /^Selected load/);

@@ -115,6 +115,7 @@ export * from "./solver/TargetPastRangeNotice";
 export * from "./solver/TruedValues";
 export * from "./solver/useOutOfReachMessage";
 export * from "./solver/useStaleConditionLabel";
+export * from "./solver/WindDirectionDial";
 export * from "./stages/StageRow";
 export * from "./switch-row/SwitchRow";
 export * from "./table/Table";

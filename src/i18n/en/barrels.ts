@@ -17,7 +17,7 @@ export const barrels = {
     startingCount: "start {{total, number}}",
     sessions: "sessions {{total, number}}",
     tests: "tests {{total, number}}",
-    strings: "strings {{total, number}}",
+    strings: "chronograph {{total, number}}",
     fieldShots: "field {{total, number}}",
   },
   duplicates: "{{total, number}} more, already in sessions",

@@ -11,7 +11,7 @@ export const barrelArticles = {
       },
       {
         heading: "No shot counts twice",
-        body: "Give a session every round you fired that day. Boreline takes it to include that day's tests and strings, and that day's field shots at the same venue, as far as its rounds go. A 40-round session and a 9-shot test make 40. A 3-round session cannot hold that test, so they make 12. A test counts on the day you started recording it.",
+        body: "Give a session every round you fired that day. Boreline takes it to include that day's tests and velocity strings, and that day's field shots at the same venue, as far as its rounds go. A 40-round session and a 9-shot test make 40. A 3-round session cannot hold that test, so they make 12. A test counts on the day you started recording it.",
       },
       {
         heading: "Cleaning",

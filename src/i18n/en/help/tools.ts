@@ -41,7 +41,7 @@ export const toolsArticles = {
       },
       {
         heading: "Faces",
-        body: "The ICFRA Target Rifle and F-Class faces, and those of NRA UK, NRA US and ISSF, are drawn to scale. You start on the face nearest to the solver's distance. Tap its name to choose another. That changes only the face, unless you also press Shoot from this distance. Your discipline is remembered.",
+        body: "The ICFRA Target Rifle and F-Class faces, and those of NRA UK, NRA US and ISSF, are drawn to scale. You start on the face nearest to the solver's distance. Tap its name to choose another. That changes only the face, unless you also press Use the face's distance. Your discipline is remembered.",
       },
     ],
   },

@@ -5,7 +5,7 @@ export const reticle = {
   subtension:
     "Read these off the marks. At this power a marked {{unit}} covers {{angle}} {{unit}}.",
   picture: "Reticle with a hold of {{elevation}} and {{windage}}",
-  legend: "Target in the ring · bold: range in {{unit}}",
+  legend: "Ring: target at {{distance}} · bold: ranges",
   outsideView: "The hold is outside the view. Lower the magnification, or dial instead.",
   magnification: "Magnification",
   power: "{{magnification}}×",

@@ -54,7 +54,7 @@ export const stages = {
   wind: {
     low: "Low wind",
     high: "High wind",
-    hint: "Drag to where the wind comes from. Target 1 is at 12 o'clock. The Solver takes this direction and the middle speed.",
+    hint: "Target 1 is at 12 o'clock. The Solver takes this direction and the middle speed.",
   },
   card: {
     title: "Stage card",

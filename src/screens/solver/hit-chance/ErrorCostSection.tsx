@@ -5,7 +5,7 @@ import { View } from "react-native";
 import type { LoadMeasurement, ShotAssessment } from "../../../analytics";
 import type { ErrorSource } from "../../../ballistics";
 import { FractionBar, Notice, SectionHeader, Text } from "../../../components";
-import { bindSummaryParts, joinSummary } from "../../../units";
+import { joinSummary } from "../../../units";
 
 /** With fewer, the 90% interval of a velocity SD reaches past 1.6 times the estimate. */
 const SUFFICIENT_SHOT_COUNT = 10;
@@ -38,15 +38,21 @@ export const ErrorCostSection = ({ shot, measurement }: Props): ReactElement => 
       />
       {shot.errorCosts.map(({ source, probabilityGain }, index) => {
         const gainPercent = Math.round(100 * probabilityGain);
-        const label = joinSummary([t(`solver.hitChance.sources.${source}`), origins[source]]);
+        const name = t(`solver.hitChance.sources.${source}`);
+        const label = joinSummary([name, origins[source]]);
         const gainText = t("solver.hitChance.gain", { count: gainPercent });
 
         return (
           <View key={source} accessible aria-label={`${label}: ${gainText}`} className="gap-0.5">
             <View className="flex-row items-baseline justify-between gap-x-3">
-              <Text variant="label" tone="muted" className="shrink">
-                {bindSummaryParts(label)}
-              </Text>
+              <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+                <Text variant="label" tone="muted">
+                  {name}
+                </Text>
+                <Text variant="caption" tone="muted">
+                  {origins[source]}
+                </Text>
+              </View>
               <Text variant="caption" className="shrink-0">
                 {gainText}
               </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 
 import { useAppTheme, useMeasuredWidth } from "../../../hooks";
@@ -7,9 +8,9 @@ import { FONT_FAMILIES } from "../../../theme";
 import { formatTrimmedDecimal } from "../../../units";
 import { listReticleMarks } from "./listReticleMarks";
 
-/** Leaves the distance dial in view under the drawing. */
-const WINDOW_HEIGHT_FRACTION = 0.38;
-const MINIMUM_SIZE = 280;
+/** The height of the rest of the screen, down to the distance dial under the drawing. */
+const CONTROLS_HEIGHT = 500;
+const MINIMUM_SIZE = 270;
 const FONT_SIZE = 12;
 const MARK_LABEL_OFFSET = 20;
 const DISTANCE_LABEL_OFFSET = 50;
@@ -37,8 +38,9 @@ export const ReticleDrawing = ({
 }: Props): ReactElement => {
   const { colors } = useAppTheme();
   const { width, onLayout } = useMeasuredWidth();
-  const availableHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
-  const size = Math.min(width, Math.max(availableHeight, MINIMUM_SIZE));
+  const insets = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const size = Math.min(width, Math.max(freeHeight, MINIMUM_SIZE));
   const radius = size / 2 - 2;
   const pointsPerUnit = radius / visibleRadius;
   const marks = listReticleMarks(visibleRadius, radius);

@@ -16,6 +16,7 @@ import {
   type Correction,
   formatDecimal,
   formatDirectedCorrection,
+  formatQuantity,
   formatTrimmedDecimal,
 } from "../../../units";
 import type { Reticle } from "../../../validation";
@@ -108,7 +109,7 @@ export const ReticleHold = ({ setup, row, reticle, magnification }: Props): Reac
       />
       {isTargetVisible ? (
         <Text variant="caption" tone="muted" className="text-center">
-          {t("solver.reticle.legend", { unit: input.distance.unit })}
+          {t("solver.reticle.legend", { distance: formatQuantity(input.distance) })}
         </Text>
       ) : (
         <Notice tone="wind" message={t("solver.reticle.outsideView")} />

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FieldRow, QuantityField, Text, WindClockDial } from "../../../components";
+import { FieldRow, QuantityField, Text, WindDirectionDial } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
-import { DIRECTION_RULE, parseDirectionDeg, WIND_SPEED_RULE } from "../../../validation";
+import { DIRECTION_RULE, WIND_SPEED_RULE } from "../../../validation";
 import { WindSpeedDial } from "./WindSpeedDial";
 
 export const WindFields = (): ReactElement => {
@@ -29,12 +29,7 @@ export const WindFields = (): ReactElement => {
         />
       </FieldRow>
       <WindSpeedDial value={draft.windSpeed} onChange={(windSpeed) => updateDraft({ windSpeed })} />
-      <WindClockDial
-        directionDeg={parseDirectionDeg(draft.windDirection) ?? 0}
-        onChange={(directionDeg) =>
-          updateDraft({ windDirection: { text: String(directionDeg), unit: "°" } })
-        }
-      />
+      <WindDirectionDial />
       <Text variant="caption" tone="muted" className="text-center">
         {t("solver.wind.hint")}
       </Text>

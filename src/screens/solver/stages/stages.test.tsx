@@ -150,7 +150,7 @@ describe("the editor", () => {
     await pressButton("Add stage");
     await fillFields({ "Distance of target 1": "140" });
     await pressButton("Save stage");
-    expect(screen.getByText("Edit targets")).toBeVisible();
+    expect(screen.getByLabelText("Stage 1, 1 target")).toBeVisible();
 
     await pressButton("Back");
     expect(screen.getByLabelText("Stage 1, 1 target · 140 m")).toBeVisible();

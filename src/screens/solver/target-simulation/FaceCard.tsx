@@ -11,15 +11,16 @@ export const FaceCard = (props: FaceProps): ReactElement => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { input, face, selection } = props;
+  const [faceDistance, distance] = [face.distance, input.distance].map(formatQuantity);
 
   return (
     <>
       <ListRow
-        title={t("tools.target.faceName", {
-          discipline: t(`tools.target.disciplines.${selection.discipline}`),
-          distance: formatQuantity(face.distance),
+        title={t(`tools.target.disciplines.${selection.discipline}`)}
+        detail={t(`tools.target.faceDetails.${faceDistance === distance ? "own" : "other"}`, {
+          faceDistance,
+          distance,
         })}
-        detail={t("tools.target.shotFrom", { distance: formatQuantity(input.distance) })}
         trailingIcon={ChevronDown}
         onPress={() => setIsSheetOpen(true)}
       />

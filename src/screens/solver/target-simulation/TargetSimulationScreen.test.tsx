@@ -178,7 +178,7 @@ describe("a miss", () => {
 
 describe("face", () => {
   const selectFClassFace = async (distance) => {
-    await pressButton(/^Target Rifle 600 m face/);
+    await pressButton("Target Rifle, 600 m face");
     await selectOption("Discipline", "F-Class");
     await selectOption("ICFRA face", distance);
   };
@@ -190,7 +190,7 @@ describe("face", () => {
     await selectFClassFace("300 m");
     await pressButton("Done");
 
-    expect(screen.getByLabelText("F-Class 300 m face, from 600 m")).toBeVisible();
+    expect(screen.getByLabelText("F-Class, 300 m face from 600 m")).toBeVisible();
     expect(screen.getByLabelText("Score 0 miss")).toBeVisible();
     expect(getFacePosition("crosshair").xMm).toBe(0);
   });
@@ -203,14 +203,14 @@ describe("face", () => {
     await restartApp(services);
     await openTargetSimulation();
 
-    expect(screen.getByRole("button", { name: /^F-Class 600 m face/ })).toBeVisible();
+    expect(screen.getByLabelText("F-Class, 600 m face")).toBeVisible();
   });
 
   it("sets the solver to its distance on request", async () => {
     await renderTargetSimulation();
     await selectFClassFace("1000 yd");
 
-    await pressButton("Shoot from this distance");
+    await pressButton("Use the face's distance");
     await pressButton("Back");
 
     expect(getField("Target distance")).toHaveDisplayValue("1000");

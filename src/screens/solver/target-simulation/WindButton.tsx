@@ -8,7 +8,7 @@ import {
   StaleConditionPrompt,
   Text,
   WindClock,
-  WindClockDial,
+  WindDirectionDial,
 } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { convertQuantity, formatClockDirection, formatQuantity } from "../../../units";
@@ -31,9 +31,9 @@ export const WindButton = ({ input }: Props): ReactElement => {
       <Card
         accessibilityLabel={`${title}: ${speed}, ${formatClockDirection(directionDeg)}`}
         onPress={() => setIsSheetOpen(true)}
-        className="items-center justify-center py-1"
+        className="items-center justify-center px-1.5 py-1"
       >
-        <WindClock directionDeg={directionDeg} size={32} />
+        <WindClock directionDeg={directionDeg} size={26} />
         <Text variant="strongCaption" tone="wind">
           {speed}
         </Text>
@@ -47,12 +47,7 @@ export const WindButton = ({ input }: Props): ReactElement => {
               onChange={(windSpeed) => updateDraft({ windSpeed })}
             />
           </DialCard>
-          <WindClockDial
-            directionDeg={directionDeg}
-            onChange={(newDirectionDeg) =>
-              updateDraft({ windDirection: { text: String(newDirectionDeg), unit: "°" } })
-            }
-          />
+          <WindDirectionDial />
         </Sheet>
       )}
     </>

@@ -24,7 +24,7 @@ export const FinishedFooter = ({ string, session }: SessionString): ReactElement
   return (
     <>
       <Button
-        className="flex-1"
+        className="min-w-[40%]"
         label={t("log.scoreBook.finished.next")}
         onPress={() => navigation.replace("NewScoredString", { sessionId: session.id })}
       />

@@ -1,15 +1,15 @@
+import BrushCleaning from "lucide-react-native/icons/brush-cleaning";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  Button,
   DeletedRecordScreen,
   PrimaryAction,
   RecyclingList,
   Screen,
   Text,
 } from "../../../../components";
-import { useAppNavigation, useRecord } from "../../../../hooks";
+import { useRecord } from "../../../../hooks";
 import type { ScreenProps } from "../../../../types";
 import { useBarrelHistories } from "../useBarrelHistories";
 import { useRecordCleaning } from "../useRecordCleaning";
@@ -22,7 +22,6 @@ const getItemKey = (item: HistoryItem): string =>
 export const BarrelDetailScreen = ({ route }: ScreenProps<"BarrelDetail">): ReactElement => {
   const { t } = useTranslation();
   const { rifleId, barrelId } = route.params;
-  const navigation = useAppNavigation();
   const recordCleaning = useRecordCleaning();
   const rifle = useRecord("rifles", rifleId);
   const histories = useBarrelHistories(rifleId);
@@ -38,17 +37,11 @@ export const BarrelDetailScreen = ({ route }: ScreenProps<"BarrelDetail">): Reac
       isScrollable={false}
       footer={
         !history.successor && (
-          <>
-            <Button
-              className="min-w-[36%]"
-              label={t("barrels.add")}
-              onPress={() => navigation.navigate("BarrelEditor", { rifleId })}
-            />
-            <PrimaryAction
-              label={t("barrels.cleanedToday")}
-              onPress={() => recordCleaning(history)}
-            />
-          </>
+          <PrimaryAction
+            icon={BrushCleaning}
+            label={t("barrels.cleanedToday")}
+            onPress={() => recordCleaning(history)}
+          />
         )
       }
     >

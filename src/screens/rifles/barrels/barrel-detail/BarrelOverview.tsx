@@ -1,10 +1,11 @@
 import Pencil from "lucide-react-native/icons/pencil";
+import Wrench from "lucide-react-native/icons/wrench";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { BarrelHistory } from "../../../../analytics";
-import { Button, Card, Readout, SectionHeader, Text } from "../../../../components";
+import { Button, Card, FieldRow, Readout, SectionHeader, Text } from "../../../../components";
 import { useAppNavigation } from "../../../../hooks";
 import { joinSummary } from "../../../../units";
 import type { Rifle } from "../../../../validation";
@@ -47,14 +48,24 @@ export const BarrelOverview = ({ rifle, history }: Props): ReactElement => {
           <RoundCountRow key={part.source} part={part} />
         ))}
       </View>
-      <Button
-        variant="subtle"
-        icon={Pencil}
-        label={t("barrels.edit")}
-        onPress={() =>
-          navigation.navigate("BarrelEditor", { rifleId: rifle.id, barrelId: barrel.id })
-        }
-      />
+      <FieldRow>
+        <Button
+          variant="subtle"
+          icon={Pencil}
+          label={t("barrels.edit")}
+          onPress={() =>
+            navigation.navigate("BarrelEditor", { rifleId: rifle.id, barrelId: barrel.id })
+          }
+        />
+        {!history.successor && (
+          <Button
+            variant="subtle"
+            icon={Wrench}
+            label={t("barrels.add")}
+            onPress={() => navigation.navigate("BarrelEditor", { rifleId: rifle.id })}
+          />
+        )}
+      </FieldRow>
       <SectionHeader title={t("barrels.history")} />
     </View>
   );

@@ -2,7 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, DeletedRecordScreen, SolverSetupGate } from "../../../../components";
+import { DeletedRecordScreen, ListRow, SolverSetupGate } from "../../../../components";
 import { useAppNavigation, useRecord } from "../../../../hooks";
 import type { ScreenProps } from "../../../../types";
 import { StageActions } from "./StageActions";
@@ -22,7 +22,12 @@ export const StageCardScreen = ({ route }: ScreenProps<"StageCard">): ReactEleme
       {...headerProps}
       fallbackActions={
         <>
-          <Button icon={Pencil} label={t("solver.stages.card.edit")} onPress={openEditor} />
+          <ListRow
+            title={stage.name}
+            detail={t("solver.stages.targetCount", { count: stage.targets.length })}
+            trailingIcon={Pencil}
+            onPress={openEditor}
+          />
           <StageActions stage={stage} />
         </>
       }

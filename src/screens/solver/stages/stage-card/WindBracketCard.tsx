@@ -38,7 +38,7 @@ export const WindBracketCard = ({ bracket, directionDeg }: Props): ReactElement 
       </Card>
       {isSheetOpen && (
         <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
-          <WindBracketFields initialBracket={bracket} directionDeg={directionDeg} />
+          <WindBracketFields initialBracket={bracket} />
         </Sheet>
       )}
     </>

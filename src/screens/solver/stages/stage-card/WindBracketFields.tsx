@@ -7,17 +7,17 @@ import {
   QuantityField,
   StaleConditionPrompt,
   Text,
-  WindClockDial,
+  WindDirectionDial,
 } from "../../../../components";
 import { useSolverDraft } from "../../../../hooks";
 import { parseQuantityField, WIND_SPEED_RULE, type WindSpeed } from "../../../../validation";
 
 const BOUNDS = ["low", "high"] as const;
 
-type Props = { initialBracket: WindBracket; directionDeg: number };
+type Props = { initialBracket: WindBracket };
 
 /** Edits the solver's wind. While either speed is invalid, the last valid pair stays stored. */
-export const WindBracketFields = ({ initialBracket, directionDeg }: Props): ReactElement => {
+export const WindBracketFields = ({ initialBracket }: Props): ReactElement => {
   const { t } = useTranslation();
   const { updateDraft } = useSolverDraft();
   const [fields, setFields] = useState({ low: initialBracket[0], high: initialBracket[1] });
@@ -47,12 +47,7 @@ export const WindBracketFields = ({ initialBracket, directionDeg }: Props): Reac
           />
         ))}
       </FieldPair>
-      <WindClockDial
-        directionDeg={directionDeg}
-        onChange={(newDirectionDeg) =>
-          updateDraft({ windDirection: { text: String(newDirectionDeg), unit: "°" } })
-        }
-      />
+      <WindDirectionDial />
       <Text variant="caption" tone="muted" className="text-center">
         {t("solver.stages.wind.hint")}
       </Text>
