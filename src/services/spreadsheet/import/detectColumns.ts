@@ -37,7 +37,7 @@ const HEADING_PATTERNS: Record<SessionField, RegExp[]> = {
 const DISTANCE_PATTERN = /^\d[\d\s.,/&–-]*(m|met(re|er)s?|y|yds?|yards?|x)?\.?$/i;
 
 /** "Session_Date (UTC)" becomes "sessiondate". */
-export const normaliseHeading = (heading: string): string =>
+const normaliseHeading = (heading: string): string =>
   heading
     .normalize("NFD")
     .toLowerCase()

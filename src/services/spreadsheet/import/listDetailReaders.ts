@@ -10,7 +10,6 @@ import {
   SESSION_GROUP_SIZE_RULE,
   shootingSessionSchema,
 } from "../../../validation";
-import { normaliseHeading } from "./detectColumns";
 import { getCellText } from "./getCellText";
 import type { SessionDetails, SourceRow } from "./types";
 
@@ -22,20 +21,21 @@ export type DetailReader = {
 
 type QuantityColumn = { index: number; unit: Unit; rule: QuantityRule };
 
-const findColumnIndex = (headings: string[], labelKey: TranslationKey): number =>
-  headings.map(normaliseHeading).indexOf(normaliseHeading(i18n.t(labelKey)));
+/** "Distance (yd)", "distance_yd" and "DISTANCE [YD]" are equal. */
+const getHeadingKey = (heading: string): string => heading.toLowerCase().replace(/[^a-z°%]/g, "");
 
-/** The heading must end in a unit of `rule`, as "Distances (yd)" does. No unit is guessed. */
+const findColumnIndex = (headings: string[], labelKey: TranslationKey, unit: string = ""): number =>
+  headings.map(getHeadingKey).indexOf(getHeadingKey(i18n.t(labelKey) + unit));
+
+/** The heading must end in a unit of `rule`. No unit is guessed. */
 const findQuantityColumn = (
   headings: string[],
   labelKey: TranslationKey,
   rule: QuantityRule,
-): QuantityColumn | undefined => {
-  const index = findColumnIndex(headings, labelKey);
-  const heading = headings[index]?.toLowerCase();
-  const unit = rule.units.find((candidate) => heading?.endsWith(`(${candidate.toLowerCase()})`));
-  return unit && { index, unit, rule };
-};
+): QuantityColumn | undefined =>
+  rule.units
+    .map((unit) => ({ index: findColumnIndex(headings, labelKey, unit), unit, rule }))
+    .find(({ index }) => index !== -1);
 
 const splitCell = (row: SourceRow, columnIndex: number): string[] =>
   getCellText(row, columnIndex).split("|");
@@ -69,7 +69,7 @@ const findGroupReader = (headings: string[]): DetailReader | undefined => {
   if (!distanceColumn || !sizeColumn || shotCountIndex === -1) return undefined;
 
   // The best group follows from the others, so it is neither read nor kept in the notes.
-  const bestGroupIndex = findColumnIndex(headings, "log.fields.bestGroup");
+  const bestGroupIndex = findColumnIndex(headings, "log.fields.bestGroup", "MOA");
   return {
     columnIndexes: [distanceColumn.index, shotCountIndex, sizeColumn.index, bestGroupIndex],
     readDetails: (row) => {

@@ -88,6 +88,7 @@ describe("details", () => {
 
   it.each([
     ["DISTANCE (YD)", "1,000", { text: "1000", unit: "yd" }],
+    ["distance_m", "91,4", { text: "91.4", unit: "m" }],
     ["Distances (yd)", "300 m", { text: "300", unit: "m" }],
   ])("read %s with the cell %s", async (heading, cell, expectedDistance) => {
     expect((await parseCells(heading, cell)).details.distances).toEqual([expectedDistance]);
