@@ -13,11 +13,9 @@ type Props<Entry> = {
   /** The totals in the header of a month. */
   describeMonth: (records: Entry[]) => string;
   renderRecord: (record: Entry) => ReactElement;
-  /** The list returns to its first row when this changes. */
-  resetKey?: string;
   /** The list scrolls to this record once, as soon as it is among `records`. */
   revealedId?: string;
-  header?: ReactElement;
+  header: ReactElement;
 };
 
 const getItemKey = (item: MonthItem<LogRecord>): string => item.id;
@@ -27,17 +25,12 @@ export const MonthList = <Entry extends LogRecord>({
   records,
   describeMonth,
   renderRecord,
-  resetKey,
   revealedId,
   header,
 }: Props<Entry>): ReactElement => {
   const listRef = useRef<FlashListRef<MonthItem<Entry>>>(null);
   const lastRevealedId = useRef<string>(undefined);
   const items = listMonthItems(records);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [resetKey]);
 
   useEffect(() => {
     if (revealedId === lastRevealedId.current) return;
@@ -58,7 +51,7 @@ export const MonthList = <Entry extends LogRecord>({
   );
 
   return (
-    <View className={header ? "flex-1" : "-mt-2 flex-1"}>
+    <View className="flex-1">
       <RecyclingList
         ref={listRef}
         data={items}

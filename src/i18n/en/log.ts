@@ -91,7 +91,7 @@ export const log = {
     chooseVenue: "Choose a saved venue",
     newVenue: "New venue",
     newVenueHint: "Added to your venues when you save.",
-    rifleAndRounds: "Rifle and rounds",
+    whereAndWhen: "Where and when",
     roundCount: "Rounds fired",
     distance: "Distance {{number}}",
     addDistance: "Add a distance",

@@ -48,7 +48,7 @@ export const tables = {
     deferred: "The file opens when you have finished here.",
     refused: "This file can't be opened",
     kinds:
-      "Boreline opens chronograph and ShotMarker exports, spreadsheets with Date and Rounds columns, shared rifles and loads, and backups.",
+      "Boreline opens chronograph and ShotMarker exports, spreadsheets with Date and Rounds columns, shared rifles and loads, and backups. For other spreadsheets, press Import in the Log.",
     unreadable:
       "Boreline couldn't read it from the other app. Check that this phone has space, and send it again.",
     close: "Close",

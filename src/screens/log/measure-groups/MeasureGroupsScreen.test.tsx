@@ -84,13 +84,14 @@ it("stores the size, the shot count and the photo of a measured group", async ()
 });
 
 it("shows the clicks once the group has a distance", async () => {
-  await renderNewGroupWithScale();
-  await saveGroup();
+  await renderMeasuredSession();
+  await fillFields({ "Group 1 distance": "" });
   expect(screen.getByText("Enter the group's distance to see the clicks.")).toBeVisible();
 
-  await fillFields({ "Group 1 distance": "50" });
+  await fillFields({ "Group 1 distance": "25" });
 
-  expect(screen.getByLabelText("Dial to aim point: U 4, R 2 clicks of 0.1 MIL")).toBeVisible();
+  // The centre is 10 mm high, which is 0.4 MIL at 25 m.
+  expect(screen.getByLabelText(/^Dial to aim point: D 4\b/)).toBeVisible();
 });
 
 it("refuses a group of one hole", async () => {

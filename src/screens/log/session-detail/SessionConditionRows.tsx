@@ -1,25 +1,19 @@
+import { listConditionTexts } from "../listConditionTexts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { KeyValueRow, SectionHeader } from "../../../components";
-import { formatClockDirection, formatQuantity } from "../../../units";
-import { SESSION_CONDITION_FIELDS, type SessionConditions } from "../../../validation";
+import type { SessionConditions } from "../../../validation";
 
 type Props = { conditions: SessionConditions };
 
 /** The conditions that were entered. Without any, the section is left out. */
 export const SessionConditionRows = ({ conditions }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const rows = SESSION_CONDITION_FIELDS.flatMap(({ name, labelKey }) => {
-    const quantity = conditions[name];
-    if (!quantity) return [];
-    const value =
-      name === "windDirection"
-        ? formatClockDirection(Number(quantity.text))
-        : formatQuantity(quantity);
-    return [<KeyValueRow key={name} label={t(labelKey)} value={value} />];
-  });
+  const rows = listConditionTexts(conditions).map(({ labelKey, text }) => (
+    <KeyValueRow key={labelKey} label={t(labelKey)} value={text} />
+  ));
   if (rows.length === 0) return null;
 
   return (

@@ -1,4 +1,5 @@
-import { formatQuantity, joinSummary } from "../../../units";
+import { listConditionTexts } from "../listConditionTexts";
+import { joinSummary } from "../../../units";
 import Copy from "lucide-react-native/icons/copy";
 import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
@@ -6,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { CollapsibleSection, Button, FieldRow, FormQuantityField } from "../../../components";
 import { useOverlays, useSolverDraft } from "../../../hooks";
-import { SESSION_CONDITION_FIELDS, isBlank } from "../../../validation";
+import { sessionFormSchema, SESSION_CONDITION_FIELDS, isBlank } from "../../../validation";
 import type { SessionSectionProps } from "./sessionSectionProps";
 import { WindDirectionField } from "./WindDirectionField";
 
@@ -23,11 +24,8 @@ export const ConditionsSection = ({ form }: SessionSectionProps): ReactElement =
   const { showDialog } = useOverlays();
   const conditions = useWatch({ control, name: "conditions" });
   const { errors } = useFormState({ control });
-  const summary = joinSummary(
-    SESSION_CONDITION_FIELDS.map(
-      ({ name }) => !isBlank(conditions[name].text) && formatQuantity(conditions[name]),
-    ),
-  );
+  const validConditions = sessionFormSchema.shape.conditions.safeParse(conditions).data ?? {};
+  const summary = joinSummary(listConditionTexts(validConditions).map(({ text }) => text));
 
   /** Copies what was typed, so an estimated pressure is not logged as a measured one. */
   const copySolverConditions = async (): Promise<void> => {

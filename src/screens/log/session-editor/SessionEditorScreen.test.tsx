@@ -1,3 +1,5 @@
+import { deleteRecord, Database, listPhotoFileNames } from "../../../services/storage";
+import { PHOTO_NAME, addPhotoFile } from "../../../../test/factories/photoMeasurement";
 import { screen } from "@testing-library/react-native";
 
 import {
@@ -8,7 +10,11 @@ import {
   selectOption,
 } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
-import { createLocalTimestamp, createSessionGroup } from "../../../../test/factories/log";
+import {
+  addSession,
+  createLocalTimestamp,
+  createSessionGroup,
+} from "../../../../test/factories/log";
 import { addProfile } from "../../../../test/factories/profile";
 import { addThreeSessions, pickDateTime, renderLog } from "../../../../test/flows/log";
 
@@ -21,11 +27,10 @@ const renderNewSession = async () => {
     await pressButton("Save session");
     return listStoredRecords(services, "shootingSessions").at(3);
   };
-  const { fileSystem } = services;
-  const listPhotoFiles = () =>
-    fileSystem.listEntryNames(fileSystem.getDocumentUri("generations", "1", "photos"));
-  return { services, saveSession, listPhotoFiles };
+  return { services, saveSession };
 };
+
+const listPhotoFiles = (services) => listPhotoFileNames(new Database(services));
 
 it("starts from the last venue and the selected load", async () => {
   const { saveSession } = await renderNewSession();
@@ -37,6 +42,19 @@ it("starts from the last venue and the selected load", async () => {
     distances: [],
   });
   expect(screen.getByText("Match rifle .308 · 30 rounds")).toBeVisible();
+});
+
+it("starts from the last session's rifle while no rifle has a load", async () => {
+  await renderLog({
+    addRecords: (database) => {
+      addSession(database, { rifleId: "rifle-2" });
+      for (const id of ["load-1", "load-2"]) deleteRecord(database, "loads", id);
+    },
+  });
+
+  await pressButton("Log a session");
+
+  expect(screen.getByText("Stalking rifle")).toBeVisible();
 });
 
 it("stores the picked date and time", async () => {
@@ -190,18 +208,18 @@ describe("groups", () => {
 
 describe("photos", () => {
   it("are deleted when the form is discarded", async () => {
-    const { listPhotoFiles } = await renderNewSession();
+    const { services } = await renderNewSession();
     await pressButton("Take photo");
-    expect(listPhotoFiles()).toHaveLength(1);
+    expect(listPhotoFiles(services)).toHaveLength(1);
 
     await pressButton("Back");
     await pressButton("Discard");
 
-    expect(listPhotoFiles()).toEqual([]);
+    expect(listPhotoFiles(services)).toEqual([]);
   });
 
   it("are kept by a save, except those removed before it", async () => {
-    const { saveSession, listPhotoFiles } = await renderNewSession();
+    const { saveSession, services } = await renderNewSession();
     await pressButton("Take photo");
     await pressButton("From library");
     await pressButton("Remove photo 1");
@@ -210,13 +228,16 @@ describe("photos", () => {
     const { photoNames } = await saveSession();
 
     expect(photoNames).toHaveLength(1);
-    expect(listPhotoFiles()).toEqual(photoNames);
+    expect(listPhotoFiles(services)).toEqual(photoNames);
   });
 
   it("survive a removal that is discarded", async () => {
-    const { saveSession, listPhotoFiles } = await renderNewSession();
-    await pressButton("Take photo");
-    await saveSession();
+    const { services } = await renderLog({
+      addRecords: (database) => {
+        addPhotoFile(database);
+        addSession(database, { photoNames: [PHOTO_NAME] });
+      },
+    });
     await pressButton(/1 photo$/);
     await pressButton("Edit session");
     await pressButton("Remove photo 1");
@@ -225,6 +246,6 @@ describe("photos", () => {
     await pressButton("Back");
     await pressButton("Discard");
 
-    expect(listPhotoFiles()).toHaveLength(1);
+    expect(listPhotoFiles(services)).toEqual([PHOTO_NAME]);
   });
 });

@@ -63,10 +63,6 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
       footer={<PrimaryAction label={t("log.sessionEditor.save")} onPress={submitForm} />}
     >
       <FormProvider {...form}>
-        <LogTimeField name="date" />
-        <VenueField />
-        <SectionHeader title={t("log.sessionEditor.rifleAndRounds")} />
-        <RifleFields />
         <FormNumberField
           control={control}
           name="roundCount"
@@ -81,6 +77,10 @@ const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): Reac
         />
 
         <DistanceFields form={form} />
+        <RifleFields />
+        <SectionHeader title={t("log.sessionEditor.whereAndWhen")} />
+        <VenueField />
+        <LogTimeField name="date" />
         <GroupsSection form={form} />
         <ConditionsSection form={form} />
 

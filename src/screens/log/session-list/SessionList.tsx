@@ -1,26 +1,23 @@
+import { SessionListHeader } from "./SessionListHeader";
 import FileDown from "lucide-react-native/icons/file-down";
-import FunnelX from "lucide-react-native/icons/funnel-x";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { sumRounds } from "../../../analytics";
-import { EmptyList, FieldRow, MonthList, SessionRow, SessionTotals } from "../../../components";
+import { EmptyList, MonthList, SessionRow } from "../../../components";
 import { useAppNavigation, useRecord, useRecords, useSessions } from "../../../hooks";
 import { i18n } from "../../../i18n";
 import type { SessionFilter } from "../../../types";
 import type { ShootingSession } from "../../../validation";
 import { useAddedRecordId } from "../useAddedRecordId";
-import { SessionFileButtons } from "./SessionFileButtons";
-import { SessionFilterField, type SetSessionFilter } from "./SessionFilterField";
 
 const renderSession = (session: ShootingSession): ReactElement => <SessionRow session={session} />;
 
 const describeMonth = (sessions: ShootingSession[]): string =>
   i18n.t("log.roundCount", { count: sumRounds(sessions) });
 
-type Props = { filter: SessionFilter; setFilter: SetSessionFilter };
+type Props = { filter: SessionFilter; setFilter: (filter: SessionFilter) => void };
 
 export const SessionList = ({ filter, setFilter }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -51,37 +48,18 @@ export const SessionList = ({ filter, setFilter }: Props): ReactElement => {
   }
 
   return (
-    <>
-      <FieldRow>
-        <SessionFilterField name="rifleId" value={rifleId} setFilter={setFilter} />
-        <SessionFilterField name="venueId" value={venueId} setFilter={setFilter} />
-      </FieldRow>
-      {sessions.length === 0 ? (
-        <EmptyList
-          icon={FunnelX}
-          title={t("log.sessions.noMatch.title")}
-          message={t("log.sessions.noMatch.message")}
-          action={{
-            variant: "secondary",
-            label: t("log.sessions.noMatch.action"),
-            onPress: () => setFilter({}),
-          }}
+    <MonthList
+      records={sessions}
+      describeMonth={describeMonth}
+      renderRecord={renderSession}
+      revealedId={addedId}
+      header={
+        <SessionListHeader
+          sessions={sessions}
+          filter={{ rifleId, venueId }}
+          setFilter={setFilter}
         />
-      ) : (
-        <MonthList
-          records={sessions}
-          describeMonth={describeMonth}
-          renderRecord={renderSession}
-          resetKey={`${rifleId}/${venueId}`}
-          revealedId={addedId}
-          header={
-            <View className="gap-3">
-              {(rifleId ?? venueId) !== undefined && <SessionTotals sessions={sessions} />}
-              <SessionFileButtons sessions={sessions} />
-            </View>
-          }
-        />
-      )}
-    </>
+      }
+    />
   );
 };
