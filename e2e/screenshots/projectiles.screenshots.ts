@@ -16,6 +16,8 @@ defineScreenshots("projectile library", { units: "imperial" }, async (page, capt
   await pressButton(page, "Clear filters");
   await fillFields(page, { "Search bullets": "jsb exact" });
   await capture("projectiles-no-match");
+  await fillFields(page, { "Search bullets": "Hornady Whitetail 308 Win 150 gr InterLock SP" });
+  await capture("projectiles-nearest");
 
   await pressButton(page, "Not listed: use the box");
   await capture("projectiles-box-blank");

@@ -20,6 +20,7 @@ export const projectiles = {
   kinds: { bullet: "Bullet", cartridge: "Ammo", pellet: "Pellet" },
   resultCount_one: "{{count, number}} result",
   resultCount_other: "{{count, number}} results",
+  nearest: { title: "No exact match", detail: "nearest of that size" },
   provenance: "makers' published figures",
   oldFigure: "{{year}} figure",
   bcLabel: "{{dragModel}} BC {{bc}}",

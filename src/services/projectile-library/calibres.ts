@@ -1,16 +1,24 @@
 type Calibre = {
   label: string;
   maximumDiameterIn: number;
-  /** The numbers by which shooters name it, in inches without the point or in millimetres. */
+  /** The numbers by which shooters name it, in inches without the point or in millimetres, and pellet head sizes. */
   names: string[];
 };
 
 /** Ascending. Each holds the diameters above the previous one's maximum. */
 export const CALIBRES: readonly Calibre[] = [
   { label: ".172 · 17 cal", maximumDiameterIn: 0.172, names: ["17", "4.4"] },
-  { label: ".177 · 4.5 mm", maximumDiameterIn: 0.178, names: ["177", "17", "4.5"] },
+  {
+    label: ".177 · 4.5 mm",
+    maximumDiameterIn: 0.178,
+    names: ["177", "17", "4.5", "4.50", "4.51", "4.52"],
+  },
   { label: ".204 · 20 cal", maximumDiameterIn: 0.204, names: ["20", "5"] },
-  { label: ".217 · 5.5 mm", maximumDiameterIn: 0.219, names: ["22", "5.5"] },
+  {
+    label: ".217 · 5.5 mm",
+    maximumDiameterIn: 0.219,
+    names: ["22", "5.5", "5.50", "5.51", "5.52", "5.53", "5.54", "5.55"],
+  },
   { label: ".224 · 22 cal", maximumDiameterIn: 0.228, names: ["22", "5.56", "5.6", "5.7"] },
   { label: ".243 · 6 mm", maximumDiameterIn: 0.243, names: ["243", "24", "6"] },
   { label: ".250 · 6.35 mm", maximumDiameterIn: 0.253, names: ["25", "6.35"] },

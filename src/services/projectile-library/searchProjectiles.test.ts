@@ -1,4 +1,10 @@
-import { EMPTY_PROJECTILE_FILTER, filterProjectiles, listProjectiles, searchProjectiles } from ".";
+import {
+  EMPTY_PROJECTILE_FILTER,
+  filterProjectiles,
+  findNearestProjectiles,
+  listProjectiles,
+  searchProjectiles,
+} from ".";
 
 const searchIds = (query) => searchProjectiles(query).map(({ id }) => id);
 
@@ -34,6 +40,7 @@ const QUERIES_BY_ID = {
   "swift-scirocco-308-180gr": ["swift scirocco 308 180"],
   "cci-standard-velocity-22-lr-40gr": ["cci sv", "22lr cci standard"],
   "hn-baracuda-match-217-21-14gr": ["barracuda match .22", "H&N baracuda match 5.5"],
+  "hn-field-target-trophy-177-8-64gr": ["H&N FTT 4.52"],
   // No factory cartridge in the library has this bullet.
   "hornady-a-tip-match-264-153gr": ["6.5 creedmoor 153 a-tip"],
 };
@@ -75,6 +82,38 @@ it.each(["jsb exact", "eley tenex", "constructor", "(((", "6.5 ".repeat(50)])(
     expect(searchIds(query)).toEqual([]);
   },
 );
+
+describe("findNearestProjectiles", () => {
+  it.each([
+    [
+      "Hornady American Whitetail 308 Win 150 gr InterLock SP",
+      "hornady-american-whitetail-interlock-308-win-150gr",
+    ],
+    [
+      "Winchester Super-X Power Point 30-06 150 grain",
+      "winchester-power-point-30-06-springfield-150gr",
+    ],
+    [
+      "Federal Fusion 308 Win 165 grain bonded soft point 2700 fps",
+      "federal-fusion-sp-308-win-165gr",
+    ],
+    ["JSB Exact .177 8.44", "hn-baracuda-8-178-8-44gr"],
+  ])("ranks first for %j: %s", (query, expectedId) => {
+    expect(findNearestProjectiles(query)[0].id).toBe(expectedId);
+  });
+
+  it("lists no other cartridge or weight", () => {
+    const rows = findNearestProjectiles("Winchester Super X 308 150");
+
+    expect(
+      new Set(rows.map(({ cartridge = ".308 Win", weightGr }) => `${cartridge} ${weightGr}`)),
+    ).toEqual(new Set([".308 Win 150"]));
+  });
+
+  it.each(["jsb exact", "eley 22"])("finds nothing for %j", (query) => {
+    expect(findNearestProjectiles(query)).toEqual([]);
+  });
+});
 
 it("returns the whole library for a blank query", () => {
   expect(searchProjectiles(" ")).toHaveLength(4329);

@@ -113,7 +113,7 @@ export const rifleArticles = {
     sections: [
       {
         heading: "Searching",
-        body: "Type what you know, in any order: 6.5 140 ELD, 175 SMK, 30-06 Core-Lokt, or the product number on the box. The filters narrow the list by calibre, maker and kind.",
+        body: "Type what you know, in any order: 6.5 140 ELD, 175 SMK, 30-06 Core-Lokt, or the product number on the box. The filters narrow the list by calibre, maker and kind. If nothing has every word, the nearest of that calibre and weight are listed: take one only if it has the same shape.",
       },
       {
         heading: "What is filled in",

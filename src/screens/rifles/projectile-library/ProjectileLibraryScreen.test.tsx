@@ -63,6 +63,15 @@ it("offers to clear filters that hide every match", async () => {
   expect(screen.getByText("Sierra Tipped MatchKing")).toBeVisible();
 });
 
+it("lists the nearest rows for a word that the library lacks", async () => {
+  await renderLibrary();
+
+  await fillFields({ "Search bullets": "JSB Exact .177 8.44" });
+
+  expect(screen.getByText("No exact match")).toBeVisible();
+  expect(screen.getByText("H&N Baracuda 8")).toBeVisible();
+});
+
 // Berger's calculator slows a G7 BC of .326 from 826 to 625.4 m/s over 457.2 m.
 it("refuses a close pair of velocities, and fills in the BC of a distant pair", async () => {
   await renderLibrary();

@@ -1,4 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
+import { sort } from "d3-array";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,10 +9,12 @@ import { EmptyView, RecyclingList, SectionHeader } from "../../../components";
 import {
   EMPTY_PROJECTILE_FILTER,
   filterProjectiles,
+  findNearestProjectiles,
   type Projectile,
   type ProjectileFilter,
   searchProjectiles,
 } from "../../../services/projectile-library";
+import { isBlank } from "../../../validation";
 import { ProjectileFilters } from "./ProjectileFilters";
 import { ProjectileRow } from "./ProjectileRow";
 
@@ -26,8 +29,15 @@ export const ProjectileResults = ({ query, initialKind, onSelect }: Props): Reac
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Projectile>>(null);
   const [filter, setFilter] = useState({ ...EMPTY_PROJECTILE_FILTER, kind: initialKind });
-  const matches = searchProjectiles(query);
-  const projectiles = filterProjectiles(matches, filter);
+  const exactMatches = searchProjectiles(query);
+  const isExact = exactMatches.length > 0;
+  const matches = isExact ? exactMatches : findNearestProjectiles(query);
+  const filteredMatches = filterProjectiles(matches, filter);
+  // The library is ordered by common bullet calibres, which would put .30 slugs before .177 pellets.
+  const isBrowsingPellets = filter.kind === "pellet" && isBlank(query);
+  const projectiles = isBrowsingPellets
+    ? sort(filteredMatches, ({ weightGr }) => Number(weightGr))
+    : filteredMatches;
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -50,8 +60,13 @@ export const ProjectileResults = ({ query, initialKind, onSelect }: Props): Reac
             <ProjectileFilters filter={filter} onChange={setFilter} />
             {projectiles.length > 0 && (
               <SectionHeader
-                title={t("projectiles.resultCount", { count: projectiles.length })}
-                detail={t("projectiles.provenance")}
+                tone={isExact ? "accent" : "wind"}
+                title={
+                  isExact
+                    ? t("projectiles.resultCount", { count: projectiles.length })
+                    : t("projectiles.nearest.title")
+                }
+                detail={t(isExact ? "projectiles.provenance" : "projectiles.nearest.detail")}
               />
             )}
           </>
