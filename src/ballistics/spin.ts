@@ -4,7 +4,7 @@ import { calculateMuzzleVelocityMps } from "./calculateMuzzleVelocityMps";
 import type { BulletSpin, TrajectoryInput } from "./types";
 import { calculateCrosswindMps } from "./wind";
 
-// The coefficients are those of empirical formulas in imperial units; docs/solver.md lists them.
+// The coefficients are those of empirical formulas in imperial units; docs/solver-model.md lists them.
 
 const MILLER_REFERENCE_VELOCITY_MPS = convertValue(2800, "fps", "m/s");
 const TWIST_SIGNS = { right: 1, left: -1 } as const;
