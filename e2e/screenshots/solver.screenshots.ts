@@ -54,7 +54,7 @@ defineScreenshots("solver views", { data: "sample" }, async (page, capture) => {
   await capture("solver-home-out-of-reach");
   await pressButtons(page, "All", /^Reticle/);
   await capture("solver-reticle-out-of-reach");
-  await pressButton(page, "Open the Solver");
+  await pressButton(page, "Back");
   await pressButton(page, "Help");
   await capture("solver-help");
 });

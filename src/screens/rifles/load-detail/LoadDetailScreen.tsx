@@ -2,7 +2,6 @@ import Copy from "lucide-react-native/icons/copy";
 import Crosshair from "lucide-react-native/icons/crosshair";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share2 from "lucide-react-native/icons/share-2";
-import Tag from "lucide-react-native/icons/tag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -67,8 +66,7 @@ export const LoadDetailScreen = ({ route }: ScreenProps<"LoadDetail">): ReactEle
       footer={
         <>
           <Button
-            className="flex-1"
-            icon={Tag}
+            className="min-w-[36%]"
             label={t("rifles.recipe.label.title")}
             onPress={() => navigation.navigate("BoxLabel", { loadId: load.id })}
           />

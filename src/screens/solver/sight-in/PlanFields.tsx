@@ -1,11 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CollapsibleSection, FieldRow, FormQuantityField, Text } from "../../../components";
+import {
+  AirFields,
+  CollapsibleSection,
+  FieldRow,
+  FormQuantityField,
+  Text,
+} from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { describeAir } from "../../../services/reports";
 import { DISTANCE_RULE, ZERO_HEIGHT_RULE } from "../../../validation";
-import { AirFields } from "../solver-home/AirFields";
 import type { SightInFormProps } from "./sightInProps";
 
 export const PlanFields = ({ form: { control } }: SightInFormProps): ReactElement => {

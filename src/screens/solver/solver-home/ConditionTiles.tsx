@@ -2,9 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Sheet, SolutionSummary, StaleConditionPrompt } from "../../../components";
+import { AirFields, Sheet, SolutionSummary, StaleConditionPrompt } from "../../../components";
 import type { Profile } from "../../../validation";
-import { AirFields } from "./AirFields";
 import { AirTile } from "./AirTile";
 import { AngleFields } from "./AngleFields";
 import { AngleTile } from "./AngleTile";

@@ -1,10 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FieldRow, QuantityField, Text, WindDirectionDial } from "../../../components";
+import {
+  FieldRow,
+  QuantityField,
+  Text,
+  WindDirectionDial,
+  WindSpeedDial,
+} from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { DIRECTION_RULE, WIND_SPEED_RULE } from "../../../validation";
-import { WindSpeedDial } from "./WindSpeedDial";
 
 export const WindFields = (): ReactElement => {
   const { t } = useTranslation();

@@ -9,11 +9,11 @@ import {
   Text,
   WindClock,
   WindDirectionDial,
+  WindSpeedDial,
 } from "../../../components";
 import { useSolverDraft } from "../../../hooks";
 import { convertQuantity, formatClockDirection, formatQuantity } from "../../../units";
 import type { SolverInput } from "../../../validation";
-import { WindSpeedDial } from "../solver-home/WindSpeedDial";
 
 type Props = { input: SolverInput };
 

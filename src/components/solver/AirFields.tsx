@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FieldRow, QuantityField } from "../../../components";
-import { useSolverDraft } from "../../../hooks";
-import { ALTITUDE_RULE, HUMIDITY_RULE, isBlank, TEMPERATURE_RULE } from "../../../validation";
+import { useSolverDraft } from "../../hooks";
+import { ALTITUDE_RULE, HUMIDITY_RULE, isBlank, TEMPERATURE_RULE } from "../../validation";
+import { FieldRow } from "../fields/FieldRow";
+import { QuantityField } from "../fields/QuantityField";
 import { PressureField } from "./PressureField";
 
 export const AirFields = (): ReactElement => {

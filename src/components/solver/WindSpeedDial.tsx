@@ -3,14 +3,9 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RulerDial } from "../../../components";
-import { formatQuantity } from "../../../units";
-import {
-  getRangeInUnit,
-  parseQuantity,
-  type SolverDraft,
-  WIND_SPEED_RULE,
-} from "../../../validation";
+import { formatQuantity } from "../../units";
+import { getRangeInUnit, parseQuantity, type SolverDraft, WIND_SPEED_RULE } from "../../validation";
+import { RulerDial } from "../ruler-dial/RulerDial";
 
 type WindSpeed = SolverDraft["windSpeed"];
 type Props = { value: WindSpeed; onChange: (value: WindSpeed) => void };

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BarometerButton, Button, QuantityField } from "../../../components";
-import { useSolverDraft } from "../../../hooks";
-import { formatQuantity } from "../../../units";
+import { useSolverDraft } from "../../hooks";
+import { formatQuantity } from "../../units";
 import {
   convertSeaLevelPressure,
   findEstimatedPressure,
@@ -11,7 +10,10 @@ import {
   isBlank,
   PRESSURE_RULE,
   type SolverDraft,
-} from "../../../validation";
+} from "../../validation";
+import { Button } from "../button/Button";
+import { QuantityField } from "../fields/QuantityField";
+import { BarometerButton } from "../sensors/BarometerButton";
 
 export const PressureField = (): ReactElement => {
   const { t } = useTranslation();
