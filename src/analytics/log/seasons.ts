@@ -1,4 +1,4 @@
-import { descending, group, sort } from "d3-array";
+import { descending, sort } from "d3-array";
 
 import type { FieldEntry } from "../../validation";
 import { getLocalMonthIndex } from "./logRecord";
@@ -23,11 +23,12 @@ export const selectSeason = (
   startMonth: number,
   requestedYear?: number | "all",
 ): SeasonEntries => {
-  const entriesByYear = group(allEntries, (entry) => getSeasonYear(entry, startMonth));
-  const seasonYears = sort(entriesByYear.keys(), descending);
+  const entryYears = allEntries.map((entry) => getSeasonYear(entry, startMonth));
+  const seasonYears = sort(new Set(entryYears), descending);
   if (requestedYear === "all")
     return { seasonYears, year: undefined, entries: sortNewestFirst(allEntries) };
 
   const year = seasonYears.find((seasonYear) => seasonYear === requestedYear) ?? seasonYears[0];
-  return { seasonYears, year, entries: sortNewestFirst(entriesByYear.get(year) ?? []) };
+  const entries = allEntries.filter((_entry, index) => entryYears[index] === year);
+  return { seasonYears, year, entries: sortNewestFirst(entries) };
 };
