@@ -60,7 +60,7 @@ test("Log: a session keeps every field after a restart", async ({ page }) => {
   await pressButton(page, "Done");
   await fillFields(page, { "Distance 1": "300" });
   await pressButton(page, "Add a group");
-  await pressButton(page, "Enter by hand");
+  await pressButton(page, /^Conditions/);
   await fillFields(page, {
     "Group 1 distance": "100",
     "Group 1 size": "20,0",
