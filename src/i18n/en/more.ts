@@ -10,6 +10,7 @@ export const more = {
   },
   settings: {
     title: "Settings",
+    mixUnits: "Mix units",
     clicks: "Scope clicks",
     clicksDetail: "for new rifles",
     theme: "Theme",

@@ -19,7 +19,8 @@ export const moreArticles = {
         rows: [
           { label: "Camera", value: "Target photos" },
           { label: "Photos", value: "Only those you pick" },
-          { label: "Location", value: "Venues, field log" },
+          { label: "Location", value: "Log, latitude, compass" },
+          { label: "Motion (iPhone)", value: "Air pressure" },
           { label: "Face or finger", value: "App lock" },
         ],
       },
@@ -31,7 +32,7 @@ export const moreArticles = {
     sections: [
       {
         heading: "Units",
-        body: "Metric and Imperial set every unit at once. Under them you can change each on its own, such as yards with °C. The units apply to calculated figures, PDFs, the solver's inputs and new forms. What you saved keeps the unit you typed it in.",
+        body: "Metric and Imperial set every unit at once. Under Mix units you can change each on its own, such as yards with °C. The units apply to calculated figures, PDFs, the solver's inputs and new forms. What you saved keeps the unit you typed it in.",
       },
       {
         heading: "Field log",

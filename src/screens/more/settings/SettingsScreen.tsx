@@ -15,9 +15,9 @@ export const SettingsScreen = (): ReactElement => {
   return (
     <Screen title={t("more.settings.title")} helpArticleId="settings">
       <UnitSection />
+      <ThemeSection />
       <ClickDefaultSection />
       <FieldLogSection />
-      <ThemeSection />
       <AppLockSection />
       <DataSection />
     </Screen>

@@ -201,6 +201,7 @@ describe("state", () => {
     await renderSolver();
     await openTab("More");
     await pressButton(/^Settings/);
+    await pressButton(/^Mix units/);
 
     await pressSegment("Velocity: fps");
     await openTab("Solver");
