@@ -51,7 +51,7 @@ export const scoreBook = {
       off: "These shots are added to the {{rounds}} that you typed for this session.",
     },
     startingSetting: "Starting setting",
-    carriedOver: "As on your last shot at this distance.",
+    carriedOver: "Carried over from your last shot at this distance.",
     noLoad: "Without a load, wind and elevation start at 0.",
     noSolution:
       "The solver has no solution for this load and distance, so wind and elevation start at 0.",

@@ -2,6 +2,7 @@ export * from "./calculateLostPoints";
 export * from "./calculatePlotSize";
 export * from "./courseOfFire";
 export * from "./editString";
+export * from "./findCarriedSetting";
 export * from "./scoreHistory";
 export * from "./scoreShots";
 export * from "./scoreTotal";

@@ -19,7 +19,7 @@ export const scoreBookArticles = {
       },
       {
         heading: "Starting setting",
-        body: "Wind and elevation start from the solver, for this load at this distance in the solver's conditions. The elevation you last used at this distance is shown under them. A session's second string at a distance starts where the first ended.",
+        body: "Wind and elevation start from the solver, for this load at this distance in the solver's conditions. The elevation you last used at this distance is shown under them. A session's second string at a distance starts where the first ended. Without a load, a string starts from your last elevation.",
       },
     ],
     linkedIds: ["scoreBook"],

@@ -1,12 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { convertClicksToAngle } from "../../../../analytics";
 import { AXIS_TONES, LineChart, SectionHeader } from "../../../../components";
 import { createSettingGraph, formatSightAngle } from "../../../../services/reports/score-book";
 import type { CorrectionAxis } from "../../../../units";
 import type { ScoredString } from "../../../../validation";
 
 const GRAPH_HEIGHT = 140;
+
+/** Keeps a difference of less than a click from filling the graph. */
+const MINIMUM_MARGIN_CLICK_COUNT = 2;
 
 type Props = { string: ScoredString; axis: CorrectionAxis };
 
@@ -19,6 +23,7 @@ export const SettingGraph = ({ string, axis }: Props): ReactElement | null => {
   const title = t(`log.scoreBook.graph.titles.${axis}`);
   const { unit } = string.clickValue;
   const setting = formatSightAngle(lastPoint.y, axis, 1);
+  const margin = convertClicksToAngle(MINIMUM_MARGIN_CLICK_COUNT, string.clickValue);
   return (
     <>
       <SectionHeader
@@ -44,6 +49,7 @@ export const SettingGraph = ({ string, axis }: Props): ReactElement | null => {
             marker: centredPoints.length === 1 ? "square" : undefined,
           },
         ]}
+        domainPoints={[-margin, margin].map((offset) => ({ x: 0, y: lastPoint.y + offset }))}
         height={GRAPH_HEIGHT}
       />
     </>

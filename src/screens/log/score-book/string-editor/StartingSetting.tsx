@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
+  findCarriedSetting,
   findLastElevation,
   findLastZero,
   listSessionStrings,
@@ -23,7 +24,7 @@ import { useFormSession } from "./useFormSession";
 
 type Props = { onChange: (setting: SightSetting) => void };
 
-/** The setting of the session's last shot at the form's distance, or else the solver's. */
+/** The setting that carries over at the form's distance, or else the solver's. */
 export const StartingSetting = ({ onChange }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const faceForm = useWatch<CourseForm, "face">({ name: "face" });
@@ -39,55 +40,50 @@ export const StartingSetting = ({ onChange }: Props): ReactElement | null => {
 
   const { distance } = resolveStringFace(face);
   const zero = load && findLastZero(zeros.values(), load.id);
+  const profile = rifle && isRifleComplete(rifle) && zero ? { rifle, load, zero } : undefined;
   const clickValue = rifle?.clickValue ?? defaultClickValue;
   const rifleSessions = [...sessions.values()].filter(({ rifleId }) => rifleId === rifle?.id);
   const lastElevation = findLastElevation(
     listSessionStrings(strings.values(), rifleSessions),
     distance,
   );
-  const header = (
-    <SectionHeader
-      title={t("log.scoreBook.editor.startingSetting")}
-      detail={formatQuantity(distance)}
-    />
-  );
-
-  if (
+  const carriedSetting =
     lastElevation &&
-    lastElevation.session.id === session.id &&
-    formatQuantity(lastElevation.string.clickValue) === formatQuantity(clickValue)
-  ) {
-    return (
-      <>
-        {header}
-        <StartingSettingCard
-          setting={lastElevation.setting}
-          clickValue={clickValue}
-          onChange={onChange}
-        >
-          <Notice message={t("log.scoreBook.editor.carriedOver")} />
-        </StartingSettingCard>
-      </>
-    );
-  }
+    findCarriedSetting(lastElevation, {
+      sessionId: session.id,
+      clickValue,
+      hasLoad: profile !== undefined,
+    });
+
   return (
     <>
-      {header}
-      {rifle && isRifleComplete(rifle) && zero ? (
-        <SolverSetting
-          profile={{ rifle, load, zero }}
-          distanceM={convertQuantity(distance, "m")}
-          onChange={onChange}
-        />
+      <SectionHeader
+        title={t("log.scoreBook.editor.startingSetting")}
+        detail={formatQuantity(distance)}
+      />
+      {carriedSetting ? (
+        <StartingSettingCard setting={carriedSetting} clickValue={clickValue} onChange={onChange}>
+          <Notice message={t("log.scoreBook.editor.carriedOver")} />
+        </StartingSettingCard>
       ) : (
-        <Notice message={t("log.scoreBook.editor.noLoad")} />
-      )}
-      {lastElevation && (
-        <LastElevationRow
-          elevation={lastElevation}
-          title={t("log.scoreBook.history.lastElevation")}
-          namedRecord="venue"
-        />
+        <>
+          {profile ? (
+            <SolverSetting
+              profile={profile}
+              distanceM={convertQuantity(distance, "m")}
+              onChange={onChange}
+            />
+          ) : (
+            <Notice message={t("log.scoreBook.editor.noLoad")} />
+          )}
+          {lastElevation && (
+            <LastElevationRow
+              elevation={lastElevation}
+              title={t("log.scoreBook.history.lastElevation")}
+              namedRecord="venue"
+            />
+          )}
+        </>
       )}
     </>
   );
