@@ -6,18 +6,19 @@ import {
   attemptCleanup,
   deleteFormDraft,
   deleteUnreferencedPhotos,
+  type FormDraft,
   saveFormDraft,
 } from "../services/storage";
 import type { TabRoutes } from "../types";
 import { useAppNavigation } from "./useAppNavigation";
 import { useDatabase } from "./useDatabase";
 import { useEditorForm } from "./useEditorForm";
+import type { FieldValues } from "react-hook-form";
 
-type PhotoForm = { photoNames: string[] };
-type EditorHook<Form extends PhotoForm, Values> = typeof useEditorForm<Form, Values>;
+type EditorHook<Form extends FieldValues, Values> = typeof useEditorForm<Form, Values>;
 
 /** Keeps a draft of the form, and of the routes that lead to it, while the app is in the background. */
-export const useBackgroundDraft = (getValues: () => PhotoForm, isDirty: boolean): void => {
+export const useBackgroundDraft = (getValues: () => FieldValues, isDirty: boolean): void => {
   const database = useDatabase();
   const navigation = useAppNavigation();
   const routeKey = useRoute().key;
@@ -28,7 +29,7 @@ export const useBackgroundDraft = (getValues: () => PhotoForm, isDirty: boolean)
     saveFormDraft(database, {
       tabName: tabState.routes[tabState.index].name,
       routes: routes.slice(0, routes.findIndex(({ key }) => key === routeKey) + 1),
-      values: getValues(),
+      values: { photoNames: [], ...getValues() },
       isDirty,
     });
   });
@@ -43,14 +44,14 @@ export const useBackgroundDraft = (getValues: () => PhotoForm, isDirty: boolean)
 };
 
 /**
- * `useEditorForm` for a form of JSON values with `photoNames`. Android may end the app while the
- * camera is open; the next launch then reopens the form with its values and the new photo.
+ * `useEditorForm` for a form of JSON values. The system may end the app in the background, as behind
+ * the camera; the next launch then reopens the form, with any new photo in its `photoNames`.
  */
-export const useRecoverableEditorForm = <Form extends PhotoForm, Values>(
+export const useRecoverableEditorForm = <Form extends FieldValues, Values>(
   options: Parameters<EditorHook<Form, Values>>[0],
 ): ReturnType<EditorHook<Form, Values>> => {
   const database = useDatabase();
-  const params: { recoveredValues?: Form } | undefined = useRoute().params;
+  const params: { recoveredValues?: Form & FormDraft["values"] } | undefined = useRoute().params;
   const [recoveredValues] = useState(params?.recoveredValues);
   const [defaultValues] = useState(options.defaultValues);
   const editor = useEditorForm({

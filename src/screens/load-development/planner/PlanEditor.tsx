@@ -12,7 +12,12 @@ import {
   PrimaryAction,
   Screen,
 } from "../../../components";
-import { useAppNavigation, useEditorForm, useLoadOptions, useRecordId } from "../../../hooks";
+import {
+  useAppNavigation,
+  useLoadOptions,
+  useRecordId,
+  useRecoverableEditorForm,
+} from "../../../hooks";
 import { saveTestPlan } from "../../../services/storage";
 import {
   createPlanFormSchema,
@@ -49,7 +54,7 @@ export const PlanEditor = ({
   const loadOptions = useLoadOptions();
   const history = useLoadTestHistory();
 
-  const { form, submitForm } = useEditorForm({
+  const { form, submitForm } = useRecoverableEditorForm({
     schema: createPlanFormSchema((values) =>
       findChargeLimits({ ...values, id: testId }, [], history),
     ),

@@ -15,6 +15,8 @@ import {
 } from "../../../../test/flows/loadDevelopment";
 import { createWeight } from "../../../../test/factories/loadTest";
 import { saveRecord } from "../../../services/storage";
+import { changeAppState } from "../../../../test/flows/appState";
+import { restartApp } from "../../../../test/renderApp";
 
 const renderFilledPlanner = async (textsByLabel) => {
   const view = await renderLoadTestList();
@@ -155,6 +157,21 @@ describe("a comparison", () => {
     await pressButton("Edit plan");
 
     expect(getField("Variant 2")).toHaveDisplayValue("Lot 3");
+  });
+
+  it("keeps an unsaved plan if the system ends the app in the background", async () => {
+    const { services } = await renderComparisonPlanner();
+    await pressSegment("Named");
+    await pressButton("Add variant");
+    await fillFields({ "Variant 1": "A", "Variant 2": "B", "Variant 3": "C" });
+
+    await changeAppState("background");
+    await restartApp(services);
+    await pressButton("Save plan");
+
+    expect(listStoredRecords(services, "loadTests")).toMatchObject([
+      { namedVariants: [{ text: "A" }, { text: "B" }, { text: "C" }] },
+    ]);
   });
 
   it("shows the error of a repeated name", async () => {

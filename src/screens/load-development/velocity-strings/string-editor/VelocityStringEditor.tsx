@@ -16,9 +16,9 @@ import {
 import {
   useAppNavigation,
   useDisplayUnits,
-  useEditorForm,
   useLoadOptions,
   useRecordId,
+  useRecoverableEditorForm,
 } from "../../../../hooks";
 import { saveVelocityString } from "../../../../services/storage";
 import type { ImportedReadings } from "../../../../types/routes/velocityStrings";
@@ -53,7 +53,7 @@ export const VelocityStringEditor = ({
   const [defaultValues] = useState(() =>
     createVelocityStringForm(velocityString ?? { loadId }, units),
   );
-  const { form, submitForm } = useEditorForm({
+  const { form, submitForm } = useRecoverableEditorForm({
     schema: velocityStringFormSchema,
     defaultValues,
     saveValues: (database, values) => saveVelocityString(database, { ...values, id }),

@@ -6,6 +6,8 @@ import { createFitFile } from "../../../../../test/factories/fitFile";
 import { createVelocityString } from "../../../../../test/factories/velocityString";
 import { chooseFiles } from "../../../../../test/flows/chronograph";
 import { renderStringList } from "../../../../../test/flows/velocityStrings";
+import { changeAppState } from "../../../../../test/flows/appState";
+import { restartApp } from "../../../../../test/renderApp";
 
 const readString = (services) => listStoredRecords(services, "velocityStrings")[0];
 
@@ -87,4 +89,17 @@ it("asks before discarding imported readings", async () => {
   await pressButton("Back");
 
   expect(screen.getByText("Discard your changes?")).toBeVisible();
+});
+
+it("keeps imported and typed readings if the system ends the app in the background", async () => {
+  const { services } = await renderStringList();
+  await pressButton("Import");
+  await chooseFiles(services, { "a.fit": createFitFile([800, 801]) });
+  await fillFields({ "Shot 3": "802" });
+
+  await changeAppState("background");
+  await restartApp(services);
+  await pressButton("Save string");
+
+  expect(listStoredVelocities(services)).toEqual(["800 m/s", "801 m/s", "802 m/s"]);
 });

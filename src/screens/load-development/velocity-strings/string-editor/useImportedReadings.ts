@@ -4,13 +4,13 @@ import type { UseFormReturn } from "react-hook-form";
 import type { ImportedReadings } from "../../../../types/routes/velocityStrings";
 import { getDeviceUtcOffsetMinutes, type VelocityStringForm } from "../../../../validation";
 
-/** Fills the form with the readings and the date of an import. */
+/** Fills an empty form with the readings and the date of an import. A recovered one keeps its edits. */
 export const useImportedReadings = (
-  { setValue }: Pick<UseFormReturn<VelocityStringForm>, "setValue">,
+  { getValues, setValue }: Pick<UseFormReturn<VelocityStringForm>, "getValues" | "setValue">,
   imported: ImportedReadings | undefined,
 ): void => {
   useEffect(() => {
-    if (!imported) return;
+    if (!imported || getValues("entry.readings").length > 0) return;
 
     const { unit, texts, date } = imported;
     const readings = texts.map((text) => ({ text, isExcluded: false }));
@@ -22,5 +22,5 @@ export const useImportedReadings = (
     if (!date) return;
     setValue("date", date);
     setValue("utcOffsetMinutes", getDeviceUtcOffsetMinutes(date));
-  }, [imported, setValue]);
+  }, [imported, getValues, setValue]);
 };
