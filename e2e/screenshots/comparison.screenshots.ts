@@ -28,6 +28,10 @@ defineScreenshots("comparison result", { data: "sample" }, async (page, capture)
     await scrollToHeading(page, heading);
     await capture(`comparison-result-${name}`);
   }
+  await pressButton(page, "What is proven, Mean radius");
+  await scrollToHeading(page, "Groups");
+  await capture("comparison-result-findings");
+
   await pressButton(page, "Correct details");
   await scrollToHeading(page, "Variants");
   await capture("comparison-correct-details");

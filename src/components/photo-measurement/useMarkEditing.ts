@@ -19,7 +19,7 @@ import { useDisplayUnits, useRegionalPaper, useServices } from "../../hooks";
 import type { PaperLength } from "../../types";
 
 /** The layer that is being edited, and its selected mark. */
-export type MarkSelection = MarkLayer & { index?: number };
+type MarkSelection = MarkLayer & { index?: number };
 
 type UndoEntry = { draft: MeasurementDraft; selection: MarkSelection };
 

@@ -49,6 +49,7 @@ export const comparison = {
     meanRadius: { title: "Mean radius", proven: "Tighter than {{names}}." },
     velocityDeviation: { title: "Velocity SD", proven: "A lower SD than {{names}}." },
   },
+  findings: "What is proven",
   differences: {
     unproven: {
       equalCounts: "{{shotCount}} shots each cannot tell it from {{names}}.",

@@ -145,7 +145,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "What the numbers prove",
-        body: "The rule always names a node, even if all charges shoot alike. The sentence under it is about the whole test, not the node: it says whether the centres move more than the scatter within the groups explains (a one-way ANOVA sideways and another in height, each at 2.5%). Identical charges still pass about 1 time in 20, so a node is never proven. Called flyers and charges at or above pressure signs take no part, and one shot per charge cannot tell.",
+        body: "The rule always names a node, even if all charges shoot alike. The sentence under it is about the whole test, not the node: it says whether the centres move more than the scatter within the groups explains . Identical charges still pass about 1 time in 20, so a node is never proven. Called flyers and charges at or above pressure signs take no part, and one shot per charge cannot tell.",
       },
       {
         heading: "The 90% ranges",
@@ -192,7 +192,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "What counts as proof",
-        body: "Each pair is compared by the ratio of its variances (an F-test), and the bar rises with the number of pairs. Identical variants give a false difference, in groups or in velocity, at most 1 time in 20. This assumes roughly round groups shot in like conditions, so fire the variants in turn if the wind is changing.",
+        body: "Tap What is proven under a ranking. Each pair is compared by the ratio of its variances (an F-test), and the bar rises with the number of pairs. Identical variants give a false difference, in groups or in velocity, at most 1 time in 20. This assumes roughly round groups shot in like conditions, so fire the variants in turn if the wind is changing.",
       },
       {
         heading: "How many shots would settle it",

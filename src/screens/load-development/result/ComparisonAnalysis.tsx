@@ -19,11 +19,11 @@ export const ComparisonAnalysis = (records: LoadTestRecords): ReactElement => {
       <OutcomeCard {...describeWinner(records)} records={records} />
       {radiusChart && <RankingSection {...radiusChart} />}
       <GroupSection {...records} />
-      {radiusChart && <RankingFindings findings={radiusChart.findings} />}
+      {radiusChart && <RankingFindings {...radiusChart} />}
       {velocityChart && (
         <>
           <RankingSection {...velocityChart} />
-          <RankingFindings findings={velocityChart.findings} />
+          <RankingFindings {...velocityChart} />
         </>
       )}
       <ChargeTableSection {...records} />

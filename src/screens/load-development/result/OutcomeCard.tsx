@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { type TextStyle, View } from "react-native";
 
 import { Card, Notice, Text } from "../../../components";
-import { formatTestDay, type TestOutcome } from "../../../services/reports";
+import type { TestOutcome } from "../../../services/reports";
 import { bindSummaryParts, bindUnits, formatQuantity, joinSummary } from "../../../units";
 import type { LoadTestRecords } from "../../../analytics";
 
@@ -58,8 +58,8 @@ export const OutcomeCard = ({
           {emptyText}
         </Text>
       )}
-      <Text variant="caption" tone="muted" className="pb-1">
-        {bindSummaryParts(joinSummary([test.powder, rifle.name, formatTestDay(test)]))}
+      <Text variant="caption" tone="muted" numberOfLines={2} className="mb-1">
+        {bindSummaryParts(joinSummary([test.powder, rifle.name]))}
       </Text>
       <View className="border-t border-border pt-2">
         <Text variant="caption">{bindUnits(explanation)}</Text>

@@ -1,24 +1,24 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-
-import { Text } from "../../../components";
+import { CollapsibleSection, Text } from "../../../components";
 import type { RankingChart } from "../../../services/reports";
 import { bindUnits } from "../../../units";
+import { useTranslation } from "react-i18next";
 
-export const RankingFindings = ({ findings }: Pick<RankingChart, "findings">): ReactElement => (
-  <View>
-    {findings.map(({ name, text }, index) => (
-      <View
-        key={index}
-        accessible
-        aria-label={`${name}: ${text}`}
-        className="border-t border-border/50 py-2"
-      >
-        <Text variant="strong">{name}</Text>
-        <Text variant="caption" tone="muted">
-          {bindUnits(text)}
-        </Text>
-      </View>
-    ))}
-  </View>
-);
+export const RankingFindings = ({ title, findings }: RankingChart): ReactElement | null => {
+  const { t } = useTranslation();
+  if (findings.length === 0) return null;
+
+  return (
+    <CollapsibleSection title={t("comparison.findings")} summary={title}>
+      {findings.map(({ name, text }, index) => (
+        <View key={index} accessible aria-label={`${name}: ${text}`}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="caption" tone="muted">
+            {bindUnits(text)}
+          </Text>
+        </View>
+      ))}
+    </CollapsibleSection>
+  );
+};

@@ -110,6 +110,14 @@ describe("a comparison", () => {
     expect(screen.queryByText("Velocity SD")).toBeNull();
   });
 
+  it("says on request what each pair proves", async () => {
+    await renderComparison();
+
+    await pressButton("What is proven, Mean radius");
+
+    expect(screen.getByLabelText("Lot 2: Tighter than Lot 1.")).toBeVisible();
+  });
+
   it("opens the shots of a group, without offering it as a charge", async () => {
     await renderComparison();
 
