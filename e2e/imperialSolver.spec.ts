@@ -54,6 +54,7 @@ test("an air rifle's imperial table from 10 to 55 yd fits one screen", async ({ 
     "Zero distance": "27.34",
   });
   await pressButton(page, "Save load");
+  await fillFields(page, { "Target distance": "25" });
 
   await pressButton(page, "Table");
   await fillFields(page, { "Out to": "55" });
