@@ -1,6 +1,7 @@
 import type { Database } from "../../src/services/storage";
 import type { DataSet } from "./dataSet";
 import { addSampleBarrels } from "./sampleBarrels";
+import { addSampleHuntingLimits } from "./sampleHuntingLimits";
 import { addSampleLog } from "./sampleLog";
 import { addSampleLoadTests } from "./sampleLoadTests";
 import { addSampleOffsets } from "./sampleOffsets";
@@ -14,6 +15,7 @@ export const addSampleData = (database: Database, dataSet: DataSet): void => {
   addSampleBarrels(database, dataSet);
   addSampleOffsets(database);
   addSampleTruingAndReticle(database);
+  addSampleHuntingLimits(database);
   addSampleLoadTests(database, dataSet);
   addSampleVelocityStrings(database, dataSet);
   addSampleLog(database, dataSet);
