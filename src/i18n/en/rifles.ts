@@ -168,6 +168,7 @@ export const rifles = {
   loadEditor: {
     namePlaceholders: { bullet: "e.g. 175 gr match", pellet: "e.g. 8.44 gr domed" },
     nameHint: "A load is what you shoot in {{rifle}}.",
+    velocityHint: "From the box, or a chronograph.",
     muzzleEnergy: "That is {{energy}} at the muzzle.",
     bcHints: {
       bullet:

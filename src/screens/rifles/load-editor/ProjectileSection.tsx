@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { FieldRow, FormQuantityField, SectionHeader, SegmentedControl } from "../../../components";
 import {
+  isBlank,
   MUZZLE_VELOCITY_RULE,
   PROJECTILE_TYPES,
   PROJECTILE_WEIGHT_RULE,
@@ -47,6 +48,7 @@ export const ProjectileSection = ({ form, onTypeChange }: Props): ReactElement =
           control={control}
           name="muzzleVelocity"
           label={t("rifles.fields.muzzleVelocity")}
+          hint={isBlank(muzzleVelocity.text) ? t("rifles.loadEditor.velocityHint") : undefined}
           rule={MUZZLE_VELOCITY_RULE}
         />
       </FieldRow>
