@@ -26,6 +26,8 @@ defineScreenshots("stage card", { data: "sample" }, async (page, capture) => {
   await capture("stages-card-hold");
   await pressButton(page, /^Wind: 3 to 5/);
   await capture("stages-card-wind");
+  await pressButtons(page, "Done", /^Air: /);
+  await capture("stages-card-air");
   await pressButtons(page, "Done", "Back", /^Stage 7,/, /^Selected load/, /^Stalking rifle/);
   await getSegment(page, "Dial each").scrollIntoViewIfNeeded();
   await capture("stages-card-mover");

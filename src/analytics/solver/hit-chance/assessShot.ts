@@ -21,7 +21,7 @@ export type HitModel = {
 };
 
 /** `probabilityGain` is the rise of the hit probability if `source` alone had no error. */
-export type ErrorCost = { source: ErrorSource; probabilityGain: number };
+type ErrorCost = { source: ErrorSource; probabilityGain: number };
 
 export type ShotAssessment = {
   probability: number;

@@ -44,8 +44,8 @@ export const stageArticles = {
         body: "The large figure is the elevation, in your scope's unit. The two beside it are the holds for the low and the high wind. A direction that all targets share is in the heading. Otherwise each figure has its own U, D, L or R. The display stays on while the card is open.",
       },
       {
-        heading: "Low and high wind",
-        body: "Tap Wind and enter the lull and the gust, with target 1 at 12 o'clock. The solver takes the same direction and the middle speed, and the elevation is for that speed. If you change the solver's wind, both speeds move with it.",
+        heading: "Wind and air",
+        body: "Tap Wind and enter the lull and the gust, with target 1 at 12 o'clock. The solver takes the same direction and the middle speed, and the elevation is for that speed. If you change the solver's wind, both speeds move with it. Tap the temperature to set the air.",
       },
       {
         heading: "Hold from",

@@ -25,10 +25,11 @@ export const truing = {
   trued: "Trued, in use",
   revert: { velocity: "Use measured velocity", bc: "Use BC as entered" },
   reverted: "Truing removed. This load uses {{value}} again.",
+  editAir: "Set the air",
   empty: {
     title: "Enter what hit",
     message:
-      "Shoot a group at long range, set the solver to the conditions you shot in, then enter the total elevation that centred it.",
+      "Shoot a group at long range. Check that the conditions above are those you shot in, then enter the total elevation that centred it.",
   },
   unreachable: {
     title: "Too far",

@@ -1,8 +1,7 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, Notice, Sheet } from "../../../components";
+import { Notice, SheetRow } from "../../../components";
 import type { SolverSetup } from "../../../hooks";
 import { i18n } from "../../../i18n";
 import { bindUnits, formatQuantity } from "../../../units";
@@ -31,28 +30,20 @@ type Props = { setup: SolverSetup; scenario: HitScenario };
 /** Shows the target and the margins, and opens a sheet that edits them. */
 export const ScenarioRow = ({ setup: { input, profile }, scenario }: Props): ReactElement => {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const error = Object.values(parseHitScenario(scenario).errors).find(Boolean);
   const name = t("solver.hitChance.scenario");
   const target = describeTarget(scenario);
   const margins = describeMargins(scenario, input);
 
   return (
-    <>
-      <ListRow
-        title={error ? name : bindUnits(target)}
-        detail={error ? undefined : margins}
-        accessibilityLabel={`${name}: ${error ?? `${target}, ${margins}`}`}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsSheetOpen(true)}
-      >
-        {error !== undefined && <Notice tone="danger" message={error} />}
-      </ListRow>
-      {isSheetOpen && (
-        <Sheet title={name} onClose={() => setIsSheetOpen(false)}>
-          <ScenarioFields projectile={profile.load.projectile} />
-        </Sheet>
-      )}
-    </>
+    <SheetRow
+      title={error ? name : bindUnits(target)}
+      detail={error ? undefined : margins}
+      accessibilityLabel={`${name}: ${error ?? `${target}, ${margins}`}`}
+      sheetTitle={name}
+      renderSheet={() => <ScenarioFields projectile={profile.load.projectile} />}
+    >
+      {error !== undefined && <Notice tone="danger" message={error} />}
+    </SheetRow>
   );
 };

@@ -1,8 +1,7 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, Sheet } from "../../../components";
+import { SheetRow } from "../../../components";
 import { joinSummary } from "../../../units";
 import type { Reticle, Rifle } from "../../../validation";
 import { ReticleFields } from "./ReticleFields";
@@ -12,7 +11,6 @@ type Props = { rifle: Rifle; reticle: Reticle };
 /** Shows the rifle's reticle, and opens a sheet that edits it. */
 export const ReticleCard = ({ rifle, reticle }: Props): ReactElement => {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { unit, focalPlane, calibratedMagnification: magnification } = reticle;
   const title = t("solver.reticle.scope");
   const detail = joinSummary([
@@ -22,20 +20,13 @@ export const ReticleCard = ({ rifle, reticle }: Props): ReactElement => {
   ]);
 
   return (
-    <>
-      <ListRow
-        variant="hairline"
-        title={title}
-        detail={detail}
-        accessibilityLabel={`${title}: ${rifle.name}, ${detail}`}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
-          <ReticleFields rifle={rifle} reticle={reticle} />
-        </Sheet>
-      )}
-    </>
+    <SheetRow
+      variant="hairline"
+      title={title}
+      detail={detail}
+      accessibilityLabel={`${title}: ${rifle.name}, ${detail}`}
+      sheetTitle={title}
+      renderSheet={() => <ReticleFields rifle={rifle} reticle={reticle} />}
+    />
   );
 };

@@ -221,6 +221,17 @@ describe("the card", () => {
     expect(new Database(services).store.getState().solverDraft.windSpeed.text).toBe("6");
   });
 
+  it("edits the solver's air, through a blank field", async () => {
+    await renderStageCard([createTarget(600)]);
+
+    await pressButton(/^Air: 15 °C/);
+    await fillFields({ Temperature: "" });
+    await fillFields({ Temperature: "30" });
+    await pressButton("Done");
+
+    expect(screen.getByLabelText(/^Air: 30 °C/)).toBeVisible();
+  });
+
   it("keeps the display on until it is left", async () => {
     const { services } = await renderStageCard([createTarget(600)]);
     const deactivate = jest.spyOn(services.keepAwake, "deactivate");

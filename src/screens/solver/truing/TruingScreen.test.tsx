@@ -104,6 +104,18 @@ it("offers no change for a hit with the solver's own setting", async () => {
   expect(screen.queryByRole("button", { name: "Apply to load" })).toBeNull();
 });
 
+it("keeps a typed distance while the air is retyped", async () => {
+  await renderTruing();
+  await fillFields({ "Distance shot": "900" });
+
+  await pressButton("Set the air");
+  await fillFields({ Temperature: "" });
+  await fillFields({ Temperature: "30" });
+  await pressButton("Done");
+
+  expect(getField("Distance shot")).toHaveDisplayValue("900");
+});
+
 it("asks for the elevation in the unit of the scope", async () => {
   await renderTruing({ rifle: { clickValue: { text: "0.25", unit: "MOA" } } });
 

@@ -1,130 +1,33 @@
-import Check from "lucide-react-native/icons/check";
-import Focus from "lucide-react-native/icons/focus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { solveTruing } from "../../../analytics";
-import { TRUING_PARAMETERS, type TruingParameter } from "../../../ballistics";
-import {
-  CorrectionNotices,
-  MessageCard,
-  PrimaryAction,
-  Screen,
-  type ScreenHeaderProps,
-  SectionHeader,
-  SegmentedControl,
-  SolutionContext,
-  SolverSetupGate,
-  TruedValues,
-} from "../../../components";
-import type { SolverSetup } from "../../../hooks";
-import { isBlank, parseTruingDraft, type TruingDraft } from "../../../validation";
-import { ObservationFields } from "./ObservationFields";
-import { TruingComparison } from "./TruingComparison";
-import { TruingRefusal } from "./TruingRefusal";
-import { useTruingConfirmation } from "./useTruingConfirmation";
+import { AirSheet, SolverSetupGate } from "../../../components";
+import { useSelectedProfile } from "../../../hooks";
+import type { TruingDraft } from "../../../validation";
+import { TruingForm } from "./TruingForm";
 
-type Props = { setup: SolverSetup; headerProps: ScreenHeaderProps };
-
-const TruingForm = ({ setup, headerProps }: Props): ReactElement => {
+const LoadTruing = (): ReactElement => {
   const { t } = useTranslation();
-  const { profile, input, trajectoryInput } = setup;
-  const [parameter, setParameter] = useState<TruingParameter>("velocity");
-  // Until a field is edited, it follows the solver's distance or the selected rifle's scope.
   const [editedFields, setEditedFields] = useState<Partial<TruingDraft>>({});
-  const draft: TruingDraft = {
-    distance: input.distance,
-    elevation: { text: "", unit: profile.rifle.clickValue.unit },
-    ...editedFields,
-  };
-
-  const { observation } = parseTruingDraft(draft);
-  const result = observation && solveTruing(profile, trajectoryInput, parameter, observation);
-  const truedLoad = result?.status === "solved" ? result.truedLoad : undefined;
-  const isUnchanged = result?.status === "unchanged";
-  const confirmTruing = useTruingConfirmation(
-    profile,
-    !isUnchanged && !isBlank(draft.elevation.text),
-  );
-
-  const renderResult = (): ReactElement => {
-    if (!observation || !result) {
-      return (
-        <MessageCard
-          icon={Focus}
-          title={t("solver.truing.empty.title")}
-          message={t("solver.truing.empty.message")}
-        />
-      );
-    }
-    if (result.status === "unchanged") {
-      return (
-        <MessageCard
-          icon={Check}
-          title={t("solver.truing.unchanged.title")}
-          message={t("solver.truing.unchanged.message")}
-        />
-      );
-    }
-    return result.status === "solved" ? (
-      <TruingComparison
-        setup={setup}
-        parameter={parameter}
-        result={result}
-        draft={draft}
-        distanceM={observation.distanceM}
-      />
-    ) : (
-      <TruingRefusal status={result.status} parameter={parameter} distance={draft.distance} />
-    );
-  };
+  const [isAirSheetOpen, setIsAirSheetOpen] = useState(false);
 
   return (
-    <Screen
-      {...headerProps}
-      footer={
-        !isUnchanged && (
-          <PrimaryAction
-            icon={Check}
-            label={t("solver.truing.apply")}
-            isDisabled={!truedLoad}
-            onPress={() => truedLoad && confirmTruing(truedLoad, parameter)}
+    <>
+      <SolverSetupGate title={t("solver.truing.title")} helpArticleId="truing">
+        {(setup, headerProps) => (
+          <TruingForm
+            setup={setup}
+            headerProps={headerProps}
+            editedFields={editedFields}
+            onChange={setEditedFields}
+            onEditAir={() => setIsAirSheetOpen(true)}
           />
-        )
-      }
-    >
-      <SolutionContext setup={setup} />
-      <CorrectionNotices trajectoryInput={trajectoryInput} />
-      <ObservationFields
-        setup={setup}
-        draft={draft}
-        onChange={(changes) => setEditedFields({ ...editedFields, ...changes })}
-      />
-
-      <SectionHeader title={t("solver.truing.parameter")} />
-      <SegmentedControl
-        accessibilityLabel={t("solver.truing.parameter")}
-        options={TRUING_PARAMETERS.map((value) => ({
-          value,
-          label: t(`solver.truing.parameters.${value}`),
-        }))}
-        value={parameter}
-        onChange={setParameter}
-      />
-      {renderResult()}
-      <TruedValues load={profile.load} />
-    </Screen>
+        )}
+      </SolverSetupGate>
+      {isAirSheetOpen && <AirSheet onClose={() => setIsAirSheetOpen(false)} />}
+    </>
   );
 };
 
-export const TruingScreen = (): ReactElement => {
-  const { t } = useTranslation();
-
-  return (
-    <SolverSetupGate title={t("solver.truing.title")} helpArticleId="truing">
-      {(setup, headerProps) => (
-        <TruingForm key={setup.profile.load.id} setup={setup} headerProps={headerProps} />
-      )}
-    </SolverSetupGate>
-  );
-};
+/** The fields do not carry over to another load. */
+export const TruingScreen = (): ReactElement => <LoadTruing key={useSelectedProfile()?.load.id} />;

@@ -31,9 +31,16 @@ type Props = {
   setup: SolverSetup;
   headerProps: ScreenHeaderProps;
   onEdit: () => void;
+  onEditAir: () => void;
 };
 
-export const StageCardView = ({ stage, setup, headerProps, onEdit }: Props): ReactElement => {
+export const StageCardView = ({
+  stage,
+  setup,
+  headerProps,
+  onEdit,
+  onEditAir,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const { windMarginMps } = useSolverDraft().draft;
@@ -74,7 +81,7 @@ export const StageCardView = ({ stage, setup, headerProps, onEdit }: Props): Rea
         </>
       }
     >
-      <StageHeading name={stage.name} air={setup.input} />
+      <StageHeading name={stage.name} air={setup.input} onEditAir={onEditAir} />
       <ProfileCard profile={setup.profile} />
       <WindBracketCard
         bracket={windBracket}

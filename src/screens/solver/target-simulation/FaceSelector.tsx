@@ -10,7 +10,6 @@ import {
   ReadoutRow,
   SectionHeader,
   SelectField,
-  Sheet,
 } from "../../../components";
 import { useDisplayUnits, useSolverDraft } from "../../../hooks";
 import {
@@ -33,7 +32,7 @@ export type FaceProps = {
 const getDistanceM = ({ distance }: Pick<TargetFace, "distance">): number =>
   convertQuantity(distance, "m");
 
-export const FaceSheet = ({
+export const FaceSelector = ({
   input,
   face,
   selection,
@@ -51,7 +50,7 @@ export const FaceSheet = ({
   };
 
   return (
-    <Sheet title={t("tools.target.face")} onClose={onClose}>
+    <>
       <SelectField
         label={t("tools.target.discipline")}
         options={listDisciplineOptions()}
@@ -78,6 +77,6 @@ export const FaceSheet = ({
           />
         ))}
       </ReadoutRow>
-    </Sheet>
+    </>
   );
 };
