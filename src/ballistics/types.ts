@@ -8,7 +8,7 @@ export type Atmosphere = {
   humidityPercent: number;
 };
 
-export type BallisticCoefficientBand = { minimumVelocityMps: number; ballisticCoefficient: number };
+type BallisticCoefficientBand = { minimumVelocityMps: number; ballisticCoefficient: number };
 
 export const TWIST_DIRECTIONS = ["right", "left"] as const;
 

@@ -22,7 +22,7 @@ import type { SolverDraft } from "./solverDraft";
 import type { SolverInput } from "./solverInput";
 import { findEstimatedPressure, findPressureConflict } from "./stationPressure";
 
-export type SolverInputErrors = Partial<Record<keyof SolverInput, string>>;
+type SolverInputErrors = Partial<Record<keyof SolverInput, string>>;
 
 /** `input` is present exactly when `errors` is empty. */
 export type ParsedSolverDraft = { input?: SolverInput; errors: SolverInputErrors };
