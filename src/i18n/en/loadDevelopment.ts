@@ -133,6 +133,7 @@ export const loadDevelopment = {
     flyer: "Called flyer",
     flyerDetail: "Leaves shot {{number}} out of the group figures.",
 
+    pressure: "Pressure",
     pressureSigns: "Pressure signs",
     pressureDetail: "Heavy bolt lift, ejector marks or flattened primers.",
     previous: "Previous charge",

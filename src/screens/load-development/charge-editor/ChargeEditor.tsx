@@ -9,7 +9,7 @@ import type { ChargeEditorProps } from "./chargeEditorProps";
 import { ChargeHeader } from "./ChargeHeader";
 import { ImpactSection } from "./ImpactSection";
 import { VelocitySection } from "./VelocitySection";
-import { PressureSwitch } from "./PressureSwitch";
+import { PressureSection } from "./PressureSection";
 
 /** Space between the keyboard and the focused field, for the footer. */
 const KEYBOARD_CLEARANCE = 90;
@@ -49,11 +49,7 @@ export const ChargeEditor = ({ limits, children, ...editorProps }: Props): React
           <View className="gap-3 px-4 pb-4">
             <VelocitySection {...editorProps} />
             <ImpactSection key={alignmentKey} {...editorProps} />
-            <PressureSwitch
-              testId={test.id}
-              index={charge.index}
-              hasPressureSigns={charge.hasPressureSigns}
-            />
+            <PressureSection charge={charge} />
             <MeasureOrImportSection test={test} charges={charges} chargeIndex={charge.index} />
             <EditablePhotoSection {...editorProps} charge={hasSharedTarget ? undefined : charge} />
             {children}
