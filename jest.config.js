@@ -51,7 +51,7 @@ const createPlatformProject = (platform, testMatch) => ({
   },
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/setup/emptyModule.ts",
-    "^lucide-react-native/icons/": "<rootDir>/test/setup/emptyIcon.ts",
+    "^lucide-react-native/icons/": "<rootDir>/test/setup/mockIcon.ts",
   },
   setupFilesAfterEnv: [
     "<rootDir>/test/setup/mockNativeModules.ts",
@@ -79,7 +79,7 @@ module.exports = {
   ],
   maxWorkers: "100%",
   // V8 retains finished test files, and Jest reports a leak if a large heap delays a worker's exit.
-  workerIdleMemoryLimit: "1500MB",
+  workerIdleMemoryLimit: "1GB",
   // On a cold cache, the first test of a file also transforms React Native's lazy modules.
   testTimeout: 300_000,
 };

@@ -3,7 +3,6 @@ import { NavigationBar } from "expo-navigation-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme } from "nativewind";
 import { StatusBar, useColorScheme } from "react-native";
-import { Path } from "react-native-svg";
 
 import { openTab, pressSegment, pressSwitch } from "../../test/actions";
 import { renderMoreScreen } from "../../test/flows/more";
@@ -48,8 +47,8 @@ it("recolours the icons of a screen that was covered during the change", async (
 
   await openTab("Solver");
 
-  const paths = within(screen.getByLabelText("Add rifle")).UNSAFE_getAllByType(Path);
-  expect(new Set(paths.map(({ props }) => props.stroke))).toEqual(
+  const icons = within(screen.getByLabelText("Add rifle")).UNSAFE_getAllByType("LucideIcon");
+  expect(new Set(icons.map(({ props }) => props.color))).toEqual(
     new Set([PALETTES.night.background]),
   );
 });
