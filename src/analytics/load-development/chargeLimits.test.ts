@@ -13,6 +13,7 @@ import {
   duplicateLoad,
   removeRetainedLimit,
   saveLoad,
+  saveRecord,
 } from "../../services/storage";
 import { findChargeLimits, listEligibleCharges } from "./chargeLimits";
 
@@ -99,10 +100,11 @@ it("suggests nothing while a charge of a related test is unreadable", () => {
 });
 
 describe("after a deletion", () => {
-  it("keeps both limits of the deleted test", () => {
+  it("keeps both limits of the deleted test, also through an edit of its load", () => {
     const database = createLadderDatabase();
 
     deleteRecord(database, "loadTests", "ladder");
+    saveLoad(database, { id: "load-1", rifleId: "rifle-1" }, MATCH_LOAD);
 
     expect(findLimitTexts(new Database(database.services))).toEqual(["41.3", "42.8"]);
   });
@@ -131,19 +133,35 @@ describe("after a deletion", () => {
     const database = createLadderDatabase();
     const loadId = duplicateLoad(database, getLoad(database), { weight: createWeight("155") });
 
-    deleteRecord(database, "loadTests", "ladder");
+    deleteRecord(database, "loads", "load-1");
 
     expect(findLimitTexts(database, { loadId })).toEqual([undefined, undefined]);
   });
 
+  it("limits an earlier and a later copy only until each gets a lighter bullet", () => {
+    const database = createLadderDatabase();
+    const earlierId = duplicateLoad(database, getLoad(database), {});
+    deleteRecord(database, "loadTests", "ladder");
+    const laterId = duplicateLoad(database, getLoad(database), {});
+
+    for (const loadId of [earlierId, laterId]) {
+      expect(findLimitTexts(database, { loadId })).toEqual(["41.3", "42.8"]);
+
+      saveRecord(database, "loads", { ...getLoad(database, loadId), weight: createWeight("155") });
+
+      expect(findLimitTexts(database, { loadId })).toEqual([undefined, undefined]);
+    }
+  });
+
   it("removes one retained limit from every load, and keeps the other", () => {
     const database = createLadderDatabase();
+    const loadId = duplicateLoad(database, getLoad(database), {});
     duplicateLoad(database, getLoad(database), {});
-    deleteRecord(database, "loadTests", "ladder");
+    deleteRecord(database, "loads", "load-1");
 
     removeRetainedLimit(database, "ladder", "pressure");
 
-    expect(findLimitTexts(database)).toEqual([undefined, "42.8"]);
+    expect(findLimitTexts(database, { loadId })).toEqual([undefined, "42.8"]);
   });
 });
 

@@ -1,4 +1,3 @@
-import { typedSpreadSchema } from "./typedSpread";
 import { z } from "zod";
 
 import { DRAG_MODELS } from "../../ballistics";
@@ -9,6 +8,7 @@ import {
   nameSchema,
   notesSchema,
 } from "../fields";
+import { testLimitsSchema } from "../load-development/testLimits";
 import { TEMPERATURE_RULE } from "../solver";
 import { advertisedVelocitySchema } from "./advertisedVelocity";
 import { namedOffsetsSchema } from "./namedOffset";
@@ -27,7 +27,7 @@ import {
 } from "./rules";
 import { tableSettingsSchema } from "./tableSettings";
 import { bcTruingSchema, removeOutdatedTruing, velocityTruingSchema } from "./truing";
-import { testLimitsSchema } from "../load-development/testLimits";
+import { typedSpreadSchema } from "./typedSpread";
 
 export type ProjectileType = (typeof PROJECTILE_TYPES)[number];
 
@@ -70,7 +70,7 @@ export const loadSchema = z
     typedSpread: typedSpreadSchema.optional(),
     offsets: namedOffsetsSchema.optional(),
     recipe: recipeSchema.optional(),
-    /** The charge limits of deleted tests that applied to this load. */
+    /** The charge limits of this load's deleted tests, and of deleted loads that limited it. */
     retainedLimits: z.array(testLimitsSchema).optional(),
     /** Present from the import of a shared file until the user has checked the load. */
     importSource: z.object({ rifleName: nameSchema, hasRecipe: z.boolean() }).optional(),

@@ -70,6 +70,8 @@ export const duplicateLoad = defineTransaction(
       ...changes,
       id: database.services.createId(),
       originLoadId: getOriginLoadId(load),
+      // The copy inherits them through its origin, until it gets a lighter projectile.
+      retainedLimits: undefined,
     };
     saveRecord(database, "loads", copy);
 

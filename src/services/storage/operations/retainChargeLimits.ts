@@ -18,33 +18,25 @@ const addRetainedLimits = (load: Load, addedLimits: readonly TestLimits[]): Load
   return { ...load, retainedLimits: [...limitsByTestId.values()] };
 };
 
-/** Precedes a deletion: copies the limits that it would remove to each load to which they apply. */
+/**
+ * Precedes a deletion. The limits of a deleted test stay with its load, from which copies inherit
+ * them. Those of a deleted load move to each load to which they apply.
+ */
 export const retainChargeLimits = (database: Database, deletedIds: DeletedIds): void => {
   if (deletedIds.loads.size === 0 && deletedIds.loadTests.size === 0) return;
 
   const history = getLoadTestHistory(database);
   const loads = [...history.loads.values()];
-  const affectedLoadIds = new Set([
-    ...deletedIds.loads,
-    ...[...deletedIds.loadTests].map((testId) => history.tests.get(testId)?.loadId),
-  ]);
-  const sources = loads
-    .filter(({ id }) => affectedLoadIds.has(id))
-    .map((testedLoad) => ({
-      testedLoad,
-      limits: listTestLimits([testedLoad], history)
-        .filter(
-          ({ testId }) => deletedIds.loads.has(testedLoad.id) || deletedIds.loadTests.has(testId),
-        )
-        .filter(hasLimit),
-    }));
+  const deletedLoads = loads.filter(({ id }) => deletedIds.loads.has(id));
 
   const changedLoads = loads
     .filter(({ id }) => !deletedIds.loads.has(id))
     .flatMap((load) => {
-      const limits = sources.flatMap((source) =>
-        isLimitedBy(load, source.testedLoad) ? source.limits : [],
-      );
+      const limitingLoads = deletedLoads.filter((deletedLoad) => isLimitedBy(load, deletedLoad));
+      const limits = [
+        ...listTestLimits([load], history).filter(({ testId }) => deletedIds.loadTests.has(testId)),
+        ...listTestLimits(limitingLoads, history),
+      ].filter(hasLimit);
       return limits.length > 0 ? addRetainedLimits(load, limits) : [];
     });
   saveRecords(database, "loads", changedLoads);
