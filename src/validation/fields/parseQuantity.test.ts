@@ -131,3 +131,8 @@ it.each([
 ])("reads %j, typed as %s, in %s", (text, unit, expectedUnit, rule) => {
   expect(parseQuantity({ text, unit }, rule).unit).toBe(expectedUnit);
 });
+
+// The field keeps the unit of each keystroke, and 22 mm is a valid diameter.
+it("does not switch to millimetres at the first digit of a calibre typed as 22", () => {
+  expect(parseQuantity({ text: "2", unit: "in" }, PROJECTILE_DIAMETER_RULE).unit).toBe("in");
+});

@@ -71,7 +71,7 @@ export const PROJECTILE_DIAMETER_RULE: QuantityRule<"mm" | "in"> = {
   limitUnit: "mm",
   units: ["mm", "in"],
   kind: "length",
-  unitPatterns: { in: DECIMAL_BELOW_TWO, mm: /^[2-9]([.,]|$)/ },
+  unitPatterns: { in: DECIMAL_BELOW_TWO, mm: /^([2-9][.,]|[4-9]$)/ },
 };
 
 export const PROJECTILE_LENGTH_RULE: QuantityRule<"mm" | "in"> = {
