@@ -1,5 +1,3 @@
-import { SHOT_MARKER_LINES } from "../../../test/factories/shotMarkerFile";
-import { createRifleFile } from "../../../test/factories/rifleFile";
 import { act, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
@@ -7,18 +5,15 @@ import { advanceTime, fillFields, getField, pressButton } from "../../../test/ac
 import { createPopulatedDatabase, exportText } from "../../../test/factories/backup";
 import { listStoredRecords } from "../../../test/factories/database";
 import { addProfile } from "../../../test/factories/profile";
+import { createRifleFile } from "../../../test/factories/rifleFile";
+import { SHOT_MARKER_LINES } from "../../../test/factories/shotMarkerFile";
+import { sendText, SETTLE_DURATION_MS } from "../../../test/flows/incomingFiles";
 import { renderRecording } from "../../../test/flows/loadDevelopment";
 import { renderLog } from "../../../test/flows/log";
 import { renderApp } from "../../../test/renderApp";
 
 const SESSION_TEXT = "Date,Rounds\n2025-03-08,46";
 const VELOCITY_TEXT = "Velocity (m/s)\n851\n848\n853";
-const SETTLE_DURATION_MS = 500;
-
-const sendText = async ({ incomingFiles }, text) => {
-  await act(async () => incomingFiles.sendFile("42", new TextEncoder().encode(text)));
-  await advanceTime(SETTLE_DURATION_MS);
-};
 
 const renderSessionForm = async () => {
   const view = await renderLog();

@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import Focus from "lucide-react-native/icons/focus";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { solveTruing } from "../../../analytics";
@@ -24,12 +24,14 @@ import { TruingComparison } from "./TruingComparison";
 import { TruingRefusal } from "./TruingRefusal";
 import { useTruingConfirmation } from "./useTruingConfirmation";
 
+/** A field that is absent has its default, such as the solver's distance. */
+export type EditedTruingFields = Partial<TruingDraft & { parameter: TruingParameter }>;
+
 type Props = {
   setup: SolverSetup;
   headerProps: ScreenHeaderProps;
-  /** A field that is absent follows the solver's distance or the rifle's scope. */
-  editedFields: Partial<TruingDraft>;
-  onChange: (editedFields: Partial<TruingDraft>) => void;
+  editedFields: EditedTruingFields;
+  onChange: (editedFields: EditedTruingFields) => void;
   onEditAir: () => void;
 };
 
@@ -42,11 +44,11 @@ export const TruingForm = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { profile, input, trajectoryInput } = setup;
-  const [parameter, setParameter] = useState<TruingParameter>("velocity");
+  const { parameter = "velocity", ...editedDraft } = editedFields;
   const draft: TruingDraft = {
     distance: input.distance,
     elevation: { text: "", unit: profile.rifle.clickValue.unit },
-    ...editedFields,
+    ...editedDraft,
   };
 
   const { observation } = parseTruingDraft(draft);
@@ -122,7 +124,7 @@ export const TruingForm = ({
           label: t(`solver.truing.parameters.${value}`),
         }))}
         value={parameter}
-        onChange={setParameter}
+        onChange={(newParameter) => onChange({ ...editedFields, parameter: newParameter })}
       />
       {renderResult()}
       <TruedValues load={profile.load} />

@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, getField, pressButton, pressSegment } from "../../../../test/actions";
+import { fillFields, getField, openTab, pressButton, pressSegment } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
-import { renderSolverTool } from "../../../../test/flows/solver";
+import { createRifleFile } from "../../../../test/factories/rifleFile";
+import { sendText } from "../../../../test/flows/incomingFiles";
+import { renderSolver, renderSolverTool } from "../../../../test/flows/solver";
 
 const renderTruing = (options) => renderSolverTool("Truing", options);
 
@@ -104,9 +106,10 @@ it("offers no change for a hit with the solver's own setting", async () => {
   expect(screen.queryByRole("button", { name: "Apply to load" })).toBeNull();
 });
 
-it("keeps a typed distance while the air is retyped", async () => {
+it("keeps a typed distance and the choice of BC while the air is retyped", async () => {
   await renderTruing();
   await fillFields({ "Distance shot": "900" });
+  await pressSegment("BC");
 
   await pressButton("Set the air");
   await fillFields({ Temperature: "" });
@@ -114,6 +117,23 @@ it("keeps a typed distance while the air is retyped", async () => {
   await pressButton("Done");
 
   expect(getField("Distance shot")).toHaveDisplayValue("900");
+  expect(screen.getByRole("radio", { name: "BC" })).toBeChecked();
+});
+
+it("resets its fields when another load is selected while it is open", async () => {
+  const { services } = await renderSolver();
+  await openTab("Tools");
+  await pressButton(/^Truing,/);
+  await fillFields({ "Distance shot": "800", "Elevation that hit": "8" });
+
+  await sendText(services, JSON.stringify(createRifleFile()));
+  await pressButton("Add rifle");
+  await pressButton("Use in the Solver");
+  await openTab("Tools");
+  await pressButton("Back");
+
+  expect(getField("Distance shot")).toHaveDisplayValue("600");
+  expect(getField("Elevation that hit")).toHaveDisplayValue("");
 });
 
 it("asks for the elevation in the unit of the scope", async () => {

@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { AirSheet, SolverSetupGate } from "../../../components";
 import { useSelectedProfile } from "../../../hooks";
-import type { TruingDraft } from "../../../validation";
-import { TruingForm } from "./TruingForm";
+import { type EditedTruingFields, TruingForm } from "./TruingForm";
 
 const LoadTruing = (): ReactElement => {
   const { t } = useTranslation();
-  const [editedFields, setEditedFields] = useState<Partial<TruingDraft>>({});
+  const [editedFields, setEditedFields] = useState<EditedTruingFields>({});
   const [isAirSheetOpen, setIsAirSheetOpen] = useState(false);
 
   return (
