@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, pressButton, pressSegment } from "../../../../test/actions";
+import { fillFields, openTab, pressButton, pressSegment } from "../../../../test/actions";
 import { addSession, createSessionGroup } from "../../../../test/factories/log";
 import { addProfile } from "../../../../test/factories/profile";
-import { openLoadEditor, renderSolverTool } from "../../../../test/flows/solver";
+import { openLoadEditor, renderSolver, renderSolverTool } from "../../../../test/flows/solver";
 import { renderApp } from "../../../../test/renderApp";
 
 const typedSpread = {
@@ -27,12 +27,18 @@ it("hits a target as wide as the wind error 19 times in 20", async () => {
   expect(screen.getByLabelText("Rifle · as typed: under 1 point")).toBeVisible();
 });
 
-it("follows its distance dial", async () => {
-  await renderHitChance();
+it("follows its distance dial until the solver's distance changes", async () => {
+  await renderSolver({ load: { typedSpread } });
+  await openTab("Tools");
+  await pressButton(/^Hit chance,/);
 
   await pressButton("Increase distance");
-
   expect(screen.getByLabelText(/^First shot \d+ % at 605 m$/)).toBeVisible();
+
+  await openTab("Solver");
+  await fillFields({ "Target distance": "300" });
+  await openTab("Tools");
+  expect(screen.getByLabelText(/^First shot .+ % at 300 m$/)).toBeVisible();
 });
 
 it("shows the cause instead of a result for an invalid target", async () => {

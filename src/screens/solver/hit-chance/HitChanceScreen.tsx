@@ -11,6 +11,7 @@ import {
   SolverSetupGate,
 } from "../../../components";
 import { type SolverSetup, useDisplayUnits, useLoadMeasurement } from "../../../hooks";
+import { formatQuantity } from "../../../units";
 import { createTypedSpread, parseHitScenario } from "../../../validation";
 import { HitChanceResult } from "./HitChanceResult";
 import { ScenarioRow } from "./ScenarioRow";
@@ -45,6 +46,7 @@ const HitChanceView = ({ setup }: { setup: SolverSetup }): ReactElement => {
       )}
       {model && (
         <HitChanceResult
+          key={formatQuantity(setup.input.distance)}
           setup={setup}
           model={model}
           curve={calculateHitCurve(model)}
