@@ -15,7 +15,7 @@ import { describeAir, describeZero } from "../../../services/reports";
 import { saveZero } from "../../../services/storage";
 import { bindUnits } from "../../../units";
 import { type ZeroSetting, zeroValuesSchema } from "../../../validation";
-import { describeClicksToDial } from "./describeSightIn";
+import { describeClicksToDial, describeVerdict } from "./describeSightIn";
 import { OffsetFields } from "./OffsetFields";
 import type { SightInResult } from "./sightInProps";
 
@@ -59,7 +59,7 @@ export const SaveSheet = ({ result, onSaved, onClose }: Props): ReactElement => 
       <Text variant="strong">
         {clicksText
           ? t("solver.sightIn.save.question", { clicks: clicksText })
-          : t("solver.sightIn.verdicts.onZero")}
+          : describeVerdict(corrections)}
       </Text>
       {renderChoice(
         t(`${answerKey}.intended`),

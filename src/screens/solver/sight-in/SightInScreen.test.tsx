@@ -48,6 +48,9 @@ it("says not to chase an offset within the scatter", async () => {
 
   expect(screen.getByText("3 shots place the centre to about 2 clicks.")).toBeVisible();
   expect(screen.getByText(/^The offset is within the scatter/)).toBeVisible();
+  await pressButton("Save as zero");
+  expect(screen.getByText("Save exactly where it hit")).toBeVisible();
+  expect(screen.queryByText(/^The group is on zero/)).toBeNull();
 });
 
 it("starts the next group empty", async () => {
