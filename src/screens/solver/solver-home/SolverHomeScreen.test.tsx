@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { SUPPRESSOR_OFFSET } from "../../../../dev/sample-data/sampleOffsets";
-import { PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
+import { MATCH_RIFLE, PELLET_LOAD } from "../../../../dev/sample-data/sampleRifles";
 import {
   fillFields,
   getField,
@@ -15,6 +15,7 @@ import { listStoredRecords } from "../../../../test/factories/database";
 import { addProfile } from "../../../../test/factories/profile";
 import { openLoadEditor, renderSolver, selectUnitSystem } from "../../../../test/flows/solver";
 import { renderApp, restartApp } from "../../../../test/renderApp";
+import { saveRifle } from "../../../services/storage";
 
 const getDropLabel = () => screen.getByLabelText(/^Drop/).props["aria-label"];
 
@@ -169,6 +170,12 @@ describe("pressure", () => {
 });
 
 describe("state", () => {
+  it("asks for a load when the only rifle has none", async () => {
+    await renderApp({ addRecords: (database) => saveRifle(database, "rifle-1", MATCH_RIFLE) });
+
+    expect(screen.getByText("Now add a load")).toBeVisible();
+  });
+
   it("keeps the selected load and the inputs across a restart", async () => {
     const { services } = await renderApp({
       addRecords: (database) => {
