@@ -145,7 +145,7 @@ export const loadDevelopmentArticles = {
       },
       {
         heading: "What the numbers prove",
-        body: "The rule always names a node, even if all charges shoot alike. The sentence under it is about the whole test, not the node: it says whether the centres move more than the scatter within the groups explains . Identical charges still pass about 1 time in 20, so a node is never proven. Called flyers and charges at or above pressure signs take no part, and one shot per charge cannot tell.",
+        body: "The rule always names a node, even if all charges shoot alike. The sentence under it is about the whole test, not the node: it says whether the centres move more than the scatter within the groups explains. Identical charges still pass about 1 time in 20, so a node is never proven. Called flyers and charges at or above pressure signs take no part, and one shot per charge cannot tell.",
       },
       {
         heading: "The 90% ranges",

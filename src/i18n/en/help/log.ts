@@ -109,7 +109,7 @@ export const logArticles = {
     sections: [
       {
         heading: "What is filled in",
-        body: "A new entry has the time now. A hit or a miss also has the rifle and distance set in the Solver. Within six hours of your last entry, it has that venue too. Open Time and rifle to change those two.",
+        body: "A new entry has the time now. A hit or a miss also has the rifle and distance set in the Solver. Within six hours of your last entry, it has that venue too. To change the time or the rifle, open Time and rifle.",
       },
       {
         heading: "The animal",
