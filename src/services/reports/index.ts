@@ -1,4 +1,5 @@
 export * from "./createFileName";
+export type { ColumnHeading } from "./elements";
 export * from "./html";
 export * from "./load-development/chargeFigures";
 export * from "./load-development/chargeMarkers";

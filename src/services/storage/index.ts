@@ -4,6 +4,7 @@ export * from "./database";
 export * from "./deleteAllData";
 export * from "./deleteRecord";
 export * from "./exportStatus";
+export * from "./findRecordName";
 export * from "./formDraft";
 export * from "./generations";
 export { StorageError } from "./journal";

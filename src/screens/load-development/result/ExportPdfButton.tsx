@@ -5,13 +5,12 @@ import type { LoadTestRecords } from "../../../analytics";
 import { Button } from "../../../components";
 import { useDatabase, useDisplayUnits, usePdfExport } from "../../../hooks";
 import { createLoadTestReport } from "../../../services/reports";
-import { getReportDirectoryUri } from "../../../services/storage";
 
 export const ExportPdfButton = (records: LoadTestRecords): ReactElement => {
   const { t } = useTranslation();
   const database = useDatabase();
   const units = useDisplayUnits();
-  const { isExporting, exportPdf } = usePdfExport();
+  const { isExporting, exportPdf } = usePdfExport(records.test.id);
 
   return (
     <Button
@@ -19,12 +18,7 @@ export const ExportPdfButton = (records: LoadTestRecords): ReactElement => {
       variant="primary"
       label={t("loadDevelopment.result.exportPdf")}
       isBusy={isExporting}
-      onPress={() =>
-        exportPdf(
-          () => createLoadTestReport(database, records, units),
-          getReportDirectoryUri(database, records.test.id),
-        )
-      }
+      onPress={() => exportPdf(() => createLoadTestReport(database, records, units))}
     />
   );
 };

@@ -12,11 +12,8 @@ import {
   type SeasonSelection,
 } from "../../../services/reports/log";
 import { createFieldLogCsv } from "../../../services/spreadsheet";
-import { getReportDirectoryUri } from "../../../services/storage";
 import { bindSummaryParts } from "../../../units";
 import { FilterSummary } from "./FilterSummary";
-
-const REPORT_DIRECTORY_NAME = "season";
 
 type Props = { selection: SeasonSelection; onClose: () => void };
 
@@ -24,15 +21,12 @@ export const SeasonReportSheet = ({ selection, onClose }: Props): ReactElement =
   const { t } = useTranslation();
   const database = useDatabase();
   const units = useDisplayUnits();
-  const { isExporting, exportPdf } = usePdfExport();
+  const { isExporting, exportPdf } = usePdfExport("season");
   // It is not a preference, so that each report with coordinates is asked for.
   const [includesCoordinates, setIncludesCoordinates] = useState(false);
 
   const exportReport = (): Promise<void> =>
-    exportPdf(
-      () => createSeasonReport(database, selection, { units, includesCoordinates }),
-      getReportDirectoryUri(database, REPORT_DIRECTORY_NAME),
-    );
+    exportPdf(() => createSeasonReport(database, selection, { units, includesCoordinates }));
 
   return (
     <Sheet title={t("log.report.sheetTitle")} onClose={onClose}>

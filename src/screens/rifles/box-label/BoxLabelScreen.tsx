@@ -11,14 +11,13 @@ import {
   SegmentedControl,
   SwitchRow,
 } from "../../../components";
-import { useDatabase, usePdfExport, useRecord, useRegionalPaper } from "../../../hooks";
+import { usePdfExport, useRecord, useRegionalPaper } from "../../../hooks";
 import {
   createBoxLabel,
   createBoxLabelReport,
   LABEL_PAPERS,
   type LabelPaper,
 } from "../../../services/reports/rifles";
-import { getReportDirectoryUri } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { useExceededRecipeLimit } from "../useExceededRecipeLimit";
 import { BoxLabelPreview } from "./BoxLabelPreview";
@@ -29,8 +28,7 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactElement
   const load = useRecord("loads", route.params.loadId);
   const rifle = useRecord("rifles", load?.rifleId);
   const exceededLimit = useExceededRecipeLimit(load ?? {});
-  const directoryUri = getReportDirectoryUri(useDatabase(), route.params.loadId);
-  const { isExporting, exportPdf } = usePdfExport();
+  const { isExporting, exportPdf } = usePdfExport(route.params.loadId);
   const [today] = useState(() => new Date());
   const [isLoadedToday, setIsLoadedToday] = useState(true);
   const [paper, setPaper] = useState<LabelPaper>(useRegionalPaper());
@@ -52,7 +50,7 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactElement
           icon={Printer}
           label={t("rifles.recipe.label.print")}
           isBusy={isExporting}
-          onPress={() => exportPdf(() => createBoxLabelReport(label, paper), directoryUri)}
+          onPress={() => exportPdf(() => createBoxLabelReport(label, paper))}
         />
       }
     >

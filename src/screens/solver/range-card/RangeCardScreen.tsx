@@ -15,7 +15,6 @@ import {
 } from "../../../components";
 import {
   type SolverSetup,
-  useDatabase,
   useDisplayUnits,
   useFlightLimits,
   usePdfExport,
@@ -28,11 +27,7 @@ import {
   MAXIMUM_RANGE_CARD_ROW_COUNT,
   removeWind,
 } from "../../../services/reports";
-import { getReportDirectoryUri } from "../../../services/storage";
 import { RangeCardPreview } from "./RangeCardPreview";
-
-/** Inside the current generation, so that deleting all data deletes the last card too. */
-const REPORT_DIRECTORY_NAME = "range-card";
 
 type Props = { setup: SolverSetup; headerProps: ScreenHeaderProps };
 
@@ -40,8 +35,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
   const limits = useFlightLimits(setup);
-  const directoryUri = getReportDirectoryUri(useDatabase(), REPORT_DIRECTORY_NAME);
-  const { isExporting, exportPdf } = usePdfExport();
+  const { isExporting, exportPdf } = usePdfExport("range-card");
   const { correctionUnit, updateSettings } = useTableSettings(setup);
   const { tableRange, stepField, maximumField } = useTableRangeFields(setup);
   const card =
@@ -56,9 +50,7 @@ const RangeCardView = ({ setup, headerProps }: Props): ReactElement => {
           label={t("solver.rangeCard.export")}
           isDisabled={!card?.rows.length}
           isBusy={isExporting}
-          onPress={() =>
-            card && exportPdf(() => createRangeCardReport(card, new Date()), directoryUri)
-          }
+          onPress={() => card && exportPdf(() => createRangeCardReport(card, new Date()))}
         />
       }
     >

@@ -13,6 +13,7 @@ import { type ChargeResult, formatChargeName } from "../../../validation";
 import { findGroupCentre, measureGroup } from "../../../analytics/load-development/measureGroup";
 import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
 import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
+import type { ColumnHeading } from "../elements";
 import { formatImpactPosition } from "./formatImpactPosition";
 import { countVelocityFractionDigits, formatShotVelocity } from "./formatShotVelocity";
 
@@ -45,7 +46,7 @@ export const getIdentityFigure = ([charge]: readonly ChargeResult[]): ChargeFigu
 export const getChargeFigureHeading = (
   name: ChargeFigureName,
   units: DisplayUnits,
-): { title: string; unit: string } => ({
+): ColumnHeading => ({
   title: i18n.t(`loadDevelopment.figures.${name}`),
   unit: getFigureUnits(units)[name],
 });

@@ -7,12 +7,13 @@ import {
   estimateStandardDeviation,
   type IntervalEstimate,
 } from "../../../analytics/statistics";
+import type { ColumnHeading } from "../elements";
 import { getChargeFigureHeading, getIdentityFigure } from "./chargeFigures";
 import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
 import { formatChargeName, getChargeNoun } from "../../../validation";
 
 type IntervalTable = {
-  headings: { title: string; unit: string }[];
+  headings: ColumnHeading[];
   note: string;
   rows: { chargeId: string; cells: string[]; isSuggested: boolean }[];
 };

@@ -1,5 +1,6 @@
 import { i18n } from "../../../i18n";
 import { joinSummary } from "../../../units";
+import { renderTitle } from "../elements";
 import { html, type HtmlFragment } from "../html";
 import { listLegendEntries, renderLineChart } from "../renderLineChart";
 import type { ResultChart } from "./listResultCharts";
@@ -14,7 +15,6 @@ export const renderChart = ({ title, unit, series, axes, nodeBand }: ResultChart
   ]);
 
   return html`<section>
-    <h2>${title} <small>${legend}</small></h2>
-    ${renderLineChart({ series, axes, band: nodeBand }, CHART_SIZE)}
+    ${renderTitle(title, legend)} ${renderLineChart({ series, axes, band: nodeBand }, CHART_SIZE)}
   </section>`;
 };

@@ -2,14 +2,9 @@ import type { LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { formatQuantity } from "../../../units";
 import { getFixedCharge } from "../../../validation";
+import { renderDetail } from "../elements";
 import { html, type HtmlFragment } from "../html";
 import { formatTestDay } from "./describeResult";
-
-const renderDetail = (label: string, value: string): HtmlFragment =>
-  html`<div>
-    <dt>${label}</dt>
-    <dd>${value}</dd>
-  </div>`;
 
 export const renderHeader = ({ test, limits, load, rifle }: LoadTestRecords): HtmlFragment => {
   const fixedCharge = getFixedCharge(test);

@@ -1,38 +1,20 @@
+import { type PrintedTable, renderTable, renderTitle } from "../elements";
 import { html, type HtmlFragment } from "../html";
 
-type TableSection = {
+type TableSection = Omit<PrintedTable, "rows"> & {
   title: string;
   legend?: string;
-  className?: string;
-  headings: readonly { title: string; unit?: string }[];
   rows: readonly { cells: readonly (string | HtmlFragment)[]; isSuggested?: boolean }[];
   notes?: readonly string[];
 };
 
-export const renderTableSection = ({
-  title,
-  legend,
-  className,
-  headings,
-  rows,
-  notes = [],
-}: TableSection): HtmlFragment =>
-  html`<section>
-    <h2>${title} <small>${legend}</small></h2>
-    <table class="${className}">
-      <thead>
-        <tr>
-          ${headings.map((heading) => html`<th>${heading.title}<small>${heading.unit}</small></th>`)}
-        </tr>
-      </thead>
-      <tbody>
-        ${rows.map(
-          ({ cells, isSuggested }) =>
-            html`<tr class="${isSuggested && "suggested"}">
-              ${cells.map((cell) => html`<td>${cell}</td>`)}
-            </tr>`,
-        )}
-      </tbody>
-    </table>
-    ${notes.map((note) => html`<p><small>${note}</small></p>`)}
+export const renderTableSection = (section: TableSection): HtmlFragment => {
+  const rows = section.rows.map(({ cells, isSuggested }) => ({
+    cells,
+    className: isSuggested ? "suggested" : undefined,
+  }));
+  return html`<section>
+    ${renderTitle(section.title, section.legend)} ${renderTable({ ...section, rows })}
+    ${section.notes?.map((note) => html`<p><small>${note}</small></p>`)}
   </section>`;
+};

@@ -1,22 +1,16 @@
+import { ELEMENT_STYLE_SHEET } from "../elements";
+
 /**
  * Sections and photos are inline blocks, which a page break never splits, also where the print
  * engine ignores `break-inside`. Each is therefore shorter than a page.
  */
-export const LOAD_TEST_STYLE_SHEET = `
+export const LOAD_TEST_STYLE_SHEET = `${ELEMENT_STYLE_SHEET}
   section { display: inline-block; width: 100%; padding-top: 12pt; vertical-align: top; }
-  header { display: flex; justify-content: space-between; align-items: baseline; border-bottom: 2pt solid #000; }
-  h1 { font-size: 22pt; }
-  h2 { font-size: 12pt; margin-bottom: 2pt; }
-  small, dt, figcaption { font-size: 8.5pt; font-weight: normal; }
   dl { display: flex; gap: 14pt; margin: 8pt 0 4pt; }
   dl div { flex: 1 1 auto; min-width: 56pt; }
-  dt { text-transform: uppercase; color: #444; }
-  th, td { padding: 2.5pt 5pt; text-align: right; border-bottom: 0.5pt solid #999; }
-  th:first-child, td:first-child, .shots th, .shots td { text-align: left; }
+  .shots th, .shots td { text-align: left; }
   td + td:not(:last-child), .shots td + td { white-space: nowrap; }
-  thead th { border-bottom: 1.5pt solid #000; vertical-align: bottom; }
-  h2 small { margin-left: 6pt; }
-  th small, .shots small { display: block; }
+  .shots small { display: block; }
   .shots td { padding-top: 1.5pt; padding-bottom: 1.5pt; line-height: 1.2; vertical-align: top; }
   svg { display: block; width: 100%; }
   .distance strong { margin-left: 4pt; font-size: 18pt; }

@@ -3,7 +3,8 @@ import { i18n } from "../../../i18n";
 import { formatDay, formatDistance, joinSummary, NO_VALUE } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import type { FieldEntry } from "../../../validation";
-import type { Database } from "../../storage";
+import { type Database, findRecordName } from "../../storage";
+import { renderDetail } from "../elements";
 import { html } from "../html";
 import { A4_PAGE_LAYOUT, type ReportDocument } from "../renderDocument";
 import { describeEntryFilter, formatSeason, type Season } from "./describeCull";
@@ -33,11 +34,12 @@ export const createSeasonReport = (
 ): ReportDocument => {
   const totals = calculateCullTotals(entries);
   const { takenCount, shotCount, medianDistanceM } = totals;
-  const venueName = filter.venueId && database.getRecords("venues").get(filter.venueId)?.name;
+  const venueName = findRecordName(database, "venues", filter.venueId);
   const scope = joinSummary([
     season.year !== undefined && describePeriod(season.year, season.startMonth),
     describeEntryFilter(filter, venueName),
   ]);
+  const hitRatio = `${takenCount} ${i18n.t("log.season.ofShots", { shotCount })}`;
   const medianDistance =
     medianDistanceM === undefined ? NO_VALUE : formatDistance(medianDistanceM, units.distance);
   const printedEntries = entries
@@ -54,18 +56,9 @@ export const createSeasonReport = (
       </header>
       <p>${scope}</p>
       <dl>
-        <div>
-          <dt>${i18n.t("log.season.taken")}</dt>
-          <dd>${takenCount}</dd>
-        </div>
-        <div>
-          <dt>${i18n.t("log.season.hits")}</dt>
-          <dd>${takenCount} ${i18n.t("log.season.ofShots", { shotCount })}</dd>
-        </div>
-        <div>
-          <dt>${i18n.t("log.season.medianRange")}</dt>
-          <dd>${medianDistance}</dd>
-        </div>
+        ${renderDetail(i18n.t("log.season.taken"), takenCount)}
+        ${renderDetail(i18n.t("log.season.hits"), hitRatio)}
+        ${renderDetail(i18n.t("log.season.medianRange"), medianDistance)}
       </dl>
       ${takenCount > 0 && renderSpeciesTable(totals, units.carcassWeight)}
       ${renderEntryTable(database, printedEntries)}`,

@@ -2,15 +2,16 @@ import { getLocalDateTime } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { formatDayAndTime, formatQuantity } from "../../../units";
 import type { FieldEntry } from "../../../validation";
-import type { Database } from "../../storage";
+import { type Database, findRecordName } from "../../storage";
+import { renderTitle } from "../elements";
 import { html, type HtmlFragment } from "../html";
 import { describeOutcomes } from "./describeOutcomes";
 import { formatCoordinates } from "./formatCoordinates";
 
 const renderEntry = (database: Database, entry: FieldEntry): HtmlFragment => {
   const { venueId, rifleId, sex, ageClass, carcassWeight, distance, coordinates, note } = entry;
-  const venueName = venueId && database.getRecords("venues").get(venueId)?.name;
-  const rifleName = rifleId && database.getRecords("rifles").get(rifleId)?.name;
+  const venueName = findRecordName(database, "venues", venueId);
+  const rifleName = findRecordName(database, "rifles", rifleId);
   const details = [rifleName, coordinates && formatCoordinates(coordinates), note]
     .filter(Boolean)
     .map((text, index) => html`${index > 0 && " · "}<bdi>${text}</bdi>`);
@@ -41,7 +42,7 @@ export const renderEntryTable = (
   database: Database,
   entries: readonly FieldEntry[],
 ): HtmlFragment =>
-  html`<h2>${i18n.t("log.report.entries")}<small>${describeOutcomes(entries)}</small></h2>
+  html`${renderTitle(i18n.t("log.report.entries"), describeOutcomes(entries))}
     <table class="entries">
       <thead>
         <tr>

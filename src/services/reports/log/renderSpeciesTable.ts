@@ -2,6 +2,7 @@ import type { AnimalTotals, CullTotals } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { convertValue, formatDecimal, formatQuantity, NO_VALUE } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
+import { type PrintedTable, renderTable } from "../elements";
 import { html, type HtmlFragment } from "../html";
 
 const COLUMNS = [
@@ -22,37 +23,30 @@ export const renderSpeciesTable = (
   const formatWeight = (weightKg: number): string =>
     formatQuantity({ text: formatDecimal(convertValue(weightKg, "kg", unit), 1), unit });
 
-  const renderRow = (
+  const createRow = (
     label: string,
     { takenCount, maleCount, femaleCount, weighedCount, carcassWeightKg }: AnimalTotals,
-  ): HtmlFragment =>
-    html`<tr>
-      <td><bdi>${label}</bdi></td>
-      <td>${takenCount}</td>
-      <td>${maleCount}</td>
-      <td>${femaleCount}</td>
-      <td>${takenCount - maleCount - femaleCount}</td>
-      <td>${weighedCount}</td>
-      <td>${weighedCount > 0 ? formatWeight(carcassWeightKg) : NO_VALUE}</td>
-      <td>${weighedCount > 0 ? formatWeight(carcassWeightKg / weighedCount) : NO_VALUE}</td>
-    </tr>`;
+  ): PrintedTable["rows"][number] => ({
+    cells: [
+      html`<bdi>${label}</bdi>`,
+      takenCount,
+      maleCount,
+      femaleCount,
+      takenCount - maleCount - femaleCount,
+      weighedCount,
+      weighedCount > 0 ? formatWeight(carcassWeightKg) : NO_VALUE,
+      weighedCount > 0 ? formatWeight(carcassWeightKg / weighedCount) : NO_VALUE,
+    ],
+  });
 
   const rows = [
     ...totals.speciesTotals.map((row) =>
-      renderRow(row.species ?? i18n.t("log.season.noSpecies"), row),
+      createRow(row.species ?? i18n.t("log.season.noSpecies"), row),
     ),
-    renderRow(i18n.t("log.report.total"), totals),
+    createRow(i18n.t("log.report.total"), totals),
   ];
 
+  const headings = COLUMNS.map((name) => ({ title: i18n.t(`log.report.columns.${name}`) }));
   return html`<h2>${i18n.t("log.report.bySpecies")}</h2>
-    <table class="species">
-      <thead>
-        <tr>
-          ${COLUMNS.map((name) => html`<th>${i18n.t(`log.report.columns.${name}`)}</th>`)}
-        </tr>
-      </thead>
-      <tbody>
-        ${rows}
-      </tbody>
-    </table>`;
+    ${renderTable({ className: "species", headings, rows })}`;
 };

@@ -2,7 +2,8 @@ import { calculateLostPoints, getLocalDateTime, type SessionString } from "../..
 import { i18n } from "../../../i18n";
 import { type CorrectionAxis, formatDay, formatQuantity, joinSummary } from "../../../units";
 import type { ScoredString } from "../../../validation";
-import type { Database } from "../../storage";
+import { type Database, findRecordName } from "../../storage";
+import { renderTitle } from "../elements";
 import { html, type HtmlFragment } from "../html";
 import { A4_PAGE_LAYOUT, type ReportDocument } from "../renderDocument";
 import { listLegendEntries, renderLineChart } from "../renderLineChart";
@@ -30,8 +31,8 @@ const renderGraph = (string: ScoredString, axis: CorrectionAxis): HtmlFragment =
         ];
   const legend = joinSummary([string.clickValue.unit, ...listLegendEntries(series)]);
 
-  return html`<h2>${i18n.t(`log.scoreBook.graph.titles.${axis}`)} <small>${legend}</small></h2>
-    ${renderLineChart({ series, axes }, GRAPH_SIZE)}`;
+  return html`${renderTitle(i18n.t(`log.scoreBook.graph.titles.${axis}`), legend)}
+  ${renderLineChart({ series, axes }, GRAPH_SIZE)}`;
 };
 
 const describeLostPoints = (string: ScoredString): string => {
@@ -47,13 +48,12 @@ export const createScoreCard = (
   { string, session }: SessionString,
 ): ReportDocument => {
   const day = formatDay(getLocalDateTime(session));
-  const findName = (collection: "venues" | "rifles" | "loads", id = ""): string | undefined =>
-    database.getRecords(collection).get(id)?.name;
+
   const sessionSummary = joinSummary([
     day,
-    findName("venues", session.venueId),
-    findName("rifles", session.rifleId),
-    findName("loads", session.loadId),
+    findRecordName(database, "venues", session.venueId),
+    findRecordName(database, "rifles", session.rifleId),
+    findRecordName(database, "loads", session.loadId),
   ]);
 
   return {

@@ -4,6 +4,7 @@ import { calculateShotAngles, scoreShots, type ShotResult } from "../../../analy
 import { i18n } from "../../../i18n";
 import { type CorrectionAxis, NO_VALUE } from "../../../units";
 import type { ScoredString } from "../../../validation";
+import { renderTable } from "../elements";
 import { html, type HtmlFragment } from "../html";
 import { SIGHT_AXES } from "./createSettingGraph";
 import { formatSightAngle } from "./describeString";
@@ -30,32 +31,26 @@ export const renderScoreTable = (string: ScoredString): HtmlFragment => {
     ? ["used", "centred"]
     : ["change"];
   const columns = cross(SIGHT_AXES, seriesNames);
-  const angleHeaders = columns.map(
-    ([axis, series]) =>
-      html`<th>
-        ${i18n.t(`log.scoreBook.axes.${axis}`)}<br />
-        <small>${i18n.t(`log.scoreBook.graph.series.${series}`)}, ${string.clickValue.unit}</small>
-      </th>`,
-  );
-  const rows = shots.map((shot) => {
-    const role = shot.role !== "counting" && i18n.t(`log.scoreBook.card.roles.${shot.role}`);
-    return html`<tr class="${shot.role}">
-      <td>${shot.label} <small>${role}</small></td>
-      ${columns.map((column) => html`<td>${formatAngleCell(string, shot, column)}</td>`)}
-      <td><strong>${shot.score}</strong></td>
-    </tr>`;
-  });
 
-  return html`<table>
-    <thead>
-      <tr>
-        <th>${i18n.t("log.scoreBook.card.shot")}</th>
-        ${angleHeaders}
-        <th>${i18n.t("log.scoreBook.score")}</th>
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
+  return renderTable({
+    headings: [
+      { title: i18n.t("log.scoreBook.card.shot") },
+      ...columns.map(([axis, series]) => ({
+        title: i18n.t(`log.scoreBook.axes.${axis}`),
+        unit: `${i18n.t(`log.scoreBook.graph.series.${series}`)}, ${string.clickValue.unit}`,
+      })),
+      { title: i18n.t("log.scoreBook.score") },
+    ],
+    rows: shots.map((shot) => {
+      const role = shot.role !== "counting" && i18n.t(`log.scoreBook.card.roles.${shot.role}`);
+      return {
+        className: shot.role,
+        cells: [
+          html`${shot.label} <small>${role}</small>`,
+          ...columns.map((column) => formatAngleCell(string, shot, column)),
+          html`<strong>${shot.score}</strong>`,
+        ],
+      };
+    }),
+  });
 };

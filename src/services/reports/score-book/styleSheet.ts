@@ -1,9 +1,11 @@
-export const SCORE_CARD_STYLE_SHEET = `
-  header { display: flex; gap: 12pt; justify-content: space-between; align-items: flex-end; padding-bottom: 6pt; border-bottom: 2pt solid #000; }
+import { ELEMENT_STYLE_SHEET } from "../elements";
+
+export const SCORE_CARD_STYLE_SHEET = `${ELEMENT_STYLE_SHEET}
+  header { gap: 12pt; align-items: flex-end; padding-bottom: 6pt; }
   header > div { min-width: 0; }
   h1 { font-size: 20pt; line-height: 1.15; }
-  h2 { font-size: 11pt; }
-  small { font-size: 8.5pt; font-weight: normal; }
+  h2 { margin: 0; font-size: 11pt; }
+  h2 small { margin: 0; }
   .total { flex: none; text-align: right; }
   .total strong { display: block; font-size: 30pt; line-height: 1; }
   .figures { display: grid; grid-template-columns: 1fr 1fr; gap: 14pt; margin: 12pt 0 8pt; }
@@ -13,8 +15,6 @@ export const SCORE_CARD_STYLE_SHEET = `
   .marker.sighter circle { fill: #fff; stroke: #000; stroke-dasharray: 3 2; }
   .marker.sighter text { fill: #000; }
   .losses { margin-bottom: 8pt; padding: 5pt 8pt; border: 1.5pt solid #000; }
-  th, td { padding: 1pt 6pt; text-align: right; border-bottom: 0.5pt solid #999; }
-  th { border-bottom: 1.5pt solid #000; vertical-align: bottom; }
-  th:first-child, td:first-child { text-align: left; }
+  th, td { padding: 1pt 6pt; }
   tr.sighter { background: #ededed; }
 `;

@@ -11,9 +11,10 @@ import {
 } from "../../../units";
 import type { DisplayUnits, DistanceUnit } from "../../../units/unitSystem";
 import type { TableRange } from "../../../validation";
+import type { ColumnHeading } from "../elements";
 import { describeLoad } from "./describeLoad";
 import { describeSolverInput } from "./describeSolverInput";
-import { type ColumnHeading, formatDropTableRow, listDropTableHeadings } from "./dropTableFormat";
+import { formatDropTableRow, listDropTableHeadings } from "./dropTableFormat";
 import { listRangeCardNotes } from "./listRangeCardNotes";
 import {
   formatWindCells,
@@ -59,12 +60,12 @@ const selectPageSize = (rowCount: number): RangeCard["pageSize"] => {
   return rowCount <= 2 * RANGE_CARD_PANEL_ROW_COUNT ? "A5" : "A4";
 };
 
-const describeLimits = (
+const describeFlightLimits = (
   { transonicDistanceM = 0, subsonicDistanceM = 0, reachM }: FlightLimits,
   maximumM: number,
   unit: DistanceUnit,
 ): string => {
-  const describeLimit = (
+  const describeMarker = (
     marker: "transonic" | "subsonic" | "reach",
     distanceM: number,
   ): string | false =>
@@ -73,9 +74,9 @@ const describeLimits = (
     i18n.t(`solver.table.markers.${marker}`, { distance: formatDistance(distanceM, unit) });
 
   return joinSummary([
-    describeLimit("transonic", transonicDistanceM),
-    describeLimit("subsonic", subsonicDistanceM),
-    describeLimit("reach", reachM),
+    describeMarker("transonic", transonicDistanceM),
+    describeMarker("subsonic", subsonicDistanceM),
+    describeMarker("reach", reachM),
   ]);
 };
 
@@ -137,7 +138,7 @@ export const createRangeCard = (
     conditionsSummary: describeSolverInput(input),
     notes: [
       ...listRangeCardNotes(setup, flightRows.at(0), format),
-      describeLimits(limits, convertValue(maximum, distanceUnit, "m"), distanceUnit),
+      describeFlightLimits(limits, convertValue(maximum, distanceUnit, "m"), distanceUnit),
     ].filter(Boolean),
     pageSize: selectPageSize(flightRows.length),
     step,

@@ -50,9 +50,7 @@ const renderRow = (card: RangeCard, row: RangeCardRow): HtmlFragment =>
   html`<tr>
     ${listFlightCells(card, row).map((cell) => html`<td>${cell}</td>`)}
     ${row.windCells.flatMap((cells) =>
-      cells.map(
-        (cell, index) => html`<td class="${index === 0 ? "group-start" : ""}">${cell}</td>`,
-      ),
+      cells.map((cell, index) => html`<td class="${index === 0 && "group-start"}">${cell}</td>`),
     )}
   </tr>`;
 
@@ -60,11 +58,11 @@ const renderTableHead = ({ flightHeadings, turnsHeading, windGroups }: RangeCard
   html`<thead>
     <tr>
       ${insertTurns(flightHeadings, turnsHeading).map(({ title }) => html`<th>${title}</th>`)}
-      ${windGroups.map(({ title, columns }) => html`<th colspan="${String(columns.length)}">${title}</th>`)}
+      ${windGroups.map(({ title, columns }) => html`<th colspan="${columns.length}">${title}</th>`)}
     </tr>
     <tr>
       ${insertTurns(flightHeadings, turnsHeading).map(({ unit }) => html`<th>${unit}</th>`)}
-      ${windGroups.flatMap(({ columns }) => columns.map(({ speed }) => html`<th>${String(speed)}</th>`))}
+      ${windGroups.flatMap(({ columns }) => columns.map(({ speed }) => html`<th>${speed}</th>`))}
     </tr>
   </thead>`;
 

@@ -3,15 +3,16 @@ import { i18n } from "../../../i18n";
 import {
   convertValue,
   type CorrectionUnit,
-  formatDecimal,
   formatDirectedCorrection,
   formatEnergy,
   formatTrimmedDecimal,
   formatTurretTurns,
+  formatVelocityFigure,
 } from "../../../units";
 import type { DisplayUnits, DistanceUnit } from "../../../units/unitSystem";
 import type { Rifle } from "../../../validation";
 import { calculateCorrections } from "../../../analytics/solver/calculateCorrections";
+import type { ColumnHeading } from "../elements";
 
 type DropTableFormat = {
   rifle: Rifle;
@@ -19,8 +20,6 @@ type DropTableFormat = {
   correctionUnit: CorrectionUnit;
   units: DisplayUnits;
 };
-
-export type ColumnHeading = { title: string; unit: string };
 
 export const listDropTableHeadings = ({
   distanceUnit,
@@ -47,7 +46,7 @@ export const formatDropTableRow = (
     formatTrimmedDecimal(convertValue(row.distanceM, "m", distanceUnit), 1),
     formatDirectedCorrection(elevation, "elevation", correctionUnit),
     formatDirectedCorrection(windage, "windage", correctionUnit),
-    formatDecimal(convertValue(row.velocityMps, "m/s", units.velocity), 0),
+    formatVelocityFigure(row.velocityMps, units.velocity),
     formatEnergy(row.energyJ, units.energy),
   ];
 };

@@ -1,13 +1,13 @@
 import type { SolverSetup } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { bindSummaryParts, formatDay, joinSummary } from "../../../units";
+import type { ColumnHeading } from "../elements";
 import { html, type HtmlFragment } from "../html";
 import { A4_PAGE_LAYOUT, type ReportDocument } from "../renderDocument";
 import { describeIncludedCorrections } from "../solver/describeCorrections";
 import { describeLoad } from "../solver/describeLoad";
 import { describeActiveOffsets } from "../solver/describeOffsets";
 import { describeSolverInput } from "../solver/describeSolverInput";
-import type { ColumnHeading } from "../solver/dropTableFormat";
 import { splitPanelRows } from "../splitPanelRows";
 import { countFigureCharacters } from "./countFigureCharacters";
 import type { StageCard, StageCardRow } from "./createStageCard";
@@ -76,7 +76,7 @@ const renderRow = ({ number, distance, description, figures }: StageCardRow): Ht
 const renderHeading = ({ title, unit }: ColumnHeading, columnCount: number = 1): HtmlFragment =>
   html`<th colspan="${columnCount}">${title}<br />${unit}</th>`;
 
-const renderTable = ({ headings, rows }: StageCard): HtmlFragment =>
+const renderStageTable = ({ headings, rows }: StageCard): HtmlFragment =>
   html`<table>
     <thead>
       <tr>
@@ -119,7 +119,7 @@ export const createArmCardReport = ({
     (rows) =>
       html`<section>
         <h1>${stageName}</h1>
-        ${renderTable({ ...card, rows })} ${renderNotes(setup, createdAt)}
+        ${renderStageTable({ ...card, rows })} ${renderNotes(setup, createdAt)}
       </section>`,
   );
 

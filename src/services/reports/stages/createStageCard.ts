@@ -14,7 +14,7 @@ import {
   joinSummary,
 } from "../../../units";
 import type { Rifle, StageTarget } from "../../../validation";
-import type { ColumnHeading } from "../solver/dropTableFormat";
+import type { ColumnHeading } from "../elements";
 import { createAxisFormat, formatDirectedAngle } from "./createAxisFormat";
 import { describeTarget } from "./describeTarget";
 

@@ -11,7 +11,7 @@ import {
   SESSION_GROUP_SIZE_RULE,
   type ShootingSession,
 } from "../../../validation";
-import type { Database } from "../../storage";
+import { type Database, findRecordName } from "../../storage";
 import {
   createCsvTable,
   createQuantityColumn,
@@ -49,7 +49,7 @@ export const createSessionCsv = (
     ...listLogColumns(database),
     {
       title: i18n.t("log.fields.load"),
-      getCell: ({ loadId }) => loadId && database.getRecords("loads").get(loadId)?.name,
+      getCell: ({ loadId }) => findRecordName(database, "loads", loadId),
     },
     { title: i18n.t("log.fields.rounds"), getCell: ({ roundCount }) => roundCount },
     { title: i18n.t("log.fields.notes"), getCell: ({ notes }) => notes },

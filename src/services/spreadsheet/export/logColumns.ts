@@ -1,6 +1,6 @@
 import { getLocalDateTime, type LogRecord } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import type { Database } from "../../storage";
+import { type Database, findRecordName } from "../../storage";
 import type { CsvColumn } from "./csvTable";
 
 /** The local date and time, the venue and the rifle of a session or a field entry. */
@@ -15,10 +15,10 @@ export const listLogColumns = (database: Database): CsvColumn<LogRecord>[] => [
   },
   {
     title: i18n.t("log.fields.venue"),
-    getCell: ({ venueId }) => venueId && database.getRecords("venues").get(venueId)?.name,
+    getCell: ({ venueId }) => findRecordName(database, "venues", venueId),
   },
   {
     title: i18n.t("log.fields.rifle"),
-    getCell: ({ rifleId }) => rifleId && database.getRecords("rifles").get(rifleId)?.name,
+    getCell: ({ rifleId }) => findRecordName(database, "rifles", rifleId),
   },
 ];

@@ -6,20 +6,16 @@ import type { SessionString } from "../../../../analytics";
 import { Button, PrimaryAction } from "../../../../components";
 import { useAppNavigation, useDatabase, useIsCompactLayout, usePdfExport } from "../../../../hooks";
 import { createScoreCard } from "../../../../services/reports/score-book";
-import { getReportDirectoryUri } from "../../../../services/storage";
 
 export const FinishedFooter = ({ string, session }: SessionString): ReactElement => {
   const { t } = useTranslation();
   const database = useDatabase();
   const navigation = useAppNavigation();
   const isCompact = useIsCompactLayout();
-  const { isExporting, exportPdf } = usePdfExport();
+  const { isExporting, exportPdf } = usePdfExport(string.id);
 
   const printScoreCard = (): Promise<void> =>
-    exportPdf(
-      () => createScoreCard(database, { string, session }),
-      getReportDirectoryUri(database, string.id),
-    );
+    exportPdf(() => createScoreCard(database, { string, session }));
 
   return (
     <>

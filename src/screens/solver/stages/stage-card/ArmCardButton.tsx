@@ -3,17 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../../components";
-import { type SolverSetup, useDatabase, usePdfExport } from "../../../../hooks";
+import { type SolverSetup, usePdfExport } from "../../../../hooks";
 import { createArmCardReport, type StageCard } from "../../../../services/reports/stages";
-import { getReportDirectoryUri } from "../../../../services/storage";
 import type { Stage } from "../../../../validation";
 
 type Props = { stage: Stage; card: StageCard; setup: SolverSetup };
 
 export const ArmCardButton = ({ stage, card, setup }: Props): ReactElement => {
   const { t } = useTranslation();
-  const directoryUri = getReportDirectoryUri(useDatabase(), stage.id);
-  const { isExporting, exportPdf } = usePdfExport();
+  const { isExporting, exportPdf } = usePdfExport(stage.id);
 
   return (
     <Button
@@ -22,9 +20,8 @@ export const ArmCardButton = ({ stage, card, setup }: Props): ReactElement => {
       label={t("solver.stages.armCard.title")}
       isBusy={isExporting}
       onPress={() =>
-        exportPdf(
-          () => createArmCardReport({ stageName: stage.name, card, setup, createdAt: new Date() }),
-          directoryUri,
+        exportPdf(() =>
+          createArmCardReport({ stageName: stage.name, card, setup, createdAt: new Date() }),
         )
       }
     />

@@ -1,5 +1,6 @@
 import { GROUP_PLOT_HOLE_RADIUS, GROUP_PLOT_VIEW_BOX } from "../../../../charts/comparison";
 import { i18n } from "../../../../i18n";
+import { renderTitle } from "../../elements";
 import { html, type HtmlFragment } from "../../html";
 import type { GroupChart } from "./createGroupChart";
 
@@ -21,7 +22,6 @@ export const renderGroupChart = ({ legend, ringRadius, groups }: GroupChart): Ht
   );
 
   return html`<section>
-    <h2>${i18n.t("loadDevelopment.charts.titles.group")} <small>${legend}</small></h2>
-    ${figures}
+    ${renderTitle(i18n.t("loadDevelopment.charts.titles.group"), legend)} ${figures}
   </section>`;
 };

@@ -1,5 +1,6 @@
 import { CHART_FONT_SIZE } from "../../../../charts";
 import { createIntervalPlot } from "../../../../charts/comparison";
+import { renderTitle } from "../../elements";
 import { html, type HtmlFragment } from "../../html";
 import type { RankingChart } from "./createRankingChart";
 
@@ -28,7 +29,7 @@ export const renderRankingChart = ({
   );
 
   return html`<section>
-      <h2>${title} <small>${legend}</small></h2>
+      ${renderTitle(title, legend)}
       <div class="ranking">
         <div>${names}</div>
         <svg width="${PLOT_WIDTH}" height="${plot.height}" font-size="${CHART_FONT_SIZE}">
