@@ -3,10 +3,10 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { deleteFormDraft, type PhotoOwner, saveFormDraft, storePhotos } from "../services/storage";
+import { createTestPhotoDraft } from "./createTestPhotoDraft";
 import { useDatabase } from "./useDatabase";
 import { useOverlays } from "./useOverlays";
 import { useServices } from "./useServices";
-import { createTestPhotoDraft } from "./createTestPhotoDraft";
 
 export type PhotoSource = "camera" | "library";
 

@@ -1,5 +1,6 @@
 import { type NavigationProp, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
+import type { FieldValues } from "react-hook-form";
 import { AppState } from "react-native";
 
 import {
@@ -13,7 +14,6 @@ import type { TabRoutes } from "../types";
 import { useAppNavigation } from "./useAppNavigation";
 import { useDatabase } from "./useDatabase";
 import { useEditorForm } from "./useEditorForm";
-import type { FieldValues } from "react-hook-form";
 
 type EditorHook<Form extends FieldValues, Values> = typeof useEditorForm<Form, Values>;
 

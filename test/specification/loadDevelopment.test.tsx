@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillFields, getField, openTab, pressButton } from "../actions";
+import { encodeLines } from "../factories/chronographFile";
+import { chooseFiles } from "../flows/chronograph";
 import {
   exportReportHtml,
   renderRecording,
@@ -10,8 +12,6 @@ import {
 } from "../flows/loadDevelopment";
 import { selectUnitSystem } from "../flows/solver";
 import { UNIT_SYSTEM_CASES } from "./unitSystemCases";
-import { chooseFiles } from "../flows/chronograph";
-import { encodeLines } from "../factories/chronographFile";
 
 // One MIL is 100 mm at 100 m, and 3.6 in at 100 yd. `tapTarget` takes hundredths of a MIL in both.
 

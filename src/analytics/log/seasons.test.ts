@@ -1,5 +1,5 @@
 import { createFieldEntry, createLocalTimestamp } from "../../../test/factories/log";
-import { selectSeason, getSeasonYear } from "./seasons";
+import { getSeasonYear, selectSeason } from "./seasons";
 
 it.each([
   ["2027-03-31T23:59", 4, 2026],

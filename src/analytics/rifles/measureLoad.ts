@@ -11,6 +11,7 @@ import type {
   VelocityString,
 } from "../../validation";
 import { listGroupImpacts, listVelocitiesMps, measureGroup } from "../load-development";
+import { listCountedVelocitiesMps, listLoadStrings } from "../load-development/velocity-strings";
 import { SIZE_ROUNDING_TOLERANCE_MM } from "../photo-measurement/sessionMeasurements";
 import { calculateMeanRadius } from "../statistics/calculateMeanRadius";
 import {
@@ -18,7 +19,6 @@ import {
   type VarianceEstimate,
 } from "../statistics/estimateVarianceFromSize";
 import { poolVariance } from "../statistics/poolVariance";
-import { listCountedVelocitiesMps, listLoadStrings } from "../load-development/velocity-strings";
 import { findSourceCharge } from "./findSourceCharge";
 
 export type LoadShotRecords = {

@@ -3,9 +3,9 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { applyPickedDate, convertToLocalDateTime } from "../../analytics";
+import { getDeviceUtcOffsetMinutes } from "../../validation";
 import { DateTimeField } from "../fields/DateTimeField";
 import { Notice } from "../notice/Notice";
-import { getDeviceUtcOffsetMinutes } from "../../validation";
 
 type TimeForm = { date: string; time: string; utcOffsetMinutes?: number };
 

@@ -4,11 +4,11 @@ import { type ReactElement, useEffect } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormSelectField } from "../fields/FormFields";
-import { TextField } from "../fields/TextField";
 import { useNameOptions } from "../../hooks";
 import type { SessionForm } from "../../validation";
 import { FieldWithAction } from "../fields/FieldWithAction";
+import { FormSelectField } from "../fields/FormFields";
+import { TextField } from "../fields/TextField";
 
 /** The `venue` of the enclosing `FormProvider`: a stored venue, or the name of a new one. */
 export const VenueField = (): ReactElement => {

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import type { PhotoOwner } from "../../services/storage";
 import type { MarkedGroup } from "../../types";
 import { joinSummary } from "../../units";
 import { Badge } from "../badge/Badge";
@@ -13,7 +14,6 @@ import { AddPhotoButtons } from "../photos/AddPhotoButtons";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
-import type { PhotoOwner } from "../../services/storage";
 
 type PhotoOption = { photoName: string; caption?: string; isMeasured: boolean };
 

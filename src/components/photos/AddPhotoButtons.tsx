@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type PhotoSource, usePhotoCapture } from "../../hooks";
-import { Button } from "../button/Button";
 import type { PhotoOwner } from "../../services/storage";
+import { Button } from "../button/Button";
 
 type Props = {
   /** Receives the names of the stored photos, of which there is at least one. */

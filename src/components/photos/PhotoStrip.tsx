@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { useAppNavigation, useOverlays } from "../../hooks";
+import type { PhotoOwner } from "../../services/storage";
 import type { MarkedGroup } from "../../types";
 import { IconButton } from "../button/IconButton";
 import { Pressable } from "../pressable/Pressable";
 import { Text } from "../text/Text";
 import { AddPhotoButtons } from "./AddPhotoButtons";
 import { PhotoThumbnail } from "./PhotoThumbnail";
-import type { PhotoOwner } from "../../services/storage";
 
 type Props = {
   photoNames: readonly string[];

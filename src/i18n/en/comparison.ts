@@ -11,7 +11,6 @@ export const comparison = {
   planner: {
     variants: "Variants",
     variable: "What varies",
-
     startDepth: "Start",
     depthCount: "Depths",
     previewEmpty: "Enter the start, the step and the number of depths to list them here.",

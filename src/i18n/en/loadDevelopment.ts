@@ -19,7 +19,6 @@ export const loadDevelopment = {
   },
   errors: {
     tooPrecise: "Use at most {{count}} decimal places.",
-
     aboveLimit:
       "The last charge, {{charge}}, is above the {{limitGr}} gr that Boreline can record.",
   },
@@ -132,7 +131,6 @@ export const loadDevelopment = {
     noImpact: "no impact",
     flyer: "Called flyer",
     flyerDetail: "Leaves shot {{number}} out of the group figures.",
-
     pressure: "Pressure",
     pressureSigns: "Pressure signs",
     pressureDetail: "Heavy bolt lift, ejector marks or flattened primers.",

@@ -1,7 +1,7 @@
 import { range } from "d3-array";
 import SearchableMap from "minisearch/SearchableMap";
 
-import type { Posting, IndexField, SearchIndex } from "./createSearchIndex";
+import type { IndexField, Posting, SearchIndex } from "./createSearchIndex";
 import {
   listCompounds,
   listTokens,

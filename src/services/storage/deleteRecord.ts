@@ -10,8 +10,8 @@ import {
 } from "./collections";
 import { type Database, defineTransaction } from "./database";
 import { getSelectedZero, selectReplacementLoad } from "./loadSelection";
-import { releasePhotos, releaseReports } from "./recordFiles";
 import { retainChargeLimits } from "./operations/retainChargeLimits";
+import { releasePhotos, releaseReports } from "./recordFiles";
 
 /** The ids that one deletion removes from each collection. */
 export type DeletionScope = Record<CollectionName, Set<string>>;

@@ -2,10 +2,10 @@ import { z } from "zod";
 
 import { attemptCleanup } from "./attemptCleanup";
 import type { Database } from "./database";
+import { addTestPhotos } from "./operations/loadTestOperations";
 import { storedObjectSchema } from "./readStoredValue";
 import { getFormDraftUri, storePhotos } from "./recordFiles";
 import { deleteTemporaryFiles, listImagePickerUris } from "./temporaryFiles";
-import { addTestPhotos } from "./operations/loadTestOperations";
 
 const formDraftSchema = z.object({
   tabName: z.string(),

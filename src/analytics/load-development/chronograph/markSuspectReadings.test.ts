@@ -1,7 +1,7 @@
+import { range } from "d3-array";
 import { array, assert, constantFrom, integer, property } from "fast-check";
 
 import { markSuspectReadings } from "./markSuspectReadings";
-import { range } from "d3-array";
 
 const LADDER_FPS = Array.from({ length: 20 }, (_, index) => 2500 + 25 * index);
 

@@ -8,8 +8,8 @@ import { EditablePhotoSection } from "../shared/EditablePhotoSection";
 import type { ChargeEditorProps } from "./chargeEditorProps";
 import { ChargeHeader } from "./ChargeHeader";
 import { ImpactSection } from "./ImpactSection";
-import { VelocitySection } from "./VelocitySection";
 import { PressureSection } from "./PressureSection";
+import { VelocitySection } from "./VelocitySection";
 
 /** Space between the keyboard and the focused field, for the footer. */
 const KEYBOARD_CLEARANCE = 90;

@@ -5,10 +5,10 @@ import { getField, pressButton, pressSegment } from "../../../../test/actions";
 import { encodeLines } from "../../../../test/factories/chronographFile";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
 import { createFitFile } from "../../../../test/factories/fitFile";
+import { createComparisonOptions } from "../../../../test/factories/loadTest";
 import { createLogLines } from "../../../../test/factories/magnetoSpeedLog";
 import { chooseFiles } from "../../../../test/flows/chronograph";
 import { renderRecording } from "../../../../test/flows/loadDevelopment";
-import { createComparisonOptions } from "../../../../test/factories/loadTest";
 
 const createList = (...velocities) => ["Velocity (m/s)", ...velocities];
 

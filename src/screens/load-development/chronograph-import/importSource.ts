@@ -2,9 +2,9 @@ import { sort } from "d3-array";
 
 import { calculateMedian, type VelocitySeries } from "../../../analytics";
 import { i18n } from "../../../i18n";
-import type { PickedFile, ReadResult } from "./readChronographFiles";
-import { getRangeInUnit, VELOCITY_RULE } from "../../../validation";
 import { isInRange } from "../../../units";
+import { getRangeInUnit, VELOCITY_RULE } from "../../../validation";
+import type { PickedFile, ReadResult } from "./readChronographFiles";
 
 export type ImportSource = {
   /** Several picked files are merged into one. */

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { fillFields, performGesture, pressButton, pressSegment } from "../../../../test/actions";
 import { failWritesAfter, listStoredRecords } from "../../../../test/factories/database";
@@ -17,7 +18,6 @@ import {
   PHOTO_POINTS_PER_MM,
   tapPhoto,
 } from "../../../../test/flows/photoMeasurement";
-import { Keyboard } from "react-native";
 
 /** The impacts of `addMeasuredTest` at its own scale, and at twice that scale. */
 const INITIAL_IMPACTS = ["0,0 12,16", "0,5 0,15", "0,0 30,0"];

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { SectionHeader } from "../../../components";
 import { ChargeFields } from "./ChargeFields";
 import { ChargePreview } from "./ChargePreview";
-import type { PlanLimitsProps } from "./usePlanLimits";
 import { PowderFields } from "./PowderFields";
+import type { PlanLimitsProps } from "./usePlanLimits";
 
 export const ChargePlanSections = ({ control, testId }: PlanLimitsProps): ReactElement => {
   const { t } = useTranslation();

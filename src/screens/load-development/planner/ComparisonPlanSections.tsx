@@ -6,8 +6,8 @@ import { FormQuantityField, SectionHeader, SegmentedControl, Text } from "../../
 import { CHARGE_RULE } from "../../../validation";
 import { DepthFields } from "./DepthFields";
 import { NamedVariantFields } from "./NamedVariantFields";
-import type { PlanLimitsProps } from "./usePlanLimits";
 import { PowderFields } from "./PowderFields";
+import type { PlanLimitsProps } from "./usePlanLimits";
 
 const VARIABLES = ["seatingDepth", "name"] as const;
 

@@ -8,15 +8,15 @@ import {
   selectOption,
 } from "../../../../test/actions";
 import { listStoredRecords } from "../../../../test/factories/database";
+import { createWeight } from "../../../../test/factories/loadTest";
+import { changeAppState } from "../../../../test/flows/appState";
 import {
   renderLoadTest,
   renderLoadTestList,
   tapTarget,
 } from "../../../../test/flows/loadDevelopment";
-import { createWeight } from "../../../../test/factories/loadTest";
-import { saveRecord } from "../../../services/storage";
-import { changeAppState } from "../../../../test/flows/appState";
 import { restartApp } from "../../../../test/renderApp";
+import { saveRecord } from "../../../services/storage";
 
 const renderFilledPlanner = async (textsByLabel) => {
   const view = await renderLoadTestList();

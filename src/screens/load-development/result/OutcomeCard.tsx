@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextStyle, View } from "react-native";
 
+import type { LoadTestRecords } from "../../../analytics";
 import { Card, Notice, Text } from "../../../components";
 import type { TestOutcome } from "../../../services/reports";
 import { bindSummaryParts, bindUnits, formatQuantity, joinSummary } from "../../../units";
-import type { LoadTestRecords } from "../../../analytics";
 
 /** The longest range, "100.25–100.75", fits the narrowest screen at this size. */
 const LARGE_VALUE_STYLE: TextStyle = { fontSize: 32, lineHeight: 44 };

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { CollapsibleSection, Text } from "../../../components";
 import type { RankingChart } from "../../../services/reports";
 import { bindUnits } from "../../../units";
-import { useTranslation } from "react-i18next";
 
 export const RankingFindings = ({ title, findings }: RankingChart): ReactElement | null => {
   const { t } = useTranslation();

@@ -7,11 +7,11 @@ import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { createLoadTestCsv } from "../../../services/spreadsheet";
 import { getChargeNoun } from "../../../validation";
 import { DeleteTestButton } from "../shared/DeleteTestButton";
+import { TestIdentityCard } from "../shared/TestIdentityCard";
 import { ComparisonAnalysis } from "./ComparisonAnalysis";
 import { ExportPdfButton } from "./ExportPdfButton";
 import { NodeAnalysis } from "./NodeAnalysis";
 import { PhotoSection } from "./PhotoSection";
-import { TestIdentityCard } from "../shared/TestIdentityCard";
 
 const RESULT_VIEWS = {
   charge: { Analysis: NodeAnalysis, helpArticleId: "loadTestResult" },

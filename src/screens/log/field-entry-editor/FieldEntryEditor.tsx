@@ -1,8 +1,3 @@
-import { FormPhotoStrip } from "../FormPhotoStrip";
-import { CollapsibleLocation } from "./CollapsibleLocation";
-import { TimeAndRifleSection } from "./TimeAndRifleSection";
-import { useLateFix } from "../location/useLateFix";
-import { LocationFields } from "../location/LocationFields";
 import { type ReactElement, useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,12 +5,12 @@ import { View } from "react-native";
 
 import { convertToLocalDateTime } from "../../../analytics";
 import {
-  VenueField,
   DeleteRecordButton,
   FormQuantityField,
   FormTextField,
   PrimaryAction,
   Screen,
+  VenueField,
 } from "../../../components";
 import {
   useAppNavigation,
@@ -32,10 +27,15 @@ import {
   type FieldEntry,
   fieldEntryFormSchema,
 } from "../../../validation";
+import { FormPhotoStrip } from "../FormPhotoStrip";
+import { LocationFields } from "../location/LocationFields";
+import { useLateFix } from "../location/useLateFix";
 import { AnimalSection } from "./AnimalSection";
+import { CollapsibleLocation } from "./CollapsibleLocation";
 import { LocationSwitch } from "./LocationSwitch";
 import { OutcomeField } from "./OutcomeField";
 import { SpeciesField } from "./SpeciesField";
+import { TimeAndRifleSection } from "./TimeAndRifleSection";
 
 /** An `entry` without an id holds the values that a new one starts from. */
 type Props = { entry: Partial<FieldEntry> };

@@ -8,7 +8,7 @@ import {
   selectOption,
 } from "../../../../test/actions";
 import { listStoredRecords } from "../../../../test/factories/database";
-import { addVenue, addFieldEntry } from "../../../../test/factories/log";
+import { addFieldEntry, addVenue } from "../../../../test/factories/log";
 import { setSolverFields } from "../../../../test/factories/profile";
 import { changeAppState } from "../../../../test/flows/appState";
 import { listButtonLabels, pickDateTime, renderLog } from "../../../../test/flows/log";

@@ -1,9 +1,9 @@
-import { findOutingVenueId } from "../../../analytics";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { findOutingVenueId } from "../../../analytics";
 import { DeletedRecordScreen } from "../../../components";
-import { useRecords, useRecord } from "../../../hooks";
+import { useRecord, useRecords } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { FieldEntryEditor } from "./FieldEntryEditor";
 import { useShotDefaults } from "./useShotDefaults";

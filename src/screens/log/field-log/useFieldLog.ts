@@ -1,11 +1,11 @@
 import {
-  selectSeason,
   type FieldEntryFilter,
   filterFieldEntries,
   getSpeciesKey,
   listSpecies,
+  selectSeason,
 } from "../../../analytics";
-import { useRecords, usePreference, useRecord } from "../../../hooks";
+import { usePreference, useRecord, useRecords } from "../../../hooks";
 import type { SeasonSelection } from "../../../services/reports/log";
 
 /** Without `seasonYear`, the latest season that has entries is shown. */

@@ -1,8 +1,8 @@
-import { TextField, FieldRow } from "../../../components";
 import type { ReactElement } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FieldRow, TextField } from "../../../components";
 import { type Coordinates, splitCoordinatePair } from "../../../validation";
 
 export type CoordinatesForm = { coordinates: Coordinates };

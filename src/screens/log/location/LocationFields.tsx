@@ -1,9 +1,9 @@
-import { Text, Button } from "../../../components";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { type ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { Button, Text } from "../../../components";
 import type { LocationRequest } from "../../../hooks";
 import { CoordinateFields, type CoordinatesForm } from "./CoordinateFields";
 import { LocationNotice } from "./LocationNotice";

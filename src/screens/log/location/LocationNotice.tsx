@@ -1,7 +1,7 @@
-import { SensorFailureNotice, Notice } from "../../../components";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Notice, SensorFailureNotice } from "../../../components";
 import { type LocationStatus } from "../../../hooks";
 
 type Props = {

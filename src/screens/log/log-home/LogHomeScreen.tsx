@@ -1,11 +1,11 @@
-import { LOG_SECTIONS } from "../../../validation";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PrimaryAction, Screen, SegmentedControl } from "../../../components";
-import { useWriteOperation, usePreference, useAppNavigation } from "../../../hooks";
+import { useAppNavigation, usePreference, useWriteOperation } from "../../../hooks";
 import type { SessionFilter } from "../../../types";
+import { LOG_SECTIONS } from "../../../validation";
 import { FieldEntryList } from "../field-log/FieldEntryList";
 import { OutcomeButtons } from "../field-log/OutcomeButtons";
 import type { FieldLogQuery } from "../field-log/useFieldLog";

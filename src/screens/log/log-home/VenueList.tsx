@@ -1,4 +1,3 @@
-import { LocationNotice } from "../location/LocationNotice";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { type ListedVenue, sortVenues } from "../../../analytics";
 import { EmptyList, RecyclingList, SegmentedControl, Text } from "../../../components";
 import { useLocationRequest, usePreference, useRecords, useWriteOperation } from "../../../hooks";
 import { type Coordinates, VENUE_SORT_ORDERS } from "../../../validation";
+import { LocationNotice } from "../location/LocationNotice";
 import { VenueRow } from "./VenueRow";
 
 const renderVenue = ({ item }: { item: ListedVenue }): ReactElement => (

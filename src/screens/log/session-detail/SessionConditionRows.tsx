@@ -1,10 +1,10 @@
-import { listConditionTexts } from "../listConditionTexts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { KeyValueRow, SectionHeader } from "../../../components";
 import type { SessionConditions } from "../../../validation";
+import { listConditionTexts } from "../listConditionTexts";
 
 type Props = { conditions: SessionConditions };
 

@@ -1,13 +1,13 @@
-import { listConditionTexts } from "../listConditionTexts";
-import { joinSummary } from "../../../units";
 import Copy from "lucide-react-native/icons/copy";
 import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { CollapsibleSection, Button, FieldRow, FormQuantityField } from "../../../components";
+import { Button, CollapsibleSection, FieldRow, FormQuantityField } from "../../../components";
 import { useOverlays, useSolverDraft } from "../../../hooks";
-import { sessionFormSchema, SESSION_CONDITION_FIELDS, isBlank } from "../../../validation";
+import { joinSummary } from "../../../units";
+import { isBlank, SESSION_CONDITION_FIELDS, sessionFormSchema } from "../../../validation";
+import { listConditionTexts } from "../listConditionTexts";
 import type { SessionSectionProps } from "./sessionSectionProps";
 import { WindDirectionField } from "./WindDirectionField";
 

@@ -1,5 +1,3 @@
-import { deleteRecord, Database, listPhotoFileNames } from "../../../services/storage";
-import { PHOTO_NAME, addPhotoFile } from "../../../../test/factories/photoMeasurement";
 import { screen } from "@testing-library/react-native";
 
 import {
@@ -15,8 +13,10 @@ import {
   createLocalTimestamp,
   createSessionGroup,
 } from "../../../../test/factories/log";
+import { addPhotoFile, PHOTO_NAME } from "../../../../test/factories/photoMeasurement";
 import { addProfile } from "../../../../test/factories/profile";
 import { addThreeSessions, pickDateTime, renderLog } from "../../../../test/flows/log";
+import { Database, deleteRecord, listPhotoFileNames } from "../../../services/storage";
 
 const renderNewSession = async () => {
   const { services } = await renderLog({ addRecords: addThreeSessions });

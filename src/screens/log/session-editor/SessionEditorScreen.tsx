@@ -1,18 +1,17 @@
-import { FormPhotoStrip } from "../FormPhotoStrip";
 import { type ReactElement, useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { listMarkedSessionGroups, countSessionShots } from "../../../analytics";
+import { countSessionShots, listMarkedSessionGroups } from "../../../analytics";
 import {
-  VenueField,
-  LogTimeField,
   DeletedRecordScreen,
   FormNumberField,
   FormTextField,
+  LogTimeField,
   PrimaryAction,
   Screen,
   SectionHeader,
+  VenueField,
 } from "../../../components";
 import {
   useAppNavigation,
@@ -31,6 +30,7 @@ import {
   sessionFormSchema,
   type ShootingSession,
 } from "../../../validation";
+import { FormPhotoStrip } from "../FormPhotoStrip";
 import { ConditionsSection } from "./ConditionsSection";
 import { DistanceFields } from "./DistanceFields";
 import { GroupsSection } from "./GroupsSection";

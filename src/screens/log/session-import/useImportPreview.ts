@@ -2,11 +2,11 @@ import { useState } from "react";
 
 import { useRecords, useServices } from "../../../hooks";
 import {
-  listDetailReaders,
   type ColumnIndexes,
   type DateOrder,
   type DateReadings,
   detectDateOrder,
+  listDetailReaders,
   type NameChoices,
   type ParsedSession,
   parseSessionRows,

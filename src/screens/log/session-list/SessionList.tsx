@@ -1,4 +1,3 @@
-import { SessionListHeader } from "./SessionListHeader";
 import FileDown from "lucide-react-native/icons/file-down";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { ReactElement } from "react";
@@ -11,6 +10,7 @@ import { i18n } from "../../../i18n";
 import type { SessionFilter } from "../../../types";
 import type { ShootingSession } from "../../../validation";
 import { useAddedRecordId } from "../useAddedRecordId";
+import { SessionListHeader } from "./SessionListHeader";
 
 const renderSession = (session: ShootingSession): ReactElement => <SessionRow session={session} />;
 

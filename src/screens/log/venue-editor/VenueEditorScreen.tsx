@@ -1,15 +1,13 @@
-import { useLateFix } from "../location/useLateFix";
-import { LocationFields } from "../location/LocationFields";
 import type { ReactElement } from "react";
 import { Controller, FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
-  SectionHeader,
   FormQuantityField,
   FormTextField,
   PrimaryAction,
   Screen,
+  SectionHeader,
   SegmentedControl,
 } from "../../../components";
 import {
@@ -23,6 +21,8 @@ import {
 import { saveRecord } from "../../../services/storage";
 import type { ScreenProps } from "../../../types";
 import { createVenueForm, DISTANCE_RULE, VENUE_TYPES, venueFormSchema } from "../../../validation";
+import { LocationFields } from "../location/LocationFields";
+import { useLateFix } from "../location/useLateFix";
 
 export const VenueEditorScreen = ({ route }: ScreenProps<"VenueEditor">): ReactElement => {
   const { t } = useTranslation();

@@ -16,9 +16,8 @@ import {
   JUMP_RULE,
   type RecipeForm,
 } from "../../../validation";
-
-import type { LoadSectionProps } from "./loadSectionProps";
 import { ComponentNameField } from "../../load-development/shared/ComponentNameField";
+import type { LoadSectionProps } from "./loadSectionProps";
 
 type Props = LoadSectionProps & { excessMessage: string | undefined };
 

@@ -1,4 +1,3 @@
-import { listWarnings } from "./listWarnings";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,6 +7,7 @@ import { Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
 import { NO_VALUE } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
+import { listWarnings } from "./listWarnings";
 
 type Props = { range: HuntingRange; distanceUnit: DistanceUnit };
 

@@ -1,7 +1,7 @@
-import { normaliseName } from "../../../validation";
 import { group } from "d3-array";
 
 import { getLocalDateTime } from "../../../analytics";
+import { normaliseName } from "../../../validation";
 import type { RecordMap } from "../../storage";
 import type { ParsedSession } from "./types";
 

@@ -2,8 +2,8 @@ import { parseDecimal, removeThousandsSeparator } from "../../../units";
 import { MAXIMUM_NAME_LENGTH, MAXIMUM_NOTES_LENGTH, ROUND_COUNT_RULE } from "../../../validation";
 import { getCellText } from "./getCellText";
 import { type DetailReader, listDetailReaders } from "./listDetailReaders";
-import { readSessionDetails } from "./readSessionDetails";
 import { parseDateCell, parseTimeCell } from "./parseDateCell";
+import { readSessionDetails } from "./readSessionDetails";
 import { appendAmmunitionNote, type NoteColumn, readNotes } from "./sessionNotes";
 import type {
   ColumnIndexes,

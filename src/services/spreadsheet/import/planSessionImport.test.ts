@@ -1,9 +1,9 @@
 import { createTestDatabase } from "../../../../test/factories/database";
 import {
-  createSessionGroup,
   addSession,
   addVenue,
   createSession,
+  createSessionGroup,
 } from "../../../../test/factories/log";
 import { addProfile } from "../../../../test/factories/profile";
 import { getLocalDateTime } from "../../../analytics";

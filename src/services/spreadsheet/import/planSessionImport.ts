@@ -1,8 +1,8 @@
 import { subMinutes } from "date-fns/subMinutes";
 
 import {
-  normaliseName,
   getDeviceUtcOffsetMinutes,
+  normaliseName,
   type ShootingSession,
 } from "../../../validation";
 import type { ImportedLog } from "../../storage";

@@ -1,5 +1,6 @@
-import { normaliseName } from "../../../validation";
 import { rollup } from "d3-array";
+
+import { normaliseName } from "../../../validation";
 
 type NamedRecord = { id: string; name: string };
 

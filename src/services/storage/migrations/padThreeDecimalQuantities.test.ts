@@ -1,4 +1,4 @@
-import { DISTANCE_RULE, ALTITUDE_RULE, parseQuantity } from "../../../validation";
+import { ALTITUDE_RULE, DISTANCE_RULE, parseQuantity } from "../../../validation";
 import { migrateValue } from "./migrateValue";
 
 it("keeps an altitude that version 1 converted from 10 ft", () => {

@@ -1,8 +1,8 @@
 import { createTestDatabase, listStoredRecords } from "../../../../test/factories/database";
 import { addLoadTest } from "../../../../test/factories/loadTest";
 import { addProfile } from "../../../../test/factories/profile";
-import { saveCharge, saveTestPlan } from "./loadTestOperations";
 import { saveImportedVelocities } from "./chronographOperations";
+import { saveCharge, saveTestPlan } from "./loadTestOperations";
 
 const SAVED = { recordedAt: "2027-01-02T12:00:00.000Z" };
 

@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { i18n } from "../../../i18n";
 import { createIntegerField, createOptionalQuantityField, nameField } from "../../fields";
-import { sessionFormSchema } from "..";
 import { DISTANCE_RULE, FACE_DISCIPLINES } from "../../solver";
+import { sessionFormSchema } from "..";
 import { COUNTING_SHOT_COUNT_RULE, SIGHTER_COUNT_RULE } from "./rules";
 
 /** The stored session `sessionId` or, if that is "", the fields of a new one. */

@@ -3,8 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { pressButton } from "../../../../../test/actions";
 import { listStoredRecords } from "../../../../../test/factories/database";
 import { createVelocityString } from "../../../../../test/factories/velocityString";
-import { renderStringList } from "../../../../../test/flows/velocityStrings";
 import { exportCsvText } from "../../../../../test/flows/loadDevelopment";
+import { renderStringList } from "../../../../../test/flows/velocityStrings";
 
 const COLD_STRING = createVelocityString([798, 799, 800, 801, 802], { temperatureC: 5 });
 

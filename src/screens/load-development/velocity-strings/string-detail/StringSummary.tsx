@@ -7,8 +7,8 @@ import { Card, Notice, Readout, ReadoutRow, Text } from "../../../../components"
 import { useDisplayUnits } from "../../../../hooks";
 import { formatEnergy, formatVelocityFigure } from "../../../../units";
 import { formatStringConditions, formatStringVelocity } from "../formatString";
-import type { StringRecords } from "./stringRecords";
 import { listStringWarnings } from "./listStringWarnings";
+import type { StringRecords } from "./stringRecords";
 
 type Props = StringRecords & { measurement: StringMeasurement };
 

@@ -12,8 +12,8 @@ import {
 import { updateLoadFromString } from "../../../../services/storage";
 import type { LoadVelocity } from "../../../../validation";
 import { describeLoadVelocity } from "./describeLoadVelocity";
-import type { StringRecords } from "./stringRecords";
 import { listStringWarnings } from "./listStringWarnings";
+import type { StringRecords } from "./stringRecords";
 
 type LoadUpdate = {
   isVelocityInUse: boolean;

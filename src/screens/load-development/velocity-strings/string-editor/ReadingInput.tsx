@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  FieldWithAction,
   Button,
+  FieldWithAction,
   NumberField,
   type NumberFieldProps,
   UnitButton,

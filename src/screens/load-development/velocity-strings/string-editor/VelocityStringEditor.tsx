@@ -3,10 +3,10 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
-  LogTimeField,
   FormQuantityField,
   FormSelectField,
   FormTextField,
+  LogTimeField,
   Notice,
   PrimaryAction,
   Screen,

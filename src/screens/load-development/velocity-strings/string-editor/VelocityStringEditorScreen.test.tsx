@@ -4,9 +4,9 @@ import { fillFields, pressButton } from "../../../../../test/actions";
 import { listStoredRecords } from "../../../../../test/factories/database";
 import { createFitFile } from "../../../../../test/factories/fitFile";
 import { createVelocityString } from "../../../../../test/factories/velocityString";
+import { changeAppState } from "../../../../../test/flows/appState";
 import { chooseFiles } from "../../../../../test/flows/chronograph";
 import { renderStringList } from "../../../../../test/flows/velocityStrings";
-import { changeAppState } from "../../../../../test/flows/appState";
 import { restartApp } from "../../../../../test/renderApp";
 
 const readString = (services) => listStoredRecords(services, "velocityStrings")[0];

@@ -3,11 +3,11 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
-  VenueField,
   DeletedRecordScreen,
   FormTextField,
   PrimaryAction,
   Screen,
+  VenueField,
 } from "../../../../components";
 import {
   useAppNavigation,
