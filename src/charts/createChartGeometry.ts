@@ -6,7 +6,7 @@ import { CHARACTER_WIDTH_RATIOS } from "../theme";
 import { formatTrimmedDecimal } from "../units";
 
 export const CHART_FONT_SIZE = 12;
-export const CHART_LABEL_GAP = 6;
+const CHART_LABEL_GAP = 6;
 
 const TOP_MARGIN = 10;
 const BOTTOM_MARGIN = 26;
@@ -15,6 +15,12 @@ const WIDTH_PER_X_TICK = 60;
 
 export type ChartPoint = { x: number; y: number };
 type ChartTick = { value: number; position: number; label: string };
+
+/** `y` is the baseline. */
+export type TickLabel = ChartPoint & { text: string; textAnchor: "middle" | "end" };
+
+/** A shaded interval of the x axis. */
+export type ChartBand = { fromX: number; toX: number };
 
 export type ChartAxes = {
   /** Replaces the automatic ticks, and pads the axis by half an interval at each end. */
@@ -32,12 +38,21 @@ export type ChartGeometry = {
   yScale: ScaleLinear<number, number>;
   xTicks: ChartTick[];
   yTicks: ChartTick[];
+  tickLabels: TickLabel[];
+  createBandPath: (band: ChartBand) => string;
   createLinePath: (points: readonly ChartPoint[]) => string;
   /** The area between `points` and y = 0. */
   createAreaPath: (points: readonly ChartPoint[]) => string;
 };
 
 const formatTick = (value: number): string => formatTrimmedDecimal(value, 4);
+
+export const createXTickLabel = (text: string, x: number, plotBottom: number): TickLabel => ({
+  text,
+  x,
+  y: plotBottom + CHART_LABEL_GAP + CHART_FONT_SIZE,
+  textAnchor: "middle",
+});
 
 const measureLabelWidth = (labels: readonly string[]): number =>
   (max(labels, (label) => label.length) ?? 0) * CHART_FONT_SIZE * CHARACTER_WIDTH_RATIOS.mono;
@@ -93,11 +108,13 @@ export const createChartGeometry = (
     measureLabelWidth([longestYLabel, ...yTicks.map((tick) => tick.label)]) + CHART_LABEL_GAP;
   const right = size.width - measureLabelWidth([formatXTick(Math.round(xDomain[1]))]) / 2;
   const xScale = scaleLinear(xDomain, [left, right]).clamp(true);
-  const xTicks = (xTickValues ?? xScale.ticks((right - left) / WIDTH_PER_X_TICK)).map((value) => ({
-    value,
-    position: xScale(value),
-    label: formatXTick(value),
-  }));
+  const xTicks = removeOverlappingTicks(
+    (xTickValues ?? xScale.ticks((right - left) / WIDTH_PER_X_TICK)).map((value) => ({
+      value,
+      position: xScale(value),
+      label: formatXTick(value),
+    })),
+  );
 
   const getX = (point: ChartPoint): number => xScale(point.x);
   const getY = (point: ChartPoint): number => yScale(point.y);
@@ -105,8 +122,18 @@ export const createChartGeometry = (
     plot: { left, right, top, bottom },
     xScale,
     yScale,
-    xTicks: removeOverlappingTicks(xTicks),
+    xTicks,
     yTicks,
+    tickLabels: [
+      ...yTicks.map(({ position, label }): TickLabel => ({
+        text: label,
+        x: left - CHART_LABEL_GAP,
+        y: position + CHART_FONT_SIZE / 3,
+        textAnchor: "end",
+      })),
+      ...xTicks.map(({ position, label }) => createXTickLabel(label, position, bottom)),
+    ],
+    createBandPath: ({ fromX, toX }) => `M${xScale(fromX)} ${top}V${bottom}H${xScale(toX)}V${top}z`,
     createLinePath: (linePoints) => line(getX, getY)(linePoints) ?? "",
     createAreaPath: (areaPoints) => area(getX, yScale(0), getY)(areaPoints) ?? "",
   };

@@ -1,1 +1,2 @@
 export * from "./createChartGeometry";
+export * from "./shapePaths";

@@ -3,7 +3,8 @@ import { scaleLinear } from "d3-scale";
 
 import type { IntervalEstimate } from "../../analytics";
 import { formatTrimmedDecimal } from "../../units";
-import { CHART_FONT_SIZE, CHART_LABEL_GAP } from "../createChartGeometry";
+import { createXTickLabel, type TickLabel } from "../createChartGeometry";
+import { formatRectanglePath } from "../shapePaths";
 
 const AXIS_HEIGHT = 24;
 /** Half the width of the longest tick label. */
@@ -14,7 +15,7 @@ const MARKER_SIZE = 11;
 type IntervalPlot = {
   height: number;
   gridPath: string;
-  tickLabels: { x: number; y: number; text: string }[];
+  tickLabels: TickLabel[];
   rows: { intervalPath: string; markerPath: string }[];
 };
 
@@ -36,17 +37,14 @@ export const createIntervalPlot = (
   return {
     height: bottom + AXIS_HEIGHT,
     gridPath: ticks.map((tick) => `M${scale(tick)} 0V${bottom}`).join(""),
-    tickLabels: ticks.map((tick) => ({
-      x: scale(tick),
-      y: bottom + CHART_LABEL_GAP + CHART_FONT_SIZE,
-      text: formatTrimmedDecimal(tick, 4),
-    })),
+    tickLabels: ticks.map((tick) =>
+      createXTickLabel(formatTrimmedDecimal(tick, 4), scale(tick), bottom),
+    ),
     rows: estimates.map(({ value, lower, upper }, index) => {
       const y = (index + 0.5) * rowHeight;
-      const corner = `${scale(value) - MARKER_SIZE / 2} ${y - MARKER_SIZE / 2}`;
       return {
         intervalPath: `M${scale(lower)} ${y}H${scale(upper)}`,
-        markerPath: `M${corner}h${MARKER_SIZE}v${MARKER_SIZE}h${-MARKER_SIZE}z`,
+        markerPath: formatRectanglePath({ x: scale(value), y }, MARKER_SIZE),
       };
     }),
   };

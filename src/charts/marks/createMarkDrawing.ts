@@ -1,8 +1,9 @@
 import { groups } from "d3-array";
 
 import type { Palette } from "../../theme";
-import { formatCirclePath, formatLeaderPath, formatMarkPath, formatTagPath } from "./markPaths";
-import { positionTags, TAG_FONT_SIZE } from "./positionTags";
+import { formatCirclePath, formatRectanglePath } from "../shapePaths";
+import { formatLeaderPath, formatMarkPath } from "./markPaths";
+import { positionTags, TAG_FONT_SIZE, TAG_HEIGHT } from "./positionTags";
 import type { CanvasPoint, CanvasSize, PointMark, TagLayout, TargetMark } from "./types";
 
 /** In points. */
@@ -84,7 +85,7 @@ export const createMarkDrawing = (
   );
   const labels = [
     ...labelledHoles.map((mark) => ({ ...mark, mark, d: formatCirclePath(mark, mark.radius - 1) })),
-    ...tags.map((tag) => ({ ...tag, d: formatTagPath(tag) })),
+    ...tags.map((tag) => ({ ...tag, d: formatRectanglePath(tag, tag.width, TAG_HEIGHT) })),
   ];
 
   const strokes: DrawnPath[] = [

@@ -1,13 +1,9 @@
-import { type Tag, TAG_HEIGHT } from "./positionTags";
+import { formatCirclePath } from "../shapePaths";
+import type { Tag } from "./positionTags";
 import type { CanvasPoint, TargetMark } from "./types";
 
 const formatLinePath = (start: CanvasPoint, end: CanvasPoint): string =>
   `M${start.x} ${start.y}L${end.x} ${end.y}`;
-
-export const formatCirclePath = ({ x, y }: CanvasPoint, radius: number): string => {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
-};
 
 /** `gap` is the radius of the open centre. */
 const formatCrossPath = ({ x, y }: CanvasPoint, radius: number, gap: number): string =>
@@ -36,9 +32,6 @@ export const formatMarkPath = (mark: TargetMark): string => {
       return formatCrossPath(mark, radius, 0);
   }
 };
-
-export const formatTagPath = ({ x, y, width }: Tag): string =>
-  `M${x - width / 2} ${y - TAG_HEIGHT / 2}h${width}v${TAG_HEIGHT}h${-width}z`;
 
 /** The point at `distance` from `start` in the direction of `end`. */
 export const movePointTowards = (

@@ -1,12 +1,13 @@
 import { bisect, range, sort } from "d3-array";
 
 import { findGroupCentre } from "../../analytics";
+import { CHARACTER_WIDTH_RATIOS } from "../../theme";
 import type { CanvasPoint, CanvasSize, PointMark, TagLayout } from "./types";
 
 /** In points. */
 export const TAG_FONT_SIZE = 12;
 export const TAG_HEIGHT = 16;
-const CHARACTER_WIDTH = 0.6 * TAG_FONT_SIZE;
+const CHARACTER_WIDTH = CHARACTER_WIDTH_RATIOS.mono * TAG_FONT_SIZE;
 const TAG_PADDING = 3;
 const TAG_GAP = 2;
 const MARGIN_INSET = 6;

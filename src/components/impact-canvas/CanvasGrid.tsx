@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { G, Path, Text as SvgText } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 
 import { useAppTheme } from "../../hooks";
-import { FONT_FAMILIES } from "../../theme";
+import { SvgLabel } from "../svg-label/SvgLabel";
 import type { Grid, GridLine } from "./createGrid";
 import type { Projection } from "./viewport";
 
@@ -38,7 +38,7 @@ export const CanvasGrid = ({ grid, projection, isOverPhoto }: Props): ReactEleme
     ].join("");
   const lineColor = isOverPhoto ? colors.muted : colors.border;
   const labelColor = isOverPhoto ? colors.text : colors.muted;
-  const labelProps = { fill: labelColor, fontFamily: FONT_FAMILIES.mono, fontSize: 12 };
+  const labelProps = { fill: labelColor, textAnchor: "start" } as const;
 
   return (
     <G>
@@ -46,16 +46,16 @@ export const CanvasGrid = ({ grid, projection, isOverPhoto }: Props): ReactEleme
       <Path d={formatPath(({ index }) => index === 0)} stroke={labelColor} />
       {listLabelledLines(grid.verticalLines, "endPosition", width - LABEL_INSETS.right).map(
         ({ index, position, label }) => (
-          <SvgText {...labelProps} key={index} x={position + 3} y={height - 7}>
+          <SvgLabel {...labelProps} key={index} x={position + 3} y={height - 7}>
             {label}
-          </SvgText>
+          </SvgLabel>
         ),
       )}
       {listLabelledLines(grid.horizontalLines, "startPosition", height - LABEL_INSETS.bottom).map(
         ({ index, position, label }) => (
-          <SvgText {...labelProps} key={index} x={6} y={position - 3}>
+          <SvgLabel {...labelProps} key={index} x={6} y={position - 3}>
             {label}
-          </SvgText>
+          </SvgLabel>
         ),
       )}
     </G>

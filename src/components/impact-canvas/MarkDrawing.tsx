@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { G, Path, Text as SvgText } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 
 import {
   type CanvasSize,
@@ -10,6 +10,7 @@ import {
 } from "../../charts/marks";
 import { useAppTheme } from "../../hooks";
 import { FONT_FAMILIES } from "../../theme";
+import { SvgLabel } from "../svg-label/SvgLabel";
 
 type Props = { marks: readonly TargetMark[]; size: CanvasSize; tagLayout: TagLayout };
 
@@ -24,15 +25,14 @@ export const MarkDrawing = ({ marks, size, tagLayout }: Props): ReactElement => 
         <Path key={index} {...path} />
       ))}
       {texts.map(({ label, ...textProps }, index) => (
-        <SvgText
+        <SvgLabel
           key={index}
           {...textProps}
-          textAnchor="middle"
           fontFamily={FONT_FAMILIES["mono-bold"]}
           fontSize={TAG_FONT_SIZE}
         >
           {label}
-        </SvgText>
+        </SvgLabel>
       ))}
     </G>
   );

@@ -1,13 +1,17 @@
 import type { ReactElement } from "react";
 import { Path } from "react-native-svg";
 
-import type { ChartGeometry, ChartPoint } from "../../charts";
+import {
+  type ChartGeometry,
+  type ChartPoint,
+  formatCirclePath,
+  formatRectanglePath,
+} from "../../charts";
 import { useAppTheme } from "../../hooks";
 
-/** Outlines 8 points wide, relative to the centre. One path holds all markers of a series. */
-const MARKER_PATHS = {
-  square: "m-4 -4h8v8h-8z",
-  circle: "m-4 0a4 4 0 1 0 8 0a4 4 0 1 0 -8 0z",
+const MARKER_FORMATTERS = {
+  square: (centre: ChartPoint) => formatRectanglePath(centre, 8),
+  circle: (centre: ChartPoint) => formatCirclePath(centre, 4),
 };
 
 export type ChartSeries = {
@@ -16,7 +20,7 @@ export type ChartSeries = {
   isDashed?: boolean;
   /** Shades the area between the line and y = 0. */
   hasArea?: boolean;
-  marker?: keyof typeof MARKER_PATHS;
+  marker?: keyof typeof MARKER_FORMATTERS;
 };
 
 type Props = { series: ChartSeries; geometry: ChartGeometry };
@@ -38,7 +42,9 @@ export const ChartSeriesPath = ({ series, geometry }: Props): ReactElement => {
       />
       {marker && (
         <Path
-          d={points.map(({ x, y }) => `M${xScale(x)} ${yScale(y)}${MARKER_PATHS[marker]}`).join("")}
+          d={points
+            .map(({ x, y }) => MARKER_FORMATTERS[marker]({ x: xScale(x), y: yScale(y) }))
+            .join("")}
           fill={color}
         />
       )}

@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
-import Svg, { Line, Rect } from "react-native-svg";
+import Svg, { Line, Path } from "react-native-svg";
 
 import {
   type ChartAxes,
+  type ChartBand,
   type ChartGeometry,
   type ChartPoint,
   createChartGeometry,
@@ -20,8 +21,7 @@ type Props = ChartAxes & {
   height: number;
   /** Undrawn points that the axes cover in addition to those of `series`. */
   domainPoints?: readonly ChartPoint[];
-  /** A shaded interval of the x axis. */
-  band?: { fromX: number; toX: number };
+  band?: ChartBand;
   /** A point of the first series, marked with a vertical line. */
   cursor?: ChartPoint;
   /** Receives the x value under a tap or a horizontal drag. */
@@ -75,16 +75,7 @@ export const LineChart = ({
   const chart = (
     <View accessible role="img" aria-label={summary} collapsable={false} onLayout={onLayout}>
       <Svg width={width} height={height}>
-        {band && (
-          <Rect
-            x={xScale(band.fromX)}
-            y={plot.top}
-            width={xScale(band.toX) - xScale(band.fromX)}
-            height={plot.bottom - plot.top}
-            fill={colors.muted}
-            opacity={0.16}
-          />
-        )}
+        {band && <Path d={geometry.createBandPath(band)} fill={colors.muted} opacity={0.16} />}
         <ChartGrid geometry={geometry} />
         {series.map((entry, index) => (
           <ChartSeriesPath key={index} series={entry} geometry={geometry} />

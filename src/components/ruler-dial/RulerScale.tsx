@@ -1,10 +1,10 @@
 import { range } from "d3-array";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Path, Text as SvgText } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
 import { useAppTheme } from "../../hooks";
-import { FONT_FAMILIES } from "../../theme";
+import { SvgLabel } from "../svg-label/SvgLabel";
 
 export const TICK_SPACING = 9;
 export const TICKS_PER_LABEL = 5;
@@ -57,17 +57,9 @@ export const RulerScale = ({
             ({ index, isMajor }) => isMajor && index >= firstLabelIndex && index <= lastLabelIndex,
           )
           .map(({ value, x }, labelIndex) => (
-            <SvgText
-              key={labelIndex}
-              x={x}
-              y={44}
-              textAnchor="middle"
-              fill={colors.muted}
-              fontFamily={FONT_FAMILIES.mono}
-              fontSize={12}
-            >
+            <SvgLabel key={labelIndex} x={x} y={44}>
               {formatLabel(value)}
-            </SvgText>
+            </SvgLabel>
           ))}
       </Svg>
     </View>

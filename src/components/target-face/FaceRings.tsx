@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
-import { Circle, G, Rect, Text as SvgText } from "react-native-svg";
+import { Circle, G, Rect } from "react-native-svg";
 
 import type { TargetFace } from "../../analytics";
+import { CHART_FONT_SIZE } from "../../charts";
 import type { CanvasPoint } from "../../charts/marks";
 import { useAppTheme } from "../../hooks";
-import { FONT_FAMILIES } from "../../theme";
-
-const LABEL_FONT_SIZE = 12;
+import { SvgLabel } from "../svg-label/SvgLabel";
 
 type Props = { face: TargetFace; pointsPerMm: number; centre: CanvasPoint };
 
@@ -38,17 +37,13 @@ export const FaceRings = ({ face, pointsPerMm, centre }: Props): ReactElement =>
         return (
           <G key={index}>
             <Circle r={radius} stroke={colors.muted} fill="none" />
-            {ringWidth >= LABEL_FONT_SIZE && (
-              <SvgText
+            {ringWidth >= CHART_FONT_SIZE && (
+              <SvgLabel
                 x={(radius - ringWidth / 2) * Math.SQRT1_2}
-                y={(radius - ringWidth / 2) * Math.SQRT1_2 + LABEL_FONT_SIZE / 3}
-                textAnchor="middle"
-                fill={colors.muted}
-                fontFamily={FONT_FAMILIES.mono}
-                fontSize={LABEL_FONT_SIZE}
+                y={(radius - ringWidth / 2) * Math.SQRT1_2 + CHART_FONT_SIZE / 3}
               >
                 {face.rings[index].score}
-              </SvgText>
+              </SvgLabel>
             )}
           </G>
         );

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { Circle, Text as SvgText } from "react-native-svg";
+import { Circle } from "react-native-svg";
 
+import { CHART_FONT_SIZE } from "../../charts";
 import type { CanvasPoint } from "../../charts/marks";
 import { useAppTheme } from "../../hooks";
-import { FONT_FAMILIES } from "../../theme";
+import { SvgLabel } from "../svg-label/SvgLabel";
 
 const RADIUS = 10;
-const FONT_SIZE = 12;
 
 type Props = { label: string; centre: CanvasPoint; isSighter: boolean; isSelected: boolean };
 
@@ -26,16 +26,13 @@ export const ShotMark = ({ label, centre, isSighter, isSelected }: Props): React
         strokeWidth={2}
         strokeDasharray={isSighter ? "3 2" : undefined}
       />
-      <SvgText
+      <SvgLabel
         x={centre.x}
-        y={centre.y + FONT_SIZE / 3}
-        textAnchor="middle"
+        y={centre.y + CHART_FONT_SIZE / 3}
         fill={isSelected ? colors.background : color}
-        fontFamily={FONT_FAMILIES.mono}
-        fontSize={FONT_SIZE}
       >
         {label}
-      </SvgText>
+      </SvgLabel>
     </>
   );
 };

@@ -1,10 +1,10 @@
 import { range } from "d3-array";
 import { pointRadial } from "d3-shape";
 import type { ReactElement } from "react";
-import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { useAppTheme } from "../../hooks";
-import { FONT_FAMILIES } from "../../theme";
+import { SvgLabel } from "../svg-label/SvgLabel";
 
 const HOURS = range(1, 13);
 
@@ -33,17 +33,9 @@ export const WindClock = ({ directionDeg, size, hasHourLabels = false }: Props):
         HOURS.map((hour) => {
           const [x, y] = getHourPoint(hour, 34);
           return (
-            <SvgText
-              key={hour}
-              x={x}
-              y={y + 2.5}
-              textAnchor="middle"
-              fill={colors.muted}
-              fontFamily={FONT_FAMILIES.mono}
-              fontSize={12 * unitsPerPoint}
-            >
+            <SvgLabel key={hour} x={x} y={y + 2.5} fontSize={12 * unitsPerPoint}>
               {hour}
-            </SvgText>
+            </SvgLabel>
           );
         })}
       <G transform={`rotate(${directionDeg})`}>

@@ -2,11 +2,12 @@ import { symbol, symbolCircle, symbolSquare } from "d3-shape";
 
 import {
   CHART_FONT_SIZE,
-  CHART_LABEL_GAP,
   type ChartAxes,
+  type ChartBand,
   type ChartGeometry,
   type ChartPoint,
   createChartGeometry,
+  type TickLabel,
 } from "../../charts";
 import { html, type HtmlFragment } from "./html";
 
@@ -16,8 +17,7 @@ type PrintedChart = {
   /** At most two. */
   series: PrintedSeries[];
   axes: ChartAxes;
-  /** A shaded interval of the x axis. */
-  band?: { fromX: number; toX: number };
+  band?: ChartBand;
 };
 
 const SERIES_STYLES = [
@@ -25,28 +25,14 @@ const SERIES_STYLES = [
   { legendSymbol: "○", markerPath: symbol(symbolCircle)() ?? "", fill: "#fff", dashArray: "4 4" },
 ];
 
-const renderGrid = ({ plot, xTicks, yTicks }: ChartGeometry): HtmlFragment[] => [
+export const renderTickLabel = ({ x, y, textAnchor, text }: TickLabel): HtmlFragment =>
+  html`<text x="${x}" y="${y}" text-anchor="${textAnchor}">${text}</text>`;
+
+const renderGrid = ({ plot, yTicks, tickLabels }: ChartGeometry): HtmlFragment[] => [
   ...yTicks.map(
-    ({ position, label }) =>
-      html`<path d="M${plot.left} ${position}H${plot.right}" stroke="#bbb" />
-        <text
-          x="${plot.left - CHART_LABEL_GAP}"
-          y="${position + CHART_FONT_SIZE / 3}"
-          text-anchor="end"
-        >
-          ${label}
-        </text>`,
+    ({ position }) => html`<path d="M${plot.left} ${position}H${plot.right}" stroke="#bbb" />`,
   ),
-  ...xTicks.map(
-    ({ position, label }) =>
-      html`<text
-        x="${position}"
-        y="${plot.bottom + CHART_LABEL_GAP + CHART_FONT_SIZE}"
-        text-anchor="middle"
-      >
-        ${label}
-      </text>`,
-  ),
+  ...tickLabels.map(renderTickLabel),
 ];
 
 const renderSeries = (series: PrintedSeries[], geometry: ChartGeometry): HtmlFragment[] =>
@@ -71,12 +57,9 @@ export const renderLineChart = (
 ): HtmlFragment => {
   const allPoints = series.flatMap(({ points }) => points);
   const geometry = createChartGeometry(allPoints, size, axes);
-  const { plot, xScale } = geometry;
-  const bandPath =
-    band && `M${xScale(band.fromX)} ${plot.top}V${plot.bottom}H${xScale(band.toX)}V${plot.top}z`;
 
   return html`<svg viewBox="0 0 ${size.width} ${size.height}" font-size="${CHART_FONT_SIZE}">
-    ${bandPath && html`<path d="${bandPath}" fill="#e6e6e6" />`} ${renderGrid(geometry)}
-    ${renderSeries(series, geometry)}
+    ${band && html`<path d="${geometry.createBandPath(band)}" fill="#e6e6e6" />`}
+    ${renderGrid(geometry)} ${renderSeries(series, geometry)}
   </svg>`;
 };

@@ -3,26 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { LineChart, SectionHeader, Text, type Tone } from "../../../components";
+import { LegendEntry, LineChart, SectionHeader } from "../../../components";
 import type { ResultChart } from "../../../services/reports";
 import { formatTrimmedDecimal } from "../../../units";
 
 const CHART_HEIGHT = 180;
 const SERIES_STYLES = [
-  { tone: "accent", marker: "square", isDashed: false, swatchClass: "bg-accent" },
-  { tone: "wind", marker: "circle", isDashed: true, swatchClass: "rounded-full bg-wind" },
+  { tone: "accent", marker: "square", isDashed: false, swatchClass: "size-2.5 bg-accent" },
+  { tone: "wind", marker: "circle", isDashed: true, swatchClass: "size-2.5 rounded-full bg-wind" },
 ] as const;
-
-type LegendProps = { label: string; tone: Tone; swatchClass: string };
-
-const LegendEntry = ({ label, tone, swatchClass }: LegendProps): ReactElement => (
-  <View className="flex-row items-center gap-1.5">
-    <View className={`h-2.5 w-2.5 ${swatchClass}`} />
-    <Text variant="caption" tone={tone}>
-      {label}
-    </Text>
-  </View>
-);
 
 export const ChartSection = ({ chart }: { chart: ResultChart }): ReactElement => {
   const { t } = useTranslation();
@@ -45,8 +34,7 @@ export const ChartSection = ({ chart }: { chart: ResultChart }): ReactElement =>
         {nodeBand && (
           <LegendEntry
             label={t("loadDevelopment.charts.node")}
-            tone="muted"
-            swatchClass="bg-muted/40"
+            swatchClass="size-2.5 bg-muted/40"
           />
         )}
       </View>

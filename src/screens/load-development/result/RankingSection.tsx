@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { G, Path, Text as SvgText } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
 
-import { CHART_FONT_SIZE } from "../../../charts";
 import { createIntervalPlot } from "../../../charts/comparison";
-import { SectionHeader, Text } from "../../../components";
+import { SectionHeader, SvgLabel, Text } from "../../../components";
 import { useAppTheme, useLimitedFontScale, useMeasuredWidth } from "../../../hooks";
 import type { RankingChart } from "../../../services/reports";
-import { FONT_FAMILIES } from "../../../theme";
 import { formatTrimmedDecimal } from "../../../units";
 
 /** Holds two lines of a name at a font scale of 1. */
@@ -53,13 +51,11 @@ export const RankingSection = ({ title, legend, unit, rows }: RankingChart): Rea
         <View className="flex-1 overflow-hidden" onLayout={onLayout}>
           <Svg width={width} height={plot.height}>
             <Path d={plot.gridPath} stroke={colors.border} />
-            <G fill={colors.muted} fontFamily={FONT_FAMILIES.mono} fontSize={CHART_FONT_SIZE}>
-              {plot.tickLabels.map(({ x, y, text }) => (
-                <SvgText key={x} x={x} y={y} textAnchor="middle">
-                  {text}
-                </SvgText>
-              ))}
-            </G>
+            {plot.tickLabels.map(({ text, ...position }) => (
+              <SvgLabel key={text} {...position}>
+                {text}
+              </SvgLabel>
+            ))}
             {plot.rows.map(({ intervalPath, markerPath }, index) => {
               const color = rows[index].isWinner ? colors.accent : colors.muted;
               return (

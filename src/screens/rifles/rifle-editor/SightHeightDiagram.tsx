@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import Svg, { Path, Text as SvgText } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
+import { SvgLabel } from "../../../components";
 import { useAppTheme } from "../../../hooks";
-import { FONT_FAMILIES } from "../../../theme";
 
 const HEIGHT = 84;
 const SCOPE_PATH = "M12 10h30l10 6h32v-8h16v8h28l16 -9h30v30h-30l-16 -9H52l-10 6H12z";
@@ -16,7 +16,7 @@ const DIMENSION_PATH = "M252 24V63M247 31l5 -7l5 7M247 56l5 7l5 -7";
 export const SightHeightDiagram = (): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const labelProps = { x: 276, fill: colors.muted, fontFamily: FONT_FAMILIES.mono, fontSize: 12 };
+  const labelProps = { x: 276, textAnchor: "start" } as const;
 
   return (
     <Svg width="100%" height={HEIGHT} viewBox={`0 0 320 ${HEIGHT}`} aria-hidden>
@@ -28,12 +28,12 @@ export const SightHeightDiagram = (): ReactElement => {
       />
       <Path d={AXES_PATH} stroke={colors.accent} strokeDasharray="3 4" />
       <Path d={DIMENSION_PATH} stroke={colors.accent} strokeWidth={2} fill="none" />
-      <SvgText {...labelProps} y={26}>
+      <SvgLabel {...labelProps} y={26}>
         {t("rifles.rifleEditor.scope")}
-      </SvgText>
-      <SvgText {...labelProps} y={69}>
+      </SvgLabel>
+      <SvgLabel {...labelProps} y={69}>
         {t("rifles.rifleEditor.bore")}
-      </SvgText>
+      </SvgLabel>
     </Svg>
   );
 };

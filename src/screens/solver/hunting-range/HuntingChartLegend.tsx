@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Text } from "../../../components";
+import { LegendEntry } from "../../../components";
 
 type Props = { hasVitalZone: boolean; hasEnergyLimit: boolean };
 
@@ -24,12 +24,11 @@ export const HuntingChartLegend = ({ hasVitalZone, hasEnergyLimit }: Props): Rea
       {entries
         .filter((entry) => entry.isShown)
         .map(({ name, swatchClass }) => (
-          <View key={name} className="flex-row items-center gap-1.5">
-            <View className={swatchClass} />
-            <Text variant="caption" tone="muted">
-              {t(`solver.huntingRange.legend.${name}`)}
-            </Text>
-          </View>
+          <LegendEntry
+            key={name}
+            label={t(`solver.huntingRange.legend.${name}`)}
+            swatchClass={swatchClass}
+          />
         ))}
     </View>
   );

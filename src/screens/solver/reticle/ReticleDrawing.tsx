@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 
+import { CHART_FONT_SIZE } from "../../../charts";
+import { SvgLabel } from "../../../components";
 import { useAppTheme, useMeasuredWidth } from "../../../hooks";
 import { FONT_FAMILIES } from "../../../theme";
 import { formatTrimmedDecimal } from "../../../units";
@@ -11,7 +13,6 @@ import { listReticleMarks } from "./listReticleMarks";
 /** The height of the rest of the screen, down to the distance dial under the drawing. */
 const CONTROLS_HEIGHT = 500;
 const MINIMUM_SIZE = 270;
-const FONT_SIZE = 12;
 const MARK_LABEL_OFFSET = 20;
 const DISTANCE_LABEL_OFFSET = 50;
 
@@ -49,12 +50,6 @@ export const ReticleDrawing = ({
     .join("");
   // The labels of the lower arm stay on the side that the target is not on.
   const labelSide = target && target.x > 0 ? -1 : 1;
-  const labelProps = {
-    fill: colors.muted,
-    fontFamily: FONT_FAMILIES.mono,
-    fontSize: FONT_SIZE,
-    textAnchor: "middle",
-  } as const;
 
   return (
     <View accessible role="img" aria-label={summary} className="items-center" onLayout={onLayout}>
@@ -68,27 +63,26 @@ export const ReticleDrawing = ({
           .filter((mark) => mark.isMajor)
           .map(({ value, offset }, index) => {
             const label = formatTrimmedDecimal(value, 2);
-            const labelY = offset + FONT_SIZE / 3;
+            const labelY = offset + CHART_FONT_SIZE / 3;
             return (
               <G key={index}>
                 {index % 2 === 1 &&
                   [-offset, offset].map((x, sideIndex) => (
-                    <SvgText {...labelProps} key={sideIndex} x={x} y={-FONT_SIZE}>
+                    <SvgLabel key={sideIndex} x={x} y={-CHART_FONT_SIZE}>
                       {label}
-                    </SvgText>
+                    </SvgLabel>
                   ))}
-                <SvgText {...labelProps} x={labelSide * MARK_LABEL_OFFSET} y={labelY}>
+                <SvgLabel x={labelSide * MARK_LABEL_OFFSET} y={labelY}>
                   {label}
-                </SvgText>
-                <SvgText
-                  {...labelProps}
+                </SvgLabel>
+                <SvgLabel
                   x={labelSide * DISTANCE_LABEL_OFFSET}
                   y={labelY}
                   fill={colors.accent}
                   fontFamily={FONT_FAMILIES["mono-bold"]}
                 >
                   {formatMarkDistance(value)}
-                </SvgText>
+                </SvgLabel>
               </G>
             );
           })}

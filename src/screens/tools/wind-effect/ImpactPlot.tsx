@@ -2,11 +2,11 @@ import { ticks } from "d3-array";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 
 import type { TargetPoint } from "../../../analytics";
+import { SvgLabel } from "../../../components";
 import { useAppTheme, useDisplayUnits, useMeasuredWidth } from "../../../hooks";
-import { FONT_FAMILIES } from "../../../theme";
 import { convertValue } from "../../../units";
 
 const HEIGHT = 168;
@@ -44,11 +44,6 @@ export const ImpactPlot = ({ impact }: Props): ReactElement => {
       Math.abs(position) < gridBottom ? `M${-width / 2} ${position}h${width}` : "",
     ])
     .join("");
-  const labelProps = {
-    fontFamily: FONT_FAMILIES.mono,
-    fontSize: 12,
-    textAnchor: "middle",
-  } as const;
 
   return (
     <View
@@ -62,15 +57,9 @@ export const ImpactPlot = ({ impact }: Props): ReactElement => {
         <G transform={`translate(${width / 2} ${HEIGHT / 2})`}>
           <Path d={gridPath} stroke={colors.border} opacity={0.6} />
           {gridLines.map(({ label, position }) => (
-            <SvgText
-              {...labelProps}
-              key={position}
-              x={position}
-              y={HEIGHT / 2 - 8}
-              fill={colors.muted}
-            >
+            <SvgLabel key={position} x={position} y={HEIGHT / 2 - 8}>
               {position === 0 ? unit : label}
-            </SvgText>
+            </SvgLabel>
           ))}
           <Path
             d={`M0 0L${impactX} ${impactY}`}
@@ -80,9 +69,9 @@ export const ImpactPlot = ({ impact }: Props): ReactElement => {
           />
           <Circle r={12} stroke={colors.accent} strokeWidth={2} fill="none" />
           <Path d={AIM_PATH} stroke={colors.accent} strokeWidth={2} />
-          <SvgText {...labelProps} y={-26} fill={colors.accent}>
+          <SvgLabel y={-26} fill={colors.accent}>
             {t("tools.wind.aim")}
-          </SvgText>
+          </SvgLabel>
           <Circle cx={impactX} cy={impactY} r={12} fill={colors.wind} opacity={0.3} />
           <Circle cx={impactX} cy={impactY} r={5} fill={colors.wind} />
         </G>

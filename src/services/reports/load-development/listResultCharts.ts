@@ -1,4 +1,5 @@
 import type { LimitedCharges } from "../../../analytics";
+import type { ChartBand, ChartPoint } from "../../../charts";
 import { i18n } from "../../../i18n";
 import { convertValue, type Unit } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
@@ -19,9 +20,9 @@ const CHART_DEFINITIONS = [
 export type ResultChart = {
   title: string;
   unit: Unit;
-  series: { label: string; points: { x: number; y: number }[] }[];
+  series: { label: string; points: ChartPoint[] }[];
   axes: { xTickValues: number[]; formatXTick: (x: number) => string; includesZeroY: boolean };
-  nodeBand?: { fromX: number; toX: number };
+  nodeBand?: ChartBand;
 };
 
 /** The node, widened by half a step at each end. */

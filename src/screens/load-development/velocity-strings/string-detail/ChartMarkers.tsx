@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Path } from "react-native-svg";
 
-import type { ChartGeometry, ChartPoint } from "../../../../charts";
+import { type ChartGeometry, type ChartPoint, formatRectanglePath } from "../../../../charts";
 import { useAppTheme } from "../../../../hooks";
 
 const MARKER_SIZES = { regular: 8, dense: 4 };
@@ -19,10 +19,12 @@ export const ChartMarkers = ({
   if (points.length === 0) return null;
 
   const size = MARKER_SIZES[points.length < MINIMUM_DENSE_POINT_COUNT ? "regular" : "dense"];
-  const square = `m${-size / 2} ${-size / 2}h${size}v${size}h${-size}z`;
+
   return (
     <Path
-      d={points.map(({ x, y }) => `M${xScale(x)} ${yScale(y)}${square}`).join("")}
+      d={points
+        .map(({ x, y }) => formatRectanglePath({ x: xScale(x), y: yScale(y) }, size))
+        .join("")}
       fill={isHollow ? "none" : colors.accent}
       stroke={isHollow ? colors.muted : "none"}
     />

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import Svg, { Text as SvgText } from "react-native-svg";
+import Svg from "react-native-svg";
 
-import { Card, Text } from "../../../../components";
-import { FONT_FAMILIES } from "../../../../theme";
+import { Card, SvgLabel, Text } from "../../../../components";
 
 type Props = { caption: string; children: ReactNode };
 
@@ -21,14 +20,7 @@ export const FigureFrame = ({ caption, children }: Props): ReactElement => (
 type LabelProps = { x: number; y: number; color: string; text: string };
 
 export const FigureLabel = ({ x, y, color, text }: LabelProps): ReactElement => (
-  <SvgText
-    x={x}
-    y={y}
-    fill={color}
-    fontFamily={FONT_FAMILIES.mono}
-    fontSize={14}
-    textAnchor="middle"
-  >
+  <SvgLabel x={x} y={y} fill={color} fontSize={14}>
     {text}
-  </SvgText>
+  </SvgLabel>
 );

@@ -2,6 +2,7 @@ import { CHART_FONT_SIZE } from "../../../../charts";
 import { createIntervalPlot } from "../../../../charts/comparison";
 import { renderTitle } from "../../elements";
 import { html, type HtmlFragment } from "../../html";
+import { renderTickLabel } from "../../renderLineChart";
 import type { RankingChart } from "./createRankingChart";
 
 const PLOT_WIDTH = 460;
@@ -17,9 +18,6 @@ export const renderRankingChart = ({
   const names = rows.map(
     ({ name }) => html`<small style="height: ${ROW_HEIGHT}px">${name}</small>`,
   );
-  const tickLabels = plot.tickLabels.map(
-    ({ x, y, text }) => html`<text x="${x}" y="${y}" text-anchor="middle">${text}</text>`,
-  );
   const intervals = plot.rows.map(
     ({ intervalPath, markerPath }, index) =>
       html`<path d="${intervalPath}" /><path
@@ -34,7 +32,7 @@ export const renderRankingChart = ({
         <div>${names}</div>
         <svg width="${PLOT_WIDTH}" height="${plot.height}" font-size="${CHART_FONT_SIZE}">
           <path d="${plot.gridPath}" stroke="#bbb" />
-          ${tickLabels}
+          ${plot.tickLabels.map(renderTickLabel)}
           <g stroke="#000" stroke-width="1.5">${intervals}</g>
         </svg>
       </div>
