@@ -1,30 +1,31 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 
+import { i18n } from "../i18n";
 import { useAppNavigation } from "./useAppNavigation";
-import { useOverlays } from "./useOverlays";
+import { type DialogContent, useOverlays } from "./useOverlays";
+
+export const createDiscardDialog = (
+  message: string = i18n.t("common.discard.message"),
+): DialogContent => ({
+  title: i18n.t("common.discard.title"),
+  message,
+  confirmLabel: i18n.t("common.discard.confirm"),
+  cancelLabel: i18n.t("common.discard.cancel"),
+  isDestructive: true,
+});
 
 /**
  * While `hasUnsavedChanges`, asks before the screen is left by button or gesture.
  * Call the returned `releaseGuard` after saving or deleting, before navigating away.
  */
 export const useDiscardGuard = (hasUnsavedChanges: boolean, message?: string): (() => void) => {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showDialog } = useOverlays();
   const isReleased = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave =
-      isReleased.current ||
-      (await showDialog({
-        title: t("common.discard.title"),
-        message: message ?? t("common.discard.message"),
-        confirmLabel: t("common.discard.confirm"),
-        cancelLabel: t("common.discard.cancel"),
-        isDestructive: true,
-      }));
+    const canLeave = isReleased.current || (await showDialog(createDiscardDialog(message)));
     if (canLeave) navigation.dispatch(data.action);
   });
 

@@ -1,5 +1,6 @@
 import { range } from "d3-array";
 
+import { roundDecimal } from "./format";
 import { convertValue, type Unit } from "./unitTable";
 
 const MINIMUM_DIGIT_COUNT = 4;
@@ -10,7 +11,7 @@ const countSignificantDigits = (value: number): number =>
 
 /** `value` with 0, 1, 2… decimal places. */
 const listRoundings = (value: number): number[] =>
-  range(MAXIMUM_FRACTION_DIGITS + 1).map((digitCount) => Number(value.toFixed(digitCount)));
+  range(MAXIMUM_FRACTION_DIGITS + 1).map((digitCount) => roundDecimal(value, digitCount));
 
 const isEqualAtPrecision = (first: number, second: number, digitCount: number): boolean =>
   first.toPrecision(digitCount) === second.toPrecision(digitCount);
@@ -35,6 +36,6 @@ export const convertReversibly = (value: number, sourceUnit: Unit, targetUnit: U
   return (
     findOriginalValue(value, sourceUnit, targetUnit) ??
     listRoundings(exactValue).find(isReversible) ??
-    Number(exactValue.toFixed(MAXIMUM_FRACTION_DIGITS))
+    roundDecimal(exactValue, MAXIMUM_FRACTION_DIGITS)
   );
 };

@@ -73,3 +73,9 @@ export const formatDirectedCorrection = (
   if (sign === 0) return magnitudeText;
   return `${i18n.t(`solver.directionInitials.${getCorrectionDirection(axis, sign)}`)} ${magnitudeText}`;
 };
+
+/** `formatScopeAngle` with its direction: "R 1.25". */
+export const formatDirectedScopeAngle = (correction: Correction, axis: CorrectionAxis): string => {
+  const fractionDigits = countClickFractionDigits(correction.clickValue);
+  return formatDirectedCorrection(correction, axis, correction.clickValue.unit, fractionDigits);
+};

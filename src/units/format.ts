@@ -1,8 +1,11 @@
 import type { Quantity } from "./quantity";
-import type { DisplayUnits, DistanceUnit } from "./unitSystem";
+import type { DisplayUnits } from "./unitSystem";
 import { convertValue, isUnit } from "./unitTable";
 
 export const NO_VALUE = "—";
+
+export const roundDecimal = (value: number, fractionDigits: number): number =>
+  Number(value.toFixed(fractionDigits));
 
 /** Fixed-point text. A negative value that rounds to zero loses its sign. */
 export const formatDecimal = (value: number, fractionDigits: number): string => {
@@ -12,7 +15,7 @@ export const formatDecimal = (value: number, fractionDigits: number): string => 
 
 /** Like `formatDecimal`, without trailing zeros. */
 export const formatTrimmedDecimal = (value: number, maximumFractionDigits: number): string =>
-  String(Number(value.toFixed(maximumFractionDigits)));
+  String(roundDecimal(value, maximumFractionDigits));
 
 /** One decimal place below 100, none from 100. */
 const formatAdaptiveDecimal = (value: number): string =>
@@ -51,8 +54,10 @@ export const bindUnits = (sentence: string): string =>
   );
 
 /** A calculated distance in whole units, with the unit: "1007 m". */
-export const formatDistance = (distanceM: number, unit: DistanceUnit): string =>
-  formatQuantity({ text: formatDecimal(convertValue(distanceM, "m", unit), 0), unit });
+export const formatDistance = (
+  distanceM: number,
+  unit: DisplayUnits["distance" | "altitude"],
+): string => formatQuantity({ text: formatDecimal(convertValue(distanceM, "m", unit), 0), unit });
 
 export const formatEnergy = (energyJ: number, unit: DisplayUnits["energy"]): string =>
   formatAdaptiveDecimal(convertValue(energyJ, "J", unit));

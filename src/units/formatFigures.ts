@@ -1,15 +1,13 @@
 import { type AngularUnit, calculateAngularSize } from "./angularSize";
 import { formatDecimal, NO_VALUE } from "./format";
 import { convertQuantity, type Quantity } from "./quantity";
-import type { DisplayUnits } from "./unitSystem";
+import type { LengthUnit, VelocityUnit } from "./unitSystem";
 import { convertValue } from "./unitTable";
 
-type SizeUnit = DisplayUnits["length"];
-
-const SIZE_FRACTION_DIGITS: Record<SizeUnit, number> = { mm: 1, in: 2 };
+const SIZE_FRACTION_DIGITS: Record<LengthUnit, number> = { mm: 1, in: 2 };
 
 /** A length on the target, without its unit. */
-export const formatTargetLength = (lengthMm: number | undefined, unit: SizeUnit): string =>
+export const formatTargetLength = (lengthMm: number | undefined, unit: LengthUnit): string =>
   lengthMm === undefined
     ? NO_VALUE
     : formatDecimal(convertValue(lengthMm, "mm", unit), SIZE_FRACTION_DIGITS[unit]);
@@ -25,7 +23,7 @@ export const formatTargetAngle = (
 
 export const formatVelocityFigure = (
   velocityMps: number | undefined,
-  unit: DisplayUnits["velocity"],
+  unit: VelocityUnit,
   fractionDigits: number = 0,
 ): string =>
   velocityMps === undefined

@@ -58,6 +58,8 @@ export type DisplayUnits = UnitChoices & {
   carcassWeight: "kg" | "lb";
 };
 export type DistanceUnit = DisplayUnits["distance"];
+export type LengthUnit = DisplayUnits["length"];
+export type VelocityUnit = DisplayUnits["velocity"];
 
 export const getDisplayUnits = ({
   unitSystem,

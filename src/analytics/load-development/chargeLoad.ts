@@ -1,7 +1,7 @@
 import { mean } from "d3-array";
 
 import { convertValue, formatTrimmedDecimal, type Quantity } from "../../units";
-import type { DisplayUnits } from "../../units/unitSystem";
+import type { VelocityUnit } from "../../units/unitSystem";
 import {
   type ChargeLimits,
   type ChargeResult,
@@ -30,8 +30,8 @@ export const findChargeRestriction = (
 /** The average of the valid velocities. Its text is blank if there is none. */
 export const measureMuzzleVelocity = (
   { shots }: ChargeResult,
-  unit: DisplayUnits["velocity"],
-): Quantity<DisplayUnits["velocity"]> => {
+  unit: VelocityUnit,
+): Quantity<VelocityUnit> => {
   const meanMps = mean(listVelocitiesMps(shots));
   if (meanMps === undefined) return { text: "", unit };
   return { text: formatTrimmedDecimal(convertValue(meanMps, "m/s", unit), 1), unit };

@@ -1,5 +1,5 @@
 import type { PhotoAlignment, PhotoPoint, PhotoScale } from "../../types";
-import { convertQuantity } from "../../units";
+import { convertQuantity, roundDecimal } from "../../units";
 import { type Impact, PHOTO_SIZE_UNITS } from "../../validation";
 import { measureSeparationMm } from "../load-development/measureGroup";
 import { applyHomography, type Homography, invertHomography } from "./homography";
@@ -31,13 +31,14 @@ export const createPhotoConverter = (alignment: PhotoAlignment): PhotoConverter 
   const paperToPhoto = createPaperHomography(alignment);
   const photoToPaper = invertHomography(paperToPhoto);
   const aim = applyHomography(photoToPaper, alignment.aimPoint);
-  const roundOffset = (offsetMm: number): number =>
-    Number(offsetMm.toFixed(MEASURED_FRACTION_DIGITS));
 
   return {
     convertPointToImpact: (point) => {
       const { x, y } = applyHomography(photoToPaper, point);
-      return { x: roundOffset(x - aim.x), y: roundOffset(y - aim.y) };
+      return {
+        x: roundDecimal(x - aim.x, MEASURED_FRACTION_DIGITS),
+        y: roundDecimal(y - aim.y, MEASURED_FRACTION_DIGITS),
+      };
     },
     convertImpactToPoint: ({ x, y }) =>
       applyHomography(paperToPhoto, { x: aim.x + x, y: aim.y + y }),

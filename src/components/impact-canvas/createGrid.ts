@@ -1,7 +1,7 @@
 import { range, tickStep } from "d3-array";
 
 import { convertValue, formatTrimmedDecimal } from "../../units";
-import type { DisplayUnits } from "../../units/unitSystem";
+import type { LengthUnit } from "../../units/unitSystem";
 import type { Projection } from "./viewport";
 
 const POINTS_PER_CELL = 36;
@@ -13,13 +13,13 @@ const POINTS_PER_CELL = 36;
 export type GridLine = { index: number; startPosition: number; endPosition: number; label: string };
 export type Grid = {
   stepText: string;
-  unit: DisplayUnits["length"];
+  unit: LengthUnit;
   verticalLines: GridLine[];
   horizontalLines: GridLine[];
 };
 
 /** The lines in and near view of a square grid whose step is 1, 2 or 5 times a power of ten in `unit`. */
-export const createGrid = (projection: Projection, unit: DisplayUnits["length"]): Grid => {
+export const createGrid = (projection: Projection, unit: LengthUnit): Grid => {
   const { width, height, pointsPerMm, projectImpact, unprojectPoint } = projection;
   const step = tickStep(0, convertValue(POINTS_PER_CELL / pointsPerMm, "mm", unit), 1);
   const stepMm = convertValue(step, unit, "mm");

@@ -1,6 +1,7 @@
 import { extent } from "d3-array";
 
 import type { CanvasPoint, CanvasSize } from "../../charts/marks";
+import { roundDecimal } from "../../units";
 import { type Impact, MAXIMUM_IMPACT_OFFSET_MM } from "../../validation";
 
 // `PhotoCanvas` uses these functions with photo units in the role of millimetres.
@@ -31,8 +32,8 @@ const clampOffset = (offsetMm: number): number =>
 
 /** Limits an impact to the range and precision that a record stores. */
 export const normaliseImpact = ({ x, y }: Impact): Impact => ({
-  x: Number(clampOffset(x).toFixed(IMPACT_FRACTION_DIGITS)),
-  y: Number(clampOffset(y).toFixed(IMPACT_FRACTION_DIGITS)),
+  x: roundDecimal(clampOffset(x), IMPACT_FRACTION_DIGITS),
+  y: roundDecimal(clampOffset(y), IMPACT_FRACTION_DIGITS),
 });
 
 export const createProjection = ({ centre, spanMm }: Viewport, size: CanvasSize): Projection => {

@@ -6,8 +6,7 @@ import { calculateCorrections, type SightCorrections } from "../../analytics";
 import { type SolverSetup, useSolverSetup, useTargetRow } from "../../hooks";
 import {
   CORRECTION_AXES,
-  countClickFractionDigits,
-  formatDirectedCorrection,
+  formatDirectedScopeAngle,
   formatTurretTurns,
   NO_VALUE,
 } from "../../units";
@@ -33,16 +32,7 @@ const CorrectionPair = ({ corrections, turnsText }: PairProps): ReactElement => 
               <Readout
                 label={t(`solver.axes.${axis}`)}
                 tone={AXIS_TONES[axis]}
-                value={
-                  correction
-                    ? formatDirectedCorrection(
-                        correction,
-                        axis,
-                        correction.clickValue.unit,
-                        countClickFractionDigits(correction.clickValue),
-                      )
-                    : NO_VALUE
-                }
+                value={correction ? formatDirectedScopeAngle(correction, axis) : NO_VALUE}
                 unit={correction?.clickValue.unit}
               />
               {axis === "elevation" && turnsText !== undefined && (

@@ -4,10 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatQuantity } from "../../units";
-import { getRangeInUnit, parseQuantity, type SolverDraft, WIND_SPEED_RULE } from "../../validation";
+import { getRangeInUnit, parseQuantity, WIND_SPEED_RULE, type WindSpeed } from "../../validation";
 import { RulerDial } from "../ruler-dial/RulerDial";
 
-type WindSpeed = SolverDraft["windSpeed"];
 type Props = { value: WindSpeed; onChange: (value: WindSpeed) => void };
 
 export const WindSpeedDial = ({ value, onChange }: Props): ReactElement => {

@@ -21,7 +21,7 @@ export const StageRow = ({ stage, venueName, variant }: Props): ReactElement => 
       subtitle={venueName}
       detail={joinSummary([
         t("solver.stages.targetCount", { count: stage.targets.length }),
-        describeDistances({ distances, groups: [] }, 1),
+        describeDistances({ distances }, 1),
       ])}
       onPress={() => navigation.navigate("StageCard", { stageId: stage.id })}
     />

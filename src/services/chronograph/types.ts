@@ -1,6 +1,5 @@
+import type { VelocityUnit } from "../../units/unitSystem";
 import type { Row } from "../tables";
-
-export type VelocityUnit = "fps" | "m/s";
 
 export type ChronographSeries = {
   /** Not unique: a MagnetoSpeed log repeats its series numbers. */

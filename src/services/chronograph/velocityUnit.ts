@@ -1,5 +1,5 @@
+import type { VelocityUnit } from "../../units/unitSystem";
 import { ChronographFileError } from "./ChronographFileError";
-import type { VelocityUnit } from "./types";
 
 /** Matches a whole symbol, so that the power factor's "kgr⋅ft/s" is not a velocity unit. */
 const createSymbolPattern = (symbols: string): RegExp =>

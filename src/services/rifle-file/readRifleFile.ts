@@ -14,14 +14,12 @@ import {
   RIFLE_FILE_VERSION,
 } from "./rifleFileFormat";
 
-class RifleFileError extends RefusedFileError {
-  readonly code: "backup" | "damaged" | "newer" | "otherFormat" | "tooLarge";
-
+class RifleFileError extends RefusedFileError<
+  "backup" | "damaged" | "newer" | "otherFormat" | "tooLarge"
+> {
   constructor(code: RifleFileError["code"]) {
     const limit = formatByteCount(MAXIMUM_RIFLE_FILE_BYTE_COUNT);
-    super(i18n.t(`rifles.file.import.refusals.${code}`, { limit }));
-    this.name = "RifleFileError";
-    this.code = code;
+    super(code, i18n.t(`rifles.file.import.refusals.${code}`, { limit }));
   }
 }
 

@@ -3,12 +3,8 @@ import type { tables } from "../../i18n/en/tables";
 import { RefusedFileError } from "./RefusedFileError";
 
 /** A file that holds no readable table. */
-export class TableFileError extends RefusedFileError {
-  readonly code: keyof typeof tables.errors;
-
+export class TableFileError extends RefusedFileError<keyof typeof tables.errors> {
   constructor(code: TableFileError["code"], limit?: number) {
-    super(i18n.t(`tables.errors.${code}`, { limit, defaultValue: code }));
-    this.name = "TableFileError";
-    this.code = code;
+    super(code, i18n.t(`tables.errors.${code}`, { limit, defaultValue: code }));
   }
 }

@@ -4,6 +4,7 @@ import {
   formatTrimmedDecimal,
   type NumberRange,
   type Quantity,
+  roundDecimal,
   type Unit,
 } from "../../units";
 import type { DisplayUnits } from "../../units/unitSystem";
@@ -71,7 +72,7 @@ export const getRoundedRangeInUnit = (rule: QuantityRule, unit: Unit): NumberRan
   const roundLimit = (limit: number, round: (value: number) => number): number => {
     // Three decimal places would be read as thousands.
     const scale = 10 ** Math.min(countFractionDigits(limit), getThousandsPolicy(rule) ? 2 : 4);
-    return round(Number((limit * scale).toFixed(6))) / scale;
+    return round(roundDecimal(limit * scale, 6)) / scale;
   };
   return { minimum: roundLimit(minimum, Math.ceil), maximum: roundLimit(maximum, Math.floor) };
 };

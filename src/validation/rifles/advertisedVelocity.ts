@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { convertQuantity, type Quantity } from "../../units";
+import type { VelocityUnit } from "../../units/unitSystem";
 import { createQuantitySchema, parseQuantityField } from "../fields";
 import { VELOCITY_RULE } from "./rules";
 
@@ -16,7 +17,7 @@ export type AdvertisedVelocity = z.infer<typeof advertisedVelocitySchema>;
 const VELOCITY_TOLERANCE_MPS = 0.2;
 
 type VelocityFields = {
-  muzzleVelocity: Quantity<"m/s" | "fps">;
+  muzzleVelocity: Quantity<VelocityUnit>;
   advertisedVelocity?: AdvertisedVelocity;
 };
 

@@ -2,7 +2,14 @@ import { scaleLinear } from "d3-scale";
 
 import type { DragModel } from "../../ballistics";
 import { i18n } from "../../i18n";
-import { convertQuantity, formatQuantity, formatTrimmedDecimal, type Quantity } from "../../units";
+import {
+  convertQuantity,
+  formatQuantity,
+  formatTrimmedDecimal,
+  type Quantity,
+  roundDecimal,
+} from "../../units";
+import type { VelocityUnit } from "../../units/unitSystem";
 import type { PlausibilityQuestion } from "./plausibility";
 
 /** Open sights stand higher than `maximum`. Below `minimum`, inches are no more plausible. */
@@ -14,7 +21,7 @@ const MAXIMUM_SIGHT_HEIGHT_IN = 3.5;
 export const findSightHeightQuestion = (
   sightHeight: Quantity,
 ): PlausibilityQuestion | undefined => {
-  const heightMm = Number(convertQuantity(sightHeight, "mm").toFixed(2));
+  const heightMm = roundDecimal(convertQuantity(sightHeight, "mm"), 2);
   const { minimum, maximum } = QUESTIONED_SIGHT_HEIGHT_MM;
   if (heightMm < minimum || heightMm >= maximum) return undefined;
 
@@ -33,7 +40,7 @@ export const findSightHeightQuestion = (
 /** The limit in fps is the higher one, so that no likely value is questioned in turn. */
 const MAXIMUM_PELLET_VELOCITY = { "m/s": 400, fps: 1500 };
 
-export type VelocityCheckInput = { isPellet: boolean; muzzleVelocity: Quantity<"m/s" | "fps"> };
+export type VelocityCheckInput = { isPellet: boolean; muzzleVelocity: Quantity<VelocityUnit> };
 
 export const findVelocityQuestion = ({
   isPellet,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { DisplayUnits } from "../../units/unitSystem";
+import type { LengthUnit } from "../../units/unitSystem";
 import {
   createOptionalIntegerField,
   createOptionalQuantityField,
@@ -31,10 +31,7 @@ export const recipeField = z
 
 export type RecipeForm = z.input<typeof recipeField>;
 
-export const createRecipeForm = (
-  recipe: Recipe,
-  lengthUnit: DisplayUnits["length"],
-): RecipeForm => {
+export const createRecipeForm = (recipe: Recipe, lengthUnit: LengthUnit): RecipeForm => {
   const blankLength = { text: "", unit: lengthUnit };
 
   return {

@@ -1,5 +1,6 @@
 import { BC_RANGE } from "../../ballistics";
 import type { AngularUnit, Quantity } from "../../units";
+import type { VelocityUnit } from "../../units/unitSystem";
 import type { NumberRule, QuantityRule } from "../fields";
 import type { PlausibilityRule } from "./plausibility";
 import {
@@ -92,7 +93,7 @@ export const BC_RULE: NumberRule & PlausibilityRule<DragCheckInput> = {
   findQuestion: findDragModelQuestion,
 };
 
-export const VELOCITY_RULE: QuantityRule<"m/s" | "fps"> = {
+export const VELOCITY_RULE: QuantityRule<VelocityUnit> = {
   subjectKey: "rifles.subjects.velocity",
   minimum: 50,
   maximum: 1500,
@@ -101,10 +102,10 @@ export const VELOCITY_RULE: QuantityRule<"m/s" | "fps"> = {
   kind: "velocity",
 };
 
-export const MUZZLE_VELOCITY_RULE: QuantityRule<"m/s" | "fps"> &
+export const MUZZLE_VELOCITY_RULE: QuantityRule<VelocityUnit> &
   PlausibilityRule<VelocityCheckInput> = { ...VELOCITY_RULE, findQuestion: findVelocityQuestion };
 
-export const BAND_THRESHOLD_RULE: QuantityRule<"m/s" | "fps"> = { ...VELOCITY_RULE, minimum: 0 };
+export const BAND_THRESHOLD_RULE: QuantityRule<VelocityUnit> = { ...VELOCITY_RULE, minimum: 0 };
 
 export const POWDER_SENSITIVITY_RULE: QuantityRule<"m/s/°C" | "fps/°F" | "fps/°C"> = {
   subjectKey: "rifles.subjects.powderSensitivity",

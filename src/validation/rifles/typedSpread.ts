@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { AngularUnit } from "../../units";
-import type { DisplayUnits } from "../../units/unitSystem";
+import type { DisplayUnits, VelocityUnit } from "../../units/unitSystem";
 import { createDraftQuantitySchema, createFieldQuantity, type QuantityRule } from "../fields";
 import { type OptionalNumberResult, parseOptionalQuantity } from "../solver/parseOptionalQuantity";
 
@@ -15,7 +15,7 @@ export const TYPED_GROUP_ANGLE_RULE: QuantityRule<AngularUnit> = {
   units: ["MOA", "MIL"],
 };
 
-export const TYPED_VELOCITY_DEVIATION_RULE: QuantityRule<DisplayUnits["velocity"]> = {
+export const TYPED_VELOCITY_DEVIATION_RULE: QuantityRule<VelocityUnit> = {
   subjectKey: "solver.hitChance.subjects.velocityDeviation",
   minimum: 0,
   maximum: 30,

@@ -1,4 +1,5 @@
 import { isInRange } from "../../../units";
+import type { VelocityUnit } from "../../../units/unitSystem";
 import { getRangeInUnit, VELOCITY_RULE } from "../../../validation";
 import { calculateMedian } from "./calculateMedian";
 
@@ -47,7 +48,7 @@ const findOutliers = (readings: Reading[]): Reading[] => {
  */
 export const markSuspectReadings = (
   velocities: readonly (number | null)[],
-  unit: "fps" | "m/s",
+  unit: VelocityUnit,
 ): (SuspectReason | null)[] => {
   const range = getRangeInUnit(VELOCITY_RULE, unit);
   const reasons = velocities.map((velocity): SuspectReason | null =>

@@ -1,11 +1,9 @@
 import { convertQuantity, formatTrimmedDecimal, type Quantity } from "../../../units";
-import type { DisplayUnits } from "../../../units/unitSystem";
+import type { VelocityUnit } from "../../../units/unitSystem";
 import { markSuspectReadings, type SuspectReason } from "./markSuspectReadings";
 
-type VelocityUnit = DisplayUnits["velocity"];
-
 /** No chronograph resolves more, and a spreadsheet cell can hold floating-point error. */
-const MAXIMUM_FRACTION_DIGITS = 2;
+export const MAXIMUM_READING_FRACTION_DIGITS = 2;
 
 export type VelocitySeries = {
   name?: string;
@@ -34,7 +32,7 @@ export const createReadings = (series: readonly VelocitySeries[]): ChronographRe
       velocity:
         value === null
           ? undefined
-          : { text: formatTrimmedDecimal(value, MAXIMUM_FRACTION_DIGITS), unit },
+          : { text: formatTrimmedDecimal(value, MAXIMUM_READING_FRACTION_DIGITS), unit },
     })),
   );
   const suspectReasons = markSuspectReadings(

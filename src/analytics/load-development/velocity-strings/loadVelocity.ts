@@ -1,5 +1,5 @@
 import { convertValue, formatTrimmedDecimal } from "../../../units";
-import type { DisplayUnits } from "../../../units/unitSystem";
+import type { DisplayUnits, VelocityUnit } from "../../../units/unitSystem";
 import {
   type Load,
   type LoadVelocity,
@@ -32,7 +32,7 @@ export const isSameLoadVelocity = (first: LoadVelocity, second: LoadVelocity): b
 export const createMeasuredVelocity = (
   load: Load,
   velocityString: VelocityString,
-  unit: DisplayUnits["velocity"],
+  unit: VelocityUnit,
 ): LoadVelocity | undefined => {
   const { powderSensitivity } = load;
   const powderTemperature = load.projectile === "bullet" ? velocityString.temperature : undefined;

@@ -5,10 +5,10 @@ import { QuantityField } from "../../../components";
 import { useWriteOperation } from "../../../hooks";
 import { type ChargeKey, updateShot } from "../../../services/storage";
 import { parseDecimal, type Quantity } from "../../../units";
-import type { DisplayUnits } from "../../../units/unitSystem";
+import type { VelocityUnit } from "../../../units/unitSystem";
 import { getRangeInUnit, isBlank, parseQuantityField, VELOCITY_RULE } from "../../../validation";
 
-type Velocity = Quantity<DisplayUnits["velocity"]>;
+type Velocity = Quantity<VelocityUnit>;
 type Props = ChargeKey & Velocity & { shotIndex: number };
 
 /** Whether more digits could still make the text valid, as with the "8" of "801". */

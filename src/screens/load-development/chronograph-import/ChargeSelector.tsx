@@ -7,7 +7,7 @@ import { listVelocitiesMps } from "../../../analytics";
 import { Pressable, SectionHeader, Text } from "../../../components";
 import { useIsCompactLayout } from "../../../hooks";
 import { formatVelocityFigure, joinSummary } from "../../../units";
-import type { DisplayUnits } from "../../../units/unitSystem";
+import type { VelocityUnit } from "../../../units/unitSystem";
 import {
   type ChargeResult,
   formatVariant,
@@ -29,7 +29,7 @@ const getCellWidthClass = (variants: readonly Variant[], isCompact: boolean): st
 type Props = {
   charges: readonly ChargeResult[];
   updatedCharges: readonly ChargeResult[];
-  unit: DisplayUnits["velocity"];
+  unit: VelocityUnit;
   selectedIndexes: readonly number[];
   onChange: (selectedIndexes: number[]) => void;
 };

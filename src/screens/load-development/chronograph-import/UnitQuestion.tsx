@@ -2,11 +2,10 @@ import Gauge from "lucide-react-native/icons/gauge";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { VelocitySeries } from "../../../analytics";
 import { MessageCard, SegmentedControl } from "../../../components";
+import type { VelocityUnit } from "../../../units/unitSystem";
 import { VELOCITY_RULE } from "../../../validation";
 
-type VelocityUnit = VelocitySeries["unit"];
 type Props = { unit: VelocityUnit | undefined; onChange: (unit: VelocityUnit) => void };
 
 export const UnitQuestion = ({ unit, onChange }: Props): ReactElement => {
@@ -19,11 +18,11 @@ export const UnitQuestion = ({ unit, onChange }: Props): ReactElement => {
       title={t("chronograph.unit.title")}
       message={t("chronograph.unit.message")}
     >
-      <SegmentedControl<VelocityUnit | "">
+      <SegmentedControl
         accessibilityLabel={t("chronograph.unit.title")}
         options={VELOCITY_RULE.units.map((value) => ({ value, label: value }))}
-        value={unit ?? ""}
-        onChange={(value) => value && onChange(value)}
+        value={unit}
+        onChange={onChange}
       />
     </MessageCard>
   );

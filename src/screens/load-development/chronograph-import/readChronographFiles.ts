@@ -14,14 +14,6 @@ export type ReadResult = {
   refusals: string[];
 };
 
-const readFile = async (
-  fileSystem: FileSystem,
-  { temporaryUri, fileName }: PickedDocument,
-): Promise<PickedFile> => {
-  const bytes = await readTableBytes(fileSystem, temporaryUri);
-  return { ...(await parseChronographFile(bytes)), fileName };
-};
-
 /** Rejects with a `RefusedFileError` unless at least one of `documents` is readable. */
 export const readChronographFiles = async (
   fileSystem: FileSystem,
@@ -29,21 +21,23 @@ export const readChronographFiles = async (
 ): Promise<ReadResult> => {
   if (documents.length > MAXIMUM_FILE_COUNT) {
     const refusal = i18n.t("chronograph.file.tooMany", { maximum: MAXIMUM_FILE_COUNT });
-    throw new RefusedFileError(refusal);
+    throw new RefusedFileError("tooManyFiles", refusal);
   }
 
   const result: ReadResult = { files: [], refusals: [] };
-  for (const document of documents) {
+  for (const { temporaryUri, fileName } of documents) {
     try {
-      result.files.push(await readFile(fileSystem, document));
+      const file = await parseChronographFile(await readTableBytes(fileSystem, temporaryUri));
+      result.files.push({ ...file, fileName });
     } catch (error) {
       const message = describeFileError(error);
-      const values = { fileName: document.fileName, message };
+      const values = { fileName, message };
       result.refusals.push(
         documents.length > 1 ? i18n.t("chronograph.file.namedRefusal", values) : message,
       );
     }
   }
-  if (result.files.length === 0) throw new RefusedFileError(result.refusals.join("\n\n"));
+  if (result.files.length === 0)
+    throw new RefusedFileError("noReadableFile", result.refusals.join("\n\n"));
   return result;
 };

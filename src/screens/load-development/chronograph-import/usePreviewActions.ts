@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ImportPlan } from "../../../analytics";
-import { useOverlays, useWriteOperation } from "../../../hooks";
+import { createDiscardDialog, useOverlays, useWriteOperation } from "../../../hooks";
 import { saveImportedVelocities } from "../../../services/storage";
 import { useBackOverride } from "./useBackOverride";
 
@@ -26,16 +26,8 @@ export const usePreviewActions = (
   const isSaved = useRef(false);
 
   const closePreview = async (onClose: () => void): Promise<void> => {
-    const isConfirmed =
-      !hasUnsavedChanges ||
-      (await showDialog({
-        title: t("common.discard.title"),
-        message: t("chronograph.readings.discardMessage"),
-        confirmLabel: t("common.discard.confirm"),
-        cancelLabel: t("common.discard.cancel"),
-        isDestructive: true,
-      }));
-    if (isConfirmed) onClose();
+    const dialog = createDiscardDialog(t("chronograph.readings.discardMessage"));
+    if (!hasUnsavedChanges || (await showDialog(dialog))) onClose();
   };
   const leaveScreen = useBackOverride(() => closePreview(onBack));
 

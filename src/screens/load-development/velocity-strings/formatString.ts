@@ -1,6 +1,6 @@
 import { convertToLocalDateTime, MEAN_VELOCITY_FRACTION_DIGITS } from "../../../analytics";
 import { formatDay, formatQuantity, formatVelocityFigure, joinSummary } from "../../../units";
-import type { DisplayUnits } from "../../../units/unitSystem";
+import type { VelocityUnit } from "../../../units/unitSystem";
 import type { VelocityString } from "../../../validation";
 
 export const formatStringDay = ({ date, utcOffsetMinutes }: VelocityString): string =>
@@ -13,5 +13,5 @@ export const formatStringConditions = (velocityString: VelocityString): string =
     velocityString.temperature && formatQuantity(velocityString.temperature),
   ]);
 
-export const formatStringVelocity = (velocityMps: number, unit: DisplayUnits["velocity"]): string =>
+export const formatStringVelocity = (velocityMps: number, unit: VelocityUnit): string =>
   formatVelocityFigure(velocityMps, unit, MEAN_VELOCITY_FRACTION_DIGITS[unit]);

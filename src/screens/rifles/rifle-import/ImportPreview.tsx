@@ -2,9 +2,14 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { sortByName } from "../../../analytics";
 import { PrimaryAction, Screen, SelectField } from "../../../components";
-import { useAppNavigation, useOverlays, useRecords, useWriteOperation } from "../../../hooks";
+import {
+  listNameOptions,
+  useAppNavigation,
+  useOverlays,
+  useRecords,
+  useWriteOperation,
+} from "../../../hooks";
 import { importSharedRifle } from "../../../services/storage";
 import { isHandload, type SharedRifle } from "../../../validation";
 import { ImportSourceCard } from "../ImportSourceCard";
@@ -59,10 +64,7 @@ export const ImportPreview = ({ content }: Props): ReactElement => {
         <SelectField
           label={t("rifles.file.import.target")}
           hint={targetRifleId && t("rifles.file.import.targetHint")}
-          options={[
-            { value: "", label: t("rifles.file.import.newRifle") },
-            ...sortByName(rifles.values()).map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={listNameOptions(rifles.values(), t("rifles.file.import.newRifle"))}
           value={targetRifleId ?? ""}
           onChange={setSelectedId}
         />

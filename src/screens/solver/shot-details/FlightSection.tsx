@@ -6,17 +6,7 @@ import { calculateDensityAltitudeM, findApex, type TrajectoryRow } from "../../.
 import { KeyValueRow, SectionHeader } from "../../../components";
 import { type SolverSetup, useDisplayUnits } from "../../../hooks";
 import { formatVelocityInUse } from "../../../services/reports";
-import {
-  convertValue,
-  formatDecimal,
-  formatDistance,
-  formatOffset,
-  formatQuantity,
-  type Unit,
-} from "../../../units";
-
-const formatWholeUnits = (value: number, sourceUnit: Unit, unit: Unit): string =>
-  formatQuantity({ text: formatDecimal(convertValue(value, sourceUnit, unit), 0), unit });
+import { formatDecimal, formatDistance, formatOffset, formatQuantity } from "../../../units";
 
 type Props = { setup: SolverSetup; row: TrajectoryRow };
 
@@ -42,9 +32,8 @@ export const FlightSection = ({ setup, row }: Props): ReactElement => {
       />
       <KeyValueRow
         label={t("solver.shotDetails.densityAltitude")}
-        value={formatWholeUnits(
+        value={formatDistance(
           calculateDensityAltitudeM(trajectoryInput.atmosphere),
-          "m",
           units.altitude,
         )}
       />

@@ -7,7 +7,7 @@ import {
   formatQuantity,
   getCorrectionDirection,
 } from "../../../units";
-import type { DisplayUnits } from "../../../units/unitSystem";
+import type { LengthUnit } from "../../../units/unitSystem";
 import type { SightInPlan } from "../../../validation";
 import type { SightInResult, SightInTarget } from "./sightInProps";
 
@@ -23,7 +23,7 @@ export const describePlan = ({ distance, zeroDistance, zeroHeight }: SightInPlan
 /** `undefined` if the group should land on the aim point. */
 export const describeExpectedImpact = (
   { plan, expectedImpact }: SightInTarget,
-  unit: DisplayUnits["length"],
+  unit: LengthUnit,
 ): string | undefined => {
   const position = describePosition(roundImpactPosition(expectedImpact, unit));
   return (

@@ -11,12 +11,12 @@ import {
   useTargetRow,
 } from "../../../hooks";
 import {
-  convertValue,
   type Correction,
   formatDecimal,
   formatEnergy,
   formatScopeAngle,
   formatTurretTurns,
+  formatVelocityFigure,
 } from "../../../units";
 import { CorrectionReadout } from "./CorrectionReadout";
 import { OutOfReachCard } from "./OutOfReachCard";
@@ -53,7 +53,7 @@ export const SolutionCard = ({ setup }: Props): ReactElement => {
       <ReadoutRow>
         <Readout
           label={t("solver.velocity")}
-          value={formatDecimal(convertValue(row.velocityMps, "m/s", units.velocity), 0)}
+          value={formatVelocityFigure(row.velocityMps, units.velocity)}
           unit={units.velocity}
         />
         <Readout

@@ -2,8 +2,7 @@ import { i18n } from "../../../i18n";
 import {
   type Correction,
   type CorrectionAxis,
-  countClickFractionDigits,
-  formatDirectedCorrection,
+  formatDirectedScopeAngle,
   formatScopeAngle,
   getCorrectionDirection,
 } from "../../../units";
@@ -11,14 +10,8 @@ import {
 type AxisFormat = { title: string; formatCell: (correction: Correction) => string };
 
 /** "R1.3" in the scope's unit. Without the usual space, the figures can be larger. */
-export const formatDirectedAngle = (correction: Correction, axis: CorrectionAxis): string => {
-  const { clickValue } = correction;
-  const fractionDigits = countClickFractionDigits(clickValue);
-  return formatDirectedCorrection(correction, axis, clickValue.unit, fractionDigits).replace(
-    " ",
-    "",
-  );
-};
+export const formatDirectedAngle = (correction: Correction, axis: CorrectionAxis): string =>
+  formatDirectedScopeAngle(correction, axis).replace(" ", "");
 
 /** A direction that all of `corrections` share goes in the title. Otherwise each cell has its own. */
 export const createAxisFormat = (

@@ -1,7 +1,7 @@
 import { getShotVelocityMps, type LoadTestRecords } from "../../../analytics";
 import { i18n } from "../../../i18n";
 import { convertValue } from "../../../units";
-import type { DisplayUnits } from "../../../units/unitSystem";
+import type { DisplayUnits, LengthUnit } from "../../../units/unitSystem";
 import type { ChargeResult, Shot } from "../../../validation";
 import {
   createCsvTable,
@@ -30,7 +30,7 @@ const listVariantColumns = ([{ variant: firstVariant }]: ChargeResult[]): Column
   ];
 };
 
-const createImpactColumn = (axis: "x" | "y", unit: DisplayUnits["length"]): Column => ({
+const createImpactColumn = (axis: "x" | "y", unit: LengthUnit): Column => ({
   title: i18n.t(`tables.csv.impact.${axis}`),
   unit,
   getCell: ({ shot: { impact } }) => impact && roundFigure(convertValue(impact[axis], "mm", unit)),

@@ -1,5 +1,5 @@
 import { i18n } from "../../../i18n";
-import { convertQuantity, type Quantity, type Unit } from "../../../units";
+import { convertQuantity, type Quantity, roundDecimal, type Unit } from "../../../units";
 
 /** A string stays text in a spreadsheet. `isoText` is a date or a time, which it should convert. */
 export type CsvCell = string | number | number[] | { isoText: string } | undefined;
@@ -13,7 +13,7 @@ export type CsvColumn<Item> = { title: string; unit?: string; getCell: (item: It
 const MAXIMUM_FRACTION_DIGITS = 4;
 
 export const roundFigure = (value: number, fractionDigits = MAXIMUM_FRACTION_DIGITS): number =>
-  Number(value.toFixed(fractionDigits));
+  roundDecimal(value, fractionDigits);
 
 export const formatFlag = (isSet: boolean): string =>
   i18n.t(isSet ? "tables.csv.yes" : "tables.csv.no");

@@ -3,12 +3,8 @@ import type { sessionImport } from "../../../i18n/en/sessionImport";
 import { RefusedFileError } from "../../tables/RefusedFileError";
 
 /** A table that gives no sessions. */
-export class SessionFileError extends RefusedFileError {
-  readonly code: keyof typeof sessionImport.errors;
-
+export class SessionFileError extends RefusedFileError<keyof typeof sessionImport.errors> {
   constructor(code: SessionFileError["code"], text?: string) {
-    super(i18n.t(`log.sessionImport.errors.${code}`, { text, defaultValue: code }));
-    this.name = "SessionFileError";
-    this.code = code;
+    super(code, i18n.t(`log.sessionImport.errors.${code}`, { text, defaultValue: code }));
   }
 }
