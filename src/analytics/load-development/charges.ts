@@ -58,6 +58,8 @@ export const isChargeSaved = (charge: ChargeResult): boolean => charge.recordedA
 
 export const hasEnteredShot = (charge: ChargeResult): boolean => charge.shots.some(isShotEntered);
 
+export const hasImpact = ({ shots }: ChargeResult): boolean => shots.some(({ impact }) => impact);
+
 /** An earlier shot can still be empty, as when the chronograph missed it. */
 export const hasEnteredLastShot = ({ shots }: ChargeResult): boolean =>
   isShotEntered(shots[shots.length - 1]);

@@ -1,8 +1,8 @@
 import { least, pairs, range, sum } from "d3-array";
 
 import type { WeighedCharge } from "../../validation";
+import { findGroupCentre, measureSeparationMm } from "../statistics/measureGroup";
 import { type LimitedCharges, listEligibleCharges } from "./chargeLimits";
-import { findGroupCentre, measureSeparationMm } from "./measureGroup";
 import { listGroupImpacts } from "./shots";
 
 export const NODE_CHARGE_COUNT = 3;

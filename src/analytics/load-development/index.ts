@@ -10,7 +10,6 @@ export * from "./listSuggestedCharges";
 export * from "./listSuspectCharges";
 export { listTestLimits, type LoadTestHistory } from "./listTestLimits";
 export type * from "./loadTestRecords";
-export * from "./measureGroup";
 export * from "./measureVelocities";
 export * from "./rankVariants";
 export * from "./shots";

@@ -8,7 +8,7 @@ const listOutlierCharges = (charges: readonly ChargeResult[]): ChargeResult[] =>
   const velocitiesMps = charges.flatMap(({ shots }) =>
     shots.map((shot) => getShotVelocityMps(shot) ?? null),
   );
-  const reasons = markSuspectReadings(velocitiesMps, "m/s");
+  const reasons = markSuspectReadings(velocitiesMps);
 
   return [...new Set(shotOwners.filter((_charge, index) => reasons[index]))];
 };

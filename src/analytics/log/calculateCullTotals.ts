@@ -1,7 +1,8 @@
-import { groups, quantileSorted, sort, sum } from "d3-array";
+import { groups, sort, sum } from "d3-array";
 
 import { convertQuantity } from "../../units";
 import type { FieldEntry } from "../../validation";
+import { calculateMedian } from "../statistics/calculateMedian";
 import { getSpeciesKey } from "./species";
 
 export type AnimalTotals = {
@@ -51,7 +52,7 @@ export const calculateCullTotals = (entries: readonly FieldEntry[]): CullTotals 
   return {
     ...sumAnimals(hits),
     shotCount: shots.length,
-    medianDistanceM: quantileSorted(sort(distancesM), 0.5),
+    medianDistanceM: distancesM.length > 0 ? calculateMedian(distancesM) : undefined,
     speciesTotals: sort(speciesTotals, ({ species, takenCount }) => (species ? -takenCount : 0)),
   };
 };

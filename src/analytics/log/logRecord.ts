@@ -4,7 +4,10 @@ import { type FieldEntry, getDeviceUtcOffsetMinutes, type ShootingSession } from
 
 export type LogRecord = ShootingSession | FieldEntry;
 
-export const getLogTimestamp = (record: LogRecord): string =>
+/** A field entry has a `time`, and every other record a `date`. */
+export type DatedRecord = ({ date: string } | { time: string }) & { utcOffsetMinutes?: number };
+
+export const getRecordTimestamp = (record: DatedRecord): string =>
   "time" in record ? record.time : record.date;
 
 /** The UTC fields of the result are the local date and time. */
@@ -19,15 +22,15 @@ export const convertToLocalDateTime = (timestamp: string, utcOffsetMinutes?: num
   addUtcOffset(timestamp, utcOffsetMinutes).toISOString().slice(0, "yyyy-MM-ddTHH:mm".length);
 
 /** The date and time where `record` happened. Everything that shows or groups by date uses it. */
-export const getLocalDateTime = (record: LogRecord): string =>
-  convertToLocalDateTime(getLogTimestamp(record), record.utcOffsetMinutes);
+export const getLocalDateTime = (record: DatedRecord): string =>
+  convertToLocalDateTime(getRecordTimestamp(record), record.utcOffsetMinutes);
 
 /** The number of days from 1 January 1970 to the local day of `timestamp`. */
 export const getLocalDayIndex = (timestamp: string, utcOffsetMinutes?: number): number =>
   Math.floor(addUtcOffset(timestamp, utcOffsetMinutes).getTime() / millisecondsInDay);
 
 /** The number of months from January of year 0 to the month in which `record` happened. */
-export const getLocalMonthIndex = (record: LogRecord): number => {
-  const date = addUtcOffset(getLogTimestamp(record), record.utcOffsetMinutes);
+export const getLocalMonthIndex = (record: DatedRecord): number => {
+  const date = addUtcOffset(getRecordTimestamp(record), record.utcOffsetMinutes);
   return date.getUTCFullYear() * 12 + date.getUTCMonth();
 };

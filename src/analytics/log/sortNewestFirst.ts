@@ -1,6 +1,8 @@
 import { descending } from "d3-array";
 
-import { getLogTimestamp, type LogRecord } from "./logRecord";
+import { type DatedRecord, getRecordTimestamp } from "./logRecord";
 
-export const sortNewestFirst = <Entry extends LogRecord>(records: Iterable<Entry>): Entry[] =>
-  [...records].sort((first, second) => descending(getLogTimestamp(first), getLogTimestamp(second)));
+export const sortNewestFirst = <Entry extends DatedRecord>(records: Iterable<Entry>): Entry[] =>
+  [...records].sort((first, second) =>
+    descending(getRecordTimestamp(first), getRecordTimestamp(second)),
+  );

@@ -1,5 +1,6 @@
 import type { PhotoAlignment, PhotoMeasurement } from "../../types";
 import { type ChargeResult, type LoadTest, TEST_PROCEDURES } from "../../validation";
+import { hasImpact } from "../load-development/charges";
 
 /** `undefined` if `charge` was not measured, or the test no longer has that photo. */
 export const getChargeAlignment = (
@@ -29,8 +30,6 @@ export const applyChargeMeasurement = (
   photoAlignment: alignment,
   shots: charge.shots.map((shot, index) => ({ ...shot, impact: impacts[index] })),
 });
-
-export const hasImpact = ({ shots }: ChargeResult): boolean => shots.some(({ impact }) => impact);
 
 /** The charge at which measuring on a photo starts. `openChargeIndex` is the one being edited. */
 export const findInitialChargeIndex = (

@@ -1,7 +1,7 @@
 import type { PhotoAlignment, PhotoPoint, PhotoScale } from "../../types";
 import { convertQuantity, roundDecimal } from "../../units";
 import { type Impact, PHOTO_SIZE_UNITS } from "../../validation";
-import { measureSeparationMm } from "../load-development/measureGroup";
+import { measureSeparationMm } from "../statistics/measureGroup";
 import { applyHomography, type Homography, invertHomography } from "./homography";
 import { calculateSheetMmPerUnit, createSheetHomography } from "./sheetGeometry";
 

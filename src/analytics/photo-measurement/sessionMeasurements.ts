@@ -7,7 +7,7 @@ import {
   SESSION_GROUP_SIZE_RULE,
   type SessionGroupForm,
 } from "../../validation";
-import { measureGroup } from "../load-development";
+import { measureGroup } from "../statistics/measureGroup";
 
 /** Covers the rounding of a size to 0.01 in, followed by a change of its unit. */
 export const SIZE_ROUNDING_TOLERANCE_MM = 0.2;

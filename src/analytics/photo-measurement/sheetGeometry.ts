@@ -3,7 +3,7 @@ import { greatest, sort, sum } from "d3-array";
 import type { PhotoPoint, SheetScale } from "../../types";
 import { convertQuantity } from "../../units";
 import { sortAnticlockwise } from "../../validation";
-import { measureSeparationMm } from "../load-development/measureGroup";
+import { measureSeparationMm } from "../statistics/measureGroup";
 import { createRectangleHomography, type Homography } from "./homography";
 
 /** The 26 mm equivalent lens of a phone. It only decides which side of the sheet is the long one. */

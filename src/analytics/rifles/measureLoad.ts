@@ -10,15 +10,14 @@ import type {
   ShootingSession,
   VelocityString,
 } from "../../validation";
-import { listGroupImpacts, listVelocitiesMps, measureGroup } from "../load-development";
+import { listGroupImpacts, listVelocitiesMps } from "../load-development";
 import { listCountedVelocitiesMps, listLoadStrings } from "../load-development/velocity-strings";
 import { SIZE_ROUNDING_TOLERANCE_MM } from "../photo-measurement/sessionMeasurements";
 import { calculateMeanRadius } from "../statistics/calculateMeanRadius";
-import {
-  estimateVarianceFromSize,
-  type VarianceEstimate,
-} from "../statistics/estimateVarianceFromSize";
-import { poolVariance } from "../statistics/poolVariance";
+import { estimateVarianceFromSize } from "../statistics/estimateVarianceFromSize";
+import { measureGroup } from "../statistics/measureGroup";
+import { poolVariance, splitAxes } from "../statistics/poolVariance";
+import type { Sample, VarianceEstimate } from "../statistics/types";
 import { findSourceCharge } from "./findSourceCharge";
 
 export type LoadShotRecords = {
@@ -47,8 +46,8 @@ export type LoadMeasurement = {
 
 type ShotSample = VarianceEstimate & { shotCount: number };
 
-/** `axes` holds the values of the same shots on each axis. None for fewer than two shots. */
-const createSamples = (...axes: number[][]): ShotSample[] => {
+/** None for fewer than two shots. */
+const createSamples = (axes: Sample): ShotSample[] => {
   const shotCount = axes[0].length;
   return shotCount < 2 ? [] : [{ ...poolVariance(axes), shotCount }];
 };
@@ -64,8 +63,7 @@ const poolStandardDeviation = (samples: readonly ShotSample[]): number =>
 const sampleImpacts = (impacts: readonly Impact[], distance: Quantity): ShotSample[] => {
   const distanceM = convertQuantity(distance, "m");
   return createSamples(
-    impacts.map(({ x }) => x / distanceM),
-    impacts.map(({ y }) => y / distanceM),
+    splitAxes(impacts).map((axis) => axis.map((valueMm) => valueMm / distanceM)),
   );
 };
 
@@ -91,7 +89,7 @@ const sampleSessionGroup = ({
 
 /** `seriesMps` is ordered from newest to oldest. */
 const measureVelocity = (seriesMps: number[][]): LoadMeasurement["velocity"] => {
-  const samples = seriesMps.flatMap((velocitiesMps) => createSamples(velocitiesMps));
+  const samples = seriesMps.flatMap((velocitiesMps) => createSamples([velocitiesMps]));
   const latestMeanMps = mean(seriesMps[0]);
   if (samples.length === 0 || latestMeanMps === undefined) return undefined;
 

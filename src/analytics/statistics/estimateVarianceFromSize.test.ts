@@ -1,8 +1,8 @@
 import { mean, range } from "d3-array";
 
 import { createNormalSamples } from "../../../test/factories/normalSamples";
-import { measureGroup } from "../load-development";
 import { estimateVarianceFromSize } from "./estimateVarianceFromSize";
+import { measureGroup } from "./measureGroup";
 
 const GROUP_COUNT = 1500;
 

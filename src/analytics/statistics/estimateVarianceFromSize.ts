@@ -1,6 +1,6 @@
 import { scaleLinear } from "d3-scale";
 
-export type VarianceEstimate = { variance: number; degreesOfFreedom: number };
+import type { VarianceEstimate } from "./types";
 
 // From a simulation of circular normal groups with a variance of 1 on each axis. The degrees of
 // freedom are those of the chi-square distribution with the same mean and variance.

@@ -1,7 +1,7 @@
 import { sum } from "d3-array";
 import { sumsqerr } from "jstat";
 
-import type { Point, Sample } from "./types";
+import type { Point, Sample, VarianceEstimate } from "./types";
 
 export const splitAxes = (points: readonly Point[]): Sample => [
   points.map(({ x }) => x),
@@ -9,7 +9,7 @@ export const splitAxes = (points: readonly Point[]): Sample => [
 ];
 
 /** The unbiased variance of one axis, pooled over the axes. `sample` needs two shots. */
-export const poolVariance = (sample: Sample): { variance: number; degreesOfFreedom: number } => {
+export const poolVariance = (sample: Sample): VarianceEstimate => {
   const degreesOfFreedom = sum(sample, (values) => values.length - 1);
   return {
     variance: sum(sample, (values) => sumsqerr(values)) / degreesOfFreedom,

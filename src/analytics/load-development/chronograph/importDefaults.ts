@@ -4,9 +4,9 @@ import {
   type LoadTest,
   TEST_PROCEDURES,
 } from "../../../validation";
-import { findPressureCharge, isChargeSaved, isChargeUnfired } from "../charges";
+import { calculateMedian } from "../../statistics/calculateMedian";
+import { findPressureCharge, hasImpact, isChargeSaved, isChargeUnfired } from "../charges";
 import { listVelocitiesMps } from "../shots";
-import { calculateMedian } from "./calculateMedian";
 import { findNamedChargeIndexes } from "./matchSeries";
 import type { ImportMapping } from "./planImport";
 import type { VelocitySeries } from "./readings";
@@ -19,7 +19,7 @@ import type { VelocitySeries } from "./readings";
 const listCandidateCharges = (test: LoadTest, charges: readonly ChargeResult[]): ChargeResult[] => {
   const isComplete =
     test.status === "recorded" &&
-    charges.some((charge) => isChargeSaved(charge) || charge.shots.some(({ impact }) => impact));
+    charges.some((charge) => isChargeSaved(charge) || hasImpact(charge));
   const limits = { pressure: findPressureCharge(charges) };
   return charges.filter(
     (charge) => !isChargeUnfired(charge) || (!isComplete && isWithinLimits(charge.weight, limits)),

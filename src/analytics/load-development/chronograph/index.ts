@@ -1,4 +1,3 @@
-export * from "./calculateMedian";
 export * from "./importDefaults";
 export * from "./planImport";
 export * from "./readings";

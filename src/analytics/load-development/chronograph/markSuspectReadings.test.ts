@@ -5,14 +5,14 @@ import { markSuspectReadings } from "./markSuspectReadings";
 
 const LADDER_FPS = Array.from({ length: 20 }, (_, index) => 2500 + 25 * index);
 
-const listSuspectVelocities = (velocities) => {
-  const reasons = markSuspectReadings(velocities, "fps");
-  return velocities.filter((_, index) => reasons[index]);
+const listSuspectVelocities = (velocitiesFps) => {
+  const reasons = markSuspectReadings(velocitiesFps.map((velocityFps) => velocityFps * 0.3048));
+  return velocitiesFps.filter((_, index) => reasons[index]);
 };
 
 describe("markSuspectReadings", () => {
   it("gives a reason per reading, and none for a missed shot", () => {
-    expect(markSuspectReadings([820, null, 49, 822, 610, 1501, 819], "m/s")).toEqual([
+    expect(markSuspectReadings([820, null, 49, 822, 610, 1501, 819])).toEqual([
       null,
       null,
       "out-of-range",

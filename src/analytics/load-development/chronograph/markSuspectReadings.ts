@@ -1,7 +1,6 @@
 import { isInRange } from "../../../units";
-import type { VelocityUnit } from "../../../units/unitSystem";
-import { getRangeInUnit, VELOCITY_RULE } from "../../../validation";
-import { calculateMedian } from "./calculateMedian";
+import { VELOCITY_RULE } from "../../../validation";
+import { calculateMedian } from "../../statistics/calculateMedian";
 
 export type SuspectReason = "out-of-range" | "outlier";
 
@@ -43,19 +42,17 @@ const findOutliers = (readings: Reading[]): Reading[] => {
 };
 
 /**
- * Why each of `velocities`, in firing order, is suspect, or `null`. An outlier lies far from the
+ * Why each of `velocitiesMps`, in firing order, is suspect, or `null`. An outlier lies far from the
  * trend of the series, so the rise of a ladder is not suspect. Nor is a missed shot.
  */
 export const markSuspectReadings = (
-  velocities: readonly (number | null)[],
-  unit: VelocityUnit,
+  velocitiesMps: readonly (number | null)[],
 ): (SuspectReason | null)[] => {
-  const range = getRangeInUnit(VELOCITY_RULE, unit);
-  const reasons = velocities.map((velocity): SuspectReason | null =>
-    velocity === null || isInRange(velocity, range) ? null : "out-of-range",
+  const reasons = velocitiesMps.map((velocity): SuspectReason | null =>
+    velocity === null || isInRange(velocity, VELOCITY_RULE) ? null : "out-of-range",
   );
 
-  const validReadings = velocities.flatMap((velocity, index) =>
+  const validReadings = velocitiesMps.flatMap((velocity, index) =>
     velocity === null || reasons[index] ? [] : [{ index, velocity }],
   );
   for (const { index } of findOutliers(validReadings)) reasons[index] = "outlier";

@@ -37,7 +37,6 @@ export const createReadings = (series: readonly VelocitySeries[]): ChronographRe
   );
   const suspectReasons = markSuspectReadings(
     shots.map(({ velocity }) => (velocity ? convertQuantity(velocity, "m/s") : null)),
-    "m/s",
   );
   return shots.map((shot, id) => ({
     ...shot,

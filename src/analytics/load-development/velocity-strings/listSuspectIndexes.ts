@@ -8,5 +8,4 @@ export const listSuspectIndexes = (readings: readonly StringReading[]): number[]
     readings.map(({ velocity, isExcluded }) =>
       isExcluded ? null : convertQuantity(velocity, "m/s"),
     ),
-    "m/s",
   ).flatMap((reason, index) => (reason ? index : []));

@@ -1,12 +1,12 @@
 import { sum } from "d3-array";
-import { studentt } from "jstat";
 
 import type { VelocityString } from "../../../validation";
 import { estimateStandardDeviation, type IntervalEstimate } from "../../statistics";
+import { calculateMeanMargin } from "../../statistics/meanMargin";
+import { poolVariance } from "../../statistics/poolVariance";
 import { listCountedVelocitiesMps } from "./listCountedVelocitiesMps";
 
-/** The upper limit of a two-sided 90% interval. */
-const INTERVAL_PROBABILITY = 0.95;
+const CONFIDENCE_LEVEL = 0.9;
 
 export type StringMeasurement = {
   readingCount: number;
@@ -27,11 +27,14 @@ export const measureString = (
     throw new RangeError(`velocityString needs at least 2 counted readings, got ${readingCount}`);
   }
 
-  const standardErrorMps = standardDeviationMps.value / Math.sqrt(readingCount);
   return {
     readingCount,
     meanMps: sum(velocitiesMps) / readingCount,
-    meanMarginMps: studentt.inv(INTERVAL_PROBABILITY, readingCount - 1) * standardErrorMps,
+    meanMarginMps: calculateMeanMargin(
+      poolVariance([velocitiesMps]),
+      readingCount,
+      CONFIDENCE_LEVEL,
+    ),
     standardDeviationMps,
     extremeSpreadMps: Math.max(...velocitiesMps) - Math.min(...velocitiesMps),
   };

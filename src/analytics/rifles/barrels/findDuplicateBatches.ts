@@ -1,6 +1,7 @@
-import { group, sort, sum } from "d3-array";
+import { group, sort } from "d3-array";
 
 import { getLocalDayIndex } from "../../log/logRecord";
+import { sumRounds } from "../../log/sumRounds";
 import type { ShotBatch } from "./listShotBatches";
 
 const listDuplicatesOfDay = (batches: readonly ShotBatch[]): ShotBatch[] => {
@@ -14,7 +15,7 @@ const listDuplicatesOfDay = (batches: readonly ShotBatch[]): ShotBatch[] => {
   );
 
   const duplicates: ShotBatch[] = [];
-  let remainingRoundCount = sum(sessions, ({ roundCount }) => roundCount);
+  let remainingRoundCount = sumRounds(sessions);
   for (const batch of sort(candidates, ({ roundCount }) => -roundCount)) {
     if (batch.roundCount > remainingRoundCount) continue;
     remainingRoundCount -= batch.roundCount;

@@ -1,7 +1,7 @@
 import { convertQuantity } from "../../../units";
 import { type Impact, isBlank, type SightInForm, typedGroupSchema } from "../../../validation";
-import { findGroupCentre } from "../../load-development";
-import { calculateCentreMargin, estimateCentreMargin } from "../../statistics/centreMargin";
+import { calculateCentreMargin, estimateCentreMargin } from "../../statistics/meanMargin";
+import { findGroupCentre } from "../../statistics/measureGroup";
 
 export type SightInGroup = {
   centre: Impact;

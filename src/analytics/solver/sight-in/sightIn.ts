@@ -1,11 +1,11 @@
 import { solveTrajectory } from "../../../ballistics";
 import {
   calculateAngularSize,
-  calculateClickCount,
   convertQuantity,
   type Correction,
   CORRECTION_AXES,
   type CorrectionAxis,
+  countCorrectionClicks,
   formatTargetLength,
   formatTrimmedDecimal,
 } from "../../../units";
@@ -74,8 +74,7 @@ export const calculateSightInCorrections = (
   { distanceM, clickValue }: Omit<Correction, "offsetMm">,
 ): SightInCorrections => {
   const createCorrection = (offsetMm: number): SightInCorrection => {
-    const angleMil = calculateAngularSize(offsetMm, distanceM, "MIL");
-    const clickCount = calculateClickCount(angleMil, clickValue);
+    const clickCount = countCorrectionClicks({ offsetMm, distanceM, clickValue });
     const isWithinScatter = clickCount !== 0 && Math.abs(offsetMm) <= marginMm;
     return { offsetMm, distanceM, clickValue, clickCount, isWithinScatter };
   };

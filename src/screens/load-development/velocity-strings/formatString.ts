@@ -1,10 +1,10 @@
-import { convertToLocalDateTime, MEAN_VELOCITY_FRACTION_DIGITS } from "../../../analytics";
+import { getLocalDateTime, MEAN_VELOCITY_FRACTION_DIGITS } from "../../../analytics";
 import { formatDay, formatQuantity, formatVelocityFigure, joinSummary } from "../../../units";
 import type { VelocityUnit } from "../../../units/unitSystem";
 import type { VelocityString } from "../../../validation";
 
-export const formatStringDay = ({ date, utcOffsetMinutes }: VelocityString): string =>
-  formatDay(convertToLocalDateTime(date, utcOffsetMinutes));
+export const formatStringDay = (velocityString: VelocityString): string =>
+  formatDay(getLocalDateTime(velocityString));
 
 /** "8 Jan 2027 · 41 °F" */
 export const formatStringConditions = (velocityString: VelocityString): string =>

@@ -3,7 +3,7 @@ import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { convertToLocalDateTime } from "../../../analytics";
+import { getLocalDateTime } from "../../../analytics";
 import {
   DeleteRecordButton,
   FormQuantityField,
@@ -105,9 +105,7 @@ export const FieldEntryEditor = ({ entry }: Props): ReactElement => {
           question={t("log.fieldEntryEditor.deleteQuestion")}
           describeScope={() =>
             t("log.fieldEntryEditor.deleteMessage", {
-              time: formatDayAndTime(
-                convertToLocalDateTime(defaultValues.time, defaultValues.utcOffsetMinutes),
-              ),
+              time: formatDayAndTime(getLocalDateTime(defaultValues)),
             })
           }
           onDeleted={releaseGuard}

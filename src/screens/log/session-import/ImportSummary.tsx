@@ -1,8 +1,8 @@
-import { extent, sum } from "d3-array";
+import { extent } from "d3-array";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { convertToLocalDateTime } from "../../../analytics";
+import { getLocalDateTime, sumRounds } from "../../../analytics";
 import { Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
 import { formatDay } from "../../../units";
 import type { ImportPreview } from "./useImportPreview";
@@ -12,9 +12,9 @@ type Props = { preview: ImportPreview };
 export const ImportSummary = ({ preview: { choices, plan, rowErrors } }: Props): ReactElement => {
   const { t } = useTranslation();
   const { sessions, duplicateCount } = plan;
-  const [firstDay, lastDay] = extent(sessions, ({ date, utcOffsetMinutes }) =>
-    convertToLocalDateTime(date, utcOffsetMinutes),
-  ).map((localDateTime) => localDateTime && formatDay(localDateTime));
+  const [firstDay, lastDay] = extent(sessions, getLocalDateTime).map(
+    (localDateTime) => localDateTime && formatDay(localDateTime),
+  );
 
   return (
     <Card tone="accent" className="gap-2">
@@ -26,7 +26,7 @@ export const ImportSummary = ({ preview: { choices, plan, rowErrors } }: Props):
         />
         <Readout
           label={t("log.fields.rounds")}
-          value={t("log.number", { value: sum(sessions, ({ roundCount }) => roundCount) })}
+          value={t("log.number", { value: sumRounds(sessions) })}
         />
         <Readout
           label={t("log.sessionImport.summary.skipped")}

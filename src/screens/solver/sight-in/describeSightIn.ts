@@ -3,7 +3,7 @@ import { i18n } from "../../../i18n";
 import { describePosition, roundImpactPosition } from "../../../services/reports";
 import {
   CORRECTION_AXES,
-  formatCorrection,
+  countCorrectionClicks,
   formatQuantity,
   getCorrectionDirection,
 } from "../../../units";
@@ -39,8 +39,7 @@ export const describeMargin = ({ group, corrections }: SightInResult): string =>
     return i18n.t(`solver.sightIn.margin.${shotCount === 1 ? "oneShot" : "unknown"}`);
   }
 
-  const margin = { ...corrections.elevation, offsetMm: marginMm };
-  const count = Number(formatCorrection(margin, "clicks").magnitudeText);
+  const count = countCorrectionClicks({ ...corrections.elevation, offsetMm: marginMm });
   return count === 0
     ? i18n.t("solver.sightIn.margin.underOneClick", { shotCount })
     : i18n.t("solver.sightIn.margin.clicks", { shotCount, count });

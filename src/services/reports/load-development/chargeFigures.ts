@@ -1,5 +1,8 @@
 import { range } from "d3-array";
 
+import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
+import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
+import { findGroupCentre, measureGroup } from "../../../analytics/statistics/measureGroup";
 import { i18n } from "../../../i18n";
 import {
   formatTargetAngle,
@@ -10,9 +13,6 @@ import {
 } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import { type ChargeResult, formatChargeName } from "../../../validation";
-import { findGroupCentre, measureGroup } from "../../../analytics/load-development/measureGroup";
-import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
-import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
 import type { ColumnHeading } from "../elements";
 import { formatImpactPosition } from "./formatImpactPosition";
 import { countVelocityFractionDigits, formatShotVelocity } from "./formatShotVelocity";

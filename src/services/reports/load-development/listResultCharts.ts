@@ -1,14 +1,14 @@
 import type { LimitedCharges } from "../../../analytics";
+import { hasEnteredShot, sortChargesByWeight } from "../../../analytics/load-development/charges";
+import { findNode } from "../../../analytics/load-development/findNode";
+import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
+import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
+import { measureGroup } from "../../../analytics/statistics/measureGroup";
 import type { ChartBand, ChartPoint } from "../../../charts";
 import { i18n } from "../../../i18n";
 import { convertValue, type Unit } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import { getWeightGr } from "../../../validation";
-import { hasEnteredShot, sortChargesByWeight } from "../../../analytics/load-development/charges";
-import { findNode } from "../../../analytics/load-development/findNode";
-import { measureGroup } from "../../../analytics/load-development/measureGroup";
-import { measureVelocities } from "../../../analytics/load-development/measureVelocities";
-import { listGroupImpacts, listVelocitiesMps } from "../../../analytics/load-development/shots";
 
 const CHART_DEFINITIONS = [
   { name: "group", sourceUnit: "mm", figures: ["groupSizeMm", "verticalSpreadMm"] },

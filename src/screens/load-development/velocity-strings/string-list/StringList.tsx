@@ -2,7 +2,7 @@ import Gauge from "lucide-react-native/icons/gauge";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { sortStringsNewestFirst } from "../../../../analytics";
+import { sortNewestFirst } from "../../../../analytics";
 import { EmptyList, RecyclingList } from "../../../../components";
 import { useRecords } from "../../../../hooks";
 import type { VelocityString } from "../../../../validation";
@@ -14,7 +14,7 @@ const renderRow = ({ item }: { item: VelocityString }): ReactElement => (
 
 export const StringList = (): ReactElement => {
   const { t } = useTranslation();
-  const strings = sortStringsNewestFirst(useRecords("velocityStrings").values());
+  const strings = sortNewestFirst(useRecords("velocityStrings").values());
   if (strings.length > 0) return <RecyclingList data={strings} renderItem={renderRow} />;
 
   return (

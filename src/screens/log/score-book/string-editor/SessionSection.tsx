@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { convertToLocalDateTime } from "../../../../analytics";
+import { getLocalDateTime } from "../../../../analytics";
 import { CollapsibleSection, LogTimeField } from "../../../../components";
 import { useRecord } from "../../../../hooks";
 import { formatDayAndTime, joinSummary } from "../../../../units";
@@ -25,7 +25,7 @@ export const SessionSection = ({ sessions }: Props): ReactElement => {
     <CollapsibleSection
       title={t("log.scoreBook.editor.session")}
       summary={joinSummary([
-        formatDayAndTime(convertToLocalDateTime(session.date, session.utcOffsetMinutes)),
+        formatDayAndTime(getLocalDateTime(session)),
         !session.id && venueForm.isNew ? venueForm.name : venue?.name,
         rifle?.name,
       ])}

@@ -1,8 +1,8 @@
 import { mean, range } from "d3-array";
 
 import { createNormalSamples } from "../../../test/factories/normalSamples";
-import { measureGroup } from "../load-development";
-import { calculateCentreMargin, estimateCentreMargin } from "./centreMargin";
+import { calculateCentreMargin, estimateCentreMargin } from "./meanMargin";
+import { measureGroup } from "./measureGroup";
 
 // The squares sum to 200 + 600 on 4 degrees of freedom, so sigma is √200. The t table gives 2.776.
 it("gives the 95% margin of the centre of three shots", () => {
