@@ -32,6 +32,18 @@ const LAYERS = [
   ["src/theme", "src/i18n", "src/types"],
 ];
 
+/** An area imports no other. Whatever two of them share belongs in a lower layer. */
+const SCREEN_AREAS = ["load-development", "log", "more", "rifles", "solver", "tools"];
+
+const IMPORT_ZONES = [
+  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+  ...SCREEN_AREAS.map((area) => ({
+    target: `src/screens/${area}`,
+    from: "src/screens",
+    except: [`./${area}`],
+  })),
+];
+
 const DEVICE_MODULES = [
   "@react-native-community/datetimepicker",
   "expo-crypto",
@@ -98,16 +110,7 @@ module.exports = defineConfig([
     files: ["src/**/*.{ts,tsx}", "index.ts"],
     ignores: JEST_FILES,
     rules: {
-      "import/no-restricted-paths": [
-        "error",
-        {
-          basePath: __dirname,
-          zones: LAYERS.slice(1).map((target, index) => ({
-            target,
-            from: LAYERS.slice(0, index + 1).flat(),
-          })),
-        },
-      ],
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }],
       "no-restricted-properties": [
         "error",
         ...PROPERTIES_MISSING_IN_HERMES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),

@@ -38,7 +38,7 @@ export const waitForDoubleTapGuard = (page) =>
   page.waitForFunction(() => !document.querySelector("[data-testid=double-tap-overlay]"));
 
 /** Drags from the centre of `locator` by the given number of points. */
-export const dragBy = async (page, locator, deltaX, deltaY) => {
+export const dragElement = async (page, locator, deltaX, deltaY) => {
   await waitForDoubleTapGuard(page);
   await locator.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await locator.boundingBox();

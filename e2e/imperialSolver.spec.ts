@@ -1,5 +1,5 @@
 import {
-  dragBy,
+  dragElement,
   fillFields,
   getField,
   getVisibleByLabel,
@@ -27,12 +27,12 @@ test("the dials give an imperial hold without the keyboard", async ({ page }) =>
   await page.reload();
 
   for (const distance of ["150", "200", "250", "300"]) {
-    await dragBy(page, page.getByRole("slider", { name: "Distance dial" }), -94, 0);
+    await dragElement(page, page.getByRole("slider", { name: "Distance dial" }), -94, 0);
     await expect(getField(page, "Target distance")).toHaveValue(distance);
   }
   await pressButton(page, /^Wind:/);
-  await dragBy(page, page.getByRole("slider", { name: "Wind speed dial" }), -94, 0);
-  await dragBy(page, page.getByRole("slider", { name: "Wind clock" }), -60, 0);
+  await dragElement(page, page.getByRole("slider", { name: "Wind speed dial" }), -94, 0);
+  await dragElement(page, page.getByRole("slider", { name: "Wind clock" }), -60, 0);
   await pressButton(page, "Done");
   await expect(getVisibleByLabel(page, /^Drop · dial UP: 1\.4 MIL, 14 clicks/)).toBeInViewport();
   await expect(getVisibleByLabel(page, /^Windage · LEFT: 0\.7 MIL, 7 clicks/)).toBeInViewport();

@@ -1,5 +1,5 @@
 import {
-  dragBy,
+  dragElement,
   fillFields,
   getButton,
   getVisibleByLabel,
@@ -38,7 +38,7 @@ test("a drag in a tight group moves the impact under the finger", async ({ page 
   await tapTarget(page, 0, 0);
   await tapTarget(page, 16, 0);
 
-  await dragBy(page, getTarget(page), 0, -80);
+  await dragElement(page, getTarget(page), 0, -80);
 
   await expect(getVisibleByLabel(page, /^Impact 1: (18|19|20) mm high$/)).toBeVisible();
   await expect(getVisibleByLabel(page, "Impact 2: 4 mm right")).toBeVisible();
@@ -47,7 +47,7 @@ test("a drag in a tight group moves the impact under the finger", async ({ page 
 test("a sideways drag on the canvas pans it and marks nothing", async ({ page }) => {
   await startSampleOcw(page);
 
-  await dragBy(page, getTarget(page), -100, 0);
+  await dragElement(page, getTarget(page), -100, 0);
   await tapTarget(page, 0, 0);
 
   await expect(getVisibleByLabel(page, /^Impact 1: 2\d mm right$/)).toBeVisible();

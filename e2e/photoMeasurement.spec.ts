@@ -1,6 +1,6 @@
 import { listSheetCorners, projectSheetPoint } from "../test/factories/pinholeCamera";
 import {
-  dragBy,
+  dragElement,
   fillFields,
   getField,
   getVisibleByLabel,
@@ -87,7 +87,7 @@ for (const [orientation, sheet] of Object.entries(SHEETS)) {
     await markDots(page, SCALE_DOTS);
     await pressButton(page, "Zoom in");
     await pressButton(page, "Zoom in");
-    await dragBy(page, getPhotoCanvas(page), -40, 50);
+    await dragElement(page, getPhotoCanvas(page), -40, 50);
     await markGroup(page);
 
     await expectGeneratedGroup(page);
@@ -141,7 +141,7 @@ test("a vertical drag moves the photo and marks nothing", async ({ page }) => {
   await openGeneratedTarget(page, SHEETS.portrait);
   const initialPoint = await findDot(page, AIM_DOT);
 
-  await dragBy(page, getPhotoCanvas(page), 0, 100);
+  await dragElement(page, getPhotoCanvas(page), 0, 100);
 
   expect((await findDot(page, AIM_DOT)).y - initialPoint.y).toBeGreaterThan(80);
   await expect(getVisibleByText(page, "Tap point A")).toBeVisible();

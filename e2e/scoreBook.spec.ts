@@ -1,4 +1,4 @@
-import { dragBy, getButton, getVisibleByLabel, openTab, pressButtons } from "./actions";
+import { dragElement, getButton, getVisibleByLabel, openTab, pressButtons } from "./actions";
 import { expect, test } from "./fixtures";
 import { tapFace } from "./scoreBookActions";
 
@@ -12,7 +12,7 @@ test("plots a shot that overlaps another, drags it, and keeps both over a reload
   await tapFace(page, 0, 0);
   await tapFace(page, 2, 0);
   await expect(getButton(page, "Sighter B, scored V")).toBeVisible();
-  await dragBy(page, getVisibleByLabel(page, "Plot of shot B"), 82, 0);
+  await dragElement(page, getVisibleByLabel(page, "Plot of shot B"), 82, 0);
 
   await page.reload();
   await openTab(page, "Log");

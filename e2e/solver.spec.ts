@@ -1,5 +1,5 @@
 import {
-  dragBy,
+  dragElement,
   fillFields,
   getField,
   getVisibleByLabel,
@@ -11,7 +11,7 @@ import { expect, test } from "./fixtures";
 test("dragging the ruler to the left increases the distance", async ({ page }) => {
   await page.goto("/?data=sample");
 
-  await dragBy(page, page.getByRole("slider", { name: "Distance dial" }), -94, 0);
+  await dragElement(page, page.getByRole("slider", { name: "Distance dial" }), -94, 0);
 
   await expect(getField(page, "Target distance")).toHaveValue("650");
 });
@@ -20,7 +20,7 @@ test("dragging on the wind clock sets the direction", async ({ page }) => {
   await page.goto("/?data=sample");
   await pressButton(page, /^Wind:/);
 
-  await dragBy(page, page.getByRole("slider", { name: "Wind clock" }), -60, 0);
+  await dragElement(page, page.getByRole("slider", { name: "Wind clock" }), -60, 0);
 
   await expect(getField(page, "Wind direction")).toHaveValue("270");
 });

@@ -1,4 +1,4 @@
-import { dragBy, pressButton, waitForDoubleTapGuard } from "./actions";
+import { dragElement, pressButton, waitForDoubleTapGuard } from "./actions";
 import { expect, test } from "./fixtures";
 
 const FRAME_SIZE_MM = 1800;
@@ -30,7 +30,7 @@ test("a drag from a corner moves the crosshair by the same distance", async ({ p
 test("aiming 800 mm into the wind scores a V", async ({ page }) => {
   const pointsPerMm = await openTarget(page);
 
-  await dragBy(page, getFace(page), 800 * pointsPerMm, 0);
+  await dragElement(page, getFace(page), 800 * pointsPerMm, 0);
 
   await expect(page.getByTestId("shot-score")).toHaveValue("V");
 });
@@ -40,7 +40,7 @@ test("dragging the dial 4 clicks moves the impact marker 240 mm", async ({ page 
   const startX = await getLeftEdge(page, "impact-marker");
   const dial = page.getByRole("slider", { name: "Windage dial" });
 
-  await dragBy(page, dial, -40, 0);
+  await dragElement(page, dial, -40, 0);
 
   await expect(dial).toHaveAttribute("aria-valuetext", "R 4 clicks · 0.4 MIL");
   await expect

@@ -1,5 +1,5 @@
 import {
-  dragBy,
+  dragElement,
   fillFields,
   getVisibleByText,
   openTab,
@@ -14,8 +14,8 @@ defineScreenshots("tools target", { data: "sample" }, async (page, capture) => {
   await capture("target-button");
   await pressButton(page, "Target");
   await capture("target-initial");
-  await dragBy(page, page.getByRole("img", { name: /^Target face/ }), 12, -10);
-  await dragBy(page, page.getByRole("slider", { name: "Windage dial" }), -76, 0);
+  await dragElement(page, page.getByRole("img", { name: /^Target face/ }), 12, -10);
+  await dragElement(page, page.getByRole("slider", { name: "Windage dial" }), -76, 0);
   await capture("target-dialled");
   await pressButton(page, /^Wind:/);
   await capture("target-wind");

@@ -27,11 +27,11 @@ export const createTimer = async (page, onTiming) => {
     }
   };
 
-  const touchDown = async (locator) => {
+  const startTouch = async (locator) => {
     await locator.hover();
     await page.mouse.down();
   };
-  const touchUp = () => page.mouse.up();
+  const endTouch = () => page.mouse.up();
 
   return {
     /** Leaves the screen open. */
@@ -40,16 +40,16 @@ export const createTimer = async (page, onTiming) => {
         `open: ${name}`,
         async (repeatIndex) => {
           if (repeatIndex > 0) await closeScreen();
-          await touchDown(locator);
+          await startTouch(locator);
         },
-        touchUp,
+        endTouch,
       ),
     /** Presses `locators` in rotation. */
     timePresses: (name, ...locators) =>
       timeAction(
         `input: ${name}`,
-        (repeatIndex) => touchDown(locators[repeatIndex % locators.length]),
-        touchUp,
+        (repeatIndex) => startTouch(locators[repeatIndex % locators.length]),
+        endTouch,
       ),
     /** Replaces the content of the field with each of the three `texts`. */
     timeTyping: (name, label, texts) =>

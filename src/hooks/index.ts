@@ -1,5 +1,6 @@
 export * from "./useAppNavigation";
 export * from "./useAppTheme";
+export * from "./useBackgroundDraft";
 export * from "./useClockValue";
 export * from "./useContentWidth";
 export * from "./useCorrectionUnit";
@@ -14,6 +15,8 @@ export * from "./useIsExportOverdue";
 export * from "./useKeepScreenAwake";
 export * from "./useLoadMeasurement";
 export * from "./useLoadOptions";
+export * from "./useLoadTestHistory";
+export * from "./useLoadTestRecords";
 export * from "./useLocationRequest";
 export * from "./useMeasuredWidth";
 export * from "./useNameOptions";

@@ -1,47 +1,13 @@
-import { type NavigationProp, useRoute } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useRoute } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import type { FieldValues } from "react-hook-form";
-import { AppState } from "react-native";
 
-import {
-  attemptCleanup,
-  deleteFormDraft,
-  deleteUnreferencedPhotos,
-  type FormDraft,
-  saveFormDraft,
-} from "../services/storage";
-import type { TabRoutes } from "../types";
-import { useAppNavigation } from "./useAppNavigation";
+import { attemptCleanup, deleteUnreferencedPhotos, type FormDraft } from "../services/storage";
+import { useBackgroundDraft } from "./useBackgroundDraft";
 import { useDatabase } from "./useDatabase";
 import { useEditorForm } from "./useEditorForm";
 
 type EditorHook<Form extends FieldValues, Values> = typeof useEditorForm<Form, Values>;
-
-/** Keeps a draft of the form, and of the routes that lead to it, while the app is in the background. */
-export const useBackgroundDraft = (getValues: () => FieldValues, isDirty: boolean): void => {
-  const database = useDatabase();
-  const navigation = useAppNavigation();
-  const routeKey = useRoute().key;
-
-  const saveDraft = useEffectEvent(() => {
-    const tabState = navigation.getParent<NavigationProp<TabRoutes>>().getState();
-    const { routes } = navigation.getState();
-    saveFormDraft(database, {
-      tabName: tabState.routes[tabState.index].name,
-      routes: routes.slice(0, routes.findIndex(({ key }) => key === routeKey) + 1),
-      values: { photoNames: [], ...getValues() },
-      isDirty,
-    });
-  });
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (status) => {
-      if (status === "background") saveDraft();
-      if (status === "active") deleteFormDraft(database);
-    });
-    return () => subscription.remove();
-  }, [database]);
-};
 
 /**
  * `useEditorForm` for a form of JSON values. The system may end the app in the background, as behind

@@ -9,5 +9,6 @@ export * from "./formatFigures";
 export * from "./parseDecimal";
 export * from "./quantity";
 export * from "./splitUnitSuffix";
+export * from "./summaryText";
 export * from "./turretTurns";
 export * from "./unitTable";

@@ -67,7 +67,7 @@ export const MarkerCanvas = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const [drag, setDrag] = useState<MarkerMove>();
-  const { viewport, projection, viewportGesture, isMultiTouch, zoomBy, fitContent, onLayout } =
+  const { viewport, projection, viewportGesture, isMultiTouch, zoomCanvas, fitContent, onLayout } =
     canvasViewport;
   const { width, height } = projection;
   const drawnMarkers = markers.map((marker) => ({
@@ -98,7 +98,7 @@ export const MarkerCanvas = ({
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDistance(MARKER_TOUCH_RADIUS)
-    .onEnd((event, isCompleted) => isCompleted && zoomBy(DOUBLE_TAP_ZOOM_FACTOR, event));
+    .onEnd((event, isCompleted) => isCompleted && zoomCanvas(DOUBLE_TAP_ZOOM_FACTOR, event));
 
   return (
     <View className="overflow-hidden bg-surface" onLayout={onLayout}>
@@ -144,7 +144,7 @@ export const MarkerCanvas = ({
       <ZoomControls
         spanMm={viewport.spanMm}
         fitLabel={fitLabel}
-        onZoom={zoomBy}
+        onZoom={zoomCanvas}
         onFit={fitContent}
       />
     </View>

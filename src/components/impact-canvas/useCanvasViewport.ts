@@ -41,7 +41,7 @@ export type CanvasViewport = Pick<Options, "testId" | "isInScrollView"> & {
   /** Pinch and pan. */
   viewportGesture: ComposedGesture;
   isMultiTouch: boolean;
-  zoomBy: (factor: number, focalPoint?: CanvasPoint) => void;
+  zoomCanvas: (factor: number, focalPoint?: CanvasPoint) => void;
   fitContent: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
 };
@@ -76,21 +76,23 @@ export const useCanvasViewport = ({
     if (expandedViewport !== viewport) setViewport(expandedViewport);
   }
 
-  const zoomBy = (factor: number, focalPoint?: CanvasPoint): void =>
+  const zoomCanvas = (factor: number, focalPoint?: CanvasPoint): void =>
     setViewport((current) => zoomViewport(current ?? defaultViewport, size, factor, focalPoint));
-  const panBy = ({ changeX: x, changeY: y }: { changeX: number; changeY: number }): void =>
+  const panCanvas = ({ changeX: x, changeY: y }: { changeX: number; changeY: number }): void =>
     setViewport((current) => panViewport(current ?? defaultViewport, size, { x, y }));
 
   const oneFingerPan = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .activeOffsetX(PAN_THRESHOLDS)
-    .onChange(panBy);
+    .onChange(panCanvas);
   const viewportGesture = Gesture.Simultaneous(
     Gesture.Pinch()
       .withTestId(`${testId}-pinch`)
       .runOnJS(true)
-      .onChange(({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY })),
+      .onChange(({ scaleChange, focalX, focalY }) =>
+        zoomCanvas(scaleChange, { x: focalX, y: focalY }),
+      ),
     Gesture.Pan()
       .runOnJS(true)
       .minPointers(2)
@@ -99,7 +101,7 @@ export const useCanvasViewport = ({
       .minDistance(0)
       .averageTouches(true)
       .onTouchesDown(({ numberOfTouches }) => setIsMultiTouch(numberOfTouches > 1))
-      .onChange(panBy)
+      .onChange(panCanvas)
       .onFinalize(() => setIsMultiTouch(false)),
     isInScrollView
       ? oneFingerPan.failOffsetY(PAN_THRESHOLDS)
@@ -118,7 +120,7 @@ export const useCanvasViewport = ({
     projection,
     viewportGesture,
     isMultiTouch,
-    zoomBy,
+    zoomCanvas,
     fitContent,
     onLayout,
   };

@@ -7,7 +7,6 @@ import { SegmentedControl } from "../segmented-control/SegmentedControl";
 
 type Props = { value: CorrectionUnit; onChange: (unit: CorrectionUnit) => void };
 
-/** Its state comes from `useCorrectionUnit`. */
 export const CorrectionUnitControl = ({ value, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
   const units: CorrectionUnit[] = ["MIL", "MOA", useDisplayUnits().offset, "clicks"];

@@ -7,7 +7,7 @@ import { useAppNavigation, useRecords } from "../../hooks";
 import { Button } from "../button/Button";
 import { EmptyView } from "../empty-view/EmptyView";
 
-/** Takes the place of the solution when the selected load, or its last zero, is unreadable. */
+/** Replaces the solution when the selected load, or its last zero, is unreadable. */
 export const UnreadableSelectionView = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -92,12 +92,12 @@ const reverseKeys = (_key, value) =>
   value && typeof value === "object" && !Array.isArray(value)
     ? Object.fromEntries(Object.entries(value).reverse())
     : value;
-const prettyPrint = (text) => JSON.stringify(JSON.parse(text), null, 2);
+const indentJson = (text) => JSON.stringify(JSON.parse(text), null, 2);
 
 it.each([
-  ["indentation", prettyPrint],
+  ["indentation", indentJson],
   ["reversed keys", (text) => JSON.stringify(JSON.parse(text, reverseKeys))],
-  ["CRLF line endings", (text) => `${prettyPrint(text)}\n`.replaceAll("\n", "\r\n")],
+  ["CRLF line endings", (text) => `${indentJson(text)}\n`.replaceAll("\n", "\r\n")],
   ["a byte order mark", (text) => `\ufeff${text}`],
   ["escaped characters", (text) => text.replaceAll("/", "\\/").replaceAll("°", "\\u00b0")],
 ])("imports a file with %s identically", async (_description, reformat) => {

@@ -1,4 +1,3 @@
-export * from "./createCopyName";
 export * from "./formFields";
 export * from "./normaliseName";
 export * from "./normaliseSearchText";
@@ -6,5 +5,6 @@ export * from "./numberRule";
 export * from "./parseField";
 export * from "./parseQuantity";
 export * from "./recordFields";
+export * from "./recordNames";
 export * from "./sidedQuantity";
 export * from "./unitSettings";

@@ -1,6 +1,7 @@
 import { type Control, useWatch } from "react-hook-form";
 
 import { findChargeLimits, type LimitedCharges, type LoadTestRecords } from "../../../analytics";
+import { useLoadTestHistory } from "../../../hooks";
 import {
   CHARGE_RULE,
   getVariant,
@@ -9,7 +10,6 @@ import {
   type TestDetails,
   type TestDetailsForm,
 } from "../../../validation";
-import { useLoadTestHistory } from "../shared/useLoadTestHistory";
 
 export type DetailsControl = Control<TestDetailsForm, unknown, TestDetails>;
 

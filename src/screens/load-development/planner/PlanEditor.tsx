@@ -15,6 +15,7 @@ import {
 import {
   useAppNavigation,
   useLoadOptions,
+  useLoadTestHistory,
   useRecordId,
   useRecoverableEditorForm,
 } from "../../../hooks";
@@ -26,7 +27,6 @@ import {
   SHOTS_PER_CHARGE_RULE,
   SHOTS_PER_VARIANT_RULE,
 } from "../../../validation";
-import { useLoadTestHistory } from "../shared/useLoadTestHistory";
 import { ChargePlanSections } from "./ChargePlanSections";
 import { ComparisonPlanSections } from "./ComparisonPlanSections";
 import { TestTypeField } from "./TestTypeField";

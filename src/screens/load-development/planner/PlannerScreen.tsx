@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NoProfileView, Screen } from "../../../components";
-import { useDisplayUnits, useRecord, useSelectedProfile } from "../../../hooks";
+import { useDisplayUnits, useLoadTestRecords, useRecord, useSelectedProfile } from "../../../hooks";
 import type { ScreenProps } from "../../../types";
 import { createBlankPlanForm, createPlanForm, type PlanForm } from "../../../validation";
-import { useLoadTestRecords } from "../shared/useLoadTestRecords";
 import { createOcwPlanForm } from "./createOcwPlanForm";
 import { createRecipeFields } from "./createRecipeFields";
 import { PlanEditor } from "./PlanEditor";

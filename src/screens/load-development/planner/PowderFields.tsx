@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FormQuantityField } from "../../../components";
+import { ComponentNameField, FormQuantityField } from "../../../components";
 import { CHARGE_RULE } from "../../../validation";
-import { ComponentNameField } from "../shared/ComponentNameField";
 import { InheritedLimit } from "./InheritedLimit";
 import { type PlanLimitsProps, usePlanLimits } from "./usePlanLimits";
 

@@ -1,8 +1,8 @@
 import { useWatch } from "react-hook-form";
 
 import { findChargeLimits } from "../../../analytics";
+import { useLoadTestHistory } from "../../../hooks";
 import { CHARGE_RULE, type ChargeLimits, parseQuantityField } from "../../../validation";
-import { useLoadTestHistory } from "../shared/useLoadTestHistory";
 import type { PlanControlProps } from "./planControlProps";
 
 export type PlanLimitsProps = PlanControlProps & { testId: string };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { LoadTestRecords } from "../../../analytics";
 import { DeletedRecordScreen } from "../../../components";
-import { useLoadTestRecords } from "./useLoadTestRecords";
+import { useLoadTestRecords } from "../../../hooks";
 
 type Props = { testId: string; children: (records: LoadTestRecords) => ReactElement };
 

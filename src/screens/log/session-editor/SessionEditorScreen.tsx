@@ -31,11 +31,11 @@ import {
   type ShootingSession,
 } from "../../../validation";
 import { FormPhotoStrip } from "../FormPhotoStrip";
+import { RifleFields } from "../RifleFields";
+import { useNewSession } from "../useNewSession";
 import { ConditionsSection } from "./ConditionsSection";
 import { DistanceFields } from "./DistanceFields";
 import { GroupsSection } from "./GroupsSection";
-import { RifleFields } from "./RifleFields";
-import { useNewSession } from "./useNewSession";
 
 /** A `session` without an id holds the values that a new one starts from. */
 const SessionEditor = ({ session }: { session: Partial<ShootingSession> }): ReactElement => {

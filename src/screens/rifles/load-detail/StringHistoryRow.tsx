@@ -3,13 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { measureString } from "../../../analytics";
+import { formatStringConditions, formatStringVelocity } from "../../../components";
 import { useAppNavigation, useDisplayUnits } from "../../../hooks";
 import { formatQuantity, joinSummary } from "../../../units";
 import type { VelocityString } from "../../../validation";
-import {
-  formatStringConditions,
-  formatStringVelocity,
-} from "../../load-development/velocity-strings/formatString";
 import { HistoryRow } from "./HistoryRow";
 
 type Props = { velocityString: VelocityString };

@@ -3,11 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listSuggestedCharges } from "../../../analytics";
-import { useAppNavigation } from "../../../hooks";
+import { useAppNavigation, useLoadTestRecords } from "../../../hooks";
 import { formatChargeSummary, formatTestDay } from "../../../services/reports";
 import { joinSummary } from "../../../units";
 import { formatChargeName } from "../../../validation";
-import { useLoadTestRecords } from "../../load-development/shared/useLoadTestRecords";
 import { HistoryRow } from "./HistoryRow";
 
 type Props = { testId: string; sourceChargeId: string | undefined };

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
+  ComponentNameField,
   FieldRow,
   FormNumberField,
   FormQuantityField,
@@ -16,7 +17,6 @@ import {
   JUMP_RULE,
   type RecipeForm,
 } from "../../../validation";
-import { ComponentNameField } from "../../load-development/shared/ComponentNameField";
 import type { LoadSectionProps } from "./loadSectionProps";
 
 type Props = LoadSectionProps & { excessMessage: string | undefined };

@@ -7,7 +7,7 @@ import type { HitTarget } from "../../../ballistics";
 import { Card, Notice, Readout, Text } from "../../../components";
 import { formatQuantity, type Quantity } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
-import { formatRangeLimit } from "../hunting-range/formatRangeLimit";
+import { formatRangeLimit } from "../formatRangeLimit";
 import { formatHitPercent } from "./formatHitPercent";
 import { ScatterDrawing } from "./ScatterDrawing";
 

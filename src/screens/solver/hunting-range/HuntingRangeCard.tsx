@@ -6,7 +6,7 @@ import { findHuntingLimit, type HuntingRange } from "../../../analytics";
 import { Card, Notice, Readout, ReadoutRow, Text } from "../../../components";
 import { NO_VALUE } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
-import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
+import { formatRangeInterval, formatRangeLimit } from "../formatRangeLimit";
 import { listWarnings } from "./listWarnings";
 
 type Props = { range: HuntingRange; distanceUnit: DistanceUnit };

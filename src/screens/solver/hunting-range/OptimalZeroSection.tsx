@@ -7,7 +7,7 @@ import { KeyValueRow, SectionHeader, Text } from "../../../components";
 import { convertQuantity, convertValue, formatDecimal, formatQuantity } from "../../../units";
 import type { DistanceUnit } from "../../../units/unitSystem";
 import type { Zero } from "../../../validation";
-import { formatRangeInterval, formatRangeLimit } from "./formatRangeLimit";
+import { formatRangeInterval, formatRangeLimit } from "../formatRangeLimit";
 
 /** Rounds down: a higher zero lifts the apex towards the edge of the vital zone. */
 const formatZeroHeight = (heightMm: number, unit: Zero["height"]["unit"]): string => {

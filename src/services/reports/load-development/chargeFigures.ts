@@ -14,7 +14,7 @@ import {
 import type { DisplayUnits } from "../../../units/unitSystem";
 import { type ChargeResult, formatChargeName } from "../../../validation";
 import type { ColumnHeading } from "../elements";
-import { formatImpactPosition } from "./formatImpactPosition";
+import { formatImpactPosition } from "../formatImpactPosition";
 import { countVelocityFractionDigits, formatShotVelocity } from "./formatShotVelocity";
 
 const VELOCITIES_PER_LINE = 3;

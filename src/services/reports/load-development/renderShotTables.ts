@@ -5,9 +5,9 @@ import { i18n } from "../../../i18n";
 import { joinSummary } from "../../../units";
 import type { DisplayUnits } from "../../../units/unitSystem";
 import { type ChargeResult, formatChargeName, type Shot } from "../../../validation";
+import { formatImpactPosition } from "../formatImpactPosition";
 import { html, type HtmlFragment } from "../html";
 import { getChargeFigureHeading, getIdentityFigure } from "./chargeFigures";
-import { formatImpactPosition } from "./formatImpactPosition";
 import { formatShotVelocity } from "./formatShotVelocity";
 import { renderTableSection } from "./renderTableSection";
 

@@ -1,7 +1,7 @@
 import { i18n } from "../../../i18n";
 import { formatQuantity, joinSummary } from "../../../units";
 import type { Load, Zero, ZeroSetting } from "../../../validation";
-import { describePosition } from "./describePosition";
+import { describePosition } from "../describePosition";
 
 /** "zero 100 m", or "zero 40 mm high, 10 left at 100 m". */
 export const describeZero = (zero: ZeroSetting): string => {

@@ -8,7 +8,7 @@ import {
   type Quantity,
 } from "../../../units";
 import { listActiveOffsets, type Load, type NamedOffset } from "../../../validation";
-import { describePosition } from "./describePosition";
+import { describePosition } from "../describePosition";
 
 type OffsetAngles = Record<"vertical" | "horizontal", Quantity>;
 

@@ -4,11 +4,10 @@ import { Line, Rect } from "react-native-svg";
 
 import type { StringMeasurement } from "../../../../analytics";
 import type { ChartGeometry } from "../../../../charts";
-import { LineChart, SectionHeader } from "../../../../components";
+import { formatStringVelocity, LineChart, SectionHeader } from "../../../../components";
 import { useAppTheme, useDisplayUnits } from "../../../../hooks";
 import { convertQuantity, convertValue } from "../../../../units";
 import type { StringReading } from "../../../../validation";
-import { formatStringVelocity } from "../formatString";
 import { ChartMarkers } from "./ChartMarkers";
 
 const CHART_HEIGHT = 170;

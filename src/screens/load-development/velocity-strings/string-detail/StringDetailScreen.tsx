@@ -8,13 +8,13 @@ import {
   DeletedRecordScreen,
   DeleteRecordButton,
   ExportCsvButton,
+  formatStringDay,
   NotesSection,
   Screen,
 } from "../../../../components";
 import { useAppNavigation, useDisplayUnits, useRecord } from "../../../../hooks";
 import { createVelocityStringCsv } from "../../../../services/spreadsheet";
 import type { ScreenProps } from "../../../../types";
-import { formatStringDay } from "../formatString";
 import { LoadRow } from "./LoadRow";
 import { LoadUpdateActions } from "./LoadUpdateActions";
 import { ReadingSection } from "./ReadingSection";

@@ -3,10 +3,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { calculateMuzzleEnergyJ, type StringMeasurement } from "../../../../analytics";
-import { Card, Notice, Readout, ReadoutRow, Text } from "../../../../components";
+import {
+  Card,
+  formatStringConditions,
+  formatStringVelocity,
+  Notice,
+  Readout,
+  ReadoutRow,
+  Text,
+} from "../../../../components";
 import { useDisplayUnits } from "../../../../hooks";
 import { formatEnergy, formatVelocityFigure } from "../../../../units";
-import { formatStringConditions, formatStringVelocity } from "../formatString";
 import { listStringWarnings } from "./listStringWarnings";
 import type { StringRecords } from "./stringRecords";
 

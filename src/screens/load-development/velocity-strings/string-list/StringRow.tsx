@@ -3,11 +3,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { measureString } from "../../../../analytics";
-import { ListRow, Text } from "../../../../components";
+import {
+  formatStringConditions,
+  formatStringVelocity,
+  ListRow,
+  Text,
+} from "../../../../components";
 import { useAppNavigation, useDisplayUnits, useRecord } from "../../../../hooks";
 import { formatQuantity, formatVelocityFigure, joinSummary } from "../../../../units";
 import type { VelocityString } from "../../../../validation";
-import { formatStringConditions, formatStringVelocity } from "../formatString";
 
 type Props = { velocityString: VelocityString };
 

@@ -7,7 +7,7 @@ import { FormSelectField, VenueField } from "../../../../components";
 import { useRecords } from "../../../../hooks";
 import { formatDayAndTime, joinSummary } from "../../../../units";
 import type { ShootingSession, StringSessionForm } from "../../../../validation";
-import { RifleFields } from "../../session-editor/RifleFields";
+import { RifleFields } from "../../RifleFields";
 
 type Props = { sessions: readonly ShootingSession[]; dateField: ReactNode };
 

@@ -1,7 +1,7 @@
 import { useDisplayUnits, useRecord } from "../../../../hooks";
 import type { SessionFilter } from "../../../../types";
 import { createSessionForm, type StringSessionForm } from "../../../../validation";
-import { useNewSession } from "../../session-editor/useNewSession";
+import { useNewSession } from "../../useNewSession";
 
 export type SessionTarget = SessionFilter & { sessionId?: string };
 

@@ -1,5 +1,5 @@
-import { i18n } from "../../../i18n";
-import { formatQuantity, type Quantity } from "../../../units";
+import { i18n } from "../../i18n";
+import { formatQuantity, type Quantity } from "../../units";
 
 // A position has its side as a word after the figure. The initials U, D, L and R, which come
 // before the figure, are for corrections only.

@@ -1,7 +1,7 @@
 import { useShallow } from "zustand/react/shallow";
 
-import type { LoadTestHistory } from "../../../analytics";
-import { useDatabaseValue, useRecords } from "../../../hooks";
+import type { LoadTestHistory } from "../analytics";
+import { useDatabaseValue, useRecords } from "./useDatabase";
 
 export const useLoadTestHistory = (): LoadTestHistory => ({
   loads: useRecords("loads"),

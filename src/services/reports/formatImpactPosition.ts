@@ -1,8 +1,8 @@
-import { i18n } from "../../../i18n";
-import { convertValue, formatDecimal, NO_VALUE, type Quantity } from "../../../units";
-import type { LengthUnit } from "../../../units/unitSystem";
-import type { Impact } from "../../../validation";
-import { describePosition, listPositionTexts, type Position } from "../solver/describePosition";
+import { i18n } from "../../i18n";
+import { convertValue, formatDecimal, NO_VALUE, type Quantity } from "../../units";
+import type { LengthUnit } from "../../units/unitSystem";
+import type { Impact } from "../../validation";
+import { describePosition, listPositionTexts, type Position } from "./describePosition";
 
 const OFFSET_FRACTION_DIGITS: Record<LengthUnit, number> = { mm: 0, in: 2 };
 

@@ -1,7 +1,7 @@
-import { listRifleLoads } from "../../../analytics";
-import { useRecord, useRecords, useSelectedProfile, useSessions } from "../../../hooks";
-import type { SessionFilter } from "../../../types";
-import type { ShootingSession } from "../../../validation";
+import { listRifleLoads } from "../../analytics";
+import { useRecord, useRecords, useSelectedProfile, useSessions } from "../../hooks";
+import type { SessionFilter } from "../../types";
+import type { ShootingSession } from "../../validation";
 
 /** A new session starts from `filter`, then from the selected load, then from the last session. */
 export const useNewSession = (filter: SessionFilter): Partial<ShootingSession> => {

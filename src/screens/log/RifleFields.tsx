@@ -2,10 +2,10 @@ import { type ReactElement, useState } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { listRifleLoads } from "../../../analytics";
-import { FormSelectField, SelectField } from "../../../components";
-import { listNameOptions, useNameOptions, useRecords } from "../../../hooks";
-import type { SessionForm } from "../../../validation";
+import { listRifleLoads } from "../../analytics";
+import { FormSelectField, SelectField } from "../../components";
+import { listNameOptions, useNameOptions, useRecords } from "../../hooks";
+import type { SessionForm } from "../../validation";
 
 /** The `rifleId` and `loadId` of the enclosing `FormProvider`. */
 export const RifleFields = (): ReactElement => {

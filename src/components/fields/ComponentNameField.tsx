@@ -7,9 +7,9 @@ import {
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { listComponentNames, type NamedComponent } from "../../../analytics";
-import { SuggestionField } from "../../../components";
-import { useRecords } from "../../../hooks";
+import { listComponentNames, type NamedComponent } from "../../analytics";
+import { useRecords } from "../../hooks";
+import { SuggestionField } from "./SuggestionField";
 
 type Props<Form extends FieldValues, Values> = {
   control: Control<Form, unknown, Values>;

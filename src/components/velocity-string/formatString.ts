@@ -1,7 +1,7 @@
-import { getLocalDateTime, MEAN_VELOCITY_FRACTION_DIGITS } from "../../../analytics";
-import { formatDay, formatQuantity, formatVelocityFigure, joinSummary } from "../../../units";
-import type { VelocityUnit } from "../../../units/unitSystem";
-import type { VelocityString } from "../../../validation";
+import { getLocalDateTime, MEAN_VELOCITY_FRACTION_DIGITS } from "../../analytics";
+import { formatDay, formatQuantity, formatVelocityFigure, joinSummary } from "../../units";
+import type { VelocityUnit } from "../../units/unitSystem";
+import type { VelocityString } from "../../validation";
 
 export const formatStringDay = (velocityString: VelocityString): string =>
   formatDay(getLocalDateTime(velocityString));

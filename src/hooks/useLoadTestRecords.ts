@@ -1,5 +1,5 @@
-import { findChargeLimits, listCharges, type LoadTestRecords } from "../../../analytics";
-import { useRecord } from "../../../hooks";
+import { findChargeLimits, listCharges, type LoadTestRecords } from "../analytics";
+import { useRecord } from "./useDatabase";
 import { useLoadTestHistory } from "./useLoadTestHistory";
 
 /** `undefined` if the test was deleted. */

@@ -1,7 +1,7 @@
-import type { PointBlankRange } from "../../../ballistics";
-import { i18n } from "../../../i18n";
-import { convertValue } from "../../../units";
-import type { DistanceUnit } from "../../../units/unitSystem";
+import type { PointBlankRange } from "../../ballistics";
+import { i18n } from "../../i18n";
+import { convertValue } from "../../units";
+import type { DistanceUnit } from "../../units/unitSystem";
 
 /** Rounds down, so that the displayed distance is still within the limit. */
 export const formatRangeLimit = (distanceM: number, unit: DistanceUnit): string =>
