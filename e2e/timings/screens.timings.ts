@@ -33,10 +33,37 @@ defineTimings("Solver", async (page, { timeOpening, timePresses, timeTyping }) =
   await pressButton(page, "Back");
   await timeOpening("load chooser", getButton(page, /^Selected load/), closeSheet);
   await timeOpening("load editor", getButton(page, "Edit load"), returnToChooser);
-  await timeTyping("bullet length", "Length", ["1.4", "1.3", "1.25"]);
+  await timeTyping("muzzle velocity", "Muzzle velocity", ["840", "845", "850"]);
+  await timeOpening("bullet library", getButton(page, "Find your bullet"));
+  await timeTyping("bullet search", "Search bullets", ["6.5 140", "308 175", "hornady eldx"]);
+  await pressButton(page, "Back");
   await pressButtons(page, "Save load", /^Selected load/);
   await timeOpening("rifle list", getButton(page, "All rifles"), returnToChooser);
   await timeOpening("rifle", getButton(page, /^Match rifle/));
+  await timeOpening("barrel", getButton(page, /^Round count/));
+  await pressButton(page, "Back");
+  await timeOpening("load", getButton(page, /^175 gr match/));
+});
+
+defineTimings("Range day", async (page, { timeOpening, timePresses }) => {
+  const returnToTools = () => pressButtons(page, "Back", "All");
+
+  await timeOpening("stage list", getButton(page, "Stages"));
+  await timeOpening("stage card", getButton(page, /\d+ targets/).first());
+  await timePresses("stage row", getButton(page, /^Target 2,/), getButton(page, /^Target 3,/));
+  await pressButtons(page, "Back", "Back", "All");
+  await timeOpening("sight in", getButton(page, /^Sight in/), returnToTools);
+  await returnToTools();
+  await timeOpening("hit chance", getButton(page, /^Hit chance/), returnToTools);
+  await timePresses("hit chance range", getButton(page, /^Increase/));
+  await openTab(page, "Load Dev");
+  await timeOpening("string list", getSegment(page, "Strings"), () => pressSegment(page, "Tests"));
+  await timeOpening("string", getButton(page, /^175 gr match, /).first());
+  await openTab(page, "Log");
+  await getButton(page, /^Heath Range/)
+    .first()
+    .click();
+  await timeOpening("score book", getButton(page, /Not finished/));
 });
 
 defineTimings("Long range", async (page, { timeOpening, timePresses, timeTyping }) => {
