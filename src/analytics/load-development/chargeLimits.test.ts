@@ -118,6 +118,16 @@ describe("after a deletion", () => {
     expect(findLimitTexts(database, { loadId })).toEqual(["41.3", "42.8"]);
   });
 
+  it("keeps them for a separately entered recipe of the rifle when the tested load is deleted", () => {
+    const database = createLadderDatabase();
+    const recipe = { powder: "N 140", charge: createWeight("42") };
+    saveLoad(database, { id: "load-2", rifleId: "rifle-1" }, { ...MATCH_LOAD, recipe });
+
+    deleteRecord(database, "loads", "load-1");
+
+    expect(findLimitTexts(database, { loadId: "load-2" })).toEqual(["41.3", "42.8"]);
+  });
+
   it("passes retained limits on to a load that was made after the test was deleted", () => {
     const database = createLadderDatabase();
     deleteRecord(database, "loadTests", "ladder");

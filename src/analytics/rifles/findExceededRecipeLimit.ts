@@ -15,7 +15,7 @@ export type RecipeDraft = Partial<
 >;
 
 /** A lighter projectile takes heavier charges, so the tests of a heavier one do not limit it. */
-const isRecipeLimitedBy = (draft: RecipeDraft, testedLoad: Load): boolean =>
+export const isRecipeLimitedBy = (draft: RecipeDraft, testedLoad: Load): boolean =>
   (testedLoad.rifleId === draft.rifleId ||
     getOriginLoadId(testedLoad) === (draft.originLoadId ?? draft.id)) &&
   !(draft.weight && isLighterProjectile(draft.weight, testedLoad.weight));

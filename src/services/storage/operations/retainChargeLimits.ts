@@ -1,4 +1,9 @@
-import { isLimitedBy, listTestLimits, type LoadTestHistory } from "../../../analytics";
+import {
+  isLimitedBy,
+  isRecipeLimitedBy,
+  listTestLimits,
+  type LoadTestHistory,
+} from "../../../analytics";
 import { hasLimit, type Load, type TestLimits } from "../../../validation";
 import type { Database } from "../database";
 import { saveRecords } from "../saveRecords";
@@ -11,6 +16,9 @@ const getLoadTestHistory = (database: Database): LoadTestHistory => ({
   storedCharges: database.getRecords("chargeResults"),
   unreadableChargeIds: database.getCollection("chargeResults").skippedIds,
 });
+
+const usesLimitsOf = (load: Load, testedLoad: Load): boolean =>
+  load.recipe?.charge ? isRecipeLimitedBy(load, testedLoad) : isLimitedBy(load, testedLoad);
 
 const addRetainedLimits = (load: Load, addedLimits: readonly TestLimits[]): Load => {
   const allLimits = [...(load.retainedLimits ?? []), ...addedLimits];
@@ -32,7 +40,7 @@ export const retainChargeLimits = (database: Database, deletedIds: DeletedIds): 
   const changedLoads = loads
     .filter(({ id }) => !deletedIds.loads.has(id))
     .flatMap((load) => {
-      const limitingLoads = deletedLoads.filter((deletedLoad) => isLimitedBy(load, deletedLoad));
+      const limitingLoads = deletedLoads.filter((deletedLoad) => usesLimitsOf(load, deletedLoad));
       const limits = [
         ...listTestLimits([load], history).filter(({ testId }) => deletedIds.loadTests.has(testId)),
         ...listTestLimits(limitingLoads, history),
