@@ -25,7 +25,7 @@ export const offsets = {
   delete: "Delete offset",
   deleteQuestion: "Delete this offset?",
   deleteMessage: "This deletes {{name}}. The load and its zero stay as they are.",
-  namePlaceholder: "Suppressor",
+  namePlaceholder: "e.g. Suppressor",
   nameHint: "An offset for {{load}}.",
   duplicateName: "This load has an offset of that name. Choose another.",
   shift: "Where the shots move",
