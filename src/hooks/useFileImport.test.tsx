@@ -19,7 +19,7 @@ const renderPickedFile = async (readDocuments) => {
 };
 
 it.each([
-  ["a refusal", new RefusedFileError("This file is empty."), /^This file is empty\.$/],
+  ["a refusal", new RefusedFileError("empty", "This file is empty."), /^This file is empty\.$/],
   ["any other error", new Error("ENOENT"), /^This file couldn't be opened\./],
 ])("describes %s to the user", async (_title, error, expectedMessage) => {
   const { result } = await renderPickedFile(() => Promise.reject(error));
@@ -29,7 +29,7 @@ it.each([
 
 it.each([
   ["read", async () => "content"],
-  ["refused", () => Promise.reject(new RefusedFileError("This file is empty."))],
+  ["refused", () => Promise.reject(new RefusedFileError("empty", "This file is empty."))],
 ])("deletes a copy that is %s", async (_title, readDocuments) => {
   const { services } = await renderPickedFile(readDocuments);
 
