@@ -41,7 +41,7 @@ export const scoreBook = {
     sighters: "Sighters",
     countingShots: "To count",
     details: "Name and distance",
-    namePlaceholder: "e.g. Club championship",
+    namePlaceholder: "e.g. Club match",
     session: "Session",
     addTo: "Add to",
     newSession: "A new session",
