@@ -1,13 +1,12 @@
 import Ruler from "lucide-react-native/icons/ruler";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useDisplayUnits } from "../../hooks";
 import { summariseUnits } from "../../units/unitSystem";
 import { Icon } from "../icon/Icon";
-import { ListRow } from "../list-row/ListRow";
-import { Sheet } from "../overlays/Sheet";
+import { SheetRow } from "../list-row/SheetRow";
 import { UnitKindControls } from "./UnitKindControls";
 import { UnitPresetControl } from "./UnitPresetControl";
 
@@ -15,22 +14,17 @@ import { UnitPresetControl } from "./UnitPresetControl";
 export const FirstRunUnits = (): ReactElement => {
   const { t } = useTranslation();
   const units = useDisplayUnits();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <View className="gap-2">
-      <ListRow
+      <SheetRow
         title={t("common.units.title")}
         detail={summariseUnits(units)}
         leading={<Icon icon={Ruler} size={24} />}
-        onPress={() => setIsSheetOpen(true)}
+        sheetTitle={t("common.units.title")}
+        renderSheet={() => <UnitKindControls />}
       />
       <UnitPresetControl />
-      {isSheetOpen && (
-        <Sheet title={t("common.units.title")} onClose={() => setIsSheetOpen(false)}>
-          <UnitKindControls />
-        </Sheet>
-      )}
     </View>
   );
 };
